@@ -1,0 +1,37 @@
+const folders = [
+  'components',
+  'content',
+  'device',
+  'hooks',
+  'i18n',
+  'navigation',
+  'runtime',
+  'screens',
+  'services',
+  'store',
+  'theme',
+];
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module-resolver',
+      {
+        // Gradle runs the bundler from android/.
+        cwd: __dirname,
+        alias: Object.fromEntries(
+          folders.map(folder => [`@${folder}`, `./src/${folder}`]),
+        ),
+      },
+    ],
+    [
+      'module:react-native-dotenv',
+      { allowlist: ['API_URL', 'SUPPORT_CONTACT'], quiet: true },
+    ],
+    // zod ships `export * as`, which the preset leaves untouched.
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must come last.
+    'react-native-worklets/plugin',
+  ],
+};
