@@ -1,0 +1,51 @@
+import moment, { type Moment } from 'moment';
+import { z } from 'zod';
+
+/** A calendar day in Bogotá, as `YYYY-MM-DD`. Days compare as text. */
+export type Day = string;
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+const BOGOTA_OFFSET = '-05:00';
+const PLAUSIBLE_YEAR = /^(19|20)\d\d-/;
+
+export const WEEK = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+export type Weekday = (typeof WEEK)[number];
+
+export const daySchema = z.iso
+  .date({ error: issue => (issue.input ? 'dayInvalid' : 'required') })
+  .regex(PLAUSIBLE_YEAR, 'dayInvalid');
+
+/** An ISO instant with any offset, rewritten in UTC. */
+export const instantSchema = z.iso
+  .datetime({
+    offset: true,
+    error: issue => (issue.input ? 'dayInvalid' : 'required'),
+  })
+  .regex(PLAUSIBLE_YEAR, 'dayInvalid')
+  .transform(instant => new Date(instant).toISOString());
+
+/** The instant on Bogotá's clock, whatever zone this process is in. */
+export function inBogota(instant: Date | string): Moment {
+  return moment(instant).utcOffset(BOGOTA_OFFSET);
+}
+
+export function bogotaDay(instant: Date | string): Day {
+  return inBogota(instant).format(DAY_FORMAT);
+}
+
+/** The ISO instant at which Bogotá's clock shows `time` (`HH:mm`) on `day`. */
+export function bogotaInstant(day: Day, time: string = '00:00'): string {
+  return new Date(`${day}T${time}:00${BOGOTA_OFFSET}`).toISOString();
+}
+
+export function plusDays(day: Day, days: number): Day {
+  return moment.utc(day).add(days, 'days').format(DAY_FORMAT);
+}
+
+export function daysFrom(first: Day, second: Day): number {
+  return moment.utc(second).diff(moment.utc(first), 'days');
+}
+
+export function weekdayOf(day: Day): Weekday {
+  return WEEK[moment.utc(day).isoWeekday() - 1] as Weekday;
+}

@@ -1,0 +1,36 @@
+export const commonErrors = {
+  required: 'This is required.',
+  invalid: 'This value is not valid.',
+  tooLong: 'This is too long. Shorten it.',
+  tooMany: 'There are too many of these.',
+  tooLarge: 'This number is too large.',
+  tooSmall: 'This number is too small.',
+  oddCharacters: 'This holds characters that cannot be saved. Type it again.',
+  notANumber: 'Type a number.',
+  notWhole: 'Type a whole number, such as 12.600.',
+  tooManyDecimals: 'Use three decimals at most.',
+  dayInvalid: 'This is not a valid date.',
+  emailInvalid: 'Type an e-mail such as name@example.com.',
+  plateInvalid: 'Type a plate such as ABC12D or ABC123.',
+  phoneInvalid: 'Type a Colombian mobile or landline, with its 10 digits.',
+  phoneNeedsAreaCode:
+    'Add the area code first: 601 in Bogotá, 604 in Medellín.',
+  yearInvalid: 'Type the year with four digits, such as 2022.',
+
+  malformed: 'Some of the data is not valid.',
+  notSignedIn: 'Sign in again to continue.',
+  notPermitted: 'You do not have permission to do this.',
+  notFound: 'This does not exist, or is no longer available.',
+  staleVersion:
+    'Someone else changed this first, so your change was not applied.',
+  idTaken: 'This record already exists.',
+  alreadyApplied: 'This change was already saved.',
+  bodyTooLarge: 'This is too large to send.',
+  tooManyRequests: 'Too many requests. Wait a minute and try again.',
+  tooManyAttempts: 'Too many failed attempts. Wait 15 minutes and try again.',
+  unavailable: 'The server is not available right now. Try again.',
+  unexpected: 'Something went wrong. Try again.',
+  unreachable:
+    'We could not reach the server. Check your connection and try again.',
+  timedOut: 'The server took too long to answer. Try again.',
+};

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { anyText } from './text';
+
+export const idSchema = z.guid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** The version an edit started from. Each edit raises it by one. */
+export const versionSchema = z.int32().min(1);
+
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type Coordinates = z.output<typeof coordinatesSchema>;
+
+function isBlank(value: unknown): boolean {
+  return typeof value === 'string' && value.trim() === '';
+}
+
+/** A field that may be left out or left blank, which makes it null. */
+export function orNull<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+): z.ZodDefault<z.ZodType<Output | null, Input | null>> {
+  return z
+    .preprocess(
+      (value: Input | null) => (isBlank(value) ? null : value),
+      schema.nullable(),
+    )
+    .default(null);
+}
+
+export const searchTextSchema = anyText(100);
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(100).default(20),
+  cursor: anyText(1000).optional(),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export interface ListPage<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function listPageOf<Item>(
+  item: z.ZodType<Item, Item>,
+): z.ZodType<ListPage<Item>, ListPage<Item>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+/** The body of a 204 answer. */
+export const noContentSchema = z.undefined();

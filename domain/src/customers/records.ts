@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+export const DOCUMENT_TYPES = [
+  'CC',
+  'CE',
+  'PPT',
+  'TI',
+  'passport',
+  'NIT',
+] as const;
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
+
+/** A workshop's own record of a motorcycle. */
+export const customerMotorcycleSchema = z.object({
+  id: z.string(),
+  plate: z.string(),
+  brand: z.string(),
+  model: z.string(),
+  year: z.number().nullable(),
+  color: z.string().nullable(),
+  currentKm: z.number().nullable(),
+  nfcTagId: z.string().nullable(),
+  /** Whether deliveries reach an owner's history in the app. */
+  linked: z.boolean(),
+  version: z.number(),
+});
+export type CustomerMotorcycle = z.output<typeof customerMotorcycleSchema>;
+
+export const customerSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  phone: z.string(),
+  documentType: z.enum(DOCUMENT_TYPES).nullable(),
+  /** Letters and digits only; a NIT is held without its check digit. */
+  nationalId: z.string().nullable(),
+  email: z.string().nullable(),
+  address: z.string().nullable(),
+  notes: z.string().nullable(),
+  motorcycles: z.array(customerMotorcycleSchema),
+  /** When their latest order was opened. */
+  lastVisitAt: z.string().nullable(),
+  createdAt: z.string(),
+  version: z.number(),
+});
+export type Customer = z.output<typeof customerSchema>;

@@ -1,0 +1,13 @@
+/** What the other side did. Each raises one notification. */
+export const NOTICE_KINDS = [
+  'appointmentRequested',
+  'appointmentConfirmed',
+  'appointmentDeclined',
+  'appointmentCancelled',
+  'appointmentMoved',
+  'timeProposed',
+  'proposalAccepted',
+  'proposalRejected',
+  'inquiryMessage',
+] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
