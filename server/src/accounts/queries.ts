@@ -1,0 +1,102 @@
+import type { NewAccount, Role, User } from '@guaya/domain';
+import type { Db } from '../database/db';
+import { onViolation } from '../database/failures';
+import { Refusal } from '../http/refusal';
+
+export interface Caller extends User {
+  sessionId: string;
+  active: boolean;
+}
+
+export interface NewUser extends Pick<NewAccount, 'name' | 'email' | 'phone'> {
+  passwordHash: string;
+  role: Role;
+  workshopId?: string;
+}
+
+/** A `User`, from `users u`. */
+export const USER_COLUMNS = `
+  u.id, u.name, u.email, u.phone, u.role, u.workshop_id, u.version, u.created_at,
+  json_build_object(
+    'canEditInventory', u.role = 'admin' OR u.can_edit_inventory,
+    'canSeeIncome', u.role = 'admin' OR u.can_see_income,
+    'canCreateOrders', u.role = 'admin' OR u.can_create_orders
+  ) AS permissions`;
+
+export function insertUser(db: Db, user: NewUser): Promise<User> {
+  return db
+    .one<User>(
+      `INSERT INTO users AS u (name, email, phone, password_hash, role, workshop_id)
+       VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${USER_COLUMNS}`,
+      [
+        user.name,
+        user.email,
+        user.phone,
+        user.passwordHash,
+        user.role,
+        user.workshopId,
+      ],
+    )
+    .catch(
+      onViolation('one_account_an_email', () =>
+        Refusal.ofField(409, 'email', 'emailTaken'),
+      ),
+    );
+}
+
+export function findUserByEmail(
+  db: Db,
+  email: string,
+): Promise<(User & { passwordHash: string; active: boolean }) | undefined> {
+  return db.first(
+    `SELECT ${USER_COLUMNS}, u.password_hash, u.active FROM users u WHERE u.email = $1`,
+    [email],
+  );
+}
+
+export function findCaller(
+  db: Db,
+  sessionId: string,
+): Promise<Caller | undefined> {
+  return db.first(
+    `SELECT ${USER_COLUMNS}, u.active, s.id AS session_id
+     FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1`,
+    [sessionId],
+  );
+}
+
+export function insertSession(
+  db: Db,
+  userId: string,
+  refreshTokenHash: string,
+  expiresAt: Date,
+): Promise<{ id: string }> {
+  return db.one(
+    `INSERT INTO sessions (user_id, refresh_token_hash, expires_at)
+     VALUES ($1, $2, $3) RETURNING id`,
+    [userId, refreshTokenHash, expiresAt],
+  );
+}
+
+export function extendSession(
+  db: Db,
+  refreshTokenHash: string,
+  now: Date,
+  expiresAt: Date,
+): Promise<Caller | undefined> {
+  return db.first(
+    `UPDATE sessions s SET expires_at = $3 FROM users u
+     WHERE u.id = s.user_id AND s.refresh_token_hash = $1 AND s.expires_at > $2
+     RETURNING ${USER_COLUMNS}, u.active, s.id AS session_id`,
+    [refreshTokenHash, now, expiresAt],
+  );
+}
+
+export async function deleteSession(
+  db: Db,
+  refreshTokenHash: string,
+): Promise<void> {
+  await db.run('DELETE FROM sessions WHERE refresh_token_hash = $1', [
+    refreshTokenHash,
+  ]);
+}

@@ -1,0 +1,107 @@
+import {
+  credentialsSchema,
+  noContentSchema,
+  registrationSchema,
+  renewalSchema,
+  signedInSchema,
+  userSchema,
+  type Credentials,
+  type User,
+} from '@guaya/domain';
+import type { Db } from '../database/db';
+import { Refusal } from '../http/refusal';
+import { throttled } from '../http/throttle';
+import type { App } from '../http/types';
+import { fingerprint } from '../secrets';
+import { hashPassword, passwordMatches } from './passwords';
+import { deleteSession, findUserByEmail, insertUser } from './queries';
+import { openSession, renewSession } from './sessions';
+
+async function checkCredentials(
+  db: Db,
+  { email, password }: Credentials,
+): Promise<User> {
+  const user = await findUserByEmail(db, email);
+  const matches = await passwordMatches(password, user?.passwordHash);
+  if (!user || !matches) {
+    throw new Refusal(401, 'wrongCredentials');
+  }
+  if (!user.active) {
+    throw new Refusal(401, 'deactivated');
+  }
+  return user;
+}
+
+export function accountsRoutes(app: App): void {
+  app.post(
+    '/auth/register',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Create an account',
+        body: registrationSchema,
+        response: { 201: signedInSchema },
+      },
+    },
+    async ({ body }, reply) => {
+      const passwordHash = await hashPassword(body.password);
+      const user = await insertUser(app.db, { ...body, passwordHash });
+      return reply.code(201).send(await openSession(app, user));
+    },
+  );
+
+  app.post(
+    '/auth/login',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Sign in',
+        body: credentialsSchema,
+        response: { 200: signedInSchema },
+      },
+    },
+    async ({ body }) => {
+      const user = await throttled(app, `password ${body.email}`, () =>
+        checkCredentials(app.db, body),
+      );
+      return openSession(app, user);
+    },
+  );
+
+  app.post(
+    '/auth/refresh',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Get a new access token',
+        body: renewalSchema,
+        response: { 200: signedInSchema },
+      },
+    },
+    ({ body }) => renewSession(app, body.refreshToken),
+  );
+
+  app.post(
+    '/auth/logout',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Revoke a refresh token and its access tokens',
+        body: renewalSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async ({ body }, reply) => {
+      await deleteSession(app.db, fingerprint(body.refreshToken));
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/me',
+    {
+      schema: { summary: 'The signed-in user', response: { 200: userSchema } },
+    },
+    async request => request.caller,
+  );
+}

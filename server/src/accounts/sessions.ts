@@ -1,0 +1,75 @@
+import type { SignedIn, User } from '@guaya/domain';
+import type { FastifyRequest } from 'fastify';
+import { randomBytes } from 'node:crypto';
+import { DAY, later } from '../clock';
+import { Refusal } from '../http/refusal';
+import type { App } from '../http/types';
+import { fingerprint } from '../secrets';
+import {
+  extendSession,
+  findCaller,
+  insertSession,
+  type Caller,
+} from './queries';
+
+const IDLE_SESSION_LIFETIME = 90 * DAY;
+
+function signAccessToken(app: App, sessionId: string): string {
+  return app.jwt.sign({ sid: sessionId });
+}
+
+function sessionIdIn(request: FastifyRequest): string {
+  const { jwt } = request.server;
+  try {
+    return jwt.verify<{ sid: string }>(jwt.lookupToken(request)).sid;
+  } catch {
+    throw new Refusal(401, 'notSignedIn');
+  }
+}
+
+function admit(caller: Caller | undefined): Caller {
+  if (!caller) {
+    throw new Refusal(401, 'notSignedIn');
+  }
+  if (!caller.active) {
+    throw new Refusal(401, 'deactivated');
+  }
+  return caller;
+}
+
+/** Reads role and permissions from the database, so a change applies at once. */
+export async function identifyCaller(request: FastifyRequest): Promise<Caller> {
+  return admit(await findCaller(request.server.db, sessionIdIn(request)));
+}
+
+export async function openSession(app: App, user: User): Promise<SignedIn> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const { id } = await insertSession(
+    app.db,
+    user.id,
+    fingerprint(refreshToken),
+    later(app.clock(), IDLE_SESSION_LIFETIME),
+  );
+  return { accessToken: signAccessToken(app, id), refreshToken, user };
+}
+
+/** The refresh token stays the same, so a lost reply signs nobody out. */
+export async function renewSession(
+  app: App,
+  refreshToken: string,
+): Promise<SignedIn> {
+  const now = app.clock();
+  const user = admit(
+    await extendSession(
+      app.db,
+      fingerprint(refreshToken),
+      now,
+      later(now, IDLE_SESSION_LIFETIME),
+    ),
+  );
+  return {
+    accessToken: signAccessToken(app, user.sessionId),
+    refreshToken,
+    user,
+  };
+}

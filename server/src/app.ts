@@ -1,0 +1,60 @@
+import helmet from '@fastify/helmet';
+import jwt from '@fastify/jwt';
+import Fastify from 'fastify';
+import {
+  serializerCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+import type { AdvisorModel } from './advisor/model';
+import type { Clock } from './clock';
+import { databaseOn } from './database/db';
+import { keepHouseHourly } from './housekeeping';
+import { guardRoutes } from './http/access';
+import { answerErrors } from './http/errors';
+import { loggerFor, type LogStream } from './http/logging';
+import { describeRoutes } from './http/openapi';
+import { limitRates } from './http/rateLimits';
+import type { App } from './http/types';
+import { validateWithZod } from './http/validation';
+import { addRoutes } from './routes';
+import type { Settings } from './settings';
+
+export interface AppParts {
+  settings: Settings;
+  pool: Pool;
+  clock: Clock;
+  /** Null when no model is configured. */
+  advisorModel: AdvisorModel | null;
+  /** Where JSON log lines go. Nothing is logged without it. */
+  logStream?: LogStream;
+}
+
+export async function buildApp(parts: AppParts): Promise<App> {
+  const { settings } = parts;
+  const app = Fastify({
+    logger: loggerFor(parts.logStream),
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: 256 * 1024,
+    requestTimeout: 120_000,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.decorate('db', databaseOn(parts.pool));
+  app.decorate('clock', parts.clock);
+  app.setValidatorCompiler(validateWithZod);
+  app.setSerializerCompiler(serializerCompiler);
+  answerErrors(app);
+
+  await app.register(helmet);
+  await app.register(jwt, {
+    secret: settings.TOKEN_SECRET,
+    sign: { expiresIn: '15m' },
+  });
+  guardRoutes(app);
+  await limitRates(app, settings);
+  await describeRoutes(app);
+
+  addRoutes(app, parts.advisorModel);
+  keepHouseHourly(app);
+  return app;
+}

@@ -1,0 +1,32 @@
+import { isAdmitted } from '@guaya/domain';
+import type { FastifyRequest } from 'fastify';
+import { identifyCaller } from '../accounts/sessions';
+import { Refusal } from './refusal';
+import type { App } from './types';
+
+export function isPublic(request: FastifyRequest): boolean {
+  return request.routeOptions.config.access === 'public';
+}
+
+/** Every route needs a token unless its `config.access` says otherwise. */
+export function guardRoutes(app: App): void {
+  app.decorateRequest('caller');
+  app.addHook('onRequest', async request => {
+    if (request.is404 || isPublic(request)) {
+      return;
+    }
+    request.caller = await identifyCaller(request);
+    const { access = 'signedIn' } = request.routeOptions.config;
+    if (!isAdmitted(request.caller, access)) {
+      throw new Refusal(403, 'notPermitted');
+    }
+  });
+}
+
+/** The caller's workshop, by which every workshop query filters. */
+export function workshopIdOf(request: FastifyRequest): string {
+  if (!request.caller.workshopId) {
+    throw new Refusal(403, 'workshopNotSetUp');
+  }
+  return request.caller.workshopId;
+}

@@ -1,0 +1,9 @@
+import { exitWith, serve } from './serve';
+import { readSettings } from './settings';
+
+async function main(): Promise<void> {
+  const settings = readSettings(process.env);
+  await serve({ settings, advisorModel: null, logStream: process.stdout });
+}
+
+main().catch(exitWith);

@@ -1,0 +1,3 @@
+import type { App } from '../http/types';
+
+export function motorcyclesRoutes(_app: App): void {}

@@ -1,0 +1,33 @@
+import type { NoticeKind } from '@guaya/domain';
+import type { Db } from '../database/db';
+
+export interface NewNotice {
+  kind: NoticeKind;
+  appointmentId?: string;
+  inquiryId?: string;
+}
+
+export async function tellUser(
+  db: Db,
+  userId: string,
+  notice: NewNotice,
+): Promise<void> {
+  await db.run(
+    'INSERT INTO notices (user_id, kind, appointment_id, inquiry_id) VALUES ($1, $2, $3, $4)',
+    [userId, notice.kind, notice.appointmentId, notice.inquiryId],
+  );
+}
+
+export async function tellWorkshop(
+  db: Db,
+  workshopId: string,
+  notice: NewNotice,
+): Promise<void> {
+  const admin = await db.first<{ id: string }>(
+    `SELECT id FROM users WHERE workshop_id = $1 AND role = 'admin'`,
+    [workshopId],
+  );
+  if (admin) {
+    await tellUser(db, admin.id, notice);
+  }
+}

@@ -1,0 +1,3 @@
+import type { App } from '../http/types';
+
+export function noticesRoutes(_app: App): void {}

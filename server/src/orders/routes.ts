@@ -1,0 +1,3 @@
+import type { App } from '../http/types';
+
+export function ordersRoutes(_app: App): void {}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+const perMinute = z.coerce.number().int().positive();
+
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z
+      .string('is required')
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    TOKEN_SECRET: z
+      .string('is required')
+      .min(32, 'needs at least 32 characters'),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    // `true`, `false`, or the proxies' addresses separated by commas.
+    TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+    RATE_LIMIT_PER_MINUTE: perMinute.default(600),
+    AUTH_RATE_LIMIT_PER_MINUTE: perMinute.default(120),
+    ADVISOR_URL: z.url({ protocol: /^https?$/ }).optional(),
+    ADVISOR_KEY: z.string().optional(),
+    ADVISOR_MODEL: z.string().optional(),
+  })
+  .refine(settings => !settings.ADVISOR_URL || settings.ADVISOR_MODEL, {
+    path: ['ADVISOR_MODEL'],
+    error: 'is required with ADVISOR_URL',
+  });
+
+export type Settings = z.output<typeof settingsSchema>;
+
+/** Throws one error naming every setting at fault. An empty value is unset. */
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
+  if (!result.success) {
+    const faults = result.error.issues.map(
+      issue => `${issue.path.join('.')}: ${issue.message}`,
+    );
+    throw new Error(`Check the server's settings. ${faults.join('; ')}.`);
+  }
+  return result.data;
+}
