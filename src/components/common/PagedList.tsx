@@ -1,0 +1,70 @@
+import type { PagedRead } from '@hooks/reads';
+import { useIsOnline } from '@hooks/runtime';
+import { useTask } from '@hooks/tasks';
+import { FlashList } from '@shopify/flash-list';
+import { gaps } from '@theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from './layout';
+import { NotLoaded, StaleNotice } from './Loaded';
+import { EmptyState, LoadingState, type EmptyStateProps } from './states';
+
+// The last row scrolls clear of the round add button.
+const END_ROOM = 88;
+
+interface PagedListProps<Item> {
+  read: PagedRead<Item>;
+  renderItem(item: Item, index: number): ReactNode;
+  empty: EmptyStateProps;
+  /** Scrolls with the list, above its rows. */
+  header?: ReactNode;
+}
+
+/** A long list with its loading, empty, failed and offline states. */
+export function PagedList<Item extends { id: string }>({
+  read,
+  renderItem,
+  empty,
+  header,
+}: PagedListProps<Item>): ReactNode {
+  const isOnline = useIsOnline();
+  const refresh = useTask(() => isOnline && read.refetch());
+  return (
+    <FlashList
+      data={read.data}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => (
+        <View style={styles.row}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        <Column gap="cards" style={Boolean(header || read.error) && styles.row}>
+          <StaleNotice read={read} />
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={
+        read.data ? <EmptyState {...empty} /> : <NotLoaded read={read} />
+      }
+      ListFooterComponent={
+        read.hasMore && isOnline && !read.error ? <LoadingState /> : null
+      }
+      onEndReached={read.loadMore}
+      onRefresh={refresh.run}
+      refreshing={refresh.isRunning}
+      // Otherwise a row added at the top stays scrolled out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: gaps.gutter,
+    paddingTop: gaps.tiny,
+    paddingBottom: END_ROOM,
+  },
+  row: { paddingTop: gaps.cards },
+});

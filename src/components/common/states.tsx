@@ -1,0 +1,88 @@
+import { useFaultWords } from '@hooks/words';
+import { asFailure } from '@services/failure';
+import { colors, gaps, type ToneName } from '@theme';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActionButton, type ActionButtonProps } from '../buttons/ActionButton';
+import { AppText } from './AppText';
+import { IconSquare } from './IconSquare';
+
+export interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  /** What to do next. */
+  body: string;
+  action?: ActionButtonProps;
+  tone?: ToneName;
+}
+
+export function LoadingState(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={colors.brand}
+      />
+    </View>
+  );
+}
+
+export function EmptyState({
+  icon,
+  title,
+  body,
+  action,
+  tone,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.state}>
+      <IconSquare icon={icon} tone={tone} size={64} />
+      <AppText variant="heading" centered>
+        {title}
+      </AppText>
+      <AppText color="secondaryText" centered>
+        {body}
+      </AppText>
+      {action && (
+        <View style={styles.action}>
+          <ActionButton {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function FailedState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): unknown;
+}): ReactNode {
+  const { t } = useTranslation();
+  const wordsFor = useFaultWords();
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="danger"
+      title={t('common.loadFailed')}
+      body={wordsFor(asFailure(error))}
+      action={{ label: t('common.retry'), look: 'brand', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    alignItems: 'center',
+    gap: gaps.small,
+    paddingHorizontal: gaps.gutter,
+    paddingVertical: gaps.gutter * 2,
+  },
+  action: { alignSelf: 'stretch', marginTop: gaps.small },
+});

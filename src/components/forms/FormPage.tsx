@@ -1,0 +1,43 @@
+import { useFormikContext } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TitleBarProps } from '../headers/TitleBar';
+import { Page } from '../pages/Page';
+import { ScrollBody } from '../pages/ScrollBody';
+import { Form, type FormProps } from './Form';
+import { FormSubmit, type FormSubmitProps } from './FormSubmit';
+import { LeaveGuard } from './LeaveGuard';
+
+interface FormPageProps<Values, Input>
+  extends FormProps<Values, Input>, TitleBarProps {
+  /** The sticky button, when it is not a plain "Save". */
+  submit?: FormSubmitProps;
+}
+
+function FormLeaveGuard(): ReactNode {
+  const { dirty, isSubmitting } = useFormikContext();
+  return <LeaveGuard isUnsaved={dirty && !isSubmitting} />;
+}
+
+/** A screen that is one form. Navigate away at the end of `onSubmit`. */
+export function FormPage<Values extends object, Input>({
+  schema,
+  initialValues,
+  onSubmit,
+  submit,
+  children,
+  ...titleBar
+}: FormPageProps<Values, Input>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Form schema={schema} initialValues={initialValues} onSubmit={onSubmit}>
+      <Page
+        {...titleBar}
+        footer={<FormSubmit label={t('common.save')} {...submit} />}
+      >
+        <ScrollBody>{children}</ScrollBody>
+      </Page>
+      <FormLeaveGuard />
+    </Form>
+  );
+}

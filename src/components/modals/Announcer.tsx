@@ -1,0 +1,88 @@
+import { AnnounceContext, type Announce } from '@hooks/announcements';
+import { useBarInsets } from '@hooks/insets';
+import {
+  colors,
+  corners,
+  depths,
+  gaps,
+  sizes,
+  tones,
+  type ToneName,
+} from '@theme';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { AppText } from '../common/AppText';
+import { TONE_ICONS } from '../common/Banner';
+import { Column, Row } from '../common/layout';
+
+const SHOWN_MS = {
+  success: 2_500,
+  neutral: 4_000,
+  attention: 5_000,
+  danger: 6_000,
+};
+const FOOTER_ROOM = 88;
+
+interface Announcement {
+  message: string;
+  tone: ToneName;
+}
+
+function AnnouncementCard({ message, tone }: Announcement): ReactNode {
+  const insets = useBarInsets();
+  const Glyph = TONE_ICONS[tone];
+  const bottom =
+    (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0) +
+    insets.bottom +
+    FOOTER_ROOM;
+  return (
+    <Row style={[styles.card, { bottom }]}>
+      <Glyph size={sizes.icon} color={colors[tones[tone].ink]} />
+      <Column fill>
+        <AppText variant="strong">{message}</AppText>
+      </Column>
+    </Row>
+  );
+}
+
+/** Shows what anything inside it says through `useAnnounce`. */
+export function Announcer({ children }: { children: ReactNode }): ReactNode {
+  const [announcement, setAnnouncement] = useState<Announcement | null>(null);
+
+  const announce = useCallback<Announce>((message, tone = 'success') => {
+    setAnnouncement({ message, tone });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (announcement) {
+      const timer = setTimeout(
+        () => setAnnouncement(null),
+        SHOWN_MS[announcement.tone],
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [announcement]);
+
+  return (
+    <AnnounceContext value={announce}>
+      {children}
+      {announcement && <AnnouncementCard {...announcement} />}
+    </AnnounceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...depths.raised,
+    position: 'absolute',
+    left: gaps.gutter,
+    right: gaps.gutter,
+    padding: gaps.gutter,
+    borderRadius: corners.card,
+    borderWidth: 1,
+    borderColor: colors.brandWash,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+});

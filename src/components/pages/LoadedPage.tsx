@@ -1,0 +1,27 @@
+import type { Read } from '@hooks/reads';
+import type { ReactNode } from 'react';
+import { NotLoaded } from '../common/Loaded';
+import { Page } from './Page';
+
+interface LoadedPageProps<Data> {
+  title: string;
+  read: Read<Data>;
+  /** Draws the whole page, such as the `FormPage` that edits the record. */
+  children(data: Data): ReactNode;
+}
+
+/** Holds a screen's place until the record that it is built from has been read. */
+export function LoadedPage<Data>({
+  title,
+  read,
+  children,
+}: LoadedPageProps<Data>): ReactNode {
+  if (read.data !== undefined) {
+    return children(read.data);
+  }
+  return (
+    <Page title={title}>
+      <NotLoaded read={read} />
+    </Page>
+  );
+}

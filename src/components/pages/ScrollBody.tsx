@@ -1,0 +1,40 @@
+import { useIsOnline } from '@hooks/runtime';
+import { useTask } from '@hooks/tasks';
+import { gaps } from '@theme';
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+
+interface ScrollBodyProps {
+  children: ReactNode;
+  /** Pull to refresh. */
+  onRefresh?(): Promise<unknown>;
+}
+
+/** A page's scrolling body: the gutter all round, and a gap between cards. */
+export function ScrollBody({
+  children,
+  onRefresh,
+}: ScrollBodyProps): ReactNode {
+  const isOnline = useIsOnline();
+  const refresh = useTask(() => isOnline && onRefresh?.());
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={refresh.isRunning}
+            onRefresh={refresh.run}
+          />
+        )
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: gaps.cards, padding: gaps.gutter },
+});

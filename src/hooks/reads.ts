@@ -1,0 +1,107 @@
+import type { ListPage } from '@guaya/domain';
+import { useIsFocused } from '@react-navigation/native';
+import type { Call } from '@services/calls';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useRuntime } from './runtime';
+
+/** How often the open app asks the server what is new. */
+export const POLL_MS = 20_000;
+
+/** Something being read. `Loaded` and `PagedList` draw its states. */
+export interface Read<Data> {
+  /** Undefined until there is an answer, fresh or cached. */
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+export interface PagedRead<Item> extends Read<Item[]> {
+  hasMore: boolean;
+  loadMore(): void;
+}
+
+export interface ReadOptions {
+  enabled?: boolean;
+  /** Not stored on the phone: searches, free slots, pictures. */
+  transient?: boolean;
+  /** Shows the last answer while the next loads, for search as you type. */
+  keepPrevious?: boolean;
+  /** Milliseconds an answer counts as fresh; `static` never reads it again. */
+  staleTime?: number | 'static';
+}
+
+function useQueryOptions(
+  call: Call,
+  { transient, keepPrevious, ...rest }: ReadOptions,
+) {
+  return {
+    queryKey: [call.path, call.params],
+    // A screen that is covered neither redraws nor refetches until it is back.
+    subscribed: useIsFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    meta: { transient },
+    ...rest,
+  };
+}
+
+function toRead<Data>({
+  data,
+  error,
+  refetch,
+}: UseQueryResult<Data>): Read<Data> {
+  return { data, error, refetch: () => refetch() };
+}
+
+/** Reads one answer: at once from the cache, then fresh from the server. */
+export function useRead<Answer>(
+  call: Call<Answer>,
+  options: ReadOptions = {},
+): Read<Answer> {
+  const { client } = useRuntime();
+  return toRead(
+    useQuery<Answer>({
+      ...useQueryOptions(call, options),
+      queryFn: () => client.send(call),
+    }),
+  );
+}
+
+function allItems<Item>({ pages }: InfiniteData<ListPage<Item>>): Item[] {
+  return pages.flatMap(page => page.items);
+}
+
+/** Reads a list a page at a time. */
+export function usePages<Item>(
+  call: Call<ListPage<Item>>,
+  options: ReadOptions = {},
+): PagedRead<Item> {
+  const { client } = useRuntime();
+  const { queryKey, ...shared } = useQueryOptions(call, options);
+  const query = useInfiniteQuery({
+    ...shared,
+    queryKey: [...queryKey, 'pages'],
+    queryFn: ({ pageParam }) =>
+      client.send<ListPage<Item>>({
+        ...call,
+        params: { ...call.params, cursor: pageParam || undefined },
+      }),
+    initialPageParam: '',
+    getNextPageParam: (page: ListPage<Item>) => page.nextCursor,
+    select: allItems<Item>,
+  });
+  return {
+    ...toRead<Item[]>(query),
+    hasMore: query.hasNextPage,
+    loadMore() {
+      if (query.hasNextPage) {
+        query.fetchNextPage({ cancelRefetch: false });
+      }
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { dateWords, type DateWords } from '@i18n/dates';
+import { languageFor, type Language } from '@i18n/languages';
+import type { Fault } from '@services/failure';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function useLanguage(): Language {
+  return languageFor(useTranslation().i18n.language);
+}
+
+export function useDateWords(): DateWords {
+  const language = useLanguage();
+  return useMemo(() => dateWords(language), [language]);
+}
+
+/** Words an error from its code, in the user's language. */
+export function useFaultWords(): (fault: Fault) => string {
+  const { t } = useTranslation();
+  return useCallback(
+    ({ code, details }) => t(`errors.${code}`, { replace: details }),
+    [t],
+  );
+}

@@ -1,0 +1,3 @@
+export const appointments = {};
+
+export const appointmentsErrors = {};

@@ -1,0 +1,91 @@
+export const common = {
+  back: 'Volver',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  done: 'Listo',
+  save: 'Guardar',
+  saved: 'Guardado',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  clear: 'Borrar',
+  retry: 'Reintentar',
+  loading: 'Cargando',
+  optional: '{{label}} (opcional)',
+  chooseDay: 'Elegir fecha',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
+  call: 'Llamar',
+  whatsApp: 'WhatsApp',
+  cannotOpen: 'No se pudo abrir. El número es {{number}}.',
+  openSettings: 'Abrir ajustes',
+  plate: 'Placa {{plate}}',
+  waitingCount: '{{label}}, {{count}} por atender',
+  loadFailed: 'No se pudo cargar',
+  notRefreshed: 'No se pudo actualizar. Ves lo último que se guardó.',
+  offline: 'Sin conexión',
+  offlineBanner: 'Sin conexión. Las listas son de solo lectura.',
+  offlineNoData:
+    'Esto aún no está en el teléfono. Aparecerá cuando vuelva la señal.',
+  needsConnection: 'Necesitas conexión para hacer esto.',
+  checkFields: 'Revisa los campos marcados.',
+  discardTitle: '¿Salir sin guardar?',
+  discardBody: 'Se perderá lo que escribiste.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
+  crashTitle: 'Algo salió mal',
+  crashBody: 'Lo que ya habías guardado está a salvo.',
+};
+
+export const tabs = {
+  Garage: 'Mis motos',
+  Directory: 'Talleres',
+  MyAppointments: 'Citas',
+  Advisor: 'Asesor',
+  WorkshopHome: 'Inicio',
+  CustomerBook: 'Clientes',
+  Agenda: 'Agenda',
+  Orders: 'Órdenes',
+  Inventory: 'Inventario',
+  More: 'Menú',
+};
+
+export const commonErrors = {
+  required: 'Falta este dato.',
+  invalid: 'Este dato no es válido.',
+  tooLong: 'Es demasiado largo. Acórtalo.',
+  tooMany: 'Son demasiados.',
+  tooLarge: 'El número es demasiado grande.',
+  tooSmall: 'El número es demasiado pequeño.',
+  oddCharacters:
+    'Tiene caracteres que no se pueden guardar. Escríbelo de nuevo.',
+  notANumber: 'Escribe un número.',
+  notWhole: 'Escribe un número entero, como 12.600.',
+  tooManyDecimals: 'Usa máximo tres decimales.',
+  dayInvalid: 'La fecha no es válida.',
+  emailInvalid: 'Escribe un correo como nombre@ejemplo.com.',
+  plateInvalid: 'Escribe una placa como ABC12D o ABC123.',
+  phoneInvalid: 'Escribe un celular o fijo de Colombia, con sus 10 dígitos.',
+  phoneNeedsAreaCode:
+    'Ponle antes el indicativo: 601 en Bogotá, 604 en Medellín.',
+  yearInvalid: 'Escribe el año con cuatro cifras, como 2022.',
+
+  malformed: 'Hay datos que no son válidos.',
+  notSignedIn: 'Inicia sesión de nuevo para continuar.',
+  notPermitted: 'No tienes permiso para hacer esto.',
+  notFound: 'Esto no existe o ya no está disponible.',
+  staleVersion:
+    'Alguien más lo cambió primero, así que tu cambio no se aplicó.',
+  idTaken: 'Este registro ya existe.',
+  alreadyApplied: 'Este cambio ya estaba guardado.',
+  bodyTooLarge: 'Es demasiado grande para enviarlo.',
+  tooManyRequests:
+    'Demasiadas solicitudes. Espera un minuto e inténtalo de nuevo.',
+  tooManyAttempts:
+    'Demasiados intentos fallidos. Espera 15 minutos e inténtalo de nuevo.',
+  unavailable:
+    'El servidor no está disponible en este momento. Inténtalo de nuevo.',
+  unexpected: 'Algo salió mal. Inténtalo de nuevo.',
+  unreachable:
+    'No pudimos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
+  timedOut: 'El servidor tardó demasiado en responder. Inténtalo de nuevo.',
+};

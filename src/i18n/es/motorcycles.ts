@@ -1,0 +1,3 @@
+export const motorcycles = {};
+
+export const motorcyclesErrors = {};

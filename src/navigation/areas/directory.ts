@@ -1,0 +1,14 @@
+import { WorkshopListingScreen } from '@screens/directory/WorkshopListingScreen';
+import type { ScreenEntry } from '../types';
+
+export type DirectoryRoutes = {
+  WorkshopListing: { workshopId: string };
+};
+
+export const directoryScreens: ScreenEntry[] = [
+  {
+    name: 'WorkshopListing',
+    component: WorkshopListingScreen,
+    access: 'owner',
+  },
+];

@@ -1,0 +1,28 @@
+import { FindCustomerScreen } from '@screens/search/FindCustomerScreen';
+import { MotorcycleTagScreen } from '@screens/search/MotorcycleTagScreen';
+import { ScanPlateScreen } from '@screens/search/ScanPlateScreen';
+import { ScanTagScreen } from '@screens/search/ScanTagScreen';
+import type { AfterPicking, PickedCustomer } from '../picking';
+import type { ScreenEntry } from '../types';
+
+export type SearchRoutes = {
+  FindCustomer: { next: AfterPicking };
+  ScanPlate: { next: AfterPicking };
+  ScanTag: { next: AfterPicking };
+  MotorcycleTag: Required<PickedCustomer>;
+};
+
+export const searchScreens: ScreenEntry[] = [
+  {
+    name: 'FindCustomer',
+    component: FindCustomerScreen,
+    access: 'canCreateOrders',
+  },
+  { name: 'ScanPlate', component: ScanPlateScreen, access: 'canCreateOrders' },
+  { name: 'ScanTag', component: ScanTagScreen, access: 'canCreateOrders' },
+  {
+    name: 'MotorcycleTag',
+    component: MotorcycleTagScreen,
+    access: 'canCreateOrders',
+  },
+];

@@ -1,0 +1,18 @@
+import { JoinWorkshopScreen } from '@screens/team/JoinWorkshopScreen';
+import { TeamScreen } from '@screens/team/TeamScreen';
+import type { ScreenEntry } from '../types';
+
+export type TeamRoutes = {
+  JoinWorkshop: undefined;
+  Team: undefined;
+};
+
+export const teamScreens: ScreenEntry[] = [
+  {
+    name: 'JoinWorkshop',
+    component: JoinWorkshopScreen,
+    access: 'signedOut',
+    isForm: true,
+  },
+  { name: 'Team', component: TeamScreen, access: 'admin' },
+];

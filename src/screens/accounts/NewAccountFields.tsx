@@ -1,0 +1,61 @@
+import { FormText, FormTick, ItemRow, Panel } from '@components';
+import type { NewAccount } from '@guaya/domain';
+import { useNavigation } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export const BLANK_ACCOUNT: NewAccount = {
+  name: '',
+  email: '',
+  phone: '',
+  password: '',
+  acceptsPrivacyPolicy: false,
+};
+
+export function NewAccountFields(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Panel>
+        <FormText
+          name="name"
+          kind="name"
+          autoComplete="name"
+          label={t('accounts.name')}
+          next="email"
+        />
+        <FormText
+          name="email"
+          kind="email"
+          autoComplete="email"
+          label={t('accounts.email')}
+          next="phone"
+        />
+        <FormText
+          name="phone"
+          kind="phone"
+          autoComplete="tel"
+          label={t('accounts.phone')}
+          next="password"
+        />
+        <FormText
+          name="password"
+          kind="password"
+          autoComplete="new-password"
+          label={t('accounts.password')}
+          hint={t('accounts.passwordHint')}
+        />
+      </Panel>
+      <Panel>
+        <FormTick name="acceptsPrivacyPolicy" label={t('accounts.consent')} />
+        <ItemRow
+          icon={ShieldCheck}
+          title={t('accounts.readPrivacy')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { ActionButton, Banner, ItemRow, Panel, RowGroup } from '@components';
+import { useStoreState } from '@hooks/runtime';
+import { useFaultWords } from '@hooks/words';
+import type { RouteProps } from '@navigation/types';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BrandPage } from './BrandPage';
+
+export function WelcomeScreen({
+  navigation,
+}: RouteProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation();
+  const wordsFor = useFaultWords();
+  const endedBecause = useStoreState(state => state.account.endedBecause);
+  return (
+    <BrandPage subtitle={t('accounts.tagline')}>
+      <Panel>
+        {endedBecause && (
+          <Banner tone="attention" message={wordsFor({ code: endedBecause })} />
+        )}
+        <ActionButton
+          label={t('accounts.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+        <ActionButton
+          look="outline"
+          label={t('accounts.createAccount')}
+          onPress={() => navigation.navigate('CreateAccount')}
+        />
+      </Panel>
+      <RowGroup>
+        <ItemRow
+          icon={KeyRound}
+          title={t('accounts.haveInvite')}
+          caption={t('accounts.haveInviteCaption')}
+          onPress={() => navigation.navigate('JoinWorkshop')}
+        />
+        <ItemRow
+          icon={Siren}
+          tone="danger"
+          title={t('accounts.emergency')}
+          caption={t('accounts.emergencyCaption')}
+          onPress={() => navigation.navigate('Emergency')}
+        />
+        <ItemRow
+          icon={BookOpen}
+          tone="attention"
+          title={t('accounts.guides')}
+          caption={t('accounts.guidesCaption')}
+          onPress={() => navigation.navigate('Guides')}
+        />
+      </RowGroup>
+    </BrandPage>
+  );
+}

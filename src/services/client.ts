@@ -1,0 +1,121 @@
+import type { Device } from '@device/types';
+import axios, { type AxiosInstance } from 'axios';
+import { accountCalls } from './accounts.service';
+import type { Call } from './calls';
+import { asFailure, type Failure } from './failure';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface ClientEvents {
+  onRenewed(tokens: Tokens): Promise<void>;
+  /** The server refused the refresh token. Nothing else ends a sign-in. */
+  onSignInRefused(failure: Failure): Promise<void>;
+  onNotPermitted(): void;
+}
+
+export class ServerClient {
+  tokens: Tokens | null = null;
+
+  private readonly http: AxiosInstance;
+  private renewal: Promise<void> | null = null;
+  private callsUnderWay = new AbortController();
+
+  constructor(
+    apiUrl: string,
+    private readonly device: Device,
+    private readonly events: ClientEvents,
+  ) {
+    this.http = axios.create({
+      baseURL: apiUrl,
+      adapter: device.http,
+      transitional: { clarifyTimeoutError: true },
+    });
+  }
+
+  /** Rejects with a `Failure`. An expired access token is renewed on the way. */
+  async send<Answer>(
+    call: Call<Answer>,
+    idempotencyKey?: string,
+  ): Promise<Answer> {
+    const tokens = this.tokens;
+    try {
+      return await this.attempt(call, idempotencyKey);
+    } catch (error) {
+      if (!tokens || asFailure(error).status !== 401) {
+        throw error;
+      }
+      this.renewal ??= this.renew(tokens).finally(() => (this.renewal = null));
+      await this.renewal;
+      return this.attempt(call, idempotencyKey);
+    }
+  }
+
+  /** Keeps late answers from refilling a cache that has just been wiped. */
+  abortAll(): void {
+    this.callsUnderWay.abort();
+    this.callsUnderWay = new AbortController();
+  }
+
+  private async renew({ refreshToken }: Tokens): Promise<void> {
+    try {
+      const { accessToken } = await this.attempt(
+        accountCalls.renew(refreshToken),
+      );
+      await this.events.onRenewed({ accessToken, refreshToken });
+    } catch (error) {
+      const failure = asFailure(error);
+      if (failure.status === 401) {
+        await this.events.onSignInRefused(failure);
+      }
+      throw failure;
+    }
+  }
+
+  private async attempt<Answer>(
+    call: Call<Answer>,
+    idempotencyKey?: string,
+  ): Promise<Answer> {
+    try {
+      const { data } = await this.http.request<Answer>({
+        method: call.method,
+        url: call.path,
+        params: call.params,
+        signal: this.callsUnderWay.signal,
+        headers: {
+          Authorization: this.tokens && `Bearer ${this.tokens.accessToken}`,
+          'Idempotency-Key': idempotencyKey,
+          ...(call.file && { 'Content-Type': 'multipart/form-data' }),
+        },
+        data: await this.bodyOf(call),
+        responseType: call.binary ? 'arraybuffer' : 'json',
+        timeout: call.file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      });
+      return data;
+    } catch (error) {
+      const failure = asFailure(error);
+      if (failure.status === 403) {
+        this.events.onNotPermitted();
+      }
+      throw failure;
+    }
+  }
+
+  /** A phone's FormData can be sent only once, so each try builds its own. */
+  private async bodyOf({ body, file }: Call): Promise<object | undefined> {
+    if (!file) {
+      return body;
+    }
+    const form = new FormData();
+    for (const [field, value] of Object.entries(body ?? {})) {
+      form.append(field, value);
+    }
+    await this.device.files.appendToForm(form, 'file', file);
+    return form;
+  }
+}

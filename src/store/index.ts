@@ -1,0 +1,13 @@
+import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
+import { accountSlice } from './account.slice';
+import { outboxSlice } from './outbox.slice';
+import { preferencesSlice } from './preferences.slice';
+
+const reducer = combineSlices(accountSlice, outboxSlice, preferencesSlice);
+
+export type StoreState = ReturnType<typeof reducer>;
+export type AppStore = Store<StoreState>;
+
+export function createAppStore(): AppStore {
+  return configureStore({ reducer });
+}
