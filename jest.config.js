@@ -1,0 +1,50 @@
+const preset = require('@react-native/jest-preset');
+
+const shippedAsModules = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+function phone(platform, folders) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    testMatch: folders.map(folder => `<rootDir>/test/${folder}/**/*.test.js`),
+    haste: { ...preset.haste, defaultPlatform: platform },
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!(${shippedAsModules.join('|')})/)`,
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
+  };
+}
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  testTimeout: 90_000,
+  // Each worker holds database connections, of which PostgreSQL allows 100.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
+  workerIdleMemoryLimit: '1GB',
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{domain,server}/**/*.test.js'],
+    },
+    phone('android', ['app', 'acceptance']),
+    phone('ios', ['acceptance']),
+  ],
+};
