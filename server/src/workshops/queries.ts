@@ -1,0 +1,73 @@
+import type { Workshop, WorkshopProfile } from '@guaya/domain';
+import type { Db } from '../database/db';
+
+const WORKSHOP_COLUMNS = `
+  id, name, address, city, lat, lon, phone, services, hours, listed,
+  opens_on_holidays, closed_dates, logo_key, signature_key, version`;
+
+function profileValues(profile: WorkshopProfile): unknown[] {
+  return [
+    profile.name,
+    profile.address,
+    profile.city,
+    profile.lat,
+    profile.lon,
+    profile.phone,
+    profile.services,
+    profile.hours,
+    profile.listed,
+  ];
+}
+
+export function getWorkshop(db: Db, id: string): Promise<Workshop> {
+  return db.one(
+    `SELECT ${WORKSHOP_COLUMNS} FROM workshops WHERE id = $1 AND closed_at IS NULL`,
+    [id],
+  );
+}
+
+/** Locks the admin too, so that two first saves at once make one workshop. */
+export async function lockWorkshopOfAdmin(
+  db: Db,
+  adminId: string,
+): Promise<Workshop | undefined> {
+  const { workshopId } = await db.one<{ workshopId: string | null }>(
+    'SELECT workshop_id FROM users WHERE id = $1 FOR NO KEY UPDATE',
+    [adminId],
+  );
+  return db.first(
+    `SELECT ${WORKSHOP_COLUMNS} FROM workshops WHERE id = $1 FOR NO KEY UPDATE`,
+    [workshopId],
+  );
+}
+
+export async function insertWorkshop(
+  db: Db,
+  adminId: string,
+  profile: WorkshopProfile,
+): Promise<Workshop> {
+  const workshop = await db.one<Workshop>(
+    `INSERT INTO workshops (name, address, city, lat, lon, phone, services, hours, listed)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING ${WORKSHOP_COLUMNS}`,
+    profileValues(profile),
+  );
+  await db.run('UPDATE users SET workshop_id = $2 WHERE id = $1', [
+    adminId,
+    workshop.id,
+  ]);
+  return workshop;
+}
+
+export function updateWorkshop(
+  db: Db,
+  id: string,
+  profile: WorkshopProfile,
+): Promise<Workshop> {
+  return db.one(
+    `UPDATE workshops
+     SET name = $2, address = $3, city = $4, lat = $5, lon = $6, phone = $7,
+         services = $8, hours = $9, listed = $10, version = version + 1
+     WHERE id = $1 RETURNING ${WORKSHOP_COLUMNS}`,
+    [id, ...profileValues(profile)],
+  );
+}
