@@ -1,1 +1,4 @@
 export * from './errors';
+export * from './inputs';
+export * from './records';
+export * from './rules';

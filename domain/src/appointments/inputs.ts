@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import {
+  daySchema,
+  idSchema,
+  instantSchema,
+  orNull,
+  pageQuerySchema,
+  requiredText,
+} from '../common';
+
+const reasonSchema = requiredText(500);
+const chosenTimeSchema = z.string().min(1, 'timeNotChosen').pipe(instantSchema);
+
+export const appointmentRequestSchema = z.object({
+  id: idSchema.optional(),
+  workshopId: idSchema,
+  motorcycleId: z.string().min(1, 'motorcycleNotChosen').pipe(idSchema),
+  start: chosenTimeSchema,
+  reason: reasonSchema,
+});
+export type AppointmentRequest = z.output<typeof appointmentRequestSchema>;
+
+export const counterBookingSchema = z.object({
+  id: idSchema.optional(),
+  customerId: idSchema,
+  /** One of that customer's motorcycles. */
+  motorcycleId: orNull(idSchema),
+  start: chosenTimeSchema,
+  reason: reasonSchema,
+});
+export type CounterBooking = z.output<typeof counterBookingSchema>;
+
+export const appointmentDeclineSchema = z.object({ reason: reasonSchema });
+
+export const appointmentCancelSchema = z.object({
+  reason: orNull(reasonSchema),
+});
+
+export const rescheduleSchema = z.object({
+  start: chosenTimeSchema,
+  /** Agreed by phone: sets the time at once instead of proposing it. */
+  agreed: z.boolean().default(false),
+});
+export type Reschedule = z.output<typeof rescheduleSchema>;
+
+/** Names the time, so that nobody answers a proposal that they have not seen. */
+export const proposalAnswerSchema = z.object({ start: instantSchema });
+
+export const ownerFilingSchema = z.object({
+  /** The lookalike who is the same person, or null for none of them. */
+  customerId: orNull(idSchema),
+  /** Passes the motorcycle on if another customer has its plate. */
+  changedHands: z.boolean().default(false),
+});
+export type OwnerFiling = z.output<typeof ownerFilingSchema>;
+
+export const appointmentQuerySchema = pageQuerySchema.extend({
+  view: z
+    .enum(['upcoming', 'past', 'waiting', 'proposed', 'expired'])
+    .optional(),
+  /** Those confirmed or done on this day. */
+  day: daySchema.optional(),
+  customerId: idSchema.optional(),
+});
+export type AppointmentQuery = z.output<typeof appointmentQuerySchema>;
+export type AppointmentView = NonNullable<AppointmentQuery['view']>;

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+const personSchema = z.object({ name: z.string(), phone: z.string() });
+export type AppointmentPerson = z.output<typeof personSchema>;
+
+const motorcycleSchema = z.object({
+  plate: z.string(),
+  brand: z.string(),
+  model: z.string(),
+});
+export type AppointmentMotorcycle = z.output<typeof motorcycleSchema>;
+
+export const appointmentSchema = z.object({
+  id: z.string(),
+  workshopId: z.string(),
+  ownerUserId: z.string().nullable(),
+  /** The owner's own motorcycle. */
+  motorcycleId: z.string().nullable(),
+  start: z.string(),
+  reason: z.string(),
+  status: z.enum(['requested', 'confirmed', 'declined', 'done', 'cancelled']),
+  /** Another time, which the owner has yet to answer. */
+  proposedStart: z.string().nullable(),
+  cancellation: z.enum(['byOwner', 'byWorkshop', 'noShow']).nullable(),
+  /** Why it was declined or cancelled. */
+  closingReason: z.string().nullable(),
+  /** Someone else now holds the time that was requested or proposed. */
+  isTimeTaken: z.boolean(),
+  workshop: z.object({
+    name: z.string(),
+    address: z.string(),
+    city: z.string(),
+    phone: z.string(),
+  }),
+  /** Null once deleted, or when none was named at the counter. */
+  motorcycle: motorcycleSchema.nullable(),
+  /** Null once their data has been erased. */
+  person: personSchema.nullable(),
+  /** Where it is filed in the book. Always null for the owner. */
+  customerId: z.string().nullable(),
+  customerMotorcycleId: z.string().nullable(),
+  /** How many other requests wait for the same time. Always 0 for the owner. */
+  rivals: z.number(),
+});
+export type Appointment = z.output<typeof appointmentSchema>;
+export type AppointmentStatus = Appointment['status'];
+
+const lookalikeSchema = personSchema.extend({
+  id: z.string(),
+  motorcycles: z.array(motorcycleSchema),
+});
+/** A customer who has the owner's plate or phone. */
+export type OwnerLookalike = z.output<typeof lookalikeSchema>;
+
+/** The owner gets no lookalikes and no order. */
+export const appointmentDetailSchema = appointmentSchema.extend({
+  /** Not empty while the admin has to say whether the owner is one of them. */
+  lookalikes: z.array(lookalikeSchema),
+  orderId: z.string().nullable(),
+});
+export type AppointmentDetail = z.output<typeof appointmentDetailSchema>;
