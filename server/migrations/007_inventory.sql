@@ -1,3 +1,8 @@
+-- Lower case without accents, so that "BUJIA" finds "Bujía".
+CREATE FUNCTION inventory_fold(words text) RETURNS text
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN lower(regexp_replace(normalize(words, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "C");
+
 CREATE TABLE suppliers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   workshop_id uuid NOT NULL REFERENCES workshops,
@@ -5,13 +10,15 @@ CREATE TABLE suppliers (
   phone text,
   contact text,
   version integer NOT NULL DEFAULT 1,
-  UNIQUE (workshop_id, id)
+  search_text text COLLATE "C" GENERATED ALWAYS AS (inventory_fold(name)) STORED,
+  UNIQUE (workshop_id, id),
+  CONSTRAINT one_supplier_a_name UNIQUE (workshop_id, search_text)
 );
 
 CREATE TABLE inventory_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   workshop_id uuid NOT NULL REFERENCES workshops,
-  sku text,
+  sku text COLLATE "C",
   name text NOT NULL,
   qty numeric(12, 3) NOT NULL DEFAULT 0 CONSTRAINT stock_not_negative CHECK (qty >= 0),
   min_qty numeric(12, 3) NOT NULL DEFAULT 0,
@@ -19,8 +26,12 @@ CREATE TABLE inventory_items (
   price bigint NOT NULL DEFAULT 0,
   supplier_id uuid,
   version integer NOT NULL DEFAULT 1,
-  CONSTRAINT one_sku_a_workshop UNIQUE (workshop_id, sku),
+  -- What lists sort by and searches look in.
+  search_text text COLLATE "C"
+    GENERATED ALWAYS AS (inventory_fold(name || coalesce(' ' || sku, ''))) STORED,
   CONSTRAINT own_supplier FOREIGN KEY (workshop_id, supplier_id)
     REFERENCES suppliers (workshop_id, id)
 );
-CREATE INDEX low_stock ON inventory_items (workshop_id) WHERE qty <= min_qty;
+CREATE UNIQUE INDEX one_sku_a_workshop ON inventory_items (workshop_id, lower(sku));
+CREATE INDEX ON inventory_items (workshop_id, search_text, id);
+CREATE INDEX low_stock ON inventory_items (workshop_id, search_text, id) WHERE qty <= min_qty;

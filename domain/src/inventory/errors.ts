@@ -1,1 +1,4 @@
-export const inventoryErrors = {};
+export const inventoryErrors = {
+  skuTaken: 'Another item already has this SKU.',
+  supplierNameTaken: 'You already have a supplier with this name.',
+};

@@ -1,1 +1,3 @@
 export * from './errors';
+export * from './items';
+export * from './suppliers';

@@ -1,3 +1,8 @@
 import type { App } from '../http/types';
+import { itemRoutes } from './itemRoutes';
+import { supplierRoutes } from './supplierRoutes';
 
-export function inventoryRoutes(_app: App): void {}
+export function inventoryRoutes(app: App): void {
+  itemRoutes(app);
+  supplierRoutes(app);
+}

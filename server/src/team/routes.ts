@@ -1,3 +1,116 @@
+import {
+  idParamsSchema,
+  inviteAcceptanceSchema,
+  inviteSchema,
+  listPageOf,
+  memberSchema,
+  pageQuerySchema,
+  permissionsSchema,
+  signedInSchema,
+} from '@guaya/domain';
+import { z } from 'zod';
+import { openSession } from '../accounts/sessions';
+import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
+import { write } from '../http/writes';
+import { acceptInvite, createInvite } from './invites';
+import { getMember, listMembers, setActive, setPermissions } from './queries';
 
-export function teamRoutes(_app: App): void {}
+export function teamRoutes(app: App): void {
+  app.post(
+    '/team/invites',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Make a single-use code for a mechanic to join with',
+        response: { 201: inviteSchema },
+      },
+    },
+    async (request, reply) => {
+      const invite = await write(request, db =>
+        createInvite(db, workshopIdOf(request), app.clock()),
+      );
+      return reply.code(201).send(invite);
+    },
+  );
+
+  app.post(
+    '/auth/invite/accept',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Join a workshop as a mechanic',
+        body: inviteAcceptanceSchema,
+        response: { 201: signedInSchema },
+      },
+    },
+    async ({ ip, body }, reply) => {
+      const user = await acceptInvite(app, ip, body);
+      return reply.code(201).send(await openSession(app, user));
+    },
+  );
+
+  app.get(
+    '/team',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'The workshop’s mechanics, active ones first',
+        querystring: pageQuerySchema,
+        response: { 200: listPageOf(memberSchema) },
+      },
+    },
+    request => listMembers(app.db, workshopIdOf(request), request.query),
+  );
+
+  app.get(
+    '/team/:id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'One mechanic',
+        params: idParamsSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    request => getMember(app.db, workshopIdOf(request), request.params.id),
+  );
+
+  app.put(
+    '/team/:id/permissions',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Set what a mechanic may do',
+        params: idParamsSchema,
+        body: permissionsSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    request => {
+      const { params, body } = request;
+      return write(request, db =>
+        setPermissions(db, workshopIdOf(request), params.id, body),
+      );
+    },
+  );
+
+  app.put(
+    '/team/:id/active',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Deactivate or reactivate a mechanic',
+        params: idParamsSchema,
+        body: z.object({ active: z.boolean() }),
+        response: { 200: memberSchema },
+      },
+    },
+    request => {
+      const { params, body } = request;
+      return write(request, db =>
+        setActive(db, workshopIdOf(request), params.id, body.active),
+      );
+    },
+  );
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { newAccountSchema, userSchema } from '../accounts';
+import { codeSchema } from '../common';
+
+/** A mechanic, as their workshop's admin sees them. */
+export const memberSchema = userSchema
+  .pick({ id: true, name: true, email: true, phone: true, permissions: true })
+  .extend({ active: z.boolean() });
+export type Member = z.output<typeof memberSchema>;
+
+export const inviteSchema = z.object({
+  code: z.string(),
+  expiresAt: z.string(),
+});
+export type Invite = z.output<typeof inviteSchema>;
+
+export const inviteAcceptanceSchema = newAccountSchema.extend({
+  code: codeSchema,
+});
+export type InviteAcceptance = z.output<typeof inviteAcceptanceSchema>;

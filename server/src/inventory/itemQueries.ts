@@ -1,0 +1,126 @@
+import {
+  anyText,
+  idSchema,
+  type InventoryItem,
+  type InventoryQuery,
+  type ItemEdit,
+  type ItemFields,
+  type ListPage,
+} from '@guaya/domain';
+import { z } from 'zod';
+import type { Db } from '../database/db';
+import { violates } from '../database/failures';
+import { readCursor, toListPage } from '../http/paging';
+import { Refusal } from '../http/refusal';
+import { checkVersion } from '../http/writes';
+
+const ITEM_COLUMNS = `
+  i.id, i.sku, i.name, i.qty, i.min_qty, i.cost, i.price, i.supplier_id, i.version,
+  i.qty <= i.min_qty AS low,
+  (SELECT name FROM suppliers WHERE id = i.supplier_id) AS supplier_name`;
+
+const ONE_ITEM = `SELECT ${ITEM_COLUMNS} FROM inventory_items i WHERE i.workshop_id = $1 AND i.id = $2`;
+
+const sortKeySchema = z.tuple([anyText(1000), idSchema]);
+const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'];
+
+export async function listItems(
+  db: Db,
+  workshopId: string,
+  { q, low, limit, cursor }: InventoryQuery,
+): Promise<ListPage<InventoryItem>> {
+  const patterns = q
+    .split(/\s+/)
+    .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const rows = await db.all<InventoryItem & { searchText: string }>(
+    `SELECT ${ITEM_COLUMNS}, i.search_text FROM inventory_items i
+     WHERE workshop_id = $1 ${low ? 'AND qty <= min_qty' : ''}
+       AND search_text LIKE ALL (ARRAY(SELECT inventory_fold(unnest($2::text[]))))
+       AND (search_text, id) > ($4, $5)
+     ORDER BY search_text, id LIMIT $3`,
+    [
+      workshopId,
+      patterns,
+      limit + 1,
+      ...(readCursor(cursor, sortKeySchema) ?? BEFORE_ALL),
+    ],
+  );
+  return toListPage(rows, limit, last => [last.searchText, last.id]);
+}
+
+export function findItem(
+  db: Db,
+  workshopId: string,
+  id: string,
+): Promise<InventoryItem | undefined> {
+  return db.first(ONE_ITEM, [workshopId, id]);
+}
+
+export function getItem(
+  db: Db,
+  workshopId: string,
+  id: string,
+): Promise<InventoryItem> {
+  return db.one(ONE_ITEM, [workshopId, id]);
+}
+
+function valuesOf(item: ItemFields): unknown[] {
+  const { sku, name, qty, minQty, cost, price, supplierId } = item;
+  return [sku, name, qty, minQty, cost, price, supplierId];
+}
+
+function refuseOnField(error: unknown): never {
+  if (violates(error, 'one_sku_a_workshop')) {
+    throw Refusal.ofField(409, 'sku', 'skuTaken');
+  }
+  if (violates(error, 'own_supplier')) {
+    throw Refusal.ofField(404, 'supplierId', 'notFound');
+  }
+  throw error;
+}
+
+export async function insertItem(
+  db: Db,
+  workshopId: string,
+  id: string,
+  item: ItemFields,
+): Promise<void> {
+  await db
+    .run(
+      `INSERT INTO inventory_items (workshop_id, id, sku, name, qty, min_qty, cost, price, supplier_id)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+      [workshopId, id, ...valuesOf(item)],
+    )
+    .catch(refuseOnField);
+}
+
+export async function updateItem(
+  db: Db,
+  workshopId: string,
+  id: string,
+  edit: ItemEdit,
+): Promise<InventoryItem> {
+  checkVersion(
+    await db.one(`${ONE_ITEM} FOR NO KEY UPDATE`, [workshopId, id]),
+    edit.version,
+  );
+  return db
+    .one<InventoryItem>(
+      `UPDATE inventory_items i SET sku = $2, name = $3, qty = $4, min_qty = $5, cost = $6,
+         price = $7, supplier_id = $8, version = version + 1
+       WHERE id = $1 RETURNING ${ITEM_COLUMNS}`,
+      [id, ...valuesOf(edit)],
+    )
+    .catch(refuseOnField);
+}
+
+export async function deleteItem(
+  db: Db,
+  workshopId: string,
+  id: string,
+): Promise<void> {
+  await db.one(
+    'DELETE FROM inventory_items WHERE workshop_id = $1 AND id = $2 RETURNING id',
+    [workshopId, id],
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  anyText,
+  idSchema,
+  type ListPage,
+  type Member,
+  type PageQuery,
+  type Permissions,
+} from '@guaya/domain';
+import { z } from 'zod';
+import { USER_COLUMNS } from '../accounts/queries';
+import type { Db } from '../database/db';
+import { readCursor, toListPage } from '../http/paging';
+
+const MEMBER_COLUMNS = `${USER_COLUMNS}, u.active`;
+const IN_TEAM = `u.workshop_id = $1 AND u.role = 'mechanic'`;
+
+const sortKeySchema = z.tuple([z.boolean(), anyText(120), idSchema]);
+
+/** Active mechanics first, then by name. */
+export async function listMembers(
+  db: Db,
+  workshopId: string,
+  { limit, cursor }: PageQuery,
+): Promise<ListPage<Member>> {
+  const [isInactive, name, id] = readCursor(cursor, sortKeySchema) ?? [];
+  const rows = await db.all<Member>(
+    `SELECT ${MEMBER_COLUMNS} FROM users u
+     WHERE ${IN_TEAM} AND ($4::uuid IS NULL OR (NOT u.active, u.name, u.id) > ($2, $3, $4))
+     ORDER BY NOT u.active, u.name, u.id LIMIT $5`,
+    [workshopId, isInactive, name, id, limit + 1],
+  );
+  return toListPage(rows, limit, last => [!last.active, last.name, last.id]);
+}
+
+export function getMember(
+  db: Db,
+  workshopId: string,
+  id: string,
+): Promise<Member> {
+  return db.one(
+    `SELECT ${MEMBER_COLUMNS} FROM users u WHERE ${IN_TEAM} AND u.id = $2`,
+    [workshopId, id],
+  );
+}
+
+export function setPermissions(
+  db: Db,
+  workshopId: string,
+  id: string,
+  { canEditInventory, canSeeIncome, canCreateOrders }: Permissions,
+): Promise<Member> {
+  return db.one(
+    `UPDATE users u SET can_edit_inventory = $3, can_see_income = $4, can_create_orders = $5
+     WHERE ${IN_TEAM} AND u.id = $2 RETURNING ${MEMBER_COLUMNS}`,
+    [workshopId, id, canEditInventory, canSeeIncome, canCreateOrders],
+  );
+}
+
+export function setActive(
+  db: Db,
+  workshopId: string,
+  id: string,
+  active: boolean,
+): Promise<Member> {
+  return db.one(
+    `UPDATE users u SET active = $3 WHERE ${IN_TEAM} AND u.id = $2 RETURNING ${MEMBER_COLUMNS}`,
+    [workshopId, id, active],
+  );
+}

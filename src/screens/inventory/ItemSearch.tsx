@@ -1,0 +1,41 @@
+import { AppText, Loaded, Panel, SearchBox } from '@components';
+import type { InventoryItem } from '@guaya/domain';
+import { useItemMatches } from '@hooks/inventory';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ItemSummary } from './ItemSummary';
+
+/** A search box and the best few matches, to go inside a `Sheet`. */
+export function ItemSearch({
+  onPick,
+}: {
+  onPick(item: InventoryItem): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const matches = useItemMatches(text);
+  return (
+    <>
+      <SearchBox
+        placeholder={t('inventory.search')}
+        value={text}
+        onChange={setText}
+      />
+      <Loaded read={matches}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <AppText color="secondaryText" centered>
+              {t('inventory.noMatch')}
+            </AppText>
+          ) : (
+            items.map(item => (
+              <Panel key={item.id} onPress={() => onPick(item)}>
+                <ItemSummary item={item} />
+              </Panel>
+            ))
+          )
+        }
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type {
+  InventoryItem,
+  InventoryQuery,
+  ItemEdit,
+  ListPage,
+  NewItem,
+} from '@guaya/domain';
+import { get, post, put, remove, type Call } from './calls';
+
+export const inventoryCalls = {
+  list: (query: Partial<InventoryQuery>): Call<ListPage<InventoryItem>> =>
+    get('/inventory', query),
+  item: (id: string): Call<InventoryItem> => get(`/inventory/${id}`),
+  add: (item: NewItem): Call<InventoryItem> => post('/inventory', item),
+  edit: (id: string, edit: ItemEdit): Call<InventoryItem> =>
+    put(`/inventory/${id}`, edit),
+  remove: (id: string): Call<void> => remove(`/inventory/${id}`),
+};

@@ -1,0 +1,21 @@
+import type {
+  Invite,
+  InviteAcceptance,
+  ListPage,
+  Member,
+  Permissions,
+  SignedIn,
+} from '@guaya/domain';
+import { get, post, put, type Call } from './calls';
+
+export const teamCalls = {
+  list: (): Call<ListPage<Member>> => get('/team', { limit: 100 }),
+  member: (id: string): Call<Member> => get(`/team/${id}`),
+  invite: (): Call<Invite> => post('/team/invites'),
+  join: (acceptance: InviteAcceptance): Call<SignedIn> =>
+    post('/auth/invite/accept', acceptance),
+  setPermissions: (id: string, permissions: Permissions): Call<Member> =>
+    put(`/team/${id}/permissions`, permissions),
+  setActive: (id: string, active: boolean): Call<Member> =>
+    put(`/team/${id}/active`, { active }),
+};
