@@ -29,7 +29,7 @@ export interface DateWords {
   day(dayOrInstant: Day | string, style?: DayStyle): string;
   /** `1:30 p. m.`, from an instant or from `13:30`. */
   time(instantOrTime: string): string;
-  dayAndTime(instant: string): string;
+  dayAndTime(instant: string, style?: DayStyle): string;
 }
 
 function read(value: string): Moment {
@@ -50,6 +50,7 @@ export function dateWords(language: Language): DateWords {
   return {
     day,
     time,
-    dayAndTime: instant => `${day(instant, 'withWeekday')}, ${time(instant)}`,
+    dayAndTime: (instant, style = 'withWeekday') =>
+      `${day(instant, style)}, ${time(instant)}`,
   };
 }

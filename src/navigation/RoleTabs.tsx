@@ -1,7 +1,7 @@
 import { BottomTabs } from '@components';
 import type { Role, User } from '@guaya/domain';
 import { useUser } from '@hooks/account';
-import { useWaitingCount } from '@hooks/notices';
+import { useWaiting } from '@hooks/notices';
 import {
   createBottomTabNavigator,
   type BottomTabBarProps,
@@ -78,7 +78,7 @@ function drawIcon(Glyph: LucideIcon): BottomTabNavigationOptions['tabBarIcon'] {
 export function RoleTabs(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  const waiting = useWaitingCount();
+  const { appointments, inquiries } = useWaiting();
   return (
     <Tab.Navigator tabBar={drawBar} screenOptions={{ headerShown: false }}>
       {tabsFor(user).map(name => (
@@ -89,7 +89,9 @@ export function RoleTabs(): ReactNode {
           options={{
             title: t(`tabs.${name}`),
             tabBarIcon: drawIcon(TABS[name].icon),
-            tabBarBadge: TABS[name].isCounted ? waiting : undefined,
+            tabBarBadge: TABS[name].isCounted
+              ? appointments + inquiries
+              : undefined,
           }}
         />
       ))}

@@ -4,6 +4,7 @@ import { useCareReminders } from '@hooks/careReminders';
 import { useBookSync } from '@hooks/customerBook';
 import { useNoticePolling } from '@hooks/notices';
 import type { ReactNode } from 'react';
+import { useNotificationTaps } from './notificationTaps';
 
 function OwnerWatcher(): null {
   useCareReminders();
@@ -13,6 +14,7 @@ function OwnerWatcher(): null {
 
 function NoticeWatcher(): null {
   useNoticePolling();
+  useNotificationTaps();
   return null;
 }
 

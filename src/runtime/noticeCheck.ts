@@ -1,5 +1,51 @@
+import type { Activity, Notice } from '@guaya/domain';
+import { dateWords } from '@i18n/dates';
+import { languageFor } from '@i18n/languages';
+import { noticeCalls } from '@services/notices.service';
 import type { Runtime } from './Runtime';
 
+const CURSOR_KEY = 'noticeCursor';
+
+function notify(
+  { device, translator }: Runtime,
+  notice: Notice,
+): Promise<void> {
+  const subject = notice.inquiryId
+    ? `inquiry:${notice.inquiryId}`
+    : `appointment:${notice.appointmentId}`;
+  const from = notice.from ?? translator.t('notices.someone');
+  const when =
+    notice.start &&
+    dateWords(languageFor(translator.language)).dayAndTime(notice.start);
+  return device.notifier.schedule(
+    `${subject}:${notice.id}`,
+    new Date(),
+    translator.t(`notices.titles.${notice.kind}`),
+    `${from}: ${notice.text ?? when}`,
+  );
+}
+
+/** Asks the server what is new, and raises one notification for each thing. */
+export async function checkNotices(runtime: Runtime): Promise<Activity> {
+  const after = await runtime.userData.read<number>(CURSOR_KEY);
+  const activity = await runtime.client.send(noticeCalls.activity(after));
+  if (runtime.store.getState().preferences.notifications) {
+    for (const notice of activity.notices) {
+      await notify(runtime, notice);
+    }
+  }
+  if (activity.cursor !== after) {
+    await runtime.userData.write(CURSOR_KEY, activity.cursor);
+  }
+  return activity;
+}
+
+/** The same check, when the system wakes the closed app. */
 export async function checkWhileClosed(runtime: Runtime): Promise<void> {
   await runtime.restore();
+  const role = runtime.account.user?.role;
+  if (role === 'owner' || role === 'admin') {
+    // Without a signal there is nothing to do but wait for the next waking.
+    await checkNotices(runtime).catch(() => {});
+  }
 }

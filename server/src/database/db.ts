@@ -1,5 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
-import { Refusal } from '../http/refusal';
+import { found } from '../http/refusal';
 import { asOutage } from './failures';
 
 /**
@@ -55,11 +55,7 @@ function dbOn(connection: Pool | PoolClient): Db {
   }
 
   async function one<Row>(sql: string, values?: unknown[]): Promise<Row> {
-    const row = await first<Row>(sql, values);
-    if (!row) {
-      throw new Refusal(404, 'notFound');
-    }
-    return row;
+    return found(await first<Row>(sql, values));
   }
 
   async function run(sql: string, values?: unknown[]): Promise<number> {

@@ -42,3 +42,11 @@ export class Refusal extends Error {
     });
   }
 }
+
+/** The record, or a 404 when it is missing or someone else's. */
+export function found<Found>(record: Found | undefined): Found {
+  if (!record) {
+    throw new Refusal(404, 'notFound');
+  }
+  return record;
+}

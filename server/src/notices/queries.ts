@@ -1,5 +1,6 @@
 import type { NoticeKind } from '@guaya/domain';
 import type { Db } from '../database/db';
+import { takeTurn } from '../http/writes';
 
 export interface NewNotice {
   kind: NoticeKind;
@@ -12,6 +13,8 @@ export async function tellUser(
   userId: string,
   notice: NewNotice,
 ): Promise<void> {
+  // One user's notices commit in the order of their ids, so a poll skips none.
+  await takeTurn(db, `notices of ${userId}`);
   await db.run(
     'INSERT INTO notices (user_id, kind, appointment_id, inquiry_id) VALUES ($1, $2, $3, $4)',
     [userId, notice.kind, notice.appointmentId, notice.inquiryId],

@@ -1,3 +1,18 @@
+import { activityQuerySchema, activitySchema } from '@guaya/domain';
 import type { App } from '../http/types';
+import { activityOf } from './activity';
 
-export function noticesRoutes(_app: App): void {}
+export function noticesRoutes(app: App): void {
+  app.get(
+    '/activity',
+    {
+      config: { access: ['owner', 'admin'] },
+      schema: {
+        summary: 'The poll: what waits, and what is new since the last one',
+        querystring: activityQuerySchema,
+        response: { 200: activitySchema },
+      },
+    },
+    ({ caller, query }) => activityOf(app.db, caller, app.clock(), query.after),
+  );
+}

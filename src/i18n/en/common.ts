@@ -5,6 +5,7 @@ export const common = {
   done: 'Done',
   save: 'Save',
   saved: 'Saved',
+  send: 'Send',
   edit: 'Edit',
   delete: 'Delete',
   clear: 'Clear',

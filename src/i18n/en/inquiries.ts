@@ -1,1 +1,28 @@
-export const inquiries = {};
+export const inquiries = {
+  title: 'Inquiry',
+  send: 'Send inquiry',
+  sent: 'Inquiry sent',
+  question: 'What would you like to ask?',
+  example: 'For example: how much is a new chain and sprockets?',
+  whatTheySee:
+    'The workshop will see your name, your phone and the motorcycle you choose.',
+  write: 'Write a message',
+  unread: 'New',
+  fromMe: 'You: {{text}}',
+  statuses: { open: 'Open', answered: 'Answered' },
+  book: { owner: 'Book appointment', workshop: 'Book appointment' },
+  whatsApp: {
+    owner: 'Hello, this is {{owner}}. I wrote to you on Guaya: “{{message}}”',
+    workshop:
+      'Hello, {{owner}}. This is {{workshop}}, about your inquiry on Guaya: “{{message}}”',
+  },
+  quickReplies: {
+    owner: ['Thank you!', 'How much is it?', 'How long does it take?'],
+    workshop: [
+      'Yes, gladly.',
+      'Bring it in and we will check it.',
+      'Book a time here in the app.',
+      'We do not offer that service.',
+    ],
+  },
+};

@@ -1,1 +1,14 @@
-export const notices = {};
+export const notices = {
+  someone: 'An owner',
+  titles: {
+    appointmentRequested: 'New appointment request',
+    appointmentConfirmed: 'Your appointment is confirmed',
+    appointmentDeclined: 'The workshop declined your request',
+    appointmentCancelled: 'Appointment cancelled',
+    appointmentMoved: 'Your appointment has moved',
+    timeProposed: 'The workshop proposes another time',
+    proposalAccepted: 'The new time was accepted',
+    proposalRejected: 'The new time was turned down',
+    inquiryMessage: 'New message',
+  },
+};

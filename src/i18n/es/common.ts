@@ -5,6 +5,7 @@ export const common = {
   done: 'Listo',
   save: 'Guardar',
   saved: 'Guardado',
+  send: 'Enviar',
   edit: 'Editar',
   delete: 'Eliminar',
   clear: 'Borrar',

@@ -1,1 +1,14 @@
-export const notices = {};
+export const notices = {
+  someone: 'Un motociclista',
+  titles: {
+    appointmentRequested: 'Nueva solicitud de cita',
+    appointmentConfirmed: 'Tu cita está confirmada',
+    appointmentDeclined: 'El taller no puede atenderte',
+    appointmentCancelled: 'Cita cancelada',
+    appointmentMoved: 'Tu cita cambió de hora',
+    timeProposed: 'El taller te propone otra hora',
+    proposalAccepted: 'Aceptaron la nueva hora',
+    proposalRejected: 'No aceptaron la nueva hora',
+    inquiryMessage: 'Nuevo mensaje',
+  },
+};

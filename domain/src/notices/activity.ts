@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { NOTICE_KINDS } from './kinds';
+
+export const activityQuerySchema = z.object({
+  /** The `cursor` of the last answer. Without it there are no notices. */
+  after: z.coerce.number().int().min(0).optional(),
+});
+
+const noticeSchema = z.object({
+  id: z.number(),
+  kind: z.enum(NOTICE_KINDS),
+  appointmentId: z.string().nullable(),
+  inquiryId: z.string().nullable(),
+  /** The other side's name. Null once they have deleted their account. */
+  from: z.string().nullable(),
+  /** The appointment's time, or the time proposed for it. */
+  start: z.string().nullable(),
+  /** Their latest message in the inquiry. */
+  text: z.string().nullable(),
+});
+export type Notice = z.output<typeof noticeSchema>;
+
+export const activitySchema = z.object({
+  /** What needs the caller's answer or, for an owner's inquiries, their reading. */
+  waiting: z.object({ appointments: z.number(), inquiries: z.number() }),
+  notices: z.array(noticeSchema),
+  cursor: z.number(),
+});
+export type Activity = z.output<typeof activitySchema>;
+export type Waiting = Activity['waiting'];

@@ -1,0 +1,159 @@
+import type {
+  Conversation,
+  InquiriesQuery,
+  Inquiry,
+  InquirySide,
+  ListPage,
+  NewInquiry,
+} from '@guaya/domain';
+import { z } from 'zod';
+import type { Db } from '../database/db';
+import { readCursor, toListPage } from '../http/paging';
+
+/** One end of an inquiry: an owner by user id, or a workshop by its id. */
+export interface Correspondent {
+  side: InquirySide;
+  id: string;
+}
+
+const COLUMNS_OF = {
+  owner: { id: 'owner_user_id', read: 'read_by_owner', latest: 'message' },
+  workshop: { id: 'workshop_id', read: 'read_by_workshop', latest: 'reply' },
+};
+
+/** The inquiries of the correspondent whose id is `$1`. */
+function selectOwn({ side }: Correspondent): string {
+  return `
+    SELECT i.id, i.workshop_id, i.owner_user_id, i.status, i.message, i.reply,
+      i.updated_at, i.recency, i.${COLUMNS_OF[side].read} < i.message_count AS unread,
+      (SELECT json_build_object('name', name, 'phone', phone)
+       FROM workshops WHERE id = i.workshop_id) AS workshop,
+      (SELECT json_build_object('name', name, 'phone', phone)
+       FROM users WHERE id = i.owner_user_id) AS owner,
+      (SELECT json_build_object('id', id, 'plate', plate, 'brand', brand, 'model', model)
+       FROM motorcycles WHERE id = i.motorcycle_id) AS motorcycle
+    FROM inquiries i WHERE i.${COLUMNS_OF[side].id} = $1`;
+}
+
+export async function listInquiries(
+  db: Db,
+  caller: Correspondent,
+  { status, limit, cursor }: InquiriesQuery,
+): Promise<ListPage<Inquiry>> {
+  // Written into the statement, so that its plan can use the partial index.
+  const statusFilter = {
+    open: `i.status = 'open'`,
+    answered: `i.status = 'answered'`,
+    any: 'true',
+  }[status ?? 'any'];
+  const rows = await db.all<Inquiry & { recency: number }>(
+    `${selectOwn(caller)} AND ${statusFilter} AND i.recency < $2 ORDER BY i.recency DESC LIMIT $3`,
+    [
+      caller.id,
+      readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER,
+      limit + 1,
+    ],
+  );
+  return toListPage(rows, limit, row => row.recency);
+}
+
+export async function findConversation(
+  db: Db,
+  caller: Correspondent,
+  id: string,
+): Promise<Conversation | undefined> {
+  const inquiry = await db.first<Inquiry>(
+    `${selectOwn(caller)} AND i.id = $2`,
+    [caller.id, id],
+  );
+  return (
+    inquiry && {
+      ...inquiry,
+      messages: await db.all(
+        'SELECT id, author, text, created_at FROM inquiry_messages WHERE inquiry_id = $1 ORDER BY position',
+        [id],
+      ),
+    }
+  );
+}
+
+export async function countOpenInquiries(
+  db: Db,
+  ownerId: string,
+  workshopId: string,
+): Promise<number> {
+  const { count } = await db.one<{ count: number }>(
+    `SELECT count(*) FROM inquiries WHERE owner_user_id = $1 AND workshop_id = $2 AND status = 'open'`,
+    [ownerId, workshopId],
+  );
+  return count;
+}
+
+/** Answers 404 unless the workshop is listed and the motorcycle is the owner's. */
+export async function insertInquiry(
+  db: Db,
+  ownerId: string,
+  inquiry: NewInquiry,
+): Promise<void> {
+  await db.one(
+    `INSERT INTO inquiries (id, owner_user_id, workshop_id, motorcycle_id)
+     SELECT $1, $2, w.id, $4 FROM workshops w
+     WHERE w.id = $3 AND w.listed AND ($4::uuid IS NULL OR EXISTS (
+       SELECT FROM motorcycles WHERE id = $4 AND owner_user_id = $2 FOR KEY SHARE))
+     RETURNING id`,
+    [inquiry.id, ownerId, inquiry.workshopId, inquiry.motorcycleId],
+  );
+}
+
+export interface WrittenMessage {
+  id: string;
+  inquiryId: string;
+  text: string;
+  at: Date;
+}
+
+type Thread = Pick<Inquiry, 'workshopId' | 'ownerUserId'> & {
+  messageCount: number;
+};
+
+/** Writing a message also marks the conversation read for its author. */
+export async function appendMessage(
+  db: Db,
+  author: Correspondent,
+  { id, inquiryId, text, at }: WrittenMessage,
+): Promise<Thread> {
+  const own = COLUMNS_OF[author.side];
+  const thread = await db.one<Thread>(
+    `UPDATE inquiries SET status = $3, ${own.latest} = $4, updated_at = $5, recency = DEFAULT,
+       message_count = message_count + 1, ${own.read} = message_count + 1
+     WHERE ${own.id} = $1 AND id = $2
+     RETURNING workshop_id, owner_user_id, message_count`,
+    [
+      author.id,
+      inquiryId,
+      author.side === 'owner' ? 'open' : 'answered',
+      text,
+      at,
+    ],
+  );
+  await db.run(
+    `INSERT INTO inquiry_messages (id, inquiry_id, position, author, text, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [id, inquiryId, thread.messageCount, author.side, text, at],
+  );
+  return thread;
+}
+
+export async function markRead(
+  db: Db,
+  reader: Correspondent,
+  id: string,
+  count: number,
+): Promise<void> {
+  const own = COLUMNS_OF[reader.side];
+  await db.one(
+    `UPDATE inquiries SET ${own.read} = greatest(${own.read}, least($3, message_count))
+     WHERE ${own.id} = $1 AND id = $2 RETURNING id`,
+    [reader.id, id, count],
+  );
+}

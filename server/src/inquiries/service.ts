@@ -1,0 +1,91 @@
+import {
+  MAX_INQUIRY_MESSAGES,
+  MAX_OPEN_INQUIRIES,
+  type Conversation,
+  type NewInquiry,
+  type NewInquiryMessage,
+} from '@guaya/domain';
+import type { Db } from '../database/db';
+import { Refusal } from '../http/refusal';
+import { createOnce, takeTurn } from '../http/writes';
+import { tellUser, tellWorkshop, type NewNotice } from '../notices/queries';
+import {
+  appendMessage,
+  countOpenInquiries,
+  findConversation,
+  insertInquiry,
+  type Correspondent,
+  type WrittenMessage,
+} from './queries';
+
+async function deliverMessage(
+  db: Db,
+  author: Correspondent,
+  message: WrittenMessage,
+): Promise<void> {
+  const thread = await appendMessage(db, author, message);
+  if (thread.messageCount > MAX_INQUIRY_MESSAGES) {
+    throw new Refusal(422, 'inquiryFull', {
+      details: { limit: MAX_INQUIRY_MESSAGES },
+    });
+  }
+  const notice: NewNotice = {
+    kind: 'inquiryMessage',
+    inquiryId: message.inquiryId,
+  };
+  if (author.side === 'owner') {
+    await tellWorkshop(db, thread.workshopId, notice);
+  } else {
+    await tellUser(db, thread.ownerUserId, notice);
+  }
+}
+
+export function openInquiry(
+  db: Db,
+  owner: Correspondent,
+  inquiry: NewInquiry,
+  at: Date,
+): Promise<Conversation> {
+  return createOnce(db, {
+    id: inquiry.id,
+    find: id => findConversation(db, owner, id),
+    async insert(id) {
+      await takeTurn(db, `inquiries of ${owner.id}`);
+      if (
+        (await countOpenInquiries(db, owner.id, inquiry.workshopId)) >=
+        MAX_OPEN_INQUIRIES
+      ) {
+        throw new Refusal(422, 'tooManyOpenInquiries', {
+          details: { limit: MAX_OPEN_INQUIRIES },
+        });
+      }
+      await insertInquiry(db, owner.id, { ...inquiry, id });
+      await deliverMessage(db, owner, {
+        id,
+        inquiryId: id,
+        text: inquiry.message,
+        at,
+      });
+    },
+  });
+}
+
+export function addMessage(
+  db: Db,
+  author: Correspondent,
+  inquiryId: string,
+  message: NewInquiryMessage,
+  at: Date,
+): Promise<Conversation> {
+  return createOnce(db, {
+    id: message.id,
+    async find(id) {
+      const conversation = await findConversation(db, author, inquiryId);
+      return conversation?.messages.some(sent => sent.id === id)
+        ? conversation
+        : undefined;
+    },
+    insert: id =>
+      deliverMessage(db, author, { id, inquiryId, text: message.text, at }),
+  });
+}

@@ -1,0 +1,51 @@
+import {
+  AppText,
+  InitialsDisc,
+  ItemRow,
+  Panel,
+  PlateBadge,
+  Row,
+  StatusTag,
+} from '@components';
+import type { Inquiry } from '@guaya/domain';
+import { useSides } from '@hooks/inquiries';
+import { useDateWords } from '@hooks/words';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function InquiryCard({ inquiry }: { inquiry: Inquiry }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDateWords();
+  const { mine, theirs } = useSides();
+  const { id, status, unread, motorcycle, updatedAt } = inquiry;
+  const { name } = inquiry[theirs];
+  const [lastAuthor, text] =
+    status === 'open'
+      ? ['owner', inquiry.message]
+      : ['workshop', inquiry.reply];
+
+  return (
+    <Panel onPress={() => navigation.navigate('Inquiry', { inquiryId: id })}>
+      <ItemRow
+        leading={<InitialsDisc name={name} />}
+        title={name}
+        caption={dates.dayAndTime(updatedAt, 'brief')}
+        trailing={
+          unread && <StatusTag tone="danger" label={t('inquiries.unread')} />
+        }
+      />
+      <AppText variant={unread ? 'strong' : 'body'} numberOfLines={2}>
+        {lastAuthor === mine ? t('inquiries.fromMe', { text }) : text}
+      </AppText>
+      <Row spread wrap>
+        <StatusTag
+          tone={status === 'open' ? 'attention' : 'success'}
+          label={t(`inquiries.statuses.${status}`)}
+        />
+        {motorcycle && <PlateBadge plate={motorcycle.plate} />}
+      </Row>
+    </Panel>
+  );
+}
