@@ -13,4 +13,5 @@ CREATE TABLE service_records (
   version integer NOT NULL DEFAULT 1,
   created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE INDEX ON service_records (motorcycle_id, date);
+CREATE INDEX ON service_records (motorcycle_id, date, km, id);
+CREATE INDEX ON service_records (motorcycle_id, type, date, km);

@@ -1,1 +1,4 @@
 export * from './errors';
+export * from './records';
+export * from './reminders';
+export * from './schemas';

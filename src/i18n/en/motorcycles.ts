@@ -1,1 +1,4 @@
-export const motorcycles = {};
+export const motorcycles = {
+  motorcycle: 'Motorcycle',
+  add: 'Add motorcycle',
+};

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import {
+  daySchema,
+  idSchema,
+  kmSchema,
+  orNull,
+  typedNumber,
+  versionSchema,
+  yearSchema,
+} from '../common';
+import { motorcycleIdentitySchema } from '../customers';
+import { CARE_STATES, careFactsSchema, careReminderSchema } from './reminders';
+
+/** An owner's whole garage fits one page of the list. */
+export const MAX_GARAGE_SIZE = 100;
+
+export const motorcycleSchema = z.object({
+  id: z.string(),
+  plate: z.string(),
+  brand: z.string(),
+  model: z.string(),
+  year: z.number(),
+  ...careFactsSchema.shape,
+  /** What undoing the last rise in mileage goes back to. */
+  previousKm: z.number().nullable(),
+  /** As given on the form. The fields above follow any newer service record. */
+  stated: careFactsSchema.pick({
+    lastOilKm: true,
+    lastOilDate: true,
+    lastInspectionDate: true,
+  }),
+  health: z.enum(CARE_STATES),
+  reminders: z.array(careReminderSchema),
+  version: z.number(),
+});
+export type Motorcycle = z.output<typeof motorcycleSchema>;
+
+const motorcycleFieldsSchema = motorcycleIdentitySchema.extend({
+  year: yearSchema,
+  lastOilKm: kmSchema,
+  lastOilDate: daySchema,
+  lastInspectionDate: orNull(daySchema),
+});
+
+export function isOilKmPlausible({
+  lastOilKm,
+  currentKm = Infinity,
+}: {
+  lastOilKm: number;
+  currentKm?: number;
+}): boolean {
+  return lastOilKm <= currentKm;
+}
+
+const OIL_KM_AHEAD = { path: ['lastOilKm'], error: 'oilKmAhead' };
+
+export const newMotorcycleSchema = motorcycleFieldsSchema
+  .extend({ id: idSchema.optional(), currentKm: kmSchema })
+  .refine(isOilKmPlausible, OIL_KM_AHEAD);
+export type NewMotorcycle = z.output<typeof newMotorcycleSchema>;
+
+/** Without `currentKm` the mileage stays as it is. */
+export const motorcycleEditSchema = motorcycleFieldsSchema
+  .extend({ version: versionSchema, currentKm: kmSchema.optional() })
+  .refine(isOilKmPlausible, OIL_KM_AHEAD);
+export type MotorcycleEdit = z.output<typeof motorcycleEditSchema>;
+
+export const mileageSchema = z.object({ km: kmSchema });
+export type Mileage = z.output<typeof mileageSchema>;
+
+const MAX_LIKELY_JUMP_KM = 3_000;
+
+/** A rise so large that it may be a digit too many. */
+export function isMileageJump(fromKm: number, toKm: number): boolean {
+  return toKm - fromKm > MAX_LIKELY_JUMP_KM;
+}
+
+function wholeBetween(
+  min: number,
+  max: number,
+  error: string,
+): z.ZodType<number, number | string> {
+  return typedNumber(z.number().min(min, error).max(max, error).int(error));
+}
+
+const intervalDaysSchema = wholeBetween(15, 1_095, 'intervalDaysOutOfRange');
+
+export const careIntervalsSchema = z.object({
+  oilIntervalKm: wholeBetween(500, 30_000, 'intervalKmOutOfRange'),
+  oilIntervalDays: intervalDaysSchema,
+  inspectionIntervalDays: intervalDaysSchema,
+});
+export type CareIntervals = z.output<typeof careIntervalsSchema>;
