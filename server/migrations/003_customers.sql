@@ -20,6 +20,7 @@ CREATE TABLE customers (
   CONSTRAINT one_document_a_workshop UNIQUE (workshop_id, national_id)
 );
 CREATE INDEX ON customers (consent_recorded_by);
+CREATE INDEX ON customers (workshop_id, phone);
 
 CREATE TABLE customer_motorcycles (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -45,3 +46,15 @@ CREATE TABLE customer_motorcycles (
 CREATE UNIQUE INDEX one_plate_a_workshop ON customer_motorcycles (workshop_id, plate)
   WHERE removed_at IS NULL;
 CREATE INDEX ON customer_motorcycles (customer_id);
+
+-- An owner's leave to link a motorcycle. It starts as a code, and redeeming the
+-- code turns it into a claim of that one workshop.
+CREATE TABLE link_codes (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  motorcycle_id uuid NOT NULL REFERENCES motorcycles ON DELETE CASCADE,
+  code_hash text UNIQUE,
+  workshop_id uuid REFERENCES workshops,
+  expires_at timestamptz NOT NULL,
+  CHECK ((code_hash IS NULL) <> (workshop_id IS NULL))
+);
+CREATE INDEX ON link_codes (motorcycle_id);

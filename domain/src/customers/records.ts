@@ -43,3 +43,11 @@ export const customerSchema = z.object({
   version: z.number(),
 });
 export type Customer = z.output<typeof customerSchema>;
+
+/** The proof that a customer agreed to be in the book. */
+export const customerConsentSchema = z.object({
+  /** Null once that user has deleted their account. */
+  recordedBy: z.string().nullable(),
+  recordedAt: z.string(),
+});
+export type CustomerConsent = z.output<typeof customerConsentSchema>;

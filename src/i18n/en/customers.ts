@@ -1,1 +1,3 @@
-export const customers = {};
+export const customers = {
+  fields: { plate: 'Plate', brand: 'Brand', model: 'Model' },
+};

@@ -1,0 +1,69 @@
+import type { Customer, DocumentType } from './records';
+
+const NIT_WEIGHTS = [3, 7, 13, 17, 19, 23, 29, 37, 41, 43];
+const NIT_WITH_HYPHEN = /^(\d{1,9}|1\d{9})-(\d)$/;
+// A company's NIT has nine digits and a person's up to ten, so one digit more
+// than that is the check digit, even without its hyphen.
+const NIT_RUN_TOGETHER = /^([89]\d{8}|1\d{9})(\d)$/;
+
+interface DocumentReading {
+  /** As it is stored and compared. */
+  nationalId: string;
+  fault?: 'documentInvalid' | 'nitInvalid' | 'nitCheckDigitWrong';
+}
+
+function nitCheckDigit(nit: string): string {
+  const fromTheRight = [...nit].reverse();
+  const sum = NIT_WEIGHTS.reduce(
+    (total, weight, place) => total + weight * Number(fromTheRight[place] ?? 0),
+    0,
+  );
+  const remainder = sum % 11;
+  return String(remainder < 2 ? remainder : 11 - remainder);
+}
+
+function readNit(bare: string): DocumentReading {
+  const [, nationalId, checkDigit] =
+    NIT_WITH_HYPHEN.exec(bare) ?? NIT_RUN_TOGETHER.exec(bare) ?? [];
+  if (!nationalId) {
+    return /^\d+$/.test(bare)
+      ? { nationalId: bare }
+      : { nationalId: bare, fault: 'nitInvalid' };
+  }
+  return checkDigit === nitCheckDigit(nationalId)
+    ? { nationalId }
+    : { nationalId, fault: 'nitCheckDigitWrong' };
+}
+
+/** Reads a document as people type it: `1.020.304.050`, `800.197.268-4`. */
+export function readDocument(
+  type: DocumentType,
+  written: string,
+): DocumentReading {
+  const bare = written.replace(/[\s.,'’]/g, '').toUpperCase();
+  if (type === 'NIT') {
+    return readNit(bare);
+  }
+  const nationalId = bare.replace(/-/g, '');
+  return /^[A-Z\d]+$/.test(nationalId)
+    ? { nationalId }
+    : { nationalId, fault: 'documentInvalid' };
+}
+
+/** For a number that came without its type. */
+export function likelyDocumentType(written: string): DocumentType {
+  return /\d-\d$/.test(written) ? 'NIT' : 'CC';
+}
+
+/** The number as its document prints it, which `readDocument` reads back. */
+export function formatNationalId({
+  documentType,
+  nationalId,
+}: Pick<Customer, 'documentType' | 'nationalId'>): string {
+  const number = nationalId ?? '';
+  const grouped = number.replace(/\B(?=(\d{3})+$)/g, '.');
+  if (documentType === 'NIT') {
+    return `${grouped}-${nitCheckDigit(number)}`;
+  }
+  return documentType === 'CC' || documentType === 'TI' ? grouped : number;
+}

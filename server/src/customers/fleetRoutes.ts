@@ -1,0 +1,137 @@
+import {
+  customerMotorcycleEditSchema,
+  customerMotorcycleSchema,
+  fleetParamsSchema,
+  idParamsSchema,
+  motorcycleTransferSchema,
+  newCustomerMotorcycleSchema,
+  noContentSchema,
+  type CustomerMotorcycle,
+  type NewCustomerMotorcycle,
+} from '@guaya/domain';
+import { Refusal } from '../http/refusal';
+import type { App } from '../http/types';
+import { checkVersion, createOnce } from '../http/writes';
+import { customerIn, motorcycleIn, writeBook, type Book } from './book';
+import {
+  removeCustomerMotorcycle,
+  transferMotorcycle,
+  updateCustomerMotorcycle,
+} from './queries';
+import { addMotorcycle, checkPlate } from './registration';
+
+function addMotorcycleOnce(
+  book: Book,
+  customerId: string,
+  added: NewCustomerMotorcycle,
+): Promise<CustomerMotorcycle> {
+  const isTakenOver = ({ id, plate }: CustomerMotorcycle): boolean =>
+    id === added.takesOverId && plate === added.plate;
+  return createOnce(book.db, {
+    id: added.id,
+    async find(id) {
+      const { motorcycles } = await customerIn(book, customerId);
+      return motorcycles.find(
+        theirs => theirs.id === id || isTakenOver(theirs),
+      );
+    },
+    insert: id => addMotorcycle(book, customerId, { ...added, id }),
+  });
+}
+
+/** A customer's motorcycles. */
+export function fleetRoutes(app: App): void {
+  app.post(
+    '/customers/:id/motorcycles',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary: 'Add a motorcycle to a customer',
+        params: idParamsSchema,
+        body: newCustomerMotorcycleSchema,
+        response: { 201: customerMotorcycleSchema },
+      },
+    },
+    async (request, reply) => {
+      const motorcycle = await writeBook(request, book =>
+        addMotorcycleOnce(book, request.params.id, request.body),
+      );
+      return reply.code(201).send(motorcycle);
+    },
+  );
+
+  app.put(
+    '/customers/:id/motorcycles/:motorcycleId',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary: 'Edit a customer’s motorcycle',
+        params: fleetParamsSchema,
+        body: customerMotorcycleEditSchema,
+        response: { 200: customerMotorcycleSchema },
+      },
+    },
+    request =>
+      writeBook(request, async book => {
+        const { params, body } = request;
+        const motorcycle = await motorcycleIn(book, params);
+        checkVersion(motorcycle, body.version);
+        await checkPlate(book, body.plate, motorcycle.id);
+        await updateCustomerMotorcycle(
+          book.db,
+          book.workshopId,
+          motorcycle.id,
+          body,
+        );
+        return motorcycleIn(book, params);
+      }),
+  );
+
+  app.post(
+    '/customers/:id/motorcycles/:motorcycleId/transfer',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary: 'Transfer a sold motorcycle to another customer',
+        params: fleetParamsSchema,
+        body: motorcycleTransferSchema,
+        response: { 200: customerMotorcycleSchema },
+      },
+    },
+    request =>
+      writeBook(request, async book => {
+        const { params, body } = request;
+        const motorcycle = await motorcycleIn(book, params);
+        const buyer = await customerIn(book, body.toCustomerId);
+        if (buyer.id === params.id) {
+          throw new Refusal(422, 'alreadyTheirs');
+        }
+        await transferMotorcycle(
+          book.db,
+          book.workshopId,
+          motorcycle.id,
+          buyer.id,
+        );
+        return motorcycleIn(book, { ...params, id: buyer.id });
+      }),
+  );
+
+  app.delete(
+    '/customers/:id/motorcycles/:motorcycleId',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary: 'Remove a customer’s motorcycle; its orders stay',
+        params: fleetParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await writeBook(request, async book => {
+        const { id } = await motorcycleIn(book, request.params);
+        await removeCustomerMotorcycle(book.db, book.workshopId, id);
+      });
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,155 @@
+import {
+  customerMotorcycleSchema,
+  fleetParamsSchema,
+  idParamsSchema,
+  idSchema,
+  linkCodeEntrySchema,
+  linkCodeSchema,
+  linkedWorkshopSchema,
+  listPageOf,
+  newLinkSchema,
+  noContentSchema,
+  pageQuerySchema,
+  redeemedLinkCodeSchema,
+} from '@guaya/domain';
+import { workshopIdOf } from '../http/access';
+import { readCursor, toListPage } from '../http/paging';
+import { Refusal } from '../http/refusal';
+import { throttled } from '../http/throttle';
+import type { App } from '../http/types';
+import { write } from '../http/writes';
+import { motorcycleIn, writeBook } from './book';
+import { issueLinkCode, linkByClaim, redeemLinkCode } from './linking';
+import {
+  checkOwnership,
+  deleteClaims,
+  listLinkedWorkshops,
+} from './linkQueries';
+import { linkMotorcycle, lockBook, unlinkOwnerMotorcycle } from './queries';
+
+export function ownerLinkRoutes(app: App): void {
+  app.post(
+    '/motorcycles/:id/link-code',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'Make a code that lets one workshop link this motorcycle',
+        params: idParamsSchema,
+        response: { 201: linkCodeSchema },
+      },
+    },
+    async (request, reply) => {
+      const { caller, params } = request;
+      const linkCode = await write(request, async db => {
+        await checkOwnership(db, caller.id, params.id);
+        return issueLinkCode(db, params.id, app.clock());
+      });
+      return reply.code(201).send(linkCode);
+    },
+  );
+
+  app.get(
+    '/motorcycles/:id/workshops',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'The workshops linked to a motorcycle',
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: listPageOf(linkedWorkshopSchema) },
+      },
+    },
+    async ({ caller, params, query: { cursor, limit } }) => {
+      await checkOwnership(app.db, caller.id, params.id);
+      const afterId = readCursor(cursor, idSchema);
+      const rows = await listLinkedWorkshops(
+        app.db,
+        params.id,
+        afterId,
+        limit + 1,
+      );
+      return toListPage(rows, limit, workshop => workshop.id);
+    },
+  );
+
+  app.delete(
+    '/motorcycles/:id/workshops/:workshopId',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'Unlink a motorcycle from a workshop',
+        params: idParamsSchema.extend({ workshopId: idSchema }),
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      const { id, workshopId } = request.params;
+      await write(request, async db => {
+        await checkOwnership(db, request.caller.id, id);
+        await lockBook(db, workshopId);
+        if (!(await unlinkOwnerMotorcycle(db, workshopId, id))) {
+          throw new Refusal(404, 'notFound');
+        }
+        await deleteClaims(db, workshopId, id);
+      });
+      return reply.code(204).send();
+    },
+  );
+}
+
+export function workshopLinkRoutes(app: App): void {
+  app.post(
+    '/link-codes/redeem',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary:
+          'Exchange an owner’s code for their details and a claim to link',
+        body: linkCodeEntrySchema,
+        response: { 200: redeemedLinkCodeSchema },
+      },
+    },
+    request =>
+      throttled(app, `link code ${workshopIdOf(request)}`, () =>
+        writeBook(request, book => redeemLinkCode(book, request.body.code)),
+      ),
+  );
+
+  app.post(
+    '/customers/:id/motorcycles/:motorcycleId/link',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary: 'Link a customer’s motorcycle to its owner’s app',
+        params: fleetParamsSchema,
+        body: newLinkSchema,
+        response: { 200: customerMotorcycleSchema },
+      },
+    },
+    request =>
+      writeBook(request, async book => {
+        const motorcycle = await motorcycleIn(book, request.params);
+        await linkByClaim(book, motorcycle, request.body.claimId);
+        return motorcycleIn(book, request.params);
+      }),
+  );
+
+  app.delete(
+    '/customers/:id/motorcycles/:motorcycleId/link',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary: 'Unlink a customer’s motorcycle from its owner’s app',
+        params: fleetParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await writeBook(request, async book => {
+        const { id } = await motorcycleIn(book, request.params);
+        await linkMotorcycle(book.db, book.workshopId, id, null);
+      });
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  LINK_CODE_MINUTES,
+  type CustomerMotorcycle,
+  type LinkCode,
+  type RedeemedLinkCode,
+} from '@guaya/domain';
+import { DAY, later, MINUTE } from '../clock';
+import type { Db } from '../database/db';
+import { Refusal } from '../http/refusal';
+import { fingerprint, randomCode } from '../secrets';
+import type { Book } from './book';
+import {
+  claimLinkCode,
+  listCandidates,
+  spendClaim,
+  storeLinkCode,
+} from './linkQueries';
+import { linkMotorcycle } from './queries';
+
+const CODE_LENGTH = 6;
+// Outlasts the code, because the form that it fills may wait for a signal.
+const CLAIM_LIFETIME = DAY;
+
+export async function issueLinkCode(
+  db: Db,
+  motorcycleId: string,
+  now: Date,
+): Promise<LinkCode> {
+  const code = randomCode(CODE_LENGTH);
+  const expiresAt = later(now, LINK_CODE_MINUTES * MINUTE);
+  return (await storeLinkCode(db, motorcycleId, fingerprint(code), expiresAt))
+    ? { code, expiresAt: expiresAt.toISOString() }
+    : issueLinkCode(db, motorcycleId, now);
+}
+
+export async function redeemLinkCode(
+  { db, workshopId, now }: Book,
+  code: string,
+): Promise<RedeemedLinkCode> {
+  const expiresAt = later(now, CLAIM_LIFETIME);
+  const claim = await claimLinkCode(
+    db,
+    workshopId,
+    fingerprint(code),
+    now,
+    expiresAt,
+  );
+  if (!claim) {
+    throw Refusal.ofField(422, 'code', 'linkCodeWrong');
+  }
+  return { claim, candidates: await listCandidates(db, workshopId, claim) };
+}
+
+export async function linkByClaim(
+  { db, workshopId, now }: Book,
+  motorcycle: Pick<CustomerMotorcycle, 'id' | 'plate'>,
+  claimId: string,
+): Promise<void> {
+  const owners = await spendClaim(db, workshopId, claimId, now);
+  if (!owners) {
+    throw new Refusal(422, 'linkLapsed');
+  }
+  if (owners.plate !== motorcycle.plate) {
+    throw new Refusal(422, 'linkPlateDiffers', {
+      details: { plate: owners.plate },
+    });
+  }
+  await linkMotorcycle(db, workshopId, motorcycle.id, owners.id);
+}

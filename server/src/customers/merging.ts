@@ -1,0 +1,41 @@
+import { mergedCustomer, type CustomerMerge } from '@guaya/domain';
+import { Refusal } from '../http/refusal';
+import { checkVersion } from '../http/writes';
+import { customerIn, type Book } from './book';
+import { blankCustomers } from './erasure';
+import { checkFleetSize, updateCustomer } from './queries';
+
+const TABLES_THAT_FOLLOW = ['customer_motorcycles', 'orders', 'appointments'];
+
+/** Moves everything of the duplicate to the kept customer, and removes it. */
+export async function mergeCustomers(
+  book: Book,
+  keptId: string,
+  merge: CustomerMerge,
+): Promise<void> {
+  const { db, workshopId } = book;
+  const kept = await customerIn(book, keptId);
+  const duplicate = await customerIn(book, merge.duplicateId);
+  if (kept.id === duplicate.id) {
+    throw new Refusal(422, 'mergeWithItself');
+  }
+  checkVersion(kept, merge.version);
+  checkVersion(duplicate, merge.duplicateVersion);
+
+  for (const table of TABLES_THAT_FOLLOW) {
+    await db.run(
+      `UPDATE ${table} SET customer_id = $3 WHERE workshop_id = $1 AND customer_id = $2`,
+      [workshopId, duplicate.id, kept.id],
+    );
+  }
+  await checkFleetSize(db, kept.id);
+
+  // The duplicate goes first, since the kept record may take its document.
+  await blankCustomers(db, workshopId, [duplicate.id]);
+  const merged = mergedCustomer(kept, duplicate);
+  await updateCustomer(db, workshopId, kept.id, merged);
+  await db.run(
+    'UPDATE customers SET last_visit_at = $3 WHERE workshop_id = $1 AND id = $2',
+    [workshopId, kept.id, merged.lastVisitAt],
+  );
+}

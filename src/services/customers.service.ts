@@ -1,0 +1,67 @@
+import type {
+  Customer,
+  CustomerConsent,
+  CustomerEdit,
+  CustomerMerge,
+  CustomerMotorcycle,
+  CustomerMotorcycleEdit,
+  LinkCode,
+  LinkedWorkshop,
+  ListPage,
+  NewCustomer,
+  NewCustomerMotorcycle,
+  RedeemedLinkCode,
+} from '@guaya/domain';
+import { get, post, put, remove, type Call } from './calls';
+
+/** Names one of a customer's motorcycles. */
+export type FleetPlace = { customerId: string; motorcycleId: string };
+
+function pathTo({ customerId, motorcycleId }: FleetPlace): string {
+  return `/customers/${customerId}/motorcycles/${motorcycleId}`;
+}
+
+export const customerCalls = {
+  register: (customer: NewCustomer): Call<Customer> =>
+    post('/customers', customer),
+  one: (id: string): Call<Customer> => get(`/customers/${id}`),
+  consent: (id: string): Call<CustomerConsent> =>
+    get(`/customers/${id}/consent`),
+  edit: (id: string, edit: CustomerEdit): Call<Customer> =>
+    put(`/customers/${id}`, edit),
+  merge: (id: string, merge: CustomerMerge): Call<Customer> =>
+    post(`/customers/${id}/merge`, merge),
+  erase: (id: string): Call<void> => remove(`/customers/${id}`),
+};
+
+export const fleetCalls = {
+  add: (
+    customerId: string,
+    motorcycle: NewCustomerMotorcycle,
+  ): Call<CustomerMotorcycle> =>
+    post(`/customers/${customerId}/motorcycles`, motorcycle),
+  edit: (
+    place: FleetPlace,
+    edit: CustomerMotorcycleEdit,
+  ): Call<CustomerMotorcycle> => put(pathTo(place), edit),
+  transfer: (
+    place: FleetPlace,
+    toCustomerId: string,
+  ): Call<CustomerMotorcycle> =>
+    post(`${pathTo(place)}/transfer`, { toCustomerId }),
+  remove: (place: FleetPlace): Call<void> => remove(pathTo(place)),
+};
+
+export const linkCalls = {
+  issueCode: (ownerMotorcycleId: string): Call<LinkCode> =>
+    post(`/motorcycles/${ownerMotorcycleId}/link-code`),
+  workshops: (ownerMotorcycleId: string): Call<ListPage<LinkedWorkshop>> =>
+    get(`/motorcycles/${ownerMotorcycleId}/workshops`),
+  unlinkWorkshop: (ownerMotorcycleId: string, workshopId: string): Call<void> =>
+    remove(`/motorcycles/${ownerMotorcycleId}/workshops/${workshopId}`),
+  redeem: (code: string): Call<RedeemedLinkCode> =>
+    post('/link-codes/redeem', { code }),
+  link: (place: FleetPlace, claimId: string): Call<CustomerMotorcycle> =>
+    post(`${pathTo(place)}/link`, { claimId }),
+  unlink: (place: FleetPlace): Call<void> => remove(`${pathTo(place)}/link`),
+};
