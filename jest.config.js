@@ -2,6 +2,7 @@ const preset = require('@react-native/jest-preset');
 
 const shippedAsModules = [
   '(jest-)?react-native.*',
+  '@exodus',
   '@react-native.*',
   '@react-navigation',
   '@reduxjs',

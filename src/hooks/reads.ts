@@ -36,12 +36,16 @@ export interface ReadOptions {
   staleTime?: number | 'static';
 }
 
+function keyOf({ path, params }: Call): unknown[] {
+  return [path, params];
+}
+
 function useQueryOptions(
   call: Call,
   { transient, keepPrevious, ...rest }: ReadOptions,
 ) {
   return {
-    queryKey: [call.path, call.params],
+    queryKey: keyOf(call),
     // A screen that is covered neither redraws nor refetches until it is back.
     subscribed: useIsFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
@@ -70,6 +74,17 @@ export function useRead<Answer>(
       queryFn: () => client.send(call),
     }),
   );
+}
+
+/** Hands the cache an answer that is already known, so that its screen opens at once. */
+export function useRemember(): <Answer>(
+  call: Call<Answer>,
+  answer: Answer,
+) => void {
+  const { queryClient } = useRuntime();
+  return (call, answer) => {
+    queryClient.setQueryData(keyOf(call), answer);
+  };
 }
 
 function allItems<Item>({ pages }: InfiniteData<ListPage<Item>>): Item[] {

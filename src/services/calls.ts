@@ -10,6 +10,8 @@ export interface Call<Answer = unknown> {
   body?: object;
   /** Makes it a multipart upload, with `body` as its other fields. */
   file?: LocalFile;
+  /** Hears what share of a large body has left the phone. Never for the outbox. */
+  onProgress?(share: number): void;
   /** The answer is an ArrayBuffer. */
   binary?: boolean;
   /** Never set: it only carries the answer's type. */

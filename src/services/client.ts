@@ -47,7 +47,8 @@ export class ServerClient {
     try {
       return await this.attempt(call, idempotencyKey);
     } catch (error) {
-      if (!tokens || asFailure(error).status !== 401) {
+      const { status, code } = asFailure(error);
+      if (!tokens || status !== 401 || code === 'wrongPassword') {
         throw error;
       }
       this.renewal ??= this.renew(tokens).finally(() => (this.renewal = null));
@@ -81,6 +82,7 @@ export class ServerClient {
     call: Call<Answer>,
     idempotencyKey?: string,
   ): Promise<Answer> {
+    const { onProgress } = call;
     try {
       const { data } = await this.http.request<Answer>({
         method: call.method,
@@ -94,7 +96,9 @@ export class ServerClient {
         },
         data: await this.bodyOf(call),
         responseType: call.binary ? 'arraybuffer' : 'json',
-        timeout: call.file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        timeout: call.file || onProgress ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        onUploadProgress:
+          onProgress && (({ progress = 0 }) => onProgress(progress)),
       });
       return data;
     } catch (error) {

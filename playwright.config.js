@@ -1,0 +1,19 @@
+const { execFileSync } = require('node:child_process');
+
+module.exports = {
+  testDir: 'test/browser',
+  outputDir: 'build/playwright',
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    locale: 'es-CO',
+    viewport: { width: 360, height: 640 },
+    actionTimeout: 60_000,
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM ||
+        execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    },
+  },
+};
