@@ -9,7 +9,7 @@ const external = Object.keys({
 }).filter(name => name !== domain.name);
 
 buildSync({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/operate.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

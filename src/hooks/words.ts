@@ -3,6 +3,7 @@ import { languageFor, type Language } from '@i18n/languages';
 import type { Fault } from '@services/failure';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRuntime } from './runtime';
 
 export function useLanguage(): Language {
   return languageFor(useTranslation().i18n.language);
@@ -20,4 +21,10 @@ export function useFaultWords(): (fault: Fault) => string {
     ({ code, details }) => t(`errors.${code}`, { replace: details }),
     [t],
   );
+}
+
+/** Whom to ask about a forgotten password or about personal data. */
+export function useSupportContact(): string {
+  const { t } = useTranslation();
+  return useRuntime().settings.supportContact || t('accounts.defaultContact');
 }

@@ -44,7 +44,12 @@ export class Runtime {
       device,
       client: this.client,
       store: this.store,
-      onAnswered: () => this.refreshReads(),
+      onAnswered: kinds => {
+        this.refreshReads();
+        if (kinds.includes('profile') || kinds.includes('workshop')) {
+          this.account.refresh();
+        }
+      },
     });
   }
 

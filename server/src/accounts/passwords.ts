@@ -1,18 +1,40 @@
+import type { Credentials, User } from '@guaya/domain';
 import { hash, verify } from '@node-rs/argon2';
+import type { Db } from '../database/db';
+import type { Refusal } from '../http/refusal';
+import { forgetGuesses, throttled } from '../http/throttle';
+import type { App } from '../http/types';
+import { findUserByEmail } from './queries';
 
 /** Argon2id at the library's defaults: 19 MiB, two passes. */
 export function hashPassword(password: string): Promise<string> {
   return hash(password);
 }
 
-export async function passwordMatches(
-  password: string,
-  passwordHash: string | undefined,
-): Promise<boolean> {
-  if (!passwordHash) {
-    // Takes as long as a real check, so timing does not tell who has an account.
-    await hashPassword(password);
-    return false;
-  }
-  return verify(passwordHash, password);
+function guessesAt(email: string): string {
+  return `password ${email}`;
+}
+
+/** Throws `refusal` unless they match. Every route shares one count of guesses. */
+export function userWithPassword(
+  app: App,
+  { email, password }: Credentials,
+  refusal: Refusal,
+): Promise<User & { active: boolean }> {
+  return throttled(app, guessesAt(email), async () => {
+    const user = await findUserByEmail(app.db, email);
+    if (!user) {
+      // Takes as long as a real check, so timing does not tell who has an account.
+      await hashPassword(password);
+      throw refusal;
+    }
+    if (!(await verify(user.passwordHash, password))) {
+      throw refusal;
+    }
+    return user;
+  });
+}
+
+export function forgiveWrongPasswords(db: Db, email: string): Promise<void> {
+  return forgetGuesses(db, guessesAt(email));
 }

@@ -5,32 +5,13 @@ import {
   renewalSchema,
   signedInSchema,
   userSchema,
-  type Credentials,
-  type User,
 } from '@guaya/domain';
-import type { Db } from '../database/db';
 import { Refusal } from '../http/refusal';
-import { throttled } from '../http/throttle';
 import type { App } from '../http/types';
 import { fingerprint } from '../secrets';
-import { hashPassword, passwordMatches } from './passwords';
-import { deleteSession, findUserByEmail, insertUser } from './queries';
+import { hashPassword, userWithPassword } from './passwords';
+import { deleteSession, insertUser } from './queries';
 import { openSession, renewSession } from './sessions';
-
-async function checkCredentials(
-  db: Db,
-  { email, password }: Credentials,
-): Promise<User> {
-  const user = await findUserByEmail(db, email);
-  const matches = await passwordMatches(password, user?.passwordHash);
-  if (!user || !matches) {
-    throw new Refusal(401, 'wrongCredentials');
-  }
-  if (!user.active) {
-    throw new Refusal(401, 'deactivated');
-  }
-  return user;
-}
 
 export function accountsRoutes(app: App): void {
   app.post(
@@ -61,9 +42,14 @@ export function accountsRoutes(app: App): void {
       },
     },
     async ({ body }) => {
-      const user = await throttled(app, `password ${body.email}`, () =>
-        checkCredentials(app.db, body),
+      const user = await userWithPassword(
+        app,
+        body,
+        new Refusal(401, 'wrongCredentials'),
       );
+      if (!user.active) {
+        throw new Refusal(401, 'deactivated');
+      }
       return openSession(app, user);
     },
   );

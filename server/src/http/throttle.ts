@@ -1,4 +1,5 @@
 import { later, MINUTE } from '../clock';
+import type { Db } from '../database/db';
 import { fingerprint } from '../secrets';
 import { Refusal } from './refusal';
 import type { App } from './types';
@@ -38,4 +39,8 @@ export async function throttled<Result>(
   const result = await guess();
   await uncount();
   return result;
+}
+
+export async function forgetGuesses(db: Db, key: string): Promise<void> {
+  await db.run('DELETE FROM attempts WHERE key_hash = $1', [fingerprint(key)]);
 }

@@ -1,3 +1,76 @@
+import {
+  noContentSchema,
+  passwordChangeSchema,
+  passwordProofSchema,
+  profileEditSchema,
+  userSchema,
+  type User,
+} from '@guaya/domain';
+import { hashPassword, userWithPassword } from '../accounts/passwords';
+import { Refusal } from '../http/refusal';
 import type { App } from '../http/types';
+import { write } from '../http/writes';
+import { deleteAccount } from './deletion';
+import { replacePassword, updateProfile } from './queries';
 
-export function profileRoutes(_app: App): void {}
+export function profileRoutes(app: App): void {
+  function checkPassword({ email }: User, password: string): Promise<unknown> {
+    return userWithPassword(
+      app,
+      { email, password },
+      Refusal.ofField(401, 'password', 'wrongPassword'),
+    );
+  }
+
+  app.put(
+    '/me',
+    {
+      schema: {
+        summary: "Edit the caller's profile",
+        body: profileEditSchema,
+        response: { 200: userSchema },
+      },
+    },
+    request =>
+      write(request, db => updateProfile(db, request.caller.id, request.body)),
+  );
+
+  app.post(
+    '/me/password',
+    {
+      schema: {
+        summary: "Change the password, and sign out the caller's other phones",
+        body: passwordChangeSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      const { caller, body } = request;
+      await checkPassword(caller, body.password);
+      const passwordHash = await hashPassword(body.newPassword);
+      await write(request, db =>
+        replacePassword(db, caller.id, passwordHash, caller.sessionId),
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/me',
+    {
+      schema: {
+        summary:
+          "Delete the caller's account. An admin's workshop closes with it",
+        body: passwordProofSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await checkPassword(request.caller, request.body.password);
+      await write(request, db =>
+        deleteAccount(db, request.caller, app.clock()),
+      );
+      return reply.code(204).send();
+    },
+  );
+}

@@ -14,6 +14,7 @@ import { motorcycles } from './motorcycles';
 import { notices } from './notices';
 import { orders } from './orders';
 import { outbox } from './outbox';
+import { privacy } from './privacy';
 import { profile } from './profile';
 import { safety } from './safety';
 import { search } from './search';
@@ -35,6 +36,7 @@ export const en: typeof es = {
   notices,
   orders,
   outbox,
+  privacy,
   profile,
   safety,
   search,

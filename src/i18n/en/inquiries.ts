@@ -1,7 +1,6 @@
 export const inquiries = {
   title: 'Inquiry',
   send: 'Send inquiry',
-  sent: 'Inquiry sent',
   question: 'What would you like to ask?',
   example: 'For example: how much is a new chain and sprockets?',
   whatTheySee:

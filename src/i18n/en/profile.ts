@@ -1,1 +1,62 @@
-export const profile = {};
+export const profile = {
+  title: 'Profile',
+  roles: { owner: 'Owner', admin: 'Workshop admin', mechanic: 'Mechanic' },
+  sections: {
+    workshop: 'My workshop',
+    road: 'On the road',
+    settings: 'Settings',
+  },
+  rows: {
+    Inventory: { title: 'Inventory', caption: 'Parts, suppliers and import' },
+    Team: { title: 'Team', caption: 'Mechanics and their permissions' },
+    WorkshopProfile: {
+      title: 'Workshop profile',
+      caption: 'Address, hours and directory',
+    },
+    ClosedDates: { title: 'Closed dates', caption: 'Holidays and time off' },
+    Branding: { title: 'Logo and signature', caption: 'For your receipts' },
+  },
+  language: 'Language',
+  languages: { phone: 'Automatic', es: 'Español', en: 'English' },
+  notifications: 'Notifications',
+  notificationsCaption: 'Appointments, messages and reminders',
+  notificationsRefused:
+    'The phone does not let Guaya show notifications. Turn them on in its settings.',
+  version: 'Guaya, version {{version}}',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out before everything is sent?',
+  signOutLoses_one: '{{count}} change is only on this phone. It will be lost.',
+  signOutLoses_other:
+    '{{count}} changes are only on this phone. They will be lost.',
+  signOutAnyway: 'Discard and sign out',
+  password: {
+    title: 'Change password',
+    current: 'Current password',
+    new: 'New password',
+    signsOut: 'You will be signed out on your other phones.',
+    changed: 'Password changed',
+  },
+  close: {
+    title: 'Delete account',
+    final: 'This cannot be undone.',
+    goes: 'What is deleted',
+    stays: 'What is kept',
+    exportFirst: 'Export customers first',
+    confirm: 'Delete my account',
+    done: 'Your account has been deleted',
+    owner: {
+      goes: 'Your account, your motorcycles, their history, your inquiries and your chats with the advisor. Your upcoming appointments are cancelled.',
+      stays:
+        'Each workshop keeps its orders and its own customer record, with no link to your account. You can ask it to erase that record.',
+    },
+    mechanic: {
+      goes: 'Your account and your access to the workshop.',
+      stays: 'Your orders stay with the workshop, unassigned.',
+    },
+    admin: {
+      goes: 'Your account, your customers’ personal data, the inquiries, the receipts, the logo and the signature. The workshop closes and leaves the directory, its team is deactivated and its appointments are cancelled.',
+      stays:
+        'The amounts of the orders, and the services already in each owner’s history.',
+    },
+  },
+};

@@ -13,6 +13,7 @@ import { motorcycles, motorcyclesErrors } from './motorcycles';
 import { notices } from './notices';
 import { orders, ordersErrors } from './orders';
 import { outbox } from './outbox';
+import { privacy } from './privacy';
 import { profile, profileErrors } from './profile';
 import { safety } from './safety';
 import { search } from './search';
@@ -50,6 +51,7 @@ export const es = {
   notices,
   orders,
   outbox,
+  privacy,
   profile,
   safety,
   search,

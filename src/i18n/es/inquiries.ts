@@ -1,7 +1,6 @@
 export const inquiries = {
   title: 'Consulta',
   send: 'Enviar consulta',
-  sent: 'Consulta enviada',
   question: '¿Qué quieres preguntar?',
   example: 'Por ejemplo: ¿cuánto vale el cambio del kit de arrastre?',
   whatTheySee: 'El taller verá tu nombre, tu celular y la moto que elijas.',

@@ -1,3 +1,71 @@
-export const profile = {};
+export const profile = {
+  title: 'Mi perfil',
+  roles: {
+    owner: 'Motociclista',
+    admin: 'Administrador',
+    mechanic: 'Mecánico',
+  },
+  sections: { workshop: 'Mi taller', road: 'En la vía', settings: 'Ajustes' },
+  rows: {
+    Inventory: {
+      title: 'Inventario',
+      caption: 'Repuestos, proveedores e importación',
+    },
+    Team: { title: 'Equipo', caption: 'Mecánicos y sus permisos' },
+    WorkshopProfile: {
+      title: 'Perfil del taller',
+      caption: 'Dirección, horario y directorio',
+    },
+    ClosedDates: { title: 'Días de cierre', caption: 'Festivos y vacaciones' },
+    Branding: { title: 'Logo y firma', caption: 'Para tus recibos' },
+  },
+  language: 'Idioma',
+  languages: { phone: 'Automático', es: 'Español', en: 'English' },
+  notifications: 'Notificaciones',
+  notificationsCaption: 'Citas, mensajes y recordatorios',
+  notificationsRefused:
+    'El teléfono no deja que Guaya muestre notificaciones. Actívalas en sus ajustes.',
+  version: 'Guaya, versión {{version}}',
+  signOut: 'Cerrar sesión',
+  signOutTitle: '¿Cerrar sesión sin enviar todo?',
+  signOutLoses_one:
+    'Hay {{count}} cambio que solo está en este teléfono. Se perderá.',
+  signOutLoses_other:
+    'Hay {{count}} cambios que solo están en este teléfono. Se perderán.',
+  signOutAnyway: 'Descartar y cerrar sesión',
+  password: {
+    title: 'Cambiar contraseña',
+    current: 'Contraseña actual',
+    new: 'Contraseña nueva',
+    signsOut: 'Se cerrará tu sesión en los demás teléfonos.',
+    changed: 'Contraseña cambiada',
+  },
+  close: {
+    title: 'Eliminar cuenta',
+    final: 'Esto no se puede deshacer.',
+    goes: 'Qué se elimina',
+    stays: 'Qué se conserva',
+    exportFirst: 'Exportar clientes primero',
+    confirm: 'Eliminar mi cuenta',
+    done: 'Tu cuenta fue eliminada',
+    owner: {
+      goes: 'Tu cuenta, tus motos, su historial, tus consultas y tus chats con el asesor. Tus próximas citas se cancelan.',
+      stays:
+        'Cada taller conserva sus órdenes y su propia ficha de cliente, sin vínculo con tu cuenta. Puedes pedirle que la borre.',
+    },
+    mechanic: {
+      goes: 'Tu cuenta y tu acceso al taller.',
+      stays: 'Tus órdenes quedan en el taller, sin asignar.',
+    },
+    admin: {
+      goes: 'Tu cuenta, los datos personales de tus clientes, las consultas, los recibos, el logo y la firma. El taller se cierra y sale del directorio, su equipo se desactiva y sus citas se cancelan.',
+      stays:
+        'Los valores de las órdenes, y los servicios que ya están en el historial de cada motociclista.',
+    },
+  },
+};
 
-export const profileErrors = {};
+export const profileErrors = {
+  wrongPassword: 'Esa no es tu contraseña.',
+  emailOfAnother: 'Otra cuenta ya tiene este correo.',
+};

@@ -5,6 +5,7 @@ import type { AppStore } from '@store/index';
 import {
   outboxChanged,
   type Change,
+  type ChangeKind,
   type NewChange,
 } from '@store/outbox.slice';
 import { v4 as uuid } from 'uuid';
@@ -25,7 +26,7 @@ interface OutboxParts {
   client: ServerClient;
   store: AppStore;
   /** The server has answered some changes, so what was read from it is stale. */
-  onAnswered(): void;
+  onAnswered(kinds: ChangeKind[]): void;
 }
 
 /** The one write path of forms: store the change, then send it, in order and once. */
@@ -107,7 +108,7 @@ export class Outbox {
 
   private async sendAll(): Promise<void> {
     const { queue } = this;
-    let answered = 0;
+    const answered: ChangeKind[] = [];
     try {
       // Lets `flush` note this run before it can end.
       await Promise.resolve();
@@ -117,15 +118,15 @@ export class Outbox {
           break;
         }
         await this.sendOne(queue, change);
-        answered += 1;
+        answered.push(change.kind);
         this.retryDelay = FIRST_RETRY_MS;
       }
     } catch {
       this.retryLater();
     }
     this.sending = null;
-    if (answered > 0) {
-      this.parts.onAnswered();
+    if (answered.length > 0) {
+      this.parts.onAnswered(answered);
     }
   }
 

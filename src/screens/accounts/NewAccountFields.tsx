@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PersonFields } from './PersonFields';
 
 export const BLANK_ACCOUNT: NewAccount = {
   name: '',
@@ -19,27 +20,7 @@ export function NewAccountFields(): ReactNode {
   return (
     <>
       <Panel>
-        <FormText
-          name="name"
-          kind="name"
-          autoComplete="name"
-          label={t('accounts.name')}
-          next="email"
-        />
-        <FormText
-          name="email"
-          kind="email"
-          autoComplete="email"
-          label={t('accounts.email')}
-          next="phone"
-        />
-        <FormText
-          name="phone"
-          kind="phone"
-          autoComplete="tel"
-          label={t('accounts.phone')}
-          next="password"
-        />
+        <PersonFields next="password" />
         <FormText
           name="password"
           kind="password"

@@ -1,7 +1,7 @@
 import { AppText, Form, FormSubmit, FormText, Panel } from '@components';
 import { credentialsSchema } from '@guaya/domain';
 import { useSignIn } from '@hooks/account';
-import { useRuntime } from '@hooks/runtime';
+import { useSupportContact } from '@hooks/words';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { BrandPage } from './BrandPage';
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
+  const contact = useSupportContact();
   const signIn = useSignIn();
   return (
     <BrandPage
@@ -39,9 +39,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactNode {
         </Panel>
       </Form>
       <AppText color="onBrandMuted" centered selectable>
-        {t('accounts.forgot', {
-          contact: settings.supportContact || t('accounts.defaultContact'),
-        })}
+        {t('accounts.forgot', { contact })}
       </AppText>
     </BrandPage>
   );

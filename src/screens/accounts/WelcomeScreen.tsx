@@ -1,13 +1,12 @@
-import { ActionButton, Banner, ItemRow, Panel, RowGroup } from '@components';
+import { ActionButton, Banner, ItemRow, Panel } from '@components';
 import { useStoreState } from '@hooks/runtime';
 import { useFaultWords } from '@hooks/words';
 import type { RouteProps } from '@navigation/types';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandPage } from './BrandPage';
+import { RoadRows } from './RoadRows';
 
 export function WelcomeScreen({
   navigation,
@@ -31,28 +30,14 @@ export function WelcomeScreen({
           onPress={() => navigation.navigate('CreateAccount')}
         />
       </Panel>
-      <RowGroup>
+      <RoadRows>
         <ItemRow
           icon={KeyRound}
           title={t('accounts.haveInvite')}
           caption={t('accounts.haveInviteCaption')}
           onPress={() => navigation.navigate('JoinWorkshop')}
         />
-        <ItemRow
-          icon={Siren}
-          tone="danger"
-          title={t('accounts.emergency')}
-          caption={t('accounts.emergencyCaption')}
-          onPress={() => navigation.navigate('Emergency')}
-        />
-        <ItemRow
-          icon={BookOpen}
-          tone="attention"
-          title={t('accounts.guides')}
-          caption={t('accounts.guidesCaption')}
-          onPress={() => navigation.navigate('Guides')}
-        />
-      </RowGroup>
+      </RoadRows>
     </BrandPage>
   );
 }

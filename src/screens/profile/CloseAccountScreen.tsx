@@ -1,6 +1,50 @@
-import { Page } from '@components';
+import { Banner, FactLine, FormPage, FormText, Panel } from '@components';
+import { passwordProofSchema } from '@guaya/domain';
+import { useUser } from '@hooks/account';
+import { useAnnounce } from '@hooks/announcements';
+import { useCloseAccount } from '@hooks/profile';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export function CloseAccountScreen(): ReactNode {
-  return <Page title="CloseAccount">{null}</Page>;
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const announce = useAnnounce();
+  const closeAccount = useCloseAccount();
+  return (
+    <FormPage
+      title={t('profile.close.title')}
+      schema={passwordProofSchema}
+      initialValues={{ password: '' }}
+      submit={{
+        label: t('profile.close.confirm'),
+        look: 'danger',
+        needsConnection: true,
+      }}
+      onSubmit={async proof => {
+        await closeAccount(proof);
+        announce(t('profile.close.done'));
+      }}
+    >
+      <Banner tone="danger" message={t('profile.close.final')} />
+      <Panel>
+        <FactLine
+          label={t('profile.close.goes')}
+          value={t(`profile.close.${role}.goes`)}
+        />
+        <FactLine
+          label={t('profile.close.stays')}
+          value={t(`profile.close.${role}.stays`)}
+        />
+      </Panel>
+      <Panel>
+        <FormText
+          name="password"
+          kind="password"
+          autoComplete="current-password"
+          label={t('accounts.password')}
+        />
+      </Panel>
+    </FormPage>
+  );
 }

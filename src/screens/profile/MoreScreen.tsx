@@ -1,6 +1,97 @@
-import { Page } from '@components';
+import {
+  AppText,
+  Column,
+  Hero,
+  InitialsDisc,
+  ItemRow,
+  Page,
+  Row,
+  RowGroup,
+  ScrollBody,
+  SectionHeading,
+  StatusTag,
+} from '@components';
+import { useUser } from '@hooks/account';
+import { useNavigation } from '@react-navigation/native';
+import { RoadRows } from '@screens/accounts/RoadRows';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { version } from '../../../package.json';
+import { AccountExits } from './AccountExits';
+import { PreferencesPanel } from './PreferencesPanel';
+import { WorkshopRows } from './WorkshopRows';
+
+function UserHero(): ReactNode {
+  const { t } = useTranslation();
+  const { name, email, role } = useUser();
+  return (
+    <Hero>
+      <Row gap="cards">
+        <InitialsDisc onBrand name={name} />
+        <Column fill gap="tiny">
+          <AppText variant="heading" color="onBrand">
+            {name}
+          </AppText>
+          <AppText variant="caption" color="onBrandMuted">
+            {email}
+          </AppText>
+          <StatusTag tone="attention" label={t(`profile.roles.${role}`)} />
+        </Column>
+      </Row>
+    </Hero>
+  );
+}
+
+function AccountRows(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ItemRow
+        icon={UserRound}
+        title={t('profile.title')}
+        onPress={() => navigation.navigate('OwnProfile')}
+      />
+      <ItemRow
+        icon={KeyRound}
+        title={t('profile.password.title')}
+        onPress={() => navigation.navigate('NewPassword')}
+      />
+      <ItemRow
+        icon={ShieldCheck}
+        title={t('privacy.title')}
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
+    </RowGroup>
+  );
+}
 
 export function MoreScreen(): ReactNode {
-  return <Page title="More">{null}</Page>;
+  const { t } = useTranslation();
+  const { role } = useUser();
+  return (
+    <Page title={t('tabs.More')}>
+      <ScrollBody>
+        <UserHero />
+        {role === 'admin' && (
+          <>
+            <SectionHeading title={t('profile.sections.workshop')} />
+            <WorkshopRows />
+          </>
+        )}
+        <SectionHeading title={t('profile.sections.road')} />
+        <RoadRows />
+        <SectionHeading title={t('profile.sections.settings')} />
+        <AccountRows />
+        <PreferencesPanel />
+        <AccountExits />
+        <AppText variant="caption" centered>
+          {t('profile.version', { version })}
+        </AppText>
+      </ScrollBody>
+    </Page>
+  );
 }

@@ -1,6 +1,24 @@
-import { Page } from '@components';
+import { AppText, Page, Panel, ScrollBody } from '@components';
+import { useSupportContact } from '@hooks/words';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export function PrivacyNoticeScreen(): ReactNode {
-  return <Page title="PrivacyNotice">{null}</Page>;
+  const { t } = useTranslation();
+  const contact = useSupportContact();
+  const sections = t('privacy.sections', { returnObjects: true, contact });
+  return (
+    <Page title={t('privacy.title')} subtitle={t('privacy.law')}>
+      <ScrollBody>
+        {sections.map(({ title, body }) => (
+          <Panel key={title}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText selectable>{body}</AppText>
+          </Panel>
+        ))}
+      </ScrollBody>
+    </Page>
+  );
 }

@@ -1,0 +1,38 @@
+import type { User } from '@guaya/domain';
+import {
+  cancelUpcomingOfOwner,
+  cancelUpcomingOfWorkshop,
+} from '../appointments/leaving';
+import { eraseAllCustomers } from '../customers/erasure';
+import { lockBook } from '../customers/queries';
+import type { Db } from '../database/db';
+
+/** The workshop's row and its orders stay, because owners' records point to them. */
+async function closeWorkshop(db: Db, id: string, now: Date): Promise<void> {
+  await db.run(
+    'UPDATE workshops SET listed = false, closed_at = $2, version = version + 1 WHERE id = $1',
+    [id, now],
+  );
+  await db.run('DELETE FROM invites WHERE workshop_id = $1', [id]);
+  await db.run('UPDATE users SET active = false WHERE workshop_id = $1', [id]);
+  await cancelUpcomingOfWorkshop(db, id, now);
+  await eraseAllCustomers(db, id);
+  await db.run('DELETE FROM inquiries WHERE workshop_id = $1', [id]);
+  await db.run('DELETE FROM media WHERE workshop_id = $1', [id]);
+}
+
+/** Foreign keys remove what is the user's, and cut the links that others hold to it. */
+export async function deleteAccount(
+  db: Db,
+  user: User,
+  now: Date,
+): Promise<void> {
+  if (user.workshopId) {
+    await lockBook(db, user.workshopId);
+  }
+  if (user.workshopId && user.role === 'admin') {
+    await closeWorkshop(db, user.workshopId, now);
+  }
+  await cancelUpcomingOfOwner(db, user.id, now);
+  await db.run('DELETE FROM users WHERE id = $1', [user.id]);
+}

@@ -1,0 +1,47 @@
+import type { ProfileEdit, User } from '@guaya/domain';
+import { USER_COLUMNS } from '../accounts/queries';
+import type { Db } from '../database/db';
+import { onViolation } from '../database/failures';
+import { Refusal } from '../http/refusal';
+import { checkVersion } from '../http/writes';
+
+export async function updateProfile(
+  db: Db,
+  userId: string,
+  { name, email, phone, version }: ProfileEdit,
+): Promise<User> {
+  checkVersion(
+    await db.one('SELECT version FROM users WHERE id = $1 FOR NO KEY UPDATE', [
+      userId,
+    ]),
+    version,
+  );
+  return db
+    .one<User>(
+      `UPDATE users u SET name = $2, email = $3, phone = $4, version = version + 1
+       WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+      [userId, name, email, phone],
+    )
+    .catch(
+      onViolation('one_account_an_email', () =>
+        Refusal.ofField(409, 'email', 'emailOfAnother'),
+      ),
+    );
+}
+
+/** Signs the user out everywhere but in the session to keep. */
+export async function replacePassword(
+  db: Db,
+  userId: string,
+  passwordHash: string,
+  sessionToKeep?: string,
+): Promise<void> {
+  await db.run('UPDATE users SET password_hash = $2 WHERE id = $1', [
+    userId,
+    passwordHash,
+  ]);
+  await db.run(
+    'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2',
+    [userId, sessionToKeep],
+  );
+}
