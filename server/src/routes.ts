@@ -4,6 +4,7 @@ import { advisorRoutes } from './advisor/routes';
 import { appointmentsRoutes } from './appointments/routes';
 import { customersRoutes } from './customers/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { directoryRoutes } from './directory/routes';
 import { healthRoutes } from './health';
 import type { App } from './http/types';
 import { inquiriesRoutes } from './inquiries/routes';
@@ -22,6 +23,7 @@ export function addRoutes(app: App, advisorModel: AdvisorModel | null): void {
   accountsRoutes(app);
   profileRoutes(app);
   workshopsRoutes(app);
+  directoryRoutes(app);
   customersRoutes(app);
   searchRoutes(app);
   appointmentsRoutes(app);

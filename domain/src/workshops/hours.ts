@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Weekday } from '../common';
+import { inBogota, type Weekday } from '../common';
 
 export const MAX_STRETCHES_A_DAY = 4;
 
@@ -12,6 +12,11 @@ export interface OpenStretch {
 }
 
 export type WeeklyHours = Record<Weekday, OpenStretch[]>;
+
+/** What Bogotá's clock shows at an instant, as `HH:mm`. Times compare as text. */
+export function bogotaTime(instant: Date | string): string {
+  return inBogota(instant).format('HH:mm');
+}
 
 const clockTimeSchema = z.string().regex(CLOCK_TIME, 'hoursTimeInvalid');
 

@@ -1,3 +1,6 @@
+export * from './calendar';
 export * from './errors';
 export * from './hours';
+export * from './listings';
 export * from './schemas';
+export * from './services';

@@ -1,0 +1,70 @@
+import {
+  BOOKING_DAYS_AHEAD,
+  bogotaDay,
+  bogotaInstant,
+  daySlotsSchema,
+  idParamsSchema,
+  listPageOf,
+  listingSchema,
+  slotsQuerySchema,
+  workshopDaySchema,
+} from '@guaya/domain';
+import { found } from '../http/refusal';
+import type { App } from '../http/types';
+import { workshopDays } from '../workshops/calendar';
+import { checkVisible, getListing } from './listings';
+
+export function directoryRoutes(app: App): void {
+  app.get(
+    '/workshops/:id',
+    {
+      schema: {
+        summary: "A listed workshop, or the caller's own",
+        params: idParamsSchema,
+        response: { 200: listingSchema },
+      },
+    },
+    ({ caller, params }) => getListing(app.db, caller, params.id, app.clock()),
+  );
+
+  app.get(
+    '/workshops/:id/days',
+    {
+      schema: {
+        summary: 'Every day that can be booked, with its free times or closure',
+        params: idParamsSchema,
+        response: { 200: listPageOf(workshopDaySchema) },
+      },
+    },
+    async ({ caller, params }) => {
+      await checkVisible(app.db, caller, params.id);
+      const now = app.clock();
+      const run = { from: bogotaDay(now), count: BOOKING_DAYS_AHEAD + 1 };
+      const items = await workshopDays(app.db, params.id, run, now);
+      return { items, nextCursor: null };
+    },
+  );
+
+  app.get(
+    '/workshops/:id/slots',
+    {
+      schema: {
+        summary: "One day's free slots, or why the workshop is shut",
+        params: idParamsSchema,
+        querystring: slotsQuerySchema,
+        response: { 200: daySlotsSchema },
+      },
+    },
+    async ({ caller, params, query }) => {
+      await checkVisible(app.db, caller, params.id);
+      const run = { from: query.date, count: 1 };
+      const days = await workshopDays(app.db, params.id, run, app.clock());
+      const { day, closure, freeTimes } = found(days[0]);
+      return {
+        items: freeTimes.map(time => ({ start: bogotaInstant(day, time) })),
+        nextCursor: null,
+        closure,
+      };
+    },
+  );
+}
