@@ -5,24 +5,22 @@ import type {
   CustomerMerge,
   CustomerMotorcycle,
   CustomerMotorcycleEdit,
+  CustomerRegistration,
+  FleetPlace,
   LinkCode,
   LinkedWorkshop,
   ListPage,
-  NewCustomer,
   NewCustomerMotorcycle,
   RedeemedLinkCode,
 } from '@guaya/domain';
 import { get, post, put, remove, type Call } from './calls';
-
-/** Names one of a customer's motorcycles. */
-export type FleetPlace = { customerId: string; motorcycleId: string };
 
 function pathTo({ customerId, motorcycleId }: FleetPlace): string {
   return `/customers/${customerId}/motorcycles/${motorcycleId}`;
 }
 
 export const customerCalls = {
-  register: (customer: NewCustomer): Call<Customer> =>
+  register: (customer: CustomerRegistration): Call<Customer> =>
     post('/customers', customer),
   one: (id: string): Call<Customer> => get(`/customers/${id}`),
   consent: (id: string): Call<CustomerConsent> =>

@@ -1,12 +1,14 @@
-import type { Customer, DocumentType } from './records';
+import type { Customer } from './records';
 
 const NIT_WEIGHTS = [3, 7, 13, 17, 19, 23, 29, 37, 41, 43];
-const NIT_WITH_HYPHEN = /^(\d{1,9}|1\d{9})-(\d)$/;
+const NIT_WITH_HYPHEN = /^(\d{1,9}|[1-7]\d{9})-(\d)$/;
 // A company's NIT has nine digits and a person's up to ten, so one digit more
 // than that is the check digit, even without its hyphen.
 const NIT_RUN_TOGETHER = /^([89]\d{8}|1\d{9})(\d)$/;
 
-interface DocumentReading {
+export type IdentityDocument = Pick<Customer, 'documentType' | 'nationalId'>;
+
+interface NumberReading {
   /** As it is stored and compared. */
   nationalId: string;
   fault?: 'documentInvalid' | 'nitInvalid' | 'nitCheckDigitWrong';
@@ -22,7 +24,7 @@ function nitCheckDigit(nit: string): string {
   return String(remainder < 2 ? remainder : 11 - remainder);
 }
 
-function readNit(bare: string): DocumentReading {
+function readNit(bare: string): NumberReading {
   const [, nationalId, checkDigit] =
     NIT_WITH_HYPHEN.exec(bare) ?? NIT_RUN_TOGETHER.exec(bare) ?? [];
   if (!nationalId) {
@@ -35,31 +37,35 @@ function readNit(bare: string): DocumentReading {
     : { nationalId, fault: 'nitCheckDigitWrong' };
 }
 
-/** Reads a document as people type it: `1.020.304.050`, `800.197.268-4`. */
-export function readDocument(
-  type: DocumentType,
-  written: string,
-): DocumentReading {
-  const bare = written.replace(/[\s.,'’]/g, '').toUpperCase();
-  if (type === 'NIT') {
-    return readNit(bare);
-  }
+function readOtherNumber(bare: string): NumberReading {
   const nationalId = bare.replace(/-/g, '');
   return /^[A-Z\d]+$/.test(nationalId)
     ? { nationalId }
     : { nationalId, fault: 'documentInvalid' };
 }
 
-/** For a number that came without its type. */
-export function likelyDocumentType(written: string): DocumentType {
-  return /\d-\d$/.test(written) ? 'NIT' : 'CC';
+/**
+ * Reads a document as people type it: `1.020.304.050`, `800.197.268-4`. A
+ * number without a type is a cédula or a NIT, and a type alone is dropped.
+ */
+export function readDocument(
+  written: IdentityDocument,
+): IdentityDocument & Pick<NumberReading, 'fault'> {
+  if (!written.nationalId) {
+    return { documentType: null, nationalId: null };
+  }
+  const bare = written.nationalId.replace(/[\s.,'’]/g, '').toUpperCase();
+  const documentType =
+    written.documentType ?? (/\d-\d$/.test(bare) ? 'NIT' : 'CC');
+  const read = documentType === 'NIT' ? readNit : readOtherNumber;
+  return { documentType, ...read(bare) };
 }
 
 /** The number as its document prints it, which `readDocument` reads back. */
 export function formatNationalId({
   documentType,
   nationalId,
-}: Pick<Customer, 'documentType' | 'nationalId'>): string {
+}: IdentityDocument): string {
   const number = nationalId ?? '';
   const grouped = number.replace(/\B(?=(\d{3})+$)/g, '.');
   if (documentType === 'NIT') {

@@ -10,6 +10,8 @@ export const customersErrors = {
   fleetTooLarge: 'A customer can have {{limit}} motorcycles at most.',
   alreadyTheirs: 'The motorcycle already belongs to this customer.',
   mergeWithItself: 'Choose a different record to merge with.',
+  mergedNotesTooLong:
+    'Together the notes pass {{limit}} characters. Shorten them first.',
   linkCodeWrong:
     'This code is wrong, used or expired. Ask the owner for a new one.',
   linkLapsed: 'The owner’s code is no longer valid. Ask them for a new one.',

@@ -12,10 +12,11 @@ import {
   versionSchema,
   yearSchema,
 } from '../common';
-import { likelyDocumentType, readDocument } from './documents';
+import { readDocument } from './documents';
 import { DOCUMENT_TYPES } from './records';
 
 export const MAX_FLEET_SIZE = 200;
+export const MAX_CUSTOMER_NOTES = 2000;
 
 export const motorcycleIdentitySchema = z.object({
   plate: plateSchema,
@@ -31,10 +32,17 @@ const motorcycleFieldsSchema = motorcycleIdentitySchema.extend({
 });
 export type CustomerMotorcycleFields = z.output<typeof motorcycleFieldsSchema>;
 
+/** Names one of a customer's motorcycles. */
+const fleetPlaceSchema = z.object({
+  customerId: idSchema,
+  motorcycleId: idSchema,
+});
+export type FleetPlace = z.output<typeof fleetPlaceSchema>;
+
 export const newCustomerMotorcycleSchema = motorcycleFieldsSchema.extend({
   id: idSchema.optional(),
-  /** The record that holds this plate, to transfer it instead of being refused. */
-  takesOverId: orNull(idSchema),
+  /** The seller's record of this plate, to transfer it instead of being refused. */
+  takesOver: orNull(fleetPlaceSchema),
   /** From redeeming an owner's code: links the motorcycle to theirs. */
   claimId: orNull(idSchema),
 });
@@ -62,45 +70,50 @@ const fleetSchema = z
     });
   });
 
-const customerFieldsSchema = z.object({
-  name: personNameSchema,
-  phone: phoneSchema,
+const documentSchema = z.object({
   documentType: orNull(z.enum(DOCUMENT_TYPES)),
   nationalId: orNull(requiredText(30)),
-  email: orNull(emailSchema),
-  address: orNull(requiredText(200)),
-  notes: orNull(requiredText(2000)),
 });
+
+const customerFieldsSchema = documentSchema
+  .extend({
+    name: personNameSchema,
+    phone: phoneSchema,
+    email: orNull(emailSchema),
+    address: orNull(requiredText(200)),
+    notes: orNull(requiredText(MAX_CUSTOMER_NOTES)),
+  })
+  .superRefine(
+    (fields, context) => {
+      const { fault } = readDocument(fields);
+      if (fault) {
+        const path = ['nationalId'];
+        context.addIssue({ code: 'custom', message: fault, path });
+      }
+    },
+    // A wrong document is marked at once, without waiting for the other fields.
+    { when: ({ value }) => documentSchema.safeParse(value).success },
+  );
 export type CustomerFields = z.output<typeof customerFieldsSchema>;
 
-/** A document's number is read by its type, and a type alone is dropped. */
 function withTidyDocument<Fields extends CustomerFields>(
   fields: Fields,
-  context: z.RefinementCtx,
 ): Fields {
-  if (fields.nationalId === null) {
-    return { ...fields, documentType: null };
-  }
-  const documentType =
-    fields.documentType ?? likelyDocumentType(fields.nationalId);
-  const { nationalId, fault } = readDocument(documentType, fields.nationalId);
-  if (fault) {
-    context.addIssue({ code: 'custom', message: fault, path: ['nationalId'] });
-  }
+  const { documentType, nationalId } = readDocument(fields);
   return { ...fields, documentType, nationalId };
 }
 
 export const newCustomerSchema = customerFieldsSchema
-  .extend({
+  .safeExtend({
     id: idSchema.optional(),
     consent: z.boolean('consentMissing').refine(Boolean, 'consentMissing'),
     motorcycles: fleetSchema.default([]),
   })
   .transform(withTidyDocument);
-export type NewCustomer = z.output<typeof newCustomerSchema>;
+export type CustomerRegistration = z.output<typeof newCustomerSchema>;
 
 export const customerEditSchema = customerFieldsSchema
-  .extend({ version: versionSchema })
+  .safeExtend({ version: versionSchema })
   .transform(withTidyDocument);
 export type CustomerEdit = z.output<typeof customerEditSchema>;
 

@@ -6,38 +6,17 @@ import {
   motorcycleTransferSchema,
   newCustomerMotorcycleSchema,
   noContentSchema,
-  type CustomerMotorcycle,
-  type NewCustomerMotorcycle,
 } from '@guaya/domain';
 import { Refusal } from '../http/refusal';
 import type { App } from '../http/types';
-import { checkVersion, createOnce } from '../http/writes';
-import { customerIn, motorcycleIn, writeBook, type Book } from './book';
+import { checkVersion } from '../http/writes';
+import { customerIn, motorcycleIn, writeBook } from './book';
 import {
   removeCustomerMotorcycle,
   transferMotorcycle,
   updateCustomerMotorcycle,
 } from './queries';
-import { addMotorcycle, checkPlate } from './registration';
-
-function addMotorcycleOnce(
-  book: Book,
-  customerId: string,
-  added: NewCustomerMotorcycle,
-): Promise<CustomerMotorcycle> {
-  const isTakenOver = ({ id, plate }: CustomerMotorcycle): boolean =>
-    id === added.takesOverId && plate === added.plate;
-  return createOnce(book.db, {
-    id: added.id,
-    async find(id) {
-      const { motorcycles } = await customerIn(book, customerId);
-      return motorcycles.find(
-        theirs => theirs.id === id || isTakenOver(theirs),
-      );
-    },
-    insert: id => addMotorcycle(book, customerId, { ...added, id }),
-  });
-}
+import { addMotorcycleOnce, checkPlate } from './registration';
 
 /** A customer's motorcycles. */
 export function fleetRoutes(app: App): void {
@@ -76,7 +55,10 @@ export function fleetRoutes(app: App): void {
         const { params, body } = request;
         const motorcycle = await motorcycleIn(book, params);
         checkVersion(motorcycle, body.version);
-        await checkPlate(book, body.plate, motorcycle.id);
+        await checkPlate(book, body.plate, {
+          customerId: params.id,
+          motorcycleId: motorcycle.id,
+        });
         await updateCustomerMotorcycle(
           book.db,
           book.workshopId,

@@ -2,18 +2,6 @@ import type { Customer, LinkClaim, LinkedWorkshop } from '@guaya/domain';
 import type { Db } from '../database/db';
 import { CUSTOMER_COLUMNS } from './queries';
 
-/** Answers 404 unless the motorcycle is this owner's. */
-export async function checkOwnership(
-  db: Db,
-  ownerUserId: string,
-  motorcycleId: string,
-): Promise<void> {
-  await db.one(
-    'SELECT id FROM motorcycles WHERE owner_user_id = $1 AND id = $2',
-    [ownerUserId, motorcycleId],
-  );
-}
-
 /** Replaces the motorcycle's last code. False if another has this very code. */
 export async function storeLinkCode(
   db: Db,
@@ -21,9 +9,6 @@ export async function storeLinkCode(
   codeHash: string,
   expiresAt: Date,
 ): Promise<boolean> {
-  await db.one('SELECT id FROM motorcycles WHERE id = $1 FOR NO KEY UPDATE', [
-    motorcycleId,
-  ]);
   await db.run(
     'DELETE FROM link_codes WHERE motorcycle_id = $1 AND workshop_id IS NULL',
     [motorcycleId],

@@ -18,13 +18,10 @@ import { Refusal } from '../http/refusal';
 import { throttled } from '../http/throttle';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
+import { lockMotorcycle, readMotorcycle } from '../motorcycles/queries';
 import { motorcycleIn, writeBook } from './book';
 import { issueLinkCode, linkByClaim, redeemLinkCode } from './linking';
-import {
-  checkOwnership,
-  deleteClaims,
-  listLinkedWorkshops,
-} from './linkQueries';
+import { deleteClaims, listLinkedWorkshops } from './linkQueries';
 import { linkMotorcycle, lockBook, unlinkOwnerMotorcycle } from './queries';
 
 export function ownerLinkRoutes(app: App): void {
@@ -41,7 +38,7 @@ export function ownerLinkRoutes(app: App): void {
     async (request, reply) => {
       const { caller, params } = request;
       const linkCode = await write(request, async db => {
-        await checkOwnership(db, caller.id, params.id);
+        await lockMotorcycle(db, caller.id, params.id);
         return issueLinkCode(db, params.id, app.clock());
       });
       return reply.code(201).send(linkCode);
@@ -60,7 +57,7 @@ export function ownerLinkRoutes(app: App): void {
       },
     },
     async ({ caller, params, query: { cursor, limit } }) => {
-      await checkOwnership(app.db, caller.id, params.id);
+      await readMotorcycle(app.db, caller.id, params.id);
       const afterId = readCursor(cursor, idSchema);
       const rows = await listLinkedWorkshops(
         app.db,
@@ -85,7 +82,7 @@ export function ownerLinkRoutes(app: App): void {
     async (request, reply) => {
       const { id, workshopId } = request.params;
       await write(request, async db => {
-        await checkOwnership(db, request.caller.id, id);
+        await readMotorcycle(db, request.caller.id, id);
         await lockBook(db, workshopId);
         if (!(await unlinkOwnerMotorcycle(db, workshopId, id))) {
           throw new Refusal(404, 'notFound');

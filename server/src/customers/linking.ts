@@ -58,7 +58,7 @@ export async function linkByClaim(
 ): Promise<void> {
   const owners = await spendClaim(db, workshopId, claimId, now);
   if (!owners) {
-    throw new Refusal(422, 'linkLapsed');
+    throw new Refusal(404, 'linkLapsed');
   }
   if (owners.plate !== motorcycle.plate) {
     throw new Refusal(422, 'linkPlateDiffers', {

@@ -1,4 +1,8 @@
-import { mergedCustomer, type CustomerMerge } from '@guaya/domain';
+import {
+  MAX_CUSTOMER_NOTES,
+  mergedCustomer,
+  type CustomerMerge,
+} from '@guaya/domain';
 import { Refusal } from '../http/refusal';
 import { checkVersion } from '../http/writes';
 import { customerIn, type Book } from './book';
@@ -21,6 +25,12 @@ export async function mergeCustomers(
   }
   checkVersion(kept, merge.version);
   checkVersion(duplicate, merge.duplicateVersion);
+  const merged = mergedCustomer(kept, duplicate);
+  if (merged.notes && merged.notes.length > MAX_CUSTOMER_NOTES) {
+    throw new Refusal(422, 'mergedNotesTooLong', {
+      details: { limit: MAX_CUSTOMER_NOTES },
+    });
+  }
 
   for (const table of TABLES_THAT_FOLLOW) {
     await db.run(
@@ -32,7 +42,6 @@ export async function mergeCustomers(
 
   // The duplicate goes first, since the kept record may take its document.
   await blankCustomers(db, workshopId, [duplicate.id]);
-  const merged = mergedCustomer(kept, duplicate);
   await updateCustomer(db, workshopId, kept.id, merged);
   await db.run(
     'UPDATE customers SET last_visit_at = $3 WHERE workshop_id = $1 AND id = $2',

@@ -18,7 +18,7 @@ type MotorcycleToInsert = MotorcycleIdentity &
 
 /** Who has a document or a plate already. The app offers to open their record. */
 type Holder = { customerId: string; name: string };
-export type PlateHolder = Holder & { motorcycleId: string; plate: string };
+type PlateHolder = Holder & { motorcycleId: string; plate: string };
 
 /** A `Customer`, from `customers c`. */
 export const CUSTOMER_COLUMNS = `

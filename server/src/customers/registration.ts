@@ -1,6 +1,12 @@
-import type { NewCustomer, NewCustomerMotorcycle } from '@guaya/domain';
+import type {
+  CustomerMotorcycle,
+  CustomerRegistration,
+  FleetPlace,
+  NewCustomerMotorcycle,
+} from '@guaya/domain';
 import { Refusal } from '../http/refusal';
-import type { Book } from './book';
+import { createOnce } from '../http/writes';
+import { customerIn, motorcycleIn, type Book } from './book';
 import { linkByClaim } from './linking';
 import {
   findDocumentHolder,
@@ -8,7 +14,7 @@ import {
   insertCustomer,
   insertCustomerMotorcycle,
   transferMotorcycle,
-  type PlateHolder,
+  updateCustomerMotorcycle,
 } from './queries';
 
 /** Refuses a document that a customer other than `customerId` has. */
@@ -23,45 +29,83 @@ export async function checkDocument(
   }
 }
 
-/** Refuses a plate that a motorcycle other than `motorcycleId` has. */
+/** Refuses a plate that is in the book anywhere but at `allowed`, and says where it is. */
 export async function checkPlate(
   { db, workshopId }: Book,
   plate: string,
-  motorcycleId: string | null,
+  allowed: FleetPlace | null,
   field: string = 'plate',
-): Promise<PlateHolder | undefined> {
+): Promise<FleetPlace | undefined> {
   const holder = await findPlateHolder(db, workshopId, plate);
-  if (holder && holder.motorcycleId !== motorcycleId) {
+  const isAllowed =
+    holder?.motorcycleId === allowed?.motorcycleId &&
+    holder?.customerId === allowed?.customerId;
+  if (holder && !isAllowed) {
     throw Refusal.ofField(409, field, 'plateInBook', holder);
   }
   return holder;
 }
 
-/** Gives a customer a new motorcycle, or the one that it `takesOverId`, as it is. */
-export async function addMotorcycle(
+/** Transfers a motorcycle. What was typed wins, and what was left blank stays. */
+async function takeOver(
+  book: Book,
+  buyerId: string,
+  motorcycleId: string,
+  typed: NewCustomerMotorcycle,
+): Promise<string> {
+  const { db, workshopId } = book;
+  await transferMotorcycle(db, workshopId, motorcycleId, buyerId);
+  const known = await motorcycleIn(book, { id: buyerId, motorcycleId });
+  await updateCustomerMotorcycle(db, workshopId, motorcycleId, {
+    ...typed,
+    year: typed.year ?? known.year,
+    color: typed.color ?? known.color,
+    currentKm: typed.currentKm ?? known.currentKm,
+  });
+  return motorcycleId;
+}
+
+async function addMotorcycle(
   book: Book,
   customerId: string,
   motorcycle: NewCustomerMotorcycle,
   plateField?: string,
 ): Promise<void> {
   const { db, workshopId } = book;
-  const { plate, takesOverId, claimId } = motorcycle;
-  const holder = await checkPlate(book, plate, takesOverId, plateField);
-  if (holder) {
-    await transferMotorcycle(db, workshopId, holder.motorcycleId, customerId);
-  }
-  const id =
-    holder?.motorcycleId ??
-    (await insertCustomerMotorcycle(db, workshopId, customerId, motorcycle));
+  const { plate, takesOver, claimId } = motorcycle;
+  const sold = await checkPlate(book, plate, takesOver, plateField);
+  const id = sold
+    ? await takeOver(book, customerId, sold.motorcycleId, motorcycle)
+    : await insertCustomerMotorcycle(db, workshopId, customerId, motorcycle);
   if (claimId) {
     await linkByClaim(book, { id, plate }, claimId);
   }
 }
 
+export function addMotorcycleOnce(
+  book: Book,
+  customerId: string,
+  added: NewCustomerMotorcycle,
+): Promise<CustomerMotorcycle> {
+  // A motorcycle that is taken over keeps the id it had.
+  const isTakenOver = ({ id, plate }: CustomerMotorcycle): boolean =>
+    id === added.takesOver?.motorcycleId && plate === added.plate;
+  return createOnce(book.db, {
+    id: added.id,
+    async find(id) {
+      const { motorcycles } = await customerIn(book, customerId);
+      return motorcycles.find(
+        theirs => theirs.id === id || isTakenOver(theirs),
+      );
+    },
+    insert: id => addMotorcycle(book, customerId, { ...added, id }),
+  });
+}
+
 export async function registerCustomer(
   book: Book,
   recordedBy: string,
-  customer: NewCustomer & { id: string },
+  customer: CustomerRegistration & { id: string },
 ): Promise<void> {
   await checkDocument(book, customer.nationalId, customer.id);
   await insertCustomer(book.db, book.workshopId, recordedBy, customer);

@@ -14,6 +14,8 @@ export const customersErrors = {
   fleetTooLarge: 'Un cliente puede tener máximo {{limit}} motos.',
   alreadyTheirs: 'La moto ya es de este cliente.',
   mergeWithItself: 'Elige una ficha distinta para unir.',
+  mergedNotesTooLong:
+    'Las notas de las dos fichas pasan de {{limit}} caracteres. Acórtalas primero.',
   linkCodeWrong:
     'El código está mal, ya se usó o venció. Pídele uno nuevo al dueño.',
   linkLapsed: 'El código del dueño ya no sirve. Pídele uno nuevo.',
