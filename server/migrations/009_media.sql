@@ -5,7 +5,9 @@ CREATE TABLE media (
   order_id uuid REFERENCES orders,
   content_type text NOT NULL,
   content bytea NOT NULL,
-  created_at timestamptz NOT NULL DEFAULT now()
+  created_at timestamptz NOT NULL DEFAULT now(),
+  -- Set on a file that is no logo, signature or order's receipt.
+  expires_at timestamptz
 );
 CREATE INDEX ON media (workshop_id);
 CREATE INDEX ON media (order_id);

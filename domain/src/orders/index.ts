@@ -1,1 +1,5 @@
 export * from './errors';
+export * from './inputs';
+export * from './records';
+export * from './status';
+export * from './totals';

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import type { Day } from '../common';
+import { OPEN_STATUSES } from '../orders';
+
+/** A mechanic's counts of orders cover those assigned to them. */
+export const dashboardSchema = z.object({
+  /** Both are absent without the permission to see income. */
+  incomeToday: z.number().optional(),
+  incomeThisMonth: z.number().optional(),
+  openOrders: z.number(),
+  openByStatus: z.partialRecord(z.enum(OPEN_STATUSES), z.number()),
+  criticalStock: z.number(),
+  /** Absent for a mechanic, who has no agenda. */
+  appointmentsToday: z.number().optional(),
+});
+export type Dashboard = z.output<typeof dashboardSchema>;
+
+export function firstOfMonth(day: Day): Day {
+  return `${day.slice(0, 7)}-01`;
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import {
+  daySchema,
+  idSchema,
+  kmSchema,
+  orNull,
+  pageQuerySchema,
+  pesosSchema,
+  quantitySchema,
+  requiredText,
+  versionSchema,
+} from '../common';
+import { lineKindSchema } from './records';
+import { ORDER_STATUSES } from './status';
+import { MAX_ORDER_TOTAL, orderTotal } from './totals';
+
+export const MAX_ORDER_LINES = 200;
+
+export const lineFieldsSchema = z
+  .object({
+    kind: lineKindSchema,
+    itemId: orNull(idSchema),
+    description: requiredText(200),
+    qty: quantitySchema.refine(qty => qty > 0, 'tooSmall'),
+    unitPrice: pesosSchema,
+  })
+  .refine(line => line.kind === 'part' || !line.itemId, { path: ['itemId'] });
+export type LineFields = z.output<typeof lineFieldsSchema>;
+
+export const orderFieldsSchema = z.object({
+  kmIn: kmSchema,
+  complaint: requiredText(2000),
+  /** Delivering it resets the linked owner's oil reminder. */
+  isOilChange: z.boolean().default(false),
+  lines: z
+    .array(lineFieldsSchema)
+    .max(MAX_ORDER_LINES)
+    .refine(lines => orderTotal(lines) <= MAX_ORDER_TOTAL, 'totalTooLarge'),
+});
+export type OrderFields = z.output<typeof orderFieldsSchema>;
+
+export const newOrderSchema = orderFieldsSchema.extend({
+  id: idSchema.optional(),
+  customerId: idSchema,
+  motorcycleId: idSchema,
+  /** A mechanic's own orders are theirs, whatever this says. */
+  mechanicId: orNull(idSchema),
+  appointmentId: orNull(idSchema),
+});
+export type NewOrder = z.output<typeof newOrderSchema>;
+
+export const orderEditSchema = orderFieldsSchema.extend({
+  version: versionSchema,
+});
+export type OrderEdit = z.output<typeof orderEditSchema>;
+
+export const statusChangeSchema = z.object({
+  status: z.enum(ORDER_STATUSES),
+  /** Refuses the change if the lines are no longer those the caller saw. */
+  version: versionSchema.optional(),
+});
+export type StatusChange = z.output<typeof statusChangeSchema>;
+
+export const assignmentSchema = z.object({ mechanicId: idSchema.nullable() });
+
+const orderFilterSchema = z.object({
+  status: z.enum([...ORDER_STATUSES, 'open']).optional(),
+  customerId: idSchema.optional(),
+  deliveredSince: daySchema.optional(),
+});
+export type OrderFilter = z.output<typeof orderFilterSchema>;
+
+export const orderQuerySchema = pageQuerySchema.extend(orderFilterSchema.shape);
+export type OrderQuery = z.output<typeof orderQuerySchema>;

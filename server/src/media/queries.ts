@@ -1,0 +1,88 @@
+import type { BrandingKind, MediaKey } from '@guaya/domain';
+import type { Db } from '../database/db';
+import { IN_SCOPE, type OrderScope } from '../orders/scope';
+
+export interface MediaFile {
+  contentType: string;
+  content: Buffer;
+}
+
+const BRANDING_COLUMNS: Record<BrandingKind, string> = {
+  logo: 'logo_key',
+  signature: 'signature_key',
+};
+
+export function insertMedia(
+  db: Db,
+  workshopId: string,
+  { contentType, content }: MediaFile,
+  { orderId, expiresAt }: { orderId?: string; expiresAt?: Date } = {},
+): Promise<MediaKey> {
+  return db.one(
+    `INSERT INTO media (workshop_id, content_type, content, order_id, expires_at)
+     VALUES ($1, $2, $3, $4, $5) RETURNING key`,
+    [workshopId, contentType, content, orderId, expiresAt],
+  );
+}
+
+export async function deleteBranding(
+  db: Db,
+  workshopId: string,
+  kind: BrandingKind,
+): Promise<void> {
+  const { key } = await db.one<{ key: string | null }>(
+    `SELECT ${BRANDING_COLUMNS[kind]} AS key FROM workshops WHERE id = $1 FOR NO KEY UPDATE`,
+    [workshopId],
+  );
+  await db.run('DELETE FROM media WHERE key = $1', [key]);
+}
+
+export async function replaceBranding(
+  db: Db,
+  workshopId: string,
+  kind: BrandingKind,
+  file: MediaFile,
+): Promise<MediaKey> {
+  await deleteBranding(db, workshopId, kind);
+  const stored = await insertMedia(db, workshopId, file);
+  await db.run(
+    `UPDATE workshops SET ${BRANDING_COLUMNS[kind]} = $2 WHERE id = $1`,
+    [workshopId, stored.key],
+  );
+  return stored;
+}
+
+export async function replaceReceipt(
+  db: Db,
+  workshopId: string,
+  orderId: string,
+  file: MediaFile,
+): Promise<MediaKey> {
+  await db.run('DELETE FROM media WHERE order_id = $1', [orderId]);
+  const stored = await insertMedia(db, workshopId, file, { orderId });
+  await db.run('UPDATE orders SET receipt_key = $2 WHERE id = $1', [
+    orderId,
+    stored.key,
+  ]);
+  return stored;
+}
+
+/**
+ * Anyone reads a logo, and an admin all that their workshop holds. A mechanic
+ * reads their own orders' receipts, and the signature that goes on them.
+ */
+export function getMedia(
+  db: Db,
+  scope: OrderScope | null,
+  key: string,
+): Promise<MediaFile> {
+  return db.one(
+    `SELECT m.content_type, m.content FROM media m JOIN workshops w ON w.id = m.workshop_id
+     WHERE m.key = $3 AND (
+       m.key = w.logo_key
+       OR (w.id = $1 AND ($2::uuid IS NULL OR m.key = w.signature_key))
+       OR EXISTS (SELECT FROM orders o WHERE ${IN_SCOPE} AND o.id = m.order_id)
+     )`,
+    [scope?.workshopId, scope?.mechanicId, key],
+  );
+}

@@ -1,0 +1,83 @@
+import { bogotaDay, formatNumber, type Day, type Order } from '@guaya/domain';
+import type { Db } from '../database/db';
+import { Refusal } from '../http/refusal';
+import { addWorkshopRecord } from '../motorcycles/workshopRecords';
+
+/** One row an item, however many of order `$1`'s lines name it. */
+const PARTS_USED = `
+  (SELECT item_id, sum(qty) AS qty FROM order_lines WHERE order_id = $1 GROUP BY item_id) used`;
+
+async function deductParts(db: Db, orderId: string): Promise<void> {
+  // Locking in id order keeps deliveries that share items from deadlocking.
+  const parts = await db.all<{
+    name: string;
+    needed: number;
+    available: number;
+  }>(
+    `SELECT i.name, used.qty AS needed, i.qty AS available
+     FROM inventory_items i JOIN ${PARTS_USED} ON used.item_id = i.id
+     ORDER BY i.id FOR NO KEY UPDATE OF i`,
+    [orderId],
+  );
+  const short = parts.find(part => part.needed > part.available);
+  if (short) {
+    throw new Refusal(422, 'stockShort', {
+      details: {
+        name: short.name,
+        needed: formatNumber(short.needed),
+        available: formatNumber(short.available),
+      },
+    });
+  }
+  // The new version refuses an item form that still holds the old stock.
+  await db.run(
+    `UPDATE inventory_items i SET qty = i.qty - used.qty, version = version + 1
+     FROM ${PARTS_USED} WHERE used.item_id = i.id`,
+    [orderId],
+  );
+}
+
+async function recordForOwner(
+  db: Db,
+  workshopId: string,
+  order: Order,
+  date: Day,
+): Promise<void> {
+  // The customer has to match: after a sale, the link is the buyer's.
+  const linked = await db.first<{ id: string }>(
+    `SELECT owned.id FROM customer_motorcycles m
+     JOIN motorcycles owned ON owned.id = m.linked_motorcycle_id
+     WHERE m.id = $1 AND m.customer_id = $2 FOR NO KEY UPDATE OF owned`,
+    [order.motorcycleId, order.customerId],
+  );
+  if (linked) {
+    const work = order.lines.map(line => line.description).join(', ');
+    await addWorkshopRecord(db, {
+      motorcycleId: linked.id,
+      workshopId,
+      orderId: order.id,
+      date,
+      km: order.kmIn,
+      notes: work || order.complaint,
+      cost: order.total,
+      isOilChange: order.isOilChange,
+    });
+  }
+}
+
+/** What follows from delivering a locked order: stock, history and income. */
+export async function settleDelivery(
+  db: Db,
+  workshopId: string,
+  order: Order,
+  now: Date,
+): Promise<void> {
+  const today = bogotaDay(now);
+  await deductParts(db, order.id);
+  await recordForOwner(db, workshopId, order, today);
+  await db.run(
+    `INSERT INTO daily_income AS d VALUES ($1, $2, $3)
+     ON CONFLICT (workshop_id, day) DO UPDATE SET total = d.total + excluded.total`,
+    [workshopId, today, order.total],
+  );
+}

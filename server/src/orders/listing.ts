@@ -1,0 +1,68 @@
+import {
+  bogotaInstant,
+  instantSchema,
+  type ListPage,
+  type OrderQuery,
+  type OrderSummary,
+} from '@guaya/domain';
+import { z } from 'zod';
+import type { Db } from '../database/db';
+import { readCursor, toListPage } from '../http/paging';
+import { SUMMARY_COLUMNS, WITH_PARTIES } from './queries';
+import { IS_OPEN, type OrderScope } from './scope';
+
+const sortKeySchema = z.object({
+  number: z.int32(),
+  deliveredAt: instantSchema.nullable(),
+});
+
+/** Newest first. A list of delivered orders goes by when they were delivered. */
+export async function listOrders(
+  db: Db,
+  scope: OrderScope,
+  { status, customerId, deliveredSince, limit, cursor }: OrderQuery,
+): Promise<ListPage<OrderSummary>> {
+  const isByDelivery = status === 'delivered' || deliveredSince !== undefined;
+  const last = readCursor(cursor, sortKeySchema);
+
+  // Only the filters in use go into the statement, so each gets its own index.
+  const values: unknown[] = [];
+  const bind = (value: unknown): string => `$${values.push(value)}`;
+  const conditions = [`o.workshop_id = ${bind(scope.workshopId)}`];
+  if (scope.mechanicId) {
+    conditions.push(`o.mechanic_id = ${bind(scope.mechanicId)}`);
+  }
+  if (customerId) {
+    conditions.push(`o.customer_id = ${bind(customerId)}`);
+  }
+  if (status === 'open') {
+    conditions.push(IS_OPEN);
+  } else if (status === 'delivered') {
+    conditions.push('o.delivered_at IS NOT NULL');
+  } else if (status) {
+    conditions.push(`o.status = ${bind(status)}`);
+  }
+  if (deliveredSince) {
+    conditions.push(`o.delivered_at >= ${bind(bogotaInstant(deliveredSince))}`);
+  }
+  if (last && isByDelivery) {
+    conditions.push(
+      `(o.delivered_at, o.number) < (${bind(last.deliveredAt)}, ${bind(last.number)})`,
+    );
+  } else if (last) {
+    conditions.push(`o.number < ${bind(last.number)}`);
+  }
+
+  const sorting = isByDelivery
+    ? 'o.delivered_at DESC, o.number DESC'
+    : 'o.number DESC';
+  const rows = await db.all<OrderSummary>(
+    `SELECT ${SUMMARY_COLUMNS} FROM orders o ${WITH_PARTIES}
+     WHERE ${conditions.join(' AND ')} ORDER BY ${sorting} LIMIT ${bind(limit + 1)}`,
+    values,
+  );
+  return toListPage(rows, limit, ({ number, deliveredAt }) => ({
+    number,
+    deliveredAt,
+  }));
+}

@@ -1,0 +1,187 @@
+import {
+  orderTotal,
+  type LineFields,
+  type NewOrder,
+  type Order,
+  type OrderFields,
+  type OrderStatus,
+} from '@guaya/domain';
+import type { Book } from '../customers/book';
+import type { Db } from '../database/db';
+import { onViolation } from '../database/failures';
+import { found, Refusal } from '../http/refusal';
+import { IN_SCOPE, type OrderScope } from './scope';
+
+/** An `OrderSummary`, from `orders o` and `WITH_PARTIES`. */
+export const SUMMARY_COLUMNS = `
+  o.id, o.number, o.status, o.customer_id, o.motorcycle_id, o.mechanic_id, o.complaint, o.total,
+  o.created_at, o.delivered_at, nullif(c.name, '') AS customer_name, m.plate, m.brand, m.model,
+  (SELECT name FROM users WHERE id = o.mechanic_id) AS mechanic_name`;
+
+export const WITH_PARTIES = `
+  JOIN customers c ON c.id = o.customer_id
+  JOIN customer_motorcycles m ON m.id = o.motorcycle_id`;
+
+export function findOrder(
+  db: Db,
+  { workshopId, mechanicId }: OrderScope,
+  id: string,
+): Promise<Order | undefined> {
+  return db.first(
+    `SELECT ${SUMMARY_COLUMNS}, o.km_in, o.is_oil_change, o.receipt_key, o.version,
+       nullif(c.phone, '') AS customer_phone, c.address AS customer_address,
+       CASE
+         WHEN EXISTS (SELECT FROM service_records WHERE order_id = o.id) THEN 'linked'
+         WHEN m.customer_id <> o.customer_id OR m.removed_at IS NOT NULL THEN 'gone'
+         WHEN m.linked_motorcycle_id IS NOT NULL AND o.delivered_at IS NULL THEN 'linked'
+         ELSE 'unlinked'
+       END AS link,
+       (SELECT coalesce(json_agg(json_build_object(
+           'kind', l.kind, 'itemId', l.item_id, 'description', l.description,
+           'qty', l.qty, 'unitPrice', l.unit_price,
+           'inStock', (SELECT qty FROM inventory_items WHERE id = l.item_id)
+         ) ORDER BY l.position), '[]')
+        FROM order_lines l WHERE l.order_id = o.id) AS lines
+     FROM orders o ${WITH_PARTIES} WHERE ${IN_SCOPE} AND o.id = $3`,
+    [workshopId, mechanicId, id],
+  );
+}
+
+export async function getOrder(
+  db: Db,
+  scope: OrderScope,
+  id: string,
+): Promise<Order> {
+  return found(await findOrder(db, scope, id));
+}
+
+/** Reads after the lock is won, so the lines are those of the last edit. */
+export async function lockOrder(
+  db: Db,
+  scope: OrderScope,
+  id: string,
+): Promise<Order> {
+  await db.one(
+    `SELECT FROM orders o WHERE ${IN_SCOPE} AND o.id = $3 FOR NO KEY UPDATE`,
+    [scope.workshopId, scope.mechanicId, id],
+  );
+  return getOrder(db, scope, id);
+}
+
+async function insertLines(
+  db: Db,
+  orderId: string,
+  lines: LineFields[],
+): Promise<void> {
+  await db.run(
+    `INSERT INTO order_lines (order_id, kind, item_id, description, qty, unit_price, position)
+     SELECT $1, * FROM unnest($2::text[], $3::uuid[], $4::text[], $5::numeric[], $6::bigint[])
+       WITH ORDINALITY`,
+    [
+      orderId,
+      lines.map(line => line.kind),
+      lines.map(line => line.itemId),
+      lines.map(line => line.description),
+      lines.map(line => line.qty),
+      lines.map(line => line.unitPrice),
+    ],
+  );
+}
+
+/** The book's lock keeps two orders from taking the same number. */
+export async function insertOrder(
+  { db, workshopId, now }: Book,
+  id: string,
+  order: NewOrder,
+): Promise<void> {
+  await db
+    .run(
+      `INSERT INTO orders (workshop_id, id, created_at, customer_id, motorcycle_id, mechanic_id,
+         appointment_id, km_in, complaint, is_oil_change, total, number)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11,
+         (SELECT coalesce(max(number), 0) + 1 FROM orders WHERE workshop_id = $1))`,
+      [
+        workshopId,
+        id,
+        now,
+        order.customerId,
+        order.motorcycleId,
+        order.mechanicId,
+        order.appointmentId,
+        order.kmIn,
+        order.complaint,
+        order.isOilChange,
+        orderTotal(order.lines),
+      ],
+    )
+    .catch(
+      onViolation(
+        'one_order_an_appointment',
+        () => new Refusal(409, 'appointmentHasOrder'),
+      ),
+    );
+  await insertLines(db, id, order.lines);
+}
+
+export async function updateOrder(
+  db: Db,
+  id: string,
+  { kmIn, complaint, isOilChange, lines }: OrderFields,
+): Promise<void> {
+  await db.run(
+    `UPDATE orders SET km_in = $2, complaint = $3, is_oil_change = $4, total = $5,
+       version = version + 1
+     WHERE id = $1`,
+    [id, kmIn, complaint, isOilChange, orderTotal(lines)],
+  );
+  await db.run('DELETE FROM order_lines WHERE order_id = $1', [id]);
+  await insertLines(db, id, lines);
+}
+
+export async function setStatus(
+  db: Db,
+  id: string,
+  status: OrderStatus,
+  now: Date,
+): Promise<void> {
+  await db.run(
+    'UPDATE orders SET status = $2, delivered_at = $3 WHERE id = $1',
+    [id, status, status === 'delivered' ? now : null],
+  );
+}
+
+export async function setMechanic(
+  db: Db,
+  id: string,
+  mechanicId: string | null,
+): Promise<void> {
+  await db.run('UPDATE orders SET mechanic_id = $2 WHERE id = $1', [
+    id,
+    mechanicId,
+  ]);
+}
+
+export async function noteVisit(
+  { db, workshopId, now }: Book,
+  customerId: string,
+): Promise<void> {
+  await db.run(
+    'UPDATE customers SET last_visit_at = $3 WHERE workshop_id = $1 AND id = $2',
+    [workshopId, customerId, now],
+  );
+}
+
+/** The book's mileage only rises, unless it came from the `mistyped` reading. */
+export async function noteMileage(
+  { db, workshopId }: Book,
+  motorcycleId: string,
+  km: number,
+  mistyped?: number,
+): Promise<void> {
+  await db.run(
+    `UPDATE customer_motorcycles SET current_km = $3, version = version + 1
+     WHERE workshop_id = $1 AND id = $2
+       AND (current_km IS NULL OR current_km < $3 OR current_km = $4)`,
+    [workshopId, motorcycleId, km, mistyped],
+  );
+}

@@ -1,0 +1,58 @@
+import type { LineFields, NewOrder } from '@guaya/domain';
+import { customerIn, type Book } from '../customers/book';
+import type { Db } from '../database/db';
+import { Refusal } from '../http/refusal';
+
+export async function checkMotorcycle(
+  book: Book,
+  { customerId, motorcycleId }: NewOrder,
+): Promise<void> {
+  await customerIn(book, customerId);
+  const motorcycle = await book.db.one<{ customerId: string }>(
+    `SELECT customer_id FROM customer_motorcycles
+     WHERE workshop_id = $1 AND id = $2 AND removed_at IS NULL`,
+    [book.workshopId, motorcycleId],
+  );
+  if (motorcycle.customerId !== customerId) {
+    throw new Refusal(422, 'motorcycleChangedHands');
+  }
+}
+
+/** Also keeps the mechanic from being deleted before the transaction ends. */
+export async function checkMechanic(
+  db: Db,
+  workshopId: string,
+  mechanicId: string | null,
+): Promise<void> {
+  if (!mechanicId) {
+    return;
+  }
+  const mechanic = await db.first<{ active: boolean }>(
+    `SELECT active FROM users WHERE workshop_id = $1 AND id = $2 AND role = 'mechanic'
+     FOR KEY SHARE`,
+    [workshopId, mechanicId],
+  );
+  if (!mechanic) {
+    throw Refusal.ofField(404, 'mechanicId', 'notFound');
+  }
+  if (!mechanic.active) {
+    throw Refusal.ofField(422, 'mechanicId', 'mechanicInactive');
+  }
+}
+
+/** Also keeps the items from being deleted before the transaction ends. */
+export async function checkItems(
+  { db, workshopId }: Book,
+  lines: LineFields[],
+): Promise<void> {
+  const items = await db.all<{ id: string }>(
+    `SELECT id FROM inventory_items WHERE workshop_id = $1 AND id = ANY($2)
+     ORDER BY id FOR KEY SHARE`,
+    [workshopId, lines.map(line => line.itemId)],
+  );
+  const ownIds = new Set(items.map(item => item.id));
+  const stray = lines.findIndex(({ itemId }) => itemId && !ownIds.has(itemId));
+  if (stray >= 0) {
+    throw Refusal.ofField(404, `lines.${stray}.itemId`, 'itemGone');
+  }
+}

@@ -1,0 +1,101 @@
+import {
+  isOpenStatus,
+  statusesAfter,
+  type NewOrder,
+  type Order,
+  type OrderEdit,
+  type StatusChange,
+} from '@guaya/domain';
+import { markArrived } from '../appointments/queries';
+import type { Book } from '../customers/book';
+import type { Db } from '../database/db';
+import { Refusal } from '../http/refusal';
+import { checkVersion } from '../http/writes';
+import { settleDelivery } from './delivery';
+import {
+  getOrder,
+  insertOrder,
+  lockOrder,
+  noteMileage,
+  noteVisit,
+  setMechanic,
+  setStatus,
+  updateOrder,
+} from './queries';
+import { checkItems, checkMechanic, checkMotorcycle } from './references';
+import type { OrderScope } from './scope';
+
+function checkOpen(order: Order): void {
+  if (!isOpenStatus(order.status)) {
+    throw new Refusal(409, 'orderClosed');
+  }
+}
+
+export async function openOrder(
+  book: Book,
+  id: string,
+  order: NewOrder,
+): Promise<void> {
+  const { db, workshopId } = book;
+  await checkMotorcycle(book, order);
+  await checkMechanic(db, workshopId, order.mechanicId);
+  await checkItems(book, order.lines);
+  if (order.appointmentId) {
+    await markArrived(db, workshopId, order.appointmentId);
+  }
+  await insertOrder(book, id, order);
+  await noteVisit(book, order.customerId);
+  await noteMileage(book, order.motorcycleId, order.kmIn);
+}
+
+export async function editOrder(
+  book: Book,
+  scope: OrderScope,
+  id: string,
+  edit: OrderEdit,
+): Promise<Order> {
+  const order = await lockOrder(book.db, scope, id);
+  checkOpen(order);
+  checkVersion(order, edit.version);
+  await checkItems(book, edit.lines);
+  await updateOrder(book.db, id, edit);
+  if (edit.kmIn !== order.kmIn) {
+    await noteMileage(book, order.motorcycleId, edit.kmIn, order.kmIn);
+  }
+  return getOrder(book.db, scope, id);
+}
+
+export async function moveOrder(
+  db: Db,
+  scope: OrderScope,
+  id: string,
+  { status, version }: StatusChange,
+  now: Date,
+): Promise<Order> {
+  const order = await lockOrder(db, scope, id);
+  if (order.status === status) {
+    return order;
+  }
+  checkOpen(order);
+  checkVersion(order, version);
+  if (!statusesAfter(order.status).includes(status)) {
+    throw new Refusal(422, 'statusMovesForward');
+  }
+  await setStatus(db, id, status, now);
+  if (status === 'delivered') {
+    await settleDelivery(db, scope.workshopId, order, now);
+  }
+  return getOrder(db, scope, id);
+}
+
+export async function assignOrder(
+  db: Db,
+  scope: OrderScope,
+  id: string,
+  mechanicId: string | null,
+): Promise<Order> {
+  await checkMechanic(db, scope.workshopId, mechanicId);
+  checkOpen(await lockOrder(db, scope, id));
+  await setMechanic(db, id, mechanicId);
+  return getOrder(db, scope, id);
+}
