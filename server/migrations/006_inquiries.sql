@@ -39,9 +39,9 @@ CREATE TABLE notices (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   kind text NOT NULL,
   appointment_id uuid REFERENCES appointments ON DELETE CASCADE,
-  inquiry_id uuid REFERENCES inquiries ON DELETE CASCADE,
+  message_id uuid REFERENCES inquiry_messages ON DELETE CASCADE,
   expires_at timestamptz NOT NULL DEFAULT now() + interval '30 days',
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON notices (appointment_id);
-CREATE INDEX ON notices (inquiry_id);
+CREATE INDEX ON notices (message_id);

@@ -25,8 +25,7 @@ function notify(
   );
 }
 
-/** Asks the server what is new, and raises one notification for each thing. */
-export async function checkNotices(runtime: Runtime): Promise<Activity> {
+async function notifyOfNews(runtime: Runtime): Promise<Activity> {
   const after = await runtime.userData.read<number>(CURSOR_KEY);
   const activity = await runtime.client.send(noticeCalls.activity(after));
   if (runtime.store.getState().preferences.notifications) {
@@ -38,6 +37,18 @@ export async function checkNotices(runtime: Runtime): Promise<Activity> {
     await runtime.userData.write(CURSOR_KEY, activity.cursor);
   }
   return activity;
+}
+
+let lastCheck: Promise<unknown> = Promise.resolve();
+
+/**
+ * Asks the server what is new, and raises one notification for each thing.
+ * Checks take turns: two that started from one cursor would both notify.
+ */
+export function checkNotices(runtime: Runtime): Promise<Activity> {
+  const check = lastCheck.then(() => notifyOfNews(runtime));
+  lastCheck = check.catch(() => {});
+  return check;
 }
 
 /** The same check, when the system wakes the closed app. */

@@ -18,7 +18,7 @@ export class Failure extends Error implements Fault {
   readonly code: ErrorCode;
   readonly fields?: FieldCodes;
   readonly details?: ErrorDetails;
-  /** Set only when Guaya's own server answered. */
+  /** Set only when the answer came from Guaya's server, or settles as much. */
   readonly status?: number;
 
   constructor(fault: Fault, status?: number) {
@@ -48,6 +48,10 @@ export function asFailure(error: unknown): Failure {
     });
   }
   const body = errorBodySchema.safeParse(error.response.data).data;
+  if (!body && error.response.status === 413) {
+    // A proxy's size limit is as final as the server's.
+    return new Failure({ code: 'bodyTooLarge' }, 413);
+  }
   if (!body) {
     // A proxy or a Wi-Fi portal answered, which settles nothing.
     return new Failure({ code: 'unavailable' });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 /** A calendar day in Bogotá, as `YYYY-MM-DD`. Days compare as text. */
 export type Day = string;
 
-const DAY_FORMAT = 'YYYY-MM-DD';
+const DAY_MS = 86_400_000;
 const BOGOTA_OFFSET = '-05:00';
 const PLAUSIBLE_YEAR = /^(19|20)\d\d-/;
 
@@ -30,7 +30,7 @@ export function inBogota(instant: Date | string): Moment {
 }
 
 export function bogotaDay(instant: Date | string): Day {
-  return inBogota(instant).format(DAY_FORMAT);
+  return inBogota(instant).format('YYYY-MM-DD');
 }
 
 /** The ISO instant at which Bogotá's clock shows `time` (`HH:mm`) on `day`. */
@@ -39,13 +39,14 @@ export function bogotaInstant(day: Day, time: string = '00:00'): string {
 }
 
 export function plusDays(day: Day, days: number): Day {
-  return moment.utc(day).add(days, 'days').format(DAY_FORMAT);
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function daysFrom(first: Day, second: Day): number {
-  return moment.utc(second).diff(moment.utc(first), 'days');
+  return (Date.parse(second) - Date.parse(first)) / DAY_MS;
 }
 
 export function weekdayOf(day: Day): Weekday {
-  return WEEK[moment.utc(day).isoWeekday() - 1] as Weekday;
+  const daysSinceMonday = (new Date(day).getUTCDay() + 6) % 7;
+  return WEEK[daysSinceMonday] as Weekday;
 }

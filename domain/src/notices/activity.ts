@@ -15,7 +15,7 @@ const noticeSchema = z.object({
   from: z.string().nullable(),
   /** The appointment's time, or the time proposed for it. */
   start: z.string().nullable(),
-  /** Their latest message in the inquiry. */
+  /** What they wrote in the inquiry. */
   text: z.string().nullable(),
 });
 export type Notice = z.output<typeof noticeSchema>;

@@ -31,7 +31,7 @@ async function deliverMessage(
   }
   const notice: NewNotice = {
     kind: 'inquiryMessage',
-    inquiryId: message.inquiryId,
+    messageId: message.id,
   };
   if (author.side === 'owner') {
     await tellWorkshop(db, thread.workshopId, notice);

@@ -5,7 +5,7 @@ import { takeTurn } from '../http/writes';
 export interface NewNotice {
   kind: NoticeKind;
   appointmentId?: string;
-  inquiryId?: string;
+  messageId?: string;
 }
 
 export async function tellUser(
@@ -16,8 +16,8 @@ export async function tellUser(
   // One user's notices commit in the order of their ids, so a poll skips none.
   await takeTurn(db, `notices of ${userId}`);
   await db.run(
-    'INSERT INTO notices (user_id, kind, appointment_id, inquiry_id) VALUES ($1, $2, $3, $4)',
-    [userId, notice.kind, notice.appointmentId, notice.inquiryId],
+    'INSERT INTO notices (user_id, kind, appointment_id, message_id) VALUES ($1, $2, $3, $4)',
+    [userId, notice.kind, notice.appointmentId, notice.messageId],
   );
 }
 
