@@ -1,3 +1,4 @@
+export * from './agenda';
 export * from './errors';
 export * from './inputs';
 export * from './records';

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  daySchema,
   idSchema,
   instantSchema,
   orNull,
@@ -49,7 +48,7 @@ export const proposalAnswerSchema = z.object({ start: instantSchema });
 export const ownerFilingSchema = z.object({
   /** The lookalike who is the same person, or null for none of them. */
   customerId: orNull(idSchema),
-  /** Passes the motorcycle on if another customer has its plate. */
+  /** Passes the motorcycle on if another customer has it; otherwise it stays theirs. */
   changedHands: z.boolean().default(false),
 });
 export type OwnerFiling = z.output<typeof ownerFilingSchema>;
@@ -58,8 +57,6 @@ export const appointmentQuerySchema = pageQuerySchema.extend({
   view: z
     .enum(['upcoming', 'past', 'waiting', 'proposed', 'expired'])
     .optional(),
-  /** Those confirmed or done on this day. */
-  day: daySchema.optional(),
   customerId: idSchema.optional(),
 });
 export type AppointmentQuery = z.output<typeof appointmentQuerySchema>;

@@ -38,7 +38,6 @@ export const appointmentSchema = z.object({
   person: personSchema.nullable(),
   /** Where it is filed in the book. Always null for the owner. */
   customerId: z.string().nullable(),
-  customerMotorcycleId: z.string().nullable(),
   /** How many other requests wait for the same time. Always 0 for the owner. */
   rivals: z.number(),
 });
@@ -52,10 +51,11 @@ const lookalikeSchema = personSchema.extend({
 /** A customer who has the owner's plate or phone. */
 export type OwnerLookalike = z.output<typeof lookalikeSchema>;
 
-/** The owner gets no lookalikes and no order. */
+/** What this adds comes from the workshop's book, so the owner gets none of it. */
 export const appointmentDetailSchema = appointmentSchema.extend({
   /** Not empty while the admin has to say whether the owner is one of them. */
   lookalikes: z.array(lookalikeSchema),
+  customerMotorcycleId: z.string().nullable(),
   orderId: z.string().nullable(),
 });
 export type AppointmentDetail = z.output<typeof appointmentDetailSchema>;

@@ -3,10 +3,14 @@ import type { Appointment, AppointmentStatus } from './records';
 
 export const MAX_PENDING_REQUESTS = 3;
 
-type Timing = Pick<Appointment, 'status' | 'start' | 'proposedStart'>;
+export type AppointmentState = Pick<
+  Appointment,
+  'status' | 'start' | 'proposedStart' | 'cancellation'
+>;
 
 /** The status as people read it: a request may be under offer, or too late. */
-export type AppointmentStage = AppointmentStatus | 'proposed' | 'expired';
+export type AppointmentStage =
+  AppointmentStatus | 'proposed' | 'expired' | 'noShow';
 
 export type AppointmentAction =
   'confirm' | 'decline' | 'reschedule' | 'cancel' | 'finish' | 'noShow';
@@ -24,18 +28,25 @@ function isAhead(instant: string, now: Date): boolean {
   return new Date(instant) > now;
 }
 
+export function holdsSlot({ status }: AppointmentState): boolean {
+  return status === 'confirmed' || status === 'done';
+}
+
 /** The proposed time, for as long as it can be accepted. */
 export function openProposal(
-  { proposedStart }: Timing,
+  { proposedStart }: AppointmentState,
   now: Date,
 ): string | null {
   return proposedStart && isAhead(proposedStart, now) ? proposedStart : null;
 }
 
 export function appointmentStage(
-  appointment: Timing,
+  appointment: AppointmentState,
   now: Date,
 ): AppointmentStage {
+  if (appointment.cancellation === 'noShow') {
+    return 'noShow';
+  }
   if (appointment.status !== 'requested') {
     return appointment.status;
   }
@@ -48,7 +59,7 @@ export function appointmentStage(
 /** Why an action cannot be taken now, or null when it can. */
 export function appointmentObstacle(
   action: AppointmentAction,
-  { status, start }: Timing,
+  { status, start }: AppointmentState,
   now: Date,
 ): 'appointmentChanged' | 'requestExpired' | 'appointmentStillAhead' | null {
   if (!ALLOWED_FROM[action].includes(status)) {
@@ -65,4 +76,21 @@ export function appointmentObstacle(
     default:
       return null;
   }
+}
+
+/** Requested or confirmed, for a time that has not come or with one on offer. */
+export function isStillToCome(
+  appointment: AppointmentState,
+  now: Date,
+): boolean {
+  return (
+    ALLOWED_FROM.cancel.includes(appointment.status) &&
+    isAhead(openProposal(appointment, now) ?? appointment.start, now)
+  );
+}
+
+/** Confirmed, but the admin has yet to say who the owner is in the book. */
+export function awaitsFiling(appointment: Appointment): boolean {
+  const { person, customerId } = appointment;
+  return holdsSlot(appointment) && person !== null && customerId === null;
 }

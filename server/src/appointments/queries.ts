@@ -2,9 +2,13 @@ import {
   bogotaInstant,
   plusDays,
   type Appointment,
+  type AppointmentRequest,
   type Day,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
+import { onViolation } from '../database/failures';
+import { Refusal } from '../http/refusal';
+import { BELONGS_TO, WANTED_START, type Viewer } from './sides';
 
 /** An appointment as it is stored. */
 export type AppointmentRow = Pick<
@@ -17,10 +21,153 @@ export type AppointmentRow = Pick<
   | 'start'
   | 'status'
   | 'proposedStart'
+  | 'cancellation'
 >;
 
 export const ROW_COLUMNS =
-  'id, workshop_id, owner_user_id, motorcycle_id, customer_id, start, status, proposed_start';
+  'id, workshop_id, owner_user_id, motorcycle_id, customer_id, start, status, proposed_start, cancellation';
+
+type NewRow = Pick<
+  Appointment,
+  'id' | 'workshopId' | 'start' | 'reason' | 'status'
+> & {
+  ownerUserId?: string;
+  motorcycleId?: string;
+  customerId?: string;
+  customerMotorcycleId?: string | null;
+};
+
+type Ending = Pick<Appointment, 'status'> &
+  Partial<Pick<Appointment, 'cancellation' | 'closingReason'>>;
+
+function slotTaken(): Refusal {
+  return Refusal.ofField(409, 'start', 'slotTaken');
+}
+
+const refuseTakenSlot = onViolation(
+  'one_confirmed_appointment_a_slot',
+  slotTaken,
+);
+
+/** Answers 404 unless the appointment is the viewer's. */
+export function getRow(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+): Promise<AppointmentRow> {
+  return db.one(
+    `SELECT ${ROW_COLUMNS} FROM appointments a WHERE ${BELONGS_TO[viewer.side]} AND id = $2`,
+    [viewer.id, id],
+  );
+}
+
+export function lockRow(db: Db, id: string): Promise<AppointmentRow> {
+  return db.one(
+    `SELECT ${ROW_COLUMNS} FROM appointments WHERE id = $1 FOR NO KEY UPDATE`,
+    [id],
+  );
+}
+
+export function insertRow(db: Db, row: NewRow): Promise<AppointmentRow> {
+  return db
+    .one<AppointmentRow>(
+      `INSERT INTO appointments (id, workshop_id, start, reason, status,
+         owner_user_id, motorcycle_id, customer_id, customer_motorcycle_id)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING ${ROW_COLUMNS}`,
+      [
+        row.id,
+        row.workshopId,
+        row.start,
+        row.reason,
+        row.status,
+        row.ownerUserId,
+        row.motorcycleId,
+        row.customerId,
+        row.customerMotorcycleId,
+      ],
+    )
+    .catch(refuseTakenSlot);
+}
+
+export function setConfirmed(
+  db: Db,
+  id: string,
+  start: string,
+): Promise<AppointmentRow> {
+  return db
+    .one<AppointmentRow>(
+      `UPDATE appointments SET status = 'confirmed', start = $2, proposed_start = NULL
+       WHERE id = $1 RETURNING ${ROW_COLUMNS}`,
+      [id, start],
+    )
+    .catch(refuseTakenSlot);
+}
+
+export async function setProposal(
+  db: Db,
+  id: string,
+  start: string | null,
+): Promise<void> {
+  await db.run('UPDATE appointments SET proposed_start = $2 WHERE id = $1', [
+    id,
+    start,
+  ]);
+}
+
+export async function setEnded(
+  db: Db,
+  id: string,
+  { status, cancellation, closingReason }: Ending,
+): Promise<void> {
+  await db.run(
+    `UPDATE appointments
+     SET status = $2, cancellation = $3, closing_reason = $4, proposed_start = NULL WHERE id = $1`,
+    [id, status, cancellation, closingReason],
+  );
+}
+
+/** Answers 404 unless the workshop is listed and the motorcycle is the owner's. */
+export async function checkRequestable(
+  db: Db,
+  ownerId: string,
+  { workshopId, motorcycleId }: AppointmentRequest,
+): Promise<void> {
+  await db.one(
+    `SELECT FROM workshops w, motorcycles m
+     WHERE w.id = $1 AND w.listed AND m.id = $2 AND m.owner_user_id = $3 FOR KEY SHARE OF m`,
+    [workshopId, motorcycleId, ownerId],
+  );
+}
+
+/** For requests and proposals. They hold no slot, so the index does not guard them. */
+export async function checkUnheld(
+  db: Db,
+  workshopId: string,
+  start: string,
+): Promise<void> {
+  const holder = await db.first(
+    `SELECT FROM appointments
+     WHERE workshop_id = $1 AND start = $2 AND status IN ('confirmed', 'done')`,
+    [workshopId, start],
+  );
+  if (holder) {
+    throw slotTaken();
+  }
+}
+
+/** Those that are after a time that they do not hold yet, oldest first. */
+export function listPending(
+  db: Db,
+  viewer: Viewer,
+): Promise<(AppointmentRow & { wantedStart: string })[]> {
+  return db.all(
+    `SELECT ${ROW_COLUMNS}, ${WANTED_START} AS wanted_start FROM appointments a
+     WHERE ${BELONGS_TO[viewer.side]}
+       AND (proposed_start > $2 OR (status = 'requested' AND start > $2))
+     ORDER BY created_at`,
+    [viewer.id, viewer.now],
+  );
+}
 
 /** How many are confirmed or done on a day. */
 export async function countAppointmentsOn(

@@ -1,3 +1,102 @@
+import {
+  agendaQuerySchema,
+  agendaWeekSchema,
+  appointmentDetailSchema,
+  appointmentQuerySchema,
+  appointmentRequestSchema,
+  appointmentSchema,
+  counterBookingSchema,
+  idParamsSchema,
+  listPageOf,
+} from '@guaya/domain';
+import { bookOf, writeBook } from '../customers/book';
+import { found } from '../http/refusal';
 import type { App } from '../http/types';
+import { write } from '../http/writes';
+import { readAgenda } from './agenda';
+import { bookAtCounter, requestAppointment } from './booking';
+import { decisionRoutes } from './decisionRoutes';
+import { findAppointment, listAppointments } from './reading';
+import { viewerOf } from './sides';
 
-export function appointmentsRoutes(_app: App): void {}
+export function appointmentsRoutes(app: App): void {
+  app.get(
+    '/appointments',
+    {
+      config: { access: ['owner', 'admin'] },
+      schema: {
+        summary: "The caller's appointments",
+        querystring: appointmentQuerySchema,
+        response: { 200: listPageOf(appointmentSchema) },
+      },
+    },
+    request => listAppointments(app.db, viewerOf(request), request.query),
+  );
+
+  app.get(
+    '/appointments/:id',
+    {
+      config: { access: ['owner', 'admin'] },
+      schema: {
+        summary: 'One appointment',
+        params: idParamsSchema,
+        response: { 200: appointmentDetailSchema },
+      },
+    },
+    async request =>
+      found(
+        await findAppointment(app.db, viewerOf(request), request.params.id),
+      ),
+  );
+
+  app.post(
+    '/appointments',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'Ask a listed workshop for an appointment',
+        body: appointmentRequestSchema,
+        response: { 201: appointmentDetailSchema },
+      },
+    },
+    async (request, reply) => {
+      const appointment = await write(request, db =>
+        requestAppointment(db, viewerOf(request), request.body),
+      );
+      return reply.code(201).send(appointment);
+    },
+  );
+
+  app.get(
+    '/agenda',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Seven days of appointments and free slots',
+        querystring: agendaQuerySchema,
+        response: { 200: agendaWeekSchema },
+      },
+    },
+    request => readAgenda(bookOf(request), request.query.from),
+  );
+
+  app.post(
+    '/agenda',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Book a caller or walk-in from the customer book',
+        body: counterBookingSchema,
+        response: { 201: appointmentDetailSchema },
+      },
+    },
+    async (request, reply) => {
+      const appointment = await writeBook(request, book =>
+        bookAtCounter(book, request.body),
+      );
+      return reply.code(201).send(appointment);
+    },
+  );
+
+  decisionRoutes(app);
+}

@@ -66,11 +66,14 @@ export async function deleteClaims(
   );
 }
 
-/** Whoever has the claim's plate, and a few who share its phone. */
+/** Whoever has the motorcycle's plate, and a few who share its owner's phone. */
 export function listCandidates(
   db: Db,
   workshopId: string,
-  { motorcycle, owner }: LinkClaim,
+  {
+    motorcycle,
+    owner,
+  }: { motorcycle: { plate: string }; owner: { phone: string } },
 ): Promise<Customer[]> {
   return db.all(
     `SELECT ${CUSTOMER_COLUMNS} FROM customers c WHERE c.id IN (

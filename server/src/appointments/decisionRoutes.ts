@@ -1,0 +1,120 @@
+import {
+  appointmentCancelSchema,
+  appointmentDeclineSchema,
+  appointmentDetailSchema,
+  idParamsSchema,
+  ownerFilingSchema,
+  proposalAnswerSchema,
+  rescheduleSchema,
+  type Access,
+} from '@guaya/domain';
+import type { z } from 'zod';
+import type { App } from '../http/types';
+import { write } from '../http/writes';
+import {
+  acceptProposal,
+  cancel,
+  confirm,
+  decideOn,
+  decline,
+  finish,
+  markNoShow,
+  reschedule,
+  turnDownProposal,
+  withdrawProposal,
+  type Deciding,
+} from './decisions';
+import { fileAsAnswered } from './filing';
+import { viewerOf } from './sides';
+
+interface Decision<Body> {
+  summary: string;
+  access: Access | Access[];
+  body?: z.ZodType<Body>;
+  decide(deciding: Deciding, body: Body): Promise<void>;
+}
+
+/** Each is a `POST /appointments/:id/<name>` that answers with the appointment. */
+export function decisionRoutes(app: App): void {
+  function add<Body>(
+    name: string,
+    { access, decide, ...schema }: Decision<Body>,
+  ): void {
+    app.post(
+      `/appointments/:id/${name}`,
+      {
+        config: { access },
+        schema: {
+          ...schema,
+          params: idParamsSchema,
+          response: { 200: appointmentDetailSchema },
+        },
+      },
+      request =>
+        write(request, db =>
+          decideOn(db, viewerOf(request), request.params.id, deciding =>
+            decide(deciding, request.body as Body),
+          ),
+        ),
+    );
+  }
+
+  add('confirm', {
+    summary: 'Confirm a request, and file its owner in the book',
+    access: 'admin',
+    decide: confirm,
+  });
+  add('decline', {
+    summary: 'Decline a request, with a reason',
+    access: 'admin',
+    body: appointmentDeclineSchema,
+    decide: decline,
+  });
+  add('reschedule', {
+    summary: 'Propose another time, or set one that was agreed by phone',
+    access: 'admin',
+    body: rescheduleSchema,
+    decide: reschedule,
+  });
+  add('withdraw', {
+    summary: 'Withdraw a proposed time',
+    access: 'admin',
+    body: proposalAnswerSchema,
+    decide: withdrawProposal,
+  });
+  add('accept', {
+    summary: 'Accept a proposed time',
+    access: 'owner',
+    body: proposalAnswerSchema,
+    decide: acceptProposal,
+  });
+  add('turn-down', {
+    summary: 'Turn down a proposed time',
+    access: 'owner',
+    body: proposalAnswerSchema,
+    decide: turnDownProposal,
+  });
+  add('cancel', {
+    summary: 'Cancel a request or an appointment',
+    access: ['owner', 'admin'],
+    body: appointmentCancelSchema,
+    decide: cancel,
+  });
+  add('done', {
+    summary: 'Mark an appointment as done',
+    access: 'admin',
+    decide: finish,
+  });
+  add('no-show', {
+    summary: 'Cancel an appointment because nobody came',
+    access: 'admin',
+    decide: markNoShow,
+  });
+  add('file', {
+    summary: 'Say whether the owner is a customer with their plate or phone',
+    access: 'admin',
+    body: ownerFilingSchema,
+    decide: ({ db, appointment }, filing) =>
+      fileAsAnswered(db, appointment, filing),
+  });
+}
