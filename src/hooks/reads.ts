@@ -34,6 +34,8 @@ export interface ReadOptions {
   keepPrevious?: boolean;
   /** Milliseconds an answer counts as fresh; `static` never reads it again. */
   staleTime?: number | 'static';
+  /** Milliseconds between reads, for a screen that waits on someone else. */
+  refetchInterval?: number;
 }
 
 function keyOf({ path, params }: Call): unknown[] {

@@ -1,4 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -7,11 +9,10 @@ import {
 } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
-import { Runtime } from '../../src/runtime/Runtime';
 import { fakePhone } from '../fakes/phone';
+import { server, startRuntime } from './runtime';
 
-/** The real server that every screen test shares, on the real clock. */
-export const server = { url: process.env.SHARED_SERVER_URL };
+export { server };
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 360, height: 640 },
@@ -28,9 +29,7 @@ export async function openApp({ as, phone = fakePhone(), settings } = {}) {
     await screen.unmountAsync();
   }
   if (as) {
-    await new Runtime(phone.device, buildSettings).account.begin(
-      JSON.parse(JSON.stringify(as.signedIn)),
-    );
+    await startRuntime(phone, as);
   }
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
@@ -58,4 +57,10 @@ export async function see(text) {
 
 export function waitUntilGone(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+/** Makes the app check for news now, as it also does every 20 s. */
+export async function returnToForeground() {
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
 }

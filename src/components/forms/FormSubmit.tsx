@@ -1,7 +1,9 @@
+import { isErrorCode } from '@guaya/domain';
 import { useFaultWords } from '@hooks/words';
 import { getIn, useFormikContext } from 'formik';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { ActionButton, type ActionButtonProps } from '../buttons/ActionButton';
 import { Banner } from '../common/Banner';
 import { InputsContext, type FailedSave } from './Form';
@@ -18,21 +20,34 @@ export function FormSubmit(button: FormSubmitProps): ReactNode {
     validateForm,
     isSubmitting,
     isValid,
+    errors,
     submitCount,
     status,
   } = useFormikContext();
   const failed: FailedSave | undefined = status;
 
+  function firstInputAtFault(faults: object): TextInput | undefined {
+    return [...inputs].find(([name]) => getIn(faults, name))?.[1];
+  }
+
   async function submit(): Promise<void> {
-    const errors = await validateForm();
-    const firstAtFault = [...inputs.keys()].find(name => getIn(errors, name));
-    inputs.get(firstAtFault ?? '')?.focus();
+    firstInputAtFault(await validateForm())?.focus();
     await submitForm();
+  }
+
+  /** Focus brings a text input into sight. A tick or a choice has to be named here. */
+  function whatIsInvalid(): string {
+    const [code = ''] = Object.values(errors).map(String);
+    return !firstInputAtFault(errors) &&
+      isErrorCode(code) &&
+      code !== 'required'
+      ? wordsFor({ code })
+      : t('common.checkFields');
   }
 
   const problem =
     submitCount > 0 && !isValid
-      ? t('common.checkFields')
+      ? whatIsInvalid()
       : failed && wordsFor(failed.fault);
 
   return (

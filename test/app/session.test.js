@@ -1,0 +1,95 @@
+import { AxiosError } from 'axios';
+import { accountCalls } from '../../src/services/accounts.service';
+import { checkBuildSettings } from '../../src/runtime/buildSettings';
+import { fakeNetwork } from '../fakes/network';
+import { fakePhone } from '../fakes/phone';
+import { newOwner } from '../support/builders';
+import { server, startRuntime } from '../support/runtime';
+
+let owner;
+
+beforeEach(async () => {
+  owner = await newOwner(server);
+});
+
+async function withExpiredToken(phone) {
+  return startRuntime(phone, {
+    signedIn: { ...owner.signedIn, accessToken: 'expired' },
+  });
+}
+
+function phoneBehindAProxyThatAnswers(status, data) {
+  const refusal = new AxiosError('', '', undefined, undefined, {
+    status,
+    data,
+  });
+  return fakePhone({ network: fakeNetwork(() => Promise.reject(refusal)) });
+}
+
+const whoAmI = runtime =>
+  runtime.client.send(accountCalls.me()).catch(failure => failure);
+
+test('calls that meet an expired token share one renewal', async () => {
+  const phone = fakePhone();
+  const runtime = await withExpiredToken(phone);
+  const answers = await Promise.all([whoAmI(runtime), whoAmI(runtime)]);
+  expect(answers).toEqual([owner.user, owner.user]);
+  expect(
+    phone.network.requests.filter(line => line.includes('refresh')),
+  ).toHaveLength(1);
+});
+
+test.each(['timeOut', 'dropRequest', 'loseReply'])(
+  'a renewal that meets %s signs nobody out',
+  async fault => {
+    const phone = fakePhone();
+    const runtime = await withExpiredToken(phone);
+    phone.network.fault = request => request.includes('refresh') && fault;
+    await whoAmI(runtime);
+    phone.network.fault = () => undefined;
+    expect(await whoAmI(runtime)).toEqual(owner.user);
+  },
+);
+
+test.each([
+  ['a 503 from the server', 503, { code: 'unavailable', message: '' }],
+  ["a Wi-Fi portal's 401", 401, '<html>Log in</html>'],
+])('%s signs nobody out', async (_, status, data) => {
+  const runtime = await startRuntime(
+    phoneBehindAProxyThatAnswers(status, data),
+    owner,
+  );
+  await whoAmI(runtime);
+  expect(runtime.account.user).toEqual(owner.user);
+});
+
+test("a proxy's size limit counts as a refusal, so that it blocks no other change", async () => {
+  const runtime = await startRuntime(
+    phoneBehindAProxyThatAnswers(413, '<html>'),
+    owner,
+  );
+  expect((await whoAmI(runtime)).isRefusal).toBe(true);
+});
+
+test('a revoked refresh token signs out and empties the keychain', async () => {
+  const phone = fakePhone();
+  const runtime = await startRuntime(phone, owner);
+  await owner.post('/auth/logout', owner.signedIn);
+  await whoAmI(runtime);
+  expect([runtime.account.user, phone.keychain]).toEqual([null, null]);
+});
+
+test('a call times out at 15 s', async () => {
+  const network = fakeNetwork(async ({ timeout }) => ({
+    status: 200,
+    data: { timeout },
+  }));
+  const runtime = await startRuntime(fakePhone({ network }), owner);
+  expect(await whoAmI(runtime)).toEqual({ timeout: 15_000 });
+});
+
+test('a release build refuses an address without https', () => {
+  expect(() =>
+    checkBuildSettings({ apiUrl: 'http://api.example.com' }, 'release'),
+  ).toThrow('https');
+});

@@ -1,0 +1,127 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fill, openApp, see, server, tap } from '../support/app';
+import {
+  newAdmin,
+  newCustomer,
+  newMotorcycle,
+  newOwner,
+  PASSWORD,
+} from '../support/builders';
+
+async function openMenu(as) {
+  const phone = await openApp({ as: as ?? (await newOwner(server)) });
+  await tap('Menu');
+  return phone;
+}
+
+async function renameSelf(name) {
+  await tap('Profile');
+  await fill('Full name', name);
+  await tap('Save');
+}
+
+async function deleteAccount(password) {
+  await tap('Delete account');
+  await fill('Password', password);
+  await tap('Delete my account');
+}
+
+test('an edited profile shows in the menu', async () => {
+  await openMenu();
+  await renameSelf('Camila Ruiz');
+  expect(await see('Camila Ruiz')).toBeVisible();
+});
+
+test('a changed password signs in', async () => {
+  const owner = await newOwner(server);
+  await openMenu(owner);
+  await tap('Change password');
+  await fill('Current password', PASSWORD);
+  await fill('New password', 'otra clave larga');
+  await tap('Save');
+  await see('Password changed');
+  expect(
+    await owner.post('/auth/login', {
+      email: owner.user.email,
+      password: 'otra clave larga',
+    }),
+  ).toHaveProperty('accessToken');
+});
+
+test('a chosen language outlasts a restart', async () => {
+  const phone = await openMenu();
+  await tap('Español');
+  await see('Cerrar sesión');
+  await openApp({ phone });
+  expect(await screen.findByRole('tab', { name: 'Mis motos' })).toBeVisible();
+});
+
+test("notifications that the phone blocks lead to the phone's settings", async () => {
+  const phone = await openMenu();
+  phone.notifier.permission = 'blocked';
+  await tap('Notifications');
+  await screen.findByRole('switch', { checked: false });
+  await tap('Notifications');
+  await tap('Open settings');
+  expect(phone.opened).toEqual(['app settings']);
+});
+
+test('the privacy notice says whom to ask', async () => {
+  await openApp({ settings: { supportContact: 'ayuda@example.com' } });
+  await tap('Create account');
+  await tap('Read the privacy notice');
+  expect(await see(/ask ayuda@example.com/)).toBeVisible();
+});
+
+test('signing out with a change waiting asks first', async () => {
+  const phone = await openMenu();
+  await phone.network.setOnline(false);
+  await renameSelf('Camila Ruiz');
+  await see('1 change to send');
+  await tap('Sign out');
+  expect(await see(/1 change is only on this phone/)).toBeVisible();
+});
+
+test('signing out leaves nothing of the workshop on the phone', async () => {
+  const admin = await newAdmin(server);
+  await newCustomer(admin);
+  const phone = await openMenu(admin);
+  const everythingStored = () =>
+    [...phone.stored.values(), phone.keychain].join();
+  await waitFor(() => expect(everythingStored()).toContain('Muñoz'));
+  await tap('Sign out');
+  await waitFor(() =>
+    expect(everythingStored()).not.toMatch(/Muñoz|Marta|Motos La 70|Token/),
+  );
+});
+
+describe('deleting the account', () => {
+  test('with a wrong password says so and keeps the user signed in', async () => {
+    const phone = await openMenu();
+    await deleteAccount('a guess');
+    await see('This is not your password.');
+    expect(phone.keychain).not.toBeNull();
+  });
+
+  test('wipes the phone, scheduled notifications included', async () => {
+    const owner = await newOwner(server);
+    const lastOilDate = new Date(Date.now() - 86_400_000)
+      .toISOString()
+      .slice(0, 10);
+    await newMotorcycle(owner, { lastOilDate });
+    const phone = await openMenu(owner);
+    await waitFor(() => expect(phone.notifier.pending.size).toBeGreaterThan(0));
+    await deleteAccount(PASSWORD);
+    await see('Your account has been deleted');
+    expect([phone.keychain, phone.notifier.pending.size]).toEqual([null, 0]);
+  });
+
+  test('offers an admin the customer export first', async () => {
+    const admin = await newAdmin(server);
+    await newCustomer(admin);
+    const phone = await openMenu(admin);
+    await tap('Delete account');
+    await tap('Export customers first');
+    await waitFor(() => expect(phone.shared[0].name).toMatch(/\.xlsx$/));
+  });
+});
