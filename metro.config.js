@@ -1,11 +1,9 @@
+const { existsSync, readFileSync } = require('node:fs');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const envFile = `${__dirname}/.env`;
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines the settings, so what Metro cached is stale once they change.
+  cacheVersion: existsSync(envFile) ? readFileSync(envFile, 'utf8') : 'no .env',
+});

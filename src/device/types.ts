@@ -1,4 +1,5 @@
 import type { Coordinates, Day } from '@guaya/domain';
+import type { Language } from '@i18n/languages';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType, Ref } from 'react';
 import type Svg from 'react-native-svg';
@@ -64,7 +65,7 @@ export interface DayPickerProps {
   value: Day;
   min?: Day;
   max?: Day;
-  language: string;
+  language: Language;
   labels: { confirm: string; cancel: string };
   /** Called once, with null when the user backs out. */
   onClose: (day: Day | null) => void;
@@ -145,7 +146,7 @@ export interface ChosenFile extends LocalFile {
 
 /** Each gives a readable file in the cache, or null when the user backs out. */
 export interface Pickers {
-  /** A PNG or JPEG, scaled down to suit a logo. */
+  /** A PNG or JPEG, scaled down to suit a logo. Null too if the camera is refused. */
   pickImage(source: 'camera' | 'gallery'): Promise<ChosenFile | null>;
   /** An Excel or CSV file. */
   pickSpreadsheet(): Promise<ChosenFile | null>;

@@ -1,0 +1,6 @@
+import { getLocales } from 'react-native-localize';
+import type { Locale } from '../types';
+
+export const locale: Locale = {
+  languageCode: () => getLocales()[0]?.languageCode ?? 'es',
+};
