@@ -1,1 +1,27 @@
-export const media = {};
+export const media = {
+  title: 'Logo and signature',
+  logoOf: 'Logo of {{name}}',
+  gallery: 'Gallery',
+  camera: 'Camera',
+  sign: 'Sign',
+  signAgain: 'Sign again',
+  pad: 'Signature pad',
+  howToSign: 'Sign on the line with your finger.',
+  saveSignature: 'Save signature',
+  logo: {
+    title: 'Logo',
+    use: 'It goes on your receipts and in the workshop directory.',
+    saved: 'Logo saved',
+    remove: 'Remove logo',
+    removeTitle: 'Remove the logo?',
+    removeBody: 'It will no longer show in the directory or on new receipts.',
+  },
+  signature: {
+    title: 'Signature',
+    use: 'It goes at the foot of every receipt, including those your mechanics generate.',
+    saved: 'Signature saved',
+    remove: 'Remove signature',
+    removeTitle: 'Remove the signature?',
+    removeBody: 'New receipts will leave room to sign by hand.',
+  },
+};

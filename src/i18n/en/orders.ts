@@ -1,1 +1,127 @@
-export const orders = {};
+export const orders = {
+  title: 'Orders',
+  mine: 'My orders',
+  one: 'Order',
+  numbered: 'Order #{{number}}',
+  inService_one: '{{count}} motorcycle in service',
+  inService_other: '{{count}} motorcycles in service',
+  statuses: {
+    received: 'Received',
+    diagnosing: 'Diagnosing',
+    inProgress: 'In progress',
+    waitingParts: 'Waiting for parts',
+    ready: 'Ready',
+    delivered: 'Delivered',
+    cancelled: 'Cancelled',
+  },
+  groups: { open: 'Open', delivered: 'Delivered', cancelled: 'Cancelled' },
+  views: {
+    open: 'All',
+    received: 'Received',
+    diagnosing: 'Diagnosing',
+    inProgress: 'In progress',
+    waitingParts: 'Waiting for parts',
+    ready: 'Ready',
+    delivered: 'All',
+    today: 'Today',
+    thisMonth: 'This month',
+    cancelled: 'All',
+  },
+  income: 'Workshop income: {{pesos}}',
+  noneOpen: 'No open orders',
+  howToStart:
+    'When a motorcycle comes in, find it by plate or customer and open its order.',
+  noneAssigned: 'The orders that your workshop assigns to you appear here.',
+  noneHere: 'No orders here',
+  tryOthers: 'Choose another filter to see the rest.',
+  customerHasNone: 'No orders yet.',
+  customerHasNoneOfMine: 'None of this customer’s orders is assigned to you.',
+  showMore: 'Show more orders',
+
+  new: 'New order',
+  create: 'Create order',
+  edit: 'Edit order',
+  customer: 'Customer',
+  erasedCustomer: 'Deleted customer',
+  motorcycle: 'Motorcycle',
+  noMotorcycle:
+    'This customer has no motorcycle yet. Add the one they brought.',
+  addMotorcycle: 'Add motorcycle',
+  kmIn: 'Km in',
+  km: 'Km',
+  lastKm: 'Last recorded: {{km}}',
+  complaint: 'Complaint',
+  oilChange: 'Includes an oil change',
+  cameIn: 'Taken in',
+  wentOut: 'Delivery',
+  examples: {
+    complaint: 'What the customer says: the chain rattles, it will not start…',
+    labor: 'E.g. tune-up',
+    part: 'E.g. clutch cable',
+  },
+
+  lines: 'Labour and parts',
+  kinds: { labor: 'Labour', part: 'Part' },
+  qty: 'Quantity',
+  unitPrice: 'Unit price',
+  total: 'Total',
+  addLabor: 'Add labour',
+  addPart: 'Add part',
+  outsidePart: 'It is not in the inventory',
+  removeLine: 'Remove {{name}}',
+  linesLater: 'Add them now, or once you have checked the motorcycle.',
+  noLines: 'No labour or parts.',
+  inStock: 'In stock: {{qty}}',
+  shortOfStock: 'Not enough to deliver. In stock: {{qty}}',
+  unsentEdit:
+    'Your changes to this order are waiting to be sent. They show here once the server has them.',
+
+  changeStatus: 'Change status',
+  forwardOnly: 'You can skip steps, but the order cannot go back.',
+  deliver: 'Deliver motorcycle',
+  deliveryBody:
+    'The parts leave the inventory and the total joins today’s income. The order can no longer be changed.',
+  confirmDelivery: 'Confirm delivery',
+  cancel: 'Cancel order',
+  cancelTitle: 'Cancel order #{{number}}?',
+  cancelBody: 'It cannot be reopened. Stock and income stay as they are.',
+  keep: 'Keep order',
+
+  mechanic: 'Mechanic',
+  unassigned: 'Unassigned',
+  assign: 'Assign mechanic',
+  reassign: 'Change mechanic',
+  unassign: 'Leave unassigned',
+  noMechanics: 'You have no active mechanics',
+  howToInvite: 'Invite them with a code, and each will see their own orders.',
+  openTeam: 'Go to Team',
+
+  links: {
+    linked:
+      'Linked motorcycle: on delivery, the service reaches the customer’s app.',
+    recorded: 'This service is in the history of the customer’s app.',
+    unlinked: 'Not linked: the service will not reach the customer’s app.',
+    gone: 'This motorcycle is no longer listed as the customer’s. The service will reach no app.',
+  },
+  linkByCode: 'Link by code',
+  whatsApp: {
+    ready:
+      'Hello, {{name}}. Your motorcycle {{plate}} is ready at {{workshop}}. The total is {{total}}.',
+    other:
+      'Hello, {{name}}. This is {{workshop}}, about your motorcycle {{plate}}.',
+  },
+
+  receipt: {
+    issue: 'Generate receipt',
+    shareStored: 'Resend last receipt',
+    fileName: 'Receipt-{{number}}-{{plate}}',
+    title: 'Service receipt',
+    notDelivered: 'Pending',
+    amount: 'Amount',
+    warranty: 'Warranty',
+    warrantyTerms:
+      'The repair is under warranty for three months from delivery, unless agreed otherwise in writing (Ley 1480 de 2011, art. 8).',
+    notAnInvoice:
+      'This is not an electronic invoice. Este documento no es una factura electrónica de venta.',
+  },
+};

@@ -1,4 +1,132 @@
-export const orders = {};
+export const orders = {
+  title: 'Órdenes',
+  mine: 'Mis órdenes',
+  one: 'Orden',
+  numbered: 'Orden #{{number}}',
+  inService_one: '{{count}} moto en servicio',
+  inService_other: '{{count}} motos en servicio',
+  statuses: {
+    received: 'Recibida',
+    diagnosing: 'En diagnóstico',
+    inProgress: 'En proceso',
+    waitingParts: 'Espera repuestos',
+    ready: 'Lista',
+    delivered: 'Entregada',
+    cancelled: 'Cancelada',
+  },
+  groups: {
+    open: 'Abiertas',
+    delivered: 'Entregadas',
+    cancelled: 'Canceladas',
+  },
+  views: {
+    open: 'Todas',
+    received: 'Recibidas',
+    diagnosing: 'En diagnóstico',
+    inProgress: 'En proceso',
+    waitingParts: 'Esperan repuestos',
+    ready: 'Listas',
+    delivered: 'Todas',
+    today: 'Hoy',
+    thisMonth: 'Este mes',
+    cancelled: 'Todas',
+  },
+  income: 'Ingresos del taller: {{pesos}}',
+  noneOpen: 'No hay órdenes abiertas',
+  howToStart:
+    'Cuando llegue una moto, búscala por placa o por cliente y abre su orden.',
+  noneAssigned: 'Aquí verás las órdenes que te asigne el taller.',
+  noneHere: 'No hay órdenes aquí',
+  tryOthers: 'Elige otro filtro para ver las demás.',
+  customerHasNone: 'Aún no tiene órdenes.',
+  customerHasNoneOfMine: 'No tienes órdenes asignadas de este cliente.',
+  showMore: 'Ver más órdenes',
+
+  new: 'Nueva orden',
+  create: 'Crear orden',
+  edit: 'Editar orden',
+  customer: 'Cliente',
+  erasedCustomer: 'Cliente eliminado',
+  motorcycle: 'Moto',
+  noMotorcycle: 'Este cliente aún no tiene motos. Agrega la que trajo.',
+  addMotorcycle: 'Agregar moto',
+  kmIn: 'Kilometraje de ingreso',
+  km: 'Km',
+  lastKm: 'Último registro: {{km}}',
+  complaint: 'Motivo de ingreso',
+  oilChange: 'Incluye cambio de aceite',
+  cameIn: 'Ingreso',
+  wentOut: 'Entrega',
+  examples: {
+    complaint: 'Lo que cuenta el cliente: le suena la cadena, no prende…',
+    labor: 'Ej.: sincronización',
+    part: 'Ej.: guaya del clutch',
+  },
+
+  lines: 'Trabajos y repuestos',
+  kinds: { labor: 'Mano de obra', part: 'Repuesto' },
+  qty: 'Cantidad',
+  unitPrice: 'Valor unitario',
+  total: 'Total',
+  addLabor: 'Agregar mano de obra',
+  addPart: 'Agregar repuesto',
+  outsidePart: 'No está en el inventario',
+  removeLine: 'Quitar {{name}}',
+  linesLater: 'Agrégalos ahora o cuando revises la moto.',
+  noLines: 'Sin trabajos ni repuestos.',
+  inStock: 'En inventario: {{qty}}',
+  shortOfStock: 'No alcanza para entregar. En inventario: {{qty}}',
+  unsentEdit:
+    'Tus cambios a esta orden están por enviar. Los verás aquí cuando lleguen al servidor.',
+
+  changeStatus: 'Cambiar estado',
+  forwardOnly: 'Puedes saltarte pasos, pero no devolver la orden.',
+  deliver: 'Entregar moto',
+  deliveryBody:
+    'Los repuestos salen del inventario y el total entra a los ingresos de hoy. La orden ya no se podrá cambiar.',
+  confirmDelivery: 'Confirmar entrega',
+  cancel: 'Cancelar orden',
+  cancelTitle: '¿Cancelar la orden #{{number}}?',
+  cancelBody: 'No se podrá reabrir. El inventario y los ingresos no cambian.',
+  keep: 'Conservar orden',
+
+  mechanic: 'Mecánico',
+  unassigned: 'Sin asignar',
+  assign: 'Asignar mecánico',
+  reassign: 'Cambiar mecánico',
+  unassign: 'Dejar sin asignar',
+  noMechanics: 'No tienes mecánicos activos',
+  howToInvite: 'Invítalos con un código y cada uno verá sus órdenes.',
+  openTeam: 'Ir a Equipo',
+
+  links: {
+    linked:
+      'Moto vinculada: al entregarla, el servicio llega a la app del cliente.',
+    recorded: 'Este servicio quedó en el historial de la app del cliente.',
+    unlinked: 'Moto sin vincular: el servicio no llegará a la app del cliente.',
+    gone: 'Esta moto ya no figura a nombre del cliente. El servicio no llegará a ninguna app.',
+  },
+  linkByCode: 'Vincular con código',
+  whatsApp: {
+    ready:
+      'Hola, {{name}}. Tu moto {{plate}} ya está lista en {{workshop}}. El total es {{total}}.',
+    other:
+      'Hola, {{name}}. Te escribimos de {{workshop}} por tu moto {{plate}}.',
+  },
+
+  receipt: {
+    issue: 'Generar recibo',
+    shareStored: 'Reenviar último recibo',
+    fileName: 'Recibo-{{number}}-{{plate}}',
+    title: 'Recibo de servicio',
+    notDelivered: 'Pendiente',
+    amount: 'Valor',
+    warranty: 'Garantía',
+    warrantyTerms:
+      'La reparación tiene tres meses de garantía desde la entrega, salvo otro acuerdo por escrito (Ley 1480 de 2011, art. 8).',
+    notAnInvoice: 'Este documento no es una factura electrónica de venta.',
+  },
+};
 
 export const ordersErrors = {
   totalTooLarge: 'El total es demasiado grande. Revisa cantidades y precios.',

@@ -1,6 +1,91 @@
-import { Page } from '@components';
+import {
+  ActionButton,
+  Banner,
+  LoadedPage,
+  Page,
+  ScrollBody,
+  StaleNotice,
+} from '@components';
+import { isOpenStatus, type Order } from '@guaya/domain';
+import { useUser } from '@hooks/account';
+import { useHasUnsentEdit, useOrder } from '@hooks/orders';
+import type { Read } from '@hooks/reads';
+import { useReceipts } from '@hooks/receipts';
+import type { RouteProps } from '@navigation/types';
+import FileText from 'lucide-react-native/icons/file-text';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CancelOrderButton } from './CancelOrderButton';
+import { OrderCustomer } from './OrderCustomer';
+import { OrderHero } from './OrderHero';
+import { OrderMechanic } from './OrderMechanic';
+import { OrderWork } from './OrderWork';
+import { StatusButton } from './StatusButton';
 
-export function OrderScreen(): ReactNode {
-  return <Page title="Order">{null}</Page>;
+function OrderPage({
+  order,
+  read,
+}: {
+  order: Order;
+  read: Read<Order>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isAdmin = useUser().role === 'admin';
+  const hasUnsentEdit = useHasUnsentEdit(order.id);
+  const receipts = useReceipts(order);
+  const { status, receiptKey } = order;
+  const isOpen = isOpenStatus(status);
+  const receiptButton = {
+    icon: ReceiptText,
+    label: t('orders.receipt.issue'),
+    disabled: hasUnsentEdit,
+    onPress: receipts.issue,
+  };
+
+  return (
+    <Page
+      title={t('orders.numbered', { number: order.number })}
+      subtitle={order.customerName ?? undefined}
+      footer={
+        isOpen ? (
+          <StatusButton order={order} disabled={hasUnsentEdit} />
+        ) : (
+          status === 'delivered' && <ActionButton {...receiptButton} />
+        )
+      }
+    >
+      <ScrollBody onRefresh={read.refetch}>
+        <StaleNotice read={read} />
+        {hasUnsentEdit && (
+          <Banner tone="attention" message={t('orders.unsentEdit')} />
+        )}
+        <OrderHero order={order} />
+        <OrderWork order={order} />
+        <OrderCustomer order={order} />
+        {isAdmin && <OrderMechanic order={order} />}
+        {isOpen && <ActionButton look="brand" {...receiptButton} />}
+        {receiptKey && (
+          <ActionButton
+            look="outline"
+            needsConnection
+            icon={FileText}
+            label={t('orders.receipt.shareStored')}
+            onPress={() => receipts.shareStored(receiptKey)}
+          />
+        )}
+        {isOpen && <CancelOrderButton order={order} />}
+      </ScrollBody>
+    </Page>
+  );
+}
+
+export function OrderScreen({ route }: RouteProps<'Order'>): ReactNode {
+  const { t } = useTranslation();
+  const read = useOrder(route.params.orderId);
+  return (
+    <LoadedPage title={t('orders.one')} read={read}>
+      {order => <OrderPage order={order} read={read} />}
+    </LoadedPage>
+  );
 }

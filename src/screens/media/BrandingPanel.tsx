@@ -1,0 +1,92 @@
+import {
+  ActionButton,
+  AppText,
+  Confirmation,
+  Loaded,
+  Panel,
+  SectionHeading,
+} from '@components';
+import type { BrandingKind } from '@guaya/domain';
+import { usePicture, useRemoveBranding } from '@hooks/media';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+
+interface BrandingPanelProps {
+  kind: BrandingKind;
+  mediaKey: string | null;
+  /** The buttons that set a new picture. */
+  children: ReactNode;
+}
+
+function Preview({
+  mediaKey,
+  name,
+}: {
+  mediaKey: string;
+  name: string;
+}): ReactNode {
+  return (
+    <Loaded read={usePicture(mediaKey)}>
+      {uri => (
+        <Image
+          alt={name}
+          source={{ uri }}
+          resizeMode="contain"
+          style={styles.preview}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+function RemoveButton({ kind }: { kind: BrandingKind }): ReactNode {
+  const { t } = useTranslation();
+  const remove = useRemoveBranding(kind);
+  const [isAsking, setAsking] = useState(false);
+  const label = t(`media.${kind}.remove`);
+  return (
+    <>
+      <ActionButton
+        look="dangerOutline"
+        needsConnection
+        label={label}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <Confirmation
+          title={t(`media.${kind}.removeTitle`)}
+          consequence={t(`media.${kind}.removeBody`)}
+          confirm={{
+            label,
+            look: 'danger',
+            onPress: () => remove().then(() => setAsking(false)),
+          }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function BrandingPanel({
+  kind,
+  mediaKey,
+  children,
+}: BrandingPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`media.${kind}.title`);
+  return (
+    <>
+      <SectionHeading title={title} />
+      <Panel>
+        {mediaKey && <Preview mediaKey={mediaKey} name={title} />}
+        <AppText color="secondaryText">{t(`media.${kind}.use`)}</AppText>
+        {children}
+        {mediaKey && <RemoveButton kind={kind} />}
+      </Panel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { height: 110 } });

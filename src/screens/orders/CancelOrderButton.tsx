@@ -1,0 +1,36 @@
+import { ActionButton, Confirmation } from '@components';
+import type { Order } from '@guaya/domain';
+import { useMoveOrder } from '@hooks/orders';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATUS_LOOKS } from './statusLooks';
+
+export function CancelOrderButton({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const moveTo = useMoveOrder(order);
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <ActionButton
+        look="dangerOutline"
+        needsConnection
+        label={t('orders.cancel')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <Confirmation
+          icon={STATUS_LOOKS.cancelled.icon}
+          title={t('orders.cancelTitle', { number: order.number })}
+          consequence={t('orders.cancelBody')}
+          confirm={{
+            label: t('orders.cancel'),
+            look: 'danger',
+            onPress: () => moveTo('cancelled'),
+          }}
+          cancelLabel={t('orders.keep')}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

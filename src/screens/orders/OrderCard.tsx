@@ -1,0 +1,41 @@
+import { AppText, Column, Panel, PlateBadge, Row } from '@components';
+import { formatPesos, type OrderSummary } from '@guaya/domain';
+import { useDateWords } from '@hooks/words';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OrderStatusTag } from './OrderStatusTag';
+
+export function OrderCard({ order }: { order: OrderSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDateWords();
+  const number = t('orders.numbered', { number: order.number });
+  const day = dates.day(order.deliveredAt ?? order.createdAt, 'short');
+
+  return (
+    <Panel onPress={() => navigation.navigate('Order', { orderId: order.id })}>
+      <Row spread wrap>
+        <PlateBadge plate={order.plate} />
+        <OrderStatusTag status={order.status} />
+      </Row>
+      <Column>
+        <AppText variant="title" numberOfLines={1}>
+          {order.customerName ?? t('orders.erasedCustomer')}
+        </AppText>
+        <AppText color="secondaryText" numberOfLines={2}>
+          {`${order.brand} ${order.model} · ${order.complaint}`}
+        </AppText>
+      </Column>
+      <Row>
+        <Column fill>
+          <AppText variant="caption">{`${number} · ${day}`}</AppText>
+          <AppText variant="caption" numberOfLines={1}>
+            {order.mechanicName ?? t('orders.unassigned')}
+          </AppText>
+        </Column>
+        <AppText variant="title">{formatPesos(order.total)}</AppText>
+      </Row>
+    </Panel>
+  );
+}

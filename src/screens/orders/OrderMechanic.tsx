@@ -1,0 +1,111 @@
+import {
+  ActionButton,
+  EmptyState,
+  ItemRow,
+  Loaded,
+  Panel,
+  SectionHeading,
+  Sheet,
+} from '@components';
+import { isOpenStatus, type Member, type Order } from '@guaya/domain';
+import { useAssignOrder } from '@hooks/orders';
+import { useTeam } from '@hooks/team';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface ChoosingProps {
+  order: Order;
+  onClose(): void;
+}
+
+function MechanicButtons({
+  order,
+  mechanics,
+  onClose,
+}: ChoosingProps & { mechanics: Member[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const assign = useAssignOrder(order.id);
+
+  function openTeam(): void {
+    onClose();
+    navigation.navigate('Team');
+  }
+
+  return (
+    <>
+      {mechanics.length === 0 && (
+        <EmptyState
+          icon={UserCog}
+          title={t('orders.noMechanics')}
+          body={t('orders.howToInvite')}
+          action={{ label: t('orders.openTeam'), onPress: openTeam }}
+        />
+      )}
+      {mechanics.map(({ id, name }) => (
+        <ActionButton
+          key={id}
+          label={name}
+          look={id === order.mechanicId ? 'brand' : 'outline'}
+          icon={id === order.mechanicId ? Check : undefined}
+          onPress={() => assign(id).then(onClose)}
+        />
+      ))}
+      {order.mechanicId && (
+        <ActionButton
+          look="dangerOutline"
+          label={t('orders.unassign')}
+          onPress={() => assign(null).then(onClose)}
+        />
+      )}
+    </>
+  );
+}
+
+function MechanicSheet(props: ChoosingProps): ReactNode {
+  const { t } = useTranslation();
+  const team = useTeam();
+  return (
+    <Sheet title={t('orders.assign')} onClose={props.onClose}>
+      <Loaded read={team}>
+        {({ items }) => (
+          <MechanicButtons
+            {...props}
+            mechanics={items.filter(member => member.active)}
+          />
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}
+
+/** For the admin, who alone assigns orders. */
+export function OrderMechanic({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const [isChoosing, setChoosing] = useState(false);
+  return (
+    <>
+      <SectionHeading title={t('orders.mechanic')} />
+      <Panel>
+        <ItemRow
+          icon={UserCog}
+          title={order.mechanicName ?? t('orders.unassigned')}
+        />
+        {isOpenStatus(order.status) && (
+          <ActionButton
+            look="outline"
+            needsConnection
+            label={t(order.mechanicId ? 'orders.reassign' : 'orders.assign')}
+            onPress={() => setChoosing(true)}
+          />
+        )}
+      </Panel>
+      {isChoosing && (
+        <MechanicSheet order={order} onClose={() => setChoosing(false)} />
+      )}
+    </>
+  );
+}

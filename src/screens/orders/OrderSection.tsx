@@ -1,0 +1,54 @@
+import {
+  ActionButton,
+  AppText,
+  Loaded,
+  Panel,
+  SectionHeading,
+} from '@components';
+import type { OrderFilter } from '@guaya/domain';
+import { useOrders } from '@hooks/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OrderCard } from './OrderCard';
+
+const ORDERS_AT_A_TIME = 5;
+
+interface OrderSectionProps {
+  title: string;
+  filter: OrderFilter;
+  whenEmpty: string;
+}
+
+/** The latest few orders under a heading, inside another screen's scroll. */
+export function OrderSection({
+  title,
+  filter,
+  whenEmpty,
+}: OrderSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const read = useOrders({ ...filter, limit: ORDERS_AT_A_TIME });
+  return (
+    <>
+      <SectionHeading title={title} />
+      <Loaded read={read}>
+        {orders =>
+          orders.length === 0 ? (
+            <Panel>
+              <AppText color="secondaryText">{whenEmpty}</AppText>
+            </Panel>
+          ) : (
+            orders.map(order => <OrderCard key={order.id} order={order} />)
+          )
+        }
+      </Loaded>
+      {read.hasMore && (
+        <ActionButton
+          look="outline"
+          needsConnection
+          label={t('orders.showMore')}
+          onPress={read.loadMore}
+        />
+      )}
+    </>
+  );
+}
