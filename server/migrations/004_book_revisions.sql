@@ -1,7 +1,12 @@
 -- Any change to a customer or their motorcycles stamps the customer with a new
 -- revision, and a book's revision is its highest. The book stays locked until
 -- commit, so revisions become visible in order and "changes since" misses none.
-CREATE SEQUENCE book_revisions;
+CREATE TABLE book_revisions (
+  number bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  -- What a copy of a book remembers. A restored backup gives out the same
+  -- numbers again, but never the same id, so a copy newer than it is found out.
+  id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid()
+);
 
 ALTER TABLE customers ADD COLUMN revision bigint NOT NULL DEFAULT 0;
 CREATE INDEX ON customers (workshop_id, revision);
@@ -13,7 +18,7 @@ $$ LANGUAGE sql;
 CREATE FUNCTION stamp_customer() RETURNS trigger AS $$
 BEGIN
   PERFORM lock_book(NEW.workshop_id);
-  NEW.revision := nextval('book_revisions');
+  INSERT INTO book_revisions DEFAULT VALUES RETURNING number INTO NEW.revision;
   RETURN NEW;
 END;
 $$ LANGUAGE plpgsql;

@@ -1,1 +1,8 @@
-export {};
+export * from './BookCopy';
+export * from './CustomerIndex';
+export * from './fields';
+export * from './holders';
+export * from './inTurns';
+export * from './marks';
+export * from './plateReading';
+export * from './schemas';

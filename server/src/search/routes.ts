@@ -1,3 +1,96 @@
+import {
+  bookChangesQuerySchema,
+  bookChangesSchema,
+  customerQuerySchema,
+  customerSchema,
+  motorcycleAmong,
+  listPageOf,
+  namePlaceSchema,
+  searchRankSchema,
+  type Customer,
+  type CustomerIndex,
+  type ListPage,
+  type PageQuery,
+} from '@guaya/domain';
+import { workshopIdOf } from '../http/access';
+import { readCursor, toListPage } from '../http/paging';
 import type { App } from '../http/types';
+import { BookCopies } from './BookCopies';
+import { listBookChanges } from './queries';
+import { tagRoutes } from './tagRoutes';
 
-export function searchRoutes(_app: App): void {}
+/** About 100 KB, which a weak signal carries within the app's time-out. */
+const CHANGES_PER_ANSWER = 200;
+
+function byName(
+  book: CustomerIndex,
+  { limit, cursor }: PageQuery,
+): ListPage<Customer> {
+  const customers = book.alphabetical(
+    limit + 1,
+    readCursor(cursor, namePlaceSchema),
+  );
+  return toListPage(customers, limit, ({ name, id }) => ({ name, id }));
+}
+
+function byMatch(
+  book: CustomerIndex,
+  query: string,
+  { limit, cursor }: PageQuery,
+): ListPage<Customer> {
+  const { items, nextCursor } = toListPage(
+    book.search(query, limit + 1, readCursor(cursor, searchRankSchema)),
+    limit,
+    ({ cost, seenAt, id }) => ({ cost, seenAt, id }),
+  );
+  return { items: items.map(({ customer }) => customer), nextCursor };
+}
+
+function byTag(book: CustomerIndex, tag: string): ListPage<Customer> {
+  const found = motorcycleAmong(book.customers(), { nfcTagId: tag });
+  return { items: found ? [found.customer] : [], nextCursor: null };
+}
+
+export function searchRoutes(app: App): void {
+  const copies = new BookCopies(app.db);
+  tagRoutes(app);
+
+  app.get(
+    '/customers',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary: 'Find customers, best match first, or list them by name',
+        querystring: customerQuerySchema,
+        response: { 200: listPageOf(customerSchema) },
+      },
+    },
+    async request => {
+      const { q, tag, ...page } = request.query;
+      const book = await copies.current(workshopIdOf(request));
+      if (tag) {
+        return byTag(book, tag);
+      }
+      return q ? byMatch(book, q, page) : byName(book, page);
+    },
+  );
+
+  app.get(
+    '/customers/changes',
+    {
+      config: { access: 'canCreateOrders' },
+      schema: {
+        summary: 'What changed in the book since a revision, removals included',
+        querystring: bookChangesQuerySchema,
+        response: { 200: bookChangesSchema },
+      },
+    },
+    request =>
+      listBookChanges(
+        app.db,
+        workshopIdOf(request),
+        request.query.since ?? null,
+        CHANGES_PER_ANSWER,
+      ),
+  );
+}

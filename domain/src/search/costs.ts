@@ -1,0 +1,160 @@
+import { distance } from 'fastest-levenshtein';
+import { formatNationalId, type Customer } from '../customers';
+import { withDigitsForLetters } from './plateReading';
+import type { Code, Term } from './terms';
+
+/** How far a term is from what it matched. Results go by the sum, lowest first. */
+export const COST = {
+  exact: 0,
+  /** People give their phone by its last digits. */
+  phoneEnding: 10,
+  beginning: 20,
+  plateLetters: 30,
+  ending: 30,
+  inside: 40,
+  soundAlike: 200,
+  lookAlike: 200,
+  soundAlikeBeginning: 220,
+  typo: 1000,
+  typoInBeginning: 1020,
+  typoInSound: 1040,
+  noMatch: Infinity,
+};
+
+const SHORTEST = {
+  soundAlikeBeginning: 3,
+  typo: 4,
+  typoInBeginning: 5,
+  typoInSound: 5,
+  phoneEnding: 4,
+  withCountryCode: 5,
+};
+
+export interface Spelling {
+  text: string;
+  sound: string;
+}
+
+export function spellingCost({ text, sound }: Term, word: Spelling): number {
+  if (word.text.startsWith(text)) {
+    return word.text === text ? COST.exact : COST.beginning;
+  }
+  if (!sound || !word.sound.startsWith(sound)) {
+    return COST.noMatch;
+  }
+  if (word.sound === sound) {
+    return COST.soundAlike;
+  }
+  return sound.length >= SHORTEST.soundAlikeBeginning
+    ? COST.soundAlikeBeginning
+    : COST.noMatch;
+}
+
+/** Levenshtein counts two letters that changed places as two edits. */
+function hasTwoLettersSwapped(typed: string, meant: string): boolean {
+  const at = typed.split('').findIndex((letter, i) => letter !== meant[i]);
+  const swapped = typed.charAt(at + 1) + typed.charAt(at);
+  return typed.slice(0, at) + swapped + typed.slice(at + 2) === meant;
+}
+
+function isOneSlipFrom(typed: string, meant: string): boolean {
+  const edits = distance(typed, meant);
+  return edits === 1 || (edits === 2 && hasTwoLettersSwapped(typed, meant));
+}
+
+/** One slip spares the first two letters or all after the third: a quick way to rule words out. */
+function mayHoldOneSlip(typed: string): (meant: string) => boolean {
+  const [head, tail] = [typed.slice(0, 2), typed.slice(3)];
+  return meant => meant.startsWith(head) || meant.includes(tail);
+}
+
+export function mayHoldTypo({ text, sound }: Term): boolean {
+  return sound !== '' && text.length >= SHORTEST.typo;
+}
+
+/** Judges words against a term that may have one letter wrong, missing, extra or swapped. */
+export function typoCostFor(term: Term): (word: Spelling) => number {
+  const { text, sound } = term;
+  if (!mayHoldTypo(term)) {
+    return () => COST.noMatch;
+  }
+  const isNearText = mayHoldOneSlip(text);
+  const isNearSound = mayHoldOneSlip(sound);
+  const beginnings =
+    text.length >= SHORTEST.typoInBeginning
+      ? [text.length, text.length + 1]
+      : [];
+
+  return word => {
+    if (isNearText(word.text)) {
+      if (isOneSlipFrom(text, word.text)) {
+        return COST.typo;
+      }
+      if (
+        beginnings.some(end => isOneSlipFrom(text, word.text.slice(0, end)))
+      ) {
+        return COST.typoInBeginning;
+      }
+    }
+    return sound.length >= SHORTEST.typoInSound &&
+      isNearSound(word.sound) &&
+      isOneSlipFrom(sound, word.sound)
+      ? COST.typoInSound
+      : COST.noMatch;
+  };
+}
+
+function fragmentCost(fragment: string, whole: string): number {
+  if (!whole.includes(fragment)) {
+    return COST.noMatch;
+  }
+  if (whole.startsWith(fragment)) {
+    return whole === fragment ? COST.exact : COST.beginning;
+  }
+  return whole.endsWith(fragment) ? COST.ending : COST.inside;
+}
+
+export function phoneCost({ text }: Code, phone: string): number {
+  const hasCountryCode =
+    text.length >= SHORTEST.withCountryCode && text.startsWith('57');
+  const digits = phone.slice(hasCountryCode ? '+'.length : '+57'.length);
+  const cost = fragmentCost(text, digits);
+  return cost === COST.ending && text.length >= SHORTEST.phoneEnding
+    ? COST.phoneEnding
+    : cost;
+}
+
+/** A NIT is stored without its check digit, but people type that too. */
+export function documentOf(customer: Customer): string {
+  return customer.documentType === 'NIT'
+    ? formatNationalId(customer).replace(/\D/g, '')
+    : (customer.nationalId ?? '');
+}
+
+export function documentCost(
+  { text, hasDigit }: Code,
+  customer: Customer,
+): number {
+  if (text === customer.nationalId) {
+    return COST.exact;
+  }
+  return hasDigit ? fragmentCost(text, documentOf(customer)) : COST.noMatch;
+}
+
+export function plateCost(code: Code, plate: string): number {
+  if (!code.hasDigit && code.text.length < plate.length) {
+    return plate.startsWith(code.text) ? COST.plateLetters : COST.noMatch;
+  }
+  const cost = fragmentCost(code.text, plate);
+  return cost === COST.noMatch && code.hasLetter
+    ? COST.lookAlike + fragmentCost(code.blurred, withDigitsForLetters(plate))
+    : cost;
+}
+
+/** The best that a code does among a customer's phone, document and plates. */
+export function codeCost(code: Code, customer: Customer): number {
+  return customer.motorcycles.reduce(
+    (lowest, { plate }) => Math.min(lowest, plateCost(code, plate)),
+    Math.min(phoneCost(code, customer.phone), documentCost(code, customer)),
+  );
+}

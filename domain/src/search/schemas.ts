@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { idSchema, pageQuerySchema, searchTextSchema } from '../common';
+import { customerSchema } from '../customers';
+
+/** An NFC tag's serial number, of 4 to 16 bytes, in hex. */
+const tagIdSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[\dA-F]{8,32}$/);
+
+export const customerQuerySchema = pageQuerySchema.extend({
+  /** A name, phone, document or plate. Without it, everyone by name. */
+  q: searchTextSchema.optional(),
+  /** In place of `q`: the customer whose motorcycle has this tag. */
+  tag: tagIdSchema.optional(),
+});
+
+/** Where a customer stands in the results of a search. */
+export const searchRankSchema = z.object({
+  cost: z.number(),
+  seenAt: z.number(),
+  id: z.string(),
+});
+export type SearchRank = z.output<typeof searchRankSchema>;
+
+/** Where a customer stands in the alphabetical list. */
+export const namePlaceSchema = z.object({ name: z.string(), id: z.string() });
+export type NamePlace = z.output<typeof namePlaceSchema>;
+
+export const bookChangesQuerySchema = z.object({
+  /** The `revision` of the last answer. Without it, the whole book. */
+  since: idSchema.optional(),
+});
+
+export const bookChangesSchema = z.object({
+  /** These changes are from the beginning, so they replace the caller's copy. */
+  startsOver: z.boolean(),
+  customers: z.array(customerSchema),
+  removedIds: z.array(z.string()),
+  /** Null while the book has never had a customer. */
+  revision: z.string().nullable(),
+  hasMore: z.boolean(),
+});
+export type BookChanges = z.output<typeof bookChangesSchema>;
+
+export const tagLinkSchema = z.object({
+  nfcTagId: tagIdSchema,
+  /** Takes the tag from the motorcycle that has it, instead of being refused. */
+  takesOver: z.boolean().default(false),
+});
+export type TagLink = z.output<typeof tagLinkSchema>;

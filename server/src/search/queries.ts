@@ -1,0 +1,88 @@
+import type { BookChanges, Customer } from '@guaya/domain';
+import { CUSTOMER_COLUMNS } from '../customers/queries';
+import type { Db } from '../database/db';
+
+type ChangedCustomer = Customer & { revision: string; isRemoved: boolean };
+
+async function currentRevision(
+  db: Db,
+  workshopId: string,
+): Promise<string | null> {
+  const revision = await db.first<{ id: string }>(
+    `SELECT id FROM book_revisions
+     WHERE number = (SELECT max(revision) FROM customers WHERE workshop_id = $1)`,
+    [workshopId],
+  );
+  return revision?.id ?? null;
+}
+
+/** The next changes after a revision. One that the database does not know starts over. */
+export async function listBookChanges(
+  db: Db,
+  workshopId: string,
+  since: string | null,
+  limit: number,
+): Promise<BookChanges> {
+  if (since === (await currentRevision(db, workshopId))) {
+    return {
+      startsOver: false,
+      customers: [],
+      removedIds: [],
+      revision: since,
+      hasMore: false,
+    };
+  }
+  const known = await db.first<{ number: number }>(
+    'SELECT number FROM book_revisions WHERE id = $1',
+    [since],
+  );
+  const rows = await db.all<ChangedCustomer>(
+    `SELECT ${CUSTOMER_COLUMNS}, c.removed_at IS NOT NULL AS is_removed,
+       (SELECT id FROM book_revisions WHERE number = c.revision) AS revision
+     FROM customers c WHERE c.workshop_id = $1 AND c.revision > $2
+     ORDER BY c.revision LIMIT $3`,
+    [workshopId, known?.number ?? 0, limit],
+  );
+
+  const changes: BookChanges = {
+    startsOver: !known,
+    customers: [],
+    removedIds: [],
+    revision: known ? since : null,
+    hasMore: rows.length === limit,
+  };
+  for (const { revision, isRemoved, ...customer } of rows) {
+    changes.revision = revision;
+    if (isRemoved) {
+      changes.removedIds.push(customer.id);
+    } else {
+      changes.customers.push(customer);
+    }
+  }
+  return changes;
+}
+
+export function findTagHolder(
+  db: Db,
+  workshopId: string,
+  nfcTagId: string,
+): Promise<{ motorcycleId: string; plate: string } | undefined> {
+  return db.first(
+    `SELECT id AS motorcycle_id, plate FROM customer_motorcycles
+     WHERE workshop_id = $1 AND nfc_tag_id = $2`,
+    [workshopId, nfcTagId],
+  );
+}
+
+/** No form edits the tag, so the version stays and an open edit still saves. */
+export async function setTag(
+  db: Db,
+  workshopId: string,
+  motorcycleId: string,
+  nfcTagId: string | null,
+): Promise<void> {
+  await db.run(
+    'UPDATE customer_motorcycles SET nfc_tag_id = $3 WHERE workshop_id = $1 AND id = $2',
+    [workshopId, motorcycleId, nfcTagId],
+  );
+}
