@@ -1,1 +1,70 @@
-export function useBookSync(): void {}
+import {
+  motorcycleAmong,
+  type HeldMotorcycle,
+  type MotorcycleSign,
+} from '@guaya/domain';
+import { useIsFocused } from '@react-navigation/native';
+import type { CustomerBook } from '@runtime/book/customerBook';
+import type { LocalBook } from '@runtime/book/LocalBook';
+import { searchCalls } from '@services/search.service';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { POLL_MS, type Read } from './reads';
+import { useRuntime } from './runtime';
+
+/**
+ * Catching up is a query, so it runs whenever reads do: after a write, when
+ * the signal returns and when the app comes to the foreground.
+ */
+function catchingUp(book: LocalBook): UseQueryOptions<null> {
+  return {
+    queryKey: ['book'],
+    queryFn: () => book.catchUp().then(() => null),
+    // A query without data would not run again for a write during its first run.
+    initialData: null,
+    staleTime: 0,
+    meta: { transient: true },
+  };
+}
+
+/** Keeps the phone's copy of the book current while the app is open. */
+export function useBookSync(): void {
+  const { book } = useRuntime();
+  useEffect(() => {
+    book.open();
+  }, [book]);
+  useQuery({ ...catchingUp(book), refetchInterval: POLL_MS });
+}
+
+/** Catches up whenever the screen comes forward, and says how that went. */
+export function useBookRefresh(): Pick<Read<unknown>, 'error' | 'refetch'> {
+  const { error, refetch } = useQuery({
+    ...catchingUp(useRuntime().book),
+    subscribed: useIsFocused(),
+  });
+  return { error, refetch: () => refetch() };
+}
+
+/** Null until the phone has the whole book. */
+export function useCustomerBook(): CustomerBook | null {
+  const { book } = useRuntime();
+  return useSyncExternalStore(book.subscribe, () => book.current);
+}
+
+/** Looks a scanned plate or tag up on the phone or, without a copy yet, on the server. */
+export function useLocateMotorcycle(): (
+  sign: MotorcycleSign,
+) => Promise<HeldMotorcycle | undefined> {
+  const { book, client } = useRuntime();
+  useBookRefresh();
+  return async sign => {
+    await book.open();
+    if (book.current) {
+      return 'plate' in sign
+        ? book.current.byPlate(sign.plate)
+        : book.current.byTag(sign.nfcTagId);
+    }
+    const { items } = await client.send(searchCalls.bySign(sign));
+    return motorcycleAmong(items, sign);
+  };
+}

@@ -95,9 +95,10 @@ export class Account {
   }
 
   private async forgetServerData(): Promise<void> {
-    const { device, client, queryClient, userData } = this.runtime;
+    const { device, client, queryClient, book, userData } = this.runtime;
     client.abortAll();
     queryClient.clear();
+    book.forget();
     await userData.clear();
     await device.files.clearCache();
   }

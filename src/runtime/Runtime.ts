@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { Account } from './Account';
+import { LocalBook } from './book/LocalBook';
 import type { BuildSettings } from './buildSettings';
 import { Outbox } from './outbox/Outbox';
 import { cachePersistence, createQueryClient } from './queryCache';
@@ -22,6 +23,7 @@ export class Runtime {
   readonly queryClient = createQueryClient();
   readonly translator = createTranslator();
   readonly account: Account = new Account(this);
+  readonly book: LocalBook = new LocalBook(this);
   /** Outlives a sign-in. */
   readonly phoneData: Shelf;
   /** Wiped at sign-out, and when the user loses a permission. */

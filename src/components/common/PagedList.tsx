@@ -1,9 +1,9 @@
 import type { PagedRead } from '@hooks/reads';
 import { useIsOnline } from '@hooks/runtime';
 import { useTask } from '@hooks/tasks';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { gaps } from '@theme';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from './layout';
 import { NotLoaded, StaleNotice } from './Loaded';
@@ -18,6 +18,8 @@ interface PagedListProps<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the list, above its rows. */
   header?: ReactNode;
+  /** The search or filter being shown. The list returns to its top when it changes. */
+  subject?: string;
 }
 
 /** A long list with its loading, empty, failed and offline states. */
@@ -26,11 +28,19 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  subject,
 }: PagedListProps<Item>): ReactNode {
   const isOnline = useIsOnline();
   const refresh = useTask(() => isOnline && read.refetch());
+  const list = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [subject]);
+
   return (
     <FlashList
+      ref={list}
       data={read.data}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (

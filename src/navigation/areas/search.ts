@@ -1,3 +1,4 @@
+import { AssignTagScreen } from '@screens/search/AssignTagScreen';
 import { FindCustomerScreen } from '@screens/search/FindCustomerScreen';
 import { MotorcycleTagScreen } from '@screens/search/MotorcycleTagScreen';
 import { ScanPlateScreen } from '@screens/search/ScanPlateScreen';
@@ -6,9 +7,10 @@ import type { AfterPicking, PickedCustomer } from '../picking';
 import type { ScreenEntry } from '../types';
 
 export type SearchRoutes = {
-  FindCustomer: { next: AfterPicking };
-  ScanPlate: { next: AfterPicking };
-  ScanTag: { next: AfterPicking };
+  FindCustomer: { next: AfterPicking; title?: string };
+  ScanPlate: { next?: AfterPicking };
+  ScanTag: { next?: AfterPicking };
+  AssignTag: PickedCustomer & { nfcTagId: string; next?: AfterPicking };
   MotorcycleTag: Required<PickedCustomer>;
 };
 
@@ -20,6 +22,7 @@ export const searchScreens: ScreenEntry[] = [
   },
   { name: 'ScanPlate', component: ScanPlateScreen, access: 'canCreateOrders' },
   { name: 'ScanTag', component: ScanTagScreen, access: 'canCreateOrders' },
+  { name: 'AssignTag', component: AssignTagScreen, access: 'canCreateOrders' },
   {
     name: 'MotorcycleTag',
     component: MotorcycleTagScreen,

@@ -1,6 +1,176 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import {
+  ActionButton,
+  AppText,
+  Banner,
+  Confirmation,
+  FactLine,
+  LoadedPage,
+  Page,
+  Panel,
+  ScrollBody,
+  StatusTag,
+} from '@components';
+import type { HeldMotorcycle } from '@guaya/domain';
+import { useCustomer } from '@hooks/customers';
+import { useTagActions } from '@hooks/tags';
+import { useFaultWords } from '@hooks/words';
+import type { PickedCustomer } from '@navigation/picking';
+import type { RouteProps } from '@navigation/types';
+import { asFailure } from '@services/failure';
+import Nfc from 'lucide-react-native/icons/nfc';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MotorcycleLine } from './MotorcycleLine';
+import { TagReader } from './TagReader';
 
-export function MotorcycleTagScreen(): ReactNode {
-  return <Page title="MotorcycleTag">{null}</Page>;
+interface StepProps {
+  place: Required<PickedCustomer>;
+  onEnd(): void;
+}
+
+function Linking({ place, onEnd }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const wordsFor = useFaultWords();
+  const { link } = useTagActions();
+  const [taken, setTaken] = useState<{ nfcTagId: string; notice: string }>();
+
+  async function linkIfFree(nfcTagId: string): Promise<void> {
+    try {
+      await link(place, { nfcTagId, takesOver: false });
+      onEnd();
+    } catch (error) {
+      const failure = asFailure(error);
+      if (failure.code !== 'tagTaken') {
+        throw failure;
+      }
+      setTaken({ nfcTagId, notice: wordsFor(failure) });
+    }
+  }
+
+  if (!taken) {
+    return <TagReader onRead={linkIfFree} />;
+  }
+  const { nfcTagId, notice } = taken;
+  return (
+    <Banner tone="attention" message={notice}>
+      <ActionButton
+        needsConnection
+        label={t('search.tag.moveHere')}
+        onPress={() => link(place, { nfcTagId, takesOver: true }).then(onEnd)}
+      />
+      <ActionButton
+        look="outline"
+        label={t('search.tag.scanAnother')}
+        onPress={() => setTaken(undefined)}
+      />
+    </Banner>
+  );
+}
+
+function Unlinking({ place, onEnd }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const { unlink } = useTagActions();
+  return (
+    <Confirmation
+      title={t('search.tag.unlinkTitle')}
+      consequence={t('search.tag.unlinkBody')}
+      confirm={{
+        label: t('search.tag.unlink'),
+        look: 'danger',
+        onPress: () => unlink(place).finally(onEnd),
+      }}
+      onCancel={onEnd}
+    />
+  );
+}
+
+function TagPage({ customer, motorcycle }: HeldMotorcycle): ReactNode {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'linking' | 'unlinking'>();
+  const hasTag = motorcycle.nfcTagId !== null;
+  const stepProps: StepProps = {
+    place: { customerId: customer.id, motorcycleId: motorcycle.id },
+    onEnd: () => setStep(undefined),
+  };
+
+  const choices = (
+    <>
+      <ActionButton
+        needsConnection
+        icon={Nfc}
+        label={t(hasTag ? 'search.tag.replace' : 'search.tag.link')}
+        onPress={() => setStep('linking')}
+      />
+      {hasTag && (
+        <ActionButton
+          needsConnection
+          look="dangerOutline"
+          label={t('search.tag.unlink')}
+          onPress={() => setStep('unlinking')}
+        />
+      )}
+    </>
+  );
+  const cancel = (
+    <ActionButton
+      look="outline"
+      label={t('common.cancel')}
+      onPress={stepProps.onEnd}
+    />
+  );
+
+  return (
+    <Page
+      title={t('search.tag.title')}
+      footer={step === 'linking' ? cancel : choices}
+    >
+      <ScrollBody>
+        <Panel>
+          <MotorcycleLine customer={customer} motorcycle={motorcycle} />
+        </Panel>
+        {step === 'linking' ? (
+          <Linking {...stepProps} />
+        ) : (
+          <Panel>
+            <StatusTag
+              tone={hasTag ? 'success' : 'neutral'}
+              label={t(hasTag ? 'search.tag.has' : 'search.tag.hasNone')}
+            />
+            <FactLine
+              label={t('search.tag.serial')}
+              value={motorcycle.nfcTagId}
+            />
+            <AppText color="secondaryText">{t('search.tag.purpose')}</AppText>
+          </Panel>
+        )}
+      </ScrollBody>
+      {step === 'unlinking' && <Unlinking {...stepProps} />}
+    </Page>
+  );
+}
+
+export function MotorcycleTagScreen({
+  route,
+}: RouteProps<'MotorcycleTag'>): ReactNode {
+  const { t } = useTranslation();
+  const { customerId, motorcycleId } = route.params;
+  const read = useCustomer(customerId);
+  const motorcycle = read.data?.motorcycles.find(
+    ({ id }) => id === motorcycleId,
+  );
+  return (
+    <LoadedPage title={t('search.tag.title')} read={read}>
+      {customer =>
+        motorcycle ? (
+          <TagPage customer={customer} motorcycle={motorcycle} />
+        ) : (
+          <Page title={t('search.tag.title')}>
+            <ScrollBody>
+              <Banner tone="attention" message={t('errors.notFound')} />
+            </ScrollBody>
+          </Page>
+        )
+      }
+    </LoadedPage>
+  );
 }

@@ -1,6 +1,75 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import { ActionButton, EmptyState, Page, ScrollBody } from '@components';
+import { useLocateMotorcycle } from '@hooks/customerBook';
+import { useContinueWith } from '@hooks/picking';
+import type { RouteProps } from '@navigation/types';
+import Nfc from 'lucide-react-native/icons/nfc';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TagReader } from './TagReader';
 
-export function ScanTagScreen(): ReactNode {
-  return <Page title="ScanTag">{null}</Page>;
+export function ScanTagScreen({
+  route,
+  navigation,
+}: RouteProps<'ScanTag'>): ReactNode {
+  const { t } = useTranslation();
+  const { next } = route.params;
+  const locate = useLocateMotorcycle();
+  const continueWith = useContinueWith(next);
+  const [unknownTagId, setUnknownTagId] = useState<string | null>(null);
+
+  async function open(nfcTagId: string): Promise<void> {
+    const held = await locate({ nfcTagId });
+    if (held) {
+      continueWith({
+        customerId: held.customer.id,
+        motorcycleId: held.motorcycle.id,
+      });
+    } else {
+      setUnknownTagId(nfcTagId);
+    }
+  }
+
+  function chooseItsMotorcycle(): void {
+    navigation.push('FindCustomer', {
+      title: t('search.tag.whose'),
+      next: { screen: 'AssignTag', params: { nfcTagId: unknownTagId, next } },
+    });
+  }
+
+  if (!unknownTagId) {
+    return (
+      <Page title={t('search.tag.scan')}>
+        <ScrollBody>
+          <TagReader onRead={open} />
+        </ScrollBody>
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={t('search.tag.scan')}
+      footer={
+        <>
+          <ActionButton
+            needsConnection
+            label={t('search.tag.linkToOne')}
+            onPress={chooseItsMotorcycle}
+          />
+          <ActionButton
+            look="outline"
+            label={t('search.tag.scanAnother')}
+            onPress={() => setUnknownTagId(null)}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        <EmptyState
+          icon={Nfc}
+          title={t('search.tag.unknown')}
+          body={t('search.tag.unknownBody')}
+        />
+      </ScrollBody>
+    </Page>
+  );
 }

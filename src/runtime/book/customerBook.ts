@@ -1,0 +1,37 @@
+import {
+  motorcycleAmong,
+  type Customer,
+  type CustomerIndex,
+  type HeldMotorcycle,
+} from '@guaya/domain';
+
+/** The workshop's whole book, read without the network. Each change makes a new one. */
+export interface CustomerBook {
+  size: number;
+  byId(id: string): Customer | undefined;
+  byNationalId(nationalId: string): Customer | undefined;
+  byPhone(phone: string): Customer[];
+  byPlate(plate: string): HeldMotorcycle | undefined;
+  byTag(nfcTagId: string): HeldMotorcycle | undefined;
+  /** In alphabetical order. */
+  all(limit?: number): Customer[];
+  recent(limit: number): Customer[];
+  search(query: string, limit: number): Customer[];
+}
+
+export function customerBookOver(index: CustomerIndex): CustomerBook {
+  const everyone = index.customers();
+  return {
+    size: index.size,
+    byId: id => index.get(id),
+    byNationalId: nationalId =>
+      everyone.find(customer => customer.nationalId === nationalId),
+    byPhone: phone => everyone.filter(customer => customer.phone === phone),
+    byPlate: plate => motorcycleAmong(everyone, { plate }),
+    byTag: nfcTagId => motorcycleAmong(everyone, { nfcTagId }),
+    all: (limit = Infinity) => index.alphabetical(limit),
+    recent: limit => index.recent(limit),
+    search: (query, limit) =>
+      index.search(query, limit).map(({ customer }) => customer),
+  };
+}

@@ -1,0 +1,74 @@
+import {
+  ActionButton,
+  AppText,
+  EmptyState,
+  LoadedPage,
+  Page,
+  Panel,
+  ScrollBody,
+} from '@components';
+import { useCustomer } from '@hooks/customers';
+import { useContinueWith } from '@hooks/picking';
+import { useTagActions } from '@hooks/tags';
+import type { RouteProps } from '@navigation/types';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MotorcycleLine } from './MotorcycleLine';
+
+/** Gives a tag that was scanned and not known to one of a customer's motorcycles. */
+export function AssignTagScreen({
+  route,
+  navigation,
+}: RouteProps<'AssignTag'>): ReactNode {
+  const { t } = useTranslation();
+  const { customerId, motorcycleId: pickedId, nfcTagId, next } = route.params;
+  const read = useCustomer(customerId);
+  const { link } = useTagActions();
+  const continueWith = useContinueWith(next);
+
+  async function assignTo(motorcycleId: string): Promise<void> {
+    await link({ customerId, motorcycleId }, { nfcTagId, takesOver: false });
+    continueWith({ customerId, motorcycleId });
+  }
+
+  return (
+    <LoadedPage title={t('search.tag.link')} read={read}>
+      {customer => (
+        <Page title={t('search.tag.link')}>
+          <ScrollBody>
+            {customer.motorcycles
+              .filter(({ id }) => !pickedId || id === pickedId)
+              .map(motorcycle => (
+                <Panel key={motorcycle.id}>
+                  <MotorcycleLine customer={customer} motorcycle={motorcycle} />
+                  {motorcycle.nfcTagId ? (
+                    <AppText color="actionText">
+                      {t('search.tag.willReplace')}
+                    </AppText>
+                  ) : null}
+                  <ActionButton
+                    needsConnection
+                    label={t('search.tag.linkTo', { plate: motorcycle.plate })}
+                    onPress={() => assignTo(motorcycle.id)}
+                  />
+                </Panel>
+              ))}
+            {customer.motorcycles.length === 0 && (
+              <EmptyState
+                icon={Motorbike}
+                title={t('search.tag.noMotorcycles', { name: customer.name })}
+                body={t('search.tag.noMotorcyclesBody')}
+                action={{
+                  label: t('search.tag.openCustomer'),
+                  onPress: () =>
+                    navigation.push('CustomerProfile', { customerId }),
+                }}
+              />
+            )}
+          </ScrollBody>
+        </Page>
+      )}
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  ActionButton,
+  Column,
+  PagedList,
+  SectionHeading,
+  type EmptyStateProps,
+} from '@components';
+import type { Customer } from '@guaya/domain';
+import { useCustomerMatches, useRecentCustomers } from '@hooks/customerSearch';
+import { useContinueWith } from '@hooks/picking';
+import type { AfterPicking, PickedCustomer } from '@navigation/picking';
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { CustomerMatch } from './CustomerMatch';
+import { ScanButtons } from './ScanButtons';
+
+interface ListedCustomer {
+  id: string;
+  customer: Customer;
+  /** Set on the first row of a section. */
+  heading?: string;
+}
+
+/** A recent customer is listed again among everyone, hence the heading in the id. */
+function section(customers: Customer[], heading?: string): ListedCustomer[] {
+  return customers.map((customer, place) => ({
+    id: `${heading} ${customer.id}`,
+    customer,
+    heading: place === 0 ? heading : undefined,
+  }));
+}
+
+interface CustomerResultsProps {
+  query: string;
+  /** Without it, a customer opens over this screen. */
+  next?: AfterPicking;
+}
+
+function Results({ query, next }: CustomerResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const continueWith = useContinueWith(next);
+  const matches = useCustomerMatches(query);
+  const recent = useRecentCustomers();
+
+  function rowsOf(customers: Customer[]): ListedCustomer[] {
+    return query || recent.length === 0
+      ? section(customers)
+      : [
+          ...section(recent, t('search.recent')),
+          ...section(customers, t('search.everyone')),
+        ];
+  }
+
+  function pick(picked: PickedCustomer): void {
+    Keyboard.dismiss();
+    if (next) {
+      continueWith(picked);
+    } else {
+      navigation.navigate('CustomerProfile', picked);
+    }
+  }
+
+  const register = {
+    icon: UserPlus,
+    label: t(query ? 'search.registerAsNew' : 'search.register'),
+    onPress: () => navigation.navigate('RegisterCustomer', { query, next }),
+  };
+  const empty: EmptyStateProps = query
+    ? {
+        icon: SearchX,
+        title: t('search.noMatch', { query }),
+        body: t('search.noMatchBody'),
+      }
+    : {
+        icon: Users,
+        title: t('search.emptyTitle'),
+        body: t('search.emptyBody'),
+      };
+  // Those found may all be other people, so the last of them offers it too.
+  const lastMatch =
+    query && !matches.hasMore ? matches.data?.at(-1) : undefined;
+
+  return (
+    <PagedList
+      read={{ ...matches, data: matches.data && rowsOf(matches.data) }}
+      subject={query}
+      header={!query && <ScanButtons next={next} />}
+      empty={{ ...empty, action: register }}
+      renderItem={({ customer, heading }) => (
+        <Column gap="cards">
+          {heading ? <SectionHeading title={heading} /> : null}
+          <CustomerMatch customer={customer} query={query} onPick={pick} />
+          {customer === lastMatch && (
+            <ActionButton look="outline" {...register} />
+          )}
+        </Column>
+      )}
+    />
+  );
+}
+
+// With a deferred query, this lets the box show a keystroke before the list redraws.
+export const CustomerResults = memo(Results);

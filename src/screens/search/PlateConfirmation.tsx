@@ -1,0 +1,119 @@
+import {
+  ActionButton,
+  Banner,
+  Form,
+  FormSubmit,
+  FormText,
+  Page,
+  Panel,
+  ScrollBody,
+  useFormField,
+} from '@components';
+import { plateSchema, tidyPlate } from '@guaya/domain';
+import { useCustomerBook, useLocateMotorcycle } from '@hooks/customerBook';
+import { useContinueWith } from '@hooks/picking';
+import type { AfterPicking } from '@navigation/picking';
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { MotorcycleLine } from './MotorcycleLine';
+
+const confirmationSchema = z.object({ plate: plateSchema });
+
+function useTypedPlate(): string {
+  return tidyPlate(useFormField<string>('plate').value);
+}
+
+/** Whose plate this is, which is the quickest check that it was read right. */
+function Holder(): ReactNode {
+  const plate = useTypedPlate();
+  const held = useCustomerBook()?.byPlate(plate);
+  return held && <MotorcycleLine {...held} />;
+}
+
+interface NextStepProps {
+  unknownPlate: string | null;
+  next?: AfterPicking;
+}
+
+function NextStep({ unknownPlate, next }: NextStepProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plate = useTypedPlate();
+  if (plate !== unknownPlate) {
+    return <FormSubmit label={t('search.plate.confirm')} />;
+  }
+  return (
+    <>
+      <Banner tone="attention" message={t('search.plate.unknown', { plate })} />
+      <ActionButton
+        icon={UserPlus}
+        label={t('search.plate.register')}
+        onPress={() =>
+          navigation.navigate('RegisterCustomer', { query: plate, next })
+        }
+      />
+    </>
+  );
+}
+
+interface PlateConfirmationProps {
+  /** What the camera read. Empty when the plate is to be typed. */
+  reading: string;
+  next?: AfterPicking;
+  /** The way back to the camera, or why there is none. */
+  children: ReactNode;
+}
+
+export function PlateConfirmation({
+  reading,
+  next,
+  children,
+}: PlateConfirmationProps): ReactNode {
+  const { t } = useTranslation();
+  const locate = useLocateMotorcycle();
+  const continueWith = useContinueWith(next);
+  const [unknownPlate, setUnknownPlate] = useState<string | null>(null);
+
+  async function confirm({ plate }: { plate: string }): Promise<void> {
+    const held = await locate({ plate });
+    if (held) {
+      continueWith({
+        customerId: held.customer.id,
+        motorcycleId: held.motorcycle.id,
+      });
+    } else {
+      setUnknownPlate(plate);
+    }
+  }
+
+  return (
+    <Form
+      schema={confirmationSchema}
+      initialValues={{ plate: reading }}
+      onSubmit={confirm}
+    >
+      <Page
+        title={t('search.plate.scan')}
+        footer={<NextStep unknownPlate={unknownPlate} next={next} />}
+      >
+        <ScrollBody>
+          <Panel>
+            <FormText
+              name="plate"
+              kind="code"
+              label={t('customers.fields.plate')}
+              placeholder="ABC12D"
+              hint={reading ? t('search.plate.check') : undefined}
+              autoFocus={!reading}
+            />
+            <Holder />
+          </Panel>
+          {children}
+        </ScrollBody>
+      </Page>
+    </Form>
+  );
+}

@@ -1,0 +1,33 @@
+import type {
+  BookChanges,
+  Customer,
+  CustomerMotorcycle,
+  ListPage,
+  MotorcycleSign,
+  TagLink,
+} from '@guaya/domain';
+import { get, put, remove, type Call } from './calls';
+
+export const searchCalls = {
+  list: (query: string): Call<ListPage<Customer>> =>
+    get('/customers', { q: query }),
+  bySign: (sign: MotorcycleSign): Call<ListPage<Customer>> =>
+    get(
+      '/customers',
+      'plate' in sign ? { q: sign.plate } : { tag: sign.nfcTagId },
+    ),
+  changesSince: (revision: string | null): Call<BookChanges> =>
+    get('/customers/changes', { since: revision ?? undefined }),
+};
+
+export type TagPlace = { customerId: string; motorcycleId: string };
+
+function tagPath({ customerId, motorcycleId }: TagPlace): string {
+  return `/customers/${customerId}/motorcycles/${motorcycleId}/tag`;
+}
+
+export const tagCalls = {
+  link: (place: TagPlace, link: TagLink): Call<CustomerMotorcycle> =>
+    put(tagPath(place), link),
+  unlink: (place: TagPlace): Call<void> => remove(tagPath(place)),
+};
