@@ -1,4 +1,6 @@
+import { cancelUpcomingOfCustomer } from '../appointments/leaving';
 import type { Db } from '../database/db';
+import { customerIn, type Book } from './book';
 
 export async function blankCustomers(
   db: Db,
@@ -13,7 +15,8 @@ export async function blankCustomers(
   );
 }
 
-export async function eraseCustomers(
+/** Their motorcycles stay as removed rows, which orders name by plate. */
+async function eraseCustomers(
   db: Db,
   workshopId: string,
   ids: string[],
@@ -29,6 +32,12 @@ export async function eraseCustomers(
        (SELECT id FROM orders WHERE workshop_id = $1 AND customer_id = ANY($2))`,
     [workshopId, ids],
   );
+}
+
+export async function eraseCustomer(book: Book, id: string): Promise<void> {
+  await customerIn(book, id);
+  await cancelUpcomingOfCustomer(book.db, id, book.now);
+  await eraseCustomers(book.db, book.workshopId, [id]);
 }
 
 export async function eraseAllCustomers(

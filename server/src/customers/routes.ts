@@ -11,7 +11,7 @@ import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { checkVersion, createOnce } from '../http/writes';
 import { bookOf, customerIn, writeBook } from './book';
-import { eraseCustomers } from './erasure';
+import { eraseCustomer } from './erasure';
 import { fleetRoutes } from './fleetRoutes';
 import { ownerLinkRoutes, workshopLinkRoutes } from './linkRoutes';
 import { mergeCustomers } from './merging';
@@ -122,10 +122,7 @@ export function customersRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      await writeBook(request, async book => {
-        const { id } = await customerIn(book, request.params.id);
-        await eraseCustomers(book.db, book.workshopId, [id]);
-      });
+      await writeBook(request, book => eraseCustomer(book, request.params.id));
       return reply.code(204).send();
     },
   );
