@@ -1,9 +1,14 @@
+import { configuredModel } from './advisor/chatCompletions';
 import { exitWith, serve } from './serve';
 import { readSettings } from './settings';
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
-  await serve({ settings, advisorModel: null, logStream: process.stdout });
+  await serve({
+    settings,
+    advisorModel: configuredModel(settings),
+    logStream: process.stdout,
+  });
 }
 
 main().catch(exitWith);

@@ -1,0 +1,98 @@
+import {
+  bogotaDay,
+  bogotaInstant,
+  type AdvisorQuestion,
+  type ChatMessage,
+} from '@guaya/domain';
+import { later, MINUTE } from '../clock';
+import type { Db } from '../database/db';
+import { onViolation } from '../database/failures';
+import { Refusal } from '../http/refusal';
+
+const LATEST_MESSAGES = 100;
+
+const COLUMNS = 'id, motorcycle_id, role, text, created_at';
+
+/** Oldest first, each question followed by its answer. */
+export async function listLatestMessages(
+  db: Db,
+  userId: string,
+): Promise<ChatMessage[]> {
+  const newestFirst = await db.all<ChatMessage>(
+    `SELECT ${COLUMNS} FROM chat_messages WHERE user_id = $1 AND expires_at IS NULL
+     ORDER BY turn DESC, role LIMIT ${LATEST_MESSAGES}`,
+    [userId],
+  );
+  return newestFirst.reverse();
+}
+
+/** Those answered, and those whose answer is on its way. */
+export async function countQuestionsToday(
+  db: Db,
+  userId: string,
+  now: Date,
+): Promise<number> {
+  const { count } = await db.one<{ count: number }>(
+    `SELECT count(*) FROM chat_messages
+     WHERE user_id = $1 AND role = 'user' AND created_at >= $2
+       AND (expires_at IS NULL OR expires_at > $3)`,
+    [userId, bogotaInstant(bogotaDay(now)), now],
+  );
+  return count;
+}
+
+export function findAnswer(
+  db: Db,
+  userId: string,
+  questionId: string,
+): Promise<ChatMessage | undefined> {
+  return db.first(
+    `SELECT ${COLUMNS} FROM chat_messages
+     WHERE user_id = $1 AND role = 'assistant'
+       AND turn = (SELECT turn FROM chat_messages WHERE id = $2)`,
+    [userId, questionId],
+  );
+}
+
+export async function insertQuestion(
+  db: Db,
+  userId: string,
+  { id, motorcycleId, message }: Required<AdvisorQuestion>,
+  now: Date,
+): Promise<void> {
+  await db.run(
+    'DELETE FROM chat_messages WHERE id = $1 AND user_id = $2 AND expires_at <= $3',
+    [id, userId, now],
+  );
+  await db
+    .run(
+      `INSERT INTO chat_messages (id, user_id, motorcycle_id, role, text, created_at, expires_at)
+       VALUES ($1, $2, $3, 'user', $4, $5, $6)`,
+      [id, userId, motorcycleId, message, now, later(now, MINUTE)],
+    )
+    .catch(
+      onViolation(
+        'chat_messages_pkey',
+        () => new Refusal(409, 'advisorStillAnswering'),
+      ),
+    );
+}
+
+export async function withdrawQuestion(db: Db, id: string): Promise<void> {
+  await db.run('DELETE FROM chat_messages WHERE id = $1', [id]);
+}
+
+export function insertAnswer(
+  db: Db,
+  questionId: string,
+  text: string,
+  now: Date,
+): Promise<ChatMessage> {
+  return db.one(
+    `WITH question AS (UPDATE chat_messages SET expires_at = NULL WHERE id = $1 RETURNING *)
+     INSERT INTO chat_messages (user_id, motorcycle_id, turn, role, text, created_at)
+     SELECT user_id, motorcycle_id, turn, 'assistant', $2, $3 FROM question
+     RETURNING ${COLUMNS}`,
+    [questionId, text, now],
+  );
+}

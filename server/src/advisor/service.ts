@@ -1,0 +1,90 @@
+import {
+  ADVISOR_MESSAGES_A_DAY,
+  bogotaDay,
+  type AdvisorQuestion,
+  type ChatMessage,
+} from '@guaya/domain';
+import type { Db } from '../database/db';
+import { Refusal } from '../http/refusal';
+import type { App } from '../http/types';
+import { takeTurn } from '../http/writes';
+import { lockMotorcycle } from '../motorcycles/queries';
+import { listRecords } from '../motorcycles/recordQueries';
+import { ModelTimeout, type AdvisorModel, type ModelMessage } from './model';
+import { promptFor } from './prompt';
+import {
+  countQuestionsToday,
+  findAnswer,
+  insertAnswer,
+  insertQuestion,
+  listLatestMessages,
+  withdrawQuestion,
+} from './queries';
+
+const RECORDS_IN_PROMPT = 10;
+const MESSAGES_IN_PROMPT = 10;
+
+/** Counts the question before the model is called, so a burst cannot pass the limit. */
+async function admitQuestion(
+  db: Db,
+  userId: string,
+  question: Required<AdvisorQuestion>,
+  now: Date,
+): Promise<void> {
+  await takeTurn(db, `advisor ${userId}`);
+  if ((await countQuestionsToday(db, userId, now)) >= ADVISOR_MESSAGES_A_DAY) {
+    throw new Refusal(429, 'advisorLimitReached', {
+      details: { limit: ADVISOR_MESSAGES_A_DAY },
+    });
+  }
+  await insertQuestion(db, userId, question, now);
+}
+
+/** Answers 404 for a motorcycle that is not the user's. */
+async function gatherPrompt(
+  db: Db,
+  userId: string,
+  { message, motorcycleId }: AdvisorQuestion,
+  now: Date,
+): Promise<ModelMessage[]> {
+  const motorcycle = motorcycleId
+    ? await lockMotorcycle(db, userId, motorcycleId)
+    : null;
+  const records = motorcycle
+    ? await listRecords(db, motorcycle.id, RECORDS_IN_PROMPT)
+    : [];
+  const earlier = (await listLatestMessages(db, userId))
+    .filter(said => said.motorcycleId === motorcycleId)
+    .slice(-MESSAGES_IN_PROMPT);
+  const today = bogotaDay(now);
+  return promptFor({ today, motorcycle, records, earlier, question: message });
+}
+
+/**
+ * No transaction stays open while the model thinks. A question sent again with
+ * its id gets the first answer.
+ */
+export async function askAdvisor(
+  { db, clock, log }: App,
+  model: AdvisorModel,
+  userId: string,
+  question: Required<AdvisorQuestion>,
+): Promise<ChatMessage> {
+  const firstAnswer = await findAnswer(db, userId, question.id);
+  if (firstAnswer) {
+    return firstAnswer;
+  }
+  const prompt = await db.transaction(async transaction => {
+    const gathered = await gatherPrompt(transaction, userId, question, clock());
+    await admitQuestion(transaction, userId, question, clock());
+    return gathered;
+  });
+  const answer = await model.answer(prompt).catch(async (error: Error) => {
+    log.warn({ reason: error.message }, 'the advisor model failed');
+    await withdrawQuestion(db, question.id);
+    throw error instanceof ModelTimeout
+      ? new Refusal(504, 'advisorTimedOut')
+      : new Refusal(502, 'advisorFailed');
+  });
+  return insertAnswer(db, question.id, answer, clock());
+}
