@@ -12,7 +12,7 @@ import {
 } from '@guaya/domain';
 import { get, post, put, remove, type Call } from './calls';
 
-const RECORDS_A_PAGE = 50;
+const RECORDS_A_PAGE = 100;
 
 export const motorcycleCalls = {
   list: (): Call<ListPage<Motorcycle>> =>

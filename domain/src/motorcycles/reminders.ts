@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { daysFrom, plusDays, type Day } from '../common';
 
-const SOON_KM = 300;
-const SOON_DAYS = 7;
+export const SOON_KM = 300;
+export const SOON_DAYS = 7;
 
 /** From best to worst. */
 export const CARE_STATES = ['ok', 'dueSoon', 'overdue'] as const;
 export type CareState = (typeof CARE_STATES)[number];
 
-export const CARE_TYPES = ['oil', 'inspection'] as const;
+const CARE_TYPES = ['oil', 'inspection'] as const;
 export type CareType = (typeof CARE_TYPES)[number];
 
 /** What a motorcycle's reminders are worked out from. */

@@ -44,29 +44,36 @@ const motorcycleFieldsSchema = motorcycleIdentitySchema.extend({
 
 export function isOilKmPlausible({
   lastOilKm,
-  currentKm = Infinity,
-}: {
-  lastOilKm: number;
-  currentKm?: number;
-}): boolean {
+  currentKm,
+}: Pick<Motorcycle, 'lastOilKm' | 'currentKm'>): boolean {
   return lastOilKm <= currentKm;
 }
 
-const OIL_KM_AHEAD = { path: ['lastOilKm'], error: 'oilKmAhead' };
-
 export const newMotorcycleSchema = motorcycleFieldsSchema
   .extend({ id: idSchema.optional(), currentKm: kmSchema })
-  .refine(isOilKmPlausible, OIL_KM_AHEAD);
+  .refine(isOilKmPlausible, { path: ['lastOilKm'], error: 'oilKmAhead' });
 export type NewMotorcycle = z.output<typeof newMotorcycleSchema>;
 
-/** Without `currentKm` the mileage stays as it is. */
-export const motorcycleEditSchema = motorcycleFieldsSchema
-  .extend({ version: versionSchema, currentKm: kmSchema.optional() })
-  .refine(isOilKmPlausible, OIL_KM_AHEAD);
+/** The mileage is updated on its own, where it can be confirmed and undone. */
+export const motorcycleEditSchema = motorcycleFieldsSchema.extend({
+  version: versionSchema,
+});
 export type MotorcycleEdit = z.output<typeof motorcycleEditSchema>;
 
 export const mileageSchema = z.object({ km: kmSchema });
 export type Mileage = z.output<typeof mileageSchema>;
+
+export function isMileageLower(fromKm: number, toKm: number): boolean {
+  return toKm < fromKm;
+}
+
+/** The form's side of the rule, which then holds offline too. */
+export function mileageSchemaFrom(currentKm: number): z.ZodType<Mileage> {
+  return mileageSchema.refine(({ km }) => !isMileageLower(currentKm, km), {
+    path: ['km'],
+    error: 'mileageLower',
+  });
+}
 
 const MAX_LIKELY_JUMP_KM = 3_000;
 

@@ -152,7 +152,7 @@ export function motorcyclesRoutes(app: App): void {
     },
     request =>
       change(request, (db, motorcycle) =>
-        updateMileage(db, motorcycle, request.body.km, 'km'),
+        updateMileage(db, motorcycle, request.body.km),
       ),
   );
 

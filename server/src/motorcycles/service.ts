@@ -1,5 +1,6 @@
 import {
   careRemindersOn,
+  isMileageLower,
   isOilKmPlausible,
   MAX_GARAGE_SIZE,
   mostPressingCare,
@@ -66,15 +67,13 @@ export function addMotorcycle(
   });
 }
 
-/** `field` names the input that a lower value is refused on. */
 export async function updateMileage(
   db: Db,
   motorcycle: MotorcycleRow,
   km: number,
-  field: string,
 ): Promise<void> {
-  if (km < motorcycle.currentKm) {
-    throw Refusal.ofField(422, field, 'mileageLower');
+  if (isMileageLower(motorcycle.currentKm, km)) {
+    throw Refusal.ofField(422, 'km', 'mileageLower');
   }
   await raiseMileageIfHigher(db, motorcycle.id, km);
 }
@@ -98,13 +97,12 @@ export async function editMotorcycle(
   today: Day,
 ): Promise<void> {
   const { lastOilKm, lastOilDate, lastInspectionDate } = edit;
-  const currentKm = edit.currentKm ?? motorcycle.currentKm;
+  const { currentKm } = motorcycle;
   checkVersion(motorcycle, edit.version);
   refuseFutureDays({ lastOilDate, lastInspectionDate }, today);
   if (!isOilKmPlausible({ lastOilKm, currentKm })) {
     throw Refusal.ofField(422, 'lastOilKm', 'oilKmAhead');
   }
-  await updateMileage(db, motorcycle, currentKm, 'currentKm');
   await updateMotorcycle(db, motorcycle.id, edit);
 }
 
