@@ -29,6 +29,7 @@ export * from './common/states';
 export * from './forms/Form';
 export * from './forms/FormChoice';
 export * from './forms/FormDay';
+export * from './forms/FormMotorcycle';
 export * from './forms/FormPage';
 export * from './forms/FormSubmit';
 export * from './forms/FormText';
