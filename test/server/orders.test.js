@@ -5,6 +5,7 @@ import {
   newItem,
   newMechanic,
   newOrder,
+  PASSWORD,
 } from '../support/builders';
 import { labor, moveTo, part } from '../support/orders';
 import { setUpServer } from '../support/testServer';
@@ -103,6 +104,37 @@ describe('opening an order', () => {
     const reply = await tryToOpen({ lines: [labor(1), part(theirs, 1)] });
     expect(reply.status).toBe(404);
     expect(reply.body.fields).toEqual({ 'lines.1.itemId': 'itemGone' });
+  });
+});
+
+describe('an order for an appointment', () => {
+  const book = (staff, { id: customerId }) =>
+    staff.post('/agenda', {
+      customerId,
+      start: '2027-02-02T11:00:00-05:00',
+      reason: 'Frenos',
+    });
+
+  test('completes it', async () => {
+    const { id: appointmentId } = await book(admin, customer);
+    const order = await newOrder(admin, customer, { appointmentId });
+    expect(await admin.get(`/appointments/${appointmentId}`)).toMatchObject({
+      status: 'done',
+      orderId: order.id,
+    });
+  });
+
+  test('is refused when it already has one', async () => {
+    const { id: appointmentId } = await book(admin, customer);
+    await tryToOpen({ appointmentId });
+    const { body } = await tryToOpen({ appointmentId });
+    expect(body.code).toBe('appointmentHasOrder');
+  });
+
+  test("is refused when it is another workshop's", async () => {
+    const other = await newAdmin(server);
+    const { id: appointmentId } = await book(other, await newCustomer(other));
+    expect((await tryToOpen({ appointmentId })).status).toBe(404);
   });
 });
 
@@ -281,6 +313,13 @@ describe('an order outlives', () => {
       customerPhone: null,
       total: 40_000,
     });
+  });
+
+  test("its mechanic's account, unassigned", async () => {
+    const mechanic = await newMechanic(admin, { canCreateOrders: true });
+    const { id } = await newOrder(mechanic, customer);
+    await mechanic.delete('/me', { password: PASSWORD });
+    expect((await admin.get(`/orders/${id}`)).mechanicId).toBeNull();
   });
 
   test('an item that it used', async () => {

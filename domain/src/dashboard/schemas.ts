@@ -10,6 +10,8 @@ export const dashboardSchema = z.object({
   openOrders: z.number(),
   openByStatus: z.partialRecord(z.enum(OPEN_STATUSES), z.number()),
   criticalStock: z.number(),
+  /** False until the workshop opens its first order. */
+  hasOrders: z.boolean(),
   /** Absent for a mechanic, who has no agenda. */
   appointmentsToday: z.number().optional(),
 });

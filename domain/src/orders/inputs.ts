@@ -42,7 +42,7 @@ export type OrderFields = z.output<typeof orderFieldsSchema>;
 export const newOrderSchema = orderFieldsSchema.extend({
   id: idSchema.optional(),
   customerId: idSchema,
-  motorcycleId: idSchema,
+  motorcycleId: z.string().min(1, 'motorcycleNotChosen').pipe(idSchema),
   /** A mechanic's own orders are theirs, whatever this says. */
   mechanicId: orNull(idSchema),
   appointmentId: orNull(idSchema),

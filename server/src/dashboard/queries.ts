@@ -10,6 +10,7 @@ export function getFigures(
   return db.one(
     `SELECT coalesce(sum(count), 0) AS open_orders,
        coalesce(json_object_agg(status, count), '{}') AS open_by_status,
+       (SELECT max(number) FROM orders WHERE workshop_id = $1) IS NOT NULL AS has_orders,
        (SELECT count(*) FROM inventory_items
         WHERE workshop_id = $1 AND qty <= min_qty) AS critical_stock,
        (SELECT coalesce(sum(total), 0) FROM daily_income

@@ -1,0 +1,56 @@
+import {
+  fieldCodesOf,
+  lineAmount,
+  orderFieldsSchema,
+  orderTotal,
+  statusesAfter,
+} from '@guaya/domain';
+import fc from 'fast-check';
+import { labor } from '../support/orders';
+
+const faultsIn = lines =>
+  fieldCodesOf(
+    orderFieldsSchema.safeParse({ kmIn: 1, complaint: 'No prende', lines })
+      .error,
+  );
+
+test("a line's amount is the exact product, rounded half up", () => {
+  const thousandths = fc.integer({ min: 1, max: 1_000_000 });
+  const pesos = fc.integer({ min: 0, max: 1_000_000_000 });
+  fc.assert(
+    fc.property(thousandths, pesos, (qty, unitPrice) => {
+      const exact = (BigInt(qty) * BigInt(unitPrice) + 500n) / 1000n;
+      expect(lineAmount({ qty: qty / 1000, unitPrice })).toBe(Number(exact));
+    }),
+    { seed: 5, examples: [[1005, 100]] },
+  );
+});
+
+test('the total is the sum of the amounts that the lines show', () => {
+  expect(orderTotal([labor(1001, 0.5), labor(1001, 0.5)])).toBe(1002);
+});
+
+test('a ready order can only be delivered or cancelled', () => {
+  expect(statusesAfter('ready')).toEqual(['delivered', 'cancelled']);
+});
+
+test('a quantity of zero is refused', () => {
+  expect(faultsIn([labor(1000, 0)])).toEqual({ 'lines.0.qty': 'tooSmall' });
+});
+
+test('a price left blank is the only fault of its order', () => {
+  expect(faultsIn([labor('')])).toEqual({ 'lines.0.unitPrice': 'required' });
+});
+
+test('labour cannot name an inventory item', () => {
+  const itemId = '3f2b8c1e-5d4a-4b6f-9a7c-1e2d3c4b5a69';
+  expect(faultsIn([{ ...labor(1000), itemId }])).toEqual({
+    'lines.0.itemId': 'invalid',
+  });
+});
+
+test('a total too large to stay exact is refused', () => {
+  expect(faultsIn([labor(1_000_000_000, 1001)])).toEqual({
+    lines: 'totalTooLarge',
+  });
+});
