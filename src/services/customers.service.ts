@@ -54,7 +54,7 @@ export const linkCalls = {
   issueCode: (ownerMotorcycleId: string): Call<LinkCode> =>
     post(`/motorcycles/${ownerMotorcycleId}/link-code`),
   workshops: (ownerMotorcycleId: string): Call<ListPage<LinkedWorkshop>> =>
-    get(`/motorcycles/${ownerMotorcycleId}/workshops`),
+    get(`/motorcycles/${ownerMotorcycleId}/workshops`, { limit: 100 }),
   unlinkWorkshop: (ownerMotorcycleId: string, workshopId: string): Call<void> =>
     remove(`/motorcycles/${ownerMotorcycleId}/workshops/${workshopId}`),
   redeem: (code: string): Call<RedeemedLinkCode> =>

@@ -13,7 +13,11 @@ import {
   yearSchema,
 } from '../common';
 import { readDocument } from './documents';
-import { DOCUMENT_TYPES } from './records';
+import {
+  DOCUMENT_TYPES,
+  type Customer,
+  type CustomerMotorcycle,
+} from './records';
 
 export const MAX_FLEET_SIZE = 200;
 export const MAX_CUSTOMER_NOTES = 2000;
@@ -38,6 +42,13 @@ const fleetPlaceSchema = z.object({
   motorcycleId: idSchema,
 });
 export type FleetPlace = z.output<typeof fleetPlaceSchema>;
+
+export function fleetPlaceOf(
+  customer: Customer,
+  motorcycle: CustomerMotorcycle,
+): FleetPlace {
+  return { customerId: customer.id, motorcycleId: motorcycle.id };
+}
 
 export const newCustomerMotorcycleSchema = motorcycleFieldsSchema.extend({
   id: idSchema.optional(),

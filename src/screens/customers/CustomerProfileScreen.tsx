@@ -1,6 +1,76 @@
-import { Page } from '@components';
+import {
+  Banner,
+  ContactButtons,
+  LoadedPage,
+  Page,
+  ScrollBody,
+  StaleNotice,
+} from '@components';
+import type { Customer } from '@guaya/domain';
+import { useUser } from '@hooks/account';
+import { useCustomer, useIsUnsent } from '@hooks/customers';
+import { useRuntime } from '@hooks/runtime';
+import type { RouteProps } from '@navigation/types';
+import { CustomerOrders } from '@screens/orders/CustomerOrders';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdminSection } from './parts/AdminSection';
+import { DetailsSection } from './parts/DetailsSection';
+import { FleetSection } from './parts/FleetSection';
+import { NextJobButtons } from './parts/NextJobButtons';
+import { ProfileHero } from './parts/ProfileHero';
 
-export function CustomerProfileScreen(): ReactNode {
-  return <Page title="CustomerProfile">{null}</Page>;
+/** What a customer has only once the server knows them. */
+function History({ customer }: { customer: Customer }): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  if (useIsUnsent(customer.id)) {
+    return <Banner tone="attention" message={t('customers.profile.unsent')} />;
+  }
+  return (
+    <>
+      <CustomerOrders customerId={customer.id} />
+      {role === 'admin' && <AdminSection customer={customer} />}
+    </>
+  );
+}
+
+export function CustomerProfileScreen({
+  route,
+  navigation,
+}: RouteProps<'CustomerProfile'>): ReactNode {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { customerId, motorcycleId } = route.params;
+  const read = useCustomer(customerId);
+  const picked = read.data?.motorcycles.find(({ id }) => id === motorcycleId);
+  const title = t('customers.customer');
+
+  return (
+    <LoadedPage title={title} read={read}>
+      {customer => (
+        <Page
+          title={title}
+          action={{
+            icon: Pencil,
+            label: t('customers.profile.edit'),
+            onPress: () => navigation.navigate('EditCustomer', { customerId }),
+          }}
+          footer={
+            <NextJobButtons customerId={customerId} motorcycleId={picked?.id} />
+          }
+        >
+          <ScrollBody key={customerId} onRefresh={() => runtime.refreshReads()}>
+            <StaleNotice read={read} />
+            <ProfileHero customer={customer} />
+            <ContactButtons phone={customer.phone} />
+            <FleetSection customer={customer} pickedId={picked?.id} />
+            <DetailsSection customer={customer} />
+            <History customer={customer} />
+          </ScrollBody>
+        </Page>
+      )}
+    </LoadedPage>
+  );
 }

@@ -1,6 +1,73 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import { ActionButton, AppText, FormPage, FormText, Panel } from '@components';
+import {
+  linkCodeEntrySchema,
+  type LinkClaim,
+  type RedeemedLinkCode,
+} from '@guaya/domain';
+import { useRedeemCode } from '@hooks/links';
+import { useContinueWith } from '@hooks/picking';
+import type { RouteProps } from '@navigation/types';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WhoseCodePage } from './parts/WhoseCodePage';
 
-export function EnterLinkCodeScreen(): ReactNode {
-  return <Page title="EnterLinkCode">{null}</Page>;
+export function EnterLinkCodeScreen({
+  route,
+  navigation,
+}: RouteProps<'EnterLinkCode'>): ReactNode {
+  const { t } = useTranslation();
+  const { customerId, query, next } = route.params;
+  const redeemCode = useRedeemCode();
+  const continueWith = useContinueWith(next);
+  const [redeemed, setRedeemed] = useState<RedeemedLinkCode>();
+
+  function register(claim?: LinkClaim): void {
+    navigation.replace('RegisterCustomer', { claim, query, next });
+  }
+
+  async function redeem({ code }: { code: string }): Promise<void> {
+    const answer = await redeemCode(code);
+    if (customerId || answer.candidates.length > 0) {
+      setRedeemed(answer);
+    } else {
+      register(answer.claim);
+    }
+  }
+
+  if (redeemed) {
+    return (
+      <WhoseCodePage
+        redeemed={redeemed}
+        expectedId={customerId}
+        onLinked={customerId ? () => navigation.goBack() : continueWith}
+        onNewCustomer={() => register(redeemed.claim)}
+      />
+    );
+  }
+  return (
+    <FormPage
+      title={t('customers.link.enterTitle')}
+      schema={linkCodeEntrySchema}
+      initialValues={{ code: '' }}
+      submit={{ label: t('customers.link.redeem'), needsConnection: true }}
+      onSubmit={redeem}
+    >
+      <Panel>
+        <AppText>{t('customers.link.whereToFind')}</AppText>
+        <FormText
+          name="code"
+          kind="code"
+          autoFocus
+          label={t('customers.link.code')}
+        />
+      </Panel>
+      {!customerId && (
+        <ActionButton
+          look="outline"
+          label={t('customers.link.withoutCode')}
+          onPress={() => register()}
+        />
+      )}
+    </FormPage>
+  );
 }

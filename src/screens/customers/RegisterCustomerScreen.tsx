@@ -1,6 +1,94 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import {
+  AppText,
+  FormPage,
+  FormTick,
+  ItemRow,
+  Panel,
+  RowGroup,
+  SectionHeading,
+} from '@components';
+import type { CustomerRegistration } from '@guaya/domain';
+import { useRegisterCustomer } from '@hooks/customers';
+import { useDrafts } from '@hooks/drafts';
+import { useContinueWith } from '@hooks/picking';
+import type { RouteProps } from '@navigation/types';
+import type { Draft } from '@store/outbox.slice';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FleetFields } from './forms/FleetFields';
+import { PersonFields } from './forms/PersonFields';
+import {
+  registrationFormSchema,
+  startRegistration,
+} from './forms/registration';
+import { SamePersonButton } from './forms/SamePersonButton';
 
-export function RegisterCustomerScreen(): ReactNode {
-  return <Page title="RegisterCustomer">{null}</Page>;
+function ConsentPanel(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      <FormTick name="consent" label={t('customers.register.consent')} />
+      <AppText variant="caption">
+        {t('customers.register.consentScript')}
+      </AppText>
+    </Panel>
+  );
+}
+
+export function RegisterCustomerScreen({
+  route,
+  navigation,
+}: RouteProps<'RegisterCustomer'>): ReactNode {
+  const { t } = useTranslation();
+  const { query, claim, next } = route.params;
+  const register = useRegisterCustomer();
+  const continueWith = useContinueWith(next);
+  const isCorrection = Boolean(useDrafts({ isEdit: false }).resumed);
+  const [start] = useState(() => startRegistration(query, claim));
+  const isFilledIn = isCorrection || claim !== undefined;
+  const firstBlank = start.name ? 'phone' : 'name';
+
+  async function submit(
+    registration: CustomerRegistration,
+    draft: Draft,
+  ): Promise<void> {
+    const { id, motorcycles } = await register(registration, draft);
+    if (isCorrection) {
+      navigation.goBack();
+    } else {
+      continueWith({ customerId: id, motorcycleId: motorcycles[0]?.id });
+    }
+  }
+
+  return (
+    <FormPage
+      title={t('customers.register.title')}
+      schema={registrationFormSchema}
+      initialValues={start}
+      submit={{ label: t('customers.register.submit') }}
+      onSubmit={submit}
+    >
+      {!isFilledIn && (
+        <RowGroup>
+          <ItemRow
+            icon={Smartphone}
+            tone="attention"
+            title={t('customers.register.hasApp')}
+            caption={t('customers.register.hasAppCaption')}
+            onPress={() => navigation.replace('EnterLinkCode', { query, next })}
+          />
+        </RowGroup>
+      )}
+      <SectionHeading title={t('customers.customer')} />
+      <PersonFields
+        customerId={start.id}
+        focused={isFilledIn ? undefined : firstBlank}
+        next="motorcycles.0.plate"
+        Offer={isCorrection ? undefined : SamePersonButton}
+      />
+      <FleetFields customerId={start.id} />
+      <ConsentPanel />
+    </FormPage>
+  );
 }

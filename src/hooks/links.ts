@@ -1,0 +1,87 @@
+import {
+  LINK_CODE_MINUTES,
+  motorcycleAmong,
+  fleetPlaceOf,
+  type FleetPlace,
+  type LinkedWorkshop,
+  type ListPage,
+  type RedeemedLinkCode,
+} from '@guaya/domain';
+import { fleetCalls, linkCalls } from '@services/customers.service';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useRead, type Read } from './reads';
+import { useRuntime } from './runtime';
+import { useSend } from './writes';
+
+// The owner is at the counter, waiting to see the workshop appear.
+const WATCH_MS = 5_000;
+
+export interface ShownCode {
+  code: string;
+  /** On the phone's own clock, which may not agree with the server's. */
+  endsAt: number;
+}
+
+/** Asks for a code as soon as there is a connection. `refetch` replaces it. */
+export function useLinkCode(motorcycleId: string): Read<ShownCode> {
+  const { client } = useRuntime();
+  const { data, error, mutate } = useMutation({
+    async mutationFn() {
+      const endsAt = Date.now() + LINK_CODE_MINUTES * 60_000;
+      const { code } = await client.send(linkCalls.issueCode(motorcycleId));
+      return { code, endsAt };
+    },
+    gcTime: 0,
+  });
+  useEffect(() => mutate(), [mutate]);
+  return { data, error, refetch: async () => mutate() };
+}
+
+export function useLinkedWorkshops(
+  motorcycleId: string,
+): Read<ListPage<LinkedWorkshop>> {
+  return useRead(linkCalls.workshops(motorcycleId), {
+    refetchInterval: WATCH_MS,
+  });
+}
+
+export function useUnlinkWorkshop(
+  motorcycleId: string,
+): (workshopId: string) => Promise<void> {
+  const send = useSend();
+  return workshopId => send(linkCalls.unlinkWorkshop(motorcycleId, workshopId));
+}
+
+export function useRedeemCode(): (code: string) => Promise<RedeemedLinkCode> {
+  const send = useSend();
+  return code => send(linkCalls.redeem(code));
+}
+
+/** Links the code's motorcycle to a customer, first making it theirs if it is not. */
+export function useLinkTo({
+  claim,
+  candidates,
+}: RedeemedLinkCode): (customerId: string) => Promise<FleetPlace> {
+  const send = useSend();
+  const held = motorcycleAmong(candidates, claim.motorcycle);
+  const place = held ? fleetPlaceOf(held.customer, held.motorcycle) : null;
+  return async customerId => {
+    const { id } = await send(
+      place?.customerId === customerId
+        ? linkCalls.link(place, claim.id)
+        : fleetCalls.add(customerId, {
+            ...claim.motorcycle,
+            color: null,
+            takesOver: place,
+            claimId: claim.id,
+          }),
+    );
+    return { customerId, motorcycleId: id };
+  };
+}
+
+export function useUnlinkOwner(place: FleetPlace): () => Promise<void> {
+  const send = useSend();
+  return () => send(linkCalls.unlink(place));
+}

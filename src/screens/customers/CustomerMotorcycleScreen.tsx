@@ -1,0 +1,98 @@
+import {
+  AppText,
+  Hero,
+  ItemRow,
+  LoadedPage,
+  Page,
+  PlateBadge,
+  RowGroup,
+  ScrollBody,
+  StaleNotice,
+  StatusTag,
+} from '@components';
+import { formatNumber, type CustomerMotorcycle } from '@guaya/domain';
+import { useHeldMotorcycle } from '@hooks/fleet';
+import { useHasNfc } from '@hooks/tags';
+import type { RouteProps } from '@navigation/types';
+import Nfc from 'lucide-react-native/icons/nfc';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NextJobButtons } from './parts/NextJobButtons';
+import { OwnerLinkRow } from './parts/OwnerLinkRow';
+import { PartingRows } from './parts/PartingRows';
+
+const UNKNOWN = '—';
+
+function MotorcycleHero({
+  motorcycle: { plate, brand, model, year, color, currentKm, linked },
+}: {
+  motorcycle: CustomerMotorcycle;
+}): ReactNode {
+  const { t } = useTranslation();
+  const figures = [
+    { label: t('customers.fields.year'), value: String(year ?? UNKNOWN) },
+    { label: t('customers.fields.color'), value: color ?? UNKNOWN },
+    {
+      label: t('customers.fields.km'),
+      value: currentKm === null ? UNKNOWN : formatNumber(currentKm),
+    },
+  ];
+  return (
+    <Hero figures={figures}>
+      <PlateBadge large plate={plate} />
+      <AppText variant="heading" color="onBrand">
+        {`${brand} ${model}`}
+      </AppText>
+      {linked && <StatusTag tone="success" label={t('customers.link.isOn')} />}
+    </Hero>
+  );
+}
+
+export function CustomerMotorcycleScreen({
+  route: { params: place },
+  navigation,
+}: RouteProps<'CustomerMotorcycle'>): ReactNode {
+  const { t } = useTranslation();
+  const read = useHeldMotorcycle(place);
+  const hasNfc = useHasNfc();
+  const title = t('customers.motorcycle');
+
+  return (
+    <LoadedPage title={title} read={read}>
+      {held => (
+        <Page
+          title={title}
+          subtitle={held.customer.name}
+          action={{
+            icon: Pencil,
+            label: t('customers.fleet.edit'),
+            onPress: () => navigation.navigate('EditCustomerMotorcycle', place),
+          }}
+          footer={<NextJobButtons {...place} />}
+        >
+          <ScrollBody onRefresh={read.refetch}>
+            <StaleNotice read={read} />
+            <MotorcycleHero motorcycle={held.motorcycle} />
+            <RowGroup>
+              <OwnerLinkRow {...held} />
+              {hasNfc && (
+                <ItemRow
+                  icon={Nfc}
+                  title={t('customers.fleet.tag')}
+                  caption={t(
+                    held.motorcycle.nfcTagId
+                      ? 'customers.fleet.hasTag'
+                      : 'customers.fleet.hasNoTag',
+                  )}
+                  onPress={() => navigation.navigate('MotorcycleTag', place)}
+                />
+              )}
+            </RowGroup>
+            <PartingRows {...held} />
+          </ScrollBody>
+        </Page>
+      )}
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,58 @@
+import { ActionButton, LoadedPage, Page, ScrollBody } from '@components';
+import type { Customer } from '@guaya/domain';
+import { useAnnounce } from '@hooks/announcements';
+import { useCustomer, useMergeCustomers } from '@hooks/customers';
+import type { RouteProps } from '@navigation/types';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { bothReads } from './parts/bothReads';
+import { MergePreview } from './parts/MergePreview';
+import { SameRecordPage } from './parts/SameRecordPage';
+
+export function MergeCustomersScreen({
+  route,
+  navigation,
+}: RouteProps<'MergeCustomers'>): ReactNode {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
+  const { keptId, customerId: duplicateId } = route.params;
+  const read = bothReads(useCustomer(keptId), useCustomer(duplicateId));
+  const mergeCustomers = useMergeCustomers();
+  const title = t('customers.merge.title');
+
+  async function merge(kept: Customer, duplicate: Customer): Promise<void> {
+    await mergeCustomers(kept, duplicate);
+    announce(t('customers.merge.done'));
+    navigation.popTo('CustomerProfile', { customerId: kept.id });
+  }
+
+  function swap(): void {
+    navigation.setParams({ keptId: duplicateId, customerId: keptId });
+  }
+
+  if (keptId === duplicateId) {
+    return (
+      <SameRecordPage title={title} reason={t('errors.mergeWithItself')} />
+    );
+  }
+  return (
+    <LoadedPage title={title} read={read}>
+      {([kept, duplicate]) => (
+        <Page
+          title={title}
+          footer={
+            <ActionButton
+              needsConnection
+              label={t('customers.merge.confirm')}
+              onPress={() => merge(kept, duplicate)}
+            />
+          }
+        >
+          <ScrollBody>
+            <MergePreview kept={kept} duplicate={duplicate} onSwap={swap} />
+          </ScrollBody>
+        </Page>
+      )}
+    </LoadedPage>
+  );
+}

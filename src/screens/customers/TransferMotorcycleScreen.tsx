@@ -1,0 +1,74 @@
+import {
+  ActionButton,
+  Banner,
+  LoadedPage,
+  Page,
+  Panel,
+  ScrollBody,
+  SectionHeading,
+} from '@components';
+import { useAnnounce } from '@hooks/announcements';
+import { useCustomer } from '@hooks/customers';
+import { useHeldMotorcycle, useTransfer } from '@hooks/fleet';
+import type { RouteProps } from '@navigation/types';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { bothReads } from './parts/bothReads';
+import { MotorcycleRow, PersonRow } from './parts/rows';
+import { SameRecordPage } from './parts/SameRecordPage';
+
+export function TransferMotorcycleScreen({
+  route,
+  navigation,
+}: RouteProps<'TransferMotorcycle'>): ReactNode {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
+  const { sold, customerId: buyerId } = route.params;
+  const read = bothReads(useHeldMotorcycle(sold), useCustomer(buyerId));
+  const transferTo = useTransfer(sold);
+  const title = t('customers.transfer.title');
+
+  async function transfer(): Promise<void> {
+    await transferTo(buyerId);
+    announce(t('customers.transfer.done'));
+    navigation.popTo('CustomerProfile', { ...sold, customerId: buyerId });
+  }
+
+  if (buyerId === sold.customerId) {
+    return <SameRecordPage title={title} reason={t('errors.alreadyTheirs')} />;
+  }
+  return (
+    <LoadedPage title={title} read={read}>
+      {([{ customer: seller, motorcycle }, buyer]) => (
+        <Page
+          title={title}
+          footer={
+            <ActionButton
+              needsConnection
+              label={t('customers.transfer.confirm')}
+              onPress={transfer}
+            />
+          }
+        >
+          <ScrollBody>
+            <Panel>
+              <MotorcycleRow motorcycle={motorcycle} />
+            </Panel>
+            <SectionHeading title={t('customers.transfer.seller')} />
+            <Panel>
+              <PersonRow person={seller} />
+            </Panel>
+            <SectionHeading title={t('customers.transfer.buyer')} />
+            <Panel>
+              <PersonRow person={buyer} />
+            </Panel>
+            <Banner message={t('customers.transfer.ordersStay')} />
+            {motorcycle.linked && (
+              <Banner message={t('customers.transfer.linkEnds')} />
+            )}
+          </ScrollBody>
+        </Page>
+      )}
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,76 @@
+import { Banner, useFormField } from '@components';
+import {
+  parsePhone,
+  readDocument,
+  type Customer,
+  type DocumentType,
+  type IdentityDocument,
+} from '@guaya/domain';
+import { useCustomerBook } from '@hooks/customerBook';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OpenRecordButton } from './OpenRecordButton';
+
+const MOST_SHARERS_SHOWN = 3;
+
+export interface NoticeProps {
+  /** The record that the form makes or edits, which is not its own duplicate. */
+  customerId: string;
+  /** What else the form can do with a customer who is in the book already. */
+  Offer?: ComponentType<{ holder: Customer }>;
+}
+
+export function useTypedDocument(): IdentityDocument {
+  return readDocument({
+    documentType: useFormField<DocumentType | ''>('documentType').value || null,
+    nationalId: useFormField<string>('nationalId').value,
+  });
+}
+
+/** Only a warning, since families share a phone. */
+export function PhoneNotice({ customerId, Offer }: NoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const book = useCustomerBook();
+  const typed = useFormField<string>('phone').value;
+  const sharers = useMemo(() => {
+    const phone = parsePhone(typed);
+    return phone && book ? book.byPhone(phone) : [];
+  }, [book, typed]);
+
+  return sharers
+    .filter(({ id }) => id !== customerId)
+    .slice(0, MOST_SHARERS_SHOWN)
+    .map(sharer => (
+      <Banner
+        key={sharer.id}
+        tone="attention"
+        message={t('customers.form.phoneShared', { name: sharer.name })}
+      >
+        <OpenRecordButton customerId={sharer.id} />
+        {Offer && <Offer holder={sharer} />}
+      </Banner>
+    ));
+}
+
+export function DocumentNotice({ customerId, Offer }: NoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const book = useCustomerBook();
+  const { nationalId } = useTypedDocument();
+  const holder = useMemo(
+    () => (nationalId ? book?.byNationalId(nationalId) : undefined),
+    [book, nationalId],
+  );
+
+  if (!holder || holder.id === customerId) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="danger"
+      message={t('errors.documentTaken', { name: holder.name })}
+    >
+      <OpenRecordButton customerId={holder.id} />
+      {Offer && <Offer holder={holder} />}
+    </Banner>
+  );
+}

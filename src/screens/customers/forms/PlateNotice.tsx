@@ -1,0 +1,107 @@
+import { ActionButton, Banner, useFormField } from '@components';
+import {
+  fleetPlaceOf,
+  PLATE_PATTERN,
+  tidyPlate,
+  type FleetPlace,
+  type HeldMotorcycle,
+} from '@guaya/domain';
+import { useCustomerBook } from '@hooks/customerBook';
+import { getIn, setIn, useFormikContext } from 'formik';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { OpenRecordButton } from './OpenRecordButton';
+
+export interface PlateNoticeProps {
+  /** The path to the motorcycle inside the form, such as `motorcycles.0.`. */
+  prefix?: string;
+  customerId: string;
+  /** The motorcycle being edited. Only a new one can be taken over from its seller. */
+  motorcycleId?: string;
+}
+
+function PlateTaken({
+  held: { customer, motorcycle },
+  children,
+}: {
+  held: HeldMotorcycle;
+  children?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const details = { plate: motorcycle.plate, name: customer.name };
+  return (
+    <Banner tone="danger" message={t('errors.plateInBook', details)}>
+      <OpenRecordButton customerId={customer.id} />
+      {children}
+    </Banner>
+  );
+}
+
+function Takeover({
+  prefix,
+  held,
+}: {
+  prefix: string;
+  held: HeldMotorcycle;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { values, setValues } = useFormikContext<object>();
+  const takesOver = useFormField<FleetPlace | null>(`${prefix}takesOver`);
+  const { customer, motorcycle } = held;
+  const place = fleetPlaceOf(customer, motorcycle);
+
+  function accept(): void {
+    let filled = setIn(values, `${prefix}takesOver`, place);
+    for (const field of ['brand', 'model'] as const) {
+      const typed = getIn(values, prefix + field);
+      filled = setIn(filled, prefix + field, typed || motorcycle[field]);
+    }
+    setValues(filled);
+  }
+
+  return shallowEqual(takesOver.value, place) ? (
+    <Banner
+      icon={ArrowRightLeft}
+      message={t('customers.form.willTransfer', { name: customer.name })}
+    >
+      <ActionButton
+        look="outline"
+        label={t('customers.form.doNotTransfer')}
+        onPress={() => takesOver.setValue(null)}
+      />
+    </Banner>
+  ) : (
+    <PlateTaken held={held}>
+      <ActionButton
+        look="brand"
+        label={t('customers.form.transferHere')}
+        onPress={accept}
+      />
+    </PlateTaken>
+  );
+}
+
+export function PlateNotice({
+  prefix = '',
+  customerId,
+  motorcycleId,
+}: PlateNoticeProps): ReactNode {
+  const book = useCustomerBook();
+  const plate = tidyPlate(useFormField<string>(`${prefix}plate`).value);
+  const newId = useFormField<string | undefined>(`${prefix}id`).value;
+  const held = useMemo(
+    () => (PLATE_PATTERN.test(plate) ? book?.byPlate(plate) : undefined),
+    [book, plate],
+  );
+
+  if (!held || held.motorcycle.id === (motorcycleId ?? newId)) {
+    return null;
+  }
+  return motorcycleId || held.customer.id === customerId ? (
+    <PlateTaken held={held} />
+  ) : (
+    <Takeover prefix={prefix} held={held} />
+  );
+}

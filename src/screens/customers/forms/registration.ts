@@ -1,0 +1,53 @@
+import {
+  fieldForQuery,
+  newCustomerSchema,
+  type LinkClaim,
+} from '@guaya/domain';
+import { v4 as uuid } from 'uuid';
+import { z } from 'zod';
+import {
+  customerValues,
+  isBlankMotorcycle,
+  newMotorcycleValues,
+  type NewMotorcycleValues,
+} from './values';
+
+export interface RegistrationValues extends ReturnType<typeof customerValues> {
+  id: string;
+  consent: boolean;
+  motorcycles: NewMotorcycleValues[];
+}
+
+/** Only at the end, so that the errors of the others keep their places. */
+function withoutTrailingBlanks(values: RegistrationValues): RegistrationValues {
+  const lastFilled = values.motorcycles
+    .map(isBlankMotorcycle)
+    .lastIndexOf(false);
+  return {
+    ...values,
+    motorcycles: values.motorcycles.slice(0, lastFilled + 1),
+  };
+}
+
+/** A motorcycle left blank is no motorcycle. */
+export const registrationFormSchema = z.preprocess(
+  withoutTrailingBlanks,
+  newCustomerSchema,
+);
+
+/** Filled from an owner's code, or from the search that found nobody. */
+export function startRegistration(
+  query: string = '',
+  claim?: LinkClaim,
+): RegistrationValues {
+  const { field, value } = fieldForQuery(query);
+  const searched = { [field]: value };
+  return {
+    ...customerValues(claim?.owner ?? searched),
+    id: uuid(),
+    consent: false,
+    motorcycles: [
+      newMotorcycleValues(claim?.motorcycle ?? searched, claim?.id),
+    ],
+  };
+}

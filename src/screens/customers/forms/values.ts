@@ -1,0 +1,61 @@
+import {
+  formatNationalId,
+  formatNumber,
+  formatPhone,
+  type Customer,
+  type CustomerFields,
+  type CustomerMotorcycleFields,
+  type FleetPlace,
+} from '@guaya/domain';
+import { v4 as uuid } from 'uuid';
+
+type AsTyped<Fields> = Record<keyof Fields, string>;
+
+export interface NewMotorcycleValues extends AsTyped<CustomerMotorcycleFields> {
+  id: string;
+  takesOver: FleetPlace | null;
+  claimId: string | null;
+}
+
+/** What a form shows for a customer. What is not known is blank. */
+export function customerValues({
+  documentType = null,
+  nationalId = null,
+  ...customer
+}: Partial<Customer>): AsTyped<CustomerFields> {
+  return {
+    name: customer.name ?? '',
+    phone: formatPhone(customer.phone ?? ''),
+    documentType: documentType ?? '',
+    nationalId: formatNationalId({ documentType, nationalId }),
+    email: customer.email ?? '',
+    address: customer.address ?? '',
+    notes: customer.notes ?? '',
+  };
+}
+
+export function motorcycleValues({
+  currentKm = null,
+  ...motorcycle
+}: Partial<CustomerMotorcycleFields>): AsTyped<CustomerMotorcycleFields> {
+  return {
+    plate: motorcycle.plate ?? '',
+    brand: motorcycle.brand ?? '',
+    model: motorcycle.model ?? '',
+    year: String(motorcycle.year ?? ''),
+    color: motorcycle.color ?? '',
+    currentKm: currentKm === null ? '' : formatNumber(currentKm),
+  };
+}
+
+export function newMotorcycleValues(
+  known: Partial<CustomerMotorcycleFields> = {},
+  claimId: string | null = null,
+): NewMotorcycleValues {
+  return { ...motorcycleValues(known), id: uuid(), takesOver: null, claimId };
+}
+
+export function isBlankMotorcycle(values: NewMotorcycleValues): boolean {
+  const { plate, brand, model, year, color, currentKm } = values;
+  return [plate, brand, model, year, color, currentKm].join('').trim() === '';
+}

@@ -1,0 +1,66 @@
+import { Confirmation, ItemRow, RowGroup, SectionHeading } from '@components';
+import type { Customer } from '@guaya/domain';
+import { useAnnounce } from '@hooks/announcements';
+import { useEraseCustomer } from '@hooks/customers';
+import { useNavigation } from '@react-navigation/native';
+import Merge from 'lucide-react-native/icons/merge';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function AdminSection({ customer }: { customer: Customer }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const announce = useAnnounce();
+  const eraseCustomer = useEraseCustomer(customer.id);
+  const [isErasing, setErasing] = useState(false);
+
+  function pickDuplicate(): void {
+    navigation.navigate('FindCustomer', {
+      title: t('customers.merge.pick'),
+      next: { screen: 'MergeCustomers', params: { keptId: customer.id } },
+    });
+  }
+
+  async function erase(): Promise<void> {
+    await eraseCustomer();
+    setErasing(false);
+    announce(t('customers.erase.done'));
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <SectionHeading title={t('customers.profile.manage')} />
+      <RowGroup>
+        <ItemRow
+          icon={Merge}
+          title={t('customers.merge.action')}
+          caption={t('customers.merge.caption')}
+          onPress={pickDuplicate}
+        />
+        <ItemRow
+          icon={Trash}
+          tone="danger"
+          title={t('customers.erase.action')}
+          caption={t('customers.erase.caption')}
+          onPress={() => setErasing(true)}
+        />
+      </RowGroup>
+      {isErasing && (
+        <Confirmation
+          icon={Trash}
+          title={t('customers.erase.question', { name: customer.name })}
+          consequence={t('customers.erase.consequence')}
+          confirm={{
+            label: t('customers.erase.confirm'),
+            look: 'danger',
+            needsConnection: true,
+            onPress: erase,
+          }}
+          onCancel={() => setErasing(false)}
+        />
+      )}
+    </>
+  );
+}

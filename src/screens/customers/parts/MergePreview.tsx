@@ -1,0 +1,92 @@
+import {
+  ActionButton,
+  AppText,
+  Banner,
+  Column,
+  FactLine,
+  Panel,
+  PlateBadge,
+  Row,
+  SectionHeading,
+} from '@components';
+import { formatPhone, mergedCustomer, type Customer } from '@guaya/domain';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDocumentWords } from './useDocumentWords';
+
+const FIELDS = ['name', 'phone', 'nationalId', 'email', 'address'] as const;
+
+interface FactsProps {
+  customer: Customer;
+  fields: readonly (typeof FIELDS)[number][];
+}
+
+function Facts({ customer, fields }: FactsProps): ReactNode {
+  const { t } = useTranslation();
+  const documentWords = useDocumentWords();
+  const shown = {
+    ...customer,
+    phone: formatPhone(customer.phone),
+    nationalId: documentWords(customer),
+  };
+  return fields.map(field => (
+    <FactLine
+      key={field}
+      label={t(`customers.fields.${field}`)}
+      value={shown[field]}
+    />
+  ));
+}
+
+interface MergePreviewProps {
+  kept: Customer;
+  duplicate: Customer;
+  onSwap(): void;
+}
+
+export function MergePreview({
+  kept,
+  duplicate,
+  onSwap,
+}: MergePreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const merged = mergedCustomer(kept, duplicate);
+  const dropped = FIELDS.filter(
+    field => duplicate[field] && duplicate[field] !== merged[field],
+  );
+  return (
+    <>
+      <Banner message={t('customers.merge.consequence')} />
+      <SectionHeading title={t('customers.merge.kept')} />
+      <Panel>
+        <Facts customer={merged} fields={FIELDS} />
+        <FactLine label={t('customers.fields.notes')} value={merged.notes} />
+        {merged.motorcycles.length > 0 && (
+          <Column gap="tiny">
+            <AppText variant="label">{t('customers.motorcycles')}</AppText>
+            <Row wrap>
+              {merged.motorcycles.map(({ id, plate }) => (
+                <PlateBadge key={id} plate={plate} />
+              ))}
+            </Row>
+          </Column>
+        )}
+      </Panel>
+      {dropped.length > 0 && (
+        <>
+          <SectionHeading title={t('customers.merge.dropped')} />
+          <Panel>
+            <Facts customer={duplicate} fields={dropped} />
+            <ActionButton
+              look="outline"
+              icon={ArrowUpDown}
+              label={t('customers.merge.swap')}
+              onPress={onSwap}
+            />
+          </Panel>
+        </>
+      )}
+    </>
+  );
+}

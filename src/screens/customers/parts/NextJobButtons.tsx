@@ -1,0 +1,29 @@
+import { ActionButton, Row } from '@components';
+import { useUser } from '@hooks/account';
+import type { PickedCustomer } from '@navigation/picking';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function NextJobButtons(picked: PickedCustomer): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useUser();
+  return (
+    <Row gap="cards">
+      {role === 'admin' && (
+        <ActionButton
+          fill
+          look="outline"
+          label={t('customers.profile.newAppointment')}
+          onPress={() => navigation.navigate('CounterBooking', picked)}
+        />
+      )}
+      <ActionButton
+        fill
+        label={t('customers.profile.newOrder')}
+        onPress={() => navigation.navigate('NewOrder', picked)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,55 @@
+import { Confirmation, ItemRow } from '@components';
+import { fleetPlaceOf, type HeldMotorcycle } from '@guaya/domain';
+import { useUnlinkOwner } from '@hooks/links';
+import { useNavigation } from '@react-navigation/native';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Links a motorcycle to its owner's app, or ends the link. */
+export function OwnerLinkRow({
+  customer,
+  motorcycle,
+}: HeldMotorcycle): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unlink = useUnlinkOwner(fleetPlaceOf(customer, motorcycle));
+  const [isUnlinking, setUnlinking] = useState(false);
+
+  if (!motorcycle.linked) {
+    return (
+      <ItemRow
+        icon={Smartphone}
+        title={t('customers.link.action')}
+        caption={t('customers.link.caption')}
+        onPress={() =>
+          navigation.navigate('EnterLinkCode', { customerId: customer.id })
+        }
+      />
+    );
+  }
+  return (
+    <>
+      <ItemRow
+        icon={Unlink}
+        title={t('customers.unlink.action')}
+        onPress={() => setUnlinking(true)}
+      />
+      {isUnlinking && (
+        <Confirmation
+          icon={Unlink}
+          title={t('customers.unlink.question', { name: motorcycle.plate })}
+          consequence={t('customers.unlink.forWorkshop')}
+          confirm={{
+            label: t('customers.unlink.confirm'),
+            look: 'danger',
+            needsConnection: true,
+            onPress: () => unlink().then(() => setUnlinking(false)),
+          }}
+          onCancel={() => setUnlinking(false)}
+        />
+      )}
+    </>
+  );
+}

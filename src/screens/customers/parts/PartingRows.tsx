@@ -1,0 +1,66 @@
+import { Confirmation, ItemRow, RowGroup } from '@components';
+import { fleetPlaceOf, type HeldMotorcycle } from '@guaya/domain';
+import { useRemoveFromFleet } from '@hooks/fleet';
+import { useNavigation } from '@react-navigation/native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** The two ways a motorcycle leaves its customer. */
+export function PartingRows({
+  customer,
+  motorcycle,
+}: HeldMotorcycle): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const place = fleetPlaceOf(customer, motorcycle);
+  const removeFromFleet = useRemoveFromFleet(place);
+  const [isRemoving, setRemoving] = useState(false);
+
+  function pickBuyer(): void {
+    navigation.navigate('FindCustomer', {
+      title: t('customers.transfer.pick', { plate: motorcycle.plate }),
+      next: { screen: 'TransferMotorcycle', params: { sold: place } },
+    });
+  }
+
+  async function remove(): Promise<void> {
+    await removeFromFleet();
+    setRemoving(false);
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ItemRow
+          icon={ArrowRightLeft}
+          title={t('customers.transfer.action')}
+          caption={t('customers.transfer.caption')}
+          onPress={pickBuyer}
+        />
+        <ItemRow
+          icon={Trash}
+          tone="danger"
+          title={t('customers.remove.action')}
+          onPress={() => setRemoving(true)}
+        />
+      </RowGroup>
+      {isRemoving && (
+        <Confirmation
+          icon={Trash}
+          title={t('customers.remove.question', { plate: motorcycle.plate })}
+          consequence={t('customers.remove.consequence')}
+          confirm={{
+            label: t('customers.remove.confirm'),
+            look: 'danger',
+            needsConnection: true,
+            onPress: remove,
+          }}
+          onCancel={() => setRemoving(false)}
+        />
+      )}
+    </>
+  );
+}

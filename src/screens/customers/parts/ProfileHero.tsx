@@ -1,0 +1,46 @@
+import { AppText, Column, Hero, InitialsDisc, Row } from '@components';
+import { formatPhone, type Customer } from '@guaya/domain';
+import { useDateWords } from '@hooks/words';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDocumentWords } from './useDocumentWords';
+
+export function ProfileHero({ customer }: { customer: Customer }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  const documentWords = useDocumentWords();
+  const { name, phone, motorcycles, lastVisitAt, createdAt } = customer;
+  const figures = [
+    { label: t('customers.motorcycles'), value: String(motorcycles.length) },
+    {
+      label: t('customers.fields.lastVisit'),
+      value: lastVisitAt
+        ? dates.day(lastVisitAt, 'short')
+        : t('customers.profile.noVisit'),
+    },
+    {
+      label: t('customers.fields.since'),
+      value: dates.day(createdAt, 'short'),
+    },
+  ];
+  return (
+    <Hero figures={figures}>
+      <Row gap="cards">
+        <InitialsDisc onBrand name={name} />
+        <Column fill>
+          <AppText role="heading" variant="heading" color="onBrand">
+            {name}
+          </AppText>
+          <AppText variant="strong" color="onBrandMuted" selectable>
+            {formatPhone(phone)}
+          </AppText>
+          {customer.nationalId !== null && (
+            <AppText variant="caption" color="onBrandMuted" selectable>
+              {documentWords(customer)}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+    </Hero>
+  );
+}

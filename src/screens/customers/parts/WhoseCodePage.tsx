@@ -1,0 +1,97 @@
+import {
+  ActionButton,
+  AppText,
+  Page,
+  Panel,
+  RowGroup,
+  ScrollBody,
+  SectionHeading,
+} from '@components';
+import {
+  motorcycleAmong,
+  type Customer,
+  type FleetPlace,
+  type RedeemedLinkCode,
+} from '@guaya/domain';
+import { useAnnounce } from '@hooks/announcements';
+import { useCustomerBook } from '@hooks/customerBook';
+import { useLinkTo } from '@hooks/links';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MotorcycleRow, PersonRow } from './rows';
+
+interface WhoseCodePageProps {
+  redeemed: RedeemedLinkCode;
+  /** The customer whose record the code was asked for from. */
+  expectedId?: string;
+  onLinked(place: FleetPlace): void;
+  onNewCustomer(): void;
+}
+
+/** A matching plate or phone proves nothing, so staff say who the owner is. */
+export function WhoseCodePage({
+  redeemed,
+  expectedId,
+  onLinked,
+  onNewCustomer,
+}: WhoseCodePageProps): ReactNode {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
+  const book = useCustomerBook();
+  const linkTo = useLinkTo(redeemed);
+  const { claim, candidates } = redeemed;
+  const holder = motorcycleAmong(candidates, claim.motorcycle)?.customer;
+  const expected = expectedId && book?.byId(expectedId);
+  const offered =
+    expected && !candidates.some(({ id }) => id === expectedId)
+      ? [expected, ...candidates]
+      : candidates;
+
+  function outcomeFor({ id }: Customer): string {
+    if (!holder) {
+      return t('customers.link.willAdd');
+    }
+    return holder.id === id
+      ? t('customers.link.hasIt')
+      : t('customers.form.willTransfer', { name: holder.name });
+  }
+
+  async function link({ id }: Customer): Promise<void> {
+    const place = await linkTo(id);
+    announce(t('customers.link.done'));
+    onLinked(place);
+  }
+
+  return (
+    <Page
+      title={t('customers.link.enterTitle')}
+      footer={
+        <ActionButton
+          look="outline"
+          label={t('customers.link.newCustomer')}
+          onPress={onNewCustomer}
+        />
+      }
+    >
+      <ScrollBody>
+        <SectionHeading title={t('customers.link.inTheApp')} />
+        <RowGroup>
+          <PersonRow person={claim.owner} />
+          <MotorcycleRow motorcycle={claim.motorcycle} />
+        </RowGroup>
+        <SectionHeading title={t('customers.link.inTheBook')} />
+        {offered.map(customer => (
+          <Panel key={customer.id}>
+            <PersonRow person={customer} />
+            <AppText>{outcomeFor(customer)}</AppText>
+            <ActionButton
+              needsConnection
+              label={t('customers.link.samePerson')}
+              onPress={() => link(customer)}
+            />
+          </Panel>
+        ))}
+      </ScrollBody>
+    </Page>
+  );
+}

@@ -1,0 +1,47 @@
+import { InitialsDisc, ItemRow, PlateBadge } from '@components';
+import {
+  formatMileage,
+  formatPhone,
+  type Customer,
+  type CustomerMotorcycle,
+  type MotorcycleIdentity,
+} from '@guaya/domain';
+import type { ReactNode } from 'react';
+
+interface PersonRowProps {
+  person: Pick<Customer, 'name' | 'phone'>;
+  onPress?(): void;
+}
+
+export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
+  return (
+    <ItemRow
+      leading={<InitialsDisc name={person.name} />}
+      title={person.name}
+      caption={formatPhone(person.phone)}
+      onPress={onPress}
+    />
+  );
+}
+
+interface MotorcycleRowProps {
+  motorcycle: MotorcycleIdentity & Partial<CustomerMotorcycle>;
+  marked?: boolean;
+  onPress?(): void;
+}
+
+export function MotorcycleRow({
+  motorcycle: { plate, brand, model, year, color, currentKm },
+  marked,
+  onPress,
+}: MotorcycleRowProps): ReactNode {
+  const facts = [year, color, currentKm && formatMileage(currentKm)];
+  return (
+    <ItemRow
+      leading={<PlateBadge plate={plate} marked={marked} />}
+      title={`${brand} ${model}`}
+      caption={facts.filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
+}
