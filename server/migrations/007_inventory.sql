@@ -1,7 +1,11 @@
 -- Lower case without accents, so that "BUJIA" finds "Bujía".
 CREATE FUNCTION inventory_fold(words text) RETURNS text
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN lower(regexp_replace(normalize(words, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "C");
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN lower(CASE
+  -- Most text is ASCII, which skips the slow part.
+  WHEN octet_length(words) = length(words) THEN words
+  ELSE regexp_replace(normalize(words, NFD), '[\u0300-\u036f]', '', 'g')
+END COLLATE "C");
 
 CREATE TABLE suppliers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -32,6 +36,6 @@ CREATE TABLE inventory_items (
   CONSTRAINT own_supplier FOREIGN KEY (workshop_id, supplier_id)
     REFERENCES suppliers (workshop_id, id)
 );
-CREATE UNIQUE INDEX one_sku_a_workshop ON inventory_items (workshop_id, lower(sku));
+CREATE UNIQUE INDEX one_sku_a_workshop ON inventory_items (workshop_id, inventory_fold(sku));
 CREATE INDEX ON inventory_items (workshop_id, search_text, id);
 CREATE INDEX low_stock ON inventory_items (workshop_id, search_text, id) WHERE qty <= min_qty;

@@ -43,6 +43,7 @@ export * from './inputs/ChoiceChips';
 export * from './inputs/Labelled';
 export * from './inputs/OnOffRow';
 export * from './inputs/SearchBox';
+export * from './inputs/ServerSearchBox';
 export * from './inputs/TextBox';
 export * from './modals/Announcer';
 export * from './modals/Confirmation';

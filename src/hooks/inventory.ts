@@ -1,12 +1,75 @@
-import type { InventoryItem, ListPage } from '@guaya/domain';
+import type { InventoryItem, ItemEdit, ListPage, NewItem } from '@guaya/domain';
 import { inventoryCalls } from '@services/inventory.service';
-import { useRead, type Read } from './reads';
+import { useUser } from './account';
+import {
+  usePages,
+  useRead,
+  useRemember,
+  type PagedRead,
+  type Read,
+  type ReadOptions,
+} from './reads';
+import { useIsOnline } from './runtime';
+import { useSave, useSend, type SaveForm } from './writes';
 
 const BEST_FEW = 6;
 
-export function useItemMatches(text: string): Read<ListPage<InventoryItem>> {
-  return useRead(inventoryCalls.list({ q: text.trim(), limit: BEST_FEW }), {
-    transient: true,
-    keepPrevious: true,
-  });
+/** Offline, the lists are read-only for everyone. */
+export function useMayEditInventory(): boolean {
+  const { permissions } = useUser();
+  return useIsOnline() && permissions.canEditInventory;
+}
+
+/** The whole list is kept on the phone. Offline, it must not pass for a search's answer. */
+export function useSearchOptions(q: string): ReadOptions {
+  return { transient: q !== '', keepPrevious: useIsOnline() };
+}
+
+export function useItems(q: string, low: boolean): PagedRead<InventoryItem> {
+  return usePages(inventoryCalls.list({ q, low }), useSearchOptions(q));
+}
+
+export function useItemMatches(q: string): Read<ListPage<InventoryItem>> {
+  return useRead(
+    inventoryCalls.list({ q, limit: BEST_FEW }),
+    useSearchOptions(q),
+  );
+}
+
+/** Always read again, since deliveries change the stock. */
+export function useItem(id: string): Read<InventoryItem> {
+  return useRead(inventoryCalls.item(id), { staleTime: 0 });
+}
+
+/** Lets an item's form open at once on what its list showed. */
+export function useRememberItem(): (item: InventoryItem) => void {
+  const remember = useRemember();
+  return item => remember(inventoryCalls.item(item.id), item);
+}
+
+export function useAddItem(): SaveForm<NewItem, InventoryItem> {
+  const save = useSave();
+  return (item, draft) =>
+    save({
+      kind: 'item',
+      title: item.name,
+      call: inventoryCalls.add(item),
+      draft,
+    });
+}
+
+export function useEditItem(id: string): SaveForm<ItemEdit, InventoryItem> {
+  const save = useSave();
+  return (edit, draft) =>
+    save({
+      kind: 'item',
+      title: edit.name,
+      call: inventoryCalls.edit(id, edit),
+      draft,
+    });
+}
+
+export function useDeleteItem(id: string): () => Promise<void> {
+  const send = useSend();
+  return () => send(inventoryCalls.remove(id));
 }

@@ -1,4 +1,7 @@
 import type {
+  ImportPreview,
+  ImportResult,
+  ImportRow,
   InventoryItem,
   InventoryQuery,
   ItemEdit,
@@ -15,4 +18,8 @@ export const inventoryCalls = {
   edit: (id: string, edit: ItemEdit): Call<InventoryItem> =>
     put(`/inventory/${id}`, edit),
   remove: (id: string): Call<void> => remove(`/inventory/${id}`),
+  previewImport: (rows: ImportRow[]): Call<ImportPreview> =>
+    post('/inventory/import/preview', { rows }),
+  saveImport: (rows: ImportRow[]): Call<ImportResult> =>
+    post('/inventory/import', { rows }),
 };

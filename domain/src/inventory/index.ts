@@ -1,3 +1,4 @@
 export * from './errors';
+export * from './import';
 export * from './items';
 export * from './suppliers';

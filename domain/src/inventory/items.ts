@@ -27,7 +27,7 @@ export const inventoryItemSchema = z.object({
 export type InventoryItem = z.output<typeof inventoryItemSchema>;
 
 export const itemFieldsSchema = z.object({
-  /** Text, so `000856` and `856` differ. Case does not tell two SKUs apart. */
+  /** Text, so `000856` and `856` differ. Case and accents do not count. */
   sku: orNull(requiredText(60)),
   name: requiredText(200),
   qty: quantitySchema,

@@ -1,10 +1,31 @@
+import { EditItemScreen } from '@screens/inventory/EditItemScreen';
+import { EditSupplierScreen } from '@screens/inventory/EditSupplierScreen';
+import { ImportScreen } from '@screens/inventory/import/ImportScreen';
 import { InventoryScreen } from '@screens/inventory/InventoryScreen';
+import { NewItemScreen } from '@screens/inventory/NewItemScreen';
+import { NewSupplierScreen } from '@screens/inventory/NewSupplierScreen';
+import { SuppliersScreen } from '@screens/inventory/SuppliersScreen';
 import type { ScreenEntry } from '../types';
 
 export type InventoryRoutes = {
   Inventory: { onlyLow?: boolean } | undefined;
+  NewItem: undefined;
+  EditItem: { itemId: string };
+  Suppliers: undefined;
+  NewSupplier: undefined;
+  EditSupplier: { supplierId: string };
+  Import: undefined;
 };
 
+const editorsForm = { access: 'canEditInventory', isForm: true } as const;
+
 export const inventoryScreens: ScreenEntry[] = [
+  // Mechanics have it as a tab.
   { name: 'Inventory', component: InventoryScreen, access: 'admin' },
+  { name: 'NewItem', component: NewItemScreen, ...editorsForm },
+  { name: 'EditItem', component: EditItemScreen, ...editorsForm },
+  { name: 'Suppliers', component: SuppliersScreen, access: 'staff' },
+  { name: 'NewSupplier', component: NewSupplierScreen, ...editorsForm },
+  { name: 'EditSupplier', component: EditSupplierScreen, ...editorsForm },
+  { name: 'Import', component: ImportScreen, ...editorsForm },
 ];

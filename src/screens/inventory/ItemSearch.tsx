@@ -1,4 +1,4 @@
-import { AppText, Loaded, Panel, SearchBox } from '@components';
+import { AppText, Loaded, Panel, ServerSearchBox } from '@components';
 import type { InventoryItem } from '@guaya/domain';
 import { useItemMatches } from '@hooks/inventory';
 import { useState, type ReactNode } from 'react';
@@ -16,11 +16,7 @@ export function ItemSearch({
   const matches = useItemMatches(text);
   return (
     <>
-      <SearchBox
-        placeholder={t('inventory.search')}
-        value={text}
-        onChange={setText}
-      />
+      <ServerSearchBox placeholder={t('inventory.search')} onSearch={setText} />
       <Loaded read={matches}>
         {({ items }) =>
           items.length === 0 ? (

@@ -1,0 +1,114 @@
+import type { ImportResult, ImportRow } from '@guaya/domain';
+import type { Db } from '../database/db';
+
+interface MatchedRow extends ImportRow {
+  id: string | null;
+  supplierId: string | undefined;
+}
+
+/** The `MatchedRow`s in `$2`, as the table `r`. */
+const MATCHED_ROWS = `json_to_recordset($2) AS r(
+  id uuid, sku text, name text, qty numeric, "minQty" numeric,
+  cost bigint, price bigint, "supplierId" uuid
+)`;
+
+/** For each row, the item with its SKU or, if neither has one, with its name. */
+export async function matchItems(
+  db: Db,
+  workshopId: string,
+  rows: ImportRow[],
+): Promise<(string | null)[]> {
+  const matches = await db.all<{ id: string | null }>(
+    `SELECT CASE WHEN r.sku IS NULL
+       THEN (SELECT id FROM inventory_items
+             WHERE workshop_id = $1 AND search_text = inventory_fold(r.name) AND sku IS NULL
+             ORDER BY id LIMIT 1)
+       ELSE (SELECT id FROM inventory_items
+             WHERE workshop_id = $1 AND inventory_fold(sku) = inventory_fold(r.sku))
+       END AS id
+     FROM unnest($2::text[], $3::text[]) WITH ORDINALITY AS r(sku, name, place)
+     ORDER BY place`,
+    [workshopId, rows.map(row => row.sku), rows.map(row => row.name)],
+  );
+  return matches.map(match => match.id);
+}
+
+/** Adds the suppliers that are new, and gives every name's id. */
+async function ensureSuppliers(
+  db: Db,
+  workshopId: string,
+  rows: ImportRow[],
+): Promise<Map<string | undefined, string>> {
+  const names = [...new Set(rows.flatMap(row => row.supplier ?? []))];
+  await db.run(
+    `INSERT INTO suppliers (workshop_id, name) SELECT $1, unnest($2::text[])
+     ON CONFLICT ON CONSTRAINT one_supplier_a_name DO NOTHING`,
+    [workshopId, names],
+  );
+  const suppliers = await db.all<{ written: string; id: string }>(
+    `SELECT written,
+       (SELECT id FROM suppliers WHERE workshop_id = $1 AND search_text = inventory_fold(written))
+     FROM unnest($2::text[]) AS written`,
+    [workshopId, names],
+  );
+  return new Map(suppliers.map(({ written, id }) => [written, id]));
+}
+
+/** An item that the file leaves as it is keeps its version. */
+async function updateItems(
+  db: Db,
+  workshopId: string,
+  rows: MatchedRow[],
+): Promise<void> {
+  await db.run(
+    `SELECT FROM inventory_items WHERE workshop_id = $1 AND id = ANY ($2)
+     ORDER BY id FOR NO KEY UPDATE`,
+    [workshopId, rows.map(row => row.id)],
+  );
+  const newValues = `(
+    r.name, coalesce(r.qty, i.qty), coalesce(r."minQty", i.min_qty), coalesce(r.cost, i.cost),
+    coalesce(r.price, i.price), coalesce(r."supplierId", i.supplier_id)
+  )`;
+  await db.run(
+    `UPDATE inventory_items i
+     SET (name, qty, min_qty, cost, price, supplier_id) = ${newValues}, version = version + 1
+     FROM ${MATCHED_ROWS}
+     WHERE i.workshop_id = $1 AND i.id = r.id
+       AND (i.name, i.qty, i.min_qty, i.cost, i.price, i.supplier_id) IS DISTINCT FROM ${newValues}`,
+    [workshopId, JSON.stringify(rows)],
+  );
+}
+
+async function insertItems(
+  db: Db,
+  workshopId: string,
+  rows: MatchedRow[],
+): Promise<void> {
+  await db.run(
+    `INSERT INTO inventory_items (workshop_id, sku, name, qty, min_qty, cost, price, supplier_id)
+     SELECT $1, sku, name, coalesce(qty, 0), coalesce("minQty", 0), coalesce(cost, 0),
+       coalesce(price, 0), "supplierId"
+     FROM ${MATCHED_ROWS}`,
+    [workshopId, JSON.stringify(rows)],
+  );
+}
+
+/** Takes the same few statements however many rows there are. */
+export async function importItems(
+  db: Db,
+  workshopId: string,
+  rows: ImportRow[],
+): Promise<ImportResult> {
+  const supplierIds = await ensureSuppliers(db, workshopId, rows);
+  const itemIds = await matchItems(db, workshopId, rows);
+  const matched = rows.map((row, index) => ({
+    ...row,
+    id: itemIds[index] ?? null,
+    supplierId: supplierIds.get(row.supplier),
+  }));
+  const known = matched.filter(row => row.id !== null);
+  const fresh = matched.filter(row => row.id === null);
+  await updateItems(db, workshopId, known);
+  await insertItems(db, workshopId, fresh);
+  return { created: fresh.length, updated: known.length };
+}

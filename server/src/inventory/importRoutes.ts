@@ -1,0 +1,52 @@
+import {
+  importPreviewSchema,
+  importResultSchema,
+  importSchema,
+} from '@guaya/domain';
+import { workshopIdOf } from '../http/access';
+import type { App } from '../http/types';
+import { importItems, matchItems } from './importQueries';
+import { writeInventory } from './writes';
+
+// Room for the most rows, with every text at its longest.
+const BODY_LIMIT = 5 * 1024 * 1024;
+
+export function importRoutes(app: App): void {
+  app.post(
+    '/inventory/import/preview',
+    {
+      config: { access: 'canEditInventory' },
+      bodyLimit: BODY_LIMIT,
+      schema: {
+        summary: 'Which rows of an import would update an item. Saves nothing',
+        body: importSchema,
+        response: { 200: importPreviewSchema },
+      },
+    },
+    async request => {
+      const ids = await matchItems(
+        app.db,
+        workshopIdOf(request),
+        request.body.rows,
+      );
+      return { updates: ids.map(id => id !== null) };
+    },
+  );
+
+  app.post(
+    '/inventory/import',
+    {
+      config: { access: 'canEditInventory' },
+      bodyLimit: BODY_LIMIT,
+      schema: {
+        summary: 'Add and update up to 5,000 items, all or none',
+        body: importSchema,
+        response: { 200: importResultSchema },
+      },
+    },
+    request =>
+      writeInventory(request, (db, workshopId) =>
+        importItems(db, workshopId, request.body.rows),
+      ),
+  );
+}

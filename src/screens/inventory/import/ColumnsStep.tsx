@@ -1,0 +1,160 @@
+import {
+  ActionButton,
+  Banner,
+  ChoiceChips,
+  ItemRow,
+  Labelled,
+  OnOffRow,
+  Panel,
+  ScrollBody,
+  SectionHeading,
+} from '@components';
+import {
+  formatNumber,
+  guessLayout,
+  layoutFault,
+  likeliestHeader,
+  notationOf,
+  readSheet,
+  rowsUnder,
+  type DecimalMark,
+  type ImportSheet,
+  type SheetLayout,
+} from '@guaya/domain';
+import {
+  useImportPreview,
+  type ImportPlan,
+  type PickedSpreadsheet,
+} from '@hooks/inventoryImport';
+import { useFaultWords } from '@hooks/words';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DecimalQuestion } from './DecimalQuestion';
+import { FieldColumns } from './FieldColumns';
+import { Meter } from './Meter';
+import { StepPage } from './StepPage';
+
+export interface Mapping {
+  sheet: ImportSheet;
+  layout: SheetLayout;
+  /** Set once the user has said how the sheet writes decimals. */
+  decimalMark?: DecimalMark;
+}
+
+interface SourceProps {
+  file: PickedSpreadsheet;
+  mapping: Mapping;
+  onChange(mapping: Mapping): void;
+}
+
+function Source({ file, mapping, onChange }: SourceProps): ReactNode {
+  const { t } = useTranslation();
+  const { sheet, layout } = mapping;
+  const header = useMemo(() => likeliestHeader(sheet), [sheet]);
+  const count = rowsUnder(layout.header, sheet).length;
+
+  function chooseSheet(name: string): void {
+    const chosen = file.sheets.find(other => other.name === name) ?? sheet;
+    onChange({ sheet: chosen, layout: guessLayout(chosen) });
+  }
+
+  function setHasHeader(hasHeader: boolean): void {
+    onChange({
+      ...mapping,
+      layout: { ...layout, header: hasHeader ? header : null },
+    });
+  }
+
+  return (
+    <Panel>
+      <ItemRow
+        icon={FileSpreadsheet}
+        tone="success"
+        title={file.name}
+        caption={t('inventory.import.rowCount', {
+          count,
+          shown: formatNumber(count),
+        })}
+      />
+      {file.sheets.length > 1 && (
+        <Labelled label={t('inventory.import.sheet')}>
+          <ChoiceChips
+            wrap
+            choices={file.sheets.map(({ name }) => ({
+              value: name,
+              label: name,
+            }))}
+            selected={sheet.name}
+            onPress={chooseSheet}
+          />
+        </Labelled>
+      )}
+      <OnOffRow
+        label={t('inventory.import.hasHeader', { number: header?.number })}
+        value={layout.header !== null}
+        onChange={setHasHeader}
+      />
+    </Panel>
+  );
+}
+
+export function ColumnsStep({
+  onPlanned,
+  ...source
+}: SourceProps & { onPlanned(plan: ImportPlan): void }): ReactNode {
+  const { t } = useTranslation();
+  const wordsFor = useFaultWords();
+  const preview = useImportPreview();
+  const { mapping, onChange } = source;
+  const { sheet, layout } = mapping;
+  const fault = layoutFault(sheet, layout);
+  const written = useMemo(() => notationOf(sheet, layout), [sheet, layout]);
+  const notation = {
+    ...written,
+    decimalMark: mapping.decimalMark ?? written.decimalMark,
+  };
+
+  async function plan(): Promise<void> {
+    // Reading thousands of rows holds the thread, so the spinner is drawn first.
+    await new Promise(requestAnimationFrame);
+    const reading = readSheet(sheet, layout, notation);
+    const { updates } =
+      reading.accepted.length > 0
+        ? await preview.send(reading)
+        : { updates: [] };
+    onPlanned({ ...reading, updates });
+  }
+
+  return (
+    <StepPage
+      step="columns"
+      footer={
+        <>
+          {fault && <Banner tone="danger" message={wordsFor(fault)} />}
+          {preview.progress !== null && <Meter share={preview.progress} />}
+          <ActionButton
+            needsConnection
+            disabled={fault !== null}
+            label={t('inventory.import.toPreview')}
+            onPress={plan}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        <Source {...source} />
+        <DecimalQuestion
+          notation={notation}
+          onAnswer={decimalMark => onChange({ ...mapping, decimalMark })}
+        />
+        <SectionHeading title={t('inventory.import.checkColumns')} />
+        <FieldColumns
+          sheet={sheet}
+          layout={layout}
+          onChange={changed => onChange({ ...mapping, layout: changed })}
+        />
+      </ScrollBody>
+    </StepPage>
+  );
+}

@@ -1,0 +1,145 @@
+import {
+  ActionButton,
+  Band,
+  Banner,
+  ChoiceChips,
+  ItemRow,
+  PagedList,
+  Panel,
+  StatusTag,
+} from '@components';
+import { formatNumber } from '@guaya/domain';
+import type { ImportPlan } from '@hooks/inventoryImport';
+import { useFaultWords } from '@hooks/words';
+import type { Fault } from '@services/failure';
+import type { ToneName } from '@theme';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StepPage } from './StepPage';
+import { useRowWords, type PreviewRow } from './useRowWords';
+
+const OUTCOMES = ['skipped', 'replaced', 'created', 'updated'] as const;
+type Outcome = (typeof OUTCOMES)[number];
+
+const TONES: Record<Outcome, ToneName> = {
+  skipped: 'danger',
+  replaced: 'attention',
+  created: 'success',
+  updated: 'neutral',
+};
+
+interface PreviewStepProps {
+  plan: ImportPlan;
+  /** Why the last try at saving failed. */
+  fault: Fault | null;
+  onConfirm(): Promise<void>;
+}
+
+function rowsByOutcome({
+  accepted,
+  skipped,
+  replaced,
+  updates,
+}: ImportPlan): Record<Outcome, PreviewRow[]> {
+  return {
+    skipped,
+    replaced,
+    created: accepted.filter((_, index) => !updates[index]),
+    updated: accepted.filter((_, index) => updates[index]),
+  };
+}
+
+function RowList({
+  outcome,
+  rows,
+}: {
+  outcome: Outcome;
+  rows: PreviewRow[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const wordsFor = useRowWords();
+  const summary = t(`inventory.import.summaries.${outcome}`, {
+    count: rows.length,
+    shown: formatNumber(rows.length),
+  });
+  return (
+    <PagedList
+      read={{
+        data: rows.map(row => ({ id: String(row.number), row })),
+        error: null,
+        hasMore: false,
+        loadMore() {},
+        async refetch() {},
+      }}
+      header={
+        rows.length > 0 && <Banner tone={TONES[outcome]} message={summary} />
+      }
+      renderItem={({ row }) => (
+        <Panel>
+          <ItemRow
+            {...wordsFor(row)}
+            trailing={
+              <StatusTag
+                tone={TONES[outcome]}
+                label={t('inventory.import.row', { number: row.number })}
+              />
+            }
+          />
+        </Panel>
+      )}
+      empty={{
+        icon: ListChecks,
+        title: t('inventory.import.nothing'),
+        body: t('errors.importNoRows'),
+      }}
+    />
+  );
+}
+
+export function PreviewStep({
+  plan,
+  fault,
+  onConfirm,
+}: PreviewStepProps): ReactNode {
+  const { t } = useTranslation();
+  const wordsFor = useFaultWords();
+  const rows = rowsByOutcome(plan);
+  const present = OUTCOMES.filter(outcome => rows[outcome].length > 0);
+  const [shown, setShown] = useState<Outcome>(present[0] ?? 'created');
+  const count = plan.accepted.length;
+
+  return (
+    <StepPage
+      step="preview"
+      footer={
+        <>
+          {fault && <Banner tone="danger" message={wordsFor(fault)} />}
+          <ActionButton
+            needsConnection
+            disabled={count === 0}
+            label={t('inventory.import.confirm', {
+              count,
+              shown: formatNumber(count),
+            })}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      <Band>
+        <ChoiceChips<Outcome>
+          wrap
+          choices={present.map(outcome => ({
+            value: outcome,
+            label: t(`inventory.import.outcomes.${outcome}`),
+            count: rows[outcome].length,
+          }))}
+          selected={shown}
+          onPress={setShown}
+        />
+      </Band>
+      <RowList key={shown} outcome={shown} rows={rows[shown]} />
+    </StepPage>
+  );
+}

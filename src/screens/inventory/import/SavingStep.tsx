@@ -1,0 +1,82 @@
+import {
+  ActionButton,
+  AppText,
+  Hero,
+  IconSquare,
+  LoadingState,
+  Panel,
+  ScrollBody,
+} from '@components';
+import { formatNumber, type ImportResult } from '@guaya/domain';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Meter } from './Meter';
+import { StepPage } from './StepPage';
+
+export function SavingStep({ progress }: { progress: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StepPage step="saving">
+      <ScrollBody>
+        <Panel>
+          <LoadingState />
+          <AppText variant="heading" centered aria-live="polite">
+            {t(
+              progress < 1
+                ? 'inventory.import.sending'
+                : 'inventory.import.saving',
+            )}
+          </AppText>
+          <Meter share={progress} />
+          <AppText color="secondaryText" centered>
+            {t('inventory.import.allOrNone')}
+          </AppText>
+        </Panel>
+      </ScrollBody>
+    </StepPage>
+  );
+}
+
+export function SavedStep({
+  result,
+  skipped,
+}: {
+  result: ImportResult;
+  skipped: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = result.created + result.updated;
+  const counts = { ...result, skipped };
+  const figures = (['created', 'updated', 'skipped'] as const).map(outcome => ({
+    label: t(`inventory.import.outcomes.${outcome}`),
+    value: formatNumber(counts[outcome]),
+  }));
+  return (
+    <StepPage
+      step="saving"
+      footer={
+        <ActionButton
+          label={t('inventory.import.finish')}
+          onPress={navigation.goBack}
+        />
+      }
+    >
+      <ScrollBody>
+        <Hero figures={figures}>
+          <IconSquare icon={CircleCheck} tone="success" />
+          <AppText role="alert" variant="headline" color="onBrand">
+            {t('inventory.import.saved', { count, shown: formatNumber(count) })}
+          </AppText>
+        </Hero>
+        {skipped > 0 && (
+          <AppText color="secondaryText" centered>
+            {t('inventory.import.afterErrors')}
+          </AppText>
+        )}
+      </ScrollBody>
+    </StepPage>
+  );
+}

@@ -1,0 +1,28 @@
+import { Page } from '@components';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const STEPS = ['file', 'columns', 'preview', 'saving'] as const;
+
+interface StepPageProps {
+  step: (typeof STEPS)[number];
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function StepPage({ step, footer, children }: StepPageProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page
+      title={t('inventory.import.title')}
+      subtitle={t('inventory.import.step', {
+        number: STEPS.indexOf(step) + 1,
+        total: STEPS.length,
+        name: t(`inventory.import.steps.${step}`),
+      })}
+      footer={footer}
+    >
+      {children}
+    </Page>
+  );
+}
