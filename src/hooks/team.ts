@@ -1,8 +1,58 @@
-import type { ListPage, Member } from '@guaya/domain';
+import type {
+  Invite,
+  InviteAcceptance,
+  ListPage,
+  Member,
+  PermissionChanges,
+} from '@guaya/domain';
+import type { Call } from '@services/calls';
 import { teamCalls } from '@services/team.service';
-import { useRead, type Read } from './reads';
+import { useEnterWith } from './account';
+import {
+  usePages,
+  useRead,
+  useRemember,
+  type PagedRead,
+  type Read,
+} from './reads';
+import { useSend } from './writes';
+
+interface MemberChanges {
+  setPermissions(changes: PermissionChanges): Promise<void>;
+  setActive(active: boolean): Promise<void>;
+}
 
 /** The first hundred mechanics, active ones first. Only an admin may read it. */
 export function useTeam(): Read<ListPage<Member>> {
   return useRead(teamCalls.list());
+}
+
+export function useMembers(): PagedRead<Member> {
+  return usePages(teamCalls.list());
+}
+
+export function useMember(id: string): Read<Member> {
+  return useRead(teamCalls.member(id));
+}
+
+export function useMemberChanges(id: string): MemberChanges {
+  const send = useSend();
+  const remember = useRemember();
+  const change = async (call: Call<Member>): Promise<void> =>
+    remember(teamCalls.member(id), await send(call));
+  return {
+    setPermissions: changes => change(teamCalls.setPermissions(id, changes)),
+    setActive: active => change(teamCalls.setActive(id, active)),
+  };
+}
+
+export function useInvite(): () => Promise<Invite> {
+  const send = useSend();
+  return () => send(teamCalls.invite());
+}
+
+export function useJoinWorkshop(): (
+  acceptance: InviteAcceptance,
+) => Promise<void> {
+  return useEnterWith(teamCalls.join);
 }

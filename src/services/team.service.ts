@@ -3,7 +3,7 @@ import type {
   InviteAcceptance,
   ListPage,
   Member,
-  Permissions,
+  PermissionChanges,
   SignedIn,
 } from '@guaya/domain';
 import { get, post, put, type Call } from './calls';
@@ -14,8 +14,8 @@ export const teamCalls = {
   invite: (): Call<Invite> => post('/team/invites'),
   join: (acceptance: InviteAcceptance): Call<SignedIn> =>
     post('/auth/invite/accept', acceptance),
-  setPermissions: (id: string, permissions: Permissions): Call<Member> =>
-    put(`/team/${id}/permissions`, permissions),
+  setPermissions: (id: string, changes: PermissionChanges): Call<Member> =>
+    put(`/team/${id}/permissions`, changes),
   setActive: (id: string, active: boolean): Call<Member> =>
     put(`/team/${id}/active`, { active }),
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { newAccountSchema, userSchema } from '../accounts';
+import { newAccountSchema, permissionsSchema, userSchema } from '../accounts';
 import { codeSchema } from '../common';
 
 /** A mechanic, as their workshop's admin sees them. */
@@ -7,6 +7,12 @@ export const memberSchema = userSchema
   .pick({ id: true, name: true, email: true, phone: true, permissions: true })
   .extend({ active: z.boolean() });
 export type Member = z.output<typeof memberSchema>;
+
+export const PERMISSION_NAMES = permissionsSchema.keyof().options;
+
+/** Those left out stay as they are, so one switch never undoes another. */
+export const permissionChangesSchema = permissionsSchema.partial();
+export type PermissionChanges = z.output<typeof permissionChangesSchema>;
 
 export const inviteSchema = z.object({
   code: z.string(),

@@ -4,7 +4,7 @@ import {
   type ListPage,
   type Member,
   type PageQuery,
-  type Permissions,
+  type PermissionChanges,
 } from '@guaya/domain';
 import { z } from 'zod';
 import { USER_COLUMNS } from '../accounts/queries';
@@ -47,10 +47,12 @@ export function setPermissions(
   db: Db,
   workshopId: string,
   id: string,
-  { canEditInventory, canSeeIncome, canCreateOrders }: Permissions,
+  { canEditInventory, canSeeIncome, canCreateOrders }: PermissionChanges,
 ): Promise<Member> {
   return db.one(
-    `UPDATE users u SET can_edit_inventory = $3, can_see_income = $4, can_create_orders = $5
+    `UPDATE users u SET can_edit_inventory = coalesce($3, can_edit_inventory),
+       can_see_income = coalesce($4, can_see_income),
+       can_create_orders = coalesce($5, can_create_orders)
      WHERE ${IN_TEAM} AND u.id = $2 RETURNING ${MEMBER_COLUMNS}`,
     [workshopId, id, canEditInventory, canSeeIncome, canCreateOrders],
   );

@@ -5,7 +5,7 @@ import {
   listPageOf,
   memberSchema,
   pageQuerySchema,
-  permissionsSchema,
+  permissionChangesSchema,
   signedInSchema,
 } from '@guaya/domain';
 import { z } from 'zod';
@@ -83,7 +83,7 @@ export function teamRoutes(app: App): void {
       schema: {
         summary: 'Set what a mechanic may do',
         params: idParamsSchema,
-        body: permissionsSchema,
+        body: permissionChangesSchema,
         response: { 200: memberSchema },
       },
     },

@@ -1,1 +1,48 @@
-export const team = {};
+export const team = {
+  title: 'Team',
+  mechanic: 'Mechanic',
+  emptyTitle: 'You have no mechanics yet',
+  emptyBody:
+    'Invite them so that you can assign them orders. You decide what each may see and do.',
+  active: 'Active',
+  inactive: 'Deactivated',
+  permissionsTitle: 'Permissions',
+  always: 'They can always work on their orders and read the inventory.',
+  permissions: {
+    canEditInventory: {
+      label: 'Edit inventory',
+      caption: 'Adds, changes and imports items and suppliers.',
+    },
+    canSeeIncome: {
+      label: 'See income',
+      caption: 'Sees what the workshop has taken today and this month.',
+    },
+    canCreateOrders: {
+      label: 'Create orders',
+      caption: 'Also finds and registers customers and motorcycles.',
+    },
+  },
+  deactivate: 'Deactivate',
+  deactivateTitle: 'Deactivate {{name}}?',
+  deactivateBody:
+    'They lose access to the workshop at once. Their orders stay, and you can assign them to someone else.',
+  inactiveBody: 'This account is deactivated and cannot enter the workshop.',
+  reactivate: 'Reactivate',
+  invite: {
+    open: 'Invite a mechanic',
+    code: 'Invite code',
+    validity: 'It works once, and expires on {{day}}.',
+    how: 'The mechanic opens Guaya, taps “{{button}}” and types it. Once in, they appear in your team.',
+    share: 'Send invite',
+    copy: 'Copy code',
+    copied: 'Code copied',
+    message:
+      '{{name}} invites you to their workshop on Guaya. Open the app, tap “{{button}}” and type {{code}}. It expires on {{day}}.',
+  },
+  join: {
+    title: 'Join your workshop',
+    subtitle: 'Create your mechanic’s account',
+    codeHint: 'Whoever runs the workshop gives it to you.',
+    submit: 'Join the workshop',
+  },
+};

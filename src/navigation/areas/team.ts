@@ -1,10 +1,12 @@
 import { JoinWorkshopScreen } from '@screens/team/JoinWorkshopScreen';
+import { MechanicScreen } from '@screens/team/MechanicScreen';
 import { TeamScreen } from '@screens/team/TeamScreen';
 import type { ScreenEntry } from '../types';
 
 export type TeamRoutes = {
   JoinWorkshop: undefined;
   Team: undefined;
+  Mechanic: { mechanicId: string };
 };
 
 export const teamScreens: ScreenEntry[] = [
@@ -15,4 +17,5 @@ export const teamScreens: ScreenEntry[] = [
     isForm: true,
   },
   { name: 'Team', component: TeamScreen, access: 'admin' },
+  { name: 'Mechanic', component: MechanicScreen, access: 'admin' },
 ];

@@ -1,6 +1,92 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import {
+  ActionButton,
+  InitialsDisc,
+  ItemRow,
+  Page,
+  PagedList,
+  Panel,
+  Row,
+  StatusTag,
+} from '@components';
+import {
+  formatPhone,
+  PERMISSION_NAMES,
+  type Invite,
+  type Member,
+} from '@guaya/domain';
+import { useInvite, useMembers } from '@hooks/team';
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InviteSheet } from './InviteSheet';
+
+function AccessTags({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation();
+  if (!member.active) {
+    return <StatusTag tone="danger" label={t('team.inactive')} />;
+  }
+  return (
+    <Row wrap>
+      <StatusTag tone="success" label={t('team.active')} />
+      {PERMISSION_NAMES.filter(name => member.permissions[name]).map(name => (
+        <StatusTag key={name} label={t(`team.permissions.${name}.label`)} />
+      ))}
+    </Row>
+  );
+}
+
+function MechanicPanel({ member }: { member: Member }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Panel
+      onPress={() => navigation.navigate('Mechanic', { mechanicId: member.id })}
+    >
+      <ItemRow
+        leading={<InitialsDisc name={member.name} />}
+        title={member.name}
+        caption={formatPhone(member.phone)}
+      />
+      <AccessTags member={member} />
+    </Panel>
+  );
+}
 
 export function TeamScreen(): ReactNode {
-  return <Page title="Team">{null}</Page>;
+  const { t } = useTranslation();
+  const members = useMembers();
+  const createInvite = useInvite();
+  const [invite, setInvite] = useState<Invite | null>(null);
+
+  function closeInvite(): void {
+    setInvite(null);
+    // A mechanic at the counter has often joined by now.
+    members.refetch();
+  }
+
+  return (
+    <Page
+      title={t('team.title')}
+      footer={
+        <ActionButton
+          needsConnection
+          icon={UserPlus}
+          label={t('team.invite.open')}
+          onPress={() => createInvite().then(setInvite)}
+        />
+      }
+    >
+      <PagedList
+        read={members}
+        renderItem={member => <MechanicPanel member={member} />}
+        empty={{
+          icon: Users,
+          title: t('team.emptyTitle'),
+          body: t('team.emptyBody'),
+        }}
+      />
+      {invite && <InviteSheet invite={invite} onClose={closeInvite} />}
+    </Page>
+  );
 }
