@@ -1,1 +1,51 @@
-export const safety = {};
+export const safety = {
+  emergency: 'Emergencia',
+  call: 'Llamar al 123',
+  callCaption: 'Línea nacional de emergencias, gratis',
+  location: {
+    title: 'Tu ubicación',
+    send: 'Enviar ubicación',
+    copy: 'Copiar el mensaje',
+    copied: 'Mensaje copiado',
+    lookAgain: 'Actualizar ubicación',
+    doesNotAlert: 'Enviarla no avisa al 123: le llega solo a quien elijas.',
+    age: 'De hace {{age}}',
+    oldAge: 'De hace {{age}}. Si te moviste, di dónde estás.',
+    noFix: {
+      searching: 'Buscando tu ubicación. Si envías ya, irá sin coordenadas.',
+      settled: 'El GPS no responde. El mensaje irá sin coordenadas.',
+      denied: 'Sin permiso de ubicación, el mensaje irá sin coordenadas.',
+      blocked:
+        'Permite la ubicación en los ajustes, o el mensaje irá sin coordenadas.',
+    },
+    text: 'Necesito ayuda. Mi ubicación ({{when}}): {{coordinates}}\n{{link}}',
+    textWithoutFix:
+      'Necesito ayuda y no puedo enviar mi ubicación. Por favor, llámame.',
+  },
+  posts: {
+    title: 'En carretera',
+    find: 'Busca el poste de referencia más cercano: una señal verde con las letras PR.',
+    sample: 'Poste de ejemplo: PR 47, 4503',
+    upper: 'En este ejemplo, el número de arriba es el kilómetro: 47.',
+    lower: 'El de abajo es la vía: ruta 45, tramo 03.',
+    tell: 'Al llamar, di los dos números, a qué distancia estás del poste y hacia dónde ibas.',
+    highwayPolice: 'Policía de carreteras: marca #767 desde tu celular.',
+  },
+  guides: 'Guías',
+  guidesTitle: 'Normas y guía de accidentes',
+  worksOffline: 'Funcionan sin conexión',
+  rules: 'Normas',
+  accident: {
+    title: 'Guía de accidentes',
+    summary: 'Qué hacer, paso a paso',
+    question: '¿Hay heridos?',
+    injured: 'Sí, o no sé',
+    damageOnly: 'No, solo daños',
+  },
+  citation_one: '{{law}}, art. {{articles}}',
+  citation_other: '{{law}}, arts. {{articles}}',
+  practicalAdvice: 'Consejo práctico',
+  textDate: '{{law}}: texto al {{date}}.',
+  notLegalAdvice:
+    'Es un resumen, no asesoría legal. Las normas pueden haber cambiado.',
+};
