@@ -5,7 +5,7 @@ export const advisor = {
     'It is an AI and can be wrong. Its advice is not a substitute for a mechanic.',
   offline: 'The advisor does not work offline. You can read earlier messages.',
   write: 'Write your question',
-  thinking: 'Thinking…',
+  thinking: 'The advisor is thinking…',
   emptyTitle: 'What is wrong with your motorcycle?',
   emptyBody:
     'Ask about a fault or maintenance. Add your motorcycle and the advisor will take it into account.',

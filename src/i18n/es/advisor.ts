@@ -5,7 +5,7 @@ export const advisor = {
     'Es una IA y puede equivocarse. Sus consejos no reemplazan a un mecánico.',
   offline: 'El asesor no funciona sin conexión. Puedes leer lo anterior.',
   write: 'Escribe tu pregunta',
-  thinking: 'Pensando…',
+  thinking: 'El asesor está pensando…',
   emptyTitle: '¿Qué le pasa a tu moto?',
   emptyBody:
     'Pregunta por una falla o un mantenimiento. Agrega tu moto y el asesor la tendrá en cuenta.',

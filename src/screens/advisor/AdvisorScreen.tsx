@@ -1,6 +1,113 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import {
+  Band,
+  ChoiceChips,
+  EmptyState,
+  MessageBubble,
+  MessageList,
+  NotLoaded,
+  Page,
+  StaleNotice,
+} from '@components';
+import type { ChatMessage, Motorcycle } from '@guaya/domain';
+import { useAdvisor } from '@hooks/advisor';
+import { useMotorcycles } from '@hooks/motorcycles';
+import { useDateWords } from '@hooks/words';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QuestionBox } from './QuestionBox';
+
+function Invitation({
+  subject,
+}: {
+  subject: Motorcycle | undefined;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={Sparkles}
+      tone="attention"
+      title={t('advisor.emptyTitle')}
+      body={
+        subject
+          ? t('advisor.emptyBodyAbout', {
+              brand: subject.brand,
+              model: subject.model,
+            })
+          : t('advisor.emptyBody')
+      }
+    />
+  );
+}
+
+function ChatLine({
+  message,
+  garage,
+}: {
+  message: ChatMessage;
+  garage: Motorcycle[];
+}): ReactNode {
+  const dates = useDateWords();
+  const { role, text, motorcycleId, createdAt } = message;
+  if (role === 'assistant') {
+    return <MessageBubble text={text} isMine={false} />;
+  }
+  const when = dates.dayAndTime(createdAt, 'brief');
+  const plate = garage.find(({ id }) => id === motorcycleId)?.plate;
+  return (
+    <MessageBubble
+      text={text}
+      isMine
+      caption={plate ? `${plate} · ${when}` : when}
+    />
+  );
+}
 
 export function AdvisorScreen(): ReactNode {
-  return <Page title="Advisor">{null}</Page>;
+  const { t } = useTranslation();
+  const garage = useMotorcycles().data ?? [];
+  const [pickedId, setPickedId] = useState<string>();
+  const subject = garage.find(({ id }) => id === pickedId) ?? garage[0];
+  const { chat, awaited, ask } = useAdvisor(subject?.id ?? null);
+  const messages = chat.data?.messages;
+
+  return (
+    <Page
+      title={t('tabs.Advisor')}
+      subtitle={
+        chat.data?.configured
+          ? t('advisor.leftToday', { count: chat.data.leftToday })
+          : undefined
+      }
+      footer={<QuestionBox chat={chat.data} onAsk={ask} />}
+    >
+      {garage.length > 1 && (
+        <Band>
+          <ChoiceChips
+            choices={garage.map(({ id, plate, model }) => ({
+              value: id,
+              label: `${plate} · ${model}`,
+            }))}
+            selected={subject?.id}
+            onPress={setPickedId}
+          />
+        </Band>
+      )}
+      <MessageList>
+        {!messages && <NotLoaded read={chat} />}
+        {messages?.length === 0 && !awaited && <Invitation subject={subject} />}
+        {messages?.map(message => (
+          <ChatLine key={message.id} message={message} garage={garage} />
+        ))}
+        {awaited && (
+          <MessageBubble
+            text={awaited.message}
+            isMine
+            caption={t('advisor.thinking')}
+          />
+        )}
+        <StaleNotice read={chat} />
+      </MessageList>
+    </Page>
+  );
 }
