@@ -1,10 +1,21 @@
-import { MotorcycleScreen } from '@screens/motorcycles/MotorcycleScreen';
+import type { CareType } from '@guaya/domain';
+import { CareIntervalsScreen } from '@screens/motorcycles/CareIntervalsScreen';
+import { MileageScreen } from '@screens/motorcycles/MileageScreen';
 import { MotorcycleFormScreen } from '@screens/motorcycles/MotorcycleFormScreen';
+import { MotorcycleScreen } from '@screens/motorcycles/MotorcycleScreen';
+import { ServiceRecordFormScreen } from '@screens/motorcycles/ServiceRecordFormScreen';
 import type { ScreenEntry } from '../types';
 
 export type MotorcyclesRoutes = {
   Motorcycle: { motorcycleId: string };
   MotorcycleForm: { motorcycleId?: string };
+  Mileage: { motorcycleId: string };
+  CareIntervals: { motorcycleId: string };
+  ServiceRecordForm: {
+    motorcycleId: string;
+    recordId?: string;
+    type?: CareType;
+  };
 };
 
 export const motorcyclesScreens: ScreenEntry[] = [
@@ -12,6 +23,19 @@ export const motorcyclesScreens: ScreenEntry[] = [
   {
     name: 'MotorcycleForm',
     component: MotorcycleFormScreen,
+    access: 'owner',
+    isForm: true,
+  },
+  { name: 'Mileage', component: MileageScreen, access: 'owner', isForm: true },
+  {
+    name: 'CareIntervals',
+    component: CareIntervalsScreen,
+    access: 'owner',
+    isForm: true,
+  },
+  {
+    name: 'ServiceRecordForm',
+    component: ServiceRecordFormScreen,
     access: 'owner',
     isForm: true,
   },

@@ -1,6 +1,139 @@
-import { Page } from '@components';
+import {
+  ActionButton,
+  AppText,
+  Column,
+  Hero,
+  ItemRow,
+  LoadedPage,
+  Page,
+  PagedList,
+  PlateBadge,
+  RoundButton,
+  Row,
+  RowGroup,
+  SectionHeading,
+} from '@components';
+import { formatMileage, type Motorcycle } from '@guaya/domain';
+import { useMotorcycle } from '@hooks/motorcycles';
+import { useServiceRecords } from '@hooks/serviceRecords';
+import type { RouteProps } from '@navigation/types';
+import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Link2 from 'lucide-react-native/icons/link-2';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CareSection } from './CareSection';
+import { HealthTag } from './HealthTag';
+import { HistoryEntry } from './HistoryEntry';
 
-export function MotorcycleScreen(): ReactNode {
-  return <Page title="Motorcycle">{null}</Page>;
+function MotorcycleHero({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Hero>
+      <Row spread wrap>
+        <PlateBadge large plate={motorcycle.plate} />
+        <HealthTag motorcycle={motorcycle} />
+      </Row>
+      <Row>
+        <Column fill>
+          <AppText variant="label" color="onBrandMuted">
+            {t('motorcycles.mileage.current')}
+          </AppText>
+          <AppText variant="headline" color="onBrand">
+            {formatMileage(motorcycle.currentKm)}
+          </AppText>
+        </Column>
+        <RoundButton
+          look="onBrand"
+          icon={Gauge}
+          label={t('motorcycles.mileage.update')}
+          onPress={() =>
+            navigation.navigate('Mileage', { motorcycleId: motorcycle.id })
+          }
+        />
+      </Row>
+    </Hero>
+  );
+}
+
+function WorkshopLinkRow({
+  motorcycleId,
+}: {
+  motorcycleId: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ItemRow
+        icon={Link2}
+        title={t('motorcycles.history.link')}
+        caption={t('motorcycles.history.linkCaption')}
+        onPress={() => navigation.navigate('ShowLinkCode', { motorcycleId })}
+      />
+    </RowGroup>
+  );
+}
+
+export function MotorcycleScreen({
+  route,
+  navigation,
+}: RouteProps<'Motorcycle'>): ReactNode {
+  const { t } = useTranslation();
+  const { motorcycleId } = route.params;
+  const read = useMotorcycle(motorcycleId);
+  const history = useServiceRecords(motorcycleId);
+  const refetchBoth = (): Promise<unknown> =>
+    Promise.all([read.refetch(), history.refetch()]);
+
+  return (
+    <LoadedPage title={t('motorcycles.motorcycle')} read={read}>
+      {motorcycle => (
+        <Page
+          title={`${motorcycle.brand} ${motorcycle.model}`}
+          subtitle={String(motorcycle.year)}
+          action={{
+            icon: Pencil,
+            label: t('motorcycles.edit'),
+            onPress: () =>
+              navigation.navigate('MotorcycleForm', { motorcycleId }),
+          }}
+          footer={
+            <ActionButton
+              label={t('motorcycles.history.add')}
+              onPress={() =>
+                navigation.navigate('ServiceRecordForm', { motorcycleId })
+              }
+            />
+          }
+        >
+          <PagedList
+            read={{ ...history, refetch: refetchBoth }}
+            header={
+              <>
+                <MotorcycleHero motorcycle={motorcycle} />
+                <CareSection motorcycle={motorcycle} />
+                <SectionHeading title={t('motorcycles.history.title')} />
+                <WorkshopLinkRow motorcycleId={motorcycleId} />
+              </>
+            }
+            renderItem={(record, index) => (
+              <HistoryEntry
+                record={record}
+                isLast={index + 1 === history.data?.length}
+              />
+            )}
+            empty={{
+              icon: NotebookPen,
+              title: t('motorcycles.history.emptyTitle'),
+              body: t('motorcycles.history.emptyBody'),
+            }}
+          />
+        </Page>
+      )}
+    </LoadedPage>
+  );
 }

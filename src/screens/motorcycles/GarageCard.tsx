@@ -1,0 +1,66 @@
+import {
+  ActionButton,
+  AppText,
+  Column,
+  Panel,
+  PlateBadge,
+  Row,
+  Tappable,
+} from '@components';
+import {
+  formatMileage,
+  mostPressingCare,
+  type Motorcycle,
+} from '@guaya/domain';
+import { useRemindersToday } from '@hooks/motorcycles';
+import { useServiceRecords } from '@hooks/serviceRecords';
+import { useNavigation } from '@react-navigation/native';
+import { colors, sizes } from '@theme';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Gauge from 'lucide-react-native/icons/gauge';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HealthTag } from './HealthTag';
+import { ReminderRow } from './ReminderRow';
+
+export function GarageCard({
+  motorcycle,
+}: {
+  motorcycle: Motorcycle;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: motorcycleId, plate, brand, model, year, currentKm } = motorcycle;
+  const nextDue = mostPressingCare(useRemindersToday(motorcycle));
+  // Puts the history on the phone, so that even its first opening works offline.
+  useServiceRecords(motorcycleId);
+
+  return (
+    <Panel>
+      <Tappable
+        onPress={() => navigation.navigate('Motorcycle', { motorcycleId })}
+      >
+        <Column gap="cards">
+          <Row spread wrap>
+            <PlateBadge plate={plate} />
+            <HealthTag motorcycle={motorcycle} />
+          </Row>
+          <Column>
+            <AppText variant="heading">{`${brand} ${model}`}</AppText>
+            <AppText variant="caption">{`${year} · ${formatMileage(currentKm)}`}</AppText>
+          </Column>
+          <ReminderRow
+            reminder={nextDue}
+            trailing={<ChevronRight size={sizes.icon} color={colors.outline} />}
+          />
+        </Column>
+      </Tappable>
+      <ActionButton
+        look="outline"
+        icon={Gauge}
+        label={t('motorcycles.mileage.update')}
+        onPress={() => navigation.navigate('Mileage', { motorcycleId })}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,21 @@
+import { StatusTag } from '@components';
+import { mostPressingCare, type Motorcycle } from '@guaya/domain';
+import { useRemindersToday } from '@hooks/motorcycles';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CARE_TONES } from './looks';
+
+export function HealthTag({
+  motorcycle,
+}: {
+  motorcycle: Motorcycle;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { state } = mostPressingCare(useRemindersToday(motorcycle));
+  return (
+    <StatusTag
+      tone={CARE_TONES[state]}
+      label={t(`motorcycles.states.${state}`)}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { AppText, Column, Panel, RailStep, Row } from '@components';
+import {
+  formatMileage,
+  formatPesos,
+  RECORD_TYPES,
+  type ServiceRecord,
+} from '@guaya/domain';
+import { useDateWords } from '@hooks/words';
+import { useNavigation } from '@react-navigation/native';
+import { colors, sizes } from '@theme';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RECORD_ICONS } from './looks';
+
+interface HistoryEntryProps {
+  record: ServiceRecord;
+  isLast: boolean;
+}
+
+/** A record on the timeline. Only the owner's own open for editing. */
+export function HistoryEntry({ record, isLast }: HistoryEntryProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDateWords();
+  const { id, motorcycleId, date, km, cost, notes, workshopName } = record;
+  const knownType = RECORD_TYPES.find(type => type === record.type);
+  const isManual = record.source === 'manual';
+
+  function edit(): void {
+    navigation.navigate('ServiceRecordForm', { motorcycleId, recordId: id });
+  }
+
+  return (
+    <RailStep
+      icon={RECORD_ICONS[knownType ?? 'other']}
+      tone={isManual ? 'neutral' : 'success'}
+      isLast={isLast}
+    >
+      <Panel onPress={isManual ? edit : undefined}>
+        <Row>
+          <Column fill gap="tiny">
+            <AppText variant="caption">{`${dates.day(date, 'short')} · ${formatMileage(km)}`}</AppText>
+            <AppText variant="title">
+              {knownType ? t(`motorcycles.types.${knownType}`) : record.type}
+            </AppText>
+            {notes ? <AppText>{notes}</AppText> : null}
+            {cost > 0 && (
+              <AppText variant="strong">{formatPesos(cost)}</AppText>
+            )}
+            {workshopName && (
+              <AppText variant="caption" color="successText">
+                {t('motorcycles.history.byWorkshop', { workshopName })}
+              </AppText>
+            )}
+          </Column>
+          {isManual && (
+            <ChevronRight size={sizes.icon} color={colors.outline} />
+          )}
+        </Row>
+      </Panel>
+    </RailStep>
+  );
+}
