@@ -34,4 +34,8 @@ module.exports = {
     // The worklets plugin must come last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest runs CommonJS, which has no `import()`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
