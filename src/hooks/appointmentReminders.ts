@@ -1,1 +1,19 @@
-export function useAppointmentReminders(): void {}
+import { refreshAppointmentReminders } from '@runtime/appointmentReminders';
+import { useQuery } from '@tanstack/react-query';
+import { useRuntime, useStoreState } from './runtime';
+import { useLanguage } from './words';
+
+/** Being a query, it runs again whenever a write or a notice refreshes the reads. */
+export function useAppointmentReminders(): void {
+  const runtime = useRuntime();
+  const language = useLanguage();
+  const areWanted = useStoreState(state => state.preferences.notifications);
+  useQuery({
+    queryKey: ['appointmentReminders', language, areWanted],
+    queryFn: () => refreshAppointmentReminders(runtime).then(() => null),
+    staleTime: 0,
+    // Withdrawing them needs no connection.
+    networkMode: areWanted ? 'online' : 'always',
+    meta: { transient: true },
+  });
+}

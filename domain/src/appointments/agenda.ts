@@ -7,7 +7,7 @@ import {
   weekdayOf,
   type Day,
 } from '../common';
-import { workshopDaySchema, type WorkshopDay } from '../workshops';
+import { SLOT_MINUTES, workshopDaySchema, type Closure } from '../workshops';
 import { appointmentSchema } from './records';
 import { appointmentStage, holdsSlot } from './rules';
 
@@ -34,15 +34,16 @@ export type AgendaWeek = z.output<typeof agendaWeekSchema>;
 
 export interface AgendaSlot {
   start: string;
-  /** Undefined while the slot is free. */
-  holder: AgendaEntry | undefined;
-  /** Those that wait for the workshop's answer. */
-  requests: AgendaEntry[];
+  /** The appointment that holds it, then the requests that wait for it. None when free. */
+  entries: AgendaEntry[];
 }
 
-export interface AgendaDay extends WorkshopDay {
+export interface AgendaDay {
+  day: Day;
+  closure: Closure | null;
   slots: AgendaSlot[];
   booked: AgendaEntry[];
+  requested: AgendaEntry[];
   cancelled: AgendaEntry[];
 }
 
@@ -50,33 +51,35 @@ export function mondayOf(day: Day): Day {
   return plusDays(day, -WEEK.indexOf(weekdayOf(day)));
 }
 
+/** A walk-in may take the slot under way, so the counter's clock runs a slot behind. */
+export function atCounter(now: Date): Date {
+  return new Date(now.getTime() - SLOT_MINUTES * 60_000);
+}
+
 /** Lays a week out by day. An appointment shows even outside the present hours. */
 export function agendaDays(week: AgendaWeek, now: Date): AgendaDay[] {
   return week.days.map(({ day, closure, freeTimes }) => {
     const from = bogotaInstant(day);
     const to = bogotaInstant(plusDays(day, 1));
-    const entries = week.entries.filter(
+    const ofDay = week.entries.filter(
       ({ start }) => from <= start && start < to,
     );
-    const booked = entries.filter(holdsSlot);
-    const waiting = entries.filter(
+    const booked = ofDay.filter(holdsSlot);
+    const requested = ofDay.filter(
       entry => appointmentStage(entry, now) === 'requested',
     );
-    const starts = new Set([
-      ...freeTimes.map(time => bogotaInstant(day, time)),
-      ...[...booked, ...waiting].map(({ start }) => start),
-    ]);
-    return {
-      day,
-      closure,
-      freeTimes,
-      booked,
-      cancelled: entries.filter(({ status }) => status === 'cancelled'),
-      slots: [...starts].sort().map(start => ({
-        start,
-        holder: booked.find(entry => entry.start === start),
-        requests: waiting.filter(entry => entry.start === start),
-      })),
-    };
+    const cancelled = ofDay.filter(({ status }) => status === 'cancelled');
+
+    // The week may have been read hours ago.
+    const stillFree = freeTimes
+      .map(time => bogotaInstant(day, time))
+      .filter(start => new Date(start) > atCounter(now));
+    const live = [...booked, ...requested];
+    const starts = new Set([...stillFree, ...live.map(({ start }) => start)]);
+    const slots = [...starts].sort().map(start => ({
+      start,
+      entries: live.filter(entry => entry.start === start),
+    }));
+    return { day, closure, slots, booked, requested, cancelled };
   });
 }

@@ -1,5 +1,6 @@
 import {
   WEEK,
+  atCounter,
   bogotaInstant,
   plusDays,
   type AgendaEntry,
@@ -8,7 +9,6 @@ import {
 } from '@guaya/domain';
 import type { Book } from '../customers/book';
 import { workshopDays } from '../workshops/calendar';
-import { atCounter } from './booking';
 import { ofMotorcycle, ofPerson } from './sides';
 
 export async function readAgenda(

@@ -1,11 +1,10 @@
 import {
   MAX_PENDING_REQUESTS,
-  SLOT_MINUTES,
+  atCounter,
   type AppointmentDetail,
   type AppointmentRequest,
   type CounterBooking,
 } from '@guaya/domain';
-import { later, MINUTE } from '../clock';
 import { customerIn, motorcycleIn, type Book } from '../customers/book';
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
@@ -23,11 +22,6 @@ import {
 import { findAppointment } from './reading';
 import type { Viewer } from './sides';
 import { tellAdmin, tellOwner } from './telling';
-
-/** A walk-in may take the slot under way, so the counter's clock runs a slot behind. */
-export function atCounter(now: Date): Date {
-  return later(now, -SLOT_MINUTES * MINUTE);
-}
 
 export async function requestAppointment(
   db: Db,

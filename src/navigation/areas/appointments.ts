@@ -1,15 +1,23 @@
 import { AppointmentScreen } from '@screens/appointments/AppointmentScreen';
 import { BookAppointmentScreen } from '@screens/appointments/BookAppointmentScreen';
+import { CancelAppointmentScreen } from '@screens/appointments/CancelAppointmentScreen';
 import { CounterBookingScreen } from '@screens/appointments/CounterBookingScreen';
+import { DeclineRequestScreen } from '@screens/appointments/DeclineRequestScreen';
+import { RescheduleScreen } from '@screens/appointments/RescheduleScreen';
 import type { PickedCustomer } from '../picking';
 import type { ScreenEntry } from '../types';
 
 export type AgendaParams = { view: 'inbox' | 'day' | 'week' };
 
+type OneAppointment = { appointmentId: string };
+
 export type AppointmentsRoutes = {
-  Appointment: { appointmentId: string };
+  Appointment: OneAppointment;
   BookAppointment: { workshopId: string; motorcycleId?: string };
   CounterBooking: PickedCustomer & { start?: string };
+  Reschedule: OneAppointment;
+  DeclineRequest: OneAppointment;
+  CancelAppointment: OneAppointment;
 };
 
 export const appointmentsScreens: ScreenEntry[] = [
@@ -28,6 +36,24 @@ export const appointmentsScreens: ScreenEntry[] = [
     name: 'CounterBooking',
     component: CounterBookingScreen,
     access: 'admin',
+    isForm: true,
+  },
+  {
+    name: 'Reschedule',
+    component: RescheduleScreen,
+    access: 'admin',
+    isForm: true,
+  },
+  {
+    name: 'DeclineRequest',
+    component: DeclineRequestScreen,
+    access: 'admin',
+    isForm: true,
+  },
+  {
+    name: 'CancelAppointment',
+    component: CancelAppointmentScreen,
+    access: ['owner', 'admin'],
     isForm: true,
   },
 ];

@@ -1,6 +1,95 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import { Band, ChoiceChips, Page } from '@components';
+import { bogotaDay, type Day } from '@guaya/domain';
+import { useCurrentTime } from '@hooks/currentTime';
+import { useWaiting } from '@hooks/notices';
+import type { AgendaParams } from '@navigation/areas/appointments';
+import type { TabRoutes } from '@navigation/types';
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DayAgenda } from './agenda/DayAgenda';
+import { DayStepper } from './agenda/DayStepper';
+import { InboxList } from './agenda/InboxList';
+import { WeekAgenda } from './agenda/WeekAgenda';
+import { InquiryList } from './InquiryList';
+
+type AgendaView = AgendaParams['view'] | 'inquiries';
 
 export function AgendaScreen(): ReactNode {
-  return <Page title="Agenda">{null}</Page>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<TabRoutes, 'Agenda'>>();
+  const { appointments, inquiries } = useWaiting();
+  const waiting = appointments + inquiries;
+  const today = bogotaDay(useCurrentTime());
+  const [view, setView] = useState<AgendaView>(
+    params?.view ?? (waiting > 0 ? 'inbox' : 'day'),
+  );
+  // Undefined follows today, also past midnight.
+  const [chosenDay, setChosenDay] = useState<Day>();
+  const day = chosenDay ?? today;
+
+  useEffect(() => {
+    if (params) {
+      setView(params.view);
+      setChosenDay(undefined);
+    }
+  }, [params]);
+
+  return (
+    <Page
+      title={t('tabs.Agenda')}
+      action={{
+        icon: CalendarPlus,
+        label: t('appointments.counter.title'),
+        onPress: () =>
+          navigation.navigate('FindCustomer', {
+            next: { screen: 'CounterBooking' },
+          }),
+      }}
+    >
+      <Band>
+        <ChoiceChips<AgendaView>
+          choices={[
+            {
+              value: 'inbox',
+              label: t('appointments.agenda.inbox'),
+              count: waiting || undefined,
+            },
+            { value: 'day', label: t('appointments.agenda.day.name') },
+            { value: 'week', label: t('appointments.agenda.week.name') },
+            { value: 'inquiries', label: t('appointments.inquiries.name') },
+          ]}
+          selected={view}
+          onPress={setView}
+        />
+        {(view === 'day' || view === 'week') && (
+          <DayStepper
+            step={view}
+            day={day}
+            today={today}
+            onChange={next => setChosenDay(next === today ? undefined : next)}
+          />
+        )}
+      </Band>
+      {view === 'inbox' && <InboxList />}
+      {view === 'inquiries' && <InquiryList />}
+      {view === 'day' && <DayAgenda key={day} day={day} />}
+      {view === 'week' && (
+        <WeekAgenda
+          key={day}
+          day={day}
+          onOpenDay={opened => {
+            setChosenDay(opened);
+            setView('day');
+          }}
+        />
+      )}
+    </Page>
+  );
 }

@@ -1,6 +1,76 @@
-import { Page } from '@components';
+import {
+  FactLine,
+  LoadedPage,
+  Page,
+  Panel,
+  ScrollBody,
+  StaleNotice,
+} from '@components';
+import { awaitsFiling } from '@guaya/domain';
+import { useAppointment } from '@hooks/appointments';
+import { useOtherSideName } from '@hooks/appointmentWords';
+import { useCurrentTime } from '@hooks/currentTime';
+import { useSides } from '@hooks/inquiries';
+import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppointmentHero } from './detail/AppointmentHero';
+import { CustomerContact, WorkshopContact } from './detail/contacts';
+import { nextStepOf, NextStepButton } from './detail/NextStep';
+import { OwnerActions, WorkshopActions } from './detail/otherActions';
+import { SamePersonQuestion } from './detail/SamePersonQuestion';
+import { WhereItStands } from './detail/WhereItStands';
 
-export function AppointmentScreen(): ReactNode {
-  return <Page title="Appointment">{null}</Page>;
+export function AppointmentScreen({
+  route,
+}: RouteProps<'Appointment'>): ReactNode {
+  const { t } = useTranslation();
+  const { mine } = useSides();
+  const otherSideOf = useOtherSideName();
+  const now = useCurrentTime();
+  const read = useAppointment(route.params.appointmentId);
+  const title = t('appointments.title');
+
+  return (
+    <LoadedPage title={title} read={read}>
+      {appointment => {
+        const step = nextStepOf(mine, appointment, now);
+        return (
+          <Page
+            title={title}
+            subtitle={otherSideOf(appointment)}
+            footer={
+              step && <NextStepButton step={step} appointment={appointment} />
+            }
+          >
+            <ScrollBody onRefresh={read.refetch}>
+              <StaleNotice read={read} />
+              <AppointmentHero appointment={appointment} />
+              <WhereItStands appointment={appointment} now={now} />
+              {mine === 'workshop' && awaitsFiling(appointment) && (
+                <SamePersonQuestion appointment={appointment} />
+              )}
+              <Panel>
+                <FactLine
+                  label={t('appointments.reason')}
+                  value={appointment.reason}
+                />
+              </Panel>
+              {mine === 'owner' ? (
+                <>
+                  <WorkshopContact appointment={appointment} now={now} />
+                  <OwnerActions appointment={appointment} now={now} />
+                </>
+              ) : (
+                <>
+                  <CustomerContact appointment={appointment} now={now} />
+                  <WorkshopActions appointment={appointment} now={now} />
+                </>
+              )}
+            </ScrollBody>
+          </Page>
+        );
+      }}
+    </LoadedPage>
+  );
 }

@@ -1,6 +1,59 @@
-import { Page } from '@components';
+import { Banner, FormPage, Panel, SectionHeading } from '@components';
+import {
+  appointmentRequestSchema,
+  type AppointmentRequest,
+} from '@guaya/domain';
+import { useAnnounce } from '@hooks/announcements';
+import { useRequestAppointment } from '@hooks/appointments';
+import { useListing } from '@hooks/directory';
+import { useAskToNotify } from '@hooks/notices';
+import { useNewId } from '@hooks/runtime';
+import type { RouteProps } from '@navigation/types';
+import { SlotPicker } from '@screens/directory/SlotPicker';
+import { MotorcycleChoice } from '@screens/motorcycles/MotorcycleChoice';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonField } from './forms/ReasonField';
 
-export function BookAppointmentScreen(): ReactNode {
-  return <Page title="BookAppointment">{null}</Page>;
+export function BookAppointmentScreen({
+  route,
+  navigation,
+}: RouteProps<'BookAppointment'>): ReactNode {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
+  const askToNotify = useAskToNotify();
+  const requestAppointment = useRequestAppointment();
+  const { workshopId, motorcycleId = '' } = route.params;
+  const listing = useListing(workshopId);
+  const id = useNewId();
+
+  async function send(request: AppointmentRequest): Promise<void> {
+    const appointment = await requestAppointment(request);
+    announce(t('appointments.book.sent'));
+    navigation.replace('Appointment', { appointmentId: appointment.id });
+    askToNotify();
+  }
+
+  return (
+    <FormPage
+      title={t('appointments.book.title')}
+      subtitle={listing.data?.name}
+      schema={appointmentRequestSchema}
+      initialValues={{ id, workshopId, motorcycleId, start: '', reason: '' }}
+      onSubmit={send}
+      submit={{ label: t('appointments.book.send'), needsConnection: true }}
+    >
+      <Panel>
+        <MotorcycleChoice name="motorcycleId" />
+      </Panel>
+      <SectionHeading title={t('appointments.book.when')} />
+      <Panel>
+        <SlotPicker name="start" workshopId={workshopId} />
+      </Panel>
+      <SectionHeading title={t('appointments.book.what')} />
+      <ReasonField common="visit" label={t('appointments.reason')} />
+      <Banner icon={Eye} message={t('appointments.book.whatTheySee')} />
+    </FormPage>
+  );
 }

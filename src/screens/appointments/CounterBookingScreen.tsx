@@ -1,6 +1,123 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import {
+  ActionButton,
+  FormMotorcycle,
+  FormPage,
+  ItemRow,
+  LoadedPage,
+  Panel,
+  SectionHeading,
+  useFormField,
+} from '@components';
+import {
+  bogotaDay,
+  counterBookingSchema,
+  type CounterBooking,
+  type Customer,
+} from '@guaya/domain';
+import { useUser } from '@hooks/account';
+import { useAnnounce } from '@hooks/announcements';
+import { useBookAtCounter } from '@hooks/appointments';
+import { useDayTitle } from '@hooks/appointmentWords';
+import { useCustomer } from '@hooks/customers';
+import { useNewId } from '@hooks/runtime';
+import { useDateWords } from '@hooks/words';
+import type { RouteProps } from '@navigation/types';
+import { SlotPicker } from '@screens/directory/SlotPicker';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonField } from './forms/ReasonField';
 
-export function CounterBookingScreen(): ReactNode {
-  return <Page title="CounterBooking">{null}</Page>;
+/** The slot that was tapped in the agenda stands until it is changed or refused. */
+function TimeField({ tapped }: { tapped: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  const dayTitle = useDayTitle();
+  const { workshopId } = useUser();
+  const { value, error } = useFormField<string>('start');
+  const [isChanging, setChanging] = useState(false);
+
+  if (isChanging || error || value !== tapped) {
+    return workshopId && <SlotPicker name="start" workshopId={workshopId} />;
+  }
+  return (
+    <ItemRow
+      icon={CalendarClock}
+      title={dates.time(value)}
+      caption={dayTitle(bogotaDay(value))}
+      trailing={
+        <ActionButton
+          look="outline"
+          label={t('appointments.counter.change')}
+          onPress={() => setChanging(true)}
+        />
+      }
+    />
+  );
+}
+
+function onlyMotorcycleOf({ motorcycles }: Customer): string | undefined {
+  return motorcycles.length === 1 ? motorcycles[0]?.id : undefined;
+}
+
+export function CounterBookingScreen({
+  route,
+  navigation,
+}: RouteProps<'CounterBooking'>): ReactNode {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
+  const bookAtCounter = useBookAtCounter();
+  const { customerId, motorcycleId, start } = route.params;
+  const read = useCustomer(customerId);
+  const id = useNewId();
+  const title = t('appointments.counter.title');
+
+  async function book(booking: CounterBooking): Promise<void> {
+    const appointment = await bookAtCounter(booking);
+    announce(t('appointments.confirmed'));
+    navigation.replace('Appointment', { appointmentId: appointment.id });
+  }
+
+  return (
+    <LoadedPage title={title} read={read}>
+      {customer => (
+        <FormPage
+          title={title}
+          subtitle={customer.name}
+          schema={counterBookingSchema}
+          initialValues={{
+            id,
+            customerId,
+            motorcycleId: motorcycleId ?? onlyMotorcycleOf(customer) ?? '',
+            start: start ?? '',
+            reason: '',
+          }}
+          onSubmit={book}
+          submit={{
+            label: t('appointments.counter.book'),
+            needsConnection: true,
+          }}
+        >
+          {customer.motorcycles.length > 0 && (
+            <Panel>
+              <FormMotorcycle
+                optional
+                name="motorcycleId"
+                motorcycles={customer.motorcycles}
+              />
+            </Panel>
+          )}
+          <Panel>
+            <TimeField tapped={start} />
+          </Panel>
+          <SectionHeading title={t('appointments.book.what')} />
+          <ReasonField
+            common="visit"
+            label={t('appointments.reason')}
+            hint={t('appointments.cancel.hint.workshop')}
+          />
+        </FormPage>
+      )}
+    </LoadedPage>
+  );
 }

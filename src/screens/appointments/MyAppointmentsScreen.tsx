@@ -1,6 +1,85 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import {
+  Band,
+  ChoiceChips,
+  Page,
+  PagedList,
+  type ActionButtonProps,
+} from '@components';
+import { useAppointments } from '@hooks/appointments';
+import { useWaiting } from '@hooks/notices';
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppointmentCard } from './AppointmentCard';
+import { InquiryList } from './InquiryList';
+
+type ListName = 'upcoming' | 'past' | 'inquiries';
+
+function AppointmentList({
+  view,
+  action,
+}: {
+  view: 'upcoming' | 'past';
+  action: ActionButtonProps;
+}): ReactNode {
+  const { t } = useTranslation();
+  const read = useAppointments({ view });
+  return (
+    <PagedList
+      read={read}
+      subject={view}
+      renderItem={appointment => <AppointmentCard appointment={appointment} />}
+      empty={{
+        icon: CalendarDays,
+        title: t(`appointments.mine.${view}.emptyTitle`),
+        body: t(`appointments.mine.${view}.emptyBody`),
+        action,
+      }}
+    />
+  );
+}
 
 export function MyAppointmentsScreen(): ReactNode {
-  return <Page title="MyAppointments">{null}</Page>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const waiting = useWaiting();
+  const [list, setList] = useState<ListName>('upcoming');
+  const findWorkshop = {
+    label: t('appointments.mine.findWorkshop'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Directory' }),
+  };
+
+  return (
+    <Page
+      title={t('appointments.mine.title')}
+      action={{ icon: CalendarPlus, ...findWorkshop }}
+    >
+      <Band>
+        <ChoiceChips<ListName>
+          choices={[
+            {
+              value: 'upcoming',
+              label: t('appointments.mine.upcoming.name'),
+              count: waiting.appointments || undefined,
+            },
+            { value: 'past', label: t('appointments.mine.past.name') },
+            {
+              value: 'inquiries',
+              label: t('appointments.inquiries.name'),
+              count: waiting.inquiries || undefined,
+            },
+          ]}
+          selected={list}
+          onPress={setList}
+        />
+      </Band>
+      {list === 'inquiries' ? (
+        <InquiryList action={findWorkshop} />
+      ) : (
+        <AppointmentList view={list} action={findWorkshop} />
+      )}
+    </Page>
+  );
 }

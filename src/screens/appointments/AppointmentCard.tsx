@@ -1,0 +1,38 @@
+import { Banner, Panel } from '@components';
+import { openProposal, type Appointment } from '@guaya/domain';
+import { useCurrentTime } from '@hooks/currentTime';
+import { useSides } from '@hooks/inquiries';
+import { useDateWords } from '@hooks/words';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppointmentSummary } from './AppointmentSummary';
+
+export function AppointmentCard({
+  appointment,
+}: {
+  appointment: Appointment;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDateWords();
+  const { mine } = useSides();
+  const proposal = openProposal(appointment, useCurrentTime());
+  return (
+    <Panel
+      onPress={() =>
+        navigation.navigate('Appointment', { appointmentId: appointment.id })
+      }
+    >
+      <AppointmentSummary appointment={appointment} />
+      {proposal && (
+        <Banner
+          tone="attention"
+          icon={CalendarClock}
+          message={`${t(`appointments.proposal.title.${mine}`)}: ${dates.dayAndTime(proposal, 'brief')}`}
+        />
+      )}
+    </Panel>
+  );
+}

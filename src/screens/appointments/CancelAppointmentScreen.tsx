@@ -1,0 +1,33 @@
+import { appointmentCancelSchema } from '@guaya/domain';
+import { useDecisions } from '@hooks/appointments';
+import { useSides } from '@hooks/inquiries';
+import type { RouteProps } from '@navigation/types';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EndingForm } from './forms/EndingForm';
+import { ReasonField } from './forms/ReasonField';
+
+export function CancelAppointmentScreen({
+  route,
+}: RouteProps<'CancelAppointment'>): ReactNode {
+  const { t } = useTranslation();
+  const { mine } = useSides();
+  const { appointmentId } = route.params;
+  const { cancel } = useDecisions(appointmentId);
+  return (
+    <EndingForm
+      appointmentId={appointmentId}
+      title={t('appointments.cancel.title')}
+      schema={appointmentCancelSchema}
+      onEnd={({ reason }) => cancel(reason)}
+      outcome={t('appointments.cancel.done')}
+    >
+      <ReasonField
+        optional
+        common={mine}
+        label={t('appointments.reason')}
+        hint={t(`appointments.cancel.hint.${mine}`)}
+      />
+    </EndingForm>
+  );
+}

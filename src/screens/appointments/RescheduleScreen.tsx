@@ -1,0 +1,84 @@
+import {
+  Banner,
+  Form,
+  FormSubmit,
+  FormTick,
+  LoadedPage,
+  Page,
+  Panel,
+  ScrollBody,
+  SectionHeading,
+  useFormField,
+} from '@components';
+import {
+  rescheduleSchema,
+  type Appointment,
+  type Reschedule,
+} from '@guaya/domain';
+import { useAnnounce } from '@hooks/announcements';
+import { useAppointment, useDecisions } from '@hooks/appointments';
+import type { RouteProps } from '@navigation/types';
+import { SlotPicker } from '@screens/directory/SlotPicker';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppointmentSummary } from './AppointmentSummary';
+
+/** The button says whether the time will be proposed or set. */
+function HowToMove({ appointment }: { appointment: Appointment }): ReactNode {
+  const { t } = useTranslation();
+  const way = useFormField<boolean>('agreed').value ? 'set' : 'propose';
+  return (
+    <>
+      {appointment.ownerUserId && (
+        <FormTick name="agreed" label={t('appointments.reschedule.agreed')} />
+      )}
+      <FormSubmit needsConnection label={t(`appointments.reschedule.${way}`)} />
+    </>
+  );
+}
+
+export function RescheduleScreen({
+  route,
+  navigation,
+}: RouteProps<'Reschedule'>): ReactNode {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
+  const read = useAppointment(route.params.appointmentId);
+  const { reschedule } = useDecisions(route.params.appointmentId);
+  const title = t('appointments.reschedule.title');
+
+  async function submit(input: Reschedule): Promise<void> {
+    await reschedule(input);
+    announce(
+      t(`appointments.reschedule.${input.agreed ? 'wasSet' : 'wasProposed'}`),
+    );
+    navigation.goBack();
+  }
+
+  return (
+    <LoadedPage title={title} read={read}>
+      {appointment => (
+        <Form
+          schema={rescheduleSchema}
+          initialValues={{ start: '', agreed: !appointment.ownerUserId }}
+          onSubmit={submit}
+        >
+          <Page title={title} footer={<HowToMove appointment={appointment} />}>
+            <ScrollBody>
+              <Panel>
+                <AppointmentSummary appointment={appointment} />
+              </Panel>
+              {!appointment.ownerUserId && (
+                <Banner message={t('errors.nobodyToAsk')} />
+              )}
+              <SectionHeading title={t('appointments.reschedule.newTime')} />
+              <Panel>
+                <SlotPicker name="start" workshopId={appointment.workshopId} />
+              </Panel>
+            </ScrollBody>
+          </Page>
+        </Form>
+      )}
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,36 @@
+import { StatusTag } from '@components';
+import {
+  appointmentStage,
+  type AppointmentStage,
+  type AppointmentState,
+} from '@guaya/domain';
+import { useCurrentTime } from '@hooks/currentTime';
+import type { ToneName } from '@theme';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export const STAGE_TONES: Record<AppointmentStage, ToneName> = {
+  requested: 'attention',
+  proposed: 'attention',
+  confirmed: 'success',
+  done: 'neutral',
+  expired: 'danger',
+  declined: 'danger',
+  cancelled: 'danger',
+  noShow: 'danger',
+};
+
+export function StageTag({
+  appointment,
+}: {
+  appointment: AppointmentState;
+}): ReactNode {
+  const { t } = useTranslation();
+  const stage = appointmentStage(appointment, useCurrentTime());
+  return (
+    <StatusTag
+      tone={STAGE_TONES[stage]}
+      label={t(`appointments.stages.${stage}`)}
+    />
+  );
+}

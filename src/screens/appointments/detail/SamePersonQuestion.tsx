@@ -1,0 +1,181 @@
+import {
+  ActionButton,
+  AppText,
+  Column,
+  Panel,
+  PlateBadge,
+  SectionHeading,
+  Sheet,
+} from '@components';
+import {
+  formatPhone,
+  type AppointmentMotorcycle,
+  type AppointmentPerson,
+  type OwnerFiling,
+  type OwnerLookalike,
+} from '@guaya/domain';
+import { useAnnounce } from '@hooks/announcements';
+import { useDecisions } from '@hooks/appointments';
+import { colors, corners, gaps } from '@theme';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { PartProps } from './types';
+
+interface ComparisonProps extends PartProps {
+  lookalike: OwnerLookalike;
+  onSame(): Promise<void>;
+}
+
+interface PersonColumnProps {
+  label: string;
+  person: AppointmentPerson;
+  motorcycle: AppointmentMotorcycle | null | undefined;
+}
+
+function withPlate(
+  { motorcycles }: OwnerLookalike,
+  plate: string | undefined,
+): AppointmentMotorcycle | undefined {
+  return motorcycles.find(theirs => theirs.plate === plate);
+}
+
+function PersonColumn({
+  label,
+  person,
+  motorcycle,
+}: PersonColumnProps): ReactNode {
+  return (
+    <Column fill gap="tiny" style={styles.person}>
+      <AppText variant="label">{label}</AppText>
+      <AppText variant="title" style={styles.name}>
+        {person.name}
+      </AppText>
+      <AppText>{formatPhone(person.phone)}</AppText>
+      {motorcycle && (
+        <>
+          <PlateBadge plate={motorcycle.plate} />
+          <AppText variant="caption" numberOfLines={1}>
+            {`${motorcycle.brand} ${motorcycle.model}`}
+          </AppText>
+        </>
+      )}
+    </Column>
+  );
+}
+
+function Comparison({
+  appointment: { person, motorcycle },
+  lookalike,
+  onSame,
+}: ComparisonProps): ReactNode {
+  const { t } = useTranslation();
+  const samePlate = withPlate(lookalike, motorcycle?.plate);
+  const match = samePlate ? 'samePlate' : 'samePhone';
+  return (
+    <Panel>
+      <AppText>{t(`appointments.filing.${match}`)}</AppText>
+      <View style={styles.sideBySide}>
+        {person && (
+          <PersonColumn
+            label={t('appointments.filing.inApp')}
+            person={person}
+            motorcycle={motorcycle}
+          />
+        )}
+        <PersonColumn
+          label={t('appointments.filing.inBook')}
+          person={lookalike}
+          motorcycle={samePlate ?? lookalike.motorcycles[0]}
+        />
+      </View>
+      <ActionButton
+        needsConnection
+        look="brand"
+        label={t('appointments.filing.same')}
+        onPress={onSame}
+      />
+    </Panel>
+  );
+}
+
+/** Shows the owner beside each customer with their plate or phone, and files the answer. */
+export function SamePersonQuestion({ appointment }: PartProps): ReactNode {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
+  const { file } = useDecisions(appointment.id);
+  const { lookalikes, motorcycle } = appointment;
+  const plateHolder = lookalikes.find(one => withPlate(one, motorcycle?.plate));
+  // Who the owner is, kept while the admin says whose the motorcycle is.
+  const [answer, setAnswer] = useState<{ customerId: string | null }>();
+
+  async function fileAs(filing: OwnerFiling): Promise<void> {
+    await file(filing);
+    announce(t('appointments.filing.filed'));
+  }
+
+  async function choose(customerId: string | null): Promise<void> {
+    if (plateHolder && plateHolder.id !== customerId) {
+      setAnswer({ customerId });
+    } else {
+      await fileAs({ customerId, changedHands: false });
+    }
+  }
+
+  return (
+    <>
+      {lookalikes.length > 0 && (
+        <SectionHeading title={t('appointments.filing.question')} />
+      )}
+      {lookalikes.map(lookalike => (
+        <Comparison
+          key={lookalike.id}
+          appointment={appointment}
+          lookalike={lookalike}
+          onSame={() => choose(lookalike.id)}
+        />
+      ))}
+      <ActionButton
+        needsConnection
+        look="outline"
+        label={t(
+          `appointments.filing.${lookalikes.length > 0 ? 'different' : 'add'}`,
+        )}
+        onPress={() => choose(null)}
+      />
+      {answer && (
+        <Sheet
+          title={t('appointments.filing.soldTitle')}
+          onClose={() => setAnswer(undefined)}
+        >
+          <AppText>
+            {t('appointments.filing.soldBody', {
+              plate: motorcycle?.plate,
+              name: plateHolder?.name,
+            })}
+          </AppText>
+          <ActionButton
+            label={t('appointments.filing.sold')}
+            onPress={() => fileAs({ ...answer, changedHands: true })}
+          />
+          <ActionButton
+            look="outline"
+            label={t('appointments.filing.notSold')}
+            onPress={() => fileAs({ ...answer, changedHands: false })}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', gap: gaps.small },
+  person: {
+    padding: gaps.cards,
+    borderRadius: corners.input,
+    backgroundColor: colors.page,
+  },
+  // Lines the two phones and plates up, whichever name is longer.
+  name: { flexGrow: 1 },
+});

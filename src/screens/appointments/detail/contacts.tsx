@@ -1,0 +1,96 @@
+import {
+  AppText,
+  ContactButtons,
+  InitialsDisc,
+  ItemRow,
+  Panel,
+} from '@components';
+import {
+  appointmentStage,
+  formatPhone,
+  openProposal,
+  type AppointmentStage,
+} from '@guaya/domain';
+import { useSides } from '@hooks/inquiries';
+import { useDateWords } from '@hooks/words';
+import { useNavigation } from '@react-navigation/native';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TimedPartProps } from './types';
+
+const TOPICS = {
+  requested: 'requested',
+  expired: 'requested',
+  declined: 'requested',
+  proposed: 'proposed',
+  confirmed: 'confirmed',
+  cancelled: 'cancelled',
+  done: 'past',
+  noShow: 'past',
+} as const satisfies Record<AppointmentStage, string>;
+
+function useWhatsAppMessage({ appointment, now }: TimedPartProps): string {
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  const { mine } = useSides();
+  const { start, person, workshop } = appointment;
+  const proposal = openProposal(appointment, now);
+  const topic = proposal
+    ? 'proposed'
+    : TOPICS[appointmentStage(appointment, now)];
+  const greeting = t(`appointments.whatsApp.${mine}.greeting`, {
+    owner: person?.name,
+    workshop: workshop.name,
+  });
+  const news = t(`appointments.whatsApp.${mine}.${topic}`, {
+    when: dates.dayAndTime(proposal ?? start),
+    address: workshop.address,
+  });
+  return `${greeting} ${news}`;
+}
+
+export function WorkshopContact(props: TimedPartProps): ReactNode {
+  const navigation = useNavigation();
+  const message = useWhatsAppMessage(props);
+  const { workshop, workshopId } = props.appointment;
+  return (
+    <Panel>
+      <ItemRow
+        icon={Wrench}
+        title={workshop.name}
+        caption={`${workshop.address}, ${workshop.city}`}
+        onPress={() => navigation.navigate('WorkshopListing', { workshopId })}
+      />
+      <ContactButtons phone={workshop.phone} message={message} />
+    </Panel>
+  );
+}
+
+export function CustomerContact(props: TimedPartProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const message = useWhatsAppMessage(props);
+  const { person, customerId, ownerUserId } = props.appointment;
+  if (!person) {
+    return null;
+  }
+  return (
+    <Panel>
+      <ItemRow
+        leading={<InitialsDisc name={person.name} />}
+        title={person.name}
+        caption={formatPhone(person.phone)}
+        onPress={
+          customerId
+            ? () => navigation.navigate('CustomerProfile', { customerId })
+            : undefined
+        }
+      />
+      {!ownerUserId && (
+        <AppText variant="caption">{t('appointments.withoutApp')}</AppText>
+      )}
+      <ContactButtons phone={person.phone} message={message} />
+    </Panel>
+  );
+}

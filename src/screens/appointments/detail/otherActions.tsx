@@ -1,0 +1,116 @@
+import { ActionButton, Confirmation } from '@components';
+import {
+  appointmentObstacle,
+  isStillToCome,
+  type AppointmentAction,
+} from '@guaya/domain';
+import { useDecisions } from '@hooks/appointments';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { nextStepOf } from './NextStep';
+import type { TimedPartProps } from './types';
+
+type OfAppointment = { appointmentId: string };
+
+function CancelButton(params: OfAppointment): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ActionButton
+      needsConnection
+      look="dangerOutline"
+      label={t('appointments.cancel.title')}
+      onPress={() => navigation.navigate('CancelAppointment', params)}
+    />
+  );
+}
+
+function NoShowButton({ appointmentId }: OfAppointment): ReactNode {
+  const { t } = useTranslation();
+  const { noShow } = useDecisions(appointmentId);
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <ActionButton
+        needsConnection
+        look="dangerOutline"
+        label={t('appointments.stages.noShow')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <Confirmation
+          icon={UserX}
+          title={t('appointments.noShow.title')}
+          consequence={t('appointments.noShow.consequence')}
+          confirm={{
+            label: t('appointments.noShow.confirm'),
+            look: 'danger',
+            onPress: noShow,
+          }}
+          cancelLabel={t('common.back')}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function OwnerActions({ appointment, now }: TimedPartProps): ReactNode {
+  return (
+    isStillToCome(appointment, now) && (
+      <CancelButton appointmentId={appointment.id} />
+    )
+  );
+}
+
+/** Whatever the rules allow, apart from the step that the footer offers. */
+export function WorkshopActions({
+  appointment,
+  now,
+}: TimedPartProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { finish } = useDecisions(appointment.id);
+  const params = { appointmentId: appointment.id };
+  const inFooter = nextStepOf('workshop', appointment, now)?.name;
+  const may = (action: AppointmentAction): boolean =>
+    action !== inFooter && !appointmentObstacle(action, appointment, now);
+
+  return (
+    <>
+      {may('finish') && (
+        <ActionButton
+          needsConnection
+          look="outline"
+          icon={CircleCheck}
+          label={t('appointments.markDone')}
+          onPress={finish}
+        />
+      )}
+      {may('reschedule') && (
+        <ActionButton
+          needsConnection
+          look="outline"
+          icon={CalendarClock}
+          label={t('appointments.reschedule.title')}
+          onPress={() => navigation.navigate('Reschedule', params)}
+        />
+      )}
+      {may('noShow') && <NoShowButton {...params} />}
+      {may('decline') ? (
+        <ActionButton
+          needsConnection
+          look="dangerOutline"
+          label={t('appointments.decline.open')}
+          onPress={() => navigation.navigate('DeclineRequest', params)}
+        />
+      ) : (
+        may('cancel') && <CancelButton {...params} />
+      )}
+    </>
+  );
+}
