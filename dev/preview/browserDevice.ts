@@ -87,7 +87,7 @@ export const browserDevice: Device = {
     cancelAll: nothing,
     onTap: () => () => {},
   },
-  backgroundCheck: { register: () => {} },
+  backgroundCheck: { register: () => () => {} },
   links: {
     open: async url => window.open(url) !== null,
     openAppSettings: nothing,

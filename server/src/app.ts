@@ -46,6 +46,10 @@ export async function buildApp(parts: AppParts): Promise<App> {
   answerErrors(app);
 
   await app.register(helmet);
+  // Android would keep answers in a disk cache that signing out does not wipe.
+  app.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   await app.register(jwt, {
     secret: settings.TOKEN_SECRET,
     sign: { expiresIn: '15m' },

@@ -113,8 +113,11 @@ export interface Notifier {
 }
 
 export interface BackgroundCheck {
-  /** Runs `check` as often as the system allows while the app is closed. */
-  register(check: () => Promise<void>): void;
+  /**
+   * Runs `check` as often as the system allows while the app is not in front.
+   * Of those registered, only the newest runs.
+   */
+  register(check: () => Promise<void>): Unsubscribe;
 }
 
 export interface Links {

@@ -13,6 +13,7 @@ import { AppState } from 'react-native';
 import { Account } from './Account';
 import { LocalBook } from './book/LocalBook';
 import type { BuildSettings } from './buildSettings';
+import { checkInBackground } from './noticeCheck';
 import { Outbox } from './outbox/Outbox';
 import { cachePersistence, createQueryClient } from './queryCache';
 import { Shelf } from './shelf';
@@ -78,7 +79,11 @@ export class Runtime {
       focusManager.setFocused(state === 'active');
       this.catchUpIf(state === 'active');
     });
+    const stopChecking = this.device.backgroundCheck.register(() =>
+      checkInBackground(this),
+    );
     return () => {
+      stopChecking();
       stopPersisting();
       stopWatchingNetwork();
       foreground.remove();

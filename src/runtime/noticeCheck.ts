@@ -51,12 +51,16 @@ export function checkNotices(runtime: Runtime): Promise<Activity> {
   return check;
 }
 
-/** The same check, when the system wakes the closed app. */
-export async function checkWhileClosed(runtime: Runtime): Promise<void> {
-  await runtime.restore();
+/** The same check, when the system wakes the app in the background. */
+export async function checkInBackground(runtime: Runtime): Promise<void> {
   const role = runtime.account.user?.role;
   if (role === 'owner' || role === 'admin') {
     // Without a signal there is nothing to do but wait for the next waking.
     await checkNotices(runtime).catch(() => {});
   }
+}
+
+export async function checkWhileClosed(runtime: Runtime): Promise<void> {
+  await runtime.restore();
+  await checkInBackground(runtime);
 }

@@ -1,11 +1,21 @@
 import type { Device } from '@device/types';
-import axios, { type AxiosInstance } from 'axios';
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { accountCalls } from './accounts.service';
 import type { Call } from './calls';
 import { asFailure, type Failure } from './failure';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 90_000;
+
+/** A file arrives as bytes, and so does the JSON of a refusal to send it. */
+const BINARY_ANSWER: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  transformResponse: (bytes: ArrayBuffer, headers) =>
+    headers.hasContentType('json')
+      ? JSON.parse(utf8toString(new Uint8Array(bytes)))
+      : bytes,
+};
 
 export interface Tokens {
   accessToken: string;
@@ -95,7 +105,7 @@ export class ServerClient {
           ...(call.file && { 'Content-Type': 'multipart/form-data' }),
         },
         data: await this.bodyOf(call),
-        responseType: call.binary ? 'arraybuffer' : 'json',
+        ...(call.binary && BINARY_ANSWER),
         timeout: call.file || onProgress ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
         onUploadProgress:
           onProgress && (({ progress = 0 }) => onProgress(progress)),

@@ -39,6 +39,12 @@ test('calls that meet an expired token share one renewal', async () => {
   ).toHaveLength(1);
 });
 
+test('a download renews an expired token too, and reads its refusal', async () => {
+  const runtime = await withExpiredToken(fakePhone());
+  const call = { method: 'GET', path: `/media/${owner.user.id}`, binary: true };
+  await expect(runtime.client.send(call)).rejects.toThrow('notFound');
+});
+
 test.each(['timeOut', 'dropRequest', 'loseReply'])(
   'a renewal that meets %s signs nobody out',
   async fault => {

@@ -41,7 +41,7 @@ function deviceOf(phone) {
       cancel: async () => {},
       openSettings: async () => phone.opened.push('NFC settings'),
     },
-    backgroundCheck: { register: () => {} },
+    backgroundCheck: { register: () => () => {} },
     links: {
       open: async url => phone.opened.push(url) > 0,
       openAppSettings: async () => phone.opened.push('app settings'),

@@ -130,3 +130,8 @@ test('the log names routes, and holds no secret or personal data', async () => {
   expect(log).toContain('"route":"/customers"');
   expect(secrets.filter(secret => log.includes(secret))).toEqual([]);
 });
+
+test('no answer may be kept in an HTTP cache', async () => {
+  const { headers } = await server.app.inject('/health');
+  expect(headers['cache-control']).toBe('no-store');
+});

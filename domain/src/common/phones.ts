@@ -1,13 +1,12 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { requiredText } from './text';
 
-const MOBILE_OR_LANDLINE = /^\+57(3\d{9}|60[1-8]\d{7})$/;
+const MOBILE_OR_LANDLINE = /^(?:\+57|0057|57)?(3\d{9}|60[1-8]\d{7})$/;
 
 /** The number in E.164, or null unless it is a Colombian mobile or landline. */
 export function parsePhone(written: string): string | null {
-  const number = parsePhoneNumberFromString(written, 'CO')?.number;
-  return number && MOBILE_OR_LANDLINE.test(number) ? number : null;
+  const digits = MOBILE_OR_LANDLINE.exec(written.replace(/[^+\d]/g, ''))?.[1];
+  return digits ? `+57${digits}` : null;
 }
 
 export const phoneSchema = requiredText(30).transform((written, context) => {

@@ -9,7 +9,7 @@ interface FormChoiceProps extends LabelProps {
   choices: Choice<string>[];
 }
 
-function toggled(values: string[], value: string): string[] {
+export function toggled<Value>(values: Value[], value: Value): Value[] {
   return values.includes(value)
     ? values.filter(other => other !== value)
     : [...values, value];
