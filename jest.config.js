@@ -3,6 +3,7 @@ const preset = require('@react-native/jest-preset');
 const shippedAsModules = [
   '(jest-)?react-native.*',
   '@exodus',
+  '@notifee',
   '@react-native.*',
   '@react-navigation',
   '@reduxjs',
@@ -45,7 +46,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/test/{domain,server}/**/*.test.js'],
     },
-    phone('android', ['app', 'acceptance']),
+    phone('android', ['app', 'acceptance', 'device']),
     phone('ios', ['acceptance']),
   ],
 };

@@ -149,7 +149,10 @@ export interface ChosenFile extends LocalFile {
 
 /** Each gives a readable file in the cache, or null when the user backs out. */
 export interface Pickers {
-  /** A PNG or JPEG, scaled down to suit a logo. Null too if the camera is refused. */
+  /**
+   * A PNG or JPEG, scaled down to suit a logo. The camera works only once
+   * `plateCamera.requestPermission` has granted it.
+   */
   pickImage(source: 'camera' | 'gallery'): Promise<ChosenFile | null>;
   /** An Excel or CSV file. */
   pickSpreadsheet(): Promise<ChosenFile | null>;

@@ -10,7 +10,6 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { Pickers } from '../types';
 import { moveIntoCache } from './files';
-import { plateCamera } from './plateCamera';
 
 // A quality below 1 also turns HEIC and WebP into JPEG.
 const LOGO = {
@@ -49,13 +48,6 @@ async function chooseSpreadsheet(): Promise<DocumentPickerResponse | null> {
 
 export const pickers: Pickers = {
   async pickImage(source) {
-    // The library asks for nothing: it fails on Android, and shows black on iOS.
-    if (
-      source === 'camera' &&
-      (await plateCamera.requestPermission()) !== 'granted'
-    ) {
-      return null;
-    }
     const launch = source === 'camera' ? launchCamera : launchImageLibrary;
     const { didCancel, assets, errorCode, errorMessage } = await launch(LOGO);
     if (didCancel) {

@@ -1,0 +1,65 @@
+import { shade } from '../fakes/native/notificationShade';
+import {
+  listenForNotificationTaps,
+  notifier,
+} from '../../src/device/native/notifier';
+
+const now = () => new Date();
+const tomorrow = () => new Date(Date.now() + 86_400_000);
+
+function tapsHeardDuring(action) {
+  const ids = [];
+  const stop = notifier.onTap(id => ids.push(id));
+  action();
+  stop();
+  return ids;
+}
+
+describe('scheduling', () => {
+  test('a notification whose time has come shows at once, on a channel that exists', async () => {
+    await notifier.schedule('inquiry:1', now(), 'Nueva consulta', 'Hola');
+    const { channelId } = shade.showing.get('inquiry:1').android;
+    expect(shade.channels.get(channelId).name).toBe('Avisos y recordatorios');
+  });
+
+  test('a later one is set with no alarm, which would need a permission', async () => {
+    const at = tomorrow();
+    await notifier.schedule('appointment:1', at, 'Cita', 'Mañana');
+    const { timestamp, alarmManager } = shade.scheduled.get('appointment:1');
+    expect([timestamp, alarmManager]).toEqual([at.getTime(), undefined]);
+  });
+
+  test('showing one now withdraws the later one with its id', async () => {
+    await notifier.schedule('motorcycle:1', tomorrow(), 'Aceite', 'Pronto');
+    await notifier.schedule('motorcycle:1', now(), 'Aceite', 'Vencido');
+    expect(shade.scheduled.has('motorcycle:1')).toBe(false);
+  });
+
+  test("a stranger's text is not taken for HTML", async () => {
+    await notifier.schedule('inquiry:2', now(), 'Consulta', '<b>A&B\n125');
+    expect(shade.showing.get('inquiry:2').body).toBe('&lt;b>A&amp;B<br>125');
+  });
+});
+
+describe('taps', () => {
+  beforeAll(async () => {
+    shade.launchedBy = 'inquiry:launch';
+    listenForNotificationTaps();
+  });
+
+  test('the tap that launched the app waits for the screens and is heard once', () => {
+    const echo = () => shade.report('press', 'inquiry:launch');
+    expect(tapsHeardDuring(() => {})).toEqual(['inquiry:launch']);
+    expect(tapsHeardDuring(echo)).toEqual([]);
+  });
+
+  test('a tap while the app is open is heard', () => {
+    const tap = () => shade.report('press', 'appointment:2');
+    expect(tapsHeardDuring(tap)).toContain('appointment:2');
+  });
+
+  test('swiping a notification away is not a tap', () => {
+    const swipe = () => shade.report('dismiss', 'appointment:3');
+    expect(tapsHeardDuring(swipe)).not.toContain('appointment:3');
+  });
+});
