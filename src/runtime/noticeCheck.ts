@@ -2,6 +2,7 @@ import type { Activity, Notice } from '@guaya/domain';
 import { dateWords } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
 import { noticeCalls } from '@services/notices.service';
+import { refreshAppointmentReminders } from './appointmentReminders';
 import type { Runtime } from './Runtime';
 
 const CURSOR_KEY = 'noticeCursor';
@@ -54,9 +55,15 @@ export function checkNotices(runtime: Runtime): Promise<Activity> {
 /** The same check, when the system wakes the app in the background. */
 export async function checkInBackground(runtime: Runtime): Promise<void> {
   const role = runtime.account.user?.role;
-  if (role === 'owner' || role === 'admin') {
+  try {
+    if (role === 'owner' || role === 'admin') {
+      await checkNotices(runtime);
+    }
+    if (role === 'owner') {
+      await refreshAppointmentReminders(runtime);
+    }
+  } catch {
     // Without a signal there is nothing to do but wait for the next waking.
-    await checkNotices(runtime).catch(() => {});
   }
 }
 

@@ -1,0 +1,53 @@
+import {
+  bogotaInstant,
+  plusDays,
+  type Appointment,
+  type ListPage,
+} from '@guaya/domain';
+import { JOBS } from './jobs';
+import type { Scene } from './scene';
+
+const DAYS_AROUND = 3;
+
+/** The starts of the free slots on these days, counted from today. */
+export async function freeSlots(
+  { admin, workshopId, today }: Scene,
+  firstDay: number,
+  lastDay: number,
+): Promise<string[]> {
+  const starts: string[] = [];
+  for (let day = firstDay; day <= lastDay; day++) {
+    const { items } = await admin.get<ListPage<{ start: string }>>(
+      `/workshops/${workshopId}/slots?date=${plusDays(today, day)}`,
+    );
+    starts.push(...items.map(({ start }) => start));
+  }
+  return starts;
+}
+
+/** A week of customers booked at the counter. Those whose time has passed came. */
+export async function addAgenda(scene: Scene): Promise<void> {
+  const { admin, customers, dice, today } = scene;
+  scene.travelTo(bogotaInstant(plusDays(today, -DAYS_AROUND)));
+  const starts = await freeSlots(scene, -DAYS_AROUND, DAYS_AROUND);
+
+  const booked: Appointment[] = [];
+  for (const start of starts.filter(() => dice.chance(0.3))) {
+    const { id, motorcycles } = dice.pick(customers);
+    booked.push(
+      await admin.post('/agenda', {
+        customerId: id,
+        motorcycleId: dice.pick(motorcycles).id,
+        start,
+        reason: dice.pickCommon(JOBS).complaint,
+      }),
+    );
+  }
+
+  scene.travelTo();
+  for (const { id, start } of booked) {
+    if (new Date(start) < new Date()) {
+      await admin.post(`/appointments/${id}/done`);
+    }
+  }
+}
