@@ -58,8 +58,6 @@ export function mediaRoutes(app: App): void {
     async (request, reply) => {
       const scope = request.caller.workshopId ? orderScopeOf(request) : null;
       const file = await getMedia(app.db, scope, request.params.key);
-      // The phone's own HTTP cache would outlast a sign-out.
-      reply.header('cache-control', 'no-store');
       return reply.type(file.contentType).send(file.content);
     },
   );

@@ -3,6 +3,7 @@ export const media = {
   logoOf: 'Logo of {{name}}',
   gallery: 'Gallery',
   camera: 'Camera',
+  cameraBlocked: 'Guaya has no permission to use the camera.',
   sign: 'Sign',
   signAgain: 'Sign again',
   pad: 'Signature pad',

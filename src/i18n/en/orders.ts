@@ -44,8 +44,6 @@ export const orders = {
   customer: 'Customer',
   erasedCustomer: 'Deleted customer',
   motorcycle: 'Motorcycle',
-  noMotorcycle:
-    'This customer has no motorcycle yet. Add the one they brought.',
   addMotorcycle: 'Add motorcycle',
   kmIn: 'Km in',
   km: 'Km',

@@ -3,6 +3,7 @@ export const media = {
   logoOf: 'Logo de {{name}}',
   gallery: 'Galería',
   camera: 'Cámara',
+  cameraBlocked: 'Guaya no tiene permiso para usar la cámara.',
   sign: 'Firmar',
   signAgain: 'Firmar de nuevo',
   pad: 'Recuadro para firmar',

@@ -48,7 +48,6 @@ export const orders = {
   customer: 'Cliente',
   erasedCustomer: 'Cliente eliminado',
   motorcycle: 'Moto',
-  noMotorcycle: 'Este cliente aún no tiene motos. Agrega la que trajo.',
   addMotorcycle: 'Agregar moto',
   kmIn: 'Kilometraje de ingreso',
   km: 'Km',

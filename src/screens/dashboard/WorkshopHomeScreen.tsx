@@ -1,6 +1,72 @@
-import { Page } from '@components';
+import { Loaded, Page, ScrollBody } from '@components';
+import { inBogota } from '@guaya/domain';
+import { useUser } from '@hooks/account';
+import { useDashboard } from '@hooks/dashboard';
+import { useRuntime } from '@hooks/runtime';
+import { useDateWords } from '@hooks/words';
+import { useOwnWorkshop } from '@hooks/workshops';
+import { TodayAppointments } from '@screens/appointments/TodayAppointments';
+import { WaitingBanner } from '@screens/appointments/WaitingBanner';
+import { OrderSection } from '@screens/orders/OrderSection';
+import { CustomerFinder } from '@screens/search/CustomerFinder';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CounterActions } from './CounterActions';
+import { FirstSteps } from './FirstSteps';
+import { HomeTiles } from './HomeTiles';
+import { WorkshopHero } from './WorkshopHero';
+
+function partOfDay(now: Date): 'morning' | 'afternoon' | 'evening' {
+  const hour = inBogota(now).hour();
+  if (hour < 12) {
+    return 'morning';
+  }
+  return hour < 18 ? 'afternoon' : 'evening';
+}
 
 export function WorkshopHomeScreen(): ReactNode {
-  return <Page title="WorkshopHome">{null}</Page>;
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  const runtime = useRuntime();
+  const { name, role, permissions } = useUser();
+  const dashboard = useDashboard();
+  const workshop = useOwnWorkshop();
+  const isAdmin = role === 'admin';
+  const now = new Date();
+
+  const body = (
+    <ScrollBody onRefresh={() => runtime.refreshReads()}>
+      <Loaded read={dashboard}>
+        {figures => <WorkshopHero workshop={workshop.data} figures={figures} />}
+      </Loaded>
+      {isAdmin && <WaitingBanner />}
+      <CounterActions />
+      {isAdmin && dashboard.data?.hasOrders === false && <FirstSteps />}
+      {dashboard.data && <HomeTiles figures={dashboard.data} />}
+      {isAdmin ? (
+        <TodayAppointments />
+      ) : (
+        <OrderSection
+          title={t('orders.mine')}
+          filter={{ status: 'open' }}
+          whenEmpty={t('orders.noneAssigned')}
+        />
+      )}
+    </ScrollBody>
+  );
+
+  return (
+    <Page
+      title={t(`dashboard.greetings.${partOfDay(now)}`, {
+        name: name.split(' ')[0],
+      })}
+      subtitle={dates.day(now.toISOString(), 'withWeekday')}
+    >
+      {permissions.canCreateOrders ? (
+        <CustomerFinder>{body}</CustomerFinder>
+      ) : (
+        body
+      )}
+    </Page>
+  );
 }

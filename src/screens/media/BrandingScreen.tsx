@@ -1,20 +1,72 @@
-import { ActionButton, Loaded, Page, Row, ScrollBody } from '@components';
+import {
+  ActionButton,
+  Banner,
+  Loaded,
+  Page,
+  Row,
+  ScrollBody,
+} from '@components';
 import { usePickLogo } from '@hooks/media';
+import { useDevice } from '@hooks/runtime';
 import { useOwnWorkshop } from '@hooks/workshops';
 import type { RouteProps } from '@navigation/types';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Signature from 'lucide-react-native/icons/signature';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandingPanel } from './BrandingPanel';
+
+function LogoButtons(): ReactNode {
+  const { t } = useTranslation();
+  const { plateCamera, links } = useDevice();
+  const pickLogo = usePickLogo();
+  const [isCameraBlocked, setCameraBlocked] = useState(false);
+
+  async function takePhoto(): Promise<void> {
+    const answer = await plateCamera.requestPermission();
+    setCameraBlocked(answer === 'blocked');
+    if (answer === 'granted') {
+      await pickLogo('camera');
+    }
+  }
+
+  return (
+    <>
+      <Row gap="cards">
+        <ActionButton
+          fill
+          look="brand"
+          icon={ImagePlus}
+          label={t('media.gallery')}
+          onPress={() => pickLogo('gallery')}
+        />
+        <ActionButton
+          fill
+          look="outline"
+          icon={Camera}
+          label={t('media.camera')}
+          onPress={takePhoto}
+        />
+      </Row>
+      {isCameraBlocked && (
+        <Banner tone="attention" message={t('media.cameraBlocked')}>
+          <ActionButton
+            look="outline"
+            label={t('common.openSettings')}
+            onPress={() => links.openAppSettings()}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}
 
 export function BrandingScreen({
   navigation,
 }: RouteProps<'Branding'>): ReactNode {
   const { t } = useTranslation();
   const workshop = useOwnWorkshop();
-  const pickLogo = usePickLogo();
   return (
     <Page title={t('media.title')}>
       <ScrollBody>
@@ -22,22 +74,7 @@ export function BrandingScreen({
           {({ logoKey, signatureKey }) => (
             <>
               <BrandingPanel kind="logo" mediaKey={logoKey}>
-                <Row gap="cards">
-                  <ActionButton
-                    fill
-                    look="brand"
-                    icon={ImagePlus}
-                    label={t('media.gallery')}
-                    onPress={() => pickLogo('gallery')}
-                  />
-                  <ActionButton
-                    fill
-                    look="outline"
-                    icon={Camera}
-                    label={t('media.camera')}
-                    onPress={() => pickLogo('camera')}
-                  />
-                </Row>
+                <LogoButtons />
               </BrandingPanel>
               <BrandingPanel kind="signature" mediaKey={signatureKey}>
                 <ActionButton

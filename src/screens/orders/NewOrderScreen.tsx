@@ -1,6 +1,130 @@
-import { Page } from '@components';
+import {
+  ActionButton,
+  FormChoice,
+  FormMotorcycle,
+  FormPage,
+  LoadedPage,
+  Panel,
+  useFormField,
+} from '@components';
+import { newOrderSchema, type Customer } from '@guaya/domain';
+import { useUser } from '@hooks/account';
+import { useCustomer } from '@hooks/customers';
+import { useOpenOrder } from '@hooks/orders';
+import { useNewId } from '@hooks/runtime';
+import { useTeam } from '@hooks/team';
+import type { RouteProps } from '@navigation/types';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WorkFields } from './WorkFields';
 
-export function NewOrderScreen(): ReactNode {
-  return <Page title="NewOrder">{null}</Page>;
+interface MotorcyclePanelProps {
+  customer: Customer;
+  /** The one that a plate, a tag or an appointment has already named. */
+  namedId: string | undefined;
+}
+
+function MotorcyclePanel({
+  customer: { id: customerId, motorcycles },
+  namedId,
+}: MotorcyclePanelProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const named = motorcycles.find(({ id }) => id === namedId);
+  return (
+    <Panel>
+      <FormMotorcycle
+        name="motorcycleId"
+        motorcycles={named ? [named] : motorcycles}
+      >
+        {!named && (
+          <ActionButton
+            look="outline"
+            icon={Plus}
+            label={t('orders.addMotorcycle')}
+            onPress={() =>
+              navigation.navigate('AddCustomerMotorcycle', { customerId })
+            }
+          />
+        )}
+      </FormMotorcycle>
+    </Panel>
+  );
+}
+
+function MechanicPanel(): ReactNode {
+  const { t } = useTranslation();
+  const mechanics = useTeam().data?.items.filter(({ active }) => active) ?? [];
+  const { value: chosenId } = useFormField<string>('mechanicId');
+  if (mechanics.length === 0 && !chosenId) {
+    return null;
+  }
+  return (
+    <Panel>
+      <FormChoice
+        name="mechanicId"
+        label={t('orders.mechanic')}
+        choices={[
+          { value: '', label: t('orders.unassigned') },
+          ...mechanics.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+      />
+    </Panel>
+  );
+}
+
+function NewOrderForm({
+  customer,
+  route,
+  navigation,
+}: RouteProps<'NewOrder'> & { customer: Customer }): ReactNode {
+  const { t } = useTranslation();
+  const id = useNewId();
+  const isAdmin = useUser().role === 'admin';
+  const openOrder = useOpenOrder(customer);
+  const { motorcycleId, appointmentId, complaint } = route.params;
+
+  return (
+    <FormPage
+      title={t('orders.new')}
+      subtitle={customer.name}
+      schema={newOrderSchema}
+      initialValues={{
+        id,
+        customerId: customer.id,
+        motorcycleId: motorcycleId ?? '',
+        appointmentId,
+        mechanicId: '',
+        kmIn: '',
+        complaint: complaint ?? '',
+        isOilChange: false,
+        lines: [],
+      }}
+      submit={{ label: t('orders.create') }}
+      onSubmit={async (input, draft) => {
+        const order = await openOrder(input, draft);
+        if (order) {
+          navigation.replace('Order', { orderId: order.id });
+        } else {
+          navigation.goBack();
+        }
+      }}
+    >
+      <MotorcyclePanel customer={customer} namedId={motorcycleId} />
+      <WorkFields motorcycles={customer.motorcycles} />
+      {isAdmin && <MechanicPanel />}
+    </FormPage>
+  );
+}
+
+export function NewOrderScreen(props: RouteProps<'NewOrder'>): ReactNode {
+  const { t } = useTranslation();
+  const read = useCustomer(props.route.params.customerId);
+  return (
+    <LoadedPage title={t('orders.new')} read={read}>
+      {customer => <NewOrderForm {...props} customer={customer} />}
+    </LoadedPage>
+  );
 }

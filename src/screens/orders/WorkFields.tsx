@@ -1,26 +1,36 @@
-import { FormText, FormTick, Panel } from '@components';
-import { formatMileage } from '@guaya/domain';
+import { FormText, FormTick, Panel, useFormField } from '@components';
+import { formatMileage, type CustomerMotorcycle } from '@guaya/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinesField } from './LinesField';
 
+interface WorkFieldsProps {
+  /** Those that the form chooses among. The chosen one's mileage is the hint. */
+  motorcycles?: CustomerMotorcycle[];
+}
+
+function KmField({ motorcycles }: WorkFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { value: chosenId } = useFormField<string>('motorcycleId');
+  const km = motorcycles?.find(({ id }) => id === chosenId)?.currentKm;
+  return (
+    <FormText
+      name="kmIn"
+      next="complaint"
+      kind="whole"
+      label={t('orders.kmIn')}
+      hint={km ? t('orders.lastKm', { km: formatMileage(km) }) : undefined}
+    />
+  );
+}
+
 /** What a new order and an edited one both ask for. */
-export function WorkFields({ lastKm }: { lastKm?: number | null }): ReactNode {
+export function WorkFields({ motorcycles }: WorkFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <Panel>
-        <FormText
-          name="kmIn"
-          next="complaint"
-          kind="whole"
-          label={t('orders.kmIn')}
-          hint={
-            lastKm
-              ? t('orders.lastKm', { km: formatMileage(lastKm) })
-              : undefined
-          }
-        />
+        <KmField motorcycles={motorcycles} />
         <FormText
           name="complaint"
           kind="paragraph"
