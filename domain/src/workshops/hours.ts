@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { inBogota, type Weekday } from '../common';
+import { WEEK, inBogota, type Weekday } from '../common';
 
 export const MAX_STRETCHES_A_DAY = 4;
 
@@ -47,3 +47,26 @@ export const weeklyHoursSchema = z.object({
   sat: dayHoursSchema,
   sun: dayHoursSchema,
 });
+
+export interface HoursRun {
+  first: Weekday;
+  last: Weekday;
+  stretches: OpenStretch[];
+}
+
+/** The week with like days run together: Monday to Friday, Saturday, Sunday. */
+export function hoursRuns(hours: WeeklyHours): HoursRun[] {
+  const runs: HoursRun[] = [];
+  for (const weekday of WEEK) {
+    const run = runs[runs.length - 1];
+    if (
+      run &&
+      JSON.stringify(run.stretches) === JSON.stringify(hours[weekday])
+    ) {
+      run.last = weekday;
+    } else {
+      runs.push({ first: weekday, last: weekday, stretches: hours[weekday] });
+    }
+  }
+  return runs;
+}

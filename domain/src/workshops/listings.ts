@@ -1,6 +1,12 @@
 import { z } from 'zod';
+import {
+  coordinatesSchema,
+  pageQuerySchema,
+  searchTextSchema,
+  type PageQuery,
+} from '../common';
 import { closureSchema } from './calendar';
-import { workshopSchema } from './schemas';
+import { workshopServiceSchema, workshopSchema } from './schemas';
 
 /** What owners see of a listed workshop. */
 export const listingSchema = workshopSchema
@@ -25,3 +31,29 @@ export const listingSchema = workshopSchema
     distanceKm: z.number().nullable(),
   });
 export type Listing = z.output<typeof listingSchema>;
+
+export const directoryQuerySchema = pageQuerySchema
+  .extend({
+    lat: z.coerce.number().pipe(coordinatesSchema.shape.lat).optional(),
+    lon: z.coerce.number().pipe(coordinatesSchema.shape.lon).optional(),
+    /** The starts of words in the workshop's name, in any order. */
+    q: searchTextSchema.optional(),
+    service: workshopServiceSchema.optional(),
+    openNow: z.stringbool().optional(),
+  })
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    path: ['lon'],
+  });
+export type DirectoryQuery = z.output<typeof directoryQuerySchema>;
+export type DirectorySearch = Omit<DirectoryQuery, keyof PageQuery>;
+
+export const geocodeQuerySchema = z.object({ q: searchTextSchema });
+
+/** Somewhere to search around: a city, or an address in one. */
+export const placeSchema = z.object({
+  address: z.string().nullable(),
+  city: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+});
+export type Place = z.output<typeof placeSchema>;

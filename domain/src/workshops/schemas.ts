@@ -2,6 +2,8 @@ import { z } from 'zod';
 import {
   WEEK,
   coordinatesSchema,
+  daySchema,
+  orNull,
   phoneSchema,
   requiredText,
   versionSchema,
@@ -9,18 +11,46 @@ import {
 import { weeklyHoursSchema } from './hours';
 
 const MAX_SERVICES = 30;
+const MAX_CLOSED_DATES = 50;
+
+export const workshopServiceSchema = requiredText(60);
 
 export const workshopProfileSchema = coordinatesSchema.extend({
   name: requiredText(120),
   address: requiredText(200),
   city: requiredText(80),
   phone: phoneSchema,
-  services: z.array(requiredText(60)).max(MAX_SERVICES),
+  services: z
+    .array(workshopServiceSchema)
+    .max(MAX_SERVICES)
+    .overwrite(services => [...new Set(services)]),
   listed: z.boolean(),
   hours: weeklyHoursSchema,
   version: versionSchema.optional(),
 });
 export type WorkshopProfile = z.output<typeof workshopProfileSchema>;
+
+/** A run of days, both ends included. Owners read the note. */
+const closedDatesSchema = z
+  .object({ from: daySchema, to: daySchema, note: orNull(requiredText(80)) })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: 'closedDatesBackwards',
+  });
+export type ClosedDates = z.output<typeof closedDatesSchema>;
+
+export const workshopClosuresSchema = z.object({
+  opensOnHolidays: z.boolean(),
+  closedDates: z
+    .array(closedDatesSchema)
+    .max(MAX_CLOSED_DATES)
+    .overwrite(runs =>
+      [...runs].sort((one, other) => one.from.localeCompare(other.from)),
+    ),
+  /** The workshop's `closuresVersion`. */
+  version: versionSchema.optional(),
+});
+export type WorkshopClosures = z.output<typeof workshopClosuresSchema>;
 
 export const workshopSchema = z.object({
   id: z.string(),
@@ -43,5 +73,7 @@ export const workshopSchema = z.object({
     z.object({ from: z.string(), to: z.string(), note: z.string().nullable() }),
   ),
   version: z.number(),
+  /** Counted apart, so that edits of profile and closures never conflict. */
+  closuresVersion: z.number(),
 });
 export type Workshop = z.output<typeof workshopSchema>;

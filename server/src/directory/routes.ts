@@ -1,20 +1,51 @@
 import {
-  BOOKING_DAYS_AHEAD,
-  bogotaDay,
   bogotaInstant,
   daySlotsSchema,
+  directoryQuerySchema,
+  geocodeQuerySchema,
   idParamsSchema,
   listPageOf,
   listingSchema,
+  placeSchema,
   slotsQuerySchema,
   workshopDaySchema,
 } from '@guaya/domain';
 import { found } from '../http/refusal';
 import type { App } from '../http/types';
-import { workshopDays } from '../workshops/calendar';
+import { bookableDays, workshopDays } from '../workshops/calendar';
+import { findPlaces } from './geocode';
 import { checkVisible, getListing } from './listings';
+import { searchDirectory } from './search';
 
 export function directoryRoutes(app: App): void {
+  app.get(
+    '/workshops',
+    {
+      schema: {
+        summary:
+          'Listed workshops: nearest first, or by name without a position',
+        querystring: directoryQuerySchema,
+        response: { 200: listPageOf(listingSchema) },
+      },
+    },
+    request => searchDirectory(app.db, request.query, app.clock()),
+  );
+
+  app.get(
+    '/geocode',
+    {
+      schema: {
+        summary: "Places among the listed workshops' cities and addresses",
+        querystring: geocodeQuerySchema,
+        response: { 200: listPageOf(placeSchema) },
+      },
+    },
+    async request => ({
+      items: await findPlaces(app.db, request.query.q),
+      nextCursor: null,
+    }),
+  );
+
   app.get(
     '/workshops/:id',
     {
@@ -39,7 +70,7 @@ export function directoryRoutes(app: App): void {
     async ({ caller, params }) => {
       await checkVisible(app.db, caller, params.id);
       const now = app.clock();
-      const run = { from: bogotaDay(now), count: BOOKING_DAYS_AHEAD + 1 };
+      const run = bookableDays(now);
       const items = await workshopDays(app.db, params.id, run, now);
       return { items, nextCursor: null };
     },

@@ -23,9 +23,13 @@ interface RunOfDays {
 }
 
 type Diary = Timetable & {
-  /** The slots that are held, as `YYYY-MM-DD HH:mm`. */
-  taken: string[];
+  /** The times (`HH:mm`) of the slots that are held, by day. */
+  held: Record<Day, string[]>;
 };
+
+export function bookableDays(now: Date): RunOfDays {
+  return { from: bogotaDay(now), count: BOOKING_DAYS_AHEAD + 1 };
+}
 
 function lastBookableDay(now: Date): Day {
   return plusDays(bogotaDay(now), BOOKING_DAYS_AHEAD);
@@ -47,11 +51,13 @@ function readDiary(
   { from, count }: RunOfDays,
 ): Promise<Diary> {
   return db.one(
-    `SELECT hours, opens_on_holidays, closed_dates, to_json(ARRAY(
-       SELECT to_char(start AT TIME ZONE INTERVAL '-05:00', 'YYYY-MM-DD HH24:MI')
-       FROM appointments
-       WHERE workshop_id = $1 AND status IN ('confirmed', 'done') AND start >= $2 AND start < $3
-     )) AS taken
+    `SELECT hours, opens_on_holidays, closed_dates, (
+       SELECT coalesce(json_object_agg(day, times), '{}') FROM (
+         SELECT clock::date AS day, array_agg(left(clock::time::text, 5)) AS times
+         FROM appointments, LATERAL (SELECT start AT TIME ZONE INTERVAL '-05:00' AS clock) bogota
+         WHERE workshop_id = $1 AND status IN ('confirmed', 'done') AND start >= $2 AND start < $3
+         GROUP BY day) days
+     ) AS held
      FROM workshops WHERE id = $1`,
     [workshopId, bogotaInstant(from), bogotaInstant(plusDays(from, count))],
   );
@@ -65,26 +71,33 @@ export async function workshopDays(
   now: Date,
 ): Promise<WorkshopDay[]> {
   const diary = await readDiary(db, workshopId, run);
-  const taken = new Set(diary.taken);
-  const present = `${bogotaDay(now)} ${bogotaTime(now)}`;
+  const today = bogotaDay(now);
+  const timeNow = bogotaTime(now);
   const lastDay = lastBookableDay(now);
-  const isFree = (slot: string): boolean => slot > present && !taken.has(slot);
 
   return Array.from({ length: run.count }, (_, index) => {
     const day = plusDays(run.from, index);
     const { closure, times } = planOfDay(diary, day);
-    const freeTimes =
-      day > lastDay ? [] : times.filter(time => isFree(`${day} ${time}`));
-    return { day, closure, freeTimes };
+    const isFree = (time: string): boolean =>
+      (day > today || time > timeNow) && !diary.held[day]?.includes(time);
+    const isBookable = today <= day && day <= lastDay;
+    return { day, closure, freeTimes: isBookable ? times.filter(isFree) : [] };
   });
 }
 
-/** Whether the timetable has a slot that starts at this ISO instant. */
-export function hasSlotAt(timetable: Timetable, start: string): boolean {
-  const day = bogotaDay(start);
-  return planOfDay(timetable, day).times.some(
-    time => bogotaInstant(day, time) === start,
-  );
+/** The held slots, from today on, that the timetable no longer has. */
+export async function heldOutsideHours(
+  db: Db,
+  workshopId: string,
+  now: Date,
+): Promise<string[]> {
+  const diary = await readDiary(db, workshopId, bookableDays(now));
+  return Object.entries(diary.held).flatMap(([day, held]) => {
+    const { times } = planOfDay(diary, day);
+    return held
+      .filter(time => !times.includes(time))
+      .map(time => bogotaInstant(day, time));
+  });
 }
 
 /**
@@ -97,16 +110,17 @@ export async function checkBookable(
   start: string,
   now: Date,
 ): Promise<void> {
-  const workshop = await getWorkshop(db, workshopId);
+  const day = bogotaDay(start);
+  const { times } = planOfDay(await getWorkshop(db, workshopId), day);
   if (new Date(start) <= now) {
     throw Refusal.ofField(422, 'start', 'slotPassed');
   }
-  if (bogotaDay(start) > lastBookableDay(now)) {
+  if (day > lastBookableDay(now)) {
     throw Refusal.ofField(422, 'start', 'slotTooFarAhead', {
       days: BOOKING_DAYS_AHEAD,
     });
   }
-  if (!hasSlotAt(workshop, start)) {
+  if (!times.some(time => bogotaInstant(day, time) === start)) {
     throw Refusal.ofField(422, 'start', 'slotOutsideHours');
   }
 }

@@ -1,9 +1,14 @@
-import type { Workshop, WorkshopProfile } from '@guaya/domain';
+import type {
+  Workshop,
+  WorkshopClosures,
+  WorkshopProfile,
+} from '@guaya/domain';
 import type { Db } from '../database/db';
+import { addressWords, nameWords } from './words';
 
 const WORKSHOP_COLUMNS = `
   id, name, address, city, lat, lon, phone, services, hours, listed,
-  opens_on_holidays, closed_dates, logo_key, signature_key, version`;
+  opens_on_holidays, closed_dates, logo_key, signature_key, version, closures_version`;
 
 function profileValues(profile: WorkshopProfile): unknown[] {
   return [
@@ -16,6 +21,9 @@ function profileValues(profile: WorkshopProfile): unknown[] {
     profile.services,
     profile.hours,
     profile.listed,
+    nameWords(profile.name),
+    addressWords(profile.city),
+    addressWords(`${profile.address} ${profile.city}`),
   ];
 }
 
@@ -47,8 +55,11 @@ export async function insertWorkshop(
   profile: WorkshopProfile,
 ): Promise<Workshop> {
   const workshop = await db.one<Workshop>(
-    `INSERT INTO workshops (name, address, city, lat, lon, phone, services, hours, listed)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING ${WORKSHOP_COLUMNS}`,
+    `INSERT INTO workshops (name, address, city, lat, lon, phone, services, hours, listed,
+       name_words, city_words, address_words)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9,
+       array_to_tsvector($10), array_to_tsvector($11), array_to_tsvector($12))
+     RETURNING ${WORKSHOP_COLUMNS}`,
     profileValues(profile),
   );
   await db.run('UPDATE users SET workshop_id = $2 WHERE id = $1', [
@@ -66,8 +77,23 @@ export function updateWorkshop(
   return db.one(
     `UPDATE workshops
      SET name = $2, address = $3, city = $4, lat = $5, lon = $6, phone = $7,
-         services = $8, hours = $9, listed = $10, version = version + 1
+         services = $8, hours = $9, listed = $10, name_words = array_to_tsvector($11),
+         city_words = array_to_tsvector($12), address_words = array_to_tsvector($13),
+         version = version + 1
      WHERE id = $1 RETURNING ${WORKSHOP_COLUMNS}`,
     [id, ...profileValues(profile)],
+  );
+}
+
+export function updateClosures(
+  db: Db,
+  id: string,
+  { opensOnHolidays, closedDates }: WorkshopClosures,
+): Promise<Workshop> {
+  return db.one(
+    `UPDATE workshops
+     SET opens_on_holidays = $2, closed_dates = $3, closures_version = closures_version + 1
+     WHERE id = $1 RETURNING ${WORKSHOP_COLUMNS}`,
+    [id, opensOnHolidays, JSON.stringify(closedDates)],
   );
 }

@@ -1,13 +1,23 @@
-import { workshopProfileSchema, workshopSchema } from '@guaya/domain';
+import {
+  appointmentSchema,
+  listPageOf,
+  pageQuerySchema,
+  workshopClosuresSchema,
+  workshopProfileSchema,
+  workshopSchema,
+} from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
+import { found } from '../http/refusal';
 import type { App } from '../http/types';
 import { checkVersion, write } from '../http/writes';
 import {
   getWorkshop,
   insertWorkshop,
   lockWorkshopOfAdmin,
+  updateClosures,
   updateWorkshop,
 } from './queries';
+import { listStranded } from './stranded';
 
 export function workshopsRoutes(app: App): void {
   app.get(
@@ -42,5 +52,41 @@ export function workshopsRoutes(app: App): void {
         checkVersion(current, body.version);
         return updateWorkshop(db, current.id, body);
       }),
+  );
+
+  app.put(
+    '/workshop/closures',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary:
+          'Set the closed dates, and whether the workshop opens on holidays',
+        body: workshopClosuresSchema,
+        response: { 200: workshopSchema },
+      },
+    },
+    request =>
+      write(request, async db => {
+        const { body, caller } = request;
+        const id = workshopIdOf(request);
+        const current = found(await lockWorkshopOfAdmin(db, caller.id));
+        checkVersion({ version: current.closuresVersion }, body.version);
+        return updateClosures(db, id, body);
+      }),
+  );
+
+  app.get(
+    '/workshop/stranded',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary:
+          'Confirmed appointments at times when the workshop is now shut',
+        querystring: pageQuerySchema,
+        response: { 200: listPageOf(appointmentSchema) },
+      },
+    },
+    request =>
+      listStranded(app.db, workshopIdOf(request), request.query, app.clock()),
   );
 }

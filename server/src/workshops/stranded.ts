@@ -1,0 +1,34 @@
+import {
+  instantSchema,
+  type Appointment,
+  type ListPage,
+  type PageQuery,
+} from '@guaya/domain';
+import { APPOINTMENTS_OF } from '../appointments/sides';
+import type { Db } from '../database/db';
+import { readCursor, toListPage } from '../http/paging';
+import { heldOutsideHours } from './calendar';
+
+/**
+ * Worked out on each read, so an appointment stays here until it is moved or
+ * cancelled, or the workshop opens at its time again.
+ */
+export async function listStranded(
+  db: Db,
+  workshopId: string,
+  { cursor, limit }: PageQuery,
+  now: Date,
+): Promise<ListPage<Appointment>> {
+  const after = readCursor(cursor, instantSchema) ?? now;
+  const starts = await heldOutsideHours(db, workshopId, now);
+  if (starts.length === 0) {
+    return { items: [], nextCursor: null };
+  }
+  const rows = await db.all<Appointment>(
+    `${APPOINTMENTS_OF.workshop}
+       AND a.status = 'confirmed' AND a.start = ANY($3) AND a.start > $4
+     ORDER BY a.start LIMIT $5`,
+    [workshopId, now, starts, after, limit + 1],
+  );
+  return toListPage(rows, limit, ({ start }) => start);
+}

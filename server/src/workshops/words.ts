@@ -1,0 +1,53 @@
+import { foldText } from '@guaya/domain';
+
+const SPELLINGS = {
+  carrera: ['cra', 'cr', 'kr', 'kra', 'crr', 'carr'],
+  calle: ['cl', 'cll', 'clle'],
+  avenida: ['av', 'avda'],
+  diagonal: ['dg', 'diag'],
+  transversal: ['tv', 'tr', 'transv'],
+  circular: ['cq', 'circ'],
+  autopista: ['autop'],
+  kilometro: ['km'],
+};
+const STREET_KINDS = Object.keys(SPELLINGS);
+
+const IN_FULL = new Map<string, string[]>([
+  ...Object.entries(SPELLINGS).flatMap(([kind, spellings]) =>
+    spellings.map((spelling): [string, string[]] => [spelling, [kind]]),
+  ),
+  ['ak', ['avenida', 'carrera']],
+  ['ac', ['avenida', 'calle']],
+]);
+
+// `No. 44`, `N° 44` and `Nro 44`, but not the N of `Calle 5N 23`, which is north.
+const NUMBER_SIGN = /\b(numero|num|nro|no|n)[\s.°º]*(?=\d)/g;
+const CAPITAL_DISTRICT = /(?<=bogota)[\s,]*d\.? ?c\b/;
+
+/** Runs of letters and runs of digits, without case or accents. */
+export function nameWords(text: string): string[] {
+  return foldText(text).match(/[a-z]+|\d+/g) ?? [];
+}
+
+/**
+ * An address in one spelling. A street's number is also joined to its kind,
+ * which tells `Carrera 70 # 44` from `Carrera 44 # 70`.
+ */
+export function addressWords(text: string): string[] {
+  const bare = foldText(text)
+    .replace(NUMBER_SIGN, '')
+    .replace(CAPITAL_DISTRICT, '');
+  const words = nameWords(bare).flatMap(word => IN_FULL.get(word) ?? word);
+  const streets = words.flatMap((word, index) => {
+    const kind = words[index - 1] ?? '';
+    return STREET_KINDS.includes(kind) && /\d/.test(word) ? word + kind : [];
+  });
+  return [...streets, ...words];
+}
+
+/** What is left of an address without its streets and numbers. */
+export function withoutStreets(words: string[]): string[] {
+  return words.filter(
+    word => !STREET_KINDS.includes(word) && !/\d|^.$/.test(word),
+  );
+}
