@@ -1,6 +1,34 @@
-import type { ListPage, Listing, WorkshopDay } from '@guaya/domain';
+import type {
+  DirectorySearch,
+  ListPage,
+  Listing,
+  Place,
+  WorkshopDay,
+} from '@guaya/domain';
 import { directoryCalls } from '@services/directory.service';
-import { useRead, type Read } from './reads';
+import { usePages, useRead, type PagedRead, type Read } from './reads';
+import { useIsOnline } from './runtime';
+
+export function useDirectory(
+  search: DirectorySearch,
+  { enabled }: { enabled: boolean },
+): PagedRead<Listing> {
+  return usePages(directoryCalls.search(search), {
+    enabled,
+    // Offline, the last answer would pass for the answer to the new search.
+    keepPrevious: useIsOnline(),
+    transient: Boolean(search.q || search.openNow),
+  });
+}
+
+export function usePlaces(text: string): Place[] {
+  const { data } = useRead(directoryCalls.geocode(text), {
+    enabled: text !== '',
+    keepPrevious: useIsOnline() && text !== '',
+    transient: true,
+  });
+  return data?.items ?? [];
+}
 
 export function useListing(workshopId: string): Read<Listing> {
   return useRead(directoryCalls.listing(workshopId));

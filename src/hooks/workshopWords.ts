@@ -1,6 +1,11 @@
-import type { Closure } from '@guaya/domain';
+import {
+  isCommonService,
+  type Closure,
+  type HoursRun,
+  type OpenStretch,
+} from '@guaya/domain';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from './words';
+import { useDateWords, useLanguage } from './words';
 
 /** Why a workshop is shut for the day, as a short line. */
 export function useClosureWords(): (closure: Closure) => string {
@@ -19,5 +24,36 @@ export function useClosureWords(): (closure: Closure) => string {
       case 'dayOff':
         return t('directory.closures.dayOff');
     }
+  };
+}
+
+export function useServiceWords(): (service: string) => string {
+  const { t } = useTranslation();
+  return service =>
+    isCommonService(service) ? t(`workshops.services.${service}`) : service;
+}
+
+interface HoursWords {
+  /** `Monday to Friday`. */
+  days(run: HoursRun): string;
+  /** A line for each stretch, or `Closed`. */
+  stretches(stretches: OpenStretch[]): string;
+}
+
+export function useHoursWords(): HoursWords {
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  return {
+    days(run) {
+      const first = t(`workshops.weekdays.${run.first}`);
+      const last = t(`workshops.weekdays.${run.last}`);
+      const days =
+        first === last ? first : t('workshops.hours.run', { first, last });
+      return days.charAt(0).toUpperCase() + days.slice(1);
+    },
+    stretches: stretches =>
+      stretches
+        .map(({ from, to }) => `${dates.time(from)} – ${dates.time(to)}`)
+        .join('\n') || t('workshops.hours.closed'),
   };
 }

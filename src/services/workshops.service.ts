@@ -1,6 +1,17 @@
-import type { Workshop } from '@guaya/domain';
-import { get, type Call } from './calls';
+import type {
+  Appointment,
+  ListPage,
+  Workshop,
+  WorkshopClosures,
+  WorkshopProfile,
+} from '@guaya/domain';
+import { get, put, type Call } from './calls';
 
 export const workshopCalls = {
   own: (): Call<Workshop> => get('/workshop'),
+  saveProfile: (profile: WorkshopProfile): Call<Workshop> =>
+    put('/workshop', profile),
+  saveClosures: (closures: WorkshopClosures): Call<Workshop> =>
+    put('/workshop/closures', closures),
+  stranded: (): Call<ListPage<Appointment>> => get('/workshop/stranded'),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bogotaInstant, daySchema, weekdayOf, type Day } from '../common';
-import type { OpenStretch } from './hours';
+import { clockTime, type OpenStretch } from './hours';
 import type { Workshop } from './schemas';
 
 export const SLOT_MINUTES = 30;
@@ -52,12 +52,6 @@ export function closureOn(
     return { kind: 'holiday', name: holiday };
   }
   return hours[weekdayOf(day)].length === 0 ? { kind: 'dayOff' } : null;
-}
-
-function clockTime(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
 }
 
 /**

@@ -1,4 +1,5 @@
 export const workshopsErrors = {
+  locationMissing: 'Mark where the workshop is, or choose the nearest city.',
   hoursTimeInvalid: 'Give a time such as 08:00.',
   hoursBackwards: 'Closing time must come after opening time.',
   hoursOverlap: 'These hours overlap.',

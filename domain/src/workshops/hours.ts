@@ -18,6 +18,13 @@ export function bogotaTime(instant: Date | string): string {
   return inBogota(instant).format('HH:mm');
 }
 
+/** Minutes since midnight, as `HH:mm`. */
+export function clockTime(minutes: number): string {
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}
+
 const clockTimeSchema = z.string().regex(CLOCK_TIME, 'hoursTimeInvalid');
 
 const stretchSchema = z

@@ -1,6 +1,7 @@
 export * from './calendar';
 export * from './errors';
 export * from './hours';
+export * from './hoursEdits';
 export * from './listings';
 export * from './opening';
 export * from './schemas';

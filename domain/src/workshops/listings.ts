@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   coordinatesSchema,
+  formatNumber,
   pageQuerySchema,
   searchTextSchema,
   type PageQuery,
@@ -57,3 +58,15 @@ export const placeSchema = z.object({
   lon: z.number(),
 });
 export type Place = z.output<typeof placeSchema>;
+
+export function formatPlace({ address, city }: Place): string {
+  return address ? `${address}, ${city}` : city;
+}
+
+/** `850 m`, `2,4 km`, `240 km`. */
+export function formatDistance(km: number): string {
+  const metres = Math.max(50, Math.round(km * 20) * 50);
+  return metres < 1000
+    ? `${metres}\u00a0m`
+    : `${formatNumber(Number(km.toFixed(km < 10 ? 1 : 0)))}\u00a0km`;
+}

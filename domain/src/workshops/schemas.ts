@@ -16,6 +16,7 @@ const MAX_CLOSED_DATES = 50;
 export const workshopServiceSchema = requiredText(60);
 
 export const workshopProfileSchema = coordinatesSchema.extend({
+  lat: z.number('locationMissing').pipe(coordinatesSchema.shape.lat),
   name: requiredText(120),
   address: requiredText(200),
   city: requiredText(80),

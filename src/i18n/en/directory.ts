@@ -1,4 +1,56 @@
 export const directory = {
+  title: 'Workshops',
+  nearYou: 'Near you',
+  near: 'Near {{place}}',
+  locating: 'Finding your location…',
+  byName: 'In alphabetical order',
+  search: 'Workshop, address or city',
+  searchHere: 'See workshops in this area',
+  openNow: 'Open now',
+  showMap: 'Show map',
+  showList: 'Show list',
+  showMore: 'Show more workshops',
+  empty: {
+    nothing: {
+      title: 'No workshops yet',
+      body: 'Tell the workshop you trust that it can be listed here.',
+    },
+    noMatch: {
+      title: 'No workshop matches',
+      body: 'Try another name, another area or fewer filters.',
+    },
+    onlyPlaces: {
+      title: 'No workshop has that name',
+      body: 'Choose an area above to see the ones near it.',
+    },
+  },
+  location: {
+    use: 'Use my location',
+    allow: 'Allow in settings',
+    off: 'We do not have your location. Search by city or address.',
+  },
+  opening: {
+    open: 'Open',
+    closed: 'Closed',
+    closes: 'Closes {{time}}',
+    opens: 'Opens {{time}}',
+  },
+  listing: {
+    title: 'Workshop',
+    book: 'Book appointment',
+    inquire: 'Send inquiry',
+    greeting: 'Hello, I saw {{name}} on Guaya and I have a question.',
+    away: '{{distance}} away',
+    nextSlot: 'Next free slot',
+    noSlots: 'It has no free slots for now. Send it an inquiry.',
+    services: 'Services',
+    hours: 'Opening hours',
+    holidays: 'Holidays',
+    usualHours: 'Usual hours',
+    where: 'Location and phone',
+    approximate:
+      'This workshop has not marked its exact spot. Go by the address.',
+  },
   closures: {
     holiday: 'Closed for a holiday: {{name}}',
     withNote: 'Closed: {{note}}',

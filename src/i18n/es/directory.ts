@@ -1,4 +1,56 @@
 export const directory = {
+  title: 'Talleres',
+  nearYou: 'Cerca de ti',
+  near: 'Cerca de {{place}}',
+  locating: 'Buscando tu ubicación…',
+  byName: 'En orden alfabético',
+  search: 'Taller, dirección o ciudad',
+  searchHere: 'Ver talleres en esta zona',
+  openNow: 'Abierto ahora',
+  showMap: 'Ver mapa',
+  showList: 'Ver lista',
+  showMore: 'Ver más talleres',
+  empty: {
+    nothing: {
+      title: 'Aún no hay talleres',
+      body: 'Cuéntale a tu taller de confianza que puede aparecer aquí.',
+    },
+    noMatch: {
+      title: 'Ningún taller coincide',
+      body: 'Prueba con otro nombre, otra zona o menos filtros.',
+    },
+    onlyPlaces: {
+      title: 'Ningún taller se llama así',
+      body: 'Elige una zona de arriba para ver los que quedan cerca.',
+    },
+  },
+  location: {
+    use: 'Usar mi ubicación',
+    allow: 'Permitir en ajustes',
+    off: 'No tenemos tu ubicación. Busca por ciudad o dirección.',
+  },
+  opening: {
+    open: 'Abierto',
+    closed: 'Cerrado',
+    closes: 'Cierra {{time}}',
+    opens: 'Abre {{time}}',
+  },
+  listing: {
+    title: 'Taller',
+    book: 'Agendar cita',
+    inquire: 'Enviar consulta',
+    greeting: 'Hola, vi a {{name}} en Guaya y tengo una pregunta.',
+    away: 'A {{distance}}',
+    nextSlot: 'Próxima hora libre',
+    noSlots: 'No tiene horas libres por ahora. Envíale una consulta.',
+    services: 'Servicios',
+    hours: 'Horario',
+    holidays: 'Festivos',
+    usualHours: 'Horario normal',
+    where: 'Ubicación y teléfono',
+    approximate:
+      'Este taller no ha marcado su punto exacto. Guíate por la dirección.',
+  },
   closures: {
     holiday: 'Cerrado por festivo: {{name}}',
     withNote: 'Cerrado: {{note}}',

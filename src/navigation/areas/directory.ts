@@ -2,7 +2,7 @@ import { WorkshopListingScreen } from '@screens/directory/WorkshopListingScreen'
 import type { ScreenEntry } from '../types';
 
 export type DirectoryRoutes = {
-  WorkshopListing: { workshopId: string };
+  WorkshopListing: { workshopId: string; distance?: string };
 };
 
 export const directoryScreens: ScreenEntry[] = [

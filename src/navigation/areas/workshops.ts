@@ -1,10 +1,12 @@
 import { ClosedDatesScreen } from '@screens/workshops/ClosedDatesScreen';
+import { StrandedAppointmentsScreen } from '@screens/workshops/StrandedAppointmentsScreen';
 import { WorkshopProfileScreen } from '@screens/workshops/WorkshopProfileScreen';
 import type { ScreenEntry } from '../types';
 
 export type WorkshopsRoutes = {
   WorkshopProfile: undefined;
   ClosedDates: undefined;
+  StrandedAppointments: undefined;
 };
 
 export const workshopsScreens: ScreenEntry[] = [
@@ -19,5 +21,10 @@ export const workshopsScreens: ScreenEntry[] = [
     component: ClosedDatesScreen,
     access: 'admin',
     isForm: true,
+  },
+  {
+    name: 'StrandedAppointments',
+    component: StrandedAppointmentsScreen,
+    access: 'admin',
   },
 ];

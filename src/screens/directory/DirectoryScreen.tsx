@@ -1,6 +1,116 @@
-import { Page } from '@components';
-import type { ReactNode } from 'react';
+import { Page, PagedList, type EmptyStateProps } from '@components';
+import { formatPlace, type Place } from '@guaya/domain';
+import { useDirectory, usePlaces } from '@hooks/directory';
+import {
+  isPlace,
+  useDirectoryOrigin,
+  type Origin,
+} from '@hooks/directoryOrigin';
+import { useDevice } from '@hooks/runtime';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { DirectoryBand, type Filters } from './DirectoryBand';
+import { DirectoryMap } from './DirectoryMap';
+import { ListingCard } from './ListingCard';
+import { OriginNotice, PlaceChoices } from './OriginChoices';
+
+function useOriginWords(origin: Origin | null | undefined): string {
+  const { t } = useTranslation();
+  if (isPlace(origin)) {
+    return t('directory.near', { place: formatPlace(origin) });
+  }
+  if (origin === undefined) {
+    return t('directory.locating');
+  }
+  return t(origin ? 'directory.nearYou' : 'directory.byName');
+}
+
+function useEmptyState(isNarrowed: boolean, places: Place[]): EmptyStateProps {
+  const { t } = useTranslation();
+  const whyNoMatch = places.length > 0 ? 'onlyPlaces' : 'noMatch';
+  const why = isNarrowed ? whyNoMatch : 'nothing';
+  return {
+    icon: Wrench,
+    title: t(`directory.empty.${why}.title`),
+    body: t(`directory.empty.${why}.body`),
+  };
+}
 
 export function DirectoryScreen(): ReactNode {
-  return <Page title="Directory">{null}</Page>;
+  const { t } = useTranslation();
+  const { PinMap } = useDevice();
+  const { origin, problem, followPhone, choosePlace } = useDirectoryOrigin();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const [prefersMap, setPrefersMap] = useState(false);
+
+  const places = usePlaces(text);
+  const read = useDirectory(
+    { lat: origin?.lat, lon: origin?.lon, q: text || undefined, ...filters },
+    { enabled: origin !== undefined || text !== '' },
+  );
+  const empty = useEmptyState(
+    Boolean(text || filters.service || filters.openNow),
+    places,
+  );
+
+  function search(typed: string): void {
+    setText(typed);
+    // The places that match are offered above the list.
+    setPrefersMap(prefersMap && typed === '');
+  }
+
+  function searchAround(place: Place): void {
+    Keyboard.dismiss();
+    choosePlace(place);
+    setText('');
+  }
+
+  const viewSwitch = {
+    icon: prefersMap ? List : MapIcon,
+    label: t(prefersMap ? 'directory.showList' : 'directory.showMap'),
+    onPress: () => setPrefersMap(!prefersMap),
+  };
+
+  return (
+    <Page
+      title={t('directory.title')}
+      subtitle={useOriginWords(origin)}
+      action={PinMap ? viewSwitch : undefined}
+    >
+      <DirectoryBand
+        text={text}
+        onSearch={search}
+        filters={filters}
+        onFilter={setFilters}
+      />
+      {prefersMap ? (
+        <DirectoryMap read={read} empty={empty} />
+      ) : (
+        <PagedList
+          key={JSON.stringify([text, filters, isPlace(origin) && origin])}
+          read={read}
+          header={
+            text
+              ? places.length > 0 && (
+                  <PlaceChoices places={places} onChoose={searchAround} />
+                )
+              : (origin === null || isPlace(origin)) && (
+                  <OriginNotice
+                    place={origin}
+                    problem={problem}
+                    onLocate={followPhone}
+                  />
+                )
+          }
+          renderItem={listing => <ListingCard listing={listing} />}
+          empty={empty}
+        />
+      )}
+    </Page>
+  );
 }

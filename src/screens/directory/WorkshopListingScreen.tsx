@@ -1,6 +1,187 @@
-import { Page } from '@components';
+import {
+  ActionButton,
+  AppText,
+  Banner,
+  Column,
+  ContactButtons,
+  FactLine,
+  Hero,
+  ItemRow,
+  Loaded,
+  Page,
+  Panel,
+  Row,
+  ScrollBody,
+  SectionHeading,
+} from '@components';
+import {
+  bogotaInstant,
+  formatPhone,
+  formatPlace,
+  townCentredAt,
+  type Listing,
+  type WorkshopDay,
+} from '@guaya/domain';
+import { useBookableDays, useListing } from '@hooks/directory';
+import { useDateWords } from '@hooks/words';
+import { useServiceWords } from '@hooks/workshopWords';
+import type { RouteProps } from '@navigation/types';
+import { WorkshopLogo } from '@screens/media/WorkshopLogo';
+import { SpotMap } from '@screens/workshops/SpotMap';
+import { colors, sizes } from '@theme';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { OpeningLine } from './OpeningLine';
+import { WeekHours } from './WeekHours';
 
-export function WorkshopListingScreen(): ReactNode {
-  return <Page title="WorkshopListing">{null}</Page>;
+function ListingHero({ listing }: { listing: Listing }): ReactNode {
+  return (
+    <Hero>
+      <Row gap="cards">
+        <WorkshopLogo onBrand name={listing.name} logoKey={listing.logoKey} />
+        <Column fill>
+          <AppText variant="figure" color="onBrand">
+            {listing.name}
+          </AppText>
+          <AppText variant="caption" color="onBrandMuted">
+            {formatPlace(listing)}
+          </AppText>
+        </Column>
+      </Row>
+      <OpeningLine listing={listing} color="onBrandMuted" />
+    </Hero>
+  );
 }
+
+function NextSlot({
+  days,
+  onBook,
+}: {
+  days: WorkshopDay[];
+  onBook(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  const next = days.find(({ freeTimes }) => freeTimes.length > 0);
+  if (!next) {
+    return <Banner message={t('directory.listing.noSlots')} />;
+  }
+  return (
+    <Panel>
+      <ItemRow
+        icon={CalendarCheck}
+        tone="success"
+        title={t('directory.listing.nextSlot')}
+        caption={dates.dayAndTime(bogotaInstant(next.day, next.freeTimes[0]))}
+        onPress={onBook}
+      />
+    </Panel>
+  );
+}
+
+function Services({ services }: { services: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const serviceWords = useServiceWords();
+  return (
+    <>
+      <SectionHeading title={t('directory.listing.services')} />
+      <Panel>
+        <Row wrap gap="cards">
+          {services.map(service => (
+            <Row key={service} gap="tiny" style={styles.service}>
+              <Check size={sizes.icon} color={colors.success} />
+              <AppText variant="strong">{serviceWords(service)}</AppText>
+            </Row>
+          ))}
+        </Row>
+      </Panel>
+    </>
+  );
+}
+
+function Whereabouts({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      {townCentredAt(listing) ? (
+        <Banner message={t('directory.listing.approximate')} />
+      ) : (
+        <SpotMap title={listing.name} spot={listing} />
+      )}
+      <FactLine label={t('workshops.address')} value={formatPlace(listing)} />
+      <FactLine
+        label={t('workshops.phone')}
+        value={formatPhone(listing.phone)}
+      />
+    </Panel>
+  );
+}
+
+export function WorkshopListingScreen({
+  route,
+  navigation,
+}: RouteProps<'WorkshopListing'>): ReactNode {
+  const { t } = useTranslation();
+  const { workshopId, distance } = route.params;
+  const read = useListing(workshopId);
+  const days = useBookableDays(workshopId);
+  const book = (): void =>
+    navigation.navigate('BookAppointment', { workshopId });
+
+  return (
+    <Page
+      title={t('directory.listing.title')}
+      subtitle={distance && t('directory.listing.away', { distance })}
+      footer={
+        read.data && (
+          <Row>
+            <ActionButton
+              fill
+              look="outline"
+              label={t('directory.listing.inquire')}
+              onPress={() => navigation.navigate('NewInquiry', { workshopId })}
+            />
+            <ActionButton
+              fill
+              label={t('directory.listing.book')}
+              onPress={book}
+            />
+          </Row>
+        )
+      }
+    >
+      <ScrollBody
+        onRefresh={() => Promise.all([read.refetch(), days.refetch()])}
+      >
+        <Loaded read={read}>
+          {listing => (
+            <>
+              <ListingHero listing={listing} />
+              <ContactButtons
+                phone={listing.phone}
+                message={t('directory.listing.greeting', {
+                  name: listing.name,
+                })}
+              />
+              {days.data && <NextSlot days={days.data.items} onBook={book} />}
+              {listing.services.length > 0 && (
+                <Services services={listing.services} />
+              )}
+              <SectionHeading title={t('directory.listing.hours')} />
+              <WeekHours timetable={listing} />
+              <SectionHeading title={t('directory.listing.where')} />
+              <Whereabouts listing={listing} />
+            </>
+          )}
+        </Loaded>
+      </ScrollBody>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  service: { flexShrink: 1 },
+});

@@ -1,6 +1,45 @@
-import { Page } from '@components';
+import { FormPage, SectionHeading } from '@components';
+import {
+  USUAL_HOURS,
+  formatPhone,
+  workshopProfileSchema,
+  type CommonService,
+} from '@guaya/domain';
+import { useUser } from '@hooks/account';
+import { useSetUpWorkshop } from '@hooks/workshops';
+import { AccountExits } from '@screens/profile/AccountExits';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WorkshopFields } from './WorkshopFields';
+
+const USUAL_SERVICES: CommonService[] = ['oilChange', 'maintenance', 'brakes'];
 
 export function WorkshopSetUpScreen(): ReactNode {
-  return <Page title="WorkshopSetUp">{null}</Page>;
+  const { t } = useTranslation();
+  const { phone } = useUser();
+  const setUp = useSetUpWorkshop();
+  return (
+    <FormPage
+      title={t('workshops.setUp.title')}
+      subtitle={t('workshops.setUp.subtitle')}
+      schema={workshopProfileSchema}
+      initialValues={{
+        name: '',
+        phone: formatPhone(phone),
+        address: '',
+        city: '',
+        lat: null,
+        lon: null,
+        hours: USUAL_HOURS,
+        services: USUAL_SERVICES,
+        listed: true,
+      }}
+      submit={{ label: t('workshops.setUp.finish'), needsConnection: true }}
+      onSubmit={setUp}
+    >
+      <WorkshopFields />
+      <SectionHeading title={t('workshops.setUp.account')} />
+      <AccountExits />
+    </FormPage>
+  );
 }

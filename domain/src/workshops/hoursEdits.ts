@@ -1,0 +1,70 @@
+import { SLOT_MINUTES } from './calendar';
+import {
+  clockTime,
+  dayHoursSchema,
+  type OpenStretch,
+  type WeeklyHours,
+} from './hours';
+
+const LUNCH = { from: '12:00', to: '13:00' };
+
+export const USUAL_HALF_DAY: OpenStretch[] = [{ from: '08:00', to: '14:00' }];
+
+const USUAL_DAY = [
+  { from: '08:00', to: LUNCH.from },
+  { from: LUNCH.to, to: '18:00' },
+];
+
+/** What a new workshop starts from. */
+export const USUAL_HOURS: WeeklyHours = {
+  mon: USUAL_DAY,
+  tue: USUAL_DAY,
+  wed: USUAL_DAY,
+  thu: USUAL_DAY,
+  fri: USUAL_DAY,
+  sat: USUAL_HALF_DAY,
+  sun: [],
+};
+
+/** One end of one of a day's stretches. */
+export interface StretchEnd {
+  index: number;
+  end: keyof OpenStretch;
+}
+
+function ifValid(stretches: OpenStretch[]): OpenStretch[] | null {
+  return dayHoursSchema.safeParse(stretches).success ? stretches : null;
+}
+
+/** The day with one time a slot earlier or later, or null if it has no room to move. */
+export function withTimeStepped(
+  stretches: OpenStretch[],
+  { index, end }: StretchEnd,
+  direction: -1 | 1,
+): OpenStretch[] | null {
+  function step(time: string): string {
+    const [hours = 0, minutes = 0] = time.split(':').map(Number);
+    return clockTime(hours * 60 + minutes + direction * SLOT_MINUTES);
+  }
+  return ifValid(
+    stretches.map((stretch, place) =>
+      place === index ? { ...stretch, [end]: step(stretch[end]) } : stretch,
+    ),
+  );
+}
+
+/** The day without its breaks, or with one at noon. Null if it does not span noon. */
+export function withLunchToggled(
+  stretches: OpenStretch[],
+): OpenStretch[] | null {
+  const from = stretches[0]?.from ?? '';
+  const to = stretches[stretches.length - 1]?.to ?? '';
+  return ifValid(
+    stretches.length > 1
+      ? [{ from, to }]
+      : [
+          { from, to: LUNCH.from },
+          { from: LUNCH.to, to },
+        ],
+  );
+}

@@ -1,0 +1,96 @@
+import { AppText, Column, ItemRow, Panel, Row } from '@components';
+import {
+  bogotaDay,
+  formatDistance,
+  formatPhone,
+  formatPlace,
+  townCentredAt,
+  weekdayOf,
+  type Listing,
+} from '@guaya/domain';
+import { useHoursWords, useServiceWords } from '@hooks/workshopWords';
+import { useNavigation } from '@react-navigation/native';
+import { WorkshopLogo } from '@screens/media/WorkshopLogo';
+import { colors } from '@theme';
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import Phone from 'lucide-react-native/icons/phone';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { OpeningLine } from './OpeningLine';
+
+const SMALL_ICON = 16;
+
+function Detail({
+  icon: Glyph,
+  text,
+}: {
+  icon: LucideIcon;
+  text: string;
+}): ReactNode {
+  return (
+    <Row>
+      <Glyph size={SMALL_ICON} color={colors.secondaryText} />
+      <Column fill>
+        <AppText variant="caption" numberOfLines={2}>
+          {text}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+function Details({ listing }: { listing: Listing }): ReactNode {
+  const serviceWords = useServiceWords();
+  const hoursWords = useHoursWords();
+  const { services, hours, phone, today } = listing;
+  const stretches = hours[weekdayOf(bogotaDay(new Date()))];
+  return (
+    <Column gap="tiny">
+      {!today.closure && (
+        <Detail icon={Clock} text={hoursWords.stretches(stretches)} />
+      )}
+      {services.length > 0 && (
+        <Detail icon={Wrench} text={services.map(serviceWords).join(' · ')} />
+      )}
+      <Detail icon={Phone} text={formatPhone(phone)} />
+    </Column>
+  );
+}
+
+interface ListingCardProps {
+  listing: Listing;
+  /** Leaves out hours, services and phone, to stand over the map. */
+  brief?: boolean;
+}
+
+export function ListingCard({ listing, brief }: ListingCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { id, name, logoKey, distanceKm } = listing;
+  const distance =
+    distanceKm === null
+      ? undefined
+      : (townCentredAt(listing) ? '~' : '') + formatDistance(distanceKm);
+  return (
+    <Panel
+      onPress={() =>
+        navigation.navigate('WorkshopListing', { workshopId: id, distance })
+      }
+    >
+      <ItemRow
+        leading={<WorkshopLogo name={name} logoKey={logoKey} />}
+        title={name}
+        caption={formatPlace(listing)}
+        trailing={
+          distance && (
+            <Column>
+              <AppText variant="strong">{distance}</AppText>
+            </Column>
+          )
+        }
+      />
+      <OpeningLine listing={listing} />
+      {!brief && <Details listing={listing} />}
+    </Panel>
+  );
+}

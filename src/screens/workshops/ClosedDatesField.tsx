@@ -1,0 +1,89 @@
+import {
+  ActionButton,
+  AppText,
+  ErrorLine,
+  FormDay,
+  FormText,
+  Panel,
+  useFormField,
+} from '@components';
+import type { ClosedDates, Day } from '@guaya/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface ClosureFieldsProps {
+  name: string;
+  today: Day;
+  onRemove(): void;
+}
+
+function ClosureFields({
+  name,
+  today,
+  onRemove,
+}: ClosureFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const from = useFormField<Day>(`${name}.from`).value;
+  const { value: to, setValue: setTo } = useFormField<Day>(`${name}.to`);
+
+  // The last day keeps up with the first, so closing for one day takes one pick.
+  useEffect(() => {
+    if (to < from) {
+      setTo(from);
+    }
+  }, [from, to, setTo]);
+
+  return (
+    <Panel>
+      <FormDay
+        name={`${name}.from`}
+        label={t('workshops.closed.from')}
+        min={today}
+      />
+      <FormDay
+        name={`${name}.to`}
+        label={t('workshops.closed.to')}
+        min={from || today}
+      />
+      <FormText
+        optional
+        name={`${name}.note`}
+        label={t('workshops.closed.note')}
+        hint={t('workshops.closed.noteHint')}
+      />
+      <ActionButton
+        look="dangerOutline"
+        label={t('workshops.closed.remove')}
+        onPress={onRemove}
+      />
+    </Panel>
+  );
+}
+
+export function ClosedDatesField({ today }: { today: Day }): ReactNode {
+  const { t } = useTranslation();
+  const { value, setValue, error } = useFormField<ClosedDates[]>('closedDates');
+  return (
+    <>
+      {value.length === 0 && (
+        <AppText color="secondaryText">{t('workshops.closed.none')}</AppText>
+      )}
+      {value.map((dates, index) => (
+        <ClosureFields
+          key={index}
+          name={`closedDates.${index}`}
+          today={today}
+          onRemove={() => setValue(value.filter(other => other !== dates))}
+        />
+      ))}
+      <ErrorLine error={error} />
+      <ActionButton
+        look="outline"
+        icon={Plus}
+        label={t('workshops.closed.add')}
+        onPress={() => setValue([...value, { from: '', to: '', note: '' }])}
+      />
+    </>
+  );
+}

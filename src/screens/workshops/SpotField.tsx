@@ -1,0 +1,113 @@
+import {
+  ActionButton,
+  Banner,
+  Column,
+  Labelled,
+  useFormField,
+} from '@components';
+import { townCentredAt, townNamed, type Coordinates } from '@guaya/domain';
+import { useLocating } from '@hooks/locating';
+import { useDevice } from '@hooks/runtime';
+import { useFormikContext } from 'formik';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MapSheet, TownSheet } from './SpotSheets';
+
+interface SpotValues {
+  city: string;
+  lat: number | null;
+  lon: number | null;
+}
+
+/** The form's position. Until an exact one is marked, it follows the city. */
+function useSpot(): [Coordinates | null, (spot: Coordinates) => void] {
+  const { values, setValues } = useFormikContext<SpotValues>();
+  const { city, lat, lon } = values;
+  const spot = lat === null || lon === null ? null : { lat, lon };
+  const town = townNamed(city);
+  const lastTown = useRef(town);
+
+  function setSpot(next: Coordinates | undefined): void {
+    setValues(current => ({
+      ...current,
+      lat: next?.lat ?? null,
+      lon: next?.lon ?? null,
+    }));
+  }
+
+  useEffect(() => {
+    if (town !== lastTown.current && (!spot || townCentredAt(spot))) {
+      setSpot(town);
+    }
+    lastTown.current = town;
+  });
+
+  return [spot, setSpot];
+}
+
+function SpotStatus({ spot }: { spot: Coordinates }): ReactNode {
+  const { t } = useTranslation();
+  const town = townCentredAt(spot);
+  return town ? (
+    <Banner message={t('workshops.spot.approximate', { town: town.name })} />
+  ) : (
+    <Banner tone="success" message={t('workshops.spot.exact')} />
+  );
+}
+
+/** Where the workshop is: by GPS, on the map, or failing both by its town. */
+export function SpotField(): ReactNode {
+  const { t } = useTranslation();
+  const { PinMap } = useDevice();
+  const { problem, locate } = useLocating();
+  const { error } = useFormField('lat');
+  const [spot, setSpot] = useSpot();
+  const [sheet, setSheet] = useState<'map' | 'town' | null>(null);
+  const choosing = { onChoose: setSpot, onClose: () => setSheet(null) };
+
+  async function markHere(): Promise<void> {
+    const position = await locate();
+    if (position) {
+      setSpot(position);
+    }
+  }
+
+  return (
+    <Labelled label={t('workshops.spot.label')} error={error}>
+      <Column gap="small">
+        {spot && <SpotStatus spot={spot} />}
+        <ActionButton
+          look="brand"
+          icon={LocateFixed}
+          label={t('workshops.spot.here')}
+          onPress={markHere}
+        />
+        {problem && (
+          <Banner
+            tone="attention"
+            message={t(`workshops.spot.problems.${problem}`)}
+          />
+        )}
+        {PinMap && (
+          <ActionButton
+            look="outline"
+            icon={MapPin}
+            label={t('workshops.spot.onMap')}
+            onPress={() => setSheet('map')}
+          />
+        )}
+        {(!spot || townCentredAt(spot)) && (problem || error) && (
+          <ActionButton
+            look="outline"
+            label={t('workshops.spot.nearestTown')}
+            onPress={() => setSheet('town')}
+          />
+        )}
+      </Column>
+      {sheet === 'map' && <MapSheet spot={spot} {...choosing} />}
+      {sheet === 'town' && <TownSheet {...choosing} />}
+    </Labelled>
+  );
+}

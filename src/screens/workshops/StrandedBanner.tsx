@@ -1,0 +1,27 @@
+import { ActionButton, Banner } from '@components';
+import { useStrandedAppointments } from '@hooks/workshops';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Draws nothing unless a change of hours has stranded a confirmed appointment. */
+export function StrandedBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useStrandedAppointments().data?.length;
+  if (!count) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="attention"
+      message={t('workshops.stranded.banner', { count })}
+    >
+      <ActionButton
+        look="outline"
+        label={t('workshops.stranded.review')}
+        onPress={() => navigation.navigate('StrandedAppointments')}
+      />
+    </Banner>
+  );
+}
