@@ -11,6 +11,7 @@ const SPELLINGS = {
   kilometro: ['km'],
 };
 const STREET_KINDS = Object.keys(SPELLINGS);
+const STREET_WORDS = [...STREET_KINDS, 'bis', 'sur', 'norte', 'este', 'oeste'];
 
 const IN_FULL = new Map<string, string[]>([
   ...Object.entries(SPELLINGS).flatMap(([kind, spellings]) =>
@@ -48,6 +49,6 @@ export function addressWords(text: string): string[] {
 /** What is left of an address without its streets and numbers. */
 export function withoutStreets(words: string[]): string[] {
   return words.filter(
-    word => !STREET_KINDS.includes(word) && !/\d|^.$/.test(word),
+    word => !STREET_WORDS.includes(word) && !/\d|^.$/.test(word),
   );
 }

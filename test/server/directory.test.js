@@ -1,0 +1,211 @@
+import { openingAt } from '@guaya/domain';
+import { WORKSHOP, newAdmin, newOwner } from '../support/builders';
+import { setUpServer } from '../support/testServer';
+
+const server = setUpServer();
+
+const HERE = { lat: 6.25, lon: -75.58 };
+
+let owner;
+
+beforeAll(async () => {
+  owner = await newOwner(server);
+});
+
+beforeEach(() => server.db.run('UPDATE workshops SET listed = false'));
+
+const search = query => owner.get(`/workshops?${new URLSearchParams(query)}`);
+
+async function namesFound(query) {
+  return (await search(query)).items.map(({ name }) => name);
+}
+
+async function everyPage(query) {
+  const { items, nextCursor } = await search(query);
+  return nextCursor
+    ? [...items, ...(await everyPage({ ...query, cursor: nextCursor }))]
+    : items;
+}
+
+/** Workshops within 10 km of here, many of them sharing a name or a spot. */
+function addCrowd(size) {
+  return server.db.run(
+    `INSERT INTO workshops (name, address, city, lat, lon, phone, hours, listed)
+     SELECT 'Taller ' || n % 5, 'Calle 1', 'Medellín', 6.2 + n % 7 * 0.017, -75.63 + n % 3 * 0.043,
+       '+576045550100', $2, true
+     FROM generate_series(1, $1::int) n`,
+    [size, WORKSHOP.hours],
+  );
+}
+
+describe('order', () => {
+  test('the nearest workshop comes first', async () => {
+    await newAdmin(server, { name: 'Bogotá', lat: 4.65, lon: -74.06 });
+    await newAdmin(server, { name: 'Laureles', lat: 6.245, lon: -75.59 });
+    await newAdmin(server, { name: 'Bello', lat: 6.33, lon: -75.56 });
+
+    expect(await namesFound(HERE)).toEqual(['Laureles', 'Bello', 'Bogotá']);
+  });
+
+  test('a hundredth of a degree north is 1.11 km away', async () => {
+    await newAdmin(server, { ...HERE, lat: 6.26 });
+
+    const { items } = await search(HERE);
+
+    expect(items[0].distanceKm).toBeCloseTo(1.11);
+  });
+
+  test('without a position, workshops come by name', async () => {
+    await newAdmin(server, { name: 'Zona Biker' });
+    await newAdmin(server, { name: 'Alfa Motos' });
+
+    expect(await namesFound({})).toEqual(['Alfa Motos', 'Zona Biker']);
+  });
+
+  test.each([
+    ['by distance', HERE],
+    ['by name', {}],
+    ['through a filter', { ...HERE, openNow: true }],
+  ])('paging %s gives each workshop once, ties included', async (_, query) => {
+    await addCrowd(90);
+
+    const ids = (await everyPage({ ...query, limit: 7 })).map(({ id }) => id);
+
+    expect(ids).toHaveLength(90);
+    expect(new Set(ids).size).toBe(90);
+  });
+
+  test('distances never fall from one page to the next', async () => {
+    await addCrowd(90);
+
+    const listings = await everyPage({ ...HERE, limit: 7 });
+
+    const distances = listings.map(({ distanceKm }) => distanceKm);
+    expect(distances).toEqual(distances.toSorted((a, b) => a - b));
+  });
+
+  test('a latitude without its longitude is refused', async () => {
+    expect((await owner.try('GET', '/workshops?lat=6.25')).status).toBe(400);
+  });
+
+  test.each([
+    { lat: -90, lon: 180 },
+    { lat: 5e-324, lon: -5e-324 },
+  ])('a workshop at %j is saved and found', async position => {
+    await newAdmin(server, position);
+
+    expect(await namesFound(position)).toEqual([WORKSHOP.name]);
+  });
+});
+
+describe('by name', () => {
+  const NAME = 'Motoservicio El Ñato 80';
+
+  beforeEach(async () => {
+    await newAdmin(server, { name: NAME });
+    await addCrowd(3);
+  });
+
+  test.each(['ÑATO', 'nato', 'motos', 'ñat motoserv', '80', 'ñato80'])(
+    '%s finds it',
+    async q => {
+      expect(await namesFound({ ...HERE, q })).toEqual([NAME]);
+    },
+  );
+
+  test.each(['ñato zapata', '%', "'", '\\', 'x:* | !y', '🏍️'])(
+    '%s finds nothing',
+    async q => {
+      expect(await namesFound({ ...HERE, q })).toEqual([]);
+    },
+  );
+});
+
+test('a match is found behind hundreds of nearer workshops', async () => {
+  await addCrowd(600);
+  await newAdmin(server, { name: 'Motos Amazonas', lat: -4.2, lon: -69.9 });
+
+  expect(await namesFound({ ...HERE, q: 'amazonas' })).toEqual([
+    'Motos Amazonas',
+  ]);
+});
+
+test('a renamed workshop is found by its new name', async () => {
+  const admin = await newAdmin(server);
+
+  await admin.put('/workshop', { ...WORKSHOP, name: 'Dos Ruedas' });
+
+  expect(await namesFound({ q: 'ruedas' })).toEqual(['Dos Ruedas']);
+});
+
+test('the service filter keeps the workshops that offer it', async () => {
+  await newAdmin(server, { name: 'Frenos', services: ['oilChange', 'brakes'] });
+  await newAdmin(server, { name: 'Llantas', services: ['tyres'] });
+
+  expect(await namesFound({ ...HERE, service: 'brakes' })).toEqual(['Frenos']);
+});
+
+test.each([
+  ['as it opens', '2027-02-03T08:15', true],
+  ['a minute before it opens', '2027-02-03T08:14', false],
+  ['a minute before it closes', '2027-02-03T20:44', true],
+  ['as it closes', '2027-02-03T20:45', false],
+  ['at lunch', '2027-02-02T13:00', false],
+  ['on its day off', '2027-02-07T10:00', false],
+  ['on a closed date', '2027-02-05T10:00', false],
+  ['on a holiday', '2027-01-11T10:00', false],
+])(
+  'the filter and the listing agree on "open now" %s',
+  async (_, clock, isOpen) => {
+    const admin = await newAdmin(server, {
+      hours: { ...WORKSHOP.hours, wed: [{ from: '08:15', to: '20:45' }] },
+    });
+    await admin.put('/workshop/closures', {
+      opensOnHolidays: false,
+      closedDates: [{ from: '2027-02-05', to: '2027-02-05' }],
+    });
+    server.now = new Date(`${clock}-05:00`);
+
+    const listing = await owner.get(`/workshops/${admin.workshop.id}`);
+
+    expect(openingAt(listing, server.now).state === 'open').toBe(isOpen);
+    expect(await namesFound({ ...HERE, openNow: true })).toHaveLength(
+      isOpen ? 1 : 0,
+    );
+  },
+);
+
+test("a listing does not give away the workshop's signature", async () => {
+  const { workshop } = await newAdmin(server);
+
+  expect(await owner.get(`/workshops/${workshop.id}`)).not.toHaveProperty(
+    'signatureKey',
+  );
+});
+
+describe('an unlisted workshop', () => {
+  let workshop;
+
+  beforeEach(async () => {
+    ({ workshop } = await newAdmin(server, { listed: false }));
+  });
+
+  test.each([
+    '/workshops',
+    '/workshops?lat=6.25&lon=-75.58',
+    '/workshops?q=motos',
+    '/geocode?q=medellin',
+    '/geocode?q=cra 70',
+  ])('is not in %s', async path => {
+    expect((await owner.get(path)).items).toEqual([]);
+  });
+
+  test.each(['', '/days', '/slots?date=2027-02-03'])(
+    'answers 404 at /workshops/:id%s',
+    async rest => {
+      expect(
+        (await owner.try('GET', `/workshops/${workshop.id}${rest}`)).status,
+      ).toBe(404);
+    },
+  );
+});

@@ -1,0 +1,91 @@
+import { newAdmin, newOwner } from '../support/builders';
+import { setUpServer } from '../support/testServer';
+
+const server = setUpServer();
+
+const LA_70 = {
+  address: 'Carrera 70 # 44-21',
+  city: 'Medellín',
+  lat: 6.25,
+  lon: -75.59,
+};
+const LA_44 = {
+  address: 'Cra. 44 No. 70-21',
+  city: 'medellin',
+  lat: 6.27,
+  lon: -75.55,
+};
+const LAURELES = {
+  address: 'Transversal 39B N° 5-10, Laureles',
+  city: 'Medellín',
+  lat: 6.24,
+  lon: -75.6,
+};
+const LA_80 = {
+  address: 'AC 80 # 69A-35',
+  city: 'Bogotá D.C.',
+  lat: 4.69,
+  lon: -74.08,
+};
+const SALIDA = {
+  address: 'Autopista Medellín km 2',
+  city: 'Cota',
+  lat: 4.74,
+  lon: -74.14,
+};
+
+let owner;
+
+beforeAll(async () => {
+  owner = await newOwner(server);
+  for (const place of [LA_70, LA_44, LAURELES, LA_80, SALIDA]) {
+    await newAdmin(server, place);
+  }
+});
+
+async function geocode(q) {
+  return (await owner.get(`/geocode?${new URLSearchParams({ q })}`)).items;
+}
+
+test.each([
+  ['cra 70 medellin', LA_70],
+  ['Carrera 70, Medellín', LA_70],
+  ['KR70', LA_70],
+  ['medellin cr 70', LA_70],
+  ['kra 70 nro 44 21', LA_70],
+  ['cra 70 mede', LA_70],
+  ['carrera 44 # 70-21', LA_44],
+  ['tv 39 b # 5-10', LAURELES],
+  ['laureles', LAURELES],
+  ['Av. Calle 80, Bogotá', LA_80],
+  ['cll 80 bogota dc', LA_80],
+  ['autopista medellin', SALIDA],
+])('%s finds its address and no other', async (q, place) => {
+  expect(await geocode(q)).toEqual([place]);
+});
+
+test.each(['MEDELLÍN', 'mede'])(
+  '%s is one place, amid the workshops of that city',
+  async q => {
+    expect(await geocode(q)).toEqual([
+      { address: null, city: 'Medellín', lat: 6.25, lon: -75.59 },
+    ]);
+  },
+);
+
+test('an address with no workshop on it falls back to its city', async () => {
+  expect(await geocode('Calle 10 Sur # 43A-12, Medellín')).toMatchObject([
+    { address: null, city: 'Medellín' },
+  ]);
+});
+
+test('Carrera 7 is not Carrera 70', async () => {
+  expect(await geocode('cra 7')).toEqual([]);
+});
+
+test.each(['', 'Leticia', '%', "'", '\\', '& | ! :*', '🏍️'])(
+  '"%s" finds nothing, without an error',
+  async q => {
+    expect(await geocode(q)).toEqual([]);
+  },
+);
