@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 export const DOCUMENT_TYPES = [
   'CC',
+  'NIT',
   'CE',
   'PPT',
   'TI',
   'passport',
-  'NIT',
 ] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 

@@ -32,8 +32,8 @@ export const customers = {
   register: {
     title: 'New customer',
     submit: 'Register',
-    hasApp: 'Do they use Guaya?',
-    hasAppCaption: 'Fill it all in with their code',
+    subtitle: 'Their details and their motorcycle',
+    hasCode: 'Has a Guaya code',
     consent: 'The customer consents to the use of their data.',
     consentScript:
       'Tell them: “The workshop keeps your details to service your motorcycle and contact you. You may ask to see, correct or erase them.”',
@@ -101,7 +101,7 @@ export const customers = {
     pick: 'Which record is the duplicate?',
     title: 'Merge records',
     consequence:
-      'The motorcycles, orders and appointments of both records end up in one. This cannot be undone.',
+      '{{duplicate}} is merged into {{kept}}, with their motorcycles, orders and appointments. This cannot be undone.',
     kept: 'What is kept',
     dropped: 'What is dropped',
     swap: 'Keep these instead',

@@ -32,8 +32,8 @@ export const customers = {
   register: {
     title: 'Nuevo cliente',
     submit: 'Registrar',
-    hasApp: '¿Usa Guaya?',
-    hasAppCaption: 'Llena todo con su código',
+    subtitle: 'Sus datos y los de su moto',
+    hasCode: 'Tiene código de Guaya',
     consent: 'El cliente autoriza el tratamiento de sus datos.',
     consentScript:
       'Dile: «El taller guarda tus datos para atender tu moto y contactarte. Puedes pedir verlos, corregirlos o borrarlos».',
@@ -104,7 +104,7 @@ export const customers = {
     pick: '¿Cuál es la ficha repetida?',
     title: 'Unir fichas',
     consequence:
-      'Las motos, órdenes y citas de las dos fichas quedan en una sola. No se puede deshacer.',
+      'La ficha de {{duplicate}} se une a la de {{kept}}, con sus motos, órdenes y citas. No se puede deshacer.',
     kept: 'Así quedará',
     dropped: 'Se descarta',
     swap: 'Conservar estos datos',

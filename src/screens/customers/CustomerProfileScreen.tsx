@@ -11,6 +11,7 @@ import { useUser } from '@hooks/account';
 import { useCustomer, useIsUnsent } from '@hooks/customers';
 import { useRuntime } from '@hooks/runtime';
 import type { RouteProps } from '@navigation/types';
+import { CustomerAppointments } from '@screens/appointments/CustomerAppointments';
 import { CustomerOrders } from '@screens/orders/CustomerOrders';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -21,17 +22,28 @@ import { FleetSection } from './parts/FleetSection';
 import { NextJobButtons } from './parts/NextJobButtons';
 import { ProfileHero } from './parts/ProfileHero';
 
-/** What a customer has only once the server knows them. */
-function History({ customer }: { customer: Customer }): ReactNode {
+function Sections({
+  customer,
+  pickedId,
+}: {
+  customer: Customer;
+  pickedId?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
-  if (useIsUnsent(customer.id)) {
-    return <Banner tone="attention" message={t('customers.profile.unsent')} />;
-  }
+  const isSent = !useIsUnsent(customer.id);
   return (
     <>
-      <CustomerOrders customerId={customer.id} />
-      {role === 'admin' && <AdminSection customer={customer} />}
+      <ProfileHero customer={customer} />
+      {!isSent && (
+        <Banner tone="attention" message={t('customers.profile.unsent')} />
+      )}
+      <ContactButtons phone={customer.phone} />
+      <FleetSection customer={customer} pickedId={pickedId} />
+      {isSent && <CustomerAppointments customerId={customer.id} />}
+      {isSent && <CustomerOrders customerId={customer.id} />}
+      <DetailsSection customer={customer} />
+      {isSent && role === 'admin' && <AdminSection customer={customer} />}
     </>
   );
 }
@@ -63,11 +75,7 @@ export function CustomerProfileScreen({
         >
           <ScrollBody key={customerId} onRefresh={() => runtime.refreshReads()}>
             <StaleNotice read={read} />
-            <ProfileHero customer={customer} />
-            <ContactButtons phone={customer.phone} />
-            <FleetSection customer={customer} pickedId={picked?.id} />
-            <DetailsSection customer={customer} />
-            <History customer={customer} />
+            <Sections customer={customer} pickedId={picked?.id} />
           </ScrollBody>
         </Page>
       )}

@@ -2,9 +2,8 @@ import {
   AppText,
   FormPage,
   FormTick,
-  ItemRow,
   Panel,
-  RowGroup,
+  Row,
   SectionHeading,
 } from '@components';
 import type { CustomerRegistration } from '@guaya/domain';
@@ -17,6 +16,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FleetFields } from './forms/FleetFields';
+import { InlineAction } from './forms/InlineAction';
 import { PersonFields } from './forms/PersonFields';
 import {
   registrationFormSchema,
@@ -48,6 +48,7 @@ export function RegisterCustomerScreen({
   const [start] = useState(() => startRegistration(query, claim));
   const isFilledIn = isCorrection || claim !== undefined;
   const firstBlank = start.name ? 'phone' : 'name';
+  const plate = start.motorcycles[0]?.plate;
 
   async function submit(
     registration: CustomerRegistration,
@@ -64,23 +65,24 @@ export function RegisterCustomerScreen({
   return (
     <FormPage
       title={t('customers.register.title')}
+      subtitle={
+        plate ? t('common.plate', { plate }) : t('customers.register.subtitle')
+      }
       schema={registrationFormSchema}
       initialValues={start}
       submit={{ label: t('customers.register.submit') }}
       onSubmit={submit}
     >
-      {!isFilledIn && (
-        <RowGroup>
-          <ItemRow
+      <Row spread>
+        <SectionHeading title={t('customers.customer')} />
+        {!isFilledIn && (
+          <InlineAction
             icon={Smartphone}
-            tone="attention"
-            title={t('customers.register.hasApp')}
-            caption={t('customers.register.hasAppCaption')}
+            label={t('customers.register.hasCode')}
             onPress={() => navigation.replace('EnterLinkCode', { query, next })}
           />
-        </RowGroup>
-      )}
-      <SectionHeading title={t('customers.customer')} />
+        )}
+      </Row>
       <PersonFields
         customerId={start.id}
         focused={isFilledIn ? undefined : firstBlank}

@@ -1,9 +1,7 @@
-import { AppText, Tappable } from '@components';
-import { colors, gaps, sizes } from '@theme';
 import { getIn, useFormikContext } from 'formik';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { InlineAction } from './InlineAction';
 
 interface MoreFieldsProps {
   label: string;
@@ -25,21 +23,13 @@ export function MoreFields({
   // Keeps the row from redrawing on every keystroke in the form.
   const opener = useMemo(
     () => (
-      <Tappable onPress={() => setOpen(true)} style={styles.opener}>
-        <ChevronDown size={sizes.icon} color={colors.text} />
-        <AppText variant="strong">{label}</AppText>
-      </Tappable>
+      <InlineAction
+        icon={ChevronDown}
+        label={label}
+        onPress={() => setOpen(true)}
+      />
     ),
     [label],
   );
   return isOpen ? children : opener;
 }
-
-const styles = StyleSheet.create({
-  opener: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gaps.small,
-    marginVertical: -gaps.small,
-  },
-});

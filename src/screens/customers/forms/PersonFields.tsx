@@ -6,7 +6,7 @@ import {
   useFormField,
 } from '@components';
 import { DOCUMENT_TYPES } from '@guaya/domain';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoreFields } from './MoreFields';
 import {
@@ -27,6 +27,8 @@ function DocumentFields({ next }: { next?: string }): ReactNode {
   const { value: chosen, setValue } = useFormField<string>('documentType');
   const likely = useTypedDocument().documentType;
   const type = chosen || likely || 'CC';
+  const [wasFocused, setWasFocused] = useState(false);
+  const showsTypes = wasFocused || likely !== null;
 
   // Keeps the chips from redrawing on keystrokes in other fields.
   return useMemo(
@@ -38,18 +40,21 @@ function DocumentFields({ next }: { next?: string }): ReactNode {
           optional
           label={t('customers.fields.nationalId')}
           next={next}
+          onFocusChange={() => setWasFocused(true)}
         />
-        <ChoiceChips
-          choices={DOCUMENT_TYPES.map(value => ({
-            value,
-            label: t(`customers.documentTypes.${value}`),
-          }))}
-          selected={type}
-          onPress={setValue}
-        />
+        {showsTypes && (
+          <ChoiceChips
+            choices={DOCUMENT_TYPES.map(value => ({
+              value,
+              label: t(`customers.documentTypes.${value}`),
+            }))}
+            selected={type}
+            onPress={setValue}
+          />
+        )}
       </Column>
     ),
-    [type, next, setValue, t],
+    [type, showsTypes, next, setValue, t],
   );
 }
 

@@ -1,13 +1,9 @@
 import { ActionButton } from '@components';
 import { motorcycleAmong, tidyPlate, type Customer } from '@guaya/domain';
 import type { RouteProps } from '@navigation/types';
-import {
-  StackActions,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RegistrationValues } from './registration';
 import { isBlankMotorcycle } from './values';
@@ -18,34 +14,27 @@ export function SamePersonButton({ holder }: { holder: Customer }): ReactNode {
   const navigation = useNavigation();
   const { next } = useRoute<RouteProps<'RegisterCustomer'>['route']>().params;
   const { values, resetForm } = useFormikContext<RegistrationValues>();
-  const [isLeaving, setLeaving] = useState(false);
   const [typed, ...others] = values.motorcycles.filter(
     motorcycle => !isBlankMotorcycle(motorcycle),
   );
-
-  // Leaves one render after the reset, when the form no longer guards its text.
-  useEffect(() => {
-    if (isLeaving) {
-      const params = { customerId: holder.id, typed, next };
-      navigation.dispatch(
-        StackActions.replace('AddCustomerMotorcycle', params),
-      );
-    }
-  }, [isLeaving, navigation, holder.id, typed, next]);
-
   const isNewToThem =
     typed && !motorcycleAmong([holder], { plate: tidyPlate(typed.plate) });
-  if (!isNewToThem || others.length > 0) {
-    return null;
+
+  function carryOver(): void {
+    // Saving there closes this form too, which must not ask to keep its text.
+    resetForm({ values });
+    navigation.navigate('AddCustomerMotorcycle', {
+      customerId: holder.id,
+      typed,
+      next,
+    });
   }
-  return (
+
+  return isNewToThem && others.length === 0 ? (
     <ActionButton
       look="brand"
       label={t('customers.form.samePerson')}
-      onPress={() => {
-        resetForm({ values });
-        setLeaving(true);
-      }}
+      onPress={carryOver}
     />
-  );
+  ) : null;
 }

@@ -57,7 +57,13 @@ export function MergePreview({
   );
   return (
     <>
-      <Banner message={t('customers.merge.consequence')} />
+      <Banner
+        tone="attention"
+        message={t('customers.merge.consequence', {
+          kept: kept.name,
+          duplicate: duplicate.name,
+        })}
+      />
       <SectionHeading title={t('customers.merge.kept')} />
       <Panel>
         <Facts customer={merged} fields={FIELDS} />
