@@ -1,4 +1,3 @@
-import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { unlink } from 'react-native-fs';
@@ -11,6 +10,7 @@ import {
   type CameraPhotoOutput,
 } from 'react-native-vision-camera';
 import type { PlateCamera, PlateViewfinderProps } from '../types';
+import { textInPhoto } from './textInPhoto';
 
 async function photographAndRead(output: CameraPhotoOutput): Promise<string> {
   const { filePath } = await output.capturePhotoToFile(
@@ -18,8 +18,7 @@ async function photographAndRead(output: CameraPhotoOutput): Promise<string> {
     {},
   );
   try {
-    const { text } = await TextRecognition.recognize(`file://${filePath}`);
-    return text;
+    return await textInPhoto(filePath);
   } finally {
     await unlink(filePath);
   }
