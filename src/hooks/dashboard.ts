@@ -1,7 +1,8 @@
 import type { Dashboard } from '@guaya/domain';
 import { dashboardCalls } from '@services/dashboard.service';
-import { useRead, type Read } from './reads';
+import { POLL_MS, useRead, type Read } from './reads';
 
+/** Polled, so that a phone left on the counter follows the mechanics' work. */
 export function useDashboard(): Read<Dashboard> {
-  return useRead(dashboardCalls.figures());
+  return useRead(dashboardCalls.figures(), { refetchInterval: POLL_MS });
 }

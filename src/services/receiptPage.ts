@@ -38,11 +38,12 @@ const STYLES = `
   .plate { padding: 0 5px; border: 1.5px solid; border-radius: 4px; color: ${colors.plateInk}; background: ${colors.plate}; }
   .typed { white-space: pre-line; }
   table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 7px 10px; text-align: left; border-bottom: 1px solid ${colors.brandWash}; }
+  th, td { padding: 4px 10px; text-align: left; border-bottom: 1px solid ${colors.brandWash}; }
   th { background: ${colors.brandWash}; }
   td small { white-space: nowrap; }
   tr, footer { page-break-inside: avoid; }
   .total { padding: 12px 10px; font-size: 20px; border-top: 2px solid; }
+  footer { page-break-before: avoid; }
   footer .row { align-items: flex-end; }
   .signature { width: 220px; text-align: center; }
   .signature div { height: 110px; border-bottom: 1px solid; }
@@ -136,7 +137,7 @@ function closing({ order, workshop, signature, t }: Receipt): string {
       </div>
       <div class="signature">
         <div>${picture(signature, t('media.signature.title'))}</div>
-        ${paragraphs(workshop.name)}
+        ${paragraphs(workshop.name, t('orders.numbered', { number: order.number }))}
       </div>
     </div>
   </footer>`;

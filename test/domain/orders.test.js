@@ -1,5 +1,6 @@
 import {
   fieldCodesOf,
+  isDoubtfulKmIn,
   lineAmount,
   orderFieldsSchema,
   orderTotal,
@@ -32,6 +33,15 @@ test('the total is the sum of the amounts that the lines show', () => {
 
 test('a ready order can only be delivered or cancelled', () => {
   expect(statusesAfter('ready')).toEqual(['delivered', 'cancelled']);
+});
+
+test.each([
+  [12_599, true],
+  [12_600, false],
+  [21_000, false],
+  [126_500, true],
+])('after 12,600 km, an order at %i km is doubtful: %s', (km, isDoubtful) => {
+  expect(isDoubtfulKmIn(12_600, km)).toBe(isDoubtful);
 });
 
 test('a quantity of zero is refused', () => {

@@ -1,5 +1,6 @@
 export * from './errors';
 export * from './inputs';
+export * from './mileage';
 export * from './records';
 export * from './status';
 export * from './totals';

@@ -48,6 +48,7 @@ export const orders = {
   kmIn: 'Km in',
   km: 'Km',
   lastKm: 'Last recorded: {{km}}',
+  doubtfulKm: 'Check the mileage: it does not fit the last one recorded.',
   complaint: 'Complaint',
   oilChange: 'Includes an oil change',
   cameIn: 'Taken in',

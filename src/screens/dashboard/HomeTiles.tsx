@@ -1,4 +1,4 @@
-import { FigureTile, TileGrid } from '@components';
+import { Row } from '@components';
 import { formatNumber, formatPesos, type Dashboard } from '@guaya/domain';
 import type { TabRoutes } from '@navigation/types';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
@@ -9,6 +9,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { HomeTile } from './HomeTile';
 
 /** A tile for each figure that the server gave this user. Each opens its list. */
 export function HomeTiles({ figures }: { figures: Dashboard }): ReactNode {
@@ -17,31 +19,25 @@ export function HomeTiles({ figures }: { figures: Dashboard }): ReactNode {
   const { incomeToday, incomeThisMonth, appointmentsToday, criticalStock } =
     figures;
   return (
-    <TileGrid>
-      <FigureTile
-        icon={ClipboardList}
-        label={t('dashboard.openOrders')}
-        figure={formatNumber(figures.openOrders)}
-        onPress={() => navigate('Orders', { view: 'open' })}
-      />
-      <FigureTile
-        icon={Package}
-        tone={criticalStock > 0 ? 'danger' : 'neutral'}
-        label={t('dashboard.criticalStock')}
-        figure={formatNumber(criticalStock)}
-        onPress={() => navigate('Inventory', { onlyLow: true })}
-      />
-      {appointmentsToday !== undefined && (
-        <FigureTile
-          icon={CalendarDays}
-          tone="attention"
-          label={t('dashboard.appointmentsToday')}
-          figure={formatNumber(appointmentsToday)}
-          onPress={() => navigate('Agenda', { view: 'day' })}
+    <>
+      <Row gap="cards" style={styles.pair}>
+        <HomeTile
+          icon={ClipboardList}
+          label={t('dashboard.openOrders')}
+          figure={formatNumber(figures.openOrders)}
+          onPress={() => navigate('Orders', { view: 'open' })}
         />
-      )}
+        <HomeTile
+          icon={Package}
+          tone={criticalStock > 0 ? 'danger' : 'neutral'}
+          label={t('dashboard.criticalStock')}
+          figure={formatNumber(criticalStock)}
+          onPress={() => navigate('Inventory', { onlyLow: true })}
+        />
+      </Row>
       {incomeToday !== undefined && (
-        <FigureTile
+        <HomeTile
+          wide
           icon={Banknote}
           tone="success"
           label={t('dashboard.incomeToday')}
@@ -50,7 +46,8 @@ export function HomeTiles({ figures }: { figures: Dashboard }): ReactNode {
         />
       )}
       {incomeThisMonth !== undefined && (
-        <FigureTile
+        <HomeTile
+          wide
           icon={ChartColumn}
           tone="success"
           label={t('dashboard.incomeThisMonth')}
@@ -58,6 +55,18 @@ export function HomeTiles({ figures }: { figures: Dashboard }): ReactNode {
           onPress={() => navigate('Orders', { view: 'thisMonth' })}
         />
       )}
-    </TileGrid>
+      {appointmentsToday !== undefined && (
+        <HomeTile
+          wide
+          icon={CalendarDays}
+          tone="attention"
+          label={t('dashboard.appointmentsToday')}
+          figure={formatNumber(appointmentsToday)}
+          onPress={() => navigate('Agenda', { view: 'day' })}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ pair: { alignItems: 'stretch' } });

@@ -1,6 +1,7 @@
 import { Loaded, Page, ScrollBody } from '@components';
 import { inBogota } from '@guaya/domain';
 import { useUser } from '@hooks/account';
+import { useCurrentTime } from '@hooks/currentTime';
 import { useDashboard } from '@hooks/dashboard';
 import { useRuntime } from '@hooks/runtime';
 import { useDateWords } from '@hooks/words';
@@ -32,7 +33,7 @@ export function WorkshopHomeScreen(): ReactNode {
   const dashboard = useDashboard();
   const workshop = useOwnWorkshop();
   const isAdmin = role === 'admin';
-  const now = new Date();
+  const now = useCurrentTime();
 
   const body = (
     <ScrollBody onRefresh={() => runtime.refreshReads()}>

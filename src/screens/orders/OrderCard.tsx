@@ -1,5 +1,6 @@
 import { AppText, Column, Panel, PlateBadge, Row } from '@components';
 import { formatPesos, type OrderSummary } from '@guaya/domain';
+import { useUser } from '@hooks/account';
 import { useDateWords } from '@hooks/words';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ export function OrderCard({ order }: { order: OrderSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateWords();
+  const isAdmin = useUser().role === 'admin';
   const number = t('orders.numbered', { number: order.number });
   const day = dates.day(order.deliveredAt ?? order.createdAt, 'short');
 
@@ -30,9 +32,11 @@ export function OrderCard({ order }: { order: OrderSummary }): ReactNode {
       <Row>
         <Column fill>
           <AppText variant="caption">{`${number} · ${day}`}</AppText>
-          <AppText variant="caption" numberOfLines={1}>
-            {order.mechanicName ?? t('orders.unassigned')}
-          </AppText>
+          {isAdmin && (
+            <AppText variant="caption" numberOfLines={1}>
+              {order.mechanicName ?? t('orders.unassigned')}
+            </AppText>
+          )}
         </Column>
         <AppText variant="title">{formatPesos(order.total)}</AppText>
       </Row>

@@ -45,7 +45,8 @@ export function OrderFilters({
           choices={views.map(value => ({
             value,
             label: t(`orders.views.${value}`),
-            count: counts[value],
+            count:
+              figures && group === 'open' ? (counts[value] ?? 0) : undefined,
           }))}
           selected={view}
           onPress={onChange}

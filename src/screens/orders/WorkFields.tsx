@@ -1,6 +1,11 @@
-import { FormText, FormTick, Panel, useFormField } from '@components';
-import { formatMileage, type CustomerMotorcycle } from '@guaya/domain';
-import type { ReactNode } from 'react';
+import { Banner, FormText, FormTick, Panel, useFormField } from '@components';
+import {
+  formatMileage,
+  isDoubtfulKmIn,
+  parseNumber,
+  type CustomerMotorcycle,
+} from '@guaya/domain';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinesField } from './LinesField';
 
@@ -12,15 +17,25 @@ interface WorkFieldsProps {
 function KmField({ motorcycles }: WorkFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { value: chosenId } = useFormField<string>('motorcycleId');
-  const km = motorcycles?.find(({ id }) => id === chosenId)?.currentKm;
+  const km = parseNumber(useFormField<string>('kmIn').value);
+  const [isTyping, setTyping] = useState(false);
+  const lastKm = motorcycles?.find(({ id }) => id === chosenId)?.currentKm;
   return (
-    <FormText
-      name="kmIn"
-      next="complaint"
-      kind="whole"
-      label={t('orders.kmIn')}
-      hint={km ? t('orders.lastKm', { km: formatMileage(km) }) : undefined}
-    />
+    <>
+      <FormText
+        name="kmIn"
+        next="complaint"
+        kind="whole"
+        label={t('orders.kmIn')}
+        hint={
+          lastKm ? t('orders.lastKm', { km: formatMileage(lastKm) }) : undefined
+        }
+        onFocusChange={setTyping}
+      />
+      {!isTyping && lastKm && km && isDoubtfulKmIn(lastKm, km) ? (
+        <Banner tone="attention" message={t('orders.doubtfulKm')} />
+      ) : null}
+    </>
   );
 }
 

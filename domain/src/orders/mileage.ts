@@ -1,0 +1,6 @@
+const MOST_KM_BETWEEN_VISITS = 30_000;
+
+/** Worth a second look, but allowed: odometers get replaced, and books are wrong. */
+export function isDoubtfulKmIn(lastKm: number, kmIn: number): boolean {
+  return kmIn < lastKm || kmIn > lastKm + MOST_KM_BETWEEN_VISITS;
+}
