@@ -1,7 +1,7 @@
 import { useImperativeHandle } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 
-/** Pick a day with `fill('Day picker', '2027-03-01')`. */
+/** A test picks a day by changing this input's text. */
 export function FakeDayPicker({ onClose }) {
   return <TextInput aria-label="Day picker" onChangeText={onClose} />;
 }

@@ -1,14 +1,24 @@
-import { Banner, FactLine, FormPage, FormText, Panel } from '@components';
+import {
+  ActionButton,
+  Banner,
+  FactLine,
+  FormPage,
+  FormText,
+  Panel,
+} from '@components';
 import { passwordProofSchema } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useAnnounce } from '@hooks/announcements';
+import { useExportBook } from '@hooks/customerExport';
 import { useCloseAccount } from '@hooks/profile';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export function CloseAccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const { role } = useUser();
+  const { role, workshopId } = useUser();
+  const exportBook = useExportBook();
   const announce = useAnnounce();
   const closeAccount = useCloseAccount();
   return (
@@ -36,6 +46,14 @@ export function CloseAccountScreen(): ReactNode {
           label={t('profile.close.stays')}
           value={t(`profile.close.${role}.stays`)}
         />
+        {role === 'admin' && workshopId !== null && (
+          <ActionButton
+            look="brand"
+            icon={FileSpreadsheet}
+            label={t('profile.close.exportFirst')}
+            onPress={exportBook}
+          />
+        )}
       </Panel>
       <Panel>
         <FormText
