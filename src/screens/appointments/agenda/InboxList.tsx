@@ -1,6 +1,7 @@
 import { Column, PagedList, SectionHeading } from '@components';
 import { useInbox, type InboxItem } from '@hooks/inbox';
 import { InquiryCard } from '@screens/inquiries/InquiryCard';
+import { StrandedBanner } from '@screens/workshops/StrandedBanner';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ export function InboxList(): ReactNode {
   return (
     <PagedList
       read={read}
+      header={<StrandedBanner />}
       renderItem={(item, index) => (
         // The key keeps a recycled row from inheriting a busy Accept button.
         <Column key={item.id} gap="cards">
