@@ -35,6 +35,17 @@ module.exports = {
     'react-native-worklets/plugin',
   ],
   env: {
+    production: {
+      presets: [
+        [
+          'module:@react-native/babel-preset',
+          // Told the version, Babel shares helpers that it would copy into each module.
+          {
+            enableBabelRuntime: require('@babel/runtime/package.json').version,
+          },
+        ],
+      ],
+    },
     // Jest runs CommonJS, which has no `import()`.
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },
