@@ -52,7 +52,7 @@ export interface MapPin extends Coordinates {
 }
 
 export interface PinMapProps {
-  /** The map frames these once it is laid out, and again when they change. */
+  /** The map frames these whenever they change, until `onPressMap` is called. */
   pins: MapPin[];
   /** Where the map looks while it has no pins. */
   center: Coordinates;

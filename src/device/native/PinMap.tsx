@@ -19,12 +19,13 @@ export function PinMap({
   const map = useRef<MapView>(null);
   const [isReady, setReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
+  const isPlacingPin = useRef(false);
   const region = regionAround(pins, center);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
   useEffect(() => {
     // Android crashes when asked to frame a map that has no size yet.
-    if (isReady && hasSize) {
+    if (isReady && hasSize && !isPlacingPin.current) {
       map.current?.animateToRegion({
         latitude,
         longitude,
@@ -35,8 +36,10 @@ export function PinMap({
   }, [isReady, hasSize, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   function pressMap({ nativeEvent: { coordinate, action } }: MapPress): void {
-    if (action !== 'marker-press') {
-      onPressMap?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+    if (onPressMap && action !== 'marker-press') {
+      // From here on the zoom is the user's: framing would undo it at each press.
+      isPlacingPin.current = true;
+      onPressMap({ lat: coordinate.latitude, lon: coordinate.longitude });
     }
   }
 

@@ -3,7 +3,7 @@ import type { Region } from 'react-native-maps';
 
 // In degrees, each about 111 km in Colombia.
 const A_FEW_BLOCKS = 0.006;
-const A_TOWN = 0.08;
+const THE_COUNTRY = 10;
 const ROOM_FOR_PINS = 1.5;
 
 function middleAndSpan(degrees: number[]): [number, number] {
@@ -12,14 +12,14 @@ function middleAndSpan(degrees: number[]): [number, number] {
   return [(least + most) / 2, span];
 }
 
-/** The part of the map that shows every pin, or the town around `center`. */
+/** The part of the map that shows every pin, or the country around `center`. */
 export function regionAround(pins: Coordinates[], center: Coordinates): Region {
   if (pins.length === 0) {
     return {
       latitude: center.lat,
       longitude: center.lon,
-      latitudeDelta: A_TOWN,
-      longitudeDelta: A_TOWN,
+      latitudeDelta: THE_COUNTRY,
+      longitudeDelta: THE_COUNTRY,
     };
   }
   const [latitude, latitudeDelta] = middleAndSpan(pins.map(pin => pin.lat));
