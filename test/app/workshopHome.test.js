@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, see, server, tap } from '../support/app';
+import {
+  newAdmin,
+  newCustomer,
+  newItem,
+  newMechanic,
+  newOrder,
+} from '../support/builders';
+import { moveTo } from '../support/orders';
+
+let admin;
+
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
+
+test('a new workshop is shown what to get ready', async () => {
+  await openApp({ as: admin });
+  await tap(/Add your logo and signature/);
+  expect(await see('Gallery')).toBeVisible();
+});
+
+describe('with order 1 delivered and order 2 open', () => {
+  beforeEach(async () => {
+    const customer = await newCustomer(admin);
+    await moveTo(admin, await newOrder(admin, customer), 'delivered');
+    await newOrder(admin, customer);
+  });
+
+  test.each([
+    [/Today’s income/, /Order #1/],
+    [/This month’s income/, /Order #1/],
+    [/Open orders/, /Order #2/],
+  ])('the tile %s lists %s alone', async (tile, order) => {
+    await openApp({ as: admin });
+    await tap(tile);
+    await see(order);
+    expect(screen.getAllByText(/Order #/)).toHaveLength(1);
+  });
+
+  test('a mechanic with the permission sees the income', async () => {
+    await openApp({ as: await newMechanic(admin, { canSeeIncome: true }) });
+    expect(
+      await screen.findByRole('button', { name: /This month’s income/ }),
+    ).toHaveTextContent(/40\.000/);
+  });
+});
+
+test("the tile of today's appointments opens the agenda", async () => {
+  await openApp({ as: admin });
+  await tap(/Today’s appointments/);
+  expect(screen.getByRole('tab', { name: 'Agenda' })).toBeSelected();
+});
+
+test("a mechanic's tile of critical stock lists the low items alone", async () => {
+  await newItem(admin, { sku: 'A', name: 'Aceite', qty: 9 });
+  await newItem(admin, { sku: 'B', name: 'Bujía', qty: 1 });
+  await openApp({ as: await newMechanic(admin) });
+  await tap(/Critical stock/);
+  await see('Bujía');
+  expect(screen.queryAllByText('Aceite')).toHaveLength(0);
+});
+
+test('a mechanic who cannot create orders gets no search and no new order', async () => {
+  await openApp({ as: await newMechanic(admin) });
+  await see('Open orders');
+  expect(screen.queryAllByRole('searchbox')).toHaveLength(0);
+  expect(screen.queryAllByText('New order')).toHaveLength(0);
+});
