@@ -96,3 +96,14 @@ test('a cleared signature cannot be saved', async () => {
   await tap('Clear');
   expect(screen.getByRole('button', { name: 'Save signature' })).toBeDisabled();
 });
+
+test('a signature drawn offline is uploaded when the signal returns', async () => {
+  await openBranding();
+  await tap('Sign');
+  await phone.network.setOnline(false);
+  await drawSignature();
+  await tap('Save signature');
+  await see('Gallery');
+  await phone.network.setOnline(true);
+  expect(await see('Remove signature')).toBeVisible();
+});

@@ -92,6 +92,17 @@ describe('an upload', () => {
     expect(reply.status).toBe(400);
   });
 
+  test('that was given no use goes after 20 more like it', async () => {
+    const keys = [await keyOf(PNG, { kind: 'logo' })];
+    for (let count = 0; count < 21; count++) {
+      keys.push(await keyOf(PDF));
+    }
+    const [logo, oldest, next] = await Promise.all(
+      keys.slice(0, 3).map(key => admin.try('GET', `/media/${key}`)),
+    );
+    expect([logo.status, oldest.status, next.status]).toEqual([200, 404, 200]);
+  });
+
   test('that is retried late does not undo a newer one', async () => {
     const once = { 'idempotency-key': randomUUID() };
     await upload(admin, PNG, { kind: 'logo' }, once);

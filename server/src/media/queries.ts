@@ -1,8 +1,12 @@
 import type { BrandingKind, MediaKey } from '@guaya/domain';
+import { DAY, later } from '../clock';
 import type { Db } from '../database/db';
 import { IN_SCOPE, type OrderScope } from '../orders/scope';
 
-export interface MediaFile {
+const LOOSE_FILE_LIFETIME = 7 * DAY;
+const MAX_LOOSE_FILES = 20;
+
+interface MediaFile {
   contentType: string;
   content: Buffer;
 }
@@ -12,7 +16,7 @@ const BRANDING_COLUMNS: Record<BrandingKind, string> = {
   signature: 'signature_key',
 };
 
-export function insertMedia(
+function insertMedia(
   db: Db,
   workshopId: string,
   { contentType, content }: MediaFile,
@@ -65,6 +69,24 @@ export async function replaceReceipt(
     stored.key,
   ]);
   return stored;
+}
+
+/** A file that was given no use. A workshop keeps its latest few, for a while. */
+export async function addLooseFile(
+  db: Db,
+  workshopId: string,
+  file: MediaFile,
+  now: Date,
+): Promise<MediaKey> {
+  await db.run(
+    `DELETE FROM media WHERE key IN (
+       SELECT key FROM media WHERE workshop_id = $1 AND expires_at IS NOT NULL
+       ORDER BY created_at DESC OFFSET $2
+     )`,
+    [workshopId, MAX_LOOSE_FILES - 1],
+  );
+  const expiresAt = later(now, LOOSE_FILE_LIFETIME);
+  return insertMedia(db, workshopId, file, { expiresAt });
 }
 
 /**

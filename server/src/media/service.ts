@@ -1,13 +1,10 @@
 import type { MediaKey, UploadFields } from '@guaya/domain';
-import { DAY, later } from '../clock';
 import { customerIn, type Book } from '../customers/book';
 import { Refusal } from '../http/refusal';
 import { lockOrder } from '../orders/queries';
 import type { OrderScope } from '../orders/scope';
-import { insertMedia, replaceBranding, replaceReceipt } from './queries';
+import { addLooseFile, replaceBranding, replaceReceipt } from './queries';
 import { contentTypeOf } from './uploads';
-
-const LOOSE_FILE_LIFETIME = 7 * DAY;
 
 /** Stores a file and puts it to use at once, so a queued upload is one change. */
 export async function storeUpload(
@@ -31,7 +28,5 @@ export async function storeUpload(
   if (kind === 'logo' || kind === 'signature') {
     return replaceBranding(db, workshopId, kind, file);
   }
-  return insertMedia(db, workshopId, file, {
-    expiresAt: later(now, LOOSE_FILE_LIFETIME),
-  });
+  return addLooseFile(db, workshopId, file, now);
 }

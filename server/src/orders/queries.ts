@@ -12,7 +12,7 @@ import { onViolation } from '../database/failures';
 import { found, Refusal } from '../http/refusal';
 import { IN_SCOPE, type OrderScope } from './scope';
 
-/** An `OrderSummary`, from `orders o` and `WITH_PARTIES`. */
+/** An `OrderSummary`, from `orders o` and `WITH_PARTIES`. Erasure blanks a name. */
 export const SUMMARY_COLUMNS = `
   o.id, o.number, o.status, o.customer_id, o.motorcycle_id, o.mechanic_id, o.complaint, o.total,
   o.created_at, o.delivered_at, nullif(c.name, '') AS customer_name, m.plate, m.brand, m.model,

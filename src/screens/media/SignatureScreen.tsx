@@ -1,6 +1,5 @@
 import { ActionButton, AppText, Column, LeaveGuard, Page } from '@components';
 import { useSaveSignature } from '@hooks/media';
-import { useTask } from '@hooks/tasks';
 import type { RouteProps } from '@navigation/types';
 import { gaps } from '@theme';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -18,19 +17,27 @@ export function SignatureScreen({
   const drawing = useRef<Svg>(null);
   const [hasInk, setHasInk] = useState(false);
   const [attempt, setAttempt] = useState(1);
+  const [isSaved, setSaved] = useState(false);
 
-  const saving = useTask(async () => {
-    if (drawing.current) {
-      await saveSignature(drawing.current);
+  // Leaving waits for a render, by which time the guard is down.
+  useEffect(() => {
+    if (isSaved) {
       navigation.goBack();
     }
-  });
+  }, [isSaved, navigation]);
 
   // iOS would take a stroke to the right for its swipe back.
   useEffect(
     () => navigation.setOptions({ gestureEnabled: false }),
     [navigation],
   );
+
+  async function save(): Promise<void> {
+    if (drawing.current) {
+      await saveSignature(drawing.current);
+      setSaved(true);
+    }
+  }
 
   function startOver(): void {
     setAttempt(attempt + 1);
@@ -44,7 +51,7 @@ export function SignatureScreen({
         <ActionButton
           label={t('media.saveSignature')}
           disabled={!hasInk}
-          onPress={saving.run}
+          onPress={save}
         />
       }
     >
@@ -63,7 +70,7 @@ export function SignatureScreen({
           onPress={startOver}
         />
       </Column>
-      <LeaveGuard isUnsaved={hasInk && !saving.isRunning} />
+      <LeaveGuard isUnsaved={hasInk && !isSaved} />
     </Page>
   );
 }
