@@ -1,5 +1,6 @@
 import type { Customer } from '../customers';
 import { AlphabeticalList } from './AlphabeticalList';
+import { CodeList } from './CodeList';
 import { COST, mayHoldTypo } from './costs';
 import { codesOf, costOf, shortlist, type Entry } from './matching';
 import { bestOf, compareRanks } from './ordering';
@@ -23,6 +24,7 @@ function hitOf({ customer, seenAt }: Entry, cost: number): SearchHit {
 export class CustomerIndex {
   private readonly entries = new Map<string, Entry>();
   private readonly vocabulary = new Vocabulary<Entry>();
+  private readonly codeList = new CodeList<Entry>();
   /** Built when first listed, since a search does not need it. */
   private byName: AlphabeticalList | null = null;
 
@@ -43,6 +45,7 @@ export class CustomerIndex {
       this.vocabulary.add(word, entry),
     );
     this.entries.set(customer.id, entry);
+    this.codeList.add(entry);
     this.byName?.add(customer);
   }
 
@@ -51,6 +54,7 @@ export class CustomerIndex {
     if (entry) {
       entry.words.forEach(word => this.vocabulary.remove(word, entry));
       this.entries.delete(id);
+      this.codeList.remove(entry);
       this.byName?.remove(entry.customer);
     }
   }
@@ -79,7 +83,10 @@ export class CustomerIndex {
   search(query: string, limit: number, after?: SearchRank): SearchHit[] {
     const readings = readingsOf(query);
     let hits = this.hitsFor(readings, { allowsTypos: false });
-    if (hits.length < FEW_HITS && readings.flat().some(mayHoldTypo)) {
+    if (
+      hits.length < FEW_HITS &&
+      readings.flat().some(term => mayHoldTypo(term.spelling))
+    ) {
       hits = this.hitsFor(readings, { allowsTypos: true });
     }
     return bestOf(
@@ -95,11 +102,11 @@ export class CustomerIndex {
     const judgedReadings = readings.map(terms =>
       terms.map(term => ({
         ...term,
-        wordCosts: this.vocabulary.judge(term, allowsTypos),
+        wordCosts: this.vocabulary.judge(term.spelling, allowsTypos),
       })),
     );
     const hits: SearchHit[] = [];
-    shortlist(judgedReadings, this.entries).forEach(entry => {
+    shortlist(judgedReadings, this.codeList).forEach(entry => {
       const cost = judgedReadings.reduce(
         (lowest, terms) => Math.min(lowest, costOf(entry, terms)),
         COST.noMatch,

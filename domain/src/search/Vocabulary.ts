@@ -1,47 +1,61 @@
-import { COST, spellingCost, typoCostFor, type Spelling } from './costs';
-import type { Term } from './terms';
-import { soundOf } from './words';
+import { COST, spellingCost, typoCost } from './costs';
+import { lacksAtMostOne } from './letterSets';
+import { spellingOf, type Spelling } from './words';
 
-export interface NameWord<Bearer> extends Spelling {
+export interface NameWord<Bearer> {
+  spelling: Spelling;
   /** Everyone who has this word in their name. */
   bearers: Bearer[];
 }
 
+/** Even with a typo, a match has all but one of the letters typed. Few words do. */
+function isWorthComparing(typed: Spelling, word: Spelling): boolean {
+  return (
+    lacksAtMostOne(word.textLetters, typed.textLetters) ||
+    lacksAtMostOne(word.soundLetters, typed.soundLetters)
+  );
+}
+
 /** The distinct words of a book's names, so that a search judges each one once. */
 export class Vocabulary<Bearer> {
-  private readonly words = new Map<string, NameWord<Bearer>>();
+  private readonly words: NameWord<Bearer>[] = [];
+  private readonly byText = new Map<string, NameWord<Bearer>>();
 
   add(text: string, bearer: Bearer): NameWord<Bearer> {
-    const known = this.words.get(text);
+    const known = this.byText.get(text);
     if (known) {
       known.bearers.push(bearer);
       return known;
     }
-    const word = { text, sound: soundOf(text), bearers: [bearer] };
-    this.words.set(text, word);
+    const word = { spelling: spellingOf(text), bearers: [bearer] };
+    this.words.push(word);
+    this.byText.set(text, word);
     return word;
   }
 
-  remove({ text, bearers }: NameWord<Bearer>, bearer: Bearer): void {
-    bearers.splice(bearers.indexOf(bearer), 1);
-    if (bearers.length === 0) {
-      this.words.delete(text);
+  remove(word: NameWord<Bearer>, bearer: Bearer): void {
+    word.bearers.splice(word.bearers.indexOf(bearer), 1);
+    if (word.bearers.length === 0) {
+      this.words.splice(this.words.indexOf(word), 1);
+      this.byText.delete(word.spelling.text);
     }
   }
 
-  /** The words that a term fits, each with its cost. */
-  judge(term: Term, allowsTypos: boolean): Map<NameWord<Bearer>, number> {
-    const typoCost = typoCostFor(term);
+  /** The words that a typed one fits, each with its cost. */
+  judge(typed: Spelling, allowsTypos: boolean): Map<NameWord<Bearer>, number> {
     const costs = new Map<NameWord<Bearer>, number>();
-    this.words.forEach(word => {
-      let cost = spellingCost(term, word);
+    const near = this.words.filter(word =>
+      isWorthComparing(typed, word.spelling),
+    );
+    for (const word of near) {
+      let cost = spellingCost(typed, word.spelling);
       if (cost === COST.noMatch && allowsTypos) {
-        cost = typoCost(word);
+        cost = typoCost(typed, word.spelling);
       }
       if (cost !== COST.noMatch) {
         costs.set(word, cost);
       }
-    });
+    }
     return costs;
   }
 }

@@ -1,7 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 import { formatNationalId, type Customer } from '../customers';
 import { withDigitsForLetters } from './plateReading';
-import type { Code, Term } from './terms';
+import type { Code } from './terms';
+import type { Spelling } from './words';
 
 /** How far a term is from what it matched. Results go by the sum, lowest first. */
 export const COST = {
@@ -23,19 +24,17 @@ export const COST = {
 
 const SHORTEST = {
   soundAlikeBeginning: 3,
-  typo: 4,
+  typo: 3,
   typoInBeginning: 5,
   typoInSound: 5,
   phoneEnding: 4,
   withCountryCode: 5,
 };
 
-export interface Spelling {
-  text: string;
-  sound: string;
-}
-
-export function spellingCost({ text, sound }: Term, word: Spelling): number {
+export function spellingCost(
+  { text, sound }: Spelling,
+  word: Spelling,
+): number {
   if (word.text.startsWith(text)) {
     return word.text === text ? COST.exact : COST.beginning;
   }
@@ -58,50 +57,37 @@ function hasTwoLettersSwapped(typed: string, meant: string): boolean {
 }
 
 function isOneSlipFrom(typed: string, meant: string): boolean {
+  if (Math.abs(typed.length - meant.length) > 1) {
+    return false;
+  }
   const edits = distance(typed, meant);
   return edits === 1 || (edits === 2 && hasTwoLettersSwapped(typed, meant));
 }
 
-/** One slip spares the first two letters or all after the third: a quick way to rule words out. */
-function mayHoldOneSlip(typed: string): (meant: string) => boolean {
-  const [head, tail] = [typed.slice(0, 2), typed.slice(3)];
-  return meant => meant.startsWith(head) || meant.includes(tail);
-}
-
-export function mayHoldTypo({ text, sound }: Term): boolean {
+export function mayHoldTypo({ text, sound }: Spelling): boolean {
   return sound !== '' && text.length >= SHORTEST.typo;
 }
 
-/** Judges words against a term that may have one letter wrong, missing, extra or swapped. */
-export function typoCostFor(term: Term): (word: Spelling) => number {
-  const { text, sound } = term;
-  if (!mayHoldTypo(term)) {
-    return () => COST.noMatch;
+/** Forgives one letter that is wrong, missing, extra or swapped with the next. */
+export function typoCost(typed: Spelling, word: Spelling): number {
+  const { text, sound } = typed;
+  if (!mayHoldTypo(typed)) {
+    return COST.noMatch;
   }
-  const isNearText = mayHoldOneSlip(text);
-  const isNearSound = mayHoldOneSlip(sound);
-  const beginnings =
-    text.length >= SHORTEST.typoInBeginning
-      ? [text.length, text.length + 1]
-      : [];
-
-  return word => {
-    if (isNearText(word.text)) {
-      if (isOneSlipFrom(text, word.text)) {
-        return COST.typo;
-      }
-      if (
-        beginnings.some(end => isOneSlipFrom(text, word.text.slice(0, end)))
-      ) {
-        return COST.typoInBeginning;
-      }
-    }
-    return sound.length >= SHORTEST.typoInSound &&
-      isNearSound(word.sound) &&
-      isOneSlipFrom(sound, word.sound)
-      ? COST.typoInSound
-      : COST.noMatch;
-  };
+  if (isOneSlipFrom(text, word.text)) {
+    return COST.typo;
+  }
+  if (
+    text.length >= SHORTEST.typoInBeginning &&
+    (isOneSlipFrom(text, word.text.slice(0, text.length)) ||
+      isOneSlipFrom(text, word.text.slice(0, text.length + 1)))
+  ) {
+    return COST.typoInBeginning;
+  }
+  return sound.length >= SHORTEST.typoInSound &&
+    isOneSlipFrom(sound, word.sound)
+    ? COST.typoInSound
+    : COST.noMatch;
 }
 
 function fragmentCost(fragment: string, whole: string): number {
@@ -131,23 +117,23 @@ export function documentOf(customer: Customer): string {
     : (customer.nationalId ?? '');
 }
 
-export function documentCost(
-  { text, hasDigit }: Code,
-  customer: Customer,
-): number {
-  if (text === customer.nationalId) {
-    return COST.exact;
+export function documentCost({ text, kind }: Code, customer: Customer): number {
+  if (kind === 'plateLetters') {
+    return COST.noMatch;
   }
-  return hasDigit ? fragmentCost(text, documentOf(customer)) : COST.noMatch;
+  return text === customer.nationalId
+    ? COST.exact
+    : fragmentCost(text, documentOf(customer));
 }
 
-export function plateCost(code: Code, plate: string): number {
-  if (!code.hasDigit && code.text.length < plate.length) {
-    return plate.startsWith(code.text) ? COST.plateLetters : COST.noMatch;
+export function plateCost({ text, kind }: Code, plate: string): number {
+  if (kind === 'plateLetters') {
+    return plate.startsWith(text) ? COST.plateLetters : COST.noMatch;
   }
-  const cost = fragmentCost(code.text, plate);
-  return cost === COST.noMatch && code.hasLetter
-    ? COST.lookAlike + fragmentCost(code.blurred, withDigitsForLetters(plate))
+  const cost = fragmentCost(text, plate);
+  return cost === COST.noMatch && kind === 'mixed'
+    ? COST.lookAlike +
+        fragmentCost(withDigitsForLetters(text), withDigitsForLetters(plate))
     : cost;
 }
 

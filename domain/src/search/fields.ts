@@ -1,8 +1,8 @@
-import { formatPhone, parsePhone, tidyPlate } from '../common';
-import { plateInText } from './plateReading';
+import { formatPhone, parsePhone } from '../common';
+import { withDigitsForLetters } from './plateReading';
 
-const PLATE_BEGINNING = /^[A-Z]{3}\d{1,2}$/;
-const NUMBER = /^[A-Z]{0,2}\d+$/;
+const PLATE_OR_ITS_BEGINNING = /^([A-Z]{3})\W*(\d[\dOI]?|[OI]\d)\W*([A-Z\d]?)$/;
+const DOCUMENT = /^[a-z]{0,2}\d[\d. -]*$/i;
 // Cédulas start with 3 too, but they are shorter than a phone or have dots.
 const PHONE_BEGINNING = /^\+|^3\d\d[ -]\d/;
 const PARTICLES = ['de', 'del', 'la', 'las', 'los', 'y'];
@@ -27,16 +27,16 @@ function capitalized(name: string): string {
 /** Where a search that found nobody belongs on the registration form. */
 export function fieldForQuery(query: string): QueryField {
   const text = query.trim();
-  const bare = tidyPlate(text);
   const phone = parsePhone(text);
   if (phone || PHONE_BEGINNING.test(text)) {
     return { field: 'phone', value: phone ? formatPhone(phone) : text };
   }
-  if (NUMBER.test(bare)) {
+  if (DOCUMENT.test(text)) {
     return { field: 'nationalId', value: text.toUpperCase() };
   }
-  const plate = PLATE_BEGINNING.test(bare) ? bare : plateInText(bare);
-  return plate
-    ? { field: 'plate', value: plate }
+  const [, letters, digits = '', last] =
+    PLATE_OR_ITS_BEGINNING.exec(text.toUpperCase()) ?? [];
+  return letters
+    ? { field: 'plate', value: letters + withDigitsForLetters(digits) + last }
     : { field: 'name', value: capitalized(text) };
 }

@@ -6,10 +6,10 @@ import {
   phoneCost,
   plateCost,
   spellingCost,
-  typoCostFor,
+  typoCost,
 } from './costs';
 import { readingsOf, type Code, type Term } from './terms';
-import { soundOf, wordsOf } from './words';
+import { spellingOf, wordsOf } from './words';
 
 /** Text as it is shown, cut around the part that the query matched, if any. */
 export interface Marked {
@@ -33,13 +33,13 @@ interface Part {
 }
 
 function namePart(shown: string): Part {
-  const words = wordsOf(shown).map(text => ({ text, sound: soundOf(text) }));
+  const words = wordsOf(shown).map(spellingOf);
   return {
     shown,
-    costOf: term =>
+    costOf: ({ spelling }) =>
       Math.min(
-        ...words.map(word => spellingCost(term, word)),
-        ...words.map(typoCostFor(term)),
+        ...words.map(word => spellingCost(spelling, word)),
+        ...words.map(word => typoCost(spelling, word)),
       ),
   };
 }
@@ -57,8 +57,8 @@ function bestPartsFor(term: Term, parts: Part[]): Part[] {
 }
 
 /** Where the term's own characters stand. A sound-alike or a typo takes it all. */
-function cutAround({ text }: Term, shown: string): Marked {
-  const characters = text.split('').join('\\W*');
+function cutAround({ spelling }: Term, shown: string): Marked {
+  const characters = spelling.text.split('').join('\\W*');
   const folded = foldText(shown);
   const found =
     new RegExp(`^${characters}|${characters}$`).exec(folded) ??

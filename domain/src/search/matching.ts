@@ -1,4 +1,5 @@
 import type { Customer } from '../customers';
+import type { CodeList } from './CodeList';
 import { codeCost, COST, documentOf } from './costs';
 import { withDigitsForLetters } from './plateReading';
 import type { Term } from './terms';
@@ -12,7 +13,7 @@ const NAME_PARTLY_TYPED = 2;
 export interface Entry {
   customer: Customer;
   words: NameWord<Entry>[];
-  /** Phone, document and plates in one line, to rule a code out at a glance. */
+  /** Rules a code out at a glance: see `codesOf`. */
   codes: string;
   /** Their last visit or their registration, in milliseconds. */
   seenAt: number;
@@ -22,11 +23,17 @@ export interface JudgedTerm extends Term {
   wordCosts: Map<NameWord<Entry>, number>;
 }
 
+/**
+ * Phone, document and plates in one line, with 0 for O and 1 for I. Each plate's
+ * letters follow in lower case, so that a lone `o` is not found in every zero.
+ */
 export function codesOf(customer: Customer): string {
   const plates = customer.motorcycles.map(({ plate }) => plate);
-  return [customer.phone, documentOf(customer), ...plates]
-    .map(withDigitsForLetters)
-    .join(' ');
+  return [
+    customer.phone,
+    ...[documentOf(customer), ...plates].map(withDigitsForLetters),
+    ...plates.map(plate => plate.slice(0, 3).toLowerCase()),
+  ].join(' ');
 }
 
 function bearerCount({ wordCosts }: JudgedTerm): number {
@@ -36,7 +43,7 @@ function bearerCount({ wordCosts }: JudgedTerm): number {
   );
 }
 
-/** A term that may be a code is the most work: it means looking at everyone. */
+/** A term that may be a code is the most work: it means reading everyone's. */
 function narrowest(terms: JudgedTerm[]): JudgedTerm {
   const names = terms.filter(({ code }) => !code);
   return (names.length > 0 ? names : terms).reduce((least, term) =>
@@ -47,7 +54,7 @@ function narrowest(terms: JudgedTerm[]): JudgedTerm {
 /** Everyone who fits the narrowest term of some reading, and so may fit it all. */
 export function shortlist(
   readings: JudgedTerm[][],
-  everyone: Map<string, Entry>,
+  codeList: CodeList<Entry>,
 ): Set<Entry> {
   const entries = new Set<Entry>();
   for (const { code, wordCosts } of readings.map(narrowest)) {
@@ -55,11 +62,7 @@ export function shortlist(
       bearers.forEach(entry => entries.add(entry));
     }
     if (code) {
-      everyone.forEach(entry => {
-        if (entry.codes.includes(code.blurred)) {
-          entries.add(entry);
-        }
-      });
+      codeList.holding(code.trace).forEach(entry => entries.add(entry));
     }
   }
   return entries;
@@ -85,7 +88,7 @@ export function costOf(entry: Entry, terms: JudgedTerm[]): number {
   let total = 0;
   for (const { code, wordCosts } of terms) {
     let lowest =
-      code && entry.codes.includes(code.blurred)
+      code && entry.codes.includes(code.trace)
         ? codeCost(code, entry.customer)
         : COST.noMatch;
     let bestPlace: number | null = null;

@@ -1,47 +1,47 @@
 import { withDigitsForLetters } from './plateReading';
-import { soundOf, wordsOf } from './words';
+import { spellingOf, wordsOf, type Spelling } from './words';
 
 const COUNTRY_CODE = /(\+|^00)\s*57(?=\D*[36])/;
 const DOCUMENT_LABEL = /\b(cc|ce|ti|ppt|nit) (?=\d{5})/;
 const SPACE_IN_A_NUMBER = /\b(\d+) (?=\d+\b)/g;
-const PLATE_LETTERS = 3;
-// Without a digit: a plate's first letters, or a whole one typed with O and I.
-const NUMBER_OR_PLATE = /\d|^[a-z]{1,3}$|^[a-z]{3}[oi]{2}[a-z]$/;
+const DIGITS = /^\d+$/;
+const PLATE_LETTERS = /^[A-Z]{1,3}$/;
+// A plate has no digit left when both were typed as O or I.
+const MIXED = /\d|^[A-Z]{3}[OI]{2}[A-Z]$/;
+/** `KDT 40F`, `40 F`, or a passport's `AB 123456`. */
+const LONGEST_CODE_START = 3;
 
 /** One word of a query. A customer is found when every term fits them. */
 export interface Term {
-  text: string;
+  spelling: Spelling;
   /** Its place in the query. */
   place: number;
-  /** Empty when it holds a digit, which must match as it was typed. */
-  sound: string;
-  /** As part of a phone, document or plate; null when it cannot be one. */
+  /** Null when it cannot be part of a phone, document or plate. */
   code: Code | null;
 }
 
 export interface Code {
   text: string;
-  /** With 0 for O and 1 for I. */
-  blurred: string;
-  hasDigit: boolean;
-  hasLetter: boolean;
+  kind: 'digits' | 'plateLetters' | 'mixed';
+  /** What a customer's `codesOf` must hold for this to match. */
+  trace: string;
 }
 
-function termOf(text: string, place: number): Term {
-  const capitals = text.toUpperCase();
-  const hasDigit = /\d/.test(text);
-  const code = {
-    text: capitals,
-    blurred: withDigitsForLetters(capitals),
-    hasDigit,
-    hasLetter: /\D/.test(text),
-  };
-  return {
-    text,
-    place,
-    sound: hasDigit ? '' : soundOf(text),
-    code: NUMBER_OR_PLATE.test(text) ? code : null,
-  };
+function codeOf(word: string): Code | null {
+  const text = word.toUpperCase();
+  if (DIGITS.test(text)) {
+    return { text, kind: 'digits', trace: text };
+  }
+  if (PLATE_LETTERS.test(text)) {
+    return { text, kind: 'plateLetters', trace: word };
+  }
+  return MIXED.test(text)
+    ? { text, kind: 'mixed', trace: withDigitsForLetters(text) }
+    : null;
+}
+
+function termOf(word: string, place: number): Term {
+  return { spelling: spellingOf(word), place, code: codeOf(word) };
 }
 
 /**
@@ -59,8 +59,10 @@ export function readingsOf(query: string): Term[][] {
     return [];
   }
   // Longest first, or in `mar maria` the short term would take María for itself.
-  const apart = words.map(termOf).sort((a, b) => b.text.length - a.text.length);
-  if (others.length === 0 || first.length > PLATE_LETTERS) {
+  const apart = words
+    .map(termOf)
+    .sort((a, b) => b.spelling.text.length - a.spelling.text.length);
+  if (others.length === 0 || first.length > LONGEST_CODE_START) {
     return [apart];
   }
   const together = termOf(words.join(''), 0);

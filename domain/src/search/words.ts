@@ -1,4 +1,5 @@
 import { foldText } from '../common';
+import { letterSetOf } from './letterSets';
 
 const APOSTROPHES = /['’´`]/g;
 const DOTS_OF_INITIALS = /\b([a-z])\.(?=[a-z]\b)/g;
@@ -24,6 +25,14 @@ const SOUND_RULES: [RegExp, string][] = [
   [/(.)\1+/g, '$1'],
 ];
 
+export interface Spelling {
+  text: string;
+  /** Empty for a word with a digit, which must match as it was typed. */
+  sound: string;
+  textLetters: number;
+  soundLetters: number;
+}
+
 /** The words of a name or a query, without accents, case or punctuation. */
 export function wordsOf(text: string): string[] {
   const bare = foldText(text)
@@ -32,9 +41,19 @@ export function wordsOf(text: string): string[] {
   return bare.match(WORDS) ?? [];
 }
 
-export function soundOf(word: string): string {
+function soundOf(word: string): string {
   return SOUND_RULES.reduce(
     (sound, [spelling, replacement]) => sound.replace(spelling, replacement),
     word,
   );
+}
+
+export function spellingOf(text: string): Spelling {
+  const sound = /\d/.test(text) ? '' : soundOf(text);
+  return {
+    text,
+    sound,
+    textLetters: letterSetOf(text),
+    soundLetters: letterSetOf(sound || text),
+  };
 }

@@ -62,14 +62,15 @@ export async function listBookChanges(
   return changes;
 }
 
-export function findTagHolder(
+/** One at most. */
+export function listCustomersWithTag(
   db: Db,
   workshopId: string,
   nfcTagId: string,
-): Promise<{ motorcycleId: string; plate: string } | undefined> {
-  return db.first(
-    `SELECT id AS motorcycle_id, plate FROM customer_motorcycles
-     WHERE workshop_id = $1 AND nfc_tag_id = $2`,
+): Promise<Customer[]> {
+  return db.all(
+    `SELECT ${CUSTOMER_COLUMNS} FROM customers c WHERE c.id =
+       (SELECT customer_id FROM customer_motorcycles WHERE workshop_id = $1 AND nfc_tag_id = $2)`,
     [workshopId, nfcTagId],
   );
 }

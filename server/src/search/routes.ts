@@ -3,7 +3,6 @@ import {
   bookChangesSchema,
   customerQuerySchema,
   customerSchema,
-  motorcycleAmong,
   listPageOf,
   namePlaceSchema,
   searchRankSchema,
@@ -16,7 +15,7 @@ import { workshopIdOf } from '../http/access';
 import { readCursor, toListPage } from '../http/paging';
 import type { App } from '../http/types';
 import { BookCopies } from './BookCopies';
-import { listBookChanges } from './queries';
+import { listBookChanges, listCustomersWithTag } from './queries';
 import { tagRoutes } from './tagRoutes';
 
 /** About 100 KB, which a weak signal carries within the app's time-out. */
@@ -46,11 +45,6 @@ function byMatch(
   return { items: items.map(({ customer }) => customer), nextCursor };
 }
 
-function byTag(book: CustomerIndex, tag: string): ListPage<Customer> {
-  const found = motorcycleAmong(book.customers(), { nfcTagId: tag });
-  return { items: found ? [found.customer] : [], nextCursor: null };
-}
-
 export function searchRoutes(app: App): void {
   const copies = new BookCopies(app.db);
   tagRoutes(app);
@@ -67,10 +61,12 @@ export function searchRoutes(app: App): void {
     },
     async request => {
       const { q, tag, ...page } = request.query;
-      const book = await copies.current(workshopIdOf(request));
+      const workshopId = workshopIdOf(request);
       if (tag) {
-        return byTag(book, tag);
+        const items = await listCustomersWithTag(app.db, workshopId, tag);
+        return { items, nextCursor: null };
       }
+      const book = await copies.current(workshopId);
       return q ? byMatch(book, q, page) : byName(book, page);
     },
   );

@@ -1,6 +1,7 @@
 import {
   customerMotorcycleSchema,
   fleetParamsSchema,
+  motorcycleAmong,
   noContentSchema,
   tagLinkSchema,
   type TagLink,
@@ -8,19 +9,22 @@ import {
 import { motorcycleIn, writeBook, type Book } from '../customers/book';
 import { Refusal } from '../http/refusal';
 import type { App } from '../http/types';
-import { findTagHolder, setTag } from './queries';
+import { listCustomersWithTag, setTag } from './queries';
 
 async function linkTag(
   { db, workshopId }: Book,
   motorcycleId: string,
   { nfcTagId, takesOver }: TagLink,
 ): Promise<void> {
-  const holder = await findTagHolder(db, workshopId, nfcTagId);
-  if (holder && holder.motorcycleId !== motorcycleId) {
+  const customers = await listCustomersWithTag(db, workshopId, nfcTagId);
+  const tagged = motorcycleAmong(customers, { nfcTagId })?.motorcycle;
+  if (tagged && tagged.id !== motorcycleId) {
     if (!takesOver) {
-      throw Refusal.ofField(409, 'nfcTagId', 'tagTaken', holder);
+      throw Refusal.ofField(409, 'nfcTagId', 'tagTaken', {
+        plate: tagged.plate,
+      });
     }
-    await setTag(db, workshopId, holder.motorcycleId, null);
+    await setTag(db, workshopId, tagged.id, null);
   }
   await setTag(db, workshopId, motorcycleId, nfcTagId);
 }

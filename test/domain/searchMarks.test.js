@@ -1,0 +1,45 @@
+import { marksFor } from '@guaya/domain';
+import { customerRecord, JOSE } from '../support/book';
+
+function bracketed({ before, match, after }) {
+  return match ? `${before}[${match}]${after}` : before;
+}
+
+test.each([
+  ['munoz', 'José Andrés [Muñoz] Peña'],
+  ['mu jos', '[Jos]é Andrés [Mu]ñoz Peña'],
+  ['munos', 'José Andrés [Muñoz] Peña'],
+  ['anrdes', 'José [Andrés] Muñoz Peña'],
+  ['', 'José Andrés Muñoz Peña'],
+])('“%s” marks the name as %s', (query, marked) => {
+  expect(marksFor(JOSE, query).nameWords.map(bracketed).join(' ')).toBe(marked);
+});
+
+test.each([
+  ['0142', '310 555 [0142]'],
+  ['31055', '[310 55]5 0142'],
+  ['573105550142', '[310 555 0142]'],
+])('%s marks the phone as %s', (query, marked) => {
+  expect(bracketed(marksFor(JOSE, query).phone)).toBe(marked);
+});
+
+test('a document is marked across its dots', () => {
+  expect(bracketed(marksFor(JOSE, '102030').document)).toBe('[1.020.30]4.050');
+});
+
+test.each(['kdt-40f', 'kdt 40f', 'kdt', '40f', 'KDT4OF', 'jose kdt'])(
+  '%s marks that plate and no other',
+  query => {
+    const jose = customerRecord(JOSE.name, { plates: ['HJK21E', 'KDT40F'] });
+
+    expect(marksFor(jose, query).motorcycleIds).toEqual(['id of KDT40F']);
+  },
+);
+
+test('a whole plate typed in two parts marks none that shares only one', () => {
+  const fleet = customerRecord('El Rápido', {
+    plates: ['KDT39F', 'KDT40F', 'HJK40F'],
+  });
+
+  expect(marksFor(fleet, 'kdt 40f').motorcycleIds).toEqual(['id of KDT40F']);
+});

@@ -1,0 +1,173 @@
+import { startServerProcess } from '../../dev/server/serverProcess';
+import { BookCopies } from '../../server/src/search/BookCopies';
+import { newAdmin, newCustomer } from '../support/builders';
+import { motorcyclePath, newLuz } from '../support/customers';
+import { setUpServer } from '../support/testServer';
+
+const server = setUpServer();
+
+function changesSince(staff, revision) {
+  return staff.get(`/customers/changes${revision ? `?since=${revision}` : ''}`);
+}
+
+async function newBook(size) {
+  const admin = await newAdmin(server);
+  await server.db.run(
+    `INSERT INTO customers (workshop_id, name, phone)
+     SELECT $1, 'Cliente ' || n, '+573105550142' FROM generate_series(1, $2::int) n`,
+    [admin.workshop.id, size],
+  );
+  return admin;
+}
+
+/** Leaves the database as restoring a backup from before the last registration would. */
+async function restoreToBefore(customer) {
+  const { revision } = await server.db.one(
+    'DELETE FROM customers WHERE id = $1 RETURNING revision',
+    [customer.id],
+  );
+  await server.db.run('DELETE FROM book_revisions WHERE number = $1', [
+    revision,
+  ]);
+  await server.db.run(`SELECT setval('book_revisions_number_seq', $1, false)`, [
+    revision,
+  ]);
+}
+
+describe('the changes since a revision', () => {
+  let admin, jose, revision;
+
+  beforeEach(async () => {
+    admin = await newBook(2);
+    jose = await newCustomer(admin);
+    ({ revision } = await changesSince(admin));
+  });
+
+  test('are none while only other workshops write', async () => {
+    await newCustomer(await newAdmin(server));
+
+    expect(await changesSince(admin, revision)).toEqual({
+      startsOver: false,
+      customers: [],
+      removedIds: [],
+      revision,
+      hasMore: false,
+    });
+  });
+
+  test('hold a new customer and nobody else', async () => {
+    const luz = await newLuz(admin);
+
+    expect(await changesSince(admin, revision)).toMatchObject({
+      startsOver: false,
+      customers: [luz],
+    });
+  });
+
+  test('hold a customer whose motorcycle was removed', async () => {
+    await admin.delete(motorcyclePath(jose));
+
+    expect((await changesSince(admin, revision)).customers).toMatchObject([
+      { id: jose.id, motorcycles: [] },
+    ]);
+  });
+
+  test('give only the id of an erased customer', async () => {
+    await admin.delete(`/customers/${jose.id}`);
+
+    expect(await changesSince(admin, revision)).toMatchObject({
+      customers: [],
+      removedIds: [jose.id],
+    });
+  });
+});
+
+test('a long book comes in pages that hold everyone once', async () => {
+  const admin = await newBook(250);
+
+  const first = await changesSince(admin);
+  const second = await changesSince(admin, first.revision);
+
+  const ids = [...first.customers, ...second.customers].map(({ id }) => id);
+  expect([first.hasMore, second.hasMore]).toEqual([true, false]);
+  expect([ids.length, new Set(ids).size]).toEqual([250, 250]);
+});
+
+describe('after a backup is restored', () => {
+  test('a copy newer than the book starts over', async () => {
+    const admin = await newBook(1);
+    const luz = await newLuz(admin);
+    const { revision } = await changesSince(admin);
+
+    await restoreToBefore(luz);
+
+    expect(await changesSince(admin, revision)).toMatchObject({
+      startsOver: true,
+      customers: [{ name: 'Cliente 1' }],
+    });
+  });
+
+  test('the server’s copy starts over, even once a new write has reached the same number', async () => {
+    const admin = await newAdmin(server);
+    const luz = await newLuz(admin);
+    await admin.get('/customers');
+
+    await restoreToBefore(luz);
+    const ana = await newLuz(admin, { name: 'Ana Gil' });
+
+    expect((await admin.get('/customers')).items).toEqual([ana]);
+  });
+});
+
+test('a change through one server process shows in the next search through another', async () => {
+  const otherProcess = await startServerProcess(server.databaseUrl);
+  try {
+    const admin = await newAdmin(server);
+    const elsewhere = admin.at(otherProcess.url);
+    const jose = await newCustomer(admin);
+    await elsewhere.get('/customers?q=jose');
+
+    await admin.put(`/customers/${jose.id}`, { ...jose, name: 'José Cano' });
+
+    expect((await elsewhere.get('/customers?q=cano')).items).toMatchObject([
+      { id: jose.id, name: 'José Cano' },
+    ]);
+  } finally {
+    await otherProcess.kill();
+  }
+});
+
+describe('a process that may hold 100 customers', () => {
+  let read;
+
+  beforeEach(() => {
+    const copies = new BookCopies(server.db, 100);
+    read = admin => copies.current(admin.workshop.id);
+  });
+
+  test('applies a write to the index that it has', async () => {
+    const admin = await newBook(60);
+    const index = await read(admin);
+    await newLuz(admin);
+
+    await read(admin);
+
+    expect(index.size).toBe(61);
+  });
+
+  test('drops the book searched longest ago to make room', async () => {
+    const admin = await newBook(60);
+    const index = await read(admin);
+
+    await read(await newBook(60));
+
+    expect((await read(admin)) === index).toBe(false);
+  });
+
+  test('still holds a single book that is larger', async () => {
+    const admin = await newBook(150);
+    const index = await read(admin);
+
+    expect((await read(admin)) === index).toBe(true);
+  });
+});
