@@ -1,6 +1,6 @@
 import type { NfcStatus } from '@device/types';
-import type { TagLink } from '@guaya/domain';
-import { tagCalls, type TagPlace } from '@services/search.service';
+import type { FleetPlace, TagLink } from '@guaya/domain';
+import { tagCalls } from '@services/search.service';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAnnounce } from './announcements';
@@ -32,8 +32,8 @@ export function useWatchedNfcStatus(): NfcStatus | undefined {
 }
 
 interface TagActions {
-  link(place: TagPlace, link: TagLink): Promise<void>;
-  unlink(place: TagPlace): Promise<void>;
+  link(place: FleetPlace, link: TagLink): Promise<void>;
+  unlink(place: FleetPlace): Promise<void>;
 }
 
 export function useTagActions(): TagActions {

@@ -2,6 +2,7 @@ import type {
   BookChanges,
   Customer,
   CustomerMotorcycle,
+  FleetPlace,
   ListPage,
   MotorcycleSign,
   TagLink,
@@ -20,14 +21,12 @@ export const searchCalls = {
     get('/customers/changes', { since: revision ?? undefined }),
 };
 
-export type TagPlace = { customerId: string; motorcycleId: string };
-
-function tagPath({ customerId, motorcycleId }: TagPlace): string {
+function tagPath({ customerId, motorcycleId }: FleetPlace): string {
   return `/customers/${customerId}/motorcycles/${motorcycleId}/tag`;
 }
 
 export const tagCalls = {
-  link: (place: TagPlace, link: TagLink): Call<CustomerMotorcycle> =>
+  link: (place: FleetPlace, link: TagLink): Call<CustomerMotorcycle> =>
     put(tagPath(place), link),
-  unlink: (place: TagPlace): Call<void> => remove(tagPath(place)),
+  unlink: (place: FleetPlace): Call<void> => remove(tagPath(place)),
 };

@@ -6,7 +6,7 @@ export const search = {
   count_other: '{{written}} registered',
   recent: 'Recent',
   everyone: 'Everyone, A to Z',
-  passport: 'Passport',
+  export: 'Export to Excel',
   register: 'Register customer',
   registerAsNew: 'Register as new',
   noMatch: 'Nobody matches “{{query}}”',

@@ -6,7 +6,7 @@ export const search = {
   count_other: '{{written}} registrados',
   recent: 'Recientes',
   everyone: 'Todos, de la A a la Z',
-  passport: 'Pasaporte',
+  export: 'Exportar a Excel',
   register: 'Registrar cliente',
   registerAsNew: 'Registrar como nuevo',
   noMatch: 'Nadie coincide con “{{query}}”',

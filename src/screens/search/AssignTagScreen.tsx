@@ -11,10 +11,10 @@ import { useCustomer } from '@hooks/customers';
 import { useContinueWith } from '@hooks/picking';
 import { useTagActions } from '@hooks/tags';
 import type { RouteProps } from '@navigation/types';
+import { MotorcycleRow } from '@screens/customers/parts/rows';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MotorcycleLine } from './MotorcycleLine';
 
 /** Gives a tag that was scanned and not known to one of a customer's motorcycles. */
 export function AssignTagScreen({
@@ -35,13 +35,13 @@ export function AssignTagScreen({
   return (
     <LoadedPage title={t('search.tag.link')} read={read}>
       {customer => (
-        <Page title={t('search.tag.link')}>
+        <Page title={t('search.tag.link')} subtitle={customer.name}>
           <ScrollBody>
             {customer.motorcycles
               .filter(({ id }) => !pickedId || id === pickedId)
               .map(motorcycle => (
                 <Panel key={motorcycle.id}>
-                  <MotorcycleLine customer={customer} motorcycle={motorcycle} />
+                  <MotorcycleRow motorcycle={motorcycle} />
                   {motorcycle.nfcTagId ? (
                     <AppText color="actionText">
                       {t('search.tag.willReplace')}

@@ -1,5 +1,8 @@
 import { formatNumber } from '@guaya/domain';
+import { useUser } from '@hooks/account';
 import { useCustomerBook } from '@hooks/customerBook';
+import { useExportBook } from '@hooks/customerExport';
+import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerSearchPage } from './CustomerSearchPage';
@@ -7,12 +10,19 @@ import { CustomerSearchPage } from './CustomerSearchPage';
 export function CustomerBookScreen(): ReactNode {
   const { t } = useTranslation();
   const count = useCustomerBook()?.size;
+  const { role } = useUser();
+  const exportBook = useExportBook();
   return (
     <CustomerSearchPage
       title={t('tabs.CustomerBook')}
       subtitle={
         count
           ? t('search.count', { count, written: formatNumber(count) })
+          : undefined
+      }
+      action={
+        role === 'admin'
+          ? { icon: FileDown, label: t('search.export'), onPress: exportBook }
           : undefined
       }
     />

@@ -103,9 +103,7 @@ export function CustomerMatch({
           </AppText>
           {customer.documentType && (
             <AppText variant="caption">
-              {customer.documentType === 'passport'
-                ? t('search.passport')
-                : customer.documentType}{' '}
+              {t(`customers.documentTypes.${customer.documentType}`)}{' '}
               <MarkedText {...document} />
             </AppText>
           )}

@@ -10,21 +10,20 @@ import {
   ScrollBody,
   StatusTag,
 } from '@components';
-import type { HeldMotorcycle } from '@guaya/domain';
+import type { FleetPlace, HeldMotorcycle } from '@guaya/domain';
 import { useCustomer } from '@hooks/customers';
 import { useTagActions } from '@hooks/tags';
 import { useFaultWords } from '@hooks/words';
-import type { PickedCustomer } from '@navigation/picking';
 import type { RouteProps } from '@navigation/types';
+import { MotorcycleRow } from '@screens/customers/parts/rows';
 import { asFailure } from '@services/failure';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MotorcycleLine } from './MotorcycleLine';
 import { TagReader } from './TagReader';
 
 interface StepProps {
-  place: Required<PickedCustomer>;
+  place: FleetPlace;
   onEnd(): void;
 }
 
@@ -75,9 +74,9 @@ function Unlinking({ place, onEnd }: StepProps): ReactNode {
       title={t('search.tag.unlinkTitle')}
       consequence={t('search.tag.unlinkBody')}
       confirm={{
-        label: t('search.tag.unlink'),
+        label: t('customers.unlink.confirm'),
         look: 'danger',
-        onPress: () => unlink(place).finally(onEnd),
+        onPress: () => unlink(place).then(onEnd),
       }}
       onCancel={onEnd}
     />
@@ -122,11 +121,12 @@ function TagPage({ customer, motorcycle }: HeldMotorcycle): ReactNode {
   return (
     <Page
       title={t('search.tag.title')}
+      subtitle={customer.name}
       footer={step === 'linking' ? cancel : choices}
     >
       <ScrollBody>
         <Panel>
-          <MotorcycleLine customer={customer} motorcycle={motorcycle} />
+          <MotorcycleRow motorcycle={motorcycle} />
         </Panel>
         {step === 'linking' ? (
           <Linking {...stepProps} />

@@ -1,15 +1,18 @@
 import {
   ActionButton,
+  AppText,
   Banner,
+  Column,
   Form,
   FormSubmit,
   FormText,
   Page,
   Panel,
+  PlateBadge,
   ScrollBody,
   useFormField,
 } from '@components';
-import { plateSchema, tidyPlate } from '@guaya/domain';
+import { PLATE_PATTERN, plateSchema, tidyPlate } from '@guaya/domain';
 import { useCustomerBook, useLocateMotorcycle } from '@hooks/customerBook';
 import { useContinueWith } from '@hooks/picking';
 import type { AfterPicking } from '@navigation/picking';
@@ -17,8 +20,8 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { MotorcycleLine } from './MotorcycleLine';
 
 const confirmationSchema = z.object({ plate: plateSchema });
 
@@ -26,11 +29,29 @@ function useTypedPlate(): string {
   return tidyPlate(useFormField<string>('plate').value);
 }
 
-/** Whose plate this is, which is the quickest check that it was read right. */
-function Holder(): ReactNode {
+/** The plate drawn large, and whose it is: the quickest check that it was read right. */
+function Likeness(): ReactNode {
   const plate = useTypedPlate();
-  const held = useCustomerBook()?.byPlate(plate);
-  return held && <MotorcycleLine {...held} />;
+  const book = useCustomerBook();
+  if (!PLATE_PATTERN.test(plate)) {
+    return null;
+  }
+  const held = book?.byPlate(plate);
+  return (
+    <Column gap="tiny" style={styles.likeness}>
+      <PlateBadge large plate={plate} />
+      {held && (
+        <>
+          <AppText variant="title" centered>
+            {held.customer.name}
+          </AppText>
+          <AppText variant="caption" centered>
+            {held.motorcycle.brand} {held.motorcycle.model}
+          </AppText>
+        </>
+      )}
+    </Column>
+  );
 }
 
 interface NextStepProps {
@@ -109,7 +130,7 @@ export function PlateConfirmation({
               hint={reading ? t('search.plate.check') : undefined}
               autoFocus={!reading}
             />
-            <Holder />
+            <Likeness />
           </Panel>
           {children}
         </ScrollBody>
@@ -117,3 +138,7 @@ export function PlateConfirmation({
     </Form>
   );
 }
+
+const styles = StyleSheet.create({
+  likeness: { alignItems: 'center' },
+});

@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+import { fakePhone } from '../fakes/phone';
+import { fill, openApp, see, tap } from './app';
+
+/** Opens the Customers tab, and waits until the phone has its copy of the book. */
+export async function openCustomers(staff, phoneState) {
+  const phone = await openApp({ as: staff, phone: fakePhone(phoneState) });
+  await tap('Customers');
+  await see(/\d+ registered/);
+  return phone;
+}
+
+export async function restartOffline(phone) {
+  await phone.network.setOnline(false);
+  await openApp({ phone });
+  await tap('Customers');
+}
+
+export function searchFor(query) {
+  return fill('Name, phone, ID or plate', query);
+}
+
+export async function seeProfileOf({ name }) {
+  await screen.findByRole('button', { name: 'Edit customer' });
+  return see(name);
+}
