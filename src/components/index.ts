@@ -3,7 +3,6 @@ export * from './buttons/ContactButtons';
 export * from './buttons/RoundButton';
 export * from './buttons/Tappable';
 export * from './cards/FactLine';
-export * from './cards/FigureTile';
 export * from './cards/Hero';
 export * from './cards/ItemRow';
 export * from './cards/Panel';

@@ -97,7 +97,7 @@ export function Composer({
           onPress={sending.run}
         />
       </Row>
-      <LeaveGuard isUnsaved={!isEmpty && !sending.isRunning} />
+      <LeaveGuard isUnsaved={!isEmpty} isSaving={sending.isRunning} />
     </>
   );
 }

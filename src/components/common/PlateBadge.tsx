@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     borderColor: colors.plateInk,
     backgroundColor: colors.plate,
   },
-  marked: { boxShadow: `0 0 0 4px ${colors.actionSoft}` },
+  marked: {
+    boxShadow: `0 0 0 2px ${colors.surface}, 0 0 0 5px ${colors.action}`,
+  },
   letters: { letterSpacing: 1 },
 });

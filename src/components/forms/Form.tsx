@@ -63,10 +63,11 @@ export function Form<Values extends object, Input>({
       const { error } = schema.safeParse(values);
       return error && nested<Values>(fieldCodesOf(error));
     },
-    async onSubmit(values, { setStatus }) {
+    async onSubmit(values, { setStatus, resetForm }) {
       setStatus(undefined);
       try {
         await onSubmit(schema.parse(values), draftOf(values));
+        resetForm({ values });
       } catch (error) {
         setStatus({ fault: asFailure(error), values } satisfies FailedSave);
       }

@@ -16,7 +16,7 @@ interface FormPageProps<Values, Input>
 
 function FormLeaveGuard(): ReactNode {
   const { dirty, isSubmitting } = useFormikContext();
-  return <LeaveGuard isUnsaved={dirty && !isSubmitting} />;
+  return <LeaveGuard isUnsaved={dirty} isSaving={isSubmitting} />;
 }
 
 /** A screen that is one form. Navigate away at the end of `onSubmit`. */

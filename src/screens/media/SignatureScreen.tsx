@@ -1,5 +1,6 @@
 import { ActionButton, AppText, Column, LeaveGuard, Page } from '@components';
 import { useSaveSignature } from '@hooks/media';
+import { useTask } from '@hooks/tasks';
 import type { RouteProps } from '@navigation/types';
 import { gaps } from '@theme';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -17,27 +18,20 @@ export function SignatureScreen({
   const drawing = useRef<Svg>(null);
   const [hasInk, setHasInk] = useState(false);
   const [attempt, setAttempt] = useState(1);
-  const [isSaved, setSaved] = useState(false);
 
-  // Leaving waits for a render, by which time the guard is down.
-  useEffect(() => {
-    if (isSaved) {
+  const saving = useTask(async () => {
+    if (drawing.current) {
+      await saveSignature(drawing.current);
+      setHasInk(false);
       navigation.goBack();
     }
-  }, [isSaved, navigation]);
+  });
 
   // iOS would take a stroke to the right for its swipe back.
   useEffect(
     () => navigation.setOptions({ gestureEnabled: false }),
     [navigation],
   );
-
-  async function save(): Promise<void> {
-    if (drawing.current) {
-      await saveSignature(drawing.current);
-      setSaved(true);
-    }
-  }
 
   function startOver(): void {
     setAttempt(attempt + 1);
@@ -51,7 +45,7 @@ export function SignatureScreen({
         <ActionButton
           label={t('media.saveSignature')}
           disabled={!hasInk}
-          onPress={save}
+          onPress={saving.run}
         />
       }
     >
@@ -70,7 +64,7 @@ export function SignatureScreen({
           onPress={startOver}
         />
       </Column>
-      <LeaveGuard isUnsaved={hasInk && !isSaved} />
+      <LeaveGuard isUnsaved={hasInk} isSaving={saving.isRunning} />
     </Page>
   );
 }
