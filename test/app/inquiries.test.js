@@ -1,0 +1,140 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { checkWhileClosed } from '../../src/runtime/noticeCheck';
+import { Runtime } from '../../src/runtime/Runtime';
+import { fakePhone } from '../fakes/phone';
+import {
+  fill,
+  openApp,
+  returnToForeground,
+  see,
+  server,
+  tap,
+} from '../support/app';
+import { newAdmin, newOwner } from '../support/builders';
+import { startRuntime } from '../support/runtime';
+
+const QUESTION = '¿Tienen kit de arrastre?';
+let admin, owner;
+
+beforeEach(async () => {
+  [admin, owner] = await Promise.all([newAdmin(server), newOwner(server)]);
+});
+
+const ask = () =>
+  owner.post('/inquiries', {
+    workshopId: admin.workshop.id,
+    message: QUESTION,
+  });
+const answer = ({ id }) =>
+  admin.post(`/inquiries/${id}/messages`, { text: 'Sí, hay' });
+const wake = phone =>
+  checkWhileClosed(new Runtime(phone.device, { apiUrl: server.url }));
+
+/** A phone that has checked once, so that whatever follows is news to it. */
+async function phoneOf(user) {
+  const phone = fakePhone();
+  await startRuntime(phone, user);
+  await wake(phone);
+  return phone;
+}
+
+async function openAnsweredInquiry() {
+  const inquiry = await ask();
+  await answer(inquiry);
+  const phone = await openApp({ as: owner });
+  await tap('Appointments, 1 waiting');
+  await tap(/^Inquiries/);
+  await tap(/Sí, hay/);
+  return { inquiry, phone };
+}
+
+test('an inquiry that arrives while the admin is in Orders shows 1 on the Agenda tab', async () => {
+  await openApp({ as: admin });
+  await tap('Orders');
+  await ask();
+  // Nothing is touched from here on: the poll has to notice by itself.
+  expect(
+    await screen.findByRole(
+      'tab',
+      { name: 'Agenda, 1 waiting' },
+      { timeout: 40_000, interval: 500 },
+    ),
+  ).toBeVisible();
+});
+
+test('a message raises one notification, however many checks follow', async () => {
+  const phone = await phoneOf(admin);
+  await ask();
+  await Promise.all([wake(phone), wake(phone)]);
+  expect(phone.notifier.shown).toMatchObject([
+    { title: 'New message', body: `Camila Torres: ${QUESTION}` },
+  ]);
+});
+
+test('with notifications switched off, none is raised', async () => {
+  const phone = await phoneOf(admin);
+  await (await startRuntime(phone)).changePreferences({ notifications: false });
+  await ask();
+  await wake(phone);
+  expect(phone.notifier.shown).toEqual([]);
+});
+
+test('tapping the notification opens the conversation', async () => {
+  const phone = await phoneOf(admin);
+  await ask();
+  await wake(phone);
+  await openApp({ phone });
+  await phone.notifier.tap(phone.notifier.shown[0].id);
+  expect(
+    await screen.findByRole('heading', { name: 'Camila Torres' }),
+  ).toBeVisible();
+});
+
+test('the admin answers with a quick reply', async () => {
+  const { id } = await ask();
+  await openApp({ as: admin });
+  await tap(/1 inquiry to answer/);
+  await tap(/Tienen kit/);
+  await tap('Yes, gladly.');
+  await tap('Send');
+  await see('Answered');
+  expect((await owner.get(`/inquiries/${id}`)).reply).toBe('Yes, gladly.');
+});
+
+test('reading a reply clears the count on its tab', async () => {
+  await openAnsweredInquiry();
+  await screen.findByLabelText('Write a message');
+  await tap('Back');
+  expect(
+    await screen.findByRole('tab', { name: 'Appointments' }),
+  ).toBeVisible();
+});
+
+test('a reply appears in the open conversation', async () => {
+  const { inquiry } = await openAnsweredInquiry();
+  await admin.post(`/inquiries/${inquiry.id}/messages`, {
+    text: 'Vale $ 95.000',
+  });
+  await returnToForeground();
+  expect(await see('Vale $ 95.000')).toBeVisible();
+});
+
+test('a message written offline waits in the conversation, then is sent', async () => {
+  const { inquiry, phone } = await openAnsweredInquiry();
+  await fill('Write a message', '¿Instalado?');
+  await phone.network.setOnline(false);
+  await tap('Send');
+  await see('Waiting');
+  await phone.network.setOnline(true);
+  await waitFor(async () =>
+    expect((await admin.get(`/inquiries/${inquiry.id}`)).message).toBe(
+      '¿Instalado?',
+    ),
+  );
+});
+
+test('a conversation leads to a booking', async () => {
+  await openAnsweredInquiry();
+  await tap('Book appointment');
+  expect(await see('Send request')).toBeVisible();
+});
