@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type Svg from 'react-native-svg';
 import { useAnnounce } from './announcements';
 import { useRead, type Read } from './reads';
-import { useDevice, useStoreState } from './runtime';
+import { useDevice } from './runtime';
 import { useSave, useSend } from './writes';
 
 /** A stored logo or signature, as an address that `Image` can draw. */

@@ -16,7 +16,7 @@ import { MAX_ORDER_TOTAL, orderTotal } from './totals';
 
 export const MAX_ORDER_LINES = 200;
 
-export const lineFieldsSchema = z
+const lineFieldsSchema = z
   .object({
     kind: lineKindSchema,
     itemId: orNull(idSchema),
