@@ -24,26 +24,29 @@ const ONE_ITEM = `SELECT ${ITEM_COLUMNS} FROM inventory_items i WHERE i.workshop
 const sortKeySchema = z.tuple([anyText(1000), idSchema]);
 const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'];
 
+// Left out when nothing is searched for: PostgreSQL expects it to pass few rows,
+// and would sort every item instead of reading one page off the index.
+const HAS_EVERY_WORD = `search_text LIKE ALL (ARRAY(
+  SELECT inventory_fold(pattern) FROM unnest($5::text[]) pattern
+))`;
+
+function patternsOf(q: string): string[] {
+  return q.split(/\s+/).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+}
+
 export async function listItems(
   db: Db,
   workshopId: string,
   { q, low, limit, cursor }: InventoryQuery,
 ): Promise<ListPage<InventoryItem>> {
-  const patterns = q
-    .split(/\s+/)
-    .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const after = readCursor(cursor, sortKeySchema) ?? BEFORE_ALL;
+  const values = [workshopId, ...after, limit + 1];
   const rows = await db.all<InventoryItem & { searchText: string }>(
     `SELECT ${ITEM_COLUMNS}, i.search_text FROM inventory_items i
-     WHERE workshop_id = $1 ${low ? 'AND qty <= min_qty' : ''}
-       AND search_text LIKE ALL (ARRAY(SELECT inventory_fold(unnest($2::text[]))))
-       AND (search_text, id) > ($4, $5)
-     ORDER BY search_text, id LIMIT $3`,
-    [
-      workshopId,
-      patterns,
-      limit + 1,
-      ...(readCursor(cursor, sortKeySchema) ?? BEFORE_ALL),
-    ],
+     WHERE workshop_id = $1 AND (search_text, id) > ($2, $3)
+       ${low ? 'AND qty <= min_qty' : ''} ${q ? `AND ${HAS_EVERY_WORD}` : ''}
+     ORDER BY search_text, id LIMIT $4`,
+    q ? [...values, patternsOf(q)] : values,
   );
   return toListPage(rows, limit, last => [last.searchText, last.id]);
 }

@@ -28,7 +28,7 @@ const importing = {
   tips: {
     file: {
       title: 'Usa el Excel o CSV que ya tienes',
-      body: 'Un repuesto por fila, hasta {{rows}} filas y {{megabytes}} MB.',
+      body: 'Con un repuesto en cada fila. Admite hasta {{rows}} filas y {{megabytes}} MB.',
     },
     columns: {
       title: 'Solo el nombre es obligatorio',
@@ -99,7 +99,8 @@ const importing = {
 
   sending: 'Enviando las filas',
   saving: 'Guardando los repuestos',
-  allOrNone: 'Se guardan todos o ninguno. No cierres la app.',
+  allOrNone:
+    'Se guardan todos o ninguno. Mantén la app abierta hasta que termine.',
   saved_one: '1 repuesto guardado',
   saved_other: '{{shown}} repuestos guardados',
   afterErrors:
@@ -151,7 +152,7 @@ export const inventory = {
   stockAndPrice: 'Existencias y precio',
   qtyHint: 'Admite decimales.',
   savedQty: 'Ahora hay {{qty}}.',
-  minQtyHint: 'Al llegar, se marca bajo.',
+  minQtyHint: 'Para alertar stock bajo.',
   delete: 'Eliminar repuesto',
   deleteTitle: '¿Eliminar «{{name}}»?',
   deleteBody: 'Sale del inventario. Las órdenes que lo incluyen no cambian.',

@@ -73,6 +73,7 @@ function SupplierSearch({
       )}
       {isNew && (
         <ActionButton
+          look="outline"
           icon={Plus}
           label={t('inventory.suppliers.addNamed', { name })}
           onPress={add}

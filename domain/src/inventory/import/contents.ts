@@ -22,7 +22,7 @@ function profileOf(rows: SheetRow[], column: number): ColumnProfile {
   const cells = rows.map(row => row.cells[column]).filter(cellText);
   const numbers = cells.map(cellNumber).filter(number => number !== null);
   const sorted = [...numbers].sort((a, b) => a - b);
-  const middle = sorted[Math.floor(sorted.length / 2)] ?? null;
+  const middle = sorted[Math.floor((sorted.length - 1) / 2)] ?? null;
   const isNumeric = numbers.length > cells.length / 2;
   return {
     column,

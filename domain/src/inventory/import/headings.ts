@@ -4,9 +4,14 @@ import { cellText, type ImportColumns, type SheetCell } from './sheets';
 
 const LONGEST_HEADING = 60;
 
-/** Sums, dates and rates that share a word with a field: "Valor total". */
-const OTHER_FIGURE =
-  /\b(fecha|date|max\w*|margen|margin|utilidad|descuento|discount|vendid\w+|sold)\b|^iva\b|\b(valor|vl?r) iva\b|\b(valor|vl?r|precio|costo) (total|(del )?inventario)|\btotal (cost|price|value|costo|venta)|\bstock value\b/;
+/** Sums, dates, rates and units that share a word with a field: "Valor total". */
+const OTHER_HEADINGS = [
+  /\b(valor|vl?r|precio|costo) (total|(del )?inventario)/,
+  /\btotal (cost|price|value|venta)|\b(stock|inventory) value/,
+  /\b(fecha|date|max\w*|vendid\w+|sold)\b/,
+  /\b(margen|margin|utilidad|descuento|discount)\b|^((valor|vl?r) )?iva\b/,
+  /^(unidad|cantidad)\b.* (venta|compra)$/,
+];
 
 /** Surest first: a field takes the first free column that one of its lines fits. */
 const HEADINGS: [ImportField, RegExp][] = [
@@ -44,7 +49,10 @@ function wordsOf(heading: SheetCell): string {
 /** The fields that a row names, in Spanish or English. */
 export function columnsByHeading(cells: SheetCell[]): ImportColumns {
   const free = Array.from(cells, wordsOf).map(words =>
-    words.length > LONGEST_HEADING || OTHER_FIGURE.test(words) ? '' : words,
+    words.length > LONGEST_HEADING ||
+    OTHER_HEADINGS.some(other => other.test(words))
+      ? ''
+      : words,
   );
   const columns: ImportColumns = {};
   for (const [field, pattern] of HEADINGS) {

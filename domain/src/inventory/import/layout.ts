@@ -78,11 +78,17 @@ export function withColumn(
 export function guessLayout(sheet: ImportSheet): SheetLayout {
   const candidate = likeliestHeader(sheet);
   const header = candidate && isHeader(candidate, sheet) ? candidate : null;
-  const columns =
-    header && headingCount(header) > 0
-      ? columnsByHeading(header.cells)
-      : columnsByContent(tableTop(rowsUnder(header, sheet)));
-  return { header, columns };
+  const byContent = columnsByContent(tableTop(rowsUnder(header, sheet)));
+  if (!header || headingCount(header) === 0) {
+    return { header, columns: byContent };
+  }
+  // Of the columns without a heading, only the names are plain to see.
+  const { name = 0 } = byContent;
+  const unheaded = cellText(header.cells[name]) ? {} : { name };
+  return {
+    header,
+    columns: { ...unheaded, ...columnsByHeading(header.cells) },
+  };
 }
 
 /** Why the sheet cannot be imported with this layout, if it cannot. */

@@ -7,7 +7,7 @@ export const IMPORT_LIMITS = {
   rows: 5_000,
   columns: 200,
   megabytes: 5,
-  unpackedMegabytes: 15,
+  unpackedMegabytes: 10,
 };
 
 /** What a row leaves out stays as it is, or starts at 0 in a new item. */

@@ -35,7 +35,7 @@ export function useRowWords(): (row: PreviewRow) => RowWords {
       const value = item[field] ?? '';
       return field === 'name' || value === ''
         ? []
-        : `${t(`inventory.fields.${field}`)}: ${formatValue(field, value)}`;
+        : `${t(`inventory.fields.${field}`)}:\u00a0${formatValue(field, value)}`;
     }).join(' · ');
   }
 
