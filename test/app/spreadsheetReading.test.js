@@ -1,0 +1,217 @@
+import * as library from '@e965/xlsx';
+import {
+  guessLayout,
+  likeliestSheet,
+  notationOf,
+  readSheet,
+} from '@guaya/domain';
+import { zipSync } from 'fflate';
+import { readSpreadsheet } from '../../src/services/spreadsheetReading';
+import { csvBytes, excelBytes } from '../support/spreadsheets';
+
+function read(bytes) {
+  const sheet = likeliestSheet(readSpreadsheet(library, bytes));
+  const layout = guessLayout(sheet);
+  const { accepted, skipped } = readSheet(
+    sheet,
+    layout,
+    notationOf(sheet, layout),
+  );
+  return { items: accepted.map(row => row.item), skipped };
+}
+
+const ITEMS = [
+  { sku: '000856', name: 'Aceite 20W50, 1 L', qty: 1.5, price: 32_000 },
+  { sku: '856', name: 'Piñón 14"', qty: 1_200, price: 1_135_000 },
+];
+const HEADER = 'Código;Nombre;Cantidad;Precio';
+const OIL = '000856;Aceite 20W50, 1 L;1,5;32.000';
+const SPROCKET = '856;"Piñón 14""";1.200;1.135.000';
+const LINES = [HEADER, OIL, SPROCKET];
+const CELLS = [HEADER.split(';'), ...ITEMS.map(Object.values)];
+
+const eachLine = change => csvBytes(...LINES.map(change));
+
+describe('gives the clean file’s items', () => {
+  test.each(
+    Object.entries({
+      'with semicolons': csvBytes(...LINES),
+      'with tabs': eachLine(line => line.replaceAll(';', '\t')),
+      'with bars': eachLine(line => line.replaceAll(';', '|')),
+      'with commas and English numbers': csvBytes(
+        'SKU,Name,Quantity,Price',
+        '000856,"Aceite 20W50, 1 L",1.5,"32,000.00"',
+        '856,"Piñón 14""","1,200","1,135,000.00"',
+      ),
+      'with more decimal commas than semicolons': csvBytes(
+        'Motos La 70, Medellín, enero, 2027',
+        HEADER,
+        '000856;Aceite 20W50, 1 L;1,50;32.000,00',
+        '856;Piñón 14";1.200,00;1.135.000,00',
+      ),
+      'as Windows saves “CSV UTF-8”': csvBytes(
+        `\ufeff${LINES.join('\r\n')}\r\n`,
+      ),
+      'with an old Mac’s line ends': csvBytes(LINES.join('\r')),
+      'with a line that names the separator': csvBytes('sep=;', ...LINES),
+      'with a title above the header': csvBytes(
+        'TABLA DE PRECIOS;;;',
+        'Fecha;07/01/2027;;',
+        ...LINES,
+      ),
+      'with empty rows': csvBytes(
+        '',
+        HEADER,
+        ';;;',
+        OIL,
+        '',
+        SPROCKET,
+        ' ; ;;',
+        '',
+      ),
+      'with a line break inside a heading': csvBytes(
+        'Código;Nombre;Cantidad;"Precio\nde venta"',
+        OIL,
+        SPROCKET,
+      ),
+      'with a blank first heading': eachLine(
+        (line, index) => `${index || ''};${line}`,
+      ),
+      'with a blank last heading': csvBytes(
+        'sku,name,qty,price,',
+        '000856,"Aceite 20W50, 1 L",1.5,32000,pedir',
+        '856,Piñón 14",1200,1135000,',
+      ),
+      'with no header row': csvBytes(OIL, SPROCKET),
+      'with the header on every page': csvBytes(HEADER, OIL, HEADER, SPROCKET),
+      'with headings in capitals': csvBytes(
+        ' CODIGO ;DESCRIPCIÓN;CANT.;VR. UNITARIO',
+        OIL,
+        SPROCKET,
+      ),
+      'with currency signs': csvBytes(
+        HEADER,
+        '000856;Aceite 20W50, 1 L;1,5; $\u00a032.000 ',
+        '856;Piñón 14";1200;COP 1\'135.000',
+      ),
+      'with a SKU guarded as a formula': eachLine(line =>
+        line.replace('000856', '="000856"'),
+      ),
+      'as .xlsx': excelBytes({ Hoja1: CELLS }),
+      'as .xls': excelBytes({ Hoja1: CELLS }, 'xls'),
+      'as .ods': excelBytes({ Hoja1: CELLS }, 'ods'),
+      'as a web page named .xls': csvBytes(
+        '<table>',
+        ...CELLS.map(cells => `<tr><td>${cells.join('</td><td>')}</td></tr>`),
+        '</table>',
+      ),
+      'as a table that starts at C4': excelBytes({
+        Hoja1: [
+          ['Inventario'],
+          [],
+          [],
+          ...CELLS.map(cells => [null, null, ...cells]),
+        ],
+      }),
+      'after a sheet of instructions': excelBytes({
+        Instrucciones: [['Escriba el nombre y la cantidad de cada repuesto']],
+        Repuestos: CELLS,
+      }),
+    }),
+  )('%s', (_, bytes) => {
+    expect(read(bytes)).toEqual({ items: ITEMS, skipped: [] });
+  });
+});
+
+describe('an Excel cell', () => {
+  const readRow = (...cells) => read(excelBytes({ Hoja1: [CELLS[0], cells] }));
+
+  test('formatted with leading zeros keeps them', () => {
+    const { items } = readRow({ t: 'n', v: 856, z: '000000' }, 'Aceite', 1);
+    expect(items[0].sku).toBe('000856');
+  });
+
+  test('with a barcode keeps every digit', () => {
+    expect(readRow(7701234567890, 'Aceite', 1).items[0].sku).toBe(
+      '7701234567890',
+    );
+  });
+
+  test('with three decimals is not taken for thousands', () => {
+    expect(readRow('A-1', 'Aceite', 1.125).items[0].qty).toBe(1.125);
+  });
+
+  test('that became a date is not a quantity', () => {
+    const { skipped } = readRow('A-1', 'Aceite', {
+      t: 'n',
+      v: 46_143,
+      z: 'd-mmm',
+    });
+    expect(skipped).toMatchObject([{ field: 'qty', cause: 'notANumber' }]);
+  });
+});
+
+test('an error’s row number counts titles and empty rows, as Excel does', () => {
+  const { skipped } = read(
+    csvBytes('Inventario', '', HEADER, OIL, '', 'B-2;;3;900'),
+  );
+  expect(skipped).toMatchObject([{ number: 6, cause: 'missing' }]);
+});
+
+test('an unquoted decimal comma between commas is listed, and shifts no price', () => {
+  expect(read(csvBytes('name,qty,price', 'Aceite,1,5,32000'))).toMatchObject({
+    items: [],
+    skipped: [{ number: 2, cause: 'extraCells' }],
+  });
+});
+
+describe('refuses', () => {
+  const encoded = (text, encoding) =>
+    new Uint8Array(Buffer.from(text, encoding));
+
+  test.each([
+    [
+      'Windows’ older encoding',
+      'importNotText',
+      () => encoded(LINES.join('\n'), 'latin1'),
+    ],
+    ['UTF-16', 'importNotText', () => encoded(`\ufeff${HEADER}`, 'utf16le')],
+    ['an empty file', 'importEmpty', () => csvBytes()],
+    [
+      'a workbook cut short',
+      'importUnreadable',
+      () => excelBytes({ Hoja1: CELLS }).slice(0, 900),
+    ],
+    [
+      'a zip that is no workbook',
+      'importUnreadable',
+      () => zipSync({ 'a.txt': csvBytes('a') }),
+    ],
+    [
+      'a quote that never closes',
+      'importOpenQuote',
+      () => csvBytes(HEADER, 'B;"Bujía;1;900', OIL),
+    ],
+    [
+      'a quote that a later row closes',
+      'importOpenQuote',
+      () => csvBytes(HEADER, 'B;"Bujía;1;900', SPROCKET),
+    ],
+    [
+      '201 columns',
+      'importTooWide',
+      () => csvBytes(Array(201).fill('a').join(';')),
+    ],
+    [
+      'a small workbook that unpacks to 11 MB',
+      'importUnpacksTooLarge',
+      () =>
+        zipSync(
+          { 'xl/worksheets/sheet1.xml': new Uint8Array(11 * 1024 * 1024) },
+          { level: 1 },
+        ),
+    ],
+  ])('%s', (_, code, bytes) => {
+    expect(() => read(bytes())).toThrow(code);
+  });
+});

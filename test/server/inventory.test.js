@@ -1,0 +1,209 @@
+import { randomUUID } from 'node:crypto';
+import {
+  newAdmin,
+  newCustomer,
+  newItem,
+  newMechanic,
+  newOrder,
+} from '../support/builders';
+import { moveTo, part } from '../support/orders';
+import { setUpServer } from '../support/testServer';
+
+const server = setUpServer();
+let admin;
+
+beforeEach(async () => {
+  admin = await newAdmin(server);
+});
+
+const namesAt = async path =>
+  (await admin.get(path)).items.map(item => item.name);
+const edit = (item, changes, staff = admin) =>
+  staff.try('PUT', `/inventory/${item.id}`, { ...item, ...changes });
+
+async function namesPageByPage(path) {
+  const names = [];
+  let cursor = '';
+  while (cursor !== null) {
+    const page = await admin.get(`${path}?limit=1&cursor=${cursor}`);
+    names.push(...page.items.map(item => item.name));
+    cursor = page.nextCursor;
+  }
+  return names;
+}
+
+describe('an item', () => {
+  test.each([
+    [3.001, false],
+    [3, true],
+    [0, true],
+  ])('with %s in stock and a minimum of 3 has low = %s', async (qty, low) => {
+    expect(await newItem(admin, { qty })).toMatchObject({ qty, low });
+  });
+
+  test('sent twice with one id is saved once', async () => {
+    const id = randomUUID();
+    await Promise.all([newItem(admin, { id }), newItem(admin, { id })]);
+    expect(await namesAt('/inventory')).toHaveLength(1);
+  });
+
+  test('cannot take another’s SKU, whatever its case', async () => {
+    await newItem(admin, { sku: 'PIÑÓN-14' });
+    expect(await edit(await newItem(admin), { sku: 'piñón-14' })).toMatchObject(
+      {
+        status: 409,
+        body: { fields: { sku: 'skuTaken' } },
+      },
+    );
+  });
+
+  test('may have a SKU that another workshop uses', async () => {
+    const theirs = await newItem(await newAdmin(server));
+    expect((await newItem(admin)).sku).toBe(theirs.sku);
+  });
+
+  test('cannot have stock below zero', async () => {
+    expect((await edit(await newItem(admin), { qty: -1 })).body.fields).toEqual(
+      { qty: 'tooSmall' },
+    );
+  });
+
+  test('edited from before a delivery does not get its old stock back', async () => {
+    const item = await newItem(admin);
+    const order = await newOrder(admin, await newCustomer(admin), {
+      lines: [part(item, 2)],
+    });
+    await moveTo(admin, order, 'delivered');
+    expect((await edit(item, { price: 35_000 })).body.code).toBe(
+      'staleVersion',
+    );
+  });
+
+  test('once deleted stays on the orders that used it', async () => {
+    const item = await newItem(admin);
+    const order = await newOrder(admin, await newCustomer(admin), {
+      lines: [part(item, 2)],
+    });
+    await admin.delete(`/inventory/${item.id}`);
+    expect((await admin.get(`/orders/${order.id}`)).lines).toMatchObject([
+      { description: item.name },
+    ]);
+  });
+
+  test.each(['GET', 'PUT', 'DELETE'])(
+    'of another workshop answers %s with 404',
+    async method => {
+      const theirs = await newItem(await newAdmin(server));
+      const reply = await admin.try(
+        method,
+        `/inventory/${theirs.id}`,
+        method === 'PUT' ? theirs : undefined,
+      );
+      expect(reply.status).toBe(404);
+    },
+  );
+
+  test('cannot name another workshop’s supplier', async () => {
+    const theirs = await (
+      await newAdmin(server)
+    ).post('/suppliers', { name: 'El Paisa' });
+    expect(
+      (await edit(await newItem(admin), { supplierId: theirs.id })).status,
+    ).toBe(404);
+  });
+});
+
+describe('the list', () => {
+  beforeEach(async () => {
+    await newItem(admin, { sku: 'NGK-7', name: 'Bujía iridium', qty: 1 });
+    await newItem(admin, { sku: null, name: 'Árbol de levas' });
+    await newItem(admin, { sku: null, name: 'aceite 100% sintético' });
+  });
+
+  test('pages by name, without regard to case or accents', async () => {
+    expect(await namesPageByPage('/inventory')).toEqual([
+      'aceite 100% sintético',
+      'Árbol de levas',
+      'Bujía iridium',
+    ]);
+  });
+
+  test('can show only what is low', async () => {
+    expect(await namesAt('/inventory?low=true')).toEqual(['Bujía iridium']);
+  });
+
+  test.each([
+    ['BUJIA', ['Bujía iridium']],
+    ['levas árb', ['Árbol de levas']],
+    ['ngk-7', ['Bujía iridium']],
+    ['%', ['aceite 100% sintético']],
+    ['_', []],
+    ['\\', []],
+  ])('searched for %s gives %j', async (q, names) => {
+    expect(await namesAt(`/inventory?q=${encodeURIComponent(q)}`)).toEqual(
+      names,
+    );
+  });
+});
+
+describe('a mechanic', () => {
+  test('reads the inventory without any permission', async () => {
+    const item = await newItem(admin);
+    expect((await (await newMechanic(admin)).get('/inventory')).items).toEqual([
+      item,
+    ]);
+  });
+
+  test.each([
+    [false, 403],
+    [true, 200],
+  ])(
+    'whose canEditInventory is %s gets %i for an edit',
+    async (canEditInventory, status) => {
+      const mechanic = await newMechanic(admin, { canEditInventory });
+      expect(
+        (await edit(await newItem(admin), { qty: 9 }, mechanic)).status,
+      ).toBe(status);
+    },
+  );
+});
+
+describe('a supplier', () => {
+  let supplier;
+  const rename = name =>
+    admin.try('PUT', `/suppliers/${supplier.id}`, { ...supplier, name });
+
+  beforeEach(async () => {
+    supplier = await admin.post('/suppliers', { name: 'El Paisa' });
+  });
+
+  test('is listed by name', async () => {
+    await admin.post('/suppliers', { name: 'Ávila Motos' });
+    expect(await namesPageByPage('/suppliers')).toEqual([
+      'Ávila Motos',
+      'El Paisa',
+    ]);
+  });
+
+  test('cannot repeat another’s name', async () => {
+    const reply = await admin.try('POST', '/suppliers', { name: 'EL PAISA' });
+    expect(reply.body.fields).toEqual({ name: 'supplierNameTaken' });
+  });
+
+  test('shows their new name on their items', async () => {
+    const { id } = await newItem(admin, { supplierId: supplier.id });
+    await rename('La Paisa');
+    expect((await admin.get(`/inventory/${id}`)).supplierName).toBe('La Paisa');
+  });
+
+  test('refuses an edit from an older version', async () => {
+    await rename('La Paisa');
+    expect((await rename('Los Paisas')).body.code).toBe('staleVersion');
+  });
+
+  test('leaves their items behind when deleted', async () => {
+    const { id } = await newItem(admin, { supplierId: supplier.id });
+    await admin.delete(`/suppliers/${supplier.id}`);
+    expect((await admin.get(`/inventory/${id}`)).supplierId).toBeNull();
+  });
+});
