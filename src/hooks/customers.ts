@@ -1,9 +1,8 @@
-import {
-  customerSchema,
-  type Customer,
-  type CustomerConsent,
-  type CustomerEdit,
-  type CustomerRegistration,
+import type {
+  Customer,
+  CustomerConsent,
+  CustomerEdit,
+  CustomerRegistration,
 } from '@guaya/domain';
 import { customerCalls } from '@services/customers.service';
 import { asFailure } from '@services/failure';
@@ -11,20 +10,16 @@ import type { Draft } from '@store/outbox.slice';
 import { useCustomerBook } from './customerBook';
 import { useDuplicateGuard } from './duplicateGuard';
 import { useRead, useRemember, type Read } from './reads';
-import { useIsOnline, useStoreState } from './runtime';
+import { useIsOnline } from './runtime';
+import {
+  expectedCustomer,
+  useIsUnsent,
+  useWithUnsentMotorcycles,
+} from './unsentCustomers';
 import { useSave, useSend, type SaveForm } from './writes';
 
-/** Whether the customer's registration still waits in the outbox. */
-export function useIsUnsent(customerId: string): boolean {
-  return useStoreState(state =>
-    state.outbox.some(
-      ({ call: { body } }) => body && 'id' in body && body.id === customerId,
-    ),
-  );
-}
-
 /** The server's record. Until it answers, or when it cannot, the phone's copy. */
-export function useCustomer(id: string): Read<Customer> {
+function useSavedCustomer(id: string): Read<Customer> {
   const isOnline = useIsOnline();
   const inBook = useCustomerBook()?.byId(id);
   const read = useRead(customerCalls.one(id), { enabled: !useIsUnsent(id) });
@@ -39,26 +34,14 @@ export function useCustomer(id: string): Read<Customer> {
   return isAnswerBetter ? read : { ...read, data: inBook };
 }
 
+export function useCustomer(id: string): Read<Customer> {
+  const read = useSavedCustomer(id);
+  return { ...read, data: useWithUnsentMotorcycles(read.data) };
+}
+
 export function useConsent(customerId: string): Read<CustomerConsent> {
   return useRead(customerCalls.consent(customerId), {
     enabled: !useIsUnsent(customerId),
-  });
-}
-
-/** The record that the server will make of a registration. */
-function expectedRecord(registration: CustomerRegistration): Customer {
-  return customerSchema.parse({
-    ...registration,
-    motorcycles: registration.motorcycles.map(motorcycle => ({
-      ...motorcycle,
-      id: motorcycle.takesOver?.motorcycleId ?? motorcycle.id,
-      nfcTagId: null,
-      linked: motorcycle.claimId !== null,
-      version: 1,
-    })),
-    lastVisitAt: null,
-    createdAt: new Date().toISOString(),
-    version: 1,
   });
 }
 
@@ -79,7 +62,7 @@ export function useRegisterCustomer(): (
       call: customerCalls.register(registration),
       draft,
     });
-    const customer = answer ?? expectedRecord(registration);
+    const customer = answer ?? expectedCustomer(registration);
     remember(customerCalls.one(customer.id), customer);
     return customer;
   };

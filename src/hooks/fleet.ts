@@ -7,9 +7,11 @@ import type {
 } from '@guaya/domain';
 import { fleetCalls } from '@services/customers.service';
 import { Failure } from '@services/failure';
+import type { Draft } from '@store/outbox.slice';
 import { useCustomer } from './customers';
 import { useDuplicateGuard } from './duplicateGuard';
 import type { Read } from './reads';
+import { expectedMotorcycle } from './unsentCustomers';
 import { useSave, useSend, type SaveForm } from './writes';
 
 export function useHeldMotorcycle(place: FleetPlace): Read<HeldMotorcycle> {
@@ -27,17 +29,21 @@ export function useHeldMotorcycle(place: FleetPlace): Read<HeldMotorcycle> {
 
 export function useAddToFleet(
   customerId: string,
-): SaveForm<NewCustomerMotorcycle, CustomerMotorcycle> {
+): (
+  motorcycle: NewCustomerMotorcycle,
+  draft: Draft,
+) => Promise<CustomerMotorcycle> {
   const save = useSave();
   const guard = useDuplicateGuard();
   return async (motorcycle, draft) => {
     guard.checkPlate(motorcycle);
-    return save({
+    const answer = await save({
       kind: 'motorcycle',
       title: motorcycle.plate,
       call: fleetCalls.add(customerId, motorcycle),
       draft,
     });
+    return answer ?? expectedMotorcycle(motorcycle);
   };
 }
 

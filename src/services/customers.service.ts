@@ -15,8 +15,12 @@ import type {
 } from '@guaya/domain';
 import { get, post, put, remove, type Call } from './calls';
 
+export function fleetPath(customerId: string): string {
+  return `/customers/${customerId}/motorcycles`;
+}
+
 function pathTo({ customerId, motorcycleId }: FleetPlace): string {
-  return `/customers/${customerId}/motorcycles/${motorcycleId}`;
+  return `${fleetPath(customerId)}/${motorcycleId}`;
 }
 
 export const customerCalls = {
@@ -36,8 +40,7 @@ export const fleetCalls = {
   add: (
     customerId: string,
     motorcycle: NewCustomerMotorcycle,
-  ): Call<CustomerMotorcycle> =>
-    post(`/customers/${customerId}/motorcycles`, motorcycle),
+  ): Call<CustomerMotorcycle> => post(fleetPath(customerId), motorcycle),
   edit: (
     place: FleetPlace,
     edit: CustomerMotorcycleEdit,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fill, see, server, tap, waitUntilGone } from '../support/app';
 import {
   newAdmin,
@@ -53,11 +53,24 @@ test('an edit shows on the profile', async () => {
   expect(await see('320 555 0100')).toBeVisible();
 });
 
-test('erasing a customer takes them out of the book', async () => {
-  await openProfile(admin, jose);
-  await tap(/Erase their data/);
-  await tap('Erase for good');
-  expect(await see('Register your first customer')).toBeVisible();
+describe('erasing a customer', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await openProfile(admin, jose);
+    await tap(/Erase their data/);
+    await tap('Erase for good');
+  });
+
+  test('takes them out of the book', async () => {
+    expect(await see('Register your first customer')).toBeVisible();
+  });
+
+  test('takes them out of the phone’s storage', async () => {
+    await waitFor(() =>
+      expect([...phone.stored.values()].join()).not.toContain('Muñoz'),
+    );
+  });
 });
 
 describe('a motorcycle', () => {

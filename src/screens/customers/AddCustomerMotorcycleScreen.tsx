@@ -30,7 +30,7 @@ export function AddCustomerMotorcycleScreen({
   ): Promise<void> {
     const added = await addToFleet(motorcycle, draft);
     if (typed && !draft.corrects) {
-      continueWith({ customerId, motorcycleId: added?.id });
+      continueWith({ customerId, motorcycleId: added.id });
     } else {
       navigation.goBack();
     }

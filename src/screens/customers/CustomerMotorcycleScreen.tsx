@@ -32,7 +32,6 @@ function MotorcycleHero({
   const { t } = useTranslation();
   const figures = [
     { label: t('customers.fields.year'), value: String(year ?? UNKNOWN) },
-    { label: t('customers.fields.color'), value: color ?? UNKNOWN },
     {
       label: t('customers.fields.km'),
       value: currentKm === null ? UNKNOWN : formatNumber(currentKm),
@@ -44,6 +43,7 @@ function MotorcycleHero({
       <AppText variant="heading" color="onBrand">
         {`${brand} ${model}`}
       </AppText>
+      {color ? <AppText color="onBrandMuted">{color}</AppText> : null}
       {linked && <StatusTag tone="success" label={t('customers.link.isOn')} />}
     </Hero>
   );

@@ -8,8 +8,9 @@ import {
 } from '@components';
 import type { Customer } from '@guaya/domain';
 import { useUser } from '@hooks/account';
-import { useCustomer, useIsUnsent } from '@hooks/customers';
+import { useCustomer } from '@hooks/customers';
 import { useRuntime } from '@hooks/runtime';
+import { useIsUnsent } from '@hooks/unsentCustomers';
 import type { RouteProps } from '@navigation/types';
 import { CustomerAppointments } from '@screens/appointments/CustomerAppointments';
 import { CustomerOrders } from '@screens/orders/CustomerOrders';

@@ -9,7 +9,7 @@ import {
 import { useCustomerBook } from '@hooks/customerBook';
 import { getIn, setIn, useFormikContext } from 'formik';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { OpenRecordButton } from './OpenRecordButton';
@@ -95,6 +95,15 @@ export function PlateNotice({
     () => (PLATE_PATTERN.test(plate) ? book?.byPlate(plate) : undefined),
     [book, plate],
   );
+  const { value: takesOver, setValue: setTakesOver } =
+    useFormField<FleetPlace | null>(`${prefix}takesOver`);
+
+  // Typing another plate withdraws the transfer that was accepted for the last.
+  useEffect(() => {
+    if (book && takesOver && takesOver.motorcycleId !== held?.motorcycle.id) {
+      setTakesOver(null);
+    }
+  }, [book, held, takesOver, setTakesOver]);
 
   if (!held || held.motorcycle.id === (motorcycleId ?? newId)) {
     return null;

@@ -41,11 +41,14 @@ export function WhoseCodePage({
   const linkTo = useLinkTo(redeemed);
   const { claim, candidates } = redeemed;
   const holder = motorcycleAmong(candidates, claim.motorcycle)?.customer;
-  const expected = expectedId && book?.byId(expectedId);
-  const offered =
-    expected && !candidates.some(({ id }) => id === expectedId)
-      ? [expected, ...candidates]
-      : candidates;
+  const expected = expectedId ? book?.byId(expectedId) : undefined;
+  const likeliestFirst = [expected, holder, ...candidates].filter(
+    customer => customer !== undefined,
+  );
+  const offered = likeliestFirst.filter(
+    (customer, place) =>
+      place === likeliestFirst.findIndex(({ id }) => id === customer.id),
+  );
 
   function outcomeFor({ id }: Customer): string {
     if (!holder) {

@@ -1,0 +1,138 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fill, openApp, see, server, tap, waitUntilGone } from '../support/app';
+import { newAdmin, newCustomer } from '../support/builders';
+import { bestMatch, openBook, typeLuz } from '../support/counter';
+import { newLuz } from '../support/customers';
+
+const NKD = { Plate: 'ABC12D', Brand: 'AKT', Model: 'NKD 125' };
+
+let admin;
+let jose;
+let phone;
+
+beforeEach(async () => {
+  admin = await newAdmin(server);
+  jose = await newCustomer(admin, { notes: 'Paga con Nequi' });
+  phone = await openBook(admin);
+  await phone.network.setOnline(false);
+});
+
+async function registerLuz(fields) {
+  await typeLuz(fields);
+  await tap('Register');
+  await see(/only on your phone so far/);
+}
+
+async function editOpenCustomer(label, text) {
+  await tap('Edit customer');
+  await fill(label, text);
+  await tap('Save');
+  await see('Customer since');
+}
+
+async function reconnect() {
+  await phone.network.setOnline(true);
+  await waitUntilGone(/changes? to send/);
+}
+
+test('a profile never opened before opens from the phone’s book', async () => {
+  await tap(/José Andrés/);
+  expect(await see('Paga con Nequi')).toBeVisible();
+});
+
+test('a registration outlasts a restart and is sent with the signal', async () => {
+  await registerLuz(NKD);
+  await openApp({ phone });
+  await see('1 change to send');
+  await reconnect();
+  expect((await bestMatch(admin, 'abc12d')).name).toBe('Luz Peña');
+});
+
+describe('an order can follow at once', () => {
+  async function orderAndReconnect() {
+    await tap('New order');
+    await fill('Km in', '12000');
+    await fill('Complaint', 'No prende');
+    await tap('Create order');
+    await see('2 changes to send');
+    await reconnect();
+    return (await admin.get('/orders')).items;
+  }
+
+  test('for a new customer', async () => {
+    await registerLuz(NKD);
+    expect(await orderAndReconnect()).toMatchObject([
+      { customerName: 'Luz Peña', plate: 'ABC12D' },
+    ]);
+  });
+
+  test('for a known customer’s new motorcycle', async () => {
+    await typeLuz({ ...NKD, Phone: jose.phone });
+    await tap('Add this motorcycle to them');
+    await tap('Save');
+    expect(await orderAndReconnect()).toMatchObject([
+      { customerName: jose.name, plate: 'ABC12D' },
+    ]);
+  });
+
+  test('for a motorcycle bought from another customer', async () => {
+    await typeLuz({ Plate: 'KDT40F' });
+    await tap('Transfer to this customer');
+    await tap('Register');
+    expect(await orderAndReconnect()).toMatchObject([
+      { customerName: 'Luz Peña', plate: 'KDT40F' },
+    ]);
+  });
+
+  test('for a plate that was corrected after accepting a transfer', async () => {
+    await typeLuz({ Plate: 'KDT40F' });
+    await tap('Transfer to this customer');
+    await fill('Plate', 'KDT41F');
+    await tap('Register');
+    expect(await orderAndReconnect()).toMatchObject([{ plate: 'KDT41F' }]);
+  });
+});
+
+test('a duplicate plate is refused at the counter, not queued', async () => {
+  await typeLuz({ ...NKD, Plate: 'KDT40F' });
+  await tap('Register');
+  await waitFor(() =>
+    expect(screen.getAllByText(/already registered to José/)).toHaveLength(2),
+  );
+  expect(phone.network.requests).not.toContain('POST /customers');
+});
+
+test('two edits of one customer both take effect', async () => {
+  await tap(/José Andrés/);
+  await editOpenCustomer('Phone', '3205550100');
+  await editOpenCustomer('Notes', 'Madruga');
+  await reconnect();
+  expect(await admin.get(`/customers/${jose.id}`)).toMatchObject({
+    phone: '+573205550100',
+    notes: 'Madruga',
+  });
+});
+
+test('an edit loses to one made meanwhile, with a notice', async () => {
+  await tap(/José Andrés/);
+  await editOpenCustomer('Notes', 'Madruga');
+  await admin.put(`/customers/${jose.id}`, { ...jose, notes: 'Trasnocha' });
+  await reconnect();
+  await see('1 change was not applied');
+  expect(await see('Trasnocha')).toBeVisible();
+});
+
+test('a refused registration is corrected from the tray', async () => {
+  await registerLuz({ ...NKD, 'National ID': '43555111' });
+  await newLuz(admin, { name: 'Yeison Vásquez', nationalId: '43555111' });
+  await reconnect();
+  await tap('1 change was not applied');
+  await tap('Correct');
+  await fill('National ID', '43555112');
+  await tap('Register');
+  await see('Everything has been sent');
+  expect(await bestMatch(admin, 'abc12d')).toMatchObject({
+    name: 'Luz Peña',
+    nationalId: '43555112',
+  });
+});
