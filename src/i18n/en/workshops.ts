@@ -27,7 +27,7 @@ export const workshops = {
     label: 'Spot on the map',
     exact: 'Location marked',
     approximate:
-      'Approximate: the centre of {{town}}. Mark it better when you are at the workshop.',
+      'For now we use the centre of {{town}}. Mark the exact spot when you can.',
     here: 'I am at the workshop',
     onMap: 'Mark on the map',
     mapHint: 'Zoom in and tap where your workshop is.',

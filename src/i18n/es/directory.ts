@@ -37,7 +37,7 @@ export const directory = {
   },
   listing: {
     title: 'Taller',
-    book: 'Agendar cita',
+    book: 'Pedir cita',
     inquire: 'Enviar consulta',
     greeting: 'Hola, vi a {{name}} en Guaya y tengo una pregunta.',
     away: 'A {{distance}}',

@@ -28,7 +28,7 @@ export const workshops = {
     label: 'Punto en el mapa',
     exact: 'Ubicación marcada',
     approximate:
-      'Aproximada: el centro de {{town}}. Márcala mejor cuando estés en el taller.',
+      'Por ahora usamos el centro de {{town}}. Marca el punto exacto cuando puedas.',
     here: 'Estoy en el taller',
     onMap: 'Marcar en el mapa',
     mapHint: 'Acerca el mapa y toca donde queda tu taller.',
@@ -65,7 +65,7 @@ export const workshops = {
   },
   services: {
     oilChange: 'Cambio de aceite',
-    maintenance: 'Mantenimiento general',
+    maintenance: 'Mantenimiento',
     brakes: 'Frenos',
     tyres: 'Llantas',
     driveKit: 'Kit de arrastre',

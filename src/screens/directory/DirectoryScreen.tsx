@@ -1,4 +1,10 @@
-import { Page, PagedList, type EmptyStateProps } from '@components';
+import {
+  Band,
+  Page,
+  PagedList,
+  ServerSearchBox,
+  type EmptyStateProps,
+} from '@components';
 import { formatPlace, type Place } from '@guaya/domain';
 import { useDirectory, usePlaces } from '@hooks/directory';
 import {
@@ -10,11 +16,11 @@ import { useDevice } from '@hooks/runtime';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { DirectoryBand, type Filters } from './DirectoryBand';
 import { DirectoryMap } from './DirectoryMap';
+import { FilterChips, type Filters } from './FilterChips';
 import { ListingCard } from './ListingCard';
 import { OriginNotice, PlaceChoices } from './OriginChoices';
 
@@ -45,6 +51,8 @@ export function DirectoryScreen(): ReactNode {
   const { PinMap } = useDevice();
   const { origin, problem, followPhone, choosePlace } = useDirectoryOrigin();
   const [text, setText] = useState('');
+  // Each search gets a box of its own, so choosing a place leaves it empty.
+  const [searchCount, setSearchCount] = useState(0);
   const [filters, setFilters] = useState<Filters>({});
   const [prefersMap, setPrefersMap] = useState(false);
 
@@ -58,16 +66,17 @@ export function DirectoryScreen(): ReactNode {
     places,
   );
 
-  function search(typed: string): void {
+  const search = useCallback((typed: string) => {
     setText(typed);
     // The places that match are offered above the list.
-    setPrefersMap(prefersMap && typed === '');
-  }
+    setPrefersMap(preferred => preferred && typed === '');
+  }, []);
 
   function searchAround(place: Place): void {
     Keyboard.dismiss();
     choosePlace(place);
     setText('');
+    setSearchCount(searchCount + 1);
   }
 
   const viewSwitch = {
@@ -75,6 +84,12 @@ export function DirectoryScreen(): ReactNode {
     label: t(prefersMap ? 'directory.showList' : 'directory.showMap'),
     onPress: () => setPrefersMap(!prefersMap),
   };
+  const placeChoices = places.length > 0 && (
+    <PlaceChoices places={places} onChoose={searchAround} />
+  );
+  const originNotice = (origin === null || isPlace(origin)) && (
+    <OriginNotice place={origin} problem={problem} onLocate={followPhone} />
+  );
 
   return (
     <Page
@@ -82,31 +97,22 @@ export function DirectoryScreen(): ReactNode {
       subtitle={useOriginWords(origin)}
       action={PinMap ? viewSwitch : undefined}
     >
-      <DirectoryBand
-        text={text}
-        onSearch={search}
-        filters={filters}
-        onFilter={setFilters}
-      />
+      <Band>
+        <ServerSearchBox
+          key={searchCount}
+          placeholder={t('directory.search')}
+          onSearch={search}
+        />
+        <FilterChips filters={filters} onFilter={setFilters} />
+      </Band>
       {prefersMap ? (
         <DirectoryMap read={read} empty={empty} />
       ) : (
         <PagedList
-          key={JSON.stringify([text, filters, isPlace(origin) && origin])}
+          // Another search starts at the top.
+          key={JSON.stringify([text, filters])}
           read={read}
-          header={
-            text
-              ? places.length > 0 && (
-                  <PlaceChoices places={places} onChoose={searchAround} />
-                )
-              : (origin === null || isPlace(origin)) && (
-                  <OriginNotice
-                    place={origin}
-                    problem={problem}
-                    onLocate={followPhone}
-                  />
-                )
-          }
+          header={text ? placeChoices : originNotice}
           renderItem={listing => <ListingCard listing={listing} />}
           empty={empty}
         />

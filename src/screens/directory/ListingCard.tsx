@@ -1,4 +1,4 @@
-import { AppText, Column, ItemRow, Panel, Row } from '@components';
+import { AppText, Column, Panel, Row } from '@components';
 import {
   bogotaDay,
   formatDistance,
@@ -67,6 +67,7 @@ interface ListingCardProps {
 export function ListingCard({ listing, brief }: ListingCardProps): ReactNode {
   const navigation = useNavigation();
   const { id, name, logoKey, distanceKm } = listing;
+  const lines = brief ? 1 : 3;
   const distance =
     distanceKm === null
       ? undefined
@@ -77,19 +78,23 @@ export function ListingCard({ listing, brief }: ListingCardProps): ReactNode {
         navigation.navigate('WorkshopListing', { workshopId: id, distance })
       }
     >
-      <ItemRow
-        leading={<WorkshopLogo name={name} logoKey={logoKey} />}
-        title={name}
-        caption={formatPlace(listing)}
-        trailing={
-          distance && (
-            <Column>
-              <AppText variant="strong">{distance}</AppText>
-            </Column>
-          )
-        }
-      />
-      <OpeningLine listing={listing} />
+      <Row gap="cards">
+        <WorkshopLogo name={name} logoKey={logoKey} />
+        <Column fill>
+          <AppText variant="title" numberOfLines={lines}>
+            {name}
+          </AppText>
+          <AppText variant="caption" numberOfLines={lines}>
+            {formatPlace(listing)}
+          </AppText>
+        </Column>
+      </Row>
+      <Row>
+        <Column fill>
+          <OpeningLine listing={listing} />
+        </Column>
+        <AppText variant="strong">{distance}</AppText>
+      </Row>
       {!brief && <Details listing={listing} />}
     </Panel>
   );

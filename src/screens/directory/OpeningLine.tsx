@@ -1,5 +1,6 @@
 import { AppText, Row, StatusTag } from '@components';
 import { openingAt, type Listing } from '@guaya/domain';
+import { useCurrentTime } from '@hooks/currentTime';
 import { useDateWords } from '@hooks/words';
 import { useClosureWords } from '@hooks/workshopWords';
 import type { ColorName } from '@theme';
@@ -17,7 +18,7 @@ export function OpeningLine({
   const { t } = useTranslation();
   const dates = useDateWords();
   const closureWords = useClosureWords();
-  const opening = openingAt(listing, new Date());
+  const opening = openingAt(listing, useCurrentTime());
   const isOpen = opening.state === 'open';
 
   function detail(): string | null {

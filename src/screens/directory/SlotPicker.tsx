@@ -4,13 +4,11 @@ import {
   ChoiceChips,
   Column,
   ErrorLine,
-  Labelled,
   Loaded,
   useFormField,
 } from '@components';
 import {
   bogotaDay,
-  bogotaInstant,
   bogotaTime,
   nearestFreeSlots,
   type Day,
@@ -23,47 +21,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayStrip } from './DayStrip';
-
-const PARTS_OF_DAY = [
-  { name: 'morning', from: '00:00', to: '12:00' },
-  { name: 'afternoon', from: '12:00', to: '19:00' },
-  { name: 'night', from: '19:00', to: '24:00' },
-] as const;
-
-interface SlotChoice {
-  /** The chosen slot's ISO instant, or an empty string. */
-  value: string;
-  onChange(start: string): void;
-}
-
-function FreeTimes({
-  shown: { day, freeTimes },
-  value,
-  onChange,
-}: SlotChoice & { shown: WorkshopDay }): ReactNode {
-  const { t } = useTranslation();
-  const dates = useDateWords();
-  return PARTS_OF_DAY.map(({ name, from, to }) => {
-    const choices = freeTimes
-      .filter(time => from <= time && time < to)
-      .map(time => ({
-        value: bogotaInstant(day, time),
-        label: dates.time(time),
-      }));
-    return (
-      choices.length > 0 && (
-        <Labelled key={name} label={t(`directory.slots.${name}`)}>
-          <ChoiceChips
-            wrap
-            choices={choices}
-            selected={value}
-            onPress={onChange}
-          />
-        </Labelled>
-      )
-    );
-  });
-}
+import { FreeTimes, type SlotChoice } from './FreeTimes';
 
 interface NoFreeTimesProps {
   shown: WorkshopDay;
