@@ -24,15 +24,14 @@ function ClosureFields({
   onRemove,
 }: ClosureFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const from = useFormField<Day>(`${name}.from`).value;
-  const { value: to, setValue: setTo } = useFormField<Day>(`${name}.to`);
+  const { value: dates, setValue } = useFormField<ClosedDates>(name);
 
   // The last day keeps up with the first, so closing for one day takes one pick.
   useEffect(() => {
-    if (to < from) {
-      setTo(from);
+    if (dates.to < dates.from) {
+      setValue({ ...dates, to: dates.from });
     }
-  }, [from, to, setTo]);
+  }, [dates, setValue]);
 
   return (
     <Panel>
@@ -44,7 +43,7 @@ function ClosureFields({
       <FormDay
         name={`${name}.to`}
         label={t('workshops.closed.to')}
-        min={from || today}
+        min={dates.from || today}
       />
       <FormText
         optional

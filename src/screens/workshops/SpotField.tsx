@@ -21,6 +21,13 @@ interface SpotValues {
   lon: number | null;
 }
 
+function withSpot(
+  values: SpotValues,
+  spot: Coordinates | undefined,
+): SpotValues {
+  return { ...values, lat: spot?.lat ?? null, lon: spot?.lon ?? null };
+}
+
 /** The form's position. Until an exact one is marked, it follows the city. */
 function useSpot(): [Coordinates | null, (spot: Coordinates) => void] {
   const { values, setValues } = useFormikContext<SpotValues>();
@@ -29,22 +36,15 @@ function useSpot(): [Coordinates | null, (spot: Coordinates) => void] {
   const town = townNamed(city);
   const lastTown = useRef(town);
 
-  function setSpot(next: Coordinates | undefined): void {
-    setValues(current => ({
-      ...current,
-      lat: next?.lat ?? null,
-      lon: next?.lon ?? null,
-    }));
-  }
-
   useEffect(() => {
     if (town !== lastTown.current && (!spot || townCentredAt(spot))) {
-      setSpot(town);
+      // During an effect on a phone, Formik would hand an updater the old values.
+      setValues(withSpot(values, town));
     }
     lastTown.current = town;
   });
 
-  return [spot, setSpot];
+  return [spot, next => setValues(latest => withSpot(latest, next))];
 }
 
 function SpotStatus({ spot }: { spot: Coordinates }): ReactNode {
