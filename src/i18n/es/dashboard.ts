@@ -13,7 +13,7 @@ export const dashboard = {
   },
   newCustomer: 'Nuevo cliente',
   openOrders: 'Órdenes abiertas',
-  criticalStock: 'Inventario crítico',
+  criticalStock: 'Stock crítico',
   appointmentsToday: 'Citas para hoy',
   incomeToday: 'Ingresos de hoy',
   incomeThisMonth: 'Ingresos del mes',

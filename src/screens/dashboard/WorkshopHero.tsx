@@ -10,6 +10,8 @@ import { WorkshopLogo } from '@screens/media/WorkshopLogo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+const LONGEST_LARGE_NAME = 24;
+
 const STAGES = [
   { name: 'waiting', statuses: ['received'] },
   { name: 'working', statuses: ['diagnosing', 'inProgress', 'waitingParts'] },
@@ -28,6 +30,7 @@ export function WorkshopHero({
 }: WorkshopHeroProps): ReactNode {
   const { t } = useTranslation();
   const isAdmin = useUser().role === 'admin';
+  const isNameLong = workshop && workshop.name.length > LONGEST_LARGE_NAME;
 
   const countOf = (statuses: readonly OpenStatus[]): number =>
     statuses.reduce(
@@ -51,7 +54,11 @@ export function WorkshopHero({
           />
         )}
         <Column fill>
-          <AppText variant="figure" color="onBrand" numberOfLines={2}>
+          <AppText
+            variant={isNameLong ? 'heading' : 'figure'}
+            color="onBrand"
+            numberOfLines={2}
+          >
             {workshop?.name}
           </AppText>
           <AppText variant="strong" color="onBrandMuted">
