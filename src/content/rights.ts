@@ -3,8 +3,8 @@ import { TRAFFIC_CODE, type Guide } from './guide';
 export const rightsGuide: Guide = {
   title: { es: 'Tus derechos', en: 'Your rights' },
   summary: {
-    es: 'En un retén, ante la grúa y en audiencia',
-    en: 'At a checkpoint, a towing and a hearing',
+    es: 'Retenes, grúas y audiencias',
+    en: 'Checkpoints, towing and hearings',
   },
   points: [
     {

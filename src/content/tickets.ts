@@ -17,7 +17,7 @@ export const ticketsGuide: Guide = {
     },
     {
       title: {
-        es: 'Si la aceptas, hay descuento',
+        es: 'Si aceptas la falta, hay descuento',
         en: 'If you accept it, there is a discount',
       },
       body: {

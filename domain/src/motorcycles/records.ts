@@ -13,8 +13,8 @@ import {
 /** The types that the app offers and translates. A record may hold any other. */
 export const RECORD_TYPES = [
   'oil',
-  'inspection',
   'service',
+  'inspection',
   'brakes',
   'tyres',
   'chain',

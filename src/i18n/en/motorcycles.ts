@@ -81,8 +81,7 @@ export const motorcycles = {
   history: {
     title: 'History',
     add: 'Add service',
-    link: 'Link to a workshop',
-    linkCaption: 'Its work will reach this history by itself',
+    linkCaption: 'Its work will appear here',
     byWorkshop: 'Recorded by {{workshopName}}',
     emptyTitle: 'No services yet',
     emptyBody: 'Add whatever is done to your motorcycle, past work too.',

@@ -82,8 +82,7 @@ export const motorcycles = {
   history: {
     title: 'Historial',
     add: 'Agregar servicio',
-    link: 'Vincular con un taller',
-    linkCaption: 'Sus trabajos llegarán solos a este historial',
+    linkCaption: 'Sus trabajos aparecerán aquí',
     byWorkshop: 'Registrado por {{workshopName}}',
     emptyTitle: 'Aún no hay servicios',
     emptyBody: 'Agrega lo que le hagas a tu moto, también lo de antes.',

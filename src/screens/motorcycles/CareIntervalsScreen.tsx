@@ -8,7 +8,6 @@ import {
 } from '@components';
 import {
   careIntervalsSchema,
-  formatNumber,
   SOON_DAYS,
   SOON_KM,
   type Motorcycle,
@@ -29,9 +28,9 @@ function IntervalsForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
       subtitle={motorcycle.plate}
       schema={careIntervalsSchema}
       initialValues={{
-        oilIntervalKm: formatNumber(motorcycle.oilIntervalKm),
-        oilIntervalDays: formatNumber(motorcycle.oilIntervalDays),
-        inspectionIntervalDays: formatNumber(motorcycle.inspectionIntervalDays),
+        oilIntervalKm: String(motorcycle.oilIntervalKm),
+        oilIntervalDays: String(motorcycle.oilIntervalDays),
+        inspectionIntervalDays: String(motorcycle.inspectionIntervalDays),
       }}
       onSubmit={(intervals, draft) =>
         setIntervals(intervals, draft).then(close)

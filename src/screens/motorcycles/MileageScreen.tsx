@@ -69,7 +69,7 @@ function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
   const jump = useJumpCheck(motorcycle);
 
   async function submit(mileage: Mileage, draft: Draft): Promise<void> {
-    if (await jump.confirmKm(mileage.km)) {
+    if (jump.letsThrough(mileage.km)) {
       close(await updateMileage(mileage, draft));
     }
   }

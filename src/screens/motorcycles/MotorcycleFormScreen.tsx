@@ -1,7 +1,6 @@
 import { FormPage, FormText, ItemRow, LoadedPage, Panel } from '@components';
 import {
   formatMileage,
-  formatNumber,
   motorcycleEditSchema,
   newMotorcycleSchema,
   type Motorcycle,
@@ -46,7 +45,7 @@ function formValuesOf({
     brand,
     model,
     year: String(year),
-    lastOilKm: formatNumber(stated.lastOilKm),
+    lastOilKm: String(stated.lastOilKm),
     lastOilDate: stated.lastOilDate,
     lastInspectionDate: stated.lastInspectionDate ?? '',
     version,

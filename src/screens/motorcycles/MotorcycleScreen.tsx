@@ -70,7 +70,7 @@ function WorkshopLinkRow({
     <RowGroup>
       <ItemRow
         icon={Link2}
-        title={t('motorcycles.history.link')}
+        title={t('customers.code.title')}
         caption={t('motorcycles.history.linkCaption')}
         onPress={() => navigation.navigate('ShowLinkCode', { motorcycleId })}
       />

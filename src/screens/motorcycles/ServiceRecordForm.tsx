@@ -40,7 +40,7 @@ export function ServiceRecordForm<Input extends Mileage>({
   }));
 
   async function submit(record: Input, draft: Draft): Promise<void> {
-    if (await jump.confirmKm(record.km)) {
+    if (jump.letsThrough(record.km)) {
       close(await save(record, draft));
     }
   }

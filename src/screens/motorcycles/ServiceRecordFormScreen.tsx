@@ -1,7 +1,6 @@
 import { LoadedPage } from '@components';
 import {
   bogotaDay,
-  formatNumber,
   newServiceRecordSchema,
   serviceRecordEditSchema,
   type CareType,
@@ -41,7 +40,7 @@ function NewRecord({
         id,
         type: type ?? '',
         date: bogotaDay(new Date()),
-        km: formatNumber(currentKm),
+        km: String(currentKm),
         cost: '',
         notes: '',
       }}
@@ -72,8 +71,8 @@ function SavedRecord({
           initialValues={{
             type,
             date,
-            km: formatNumber(km),
-            cost: cost > 0 ? formatNumber(cost) : '',
+            km: String(km),
+            cost: cost > 0 ? String(cost) : '',
             notes,
             version,
           }}

@@ -1,58 +1,80 @@
 import { Confirmation } from '@components';
 import { formatMileage, isMileageJump, type Motorcycle } from '@guaya/domain';
 import { useOdometer } from '@hooks/motorcycles';
+import { useFormikContext } from 'formik';
 import Gauge from 'lucide-react-native/icons/gauge';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-interface JumpCheck {
-  /** Resolves with whether to go on. Only a jump is put to the user. */
-  confirmKm(km: number): Promise<boolean>;
-  /** To be drawn anywhere on the screen. */
-  question: ReactNode;
+interface JumpQuestionProps {
+  fromKm: number;
+  toKm: number;
+  onAnswer(confirmedKm: number | null): void;
 }
 
-interface Doubt {
-  km: number;
-  resolve(isConfirmed: boolean): void;
+function JumpQuestion({
+  fromKm,
+  toKm,
+  onAnswer,
+}: JumpQuestionProps): ReactNode {
+  const { t } = useTranslation();
+  const { submitForm } = useFormikContext();
+
+  function confirm(): void {
+    onAnswer(toKm);
+    submitForm();
+  }
+
+  return (
+    <Confirmation
+      icon={Gauge}
+      title={t('motorcycles.mileage.jumpTitle', {
+        reading: formatMileage(toKm),
+      })}
+      consequence={t('motorcycles.mileage.jumpBody', {
+        distance: formatMileage(toKm - fromKm),
+        reading: formatMileage(fromKm),
+      })}
+      confirm={{
+        label: t('motorcycles.mileage.jumpConfirm'),
+        onPress: confirm,
+      }}
+      cancelLabel={t('motorcycles.mileage.jumpCancel')}
+      onCancel={() => onAnswer(null)}
+    />
+  );
+}
+
+interface JumpCheck {
+  /** False for a jump, which it puts to the user. A yes submits the form again. */
+  letsThrough(km: number): boolean;
+  /** To be drawn inside the form. */
+  question: ReactNode;
 }
 
 /** Asks before saving a mileage that may have a digit too many. */
 export function useJumpCheck(motorcycle: Motorcycle): JumpCheck {
-  const { t } = useTranslation();
   const { currentKm } = useOdometer(motorcycle);
-  const [doubt, setDoubt] = useState<Doubt | null>(null);
+  const [doubtedKm, setDoubtedKm] = useState<number | null>(null);
+  const confirmedKm = useRef<number | null>(null);
 
-  async function confirmKm(km: number): Promise<boolean> {
-    if (!isMileageJump(currentKm, km)) {
+  function letsThrough(km: number): boolean {
+    if (km === confirmedKm.current || !isMileageJump(currentKm, km)) {
       return true;
     }
     Keyboard.dismiss();
-    const isConfirmed = await new Promise<boolean>(resolve =>
-      setDoubt({ km, resolve }),
-    );
-    setDoubt(null);
-    return isConfirmed;
+    setDoubtedKm(km);
+    return false;
   }
 
-  const question = doubt && (
-    <Confirmation
-      icon={Gauge}
-      title={t('motorcycles.mileage.jumpTitle', {
-        reading: formatMileage(doubt.km),
-      })}
-      consequence={t('motorcycles.mileage.jumpBody', {
-        distance: formatMileage(doubt.km - currentKm),
-        reading: formatMileage(currentKm),
-      })}
-      confirm={{
-        label: t('motorcycles.mileage.jumpConfirm'),
-        onPress: () => doubt.resolve(true),
-      }}
-      cancelLabel={t('motorcycles.mileage.jumpCancel')}
-      onCancel={() => doubt.resolve(false)}
-    />
+  function takeAnswer(km: number | null): void {
+    confirmedKm.current = km;
+    setDoubtedKm(null);
+  }
+
+  const question = doubtedKm !== null && (
+    <JumpQuestion fromKm={currentKm} toKm={doubtedKm} onAnswer={takeAnswer} />
   );
-  return { confirmKm, question };
+  return { letsThrough, question };
 }
