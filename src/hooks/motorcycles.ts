@@ -10,6 +10,7 @@ import {
 } from '@guaya/domain';
 import { Failure } from '@services/failure';
 import { motorcycleCalls } from '@services/motorcycles.service';
+import type { Change } from '@store/outbox.slice';
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { usePages, type PagedRead, type Read } from './reads';
@@ -46,6 +47,15 @@ export function useRemindersToday(motorcycle: Motorcycle): CareReminder[] {
 
 type Odometer = Pick<Motorcycle, 'currentKm' | 'previousKm'>;
 
+function odometerAfter(before: Odometer, { call }: Change): Odometer {
+  const { currentKm, previousKm } = before;
+  const { km } = call.body as Mileage;
+  if (call.path.endsWith('/undo')) {
+    return { currentKm: previousKm ?? currentKm, previousKm: null };
+  }
+  return km > currentKm ? { currentKm: km, previousKm: currentKm } : before;
+}
+
 /** The mileage as it will be once the updates waiting in the outbox are sent. */
 export function useOdometer({
   id,
@@ -56,16 +66,7 @@ export function useOdometer({
     ({ kind, call, refusal }) =>
       kind === 'mileage' && call.path.includes(id) && !refusal,
   );
-  return waiting.reduce<Odometer>(
-    (before, { call }) =>
-      call.path.endsWith('/undo')
-        ? { currentKm: before.previousKm ?? before.currentKm, previousKm: null }
-        : {
-            currentKm: (call.body as Mileage).km,
-            previousKm: before.currentKm,
-          },
-    { currentKm, previousKm },
-  );
+  return waiting.reduce(odometerAfter, { currentKm, previousKm });
 }
 
 export function useAddMotorcycle(): SaveForm<NewMotorcycle, Motorcycle> {
