@@ -1,0 +1,92 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { CANNED_ADVICE } from '../../dev/server/cannedAdvisor';
+import { fakeNetwork } from '../fakes/network';
+import { fakePhone } from '../fakes/phone';
+import { fill, see, tap } from '../support/app';
+import { newMotorcycle } from '../support/builders';
+import { daysAgo, newRider, openGarage } from '../support/garage';
+
+let rider;
+
+beforeEach(async () => {
+  rider = await newRider();
+});
+
+const questionBox = () => screen.getByLabelText('Write your question');
+
+async function openAdvisor(phone) {
+  const opened = await openGarage(rider, phone);
+  await tap('Advisor');
+  return opened;
+}
+
+async function ask(question) {
+  await see(/left today/);
+  await fill('Write your question', question);
+  await tap('Send');
+}
+
+async function askThrough(fault) {
+  const { network } = await openAdvisor();
+  network.fault = request => request === 'POST /advisor' && fault;
+  await ask('No prende');
+  await screen.findByRole('button', { name: 'Try again' });
+  network.fault = () => undefined;
+}
+
+test('a question gets its answer', async () => {
+  await openAdvisor();
+  await ask('No prende');
+  expect(await see(CANNED_ADVICE)).toBeVisible();
+});
+
+test('the disclaimer is shown', async () => {
+  await openAdvisor();
+  expect(await see(/not a substitute for a mechanic/)).toBeVisible();
+});
+
+test('a question is about the selected motorcycle', async () => {
+  const { id } = await newMotorcycle(rider, {
+    plate: 'XYZ98F',
+    lastOilDate: daysAgo(0),
+  });
+  await openAdvisor();
+  await tap(/^XYZ98F/);
+  await ask('No prende');
+  await see(CANNED_ADVICE);
+  expect((await rider.get('/advisor')).messages[0].motorcycleId).toBe(id);
+});
+
+test('a time-out offers Try again and keeps the text', async () => {
+  await askThrough('timeOut');
+  expect(questionBox()).toHaveDisplayValue('No prende');
+});
+
+test('trying again after a lost answer counts one message', async () => {
+  await askThrough('loseReply');
+  await tap('Try again');
+  await waitFor(() => expect(questionBox()).toHaveDisplayValue(''));
+  expect((await rider.get('/advisor')).leftToday).toBe(29);
+});
+
+test("the input is disabled once the day's messages are used", async () => {
+  for (let sent = 0; sent < 30; sent++) {
+    await rider.post('/advisor', { message: 'No prende' });
+  }
+  await openAdvisor();
+  await see(/used your 30 messages/);
+  expect(questionBox()).toBeDisabled();
+});
+
+test('the screen says so when the server has no model', async () => {
+  const data = { configured: false, leftToday: 30, messages: [] };
+  const network = fakeNetwork(config =>
+    config.url === '/advisor'
+      ? { status: 200, data }
+      : axios.getAdapter('fetch')(config),
+  );
+  await openAdvisor(fakePhone({ network }));
+  await see(/advisor is not set up/);
+  expect(questionBox()).toBeDisabled();
+});
