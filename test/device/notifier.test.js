@@ -47,10 +47,14 @@ describe('taps', () => {
     listenForNotificationTaps();
   });
 
-  test('the tap that launched the app waits for the screens and is heard once', () => {
-    const echo = () => shade.report('press', 'inquiry:launch');
+  test('the tap that launched the app waits for the screens', () => {
     expect(tapsHeardDuring(() => {})).toEqual(['inquiry:launch']);
-    expect(tapsHeardDuring(echo)).toEqual([]);
+  });
+
+  test('a tap that Android reports twice is heard once', () => {
+    const tap = () => shade.report('press', 'inquiry:3');
+    tapsHeardDuring(tap);
+    expect(tapsHeardDuring(tap)).toEqual([]);
   });
 
   test('a tap while the app is open is heard', () => {
