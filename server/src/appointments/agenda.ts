@@ -11,6 +11,9 @@ import type { Book } from '../customers/book';
 import { workshopDays } from '../workshops/calendar';
 import { ofMotorcycle, ofPerson } from './sides';
 
+// Parsing a full week's timestamps in Node takes a fifth of the query's time.
+const ISO_START = `to_char(start AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 export async function readAgenda(
   { db, workshopId, now }: Book,
   from: Day,
@@ -18,11 +21,11 @@ export async function readAgenda(
   const count = WEEK.length;
   const [entries, days] = await Promise.all([
     db.all<AgendaEntry>(
-      `SELECT id, start, reason, status, proposed_start, cancellation,
+      `SELECT id, ${ISO_START} AS start, reason, status, proposed_start, cancellation,
          ${ofPerson('name')} AS name, ${ofMotorcycle('plate')} AS plate
        FROM appointments a
        WHERE workshop_id = $1 AND start >= $2 AND start < $3 AND status <> 'declined'
-       ORDER BY start`,
+       ORDER BY a.start`,
       [workshopId, bogotaInstant(from), bogotaInstant(plusDays(from, count))],
     ),
     workshopDays(db, workshopId, { from, count }, atCounter(now)),

@@ -10,6 +10,8 @@ export const appointments = {
   reminder: 'Your appointment is in an hour: {{time}}',
   notConfirmedYet:
     'It is not confirmed yet. We will tell you when the workshop answers.',
+  wentToAnother:
+    'That time went to someone else. Wait for the workshop to propose another, or cancel and book a new one.',
   withoutApp:
     'They do not follow this appointment in the app. Tell them of any change.',
   timeTaken: 'That time is taken. Propose another.',
@@ -157,7 +159,8 @@ export const appointments = {
     day: { name: 'Day', previous: 'Previous day', next: 'Next day' },
     week: {
       name: 'Week',
-      of: 'Week of {{day}}',
+      of: 'Week of\n{{day}}',
+      fromMonday: 'Show from Monday',
       previous: 'Previous week',
       next: 'Next week',
     },

@@ -10,6 +10,8 @@ export const appointments = {
   reminder: 'Tu cita es en una hora: {{time}}',
   notConfirmedYet:
     'Aún no está confirmada. Te avisaremos cuando el taller responda.',
+  wentToAnother:
+    'Esa hora ya es de otra persona. Espera a que el taller te proponga otra, o cancela y pide una nueva.',
   withoutApp: 'No sigue esta cita en la app. Avísale tú si hay algún cambio.',
   timeTaken: 'Esa hora ya está ocupada. Propón otra.',
   rivals_one:
@@ -102,7 +104,7 @@ export const appointments = {
     wasSet: 'Nueva hora confirmada',
   },
   proposal: {
-    title: { owner: 'El taller te propone', workshop: 'Hora propuesta' },
+    title: { owner: 'Te proponen otra hora', workshop: 'Hora propuesta' },
     stands: 'La hora confirmada sigue en pie mientras no se acepte la nueva.',
     notHeld: 'La hora solo queda apartada cuando se acepta.',
     accept: 'Aceptar esta hora',
@@ -148,7 +150,8 @@ export const appointments = {
     day: { name: 'Día', previous: 'Día anterior', next: 'Día siguiente' },
     week: {
       name: 'Semana',
-      of: 'Semana del {{day}}',
+      of: 'Semana del\n{{day}}',
+      fromMonday: 'Ver desde el lunes',
       previous: 'Semana anterior',
       next: 'Semana siguiente',
     },

@@ -4,7 +4,7 @@ import { useAnnounce } from '@hooks/announcements';
 import { useDecisions } from '@hooks/appointments';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 interface AcceptButtonProps {
@@ -21,9 +21,12 @@ export function AcceptButton({
   const navigation = useNavigation();
   const announce = useAnnounce();
   const { confirm } = useDecisions(appointmentId);
+  // On a slow connection its card stays in the inbox for a moment longer.
+  const [isAccepted, setAccepted] = useState(false);
 
   async function accept(): Promise<void> {
     const confirmed = await confirm();
+    setAccepted(true);
     announce(t('appointments.confirmed'));
     if (awaitsFiling(confirmed)) {
       navigation.navigate('Appointment', { appointmentId });
@@ -34,6 +37,7 @@ export function AcceptButton({
     <ActionButton
       needsConnection
       fill={fill}
+      disabled={isAccepted}
       icon={Check}
       label={t('appointments.accept')}
       onPress={accept}

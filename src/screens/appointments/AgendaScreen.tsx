@@ -84,6 +84,7 @@ export function AgendaScreen(): ReactNode {
         <WeekAgenda
           key={day}
           day={day}
+          today={today}
           onOpenDay={opened => {
             setChosenDay(opened);
             setView('day');

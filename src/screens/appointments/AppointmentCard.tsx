@@ -1,4 +1,4 @@
-import { Banner, Panel } from '@components';
+import { ItemRow, Panel } from '@components';
 import { openProposal, type Appointment } from '@guaya/domain';
 import { useCurrentTime } from '@hooks/currentTime';
 import { useSides } from '@hooks/inquiries';
@@ -27,10 +27,11 @@ export function AppointmentCard({
     >
       <AppointmentSummary appointment={appointment} />
       {proposal && (
-        <Banner
+        <ItemRow
           tone="attention"
           icon={CalendarClock}
-          message={`${t(`appointments.proposal.title.${mine}`)}: ${dates.dayAndTime(proposal, 'brief')}`}
+          title={t(`appointments.proposal.title.${mine}`)}
+          caption={dates.dayAndTime(proposal)}
         />
       )}
     </Panel>

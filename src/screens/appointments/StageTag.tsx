@@ -9,7 +9,7 @@ import type { ToneName } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export const STAGE_TONES: Record<AppointmentStage, ToneName> = {
+const STAGE_TONES: Record<AppointmentStage, ToneName> = {
   requested: 'attention',
   proposed: 'attention',
   confirmed: 'success',

@@ -3,13 +3,13 @@ import { WEEK, mondayOf, plusDays, type Day } from '@guaya/domain';
 import { useDayTitle } from '@hooks/appointmentWords';
 import { useDevice } from '@hooks/runtime';
 import { useDateWords, useLanguage } from '@hooks/words';
+import { colors, corners, gaps, sizes } from '@theme';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, corners, gaps, sizes } from '@theme';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 
 interface DayStepperProps {
   step: 'day' | 'week';
@@ -40,7 +40,7 @@ function Period({ step, day, onChange }: DayStepperProps): ReactNode {
         onPress={() => setPicking(true)}
         style={styles.period}
       >
-        <AppText variant="title">{title}</AppText>
+        <AppText variant="strong">{title}</AppText>
         <ChevronDown size={sizes.icon} color={colors.secondaryText} />
       </Tappable>
       {isPicking && (
@@ -66,7 +66,7 @@ export function DayStepper(props: DayStepperProps): ReactNode {
   const showsToday =
     step === 'day' ? day === today : mondayOf(day) === mondayOf(today);
   return (
-    <Row>
+    <Row gap="tiny">
       <Period {...props} />
       {!showsToday && (
         <Tappable onPress={() => onChange(today)} style={styles.today}>

@@ -3,6 +3,7 @@ import type { Appointment } from '@guaya/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AcceptButton } from '../AcceptButton';
 import { AppointmentSummary } from '../AppointmentSummary';
 import { ContestNotice } from '../ContestNotice';
@@ -18,10 +19,9 @@ export function RequestCard({ request }: { request: Appointment }): ReactNode {
         <AppointmentSummary appointment={request} />
       </Tappable>
       <ContestNotice request={request} />
-      <Row gap="cards">
+      <Row gap="cards" style={styles.answers}>
         <ActionButton
           fill
-          needsConnection
           look="dangerOutline"
           label={t('appointments.decline.open')}
           onPress={() => navigation.navigate('DeclineRequest', params)}
@@ -29,7 +29,6 @@ export function RequestCard({ request }: { request: Appointment }): ReactNode {
         {request.isTimeTaken ? (
           <ActionButton
             fill
-            needsConnection
             label={t('appointments.reschedule.open')}
             onPress={() => navigation.navigate('Reschedule', params)}
           />
@@ -40,3 +39,5 @@ export function RequestCard({ request }: { request: Appointment }): ReactNode {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ answers: { alignItems: 'flex-start' } });

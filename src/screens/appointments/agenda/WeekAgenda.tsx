@@ -1,4 +1,5 @@
 import {
+  ActionButton,
   AppText,
   Column,
   Loaded,
@@ -9,6 +10,7 @@ import {
 } from '@components';
 import {
   holdsSlot,
+  mondayOf,
   type AgendaDay,
   type AgendaEntry,
   type AgendaSlot,
@@ -21,7 +23,7 @@ import { useClosureWords } from '@hooks/workshopWords';
 import { useNavigation } from '@react-navigation/native';
 import { colors, corners, gaps, sizes } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { DayTally } from './DayTally';
@@ -100,25 +102,44 @@ function DayPanel({
   );
 }
 
+interface WeekAgendaProps {
+  day: Day;
+  today: Day;
+  onOpenDay(day: Day): void;
+}
+
+/** The present week opens on today, with the days that are over folded away. */
 export function WeekAgenda({
   day,
+  today,
   onOpenDay,
-}: {
-  day: Day;
-  onOpenDay(day: Day): void;
-}): ReactNode {
+}: WeekAgendaProps): ReactNode {
+  const { t } = useTranslation();
   const read = useAgendaWeek(day);
+  const monday = mondayOf(day);
+  const [firstDay, setFirstDay] = useState(
+    monday === mondayOf(today) ? today : monday,
+  );
   return (
     <ScrollBody onRefresh={read.refetch}>
+      {read.data && firstDay > monday && (
+        <ActionButton
+          look="outline"
+          label={t('appointments.agenda.week.fromMonday')}
+          onPress={() => setFirstDay(monday)}
+        />
+      )}
       <Loaded read={read}>
         {days =>
-          days.map(agendaDay => (
-            <DayPanel
-              key={agendaDay.day}
-              agendaDay={agendaDay}
-              onOpen={onOpenDay}
-            />
-          ))
+          days
+            .filter(agendaDay => agendaDay.day >= firstDay)
+            .map(agendaDay => (
+              <DayPanel
+                key={agendaDay.day}
+                agendaDay={agendaDay}
+                onOpen={onOpenDay}
+              />
+            ))
         }
       </Loaded>
     </ScrollBody>

@@ -39,7 +39,9 @@ export function WhereItStands({ appointment, now }: TimedPartProps): ReactNode {
     <Banner
       tone="attention"
       icon={Hourglass}
-      message={t('appointments.notConfirmedYet')}
+      message={t(
+        `appointments.${appointment.isTimeTaken ? 'wentToAnother' : 'notConfirmedYet'}`,
+      )}
     />
   ) : (
     <ContestNotice request={appointment} />

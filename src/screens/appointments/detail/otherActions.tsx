@@ -21,7 +21,6 @@ function CancelButton(params: OfAppointment): ReactNode {
   const navigation = useNavigation();
   return (
     <ActionButton
-      needsConnection
       look="dangerOutline"
       label={t('appointments.cancel.title')}
       onPress={() => navigation.navigate('CancelAppointment', params)}
@@ -93,7 +92,6 @@ export function WorkshopActions({
       )}
       {may('reschedule') && (
         <ActionButton
-          needsConnection
           look="outline"
           icon={CalendarClock}
           label={t('appointments.reschedule.title')}
@@ -103,7 +101,6 @@ export function WorkshopActions({
       {may('noShow') && <NoShowButton {...params} />}
       {may('decline') ? (
         <ActionButton
-          needsConnection
           look="dangerOutline"
           label={t('appointments.decline.open')}
           onPress={() => navigation.navigate('DeclineRequest', params)}
