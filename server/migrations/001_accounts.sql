@@ -4,19 +4,6 @@ LANGUAGE sql IMMUTABLE AS $$
   SELECT point(radians(lon + 180), ln(tand((least(greatest(lat, -85), 85) + 90) / 2)))
 $$;
 
--- The half hours that are at least partly open. 0 starts on Monday at midnight.
-CREATE FUNCTION open_half_hours(hours jsonb) RETURNS smallint[]
-LANGUAGE sql IMMUTABLE AS $$
-  SELECT ARRAY(
-    SELECT generate_series(
-      floor(extract(epoch FROM (stretch ->> 'from')::time) / 1800)::int,
-      ceil(extract(epoch FROM (stretch ->> 'to')::time) / 1800)::int - 1
-    ) + 48 * (place - 1)
-    FROM unnest('{mon,tue,wed,thu,fri,sat,sun}'::text[]) WITH ORDINALITY AS week (day, place),
-      jsonb_array_elements(hours -> day) AS stretch
-  )::smallint[]
-$$;
-
 CREATE TABLE workshops (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
@@ -37,21 +24,17 @@ CREATE TABLE workshops (
   created_at timestamptz NOT NULL DEFAULT now(),
   -- Set when the admin deletes their account. Owners' records still name it.
   closed_at timestamptz,
-  -- What the directory searches. The server writes the words, in one spelling.
+  -- What the directory searches. The server writes the tags and words.
   spot point GENERATED ALWAYS AS (map_spot(lat, lon)) STORED,
-  open_half_hours smallint[] GENERATED ALWAYS AS (open_half_hours(hours)) STORED,
-  name_words tsvector NOT NULL DEFAULT '',
+  tags tsvector NOT NULL DEFAULT '',
   city_words tsvector NOT NULL DEFAULT '',
   address_words tsvector NOT NULL DEFAULT ''
 );
-CREATE INDEX ON workshops USING gist (spot) WHERE listed;
-CREATE INDEX ON workshops (name) WHERE listed;
+-- One walk outwards from a position finds the nearest that have some tags.
+CREATE INDEX ON workshops USING gist (spot, tags tsvector_ops (siglen = 400)) WHERE listed;
 -- Profiles seldom change, so no pending list is kept for searches to wade through.
-CREATE INDEX ON workshops USING gin (name_words, services, open_half_hours)
-  WITH (fastupdate = off) WHERE listed;
 CREATE INDEX ON workshops USING gin (city_words, address_words)
   WITH (fastupdate = off) WHERE listed;
-CREATE INDEX ON workshops (id) WHERE listed AND opens_on_holidays;
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -144,7 +144,7 @@ describe('settings', () => {
     await tap(/Closed dates/);
     await tap('Add closure');
     await tap('First day');
-    await fill('Day picker', day);
+    fireEvent.changeText(await screen.findByLabelText('Day picker'), day);
   }
 
   test('the profile takes the workshop out of the directory', async () => {

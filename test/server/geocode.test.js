@@ -83,7 +83,7 @@ test('Carrera 7 is not Carrera 70', async () => {
   expect(await geocode('cra 7')).toEqual([]);
 });
 
-test.each(['', 'Leticia', '%', "'", '\\', '& | ! :*', '🏍️'])(
+test.each(['', 'Leticia', 'carrera', '%', "'", '\\', '& | ! :*', '🏍️'])(
   '"%s" finds nothing, without an error',
   async q => {
     expect(await geocode(q)).toEqual([]);

@@ -58,7 +58,7 @@ export function closureOn(
  * Slots start on the hour and the half hour, whatever the opening time. So
  * two of them never partly overlap, even across a change of hours.
  */
-export const SLOTS_OF_A_DAY: OpenStretch[] = Array.from(
+const SLOTS_OF_A_DAY: OpenStretch[] = Array.from(
   { length: (24 * 60) / SLOT_MINUTES },
   (_, index) => ({
     from: clockTime(index * SLOT_MINUTES),

@@ -1,36 +1,22 @@
 import {
-  SLOTS_OF_A_DAY,
-  WEEK,
   bogotaDay,
   bogotaTime,
   weekdayOf,
   type DirectorySearch,
 } from '@guaya/domain';
 import { holidayOn } from '../workshops/holidays';
+import { hourTag, serviceTag } from '../workshops/tags';
 import { nameWords } from '../workshops/words';
 
 /** Adds a value to the statement, and gives its placeholder. */
 export type Bind = (value: unknown) => string;
 
-function namedLike(typed: string, bind: Bind): string {
-  const starts = nameWords(typed).map(word => `${word}:*`);
-  return starts.length > 0
-    ? `name_words @@ ${bind(starts.join(' & '))}::tsquery`
-    : 'false';
-}
-
-/** The domain's `openingAt`, in SQL. The half hour is there for the index. */
+/** The domain's `openingAt`, in SQL. */
 function openAt(now: Date, bind: Bind): string {
   const day = bogotaDay(now);
-  const time = bogotaTime(now);
-  const weekday = weekdayOf(day);
-  const halfHour =
-    WEEK.indexOf(weekday) * SLOTS_OF_A_DAY.length +
-    SLOTS_OF_A_DAY.findIndex(({ to }) => time < to);
-  const moment = bind({ day, time });
-  return `open_half_hours @> ${bind([halfHour])}
-    AND ${holidayOn(day) ? 'opens_on_holidays' : 'true'}
-    AND jsonb_path_exists(hours -> ${bind(weekday)}::text,
+  const moment = bind({ day, time: bogotaTime(now) });
+  return `${holidayOn(day) ? 'opens_on_holidays' : 'true'}
+    AND jsonb_path_exists(hours -> ${bind(weekdayOf(day))}::text,
       '$[*] ? (@.from <= $time && $time < @.to)', ${moment})
     AND NOT jsonb_path_exists(closed_dates,
       '$[*] ? (@.from <= $day && $day <= @.to)', ${moment})`;
@@ -38,14 +24,22 @@ function openAt(now: Date, bind: Bind): string {
 
 /** The SQL condition on a workshop that a search asks for. */
 export function conditionOf(
-  { q, service, openNow }: DirectorySearch,
+  { q = '', service, openNow }: DirectorySearch,
   now: Date,
   bind: Bind,
 ): string {
+  const words = nameWords(q);
+  if (q && words.length === 0) {
+    return 'false';
+  }
+  const tags = [
+    ...words,
+    service && serviceTag(service),
+    openNow && hourTag(weekdayOf(bogotaDay(now)), bogotaTime(now)),
+  ].filter(Boolean);
   return [
     'listed',
-    q && namedLike(q, bind),
-    service && `services @> ${bind([service])}`,
+    tags.length > 0 && `tags @@ ${bind(tags.join(' & '))}::tsquery`,
     openNow && openAt(now, bind),
   ]
     .filter(Boolean)

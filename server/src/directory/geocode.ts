@@ -1,6 +1,6 @@
 import type { Place } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { addressWords, withoutStreets } from '../workshops/words';
+import { addressWords, isStreetWord, withoutStreets } from '../workshops/words';
 
 const MAX_PLACES = 5;
 /** Enough of a city's workshops to tell where its middle is. */
@@ -31,7 +31,8 @@ async function findCities(db: Db, words: string[]): Promise<Place[]> {
 }
 
 async function findAddresses(db: Db, words: string[]): Promise<Place[]> {
-  if (words.length === 0) {
+  // `Carrera` by itself is half of all addresses, and says nothing.
+  if (words.every(isStreetWord)) {
     return [];
   }
   return db.all(

@@ -23,7 +23,7 @@ export function directoryRoutes(app: App): void {
     {
       schema: {
         summary:
-          'Listed workshops: nearest first, or by name without a position',
+          'Listed workshops, nearest first to a position or else to Bogotá',
         querystring: directoryQuerySchema,
         response: { 200: listPageOf(listingSchema) },
       },

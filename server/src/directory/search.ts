@@ -1,5 +1,5 @@
 import {
-  anyText,
+  MIDDLE_OF_COLOMBIA,
   bogotaDay,
   idSchema,
   type Coordinates,
@@ -13,52 +13,12 @@ import { readCursor, toListPage } from '../http/paging';
 import { conditionOf, type Bind } from './filters';
 import { LISTING_COLUMNS, toListing, type ListingRow } from './listings';
 
-/** How many workshops are tried in order before the filters' index takes over. */
-const FIRST_IN_LINE = 200;
 const EARTH_RADIUS_KM = 6371;
 
-/** `rank` is the distance on the map, or the name when there is no position. */
-type RankedRow = ListingRow & { rank: number | string };
+/** `rank` is the distance on the map. */
+type RankedRow = ListingRow & { rank: number };
 
-const DISTANCE_KEY = z.tuple([z.number(), idSchema]);
-const NAME_KEY = z.tuple([anyText(120), idSchema]);
-
-interface Clauses {
-  rank: string;
-  isPastCursor: string;
-  matches: string;
-  count: string;
-}
-
-// An index cannot break ties by id, so each limit takes every tied row with it.
-
-/** Quick when many workshops match: it stops as soon as the page is full. */
-function amongFirstInLine({
-  rank,
-  isPastCursor,
-  matches,
-  count,
-}: Clauses): string {
-  return `
-    SELECT ${LISTING_COLUMNS}, rank FROM (
-      SELECT *, ${rank} AS rank FROM workshops WHERE listed AND ${isPastCursor}
-      ORDER BY rank FETCH FIRST ${FIRST_IN_LINE} ROWS WITH TIES) first_in_line
-    WHERE ${matches} ORDER BY rank FETCH FIRST ${count} ROWS WITH TIES`;
-}
-
-/** Quick when few match: it never looks at the rest. */
-function amongAllMatches({
-  rank,
-  isPastCursor,
-  matches,
-  count,
-}: Clauses): string {
-  return `
-    WITH matches AS MATERIALIZED (
-      SELECT id, ${rank} AS rank FROM workshops WHERE ${matches} AND ${isPastCursor})
-    SELECT ${LISTING_COLUMNS}, rank
-    FROM (SELECT * FROM matches ORDER BY rank, id LIMIT ${count}) best JOIN workshops USING (id)`;
-}
+const sortKeySchema = z.tuple([z.number(), idSchema]);
 
 function positionOf({ lat, lon }: DirectoryQuery): Coordinates | null {
   return lat === undefined || lon === undefined ? null : { lat, lon };
@@ -68,29 +28,23 @@ function readRows(
   db: Db,
   query: DirectoryQuery,
   now: Date,
-  select: (clauses: Clauses) => string,
 ): Promise<RankedRow[]> {
   const values: unknown[] = [];
   const bind: Bind = value => `$${values.push(value)}`;
-  const position = positionOf(query);
-  const rank = position
-    ? `spot <-> map_spot(${bind(position.lat)}, ${bind(position.lon)})`
-    : 'name';
-  const last = readCursor<unknown[]>(
-    query.cursor,
-    position ? DISTANCE_KEY : NAME_KEY,
-  );
+  const { lat, lon } = positionOf(query) ?? MIDDLE_OF_COLOMBIA;
+  const rank = `spot <-> map_spot(${bind(lat)}, ${bind(lon)})`;
+  const last = readCursor(query.cursor, sortKeySchema);
   const count = bind(query.limit + 1);
-  const rows = select({
-    rank,
-    isPastCursor: last
-      ? `(${rank}, id) > (${last.map(bind).join(', ')})`
-      : 'true',
-    matches: conditionOf(query, now, bind),
-    count,
-  });
+  const isPastCursor = last
+    ? `(${rank}, id) > (${last.map(bind).join(', ')})`
+    : 'true';
+  // The index cannot break ties by id, so the limit takes every tied row with it.
   return db.all(
-    `SELECT * FROM (${rows}) page ORDER BY rank, id LIMIT ${count}`,
+    `SELECT * FROM (
+       SELECT ${LISTING_COLUMNS}, ${rank} AS rank FROM workshops
+       WHERE ${conditionOf(query, now, bind)} AND ${isPastCursor}
+       ORDER BY rank FETCH FIRST ${count} ROWS WITH TIES
+     ) page ORDER BY rank, id LIMIT ${count}`,
     values,
   );
 }
@@ -110,13 +64,7 @@ export async function searchDirectory(
   query: DirectoryQuery,
   now: Date,
 ): Promise<ListPage<Listing>> {
-  const first = await readRows(db, query, now, amongFirstInLine);
-  const isFiltered = query.q || query.service || query.openNow;
-  const rows =
-    isFiltered && first.length <= query.limit
-      ? await readRows(db, query, now, amongAllMatches)
-      : first;
-
+  const rows = await readRows(db, query, now);
   const page = toListPage(rows, query.limit, ({ rank, id }) => [rank, id]);
   const position = positionOf(query);
   const today = bogotaDay(now);

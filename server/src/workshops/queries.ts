@@ -4,7 +4,8 @@ import type {
   WorkshopProfile,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { addressWords, nameWords } from './words';
+import { tagsOf } from './tags';
+import { addressWords } from './words';
 
 const WORKSHOP_COLUMNS = `
   id, name, address, city, lat, lon, phone, services, hours, listed,
@@ -21,7 +22,7 @@ function profileValues(profile: WorkshopProfile): unknown[] {
     profile.services,
     profile.hours,
     profile.listed,
-    nameWords(profile.name),
+    tagsOf(profile),
     addressWords(profile.city),
     addressWords(`${profile.address} ${profile.city}`),
   ];
@@ -56,7 +57,7 @@ export async function insertWorkshop(
 ): Promise<Workshop> {
   const workshop = await db.one<Workshop>(
     `INSERT INTO workshops (name, address, city, lat, lon, phone, services, hours, listed,
-       name_words, city_words, address_words)
+       tags, city_words, address_words)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9,
        array_to_tsvector($10), array_to_tsvector($11), array_to_tsvector($12))
      RETURNING ${WORKSHOP_COLUMNS}`,
@@ -77,7 +78,7 @@ export function updateWorkshop(
   return db.one(
     `UPDATE workshops
      SET name = $2, address = $3, city = $4, lat = $5, lon = $6, phone = $7,
-         services = $8, hours = $9, listed = $10, name_words = array_to_tsvector($11),
+         services = $8, hours = $9, listed = $10, tags = array_to_tsvector($11),
          city_words = array_to_tsvector($12), address_words = array_to_tsvector($13),
          version = version + 1
      WHERE id = $1 RETURNING ${WORKSHOP_COLUMNS}`,

@@ -46,9 +46,11 @@ export function addressWords(text: string): string[] {
   return [...streets, ...words];
 }
 
+export function isStreetWord(word: string): boolean {
+  return STREET_WORDS.includes(word);
+}
+
 /** What is left of an address without its streets and numbers. */
 export function withoutStreets(words: string[]): string[] {
-  return words.filter(
-    word => !STREET_WORDS.includes(word) && !/\d|^.$/.test(word),
-  );
+  return words.filter(word => !isStreetWord(word) && !/\d|^.$/.test(word));
 }

@@ -3,7 +3,7 @@ export const directory = {
   nearYou: 'Near you',
   near: 'Near {{place}}',
   locating: 'Finding your location…',
-  byName: 'In alphabetical order',
+  everywhere: 'All over Colombia',
   search: 'Workshop, address or city',
   searchHere: 'See workshops in this area',
   openNow: 'Open now',

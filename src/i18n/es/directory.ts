@@ -3,7 +3,7 @@ export const directory = {
   nearYou: 'Cerca de ti',
   near: 'Cerca de {{place}}',
   locating: 'Buscando tu ubicación…',
-  byName: 'En orden alfabético',
+  everywhere: 'En toda Colombia',
   search: 'Taller, dirección o ciudad',
   searchHere: 'Ver talleres en esta zona',
   openNow: 'Abierto ahora',

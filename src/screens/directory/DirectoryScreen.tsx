@@ -32,7 +32,7 @@ function useOriginWords(origin: Origin | null | undefined): string {
   if (origin === undefined) {
     return t('directory.locating');
   }
-  return t(origin ? 'directory.nearYou' : 'directory.byName');
+  return t(origin ? 'directory.nearYou' : 'directory.everywhere');
 }
 
 function useEmptyState(isNarrowed: boolean, places: Place[]): EmptyStateProps {
