@@ -1,8 +1,15 @@
 import type { Customer } from '../customers';
 import { AlphabeticalList } from './AlphabeticalList';
 import { CodeList } from './CodeList';
-import { COST, mayHoldTypo } from './costs';
-import { codesOf, costOf, shortlist, type Entry } from './matching';
+import { forgivingCost, mayHoldTypo, spellingCost } from './costs';
+import {
+  codesOf,
+  hitOf,
+  hitsFor,
+  type Entry,
+  type JudgedTerm,
+  type SearchHit,
+} from './matching';
 import { bestOf, compareRanks } from './ordering';
 import type { NamePlace, SearchRank } from './schemas';
 import { readingsOf, type Term } from './terms';
@@ -11,14 +18,6 @@ import { wordsOf } from './words';
 
 /** Typos are tried only for a query that finds fewer customers than this. */
 const FEW_HITS = 5;
-
-export interface SearchHit extends SearchRank {
-  customer: Customer;
-}
-
-function hitOf({ customer, seenAt }: Entry, cost: number): SearchHit {
-  return { cost, seenAt, id: customer.id, customer };
-}
 
 /** A workshop's customers in memory. The phone and the server search with this. */
 export class CustomerIndex {
@@ -38,14 +37,13 @@ export class CustomerIndex {
     const entry: Entry = {
       customer,
       words: [],
-      codes: codesOf(customer),
       seenAt: Date.parse(customer.lastVisitAt ?? customer.createdAt),
     };
     entry.words = wordsOf(customer.name).map(word =>
       this.vocabulary.add(word, entry),
     );
     this.entries.set(customer.id, entry);
-    this.codeList.add(entry);
+    this.codeList.add(codesOf(customer), entry);
     this.byName?.add(customer);
   }
 
@@ -81,13 +79,16 @@ export class CustomerIndex {
 
   /** The best matches by name, phone, document or plate. */
   search(query: string, limit: number, after?: SearchRank): SearchHit[] {
-    const readings = readingsOf(query);
-    let hits = this.hitsFor(readings, { allowsTypos: false });
-    if (
-      hits.length < FEW_HITS &&
-      readings.flat().some(term => mayHoldTypo(term.spelling))
-    ) {
-      hits = this.hitsFor(readings, { allowsTypos: true });
+    const readings = readingsOf(query).map(terms =>
+      terms.map(term => this.judge(term)),
+    );
+    let hits = hitsFor(readings);
+    const doubted = readings.flat().filter(term => mayHoldTypo(term.spelling));
+    if (hits.length < FEW_HITS && doubted.length > 0) {
+      for (const term of doubted) {
+        term.wordCosts = this.vocabulary.judge(term.spelling, forgivingCost);
+      }
+      hits = hitsFor(readings);
     }
     return bestOf(
       after ? hits.filter(hit => compareRanks(hit, after) > 0) : hits,
@@ -95,26 +96,13 @@ export class CustomerIndex {
     );
   }
 
-  private hitsFor(
-    readings: Term[][],
-    { allowsTypos }: { allowsTypos: boolean },
-  ): SearchHit[] {
-    const judgedReadings = readings.map(terms =>
-      terms.map(term => ({
-        ...term,
-        wordCosts: this.vocabulary.judge(term.spelling, allowsTypos),
-      })),
-    );
-    const hits: SearchHit[] = [];
-    shortlist(judgedReadings, this.codeList).forEach(entry => {
-      const cost = judgedReadings.reduce(
-        (lowest, terms) => Math.min(lowest, costOf(entry, terms)),
-        COST.noMatch,
-      );
-      if (cost !== COST.noMatch) {
-        hits.push(hitOf(entry, cost));
-      }
-    });
-    return hits;
+  private judge({ spelling, place, code }: Term): JudgedTerm {
+    return {
+      spelling,
+      place,
+      code,
+      wordCosts: this.vocabulary.judge(spelling, spellingCost),
+      codeHolders: new Set(code && this.codeList.holding(code.trace)),
+    };
   }
 }

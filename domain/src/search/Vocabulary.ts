@@ -1,4 +1,4 @@
-import { COST, spellingCost, typoCost } from './costs';
+import { COST } from './costs';
 import { lacksAtMostOne } from './letterSets';
 import { spellingOf, type Spelling } from './words';
 
@@ -42,16 +42,16 @@ export class Vocabulary<Bearer> {
   }
 
   /** The words that a typed one fits, each with its cost. */
-  judge(typed: Spelling, allowsTypos: boolean): Map<NameWord<Bearer>, number> {
+  judge(
+    typed: Spelling,
+    costOf: (typed: Spelling, word: Spelling) => number,
+  ): Map<NameWord<Bearer>, number> {
     const costs = new Map<NameWord<Bearer>, number>();
     const near = this.words.filter(word =>
       isWorthComparing(typed, word.spelling),
     );
     for (const word of near) {
-      let cost = spellingCost(typed, word.spelling);
-      if (cost === COST.noMatch && allowsTypos) {
-        cost = typoCost(typed, word.spelling);
-      }
+      const cost = costOf(typed, word.spelling);
       if (cost !== COST.noMatch) {
         costs.set(word, cost);
       }

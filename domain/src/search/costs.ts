@@ -68,12 +68,7 @@ export function mayHoldTypo({ text, sound }: Spelling): boolean {
   return sound !== '' && text.length >= SHORTEST.typo;
 }
 
-/** Forgives one letter that is wrong, missing, extra or swapped with the next. */
-export function typoCost(typed: Spelling, word: Spelling): number {
-  const { text, sound } = typed;
-  if (!mayHoldTypo(typed)) {
-    return COST.noMatch;
-  }
+function typoCost({ text, sound }: Spelling, word: Spelling): number {
   if (isOneSlipFrom(text, word.text)) {
     return COST.typo;
   }
@@ -88,6 +83,14 @@ export function typoCost(typed: Spelling, word: Spelling): number {
     isOneSlipFrom(sound, word.sound)
     ? COST.typoInSound
     : COST.noMatch;
+}
+
+/** Also takes one letter that is wrong, missing, extra or swapped with the next. */
+export function forgivingCost(typed: Spelling, word: Spelling): number {
+  const cost = spellingCost(typed, word);
+  return cost === COST.noMatch && mayHoldTypo(typed)
+    ? typoCost(typed, word)
+    : cost;
 }
 
 function fragmentCost(fragment: string, whole: string): number {

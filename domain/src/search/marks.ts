@@ -3,10 +3,9 @@ import { formatNationalId, type Customer } from '../customers';
 import {
   COST,
   documentCost,
+  forgivingCost,
   phoneCost,
   plateCost,
-  spellingCost,
-  typoCost,
 } from './costs';
 import { readingsOf, type Code, type Term } from './terms';
 import { spellingOf, wordsOf } from './words';
@@ -37,10 +36,7 @@ function namePart(shown: string): Part {
   return {
     shown,
     costOf: ({ spelling }) =>
-      Math.min(
-        ...words.map(word => spellingCost(spelling, word)),
-        ...words.map(word => typoCost(spelling, word)),
-      ),
+      Math.min(...words.map(word => forgivingCost(spelling, word))),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Customer } from '../customers';
-import type { CodeList } from './CodeList';
 import { codeCost, COST, documentOf } from './costs';
 import { withDigitsForLetters } from './plateReading';
+import type { SearchRank } from './schemas';
 import type { Term } from './terms';
 import type { NameWord } from './Vocabulary';
 
@@ -13,14 +13,18 @@ const NAME_PARTLY_TYPED = 2;
 export interface Entry {
   customer: Customer;
   words: NameWord<Entry>[];
-  /** Rules a code out at a glance: see `codesOf`. */
-  codes: string;
   /** Their last visit or their registration, in milliseconds. */
   seenAt: number;
 }
 
+export interface SearchHit extends SearchRank {
+  customer: Customer;
+}
+
 export interface JudgedTerm extends Term {
   wordCosts: Map<NameWord<Entry>, number>;
+  /** Those whose codes hold the term's trace. */
+  codeHolders: Set<Entry>;
 }
 
 /**
@@ -36,34 +40,24 @@ export function codesOf(customer: Customer): string {
   ].join(' ');
 }
 
-function bearerCount({ wordCosts }: JudgedTerm): number {
+function reachOf({ wordCosts, codeHolders }: JudgedTerm): number {
   return [...wordCosts.keys()].reduce(
     (count, { bearers }) => count + bearers.length,
-    0,
-  );
-}
-
-/** A term that may be a code is the most work: it means reading everyone's. */
-function narrowest(terms: JudgedTerm[]): JudgedTerm {
-  const names = terms.filter(({ code }) => !code);
-  return (names.length > 0 ? names : terms).reduce((least, term) =>
-    bearerCount(term) < bearerCount(least) ? term : least,
+    codeHolders.size,
   );
 }
 
 /** Everyone who fits the narrowest term of some reading, and so may fit it all. */
-export function shortlist(
-  readings: JudgedTerm[][],
-  codeList: CodeList<Entry>,
-): Set<Entry> {
+function shortlist(readings: JudgedTerm[][]): Set<Entry> {
   const entries = new Set<Entry>();
-  for (const { code, wordCosts } of readings.map(narrowest)) {
+  for (const terms of readings) {
+    const { wordCosts, codeHolders } = terms.reduce((narrowest, term) =>
+      reachOf(term) < reachOf(narrowest) ? term : narrowest,
+    );
     for (const { bearers } of wordCosts.keys()) {
       bearers.forEach(entry => entries.add(entry));
     }
-    if (code) {
-      codeList.holding(code.trace).forEach(entry => entries.add(entry));
-    }
+    codeHolders.forEach(entry => entries.add(entry));
   }
   return entries;
 }
@@ -83,12 +77,12 @@ function tieBreaker(
 }
 
 /** Each word of a name answers one term, so `gomez gomez` needs both surnames. */
-export function costOf(entry: Entry, terms: JudgedTerm[]): number {
+function costOf(entry: Entry, terms: JudgedTerm[]): number {
   const placesTaken: number[] = [];
   let total = 0;
-  for (const { code, wordCosts } of terms) {
+  for (const { code, codeHolders, wordCosts } of terms) {
     let lowest =
-      code && entry.codes.includes(code.trace)
+      code && codeHolders.has(entry)
         ? codeCost(code, entry.customer)
         : COST.noMatch;
     let bestPlace: number | null = null;
@@ -108,4 +102,23 @@ export function costOf(entry: Entry, terms: JudgedTerm[]): number {
     total += lowest;
   }
   return total + tieBreaker(entry, terms, placesTaken);
+}
+
+export function hitOf({ customer, seenAt }: Entry, cost: number): SearchHit {
+  return { cost, seenAt, id: customer.id, customer };
+}
+
+/** Everyone whom some reading fits, at the cost of the one that fits best. */
+export function hitsFor(readings: JudgedTerm[][]): SearchHit[] {
+  const hits: SearchHit[] = [];
+  shortlist(readings).forEach(entry => {
+    const cost = readings.reduce(
+      (lowest, terms) => Math.min(lowest, costOf(entry, terms)),
+      COST.noMatch,
+    );
+    if (cost !== COST.noMatch) {
+      hits.push(hitOf(entry, cost));
+    }
+  });
+  return hits;
 }

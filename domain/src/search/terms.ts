@@ -10,16 +10,19 @@ const PLATE_LETTERS = /^[A-Z]{1,3}$/;
 const MIXED = /\d|^[A-Z]{3}[OI]{2}[A-Z]$/;
 /** `KDT 40F`, `40 F`, or a passport's `AB 123456`. */
 const LONGEST_CODE_START = 3;
+/** Further words are ignored: they would add work and narrow nothing. */
+const MAX_TERMS = 10;
 
 /** One word of a query. A customer is found when every term fits them. */
 export interface Term {
   spelling: Spelling;
   /** Its place in the query. */
   place: number;
-  /** Null when it cannot be part of a phone, document or plate. */
+  /** Null when it can only be a name. */
   code: Code | null;
 }
 
+/** A term read as part of a phone, a document or a plate. */
 export interface Code {
   text: string;
   kind: 'digits' | 'plateLetters' | 'mixed';
@@ -53,7 +56,7 @@ export function readingsOf(query: string): Term[][] {
     .join(' ')
     .replace(SPACE_IN_A_NUMBER, '$1')
     .replace(DOCUMENT_LABEL, '')
-    .split(' ');
+    .split(' ', MAX_TERMS);
   const [first, ...others] = words;
   if (!first) {
     return [];

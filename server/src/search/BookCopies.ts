@@ -1,4 +1,9 @@
-import { BookCopy, inTurns, type CustomerIndex } from '@guaya/domain';
+import {
+  BookCopy,
+  inTurns,
+  type BookChanges,
+  type CustomerIndex,
+} from '@guaya/domain';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../database/db';
 import { listBookChanges } from './queries';
@@ -40,7 +45,7 @@ export class BookCopies {
   private hold(workshopId: string): HeldBook {
     const copy = new BookCopy();
     const catchUp = inTurns(async () => {
-      let changes;
+      let changes: BookChanges;
       do {
         changes = await listBookChanges(
           this.db,

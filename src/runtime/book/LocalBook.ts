@@ -1,5 +1,5 @@
-import { inTurns } from '@guaya/domain';
 import type { Unsubscribe } from '@device/types';
+import { inTurns } from '@guaya/domain';
 import { searchCalls } from '@services/search.service';
 import type { Runtime } from '../Runtime';
 import { customerBookOver, type CustomerBook } from './customerBook';
@@ -9,7 +9,7 @@ import { StoredBook } from './StoredBook';
 export class LocalBook {
   /** Null until the phone has all of it. */
   current: CustomerBook | null = null;
-  /** Resolves once the copy has every change made before the call. */
+  /** Resolves once the opened copy has every change made before the call. */
   readonly catchUp = inTurns(() => this.pull());
 
   private stored: StoredBook | null = null;
