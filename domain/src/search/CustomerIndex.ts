@@ -8,7 +8,7 @@ import {
   hitsFor,
   type Entry,
   type JudgedTerm,
-  type SearchHit,
+  type RankedCustomer,
 } from './matching';
 import { bestOf, compareRanks } from './ordering';
 import type { NamePlace, SearchRank } from './schemas';
@@ -78,7 +78,7 @@ export class CustomerIndex {
   }
 
   /** The best matches by name, phone, document or plate. */
-  search(query: string, limit: number, after?: SearchRank): SearchHit[] {
+  search(query: string, limit: number, after?: SearchRank): RankedCustomer[] {
     const readings = readingsOf(query).map(terms =>
       terms.map(term => this.judge(term)),
     );

@@ -17,7 +17,7 @@ export interface Entry {
   seenAt: number;
 }
 
-export interface SearchHit extends SearchRank {
+export interface RankedCustomer extends SearchRank {
   customer: Customer;
 }
 
@@ -104,13 +104,16 @@ function costOf(entry: Entry, terms: JudgedTerm[]): number {
   return total + tieBreaker(entry, terms, placesTaken);
 }
 
-export function hitOf({ customer, seenAt }: Entry, cost: number): SearchHit {
+export function hitOf(
+  { customer, seenAt }: Entry,
+  cost: number,
+): RankedCustomer {
   return { cost, seenAt, id: customer.id, customer };
 }
 
 /** Everyone whom some reading fits, at the cost of the one that fits best. */
-export function hitsFor(readings: JudgedTerm[][]): SearchHit[] {
-  const hits: SearchHit[] = [];
+export function hitsFor(readings: JudgedTerm[][]): RankedCustomer[] {
+  const hits: RankedCustomer[] = [];
   shortlist(readings).forEach(entry => {
     const cost = readings.reduce(
       (lowest, terms) => Math.min(lowest, costOf(entry, terms)),
