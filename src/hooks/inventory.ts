@@ -10,7 +10,7 @@ import {
   type ReadOptions,
 } from './reads';
 import { useIsOnline } from './runtime';
-import { useSave, useSend, type SaveForm } from './writes';
+import { useSave, type SaveForm } from './writes';
 
 const BEST_FEW = 6;
 
@@ -69,7 +69,8 @@ export function useEditItem(id: string): SaveForm<ItemEdit, InventoryItem> {
     });
 }
 
-export function useDeleteItem(id: string): () => Promise<void> {
-  const send = useSend();
-  return () => send(inventoryCalls.remove(id));
+export function useDeleteItem(id: string): SaveForm<string, void> {
+  const save = useSave();
+  return name =>
+    save({ kind: 'deletion', title: name, call: inventoryCalls.remove(id) });
 }

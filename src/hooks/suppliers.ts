@@ -2,7 +2,7 @@ import type { NewSupplier, Supplier, SupplierEdit } from '@guaya/domain';
 import { supplierCalls } from '@services/suppliers.service';
 import { useSearchOptions } from './inventory';
 import { usePages, useRead, type PagedRead, type Read } from './reads';
-import { useSave, useSend, type SaveForm } from './writes';
+import { useSave, type SaveForm } from './writes';
 
 export function useSuppliers(q: string): PagedRead<Supplier> {
   return usePages(supplierCalls.list(q), useSearchOptions(q));
@@ -34,7 +34,8 @@ export function useEditSupplier(id: string): SaveForm<SupplierEdit, Supplier> {
     });
 }
 
-export function useDeleteSupplier(id: string): () => Promise<void> {
-  const send = useSend();
-  return () => send(supplierCalls.remove(id));
+export function useDeleteSupplier(id: string): SaveForm<string, void> {
+  const save = useSave();
+  return name =>
+    save({ kind: 'deletion', title: name, call: supplierCalls.remove(id) });
 }

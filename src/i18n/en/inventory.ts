@@ -153,7 +153,6 @@ export const inventory = {
   savedQty: 'Now {{qty}} in stock.',
   minQtyHint: 'Flagged low from here.',
   delete: 'Delete item',
-  deleteTitle: 'Delete “{{name}}”?',
   deleteBody: 'It leaves the inventory. Orders that include it do not change.',
   suppliers,
   import: importing,

@@ -154,7 +154,6 @@ export const inventory = {
   savedQty: 'Ahora hay {{qty}}.',
   minQtyHint: 'Para alertar stock bajo.',
   delete: 'Eliminar repuesto',
-  deleteTitle: '¿Eliminar «{{name}}»?',
   deleteBody: 'Sale del inventario. Las órdenes que lo incluyen no cambian.',
   suppliers,
   import: importing,

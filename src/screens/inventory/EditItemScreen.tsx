@@ -6,11 +6,11 @@ import {
 } from '@guaya/domain';
 import { useDeleteItem, useEditItem, useItem } from '@hooks/inventory';
 import type { RouteProps } from '@navigation/types';
+import { FormDelete } from '@screens/motorcycles/FormDelete';
+import { useCloseForm } from '@screens/motorcycles/useCloseForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteAndLeave } from './DeleteAndLeave';
 import { ItemInputs } from './ItemInputs';
-import { useSaveAndLeave } from './useSaveAndLeave';
 
 function asTyped(item: InventoryItem): object {
   return {
@@ -23,11 +23,15 @@ function asTyped(item: InventoryItem): object {
   };
 }
 
-export function EditItemScreen({ route }: RouteProps<'EditItem'>): ReactNode {
+export function EditItemScreen({
+  route,
+  navigation,
+}: RouteProps<'EditItem'>): ReactNode {
   const { t } = useTranslation();
   const { itemId } = route.params;
   const read = useItem(itemId);
-  const save = useSaveAndLeave(useEditItem(itemId));
+  const editItem = useEditItem(itemId);
+  const close = useCloseForm();
   const deleteItem = useDeleteItem(itemId);
   const title = t('inventory.editItem');
   return (
@@ -37,14 +41,14 @@ export function EditItemScreen({ route }: RouteProps<'EditItem'>): ReactNode {
           title={title}
           schema={itemEditSchema}
           initialValues={asTyped(item)}
-          onSubmit={save}
+          onSubmit={(edit, draft) => editItem(edit, draft).then(close)}
         >
           <ItemInputs savedQty={item.qty} />
-          <DeleteAndLeave
+          <FormDelete
             label={t('inventory.delete')}
-            name={item.name}
             consequence={t('inventory.deleteBody')}
-            onDelete={deleteItem}
+            onDelete={() => deleteItem(item.name)}
+            onDeleted={navigation.goBack}
           />
         </FormPage>
       )}

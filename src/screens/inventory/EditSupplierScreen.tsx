@@ -6,19 +6,21 @@ import {
   useSupplier,
 } from '@hooks/suppliers';
 import type { RouteProps } from '@navigation/types';
+import { FormDelete } from '@screens/motorcycles/FormDelete';
+import { useCloseForm } from '@screens/motorcycles/useCloseForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteAndLeave } from './DeleteAndLeave';
 import { SupplierInputs } from './SupplierInputs';
-import { useSaveAndLeave } from './useSaveAndLeave';
 
 export function EditSupplierScreen({
   route,
+  navigation,
 }: RouteProps<'EditSupplier'>): ReactNode {
   const { t } = useTranslation();
   const { supplierId } = route.params;
   const read = useSupplier(supplierId);
-  const save = useSaveAndLeave(useEditSupplier(supplierId));
+  const editSupplier = useEditSupplier(supplierId);
+  const close = useCloseForm();
   const deleteSupplier = useDeleteSupplier(supplierId);
   const title = t('inventory.suppliers.edit');
   return (
@@ -33,14 +35,14 @@ export function EditSupplierScreen({
             phone: formatPhone(phone ?? ''),
             version,
           }}
-          onSubmit={save}
+          onSubmit={(edit, draft) => editSupplier(edit, draft).then(close)}
         >
           <SupplierInputs />
-          <DeleteAndLeave
+          <FormDelete
             label={t('inventory.suppliers.delete')}
-            name={name}
             consequence={t('inventory.suppliers.deleteBody')}
-            onDelete={deleteSupplier}
+            onDelete={() => deleteSupplier(name)}
+            onDeleted={navigation.goBack}
           />
         </FormPage>
       )}

@@ -2,10 +2,10 @@ import { FormPage } from '@components';
 import { newItemSchema } from '@guaya/domain';
 import { useAddItem } from '@hooks/inventory';
 import { useNewId } from '@hooks/runtime';
+import { useCloseForm } from '@screens/motorcycles/useCloseForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemInputs } from './ItemInputs';
-import { useSaveAndLeave } from './useSaveAndLeave';
 
 const BLANK_ITEM = {
   name: '',
@@ -21,13 +21,14 @@ const BLANK_ITEM = {
 export function NewItemScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useNewId();
-  const save = useSaveAndLeave(useAddItem());
+  const addItem = useAddItem();
+  const close = useCloseForm();
   return (
     <FormPage
       title={t('inventory.newItem')}
       schema={newItemSchema}
       initialValues={{ ...BLANK_ITEM, id }}
-      onSubmit={save}
+      onSubmit={(item, draft) => addItem(item, draft).then(close)}
     >
       <ItemInputs />
     </FormPage>

@@ -2,21 +2,22 @@ import { FormPage } from '@components';
 import { newSupplierSchema } from '@guaya/domain';
 import { useNewId } from '@hooks/runtime';
 import { useAddSupplier } from '@hooks/suppliers';
+import { useCloseForm } from '@screens/motorcycles/useCloseForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplierInputs } from './SupplierInputs';
-import { useSaveAndLeave } from './useSaveAndLeave';
 
 export function NewSupplierScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useNewId();
-  const save = useSaveAndLeave(useAddSupplier());
+  const addSupplier = useAddSupplier();
+  const close = useCloseForm();
   return (
     <FormPage
       title={t('inventory.suppliers.new')}
       schema={newSupplierSchema}
       initialValues={{ id, name: '', contact: '', phone: '' }}
-      onSubmit={save}
+      onSubmit={(supplier, draft) => addSupplier(supplier, draft).then(close)}
     >
       <SupplierInputs />
     </FormPage>

@@ -25,7 +25,7 @@ import {
   type SheetRow,
 } from './sheets';
 
-export type SkipCause =
+type SkipCause =
   | 'missing'
   | 'notANumber'
   | 'readsTwoWays'
