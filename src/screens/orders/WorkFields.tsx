@@ -20,6 +20,7 @@ function KmField({ motorcycles }: WorkFieldsProps): ReactNode {
   const km = parseNumber(useFormField<string>('kmIn').value);
   const [isTyping, setTyping] = useState(false);
   const lastKm = motorcycles?.find(({ id }) => id === chosenId)?.currentKm;
+  const isHalfTyped = isTyping && String(km).length < String(lastKm).length;
   return (
     <>
       <FormText
@@ -32,7 +33,7 @@ function KmField({ motorcycles }: WorkFieldsProps): ReactNode {
         }
         onFocusChange={setTyping}
       />
-      {!isTyping && lastKm && km && isDoubtfulKmIn(lastKm, km) ? (
+      {!isHalfTyped && lastKm && km && isDoubtfulKmIn(lastKm, km) ? (
         <Banner tone="attention" message={t('orders.doubtfulKm')} />
       ) : null}
     </>
