@@ -11,5 +11,9 @@ serve({
   advisorModel: cannedAdvisor,
   logStream: errorsOnly,
 })
-  .then(app => process.send?.(app.listeningOrigin))
+  .then(app => {
+    // A test worker that is busy compiling would miss the closing of an idle socket.
+    app.server.keepAliveTimeout = 0;
+    process.send?.(app.listeningOrigin);
+  })
   .catch(exitWith);
