@@ -11,7 +11,7 @@ import { fleetCalls, linkCalls } from '@services/customers.service';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRead, type Read } from './reads';
-import { useRuntime } from './runtime';
+import { useIsOnline, useRuntime } from './runtime';
 import { useSend } from './writes';
 
 // The owner is at the counter, waiting to see the workshop appear.
@@ -26,15 +26,22 @@ export interface ShownCode {
 /** Asks for a code as soon as there is a connection. `refetch` replaces it. */
 export function useLinkCode(motorcycleId: string): Read<ShownCode> {
   const { client } = useRuntime();
-  const { data, error, mutate } = useMutation({
+  const isOnline = useIsOnline();
+  const { data, error, isIdle, mutate } = useMutation({
     async mutationFn() {
       const endsAt = Date.now() + LINK_CODE_MINUTES * 60_000;
       const { code } = await client.send(linkCalls.issueCode(motorcycleId));
       return { code, endsAt };
     },
-    gcTime: 0,
+    // A request left waiting for a signal would later void the code on show.
+    networkMode: 'always',
+    gcTime: Infinity,
   });
-  useEffect(() => mutate(), [mutate]);
+  useEffect(() => {
+    if (isOnline && isIdle) {
+      mutate();
+    }
+  }, [isOnline, isIdle, mutate]);
   return { data, error, refetch: async () => mutate() };
 }
 

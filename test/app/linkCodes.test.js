@@ -110,6 +110,20 @@ describe('the owner', () => {
     expect(claim.motorcycle.plate).toBe('KDT40F');
   });
 
+  test('who tried twice offline gets one code when the signal returns', async () => {
+    const { network } = await openApp({ as: owner });
+    await tap(/FZ 150/);
+    await network.setOnline(false);
+    await tap(/Link to a workshop/);
+    await tap('Back');
+    await tap(/Link to a workshop/);
+    await network.setOnline(true);
+    await see(/Works once/);
+    expect(
+      network.requests.filter(request => request.endsWith('/link-code')),
+    ).toHaveLength(1);
+  });
+
   test('unlinks a workshop', async () => {
     await linkByCode(admin, await newCustomer(admin), owner, motorcycle);
     await openCode();

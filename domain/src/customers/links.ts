@@ -10,7 +10,7 @@ export const linkCodeSchema = z.object({
 export type LinkCode = z.output<typeof linkCodeSchema>;
 
 /** What a workshop gets for an owner's code: their details, and leave to link. */
-export const linkClaimSchema = z.object({
+const linkClaimSchema = z.object({
   id: z.string(),
   owner: z.object({ name: z.string(), phone: z.string() }),
   motorcycle: z.object({

@@ -10,8 +10,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoreFields } from './MoreFields';
 import {
-  DocumentNotice,
-  PhoneNotice,
+  DocumentTakenNotice,
+  SharedPhoneNotice,
   useTypedDocument,
   type NoticeProps,
 } from './PersonNotices';
@@ -80,9 +80,9 @@ export function PersonFields({
         label={t('customers.fields.phone')}
         next="nationalId"
       />
-      <PhoneNotice {...notice} />
+      <SharedPhoneNotice {...notice} />
       <DocumentFields next={next} />
-      <DocumentNotice {...notice} />
+      <DocumentTakenNotice {...notice} />
       <MoreFields
         label={t('customers.form.moreOfCustomer')}
         names={['email', 'address', 'notes']}

@@ -28,7 +28,10 @@ export function useTypedDocument(): IdentityDocument {
 }
 
 /** Only a warning, since families share a phone. */
-export function PhoneNotice({ customerId, Offer }: NoticeProps): ReactNode {
+export function SharedPhoneNotice({
+  customerId,
+  Offer,
+}: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const book = useCustomerBook();
   const typed = useFormField<string>('phone').value;
@@ -52,7 +55,10 @@ export function PhoneNotice({ customerId, Offer }: NoticeProps): ReactNode {
     ));
 }
 
-export function DocumentNotice({ customerId, Offer }: NoticeProps): ReactNode {
+export function DocumentTakenNotice({
+  customerId,
+  Offer,
+}: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const book = useCustomerBook();
   const { nationalId } = useTypedDocument();

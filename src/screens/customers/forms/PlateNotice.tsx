@@ -47,7 +47,7 @@ function Takeover({
   held: HeldMotorcycle;
 }): ReactNode {
   const { t } = useTranslation();
-  const { values, setValues } = useFormikContext<object>();
+  const { values, setValues, setStatus } = useFormikContext<object>();
   const takesOver = useFormField<FleetPlace | null>(`${prefix}takesOver`);
   const { customer, motorcycle } = held;
   const place = fleetPlaceOf(customer, motorcycle);
@@ -59,6 +59,8 @@ function Takeover({
       filled = setIn(filled, prefix + field, typed || motorcycle[field]);
     }
     setValues(filled);
+    // This settles a refusal of the plate, which would otherwise stay marked.
+    setStatus(undefined);
   }
 
   return shallowEqual(takesOver.value, place) ? (
