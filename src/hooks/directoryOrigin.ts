@@ -1,4 +1,5 @@
 import type { Coordinates, Place } from '@guaya/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLocating, type LocationProblem } from './locating';
@@ -29,6 +30,7 @@ function roughly({ lat, lon }: Coordinates): Coordinates {
 /** Starts from the last origin, whose list is cached, then follows the phone. */
 export function useDirectoryOrigin(): DirectoryOrigin {
   const { userData } = useRuntime();
+  const isFocused = useIsFocused();
   const { problem, locate } = useLocating();
   const [origin, setOrigin] = useState<Origin | null>();
   // GPS may answer long after a place was chosen, or the user signed out.
@@ -71,6 +73,19 @@ export function useDirectoryOrigin(): DirectoryOrigin {
       isFollowing.current = false;
     };
   }, []);
+
+  // The tab stays mounted while its rider crosses the city.
+  const catchUp = useEffectEvent(() => {
+    if (origin && !isPlace(origin) && onlineManager.isOnline()) {
+      followPhone();
+    }
+  });
+
+  useEffect(() => {
+    if (isFocused) {
+      catchUp();
+    }
+  }, [isFocused]);
 
   return { origin, problem, followPhone, choosePlace };
 }

@@ -110,6 +110,18 @@ test('typing part of a name narrows the list', async () => {
   expect(await namesShown()).toEqual(['Galeras Frontera']);
 });
 
+test('coming back to the tab measures from where the rider is now', async () => {
+  const phone = await openDirectory();
+  await see('1,1 km');
+  await tap('Menu');
+  phone.lastFix = phone.currentFix = { ...IN_PASTO, lat: 1.23 };
+
+  await tap('Workshops');
+
+  await see('50 m');
+  expect((await namesShown())[0]).toBe('Galeras Norte');
+});
+
 test('offline and somewhere else, the last list is still there', async () => {
   const phone = await openDirectory();
   await see('Galeras Centro');

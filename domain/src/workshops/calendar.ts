@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bogotaInstant, daySchema, weekdayOf, type Day } from '../common';
-import { clockTime, type OpenStretch } from './hours';
+import { timeAtMinute, type OpenStretch } from './hours';
 import type { Workshop } from './schemas';
 
 export const SLOT_MINUTES = 30;
@@ -61,8 +61,8 @@ export function closureOn(
 const SLOTS_OF_A_DAY: OpenStretch[] = Array.from(
   { length: (24 * 60) / SLOT_MINUTES },
   (_, index) => ({
-    from: clockTime(index * SLOT_MINUTES),
-    to: clockTime((index + 1) * SLOT_MINUTES),
+    from: timeAtMinute(index * SLOT_MINUTES),
+    to: timeAtMinute((index + 1) * SLOT_MINUTES),
   }),
 );
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { WEEK, inBogota, type Weekday } from '../common';
 
-export const MAX_STRETCHES_A_DAY = 4;
+const MAX_STRETCHES_A_DAY = 4;
 
 const CLOCK_TIME = /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
 
@@ -19,7 +19,7 @@ export function bogotaTime(instant: Date | string): string {
 }
 
 /** Minutes since midnight, as `HH:mm`. */
-export function clockTime(minutes: number): string {
+export function timeAtMinute(minutes: number): string {
   return [Math.floor(minutes / 60), minutes % 60]
     .map(part => String(part).padStart(2, '0'))
     .join(':');

@@ -1,6 +1,6 @@
 import { SLOT_MINUTES } from './calendar';
 import {
-  clockTime,
+  timeAtMinute,
   dayHoursSchema,
   type OpenStretch,
   type WeeklyHours,
@@ -44,7 +44,7 @@ export function withTimeStepped(
 ): OpenStretch[] | null {
   function step(time: string): string {
     const [hours = 0, minutes = 0] = time.split(':').map(Number);
-    return clockTime(hours * 60 + minutes + direction * SLOT_MINUTES);
+    return timeAtMinute(hours * 60 + minutes + direction * SLOT_MINUTES);
   }
   return ifValid(
     stretches.map((stretch, place) =>

@@ -36,7 +36,7 @@ function lastBookableDay(now: Date): Day {
 }
 
 /** A day's closure, and when each of its slots starts (`HH:mm`), free or not. */
-export function planOfDay(
+function planOfDay(
   timetable: Timetable,
   day: Day,
 ): { closure: Closure | null; times: string[] } {

@@ -20,7 +20,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { DirectoryMap } from './DirectoryMap';
-import { FilterChips, type Filters } from './FilterChips';
+import { DirectoryFilters, type Filters } from './DirectoryFilters';
 import { ListingCard } from './ListingCard';
 import { OriginNotice, PlaceChoices } from './OriginChoices';
 
@@ -103,7 +103,7 @@ export function DirectoryScreen(): ReactNode {
           placeholder={t('directory.search')}
           onSearch={search}
         />
-        <FilterChips filters={filters} onFilter={setFilters} />
+        <DirectoryFilters filters={filters} onFilter={setFilters} />
       </Band>
       {prefersMap ? (
         <DirectoryMap read={read} empty={empty} />

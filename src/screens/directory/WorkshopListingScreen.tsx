@@ -183,5 +183,5 @@ export function WorkshopListingScreen({
 }
 
 const styles = StyleSheet.create({
-  service: { flexShrink: 1 },
+  service: { flexGrow: 1, flexBasis: '40%' },
 });

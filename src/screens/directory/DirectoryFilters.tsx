@@ -15,7 +15,10 @@ interface FilterProps {
   onFilter(filters: Filters): void;
 }
 
-export function FilterChips({ filters, onFilter }: FilterProps): ReactNode {
+export function DirectoryFilters({
+  filters,
+  onFilter,
+}: FilterProps): ReactNode {
   const { t } = useTranslation();
   const serviceWords = useServiceWords();
   const { service, openNow } = filters;
