@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 const weekFrom = day => admin.get(`/agenda?from=${day}`);
 
-async function dayOf(day) {
+async function agendaOn(day) {
   return (await weekFrom(day)).days[0];
 }
 
@@ -51,7 +51,7 @@ describe('the agenda', () => {
   });
 
   test('offers 11:30 and 17:30, but not 12:00 or 18:00', async () => {
-    const { freeTimes } = await dayOf('2027-02-03');
+    const { freeTimes } = await agendaOn('2027-02-03');
     const edges = ['11:30', '12:00', '17:30', '18:00'];
     expect(edges.filter(time => freeTimes.includes(time))).toEqual([
       '11:30',
@@ -61,11 +61,11 @@ describe('the agenda', () => {
 
   test('no longer offers a slot that is booked', async () => {
     await bookAtCounter(admin, customer, NINE);
-    expect((await dayOf('2027-02-03')).freeTimes).not.toContain('09:00');
+    expect((await agendaOn('2027-02-03')).freeTimes).not.toContain('09:00');
   });
 
   test('has no slots on a holiday, and names it', async () => {
-    expect(await dayOf('2027-03-22')).toMatchObject({
+    expect(await agendaOn('2027-03-22')).toMatchObject({
       freeTimes: [],
       closure: { kind: 'holiday', name: { es: expect.stringMatching(/José/) } },
     });
@@ -80,7 +80,7 @@ describe('the agenda', () => {
     server.now = new Date('2027-12-01T15:00:00Z');
     const shut = { freeTimes: [], closure: { note: 'Vacaciones' } };
     expect(
-      await Promise.all(['2027-12-23', closed.from, closed.to].map(dayOf)),
+      await Promise.all(['2027-12-23', closed.from, closed.to].map(agendaOn)),
     ).toMatchObject([
       { freeTimes: expect.arrayContaining(['08:00']) },
       shut,

@@ -29,7 +29,7 @@ import { useTranslation } from 'react-i18next';
 import { ReasonField } from './forms/ReasonField';
 
 /** The slot that was tapped in the agenda stands until it is changed or refused. */
-function TimeField({ tapped }: { tapped: string | undefined }): ReactNode {
+function SlotField({ tapped }: { tapped: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const dates = useDateWords();
   const dayTitle = useDayTitle();
@@ -108,7 +108,7 @@ export function CounterBookingScreen({
             </Panel>
           )}
           <Panel>
-            <TimeField tapped={start} />
+            <SlotField tapped={start} />
           </Panel>
           <SectionHeading title={t('appointments.book.what')} />
           <ReasonField
