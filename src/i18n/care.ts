@@ -4,21 +4,21 @@ import type { TFunction } from 'i18next';
 /** How far off a reminder is, or by how much it has been passed. */
 export function careDueWords(
   t: TFunction,
-  { daysLeft, kmLeft }: CareReminder,
+  { daysToGo, kmToGo }: CareReminder,
 ): string {
-  if (kmLeft !== null && kmLeft < 0) {
-    return t('motorcycles.due.kmAgo', { distance: formatMileage(-kmLeft) });
+  if (kmToGo !== null && kmToGo < 0) {
+    return t('motorcycles.due.kmAgo', { distance: formatMileage(-kmToGo) });
   }
-  if (daysLeft < 0) {
-    return t('motorcycles.due.daysAgo', { count: -daysLeft });
+  if (daysToGo < 0) {
+    return t('motorcycles.due.daysAgo', { count: -daysToGo });
   }
-  if (daysLeft === 0 || kmLeft === 0) {
+  if (daysToGo === 0 || kmToGo === 0) {
     return t('motorcycles.due.now');
   }
-  return kmLeft === null
-    ? t('motorcycles.due.inDays', { count: daysLeft })
+  return kmToGo === null
+    ? t('motorcycles.due.inDays', { count: daysToGo })
     : t('motorcycles.due.inKmOrDays', {
-        count: daysLeft,
-        distance: formatMileage(kmLeft),
+        count: daysToGo,
+        distance: formatMileage(kmToGo),
       });
 }

@@ -103,7 +103,7 @@ describe('the mileage', () => {
   test('brings the oil change closer', async () => {
     expect((await setMileage(12_600)).body).toMatchObject({
       health: 'dueSoon',
-      reminders: [{ type: 'oil', kmLeft: 200 }],
+      reminders: [{ type: 'oil', kmToGo: 200 }],
     });
   });
 

@@ -23,43 +23,43 @@ export const careFactsSchema = z.object({
 });
 export type CareFacts = z.output<typeof careFactsSchema>;
 
-/** What is left is zero or less once it is overdue. An inspection has no km. */
+/** What is to go is zero or less once it is overdue. An inspection has no km. */
 export const careReminderSchema = z.object({
   type: z.enum(CARE_TYPES),
   state: z.enum(CARE_STATES),
   dueDate: z.string(),
-  daysLeft: z.number(),
+  daysToGo: z.number(),
   dueKm: z.number().nullable(),
-  kmLeft: z.number().nullable(),
+  kmToGo: z.number().nullable(),
 });
 export type CareReminder = z.output<typeof careReminderSchema>;
 
-function stateWith(daysLeft: number, kmLeft: number = Infinity): CareState {
-  if (daysLeft <= 0 || kmLeft <= 0) {
+function stateWith(daysToGo: number, kmToGo: number = Infinity): CareState {
+  if (daysToGo <= 0 || kmToGo <= 0) {
     return 'overdue';
   }
-  return daysLeft <= SOON_DAYS || kmLeft <= SOON_KM ? 'dueSoon' : 'ok';
+  return daysToGo <= SOON_DAYS || kmToGo <= SOON_KM ? 'dueSoon' : 'ok';
 }
 
 function oilReminder(facts: CareFacts, today: Day): CareReminder {
   const dueDate = plusDays(facts.lastOilDate, facts.oilIntervalDays);
-  const daysLeft = daysFrom(today, dueDate);
+  const daysToGo = daysFrom(today, dueDate);
   const dueKm = facts.lastOilKm + facts.oilIntervalKm;
-  const kmLeft = dueKm - facts.currentKm;
-  const state = stateWith(daysLeft, kmLeft);
-  return { type: 'oil', state, dueDate, daysLeft, dueKm, kmLeft };
+  const kmToGo = dueKm - facts.currentKm;
+  const state = stateWith(daysToGo, kmToGo);
+  return { type: 'oil', state, dueDate, daysToGo, dueKm, kmToGo };
 }
 
 function inspectionReminder(dueDate: Day, today: Day): CareReminder {
-  const daysLeft = daysFrom(today, dueDate);
-  const state = stateWith(daysLeft);
+  const daysToGo = daysFrom(today, dueDate);
+  const state = stateWith(daysToGo);
   return {
     type: 'inspection',
     state,
     dueDate,
-    daysLeft,
+    daysToGo,
     dueKm: null,
-    kmLeft: null,
+    kmToGo: null,
   };
 }
 
@@ -84,7 +84,7 @@ function severityOf({ state }: CareReminder): number {
 export function mostPressingCare(reminders: CareReminder[]): CareReminder {
   return reminders.reduce((first, other) => {
     const lead =
-      severityOf(other) - severityOf(first) || first.daysLeft - other.daysLeft;
+      severityOf(other) - severityOf(first) || first.daysToGo - other.daysToGo;
     return lead > 0 ? other : first;
   });
 }
