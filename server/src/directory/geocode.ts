@@ -6,11 +6,6 @@ const MAX_PLACES = 5;
 /** Enough of a city's workshops to tell where its middle is. */
 const CITY_SAMPLE = 60;
 
-/** A tsquery for every word. The last may be unfinished, unless it is a number. */
-function allOf(words: string[]): string {
-  return words.join(' & ').replace(/[a-z]{2}$/, '$&:*');
-}
-
 // In both statements, MATERIALIZED keeps the limit from tempting the planner to
 // scan the table in hope of early matches.
 
@@ -26,7 +21,7 @@ async function findCities(db: Db, words: string[]): Promise<Place[]> {
        percentile_cont(0.5) WITHIN GROUP (ORDER BY lon) AS lon
      FROM (SELECT * FROM matches LIMIT ${CITY_SAMPLE}) sample
      GROUP BY city_words ORDER BY count(*) DESC LIMIT ${MAX_PLACES}`,
-    [allOf(words)],
+    [words.join(' & ')],
   );
 }
 
@@ -39,7 +34,7 @@ async function findAddresses(db: Db, words: string[]): Promise<Place[]> {
     `WITH matches AS MATERIALIZED (
        SELECT address, city, lat, lon FROM workshops WHERE listed AND address_words @@ $1::tsquery)
      SELECT * FROM matches LIMIT ${MAX_PLACES}`,
-    [allOf(words)],
+    [words.join(' & ')],
   );
 }
 

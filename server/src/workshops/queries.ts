@@ -5,7 +5,7 @@ import type {
 } from '@guaya/domain';
 import type { Db } from '../database/db';
 import { tagsOf } from './tags';
-import { addressWords } from './words';
+import { addressIndexWords } from './words';
 
 const WORKSHOP_COLUMNS = `
   id, name, address, city, lat, lon, phone, services, hours, listed,
@@ -23,8 +23,8 @@ function profileValues(profile: WorkshopProfile): unknown[] {
     profile.hours,
     profile.listed,
     tagsOf(profile),
-    addressWords(profile.city),
-    addressWords(`${profile.address} ${profile.city}`),
+    addressIndexWords(profile.city),
+    addressIndexWords(`${profile.address} ${profile.city}`),
   ];
 }
 

@@ -4,7 +4,7 @@ import {
   type Weekday,
   type WorkshopProfile,
 } from '@guaya/domain';
-import { nameWords } from './words';
+import { nameWords, startsOf } from './words';
 
 // Tags are what the directory filters by. The three kinds cannot be confused:
 // a word's start (`mot`), a service (`_brakes`) and an open hour (`mon08`).
@@ -19,10 +19,6 @@ export function serviceTag(service: string): string {
 
 export function hourTag(weekday: Weekday, time: string): string {
   return weekday + time.slice(0, 2);
-}
-
-function startsOf(word: string): string[] {
-  return Array.from(word, (_, index) => word.slice(0, index + 1));
 }
 
 /** Every hour of the week that is at least partly open. */

@@ -23,6 +23,7 @@ const IN_FULL = new Map<string, string[]>([
 
 // `No. 44`, `N° 44` and `Nro 44`, but not the N of `Calle 5N 23`, which is north.
 const NUMBER_SIGN = /\b(numero|num|nro|no|n)[\s.°º]*(?=\d)/g;
+const NUMBER_OR_LETTER = /\d|^.$/;
 const CAPITAL_DISTRICT = /(?<=bogota)[\s,]*d\.? ?c\b/;
 
 /** Runs of letters and runs of digits, without case or accents. */
@@ -46,11 +47,24 @@ export function addressWords(text: string): string[] {
   return [...streets, ...words];
 }
 
+export function startsOf(word: string): string[] {
+  return Array.from(word, (_, index) => word.slice(0, index + 1));
+}
+
+/** What finds an address: its words, whole or half typed. Numbers count whole only. */
+export function addressIndexWords(text: string): string[] {
+  return addressWords(text).flatMap(word =>
+    NUMBER_OR_LETTER.test(word) ? word : startsOf(word).slice(1),
+  );
+}
+
 export function isStreetWord(word: string): boolean {
   return STREET_WORDS.includes(word);
 }
 
 /** What is left of an address without its streets and numbers. */
 export function withoutStreets(words: string[]): string[] {
-  return words.filter(word => !isStreetWord(word) && !/\d|^.$/.test(word));
+  return words.filter(
+    word => !isStreetWord(word) && !NUMBER_OR_LETTER.test(word),
+  );
 }
