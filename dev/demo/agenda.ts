@@ -2,7 +2,7 @@ import {
   bogotaInstant,
   plusDays,
   type Appointment,
-  type ListPage,
+  type ItemsPage,
 } from '@guaya/domain';
 import { JOBS } from './jobs';
 import type { Scene } from './scene';
@@ -17,7 +17,7 @@ export async function freeSlots(
 ): Promise<string[]> {
   const starts: string[] = [];
   for (let day = firstDay; day <= lastDay; day++) {
-    const { items } = await admin.get<ListPage<{ start: string }>>(
+    const { items } = await admin.get<ItemsPage<{ start: string }>>(
       `/workshops/${workshopId}/slots?date=${plusDays(today, day)}`,
     );
     starts.push(...items.map(({ start }) => start));

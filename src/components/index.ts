@@ -1,6 +1,6 @@
 export * from './buttons/ActionButton';
 export * from './buttons/ContactButtons';
-export * from './buttons/RoundButton';
+export * from './buttons/DiscButton';
 export * from './buttons/Tappable';
 export * from './cards/FactLine';
 export * from './cards/Hero';
@@ -48,5 +48,5 @@ export * from './modals/Announcer';
 export * from './modals/Confirmation';
 export * from './modals/Sheet';
 export * from './pages/LoadedPage';
-export * from './pages/Page';
+export * from './pages/TitledPage';
 export * from './pages/ScrollBody';

@@ -46,14 +46,14 @@ export interface Locator {
   current(): Promise<LocationFix | null>;
 }
 
-export interface MapPin extends Coordinates {
+export interface PlacePin extends Coordinates {
   id: string;
   title: string;
 }
 
 export interface PinMapProps {
   /** The map frames these whenever they change, until `onPressMap` is called. */
-  pins: MapPin[];
+  pins: PlacePin[];
   /** Where the map looks while it has no pins. */
   center: Coordinates;
   selectedId?: string;

@@ -1,6 +1,6 @@
 import type {
   DirectorySearch,
-  ListPage,
+  ItemsPage,
   Listing,
   Place,
   WorkshopDay,
@@ -37,7 +37,7 @@ export function useListing(workshopId: string): Read<Listing> {
 /** Every day that can be booked, from today, in one answer. */
 export function useBookableDays(
   workshopId: string,
-): Read<ListPage<WorkshopDay>> {
+): Read<ItemsPage<WorkshopDay>> {
   return useRead(directoryCalls.days(workshopId), {
     transient: true,
     staleTime: 0,

@@ -1,4 +1,9 @@
-import type { InventoryItem, ItemEdit, ListPage, NewItem } from '@guaya/domain';
+import type {
+  InventoryItem,
+  ItemEdit,
+  ItemsPage,
+  NewItem,
+} from '@guaya/domain';
 import { inventoryCalls } from '@services/inventory.service';
 import { useUser } from './account';
 import {
@@ -29,7 +34,7 @@ export function useItems(q: string, low: boolean): PagedRead<InventoryItem> {
   return usePages(inventoryCalls.list({ q, low }), useSearchOptions(q));
 }
 
-export function useItemMatches(q: string): Read<ListPage<InventoryItem>> {
+export function useItemMatches(q: string): Read<ItemsPage<InventoryItem>> {
   return useRead(
     inventoryCalls.list({ q, limit: BEST_FEW }),
     useSearchOptions(q),

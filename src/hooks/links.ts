@@ -4,7 +4,7 @@ import {
   fleetPlaceOf,
   type FleetPlace,
   type LinkedWorkshop,
-  type ListPage,
+  type ItemsPage,
   type RedeemedLinkCode,
 } from '@guaya/domain';
 import { fleetCalls, linkCalls } from '@services/customers.service';
@@ -47,7 +47,7 @@ export function useLinkCode(motorcycleId: string): Read<ShownCode> {
 
 export function useLinkedWorkshops(
   motorcycleId: string,
-): Read<ListPage<LinkedWorkshop>> {
+): Read<ItemsPage<LinkedWorkshop>> {
   return useRead(linkCalls.workshops(motorcycleId), {
     refetchInterval: WATCH_MS,
   });

@@ -1,4 +1,4 @@
-import type { ListPage } from '@guaya/domain';
+import type { ItemsPage } from '@guaya/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { Call } from '@services/calls';
 import {
@@ -89,13 +89,13 @@ export function useRemember(): <Answer>(
   };
 }
 
-function allItems<Item>({ pages }: InfiniteData<ListPage<Item>>): Item[] {
+function allItems<Item>({ pages }: InfiniteData<ItemsPage<Item>>): Item[] {
   return pages.flatMap(page => page.items);
 }
 
 /** Reads a list a page at a time. */
 export function usePages<Item>(
-  call: Call<ListPage<Item>>,
+  call: Call<ItemsPage<Item>>,
   options: ReadOptions = {},
 ): PagedRead<Item> {
   const { client } = useRuntime();
@@ -104,12 +104,12 @@ export function usePages<Item>(
     ...shared,
     queryKey: [...queryKey, 'pages'],
     queryFn: ({ pageParam }) =>
-      client.send<ListPage<Item>>({
+      client.send<ItemsPage<Item>>({
         ...call,
         params: { ...call.params, cursor: pageParam || undefined },
       }),
     initialPageParam: '',
-    getNextPageParam: (page: ListPage<Item>) => page.nextCursor,
+    getNextPageParam: (page: ItemsPage<Item>) => page.nextCursor,
     select: allItems<Item>,
   });
   return {

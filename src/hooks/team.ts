@@ -1,7 +1,7 @@
 import type {
   Invite,
   InviteAcceptance,
-  ListPage,
+  ItemsPage,
   Member,
   PermissionChanges,
 } from '@guaya/domain';
@@ -23,7 +23,7 @@ interface MemberChanges {
 }
 
 /** The first hundred mechanics, active ones first. Only an admin may read it. */
-export function useTeam(): Read<ListPage<Member>> {
+export function useTeam(): Read<ItemsPage<Member>> {
   return useRead(teamCalls.list());
 }
 

@@ -6,7 +6,7 @@ import type {
   AppointmentRequest,
   CounterBooking,
   Day,
-  ListPage,
+  ItemsPage,
   OwnerFiling,
   Reschedule,
 } from '@guaya/domain';
@@ -15,7 +15,7 @@ import { get, post, type Call } from './calls';
 type AppointmentCall = Call<AppointmentDetail>;
 
 export const appointmentCalls = {
-  list: (filter: Partial<AppointmentQuery>): Call<ListPage<Appointment>> =>
+  list: (filter: Partial<AppointmentQuery>): Call<ItemsPage<Appointment>> =>
     get('/appointments', filter),
   one: (id: string): AppointmentCall => get(`/appointments/${id}`),
   week: (from: Day): Call<AgendaWeek> => get('/agenda', { from }),

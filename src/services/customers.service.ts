@@ -9,7 +9,7 @@ import type {
   FleetPlace,
   LinkCode,
   LinkedWorkshop,
-  ListPage,
+  ItemsPage,
   NewCustomerMotorcycle,
   RedeemedLinkCode,
 } from '@guaya/domain';
@@ -56,7 +56,7 @@ export const fleetCalls = {
 export const linkCalls = {
   issueCode: (ownerMotorcycleId: string): Call<LinkCode> =>
     post(`/motorcycles/${ownerMotorcycleId}/link-code`),
-  workshops: (ownerMotorcycleId: string): Call<ListPage<LinkedWorkshop>> =>
+  workshops: (ownerMotorcycleId: string): Call<ItemsPage<LinkedWorkshop>> =>
     get(`/motorcycles/${ownerMotorcycleId}/workshops`, { limit: 100 }),
   unlinkWorkshop: (ownerMotorcycleId: string, workshopId: string): Call<void> =>
     remove(`/motorcycles/${ownerMotorcycleId}/workshops/${workshopId}`),

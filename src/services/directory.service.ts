@@ -1,6 +1,6 @@
 import type {
   DirectorySearch,
-  ListPage,
+  ItemsPage,
   Listing,
   Place,
   WorkshopDay,
@@ -8,10 +8,10 @@ import type {
 import { get, type Call } from './calls';
 
 export const directoryCalls = {
-  search: (search: DirectorySearch): Call<ListPage<Listing>> =>
+  search: (search: DirectorySearch): Call<ItemsPage<Listing>> =>
     get('/workshops', search),
-  geocode: (q: string): Call<ListPage<Place>> => get('/geocode', { q }),
+  geocode: (q: string): Call<ItemsPage<Place>> => get('/geocode', { q }),
   listing: (id: string): Call<Listing> => get(`/workshops/${id}`),
-  days: (id: string): Call<ListPage<WorkshopDay>> =>
+  days: (id: string): Call<ItemsPage<WorkshopDay>> =>
     get(`/workshops/${id}/days`),
 };

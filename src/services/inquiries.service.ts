@@ -1,14 +1,14 @@
 import type {
   Conversation,
   Inquiry,
-  ListPage,
+  ItemsPage,
   NewInquiry,
   NewInquiryMessage,
 } from '@guaya/domain';
 import { get, post, type Call } from './calls';
 
 export const inquiryCalls = {
-  list: (status?: Inquiry['status']): Call<ListPage<Inquiry>> =>
+  list: (status?: Inquiry['status']): Call<ItemsPage<Inquiry>> =>
     get('/inquiries', { status }),
   get: (id: string): Call<Conversation> => get(`/inquiries/${id}`),
   create: (inquiry: NewInquiry): Call<Conversation> =>

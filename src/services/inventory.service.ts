@@ -5,13 +5,13 @@ import type {
   InventoryItem,
   InventoryQuery,
   ItemEdit,
-  ListPage,
+  ItemsPage,
   NewItem,
 } from '@guaya/domain';
 import { get, post, put, remove, type Call } from './calls';
 
 export const inventoryCalls = {
-  list: (query: Partial<InventoryQuery>): Call<ListPage<InventoryItem>> =>
+  list: (query: Partial<InventoryQuery>): Call<ItemsPage<InventoryItem>> =>
     get('/inventory', query),
   item: (id: string): Call<InventoryItem> => get(`/inventory/${id}`),
   add: (item: NewItem): Call<InventoryItem> => post('/inventory', item),

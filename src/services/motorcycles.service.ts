@@ -1,7 +1,7 @@
 import {
   MAX_GARAGE_SIZE,
   type CareIntervals,
-  type ListPage,
+  type ItemsPage,
   type Mileage,
   type Motorcycle,
   type MotorcycleEdit,
@@ -15,7 +15,7 @@ import { get, post, put, remove, type Call } from './calls';
 const RECORDS_A_PAGE = 100;
 
 export const motorcycleCalls = {
-  list: (): Call<ListPage<Motorcycle>> =>
+  list: (): Call<ItemsPage<Motorcycle>> =>
     get('/motorcycles', { limit: MAX_GARAGE_SIZE }),
   add: (motorcycle: NewMotorcycle): Call<Motorcycle> =>
     post('/motorcycles', motorcycle),
@@ -29,7 +29,7 @@ export const motorcycleCalls = {
   setIntervals: (id: string, intervals: CareIntervals): Call<Motorcycle> =>
     put(`/motorcycles/${id}/intervals`, intervals),
 
-  records: (id: string): Call<ListPage<ServiceRecord>> =>
+  records: (id: string): Call<ItemsPage<ServiceRecord>> =>
     get(`/motorcycles/${id}/records`, { limit: RECORDS_A_PAGE }),
   addRecord: (id: string, record: NewServiceRecord): Call<ServiceRecord> =>
     post(`/motorcycles/${id}/records`, record),

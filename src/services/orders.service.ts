@@ -1,5 +1,5 @@
 import type {
-  ListPage,
+  ItemsPage,
   NewOrder,
   Order,
   OrderEdit,
@@ -10,7 +10,7 @@ import type {
 import { get, post, put, type Call } from './calls';
 
 export const orderCalls = {
-  list: (query: Partial<OrderQuery>): Call<ListPage<OrderSummary>> =>
+  list: (query: Partial<OrderQuery>): Call<ItemsPage<OrderSummary>> =>
     get('/orders', query),
   one: (id: string): Call<Order> => get(`/orders/${id}`),
   open: (order: NewOrder): Call<Order> => post('/orders', order),

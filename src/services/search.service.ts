@@ -3,16 +3,16 @@ import type {
   Customer,
   CustomerMotorcycle,
   FleetPlace,
-  ListPage,
+  ItemsPage,
   MotorcycleSign,
   TagLink,
 } from '@guaya/domain';
 import { get, put, remove, type Call } from './calls';
 
 export const searchCalls = {
-  list: (query: string): Call<ListPage<Customer>> =>
+  list: (query: string): Call<ItemsPage<Customer>> =>
     get('/customers', { q: query }),
-  bySign: (sign: MotorcycleSign): Call<ListPage<Customer>> =>
+  bySign: (sign: MotorcycleSign): Call<ItemsPage<Customer>> =>
     get(
       '/customers',
       'plate' in sign ? { q: sign.plate } : { tag: sign.nfcTagId },

@@ -1,5 +1,5 @@
 import type {
-  ListPage,
+  ItemsPage,
   NewSupplier,
   Supplier,
   SupplierEdit,
@@ -7,7 +7,7 @@ import type {
 import { get, post, put, remove, type Call } from './calls';
 
 export const supplierCalls = {
-  list: (q: string): Call<ListPage<Supplier>> => get('/suppliers', { q }),
+  list: (q: string): Call<ItemsPage<Supplier>> => get('/suppliers', { q }),
   one: (id: string): Call<Supplier> => get(`/suppliers/${id}`),
   add: (supplier: NewSupplier): Call<Supplier> => post('/suppliers', supplier),
   edit: (id: string, edit: SupplierEdit): Call<Supplier> =>

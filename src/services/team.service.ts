@@ -1,7 +1,7 @@
 import type {
   Invite,
   InviteAcceptance,
-  ListPage,
+  ItemsPage,
   Member,
   PermissionChanges,
   SignedIn,
@@ -9,7 +9,7 @@ import type {
 import { get, post, put, type Call } from './calls';
 
 export const teamCalls = {
-  list: (): Call<ListPage<Member>> => get('/team', { limit: 100 }),
+  list: (): Call<ItemsPage<Member>> => get('/team', { limit: 100 }),
   member: (id: string): Call<Member> => get(`/team/${id}`),
   invite: (): Call<Invite> => post('/team/invites'),
   join: (acceptance: InviteAcceptance): Call<SignedIn> =>

@@ -1,6 +1,6 @@
 import type {
   Appointment,
-  ListPage,
+  ItemsPage,
   Workshop,
   WorkshopClosures,
   WorkshopProfile,
@@ -13,5 +13,5 @@ export const workshopCalls = {
     put('/workshop', profile),
   saveClosures: (closures: WorkshopClosures): Call<Workshop> =>
     put('/workshop/closures', closures),
-  stranded: (): Call<ListPage<Appointment>> => get('/workshop/stranded'),
+  stranded: (): Call<ItemsPage<Appointment>> => get('/workshop/stranded'),
 };

@@ -7,7 +7,7 @@ import {
   weekdayOf,
   type Day,
 } from '../common';
-import { SLOT_MINUTES, workshopDaySchema, type Closure } from '../workshops';
+import { MINUTES_A_SLOT, workshopDaySchema, type Closure } from '../workshops';
 import { appointmentSchema } from './records';
 import { appointmentStage, holdsSlot } from './rules';
 
@@ -53,7 +53,7 @@ export function mondayOf(day: Day): Day {
 
 /** A walk-in may take the slot under way, so the counter's clock runs a slot behind. */
 export function atCounter(now: Date): Date {
-  return new Date(now.getTime() - SLOT_MINUTES * 60_000);
+  return new Date(now.getTime() - MINUTES_A_SLOT * 60_000);
 }
 
 /** Lays a week out by day. An appointment shows even outside the present hours. */

@@ -38,14 +38,14 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
-export interface ListPage<Item> {
+export interface ItemsPage<Item> {
   items: Item[];
   nextCursor: string | null;
 }
 
-export function listPageOf<Item>(
+export function itemsPageOf<Item>(
   item: z.ZodType<Item, Item>,
-): z.ZodType<ListPage<Item>, ListPage<Item>> {
+): z.ZodType<ItemsPage<Item>, ItemsPage<Item>> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 

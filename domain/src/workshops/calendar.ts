@@ -3,7 +3,7 @@ import { bogotaInstant, daySchema, weekdayOf, type Day } from '../common';
 import { timeAtMinute, type OpenStretch } from './hours';
 import type { Workshop } from './schemas';
 
-export const SLOT_MINUTES = 30;
+export const MINUTES_A_SLOT = 30;
 export const BOOKING_DAYS_AHEAD = 60;
 
 /** What decides when a workshop is open. */
@@ -59,10 +59,10 @@ export function closureOn(
  * two of them never partly overlap, even across a change of hours.
  */
 const SLOTS_OF_A_DAY: OpenStretch[] = Array.from(
-  { length: (24 * 60) / SLOT_MINUTES },
+  { length: (24 * 60) / MINUTES_A_SLOT },
   (_, index) => ({
-    from: timeAtMinute(index * SLOT_MINUTES),
-    to: timeAtMinute((index + 1) * SLOT_MINUTES),
+    from: timeAtMinute(index * MINUTES_A_SLOT),
+    to: timeAtMinute((index + 1) * MINUTES_A_SLOT),
   }),
 );
 

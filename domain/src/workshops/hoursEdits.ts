@@ -1,4 +1,4 @@
-import { SLOT_MINUTES } from './calendar';
+import { MINUTES_A_SLOT } from './calendar';
 import {
   timeAtMinute,
   dayHoursSchema,
@@ -44,7 +44,7 @@ export function withTimeStepped(
 ): OpenStretch[] | null {
   function step(time: string): string {
     const [hours = 0, minutes = 0] = time.split(':').map(Number);
-    return timeAtMinute(hours * 60 + minutes + direction * SLOT_MINUTES);
+    return timeAtMinute(hours * 60 + minutes + direction * MINUTES_A_SLOT);
   }
   return ifValid(
     stretches.map((stretch, place) =>

@@ -8,12 +8,12 @@ import {
   type AppointmentDetail,
   type AppointmentQuery,
   type AppointmentView,
-  type ListPage,
+  type ItemsPage,
 } from '@guaya/domain';
 import { z } from 'zod';
 import { DAY, later } from '../clock';
 import type { Db } from '../database/db';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { lookalikesOf } from './filing';
 import { APPOINTMENTS_OF, unanswered, type Viewer } from './sides';
@@ -52,7 +52,7 @@ export async function listAppointments(
   db: Db,
   viewer: Viewer,
   query: AppointmentQuery,
-): Promise<ListPage<Appointment>> {
+): Promise<ItemsPage<Appointment>> {
   const { view, customerId, cursor, limit } = query;
   if (customerId && viewer.side === 'owner') {
     throw new Refusal(403, 'notPermitted');
@@ -73,7 +73,7 @@ export async function listAppointments(
      ORDER BY a.start ${order}, a.id ${order} LIMIT ${bind(limit + 1)}`,
     values,
   );
-  return toListPage(rows, limit, ({ start, id }) => [start, id]);
+  return toItemsPage(rows, limit, ({ start, id }) => [start, id]);
 }
 
 type BookLinks = Pick<AppointmentDetail, 'customerMotorcycleId' | 'orderId'>;

@@ -7,7 +7,7 @@ import {
   appointmentSchema,
   counterBookingSchema,
   idParamsSchema,
-  listPageOf,
+  itemsPageOf,
 } from '@guaya/domain';
 import { bookOf, writeBook } from '../customers/book';
 import { found } from '../http/refusal';
@@ -27,7 +27,7 @@ export function appointmentsRoutes(app: App): void {
       schema: {
         summary: "The caller's appointments",
         querystring: appointmentQuerySchema,
-        response: { 200: listPageOf(appointmentSchema) },
+        response: { 200: itemsPageOf(appointmentSchema) },
       },
     },
     request => listAppointments(app.db, viewerOf(request), request.query),

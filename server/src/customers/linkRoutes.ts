@@ -6,14 +6,14 @@ import {
   linkCodeEntrySchema,
   linkCodeSchema,
   linkedWorkshopSchema,
-  listPageOf,
+  itemsPageOf,
   newLinkSchema,
   noContentSchema,
   pageQuerySchema,
   redeemedLinkCodeSchema,
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { throttled } from '../http/throttle';
 import type { App } from '../http/types';
@@ -53,7 +53,7 @@ export function ownerLinkRoutes(app: App): void {
         summary: 'The workshops linked to a motorcycle',
         params: idParamsSchema,
         querystring: pageQuerySchema,
-        response: { 200: listPageOf(linkedWorkshopSchema) },
+        response: { 200: itemsPageOf(linkedWorkshopSchema) },
       },
     },
     async ({ caller, params, query: { cursor, limit } }) => {
@@ -65,7 +65,7 @@ export function ownerLinkRoutes(app: App): void {
         afterId,
         limit + 1,
       );
-      return toListPage(rows, limit, workshop => workshop.id);
+      return toItemsPage(rows, limit, workshop => workshop.id);
     },
   );
 

@@ -4,7 +4,7 @@ import {
   directoryQuerySchema,
   geocodeQuerySchema,
   idParamsSchema,
-  listPageOf,
+  itemsPageOf,
   listingSchema,
   placeSchema,
   slotsQuerySchema,
@@ -25,7 +25,7 @@ export function directoryRoutes(app: App): void {
         summary:
           'Listed workshops, nearest first to a position or else to Bogotá',
         querystring: directoryQuerySchema,
-        response: { 200: listPageOf(listingSchema) },
+        response: { 200: itemsPageOf(listingSchema) },
       },
     },
     request => searchDirectory(app.db, request.query, app.clock()),
@@ -37,7 +37,7 @@ export function directoryRoutes(app: App): void {
       schema: {
         summary: "Places among the listed workshops' cities and addresses",
         querystring: geocodeQuerySchema,
-        response: { 200: listPageOf(placeSchema) },
+        response: { 200: itemsPageOf(placeSchema) },
       },
     },
     async request => ({
@@ -64,7 +64,7 @@ export function directoryRoutes(app: App): void {
       schema: {
         summary: 'Every day that can be booked, with its free times or closure',
         params: idParamsSchema,
-        response: { 200: listPageOf(workshopDaySchema) },
+        response: { 200: itemsPageOf(workshopDaySchema) },
       },
     },
     async ({ caller, params }) => {

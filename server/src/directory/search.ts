@@ -4,12 +4,12 @@ import {
   idSchema,
   type Coordinates,
   type DirectoryQuery,
-  type ListPage,
+  type ItemsPage,
   type Listing,
 } from '@guaya/domain';
 import { z } from 'zod';
 import type { Db } from '../database/db';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import { conditionOf, type Bind } from './filters';
 import { LISTING_COLUMNS, toListing, type ListingRow } from './listings';
 
@@ -63,9 +63,9 @@ export async function searchDirectory(
   db: Db,
   query: DirectoryQuery,
   now: Date,
-): Promise<ListPage<Listing>> {
+): Promise<ItemsPage<Listing>> {
   const rows = await readRows(db, query, now);
-  const page = toListPage(rows, query.limit, ({ rank, id }) => [rank, id]);
+  const page = toItemsPage(rows, query.limit, ({ rank, id }) => [rank, id]);
   const position = positionOf(query);
   const today = bogotaDay(now);
   return {

@@ -1,4 +1,4 @@
-import type { ListPage } from '@guaya/domain';
+import type { ItemsPage } from '@guaya/domain';
 import type { z } from 'zod';
 import { Refusal } from './refusal';
 
@@ -6,11 +6,11 @@ import { Refusal } from './refusal';
  * One page from up to `limit + 1` rows. The cursor holds the last item's sort
  * key, so the next page costs the same however deep it is.
  */
-export function toListPage<Item>(
+export function toItemsPage<Item>(
   rows: Item[],
   limit: number,
   sortKeyOf: (item: Item) => unknown,
-): ListPage<Item> {
+): ItemsPage<Item> {
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
   const nextCursor = last

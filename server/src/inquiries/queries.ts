@@ -3,12 +3,12 @@ import type {
   InquiriesQuery,
   Inquiry,
   InquirySide,
-  ListPage,
+  ItemsPage,
   NewInquiry,
 } from '@guaya/domain';
 import { z } from 'zod';
 import type { Db } from '../database/db';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 
 /** One end of an inquiry: an owner by user id, or a workshop by its id. */
 export interface Correspondent {
@@ -39,7 +39,7 @@ export async function listInquiries(
   db: Db,
   caller: Correspondent,
   { status, limit, cursor }: InquiriesQuery,
-): Promise<ListPage<Inquiry>> {
+): Promise<ItemsPage<Inquiry>> {
   // Written into the statement, so that its plan can use the partial index.
   const statusFilter = {
     open: `i.status = 'open'`,
@@ -54,7 +54,7 @@ export async function listInquiries(
       limit + 1,
     ],
   );
-  return toListPage(rows, limit, row => row.recency);
+  return toItemsPage(rows, limit, row => row.recency);
 }
 
 export async function findConversation(

@@ -4,7 +4,7 @@ import {
   inquiriesQuerySchema,
   inquiryReadSchema,
   inquirySchema,
-  listPageOf,
+  itemsPageOf,
   newInquiryMessageSchema,
   newInquirySchema,
   noContentSchema,
@@ -36,7 +36,7 @@ export function inquiriesRoutes(app: App): void {
       schema: {
         summary: "The caller's inquiries, latest first",
         querystring: inquiriesQuerySchema,
-        response: { 200: listPageOf(inquirySchema) },
+        response: { 200: itemsPageOf(inquirySchema) },
       },
     },
     request => listInquiries(app.db, correspondentOf(request), request.query),

@@ -5,12 +5,12 @@ import {
   type InventoryQuery,
   type ItemEdit,
   type ItemFields,
-  type ListPage,
+  type ItemsPage,
 } from '@guaya/domain';
 import { z } from 'zod';
 import type { Db } from '../database/db';
 import { violates } from '../database/failures';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { checkVersion } from '../http/writes';
 
@@ -38,7 +38,7 @@ export async function listItems(
   db: Db,
   workshopId: string,
   { q, low, limit, cursor }: InventoryQuery,
-): Promise<ListPage<InventoryItem>> {
+): Promise<ItemsPage<InventoryItem>> {
   const after = readCursor(cursor, sortKeySchema) ?? BEFORE_ALL;
   const values = [workshopId, ...after, limit + 1];
   const rows = await db.all<InventoryItem & { searchText: string }>(
@@ -48,7 +48,7 @@ export async function listItems(
      ORDER BY search_text, id LIMIT $4`,
     q ? [...values, patternsOf(q)] : values,
   );
-  return toListPage(rows, limit, last => [last.searchText, last.id]);
+  return toItemsPage(rows, limit, last => [last.searchText, last.id]);
 }
 
 export function findItem(

@@ -3,7 +3,7 @@ import {
   inventoryItemSchema,
   inventoryQuerySchema,
   itemEditSchema,
-  listPageOf,
+  itemsPageOf,
   newItemSchema,
   noContentSchema,
 } from '@guaya/domain';
@@ -28,7 +28,7 @@ export function itemRoutes(app: App): void {
       schema: {
         summary: 'List or search the inventory',
         querystring: inventoryQuerySchema,
-        response: { 200: listPageOf(inventoryItemSchema) },
+        response: { 200: itemsPageOf(inventoryItemSchema) },
       },
     },
     request => listItems(app.db, workshopIdOf(request), request.query),

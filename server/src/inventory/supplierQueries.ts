@@ -1,6 +1,6 @@
 import {
   anyText,
-  type ListPage,
+  type ItemsPage,
   type Supplier,
   type SupplierEdit,
   type SupplierFields,
@@ -8,7 +8,7 @@ import {
 } from '@guaya/domain';
 import type { Db } from '../database/db';
 import { onViolation } from '../database/failures';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { checkVersion } from '../http/writes';
 
@@ -24,7 +24,7 @@ export async function listSuppliers(
   db: Db,
   workshopId: string,
   { q, limit, cursor }: SupplierQuery,
-): Promise<ListPage<Supplier>> {
+): Promise<ItemsPage<Supplier>> {
   const rows = await db.all<Supplier>(
     `SELECT ${SUPPLIER_COLUMNS} FROM suppliers
      WHERE workshop_id = $1 AND strpos(search_text, inventory_fold($2)) > 0
@@ -32,7 +32,7 @@ export async function listSuppliers(
      ORDER BY search_text LIMIT $4`,
     [workshopId, q, readCursor(cursor, anyText(120)) ?? '', limit + 1],
   );
-  return toListPage(rows, limit, last => last.name);
+  return toItemsPage(rows, limit, last => last.name);
 }
 
 export function findSupplier(

@@ -1,6 +1,6 @@
 import {
   idParamsSchema,
-  listPageOf,
+  itemsPageOf,
   newSupplierSchema,
   noContentSchema,
   supplierEditSchema,
@@ -28,7 +28,7 @@ export function supplierRoutes(app: App): void {
       schema: {
         summary: 'List or search the suppliers',
         querystring: supplierQuerySchema,
-        response: { 200: listPageOf(supplierSchema) },
+        response: { 200: itemsPageOf(supplierSchema) },
       },
     },
     request => listSuppliers(app.db, workshopIdOf(request), request.query),

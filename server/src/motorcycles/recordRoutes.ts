@@ -2,7 +2,7 @@ import {
   bogotaDay,
   idParamsSchema,
   idSchema,
-  listPageOf,
+  itemsPageOf,
   newServiceRecordSchema,
   noContentSchema,
   pageQuerySchema,
@@ -12,7 +12,7 @@ import {
 } from '@guaya/domain';
 import type { z } from 'zod';
 import type { Db } from '../database/db';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import type { App } from '../http/types';
 import { checkVersion, createOnce, write } from '../http/writes';
@@ -56,14 +56,14 @@ export function recordRoutes(app: App): void {
         summary: "A motorcycle's history, newest first",
         params: idParamsSchema,
         querystring: pageQuerySchema,
-        response: { 200: listPageOf(serviceRecordSchema) },
+        response: { 200: itemsPageOf(serviceRecordSchema) },
       },
     },
     async ({ caller, params, query: { limit, cursor } }) => {
       const before = readCursor(cursor, recordKeySchema);
       const motorcycle = await readMotorcycle(app.db, caller.id, params.id);
       const rows = await listRecords(app.db, motorcycle.id, limit + 1, before);
-      return toListPage(rows, limit, ({ date, km, id }) => [date, km, id]);
+      return toItemsPage(rows, limit, ({ date, km, id }) => [date, km, id]);
     },
   );
 

@@ -2,7 +2,7 @@ import {
   bogotaDay,
   careIntervalsSchema,
   idParamsSchema,
-  listPageOf,
+  itemsPageOf,
   mileageSchema,
   motorcycleEditSchema,
   motorcycleSchema,
@@ -15,7 +15,7 @@ import {
 } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../database/db';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
 import {
@@ -60,7 +60,7 @@ export function motorcyclesRoutes(app: App): void {
       schema: {
         summary: "The owner's motorcycles, by plate",
         querystring: pageQuerySchema,
-        response: { 200: listPageOf(motorcycleSchema) },
+        response: { 200: itemsPageOf(motorcycleSchema) },
       },
     },
     async ({ caller, query: { limit, cursor } }) => {
@@ -68,7 +68,7 @@ export function motorcyclesRoutes(app: App): void {
       const rows = await listMotorcycles(app.db, caller.id, limit + 1, after);
       const day = today();
       const motorcycles = rows.map(row => withHealth(row, day));
-      return toListPage(motorcycles, limit, ({ plate }) => plate);
+      return toItemsPage(motorcycles, limit, ({ plate }) => plate);
     },
   );
 

@@ -1,13 +1,13 @@
 import {
   bogotaInstant,
   instantSchema,
-  type ListPage,
+  type ItemsPage,
   type OrderQuery,
   type OrderSummary,
 } from '@guaya/domain';
 import { z } from 'zod';
 import type { Db } from '../database/db';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import { SUMMARY_COLUMNS, WITH_PARTIES } from './queries';
 import { IS_OPEN, type OrderScope } from './scope';
 
@@ -21,7 +21,7 @@ export async function listOrders(
   db: Db,
   scope: OrderScope,
   { status, customerId, deliveredSince, limit, cursor }: OrderQuery,
-): Promise<ListPage<OrderSummary>> {
+): Promise<ItemsPage<OrderSummary>> {
   const isByDelivery = status === 'delivered' || deliveredSince !== undefined;
   const last = readCursor(cursor, sortKeySchema);
 
@@ -61,7 +61,7 @@ export async function listOrders(
      WHERE ${conditions.join(' AND ')} ORDER BY ${sorting} LIMIT ${bind(limit + 1)}`,
     values,
   );
-  return toListPage(rows, limit, ({ number, deliveredAt }) => ({
+  return toItemsPage(rows, limit, ({ number, deliveredAt }) => ({
     number,
     deliveredAt,
   }));

@@ -1,7 +1,7 @@
 import {
   assignmentSchema,
   idParamsSchema,
-  listPageOf,
+  itemsPageOf,
   newOrderSchema,
   orderEditSchema,
   orderQuerySchema,
@@ -25,7 +25,7 @@ export function ordersRoutes(app: App): void {
       schema: {
         summary: 'List orders. A mechanic gets those assigned to them',
         querystring: orderQuerySchema,
-        response: { 200: listPageOf(orderSummarySchema) },
+        response: { 200: itemsPageOf(orderSummarySchema) },
       },
     },
     request => listOrders(app.db, orderScopeOf(request), request.query),

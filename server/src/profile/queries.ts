@@ -5,7 +5,7 @@ import { onViolation } from '../database/failures';
 import { Refusal } from '../http/refusal';
 import { checkVersion } from '../http/writes';
 
-export async function updateProfile(
+export async function saveOwnProfile(
   db: Db,
   userId: string,
   { name, email, phone, version }: ProfileEdit,

@@ -11,7 +11,7 @@ import { Refusal } from '../http/refusal';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
 import { deleteAccount } from './deletion';
-import { replacePassword, updateProfile } from './queries';
+import { replacePassword, saveOwnProfile } from './queries';
 
 export function profileRoutes(app: App): void {
   function checkPassword({ email }: User, password: string): Promise<unknown> {
@@ -32,7 +32,7 @@ export function profileRoutes(app: App): void {
       },
     },
     request =>
-      write(request, db => updateProfile(db, request.caller.id, request.body)),
+      write(request, db => saveOwnProfile(db, request.caller.id, request.body)),
   );
 
   app.post(

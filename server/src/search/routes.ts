@@ -3,16 +3,16 @@ import {
   bookChangesSchema,
   customerQuerySchema,
   customerSchema,
-  listPageOf,
+  itemsPageOf,
   namePlaceSchema,
   searchRankSchema,
   type Customer,
   type CustomerIndex,
-  type ListPage,
+  type ItemsPage,
   type PageQuery,
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import type { App } from '../http/types';
 import { BookCopies } from './BookCopies';
 import { listBookChanges, listCustomersWithTag } from './queries';
@@ -24,20 +24,20 @@ const CHANGES_PER_ANSWER = 200;
 function byName(
   book: CustomerIndex,
   { limit, cursor }: PageQuery,
-): ListPage<Customer> {
+): ItemsPage<Customer> {
   const customers = book.alphabetical(
     limit + 1,
     readCursor(cursor, namePlaceSchema),
   );
-  return toListPage(customers, limit, ({ name, id }) => ({ name, id }));
+  return toItemsPage(customers, limit, ({ name, id }) => ({ name, id }));
 }
 
 function byMatch(
   book: CustomerIndex,
   query: string,
   { limit, cursor }: PageQuery,
-): ListPage<Customer> {
-  const { items, nextCursor } = toListPage(
+): ItemsPage<Customer> {
+  const { items, nextCursor } = toItemsPage(
     book.search(query, limit + 1, readCursor(cursor, searchRankSchema)),
     limit,
     ({ cost, seenAt, id }) => ({ cost, seenAt, id }),
@@ -56,7 +56,7 @@ export function searchRoutes(app: App): void {
       schema: {
         summary: 'Find customers, best match first, or list them by name',
         querystring: customerQuerySchema,
-        response: { 200: listPageOf(customerSchema) },
+        response: { 200: itemsPageOf(customerSchema) },
       },
     },
     async request => {

@@ -1,7 +1,7 @@
 import {
   anyText,
   idSchema,
-  type ListPage,
+  type ItemsPage,
   type Member,
   type PageQuery,
   type PermissionChanges,
@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import { USER_COLUMNS } from '../accounts/queries';
 import type { Db } from '../database/db';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 
 const MEMBER_COLUMNS = `${USER_COLUMNS}, u.active`;
 const IN_TEAM = `u.workshop_id = $1 AND u.role = 'mechanic'`;
@@ -21,7 +21,7 @@ export async function listMembers(
   db: Db,
   workshopId: string,
   { limit, cursor }: PageQuery,
-): Promise<ListPage<Member>> {
+): Promise<ItemsPage<Member>> {
   const [isInactive, name, id] = readCursor(cursor, sortKeySchema) ?? [];
   const rows = await db.all<Member>(
     `SELECT ${MEMBER_COLUMNS} FROM users u
@@ -29,7 +29,7 @@ export async function listMembers(
      ORDER BY NOT u.active, u.name, u.id LIMIT $5`,
     [workshopId, isInactive, name, id, limit + 1],
   );
-  return toListPage(rows, limit, last => [!last.active, last.name, last.id]);
+  return toItemsPage(rows, limit, last => [!last.active, last.name, last.id]);
 }
 
 export function getMember(

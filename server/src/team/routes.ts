@@ -2,7 +2,7 @@ import {
   idParamsSchema,
   inviteAcceptanceSchema,
   inviteSchema,
-  listPageOf,
+  itemsPageOf,
   memberSchema,
   pageQuerySchema,
   permissionChangesSchema,
@@ -57,7 +57,7 @@ export function teamRoutes(app: App): void {
       schema: {
         summary: 'The workshop’s mechanics, active ones first',
         querystring: pageQuerySchema,
-        response: { 200: listPageOf(memberSchema) },
+        response: { 200: itemsPageOf(memberSchema) },
       },
     },
     request => listMembers(app.db, workshopIdOf(request), request.query),

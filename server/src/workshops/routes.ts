@@ -1,6 +1,6 @@
 import {
   appointmentSchema,
-  listPageOf,
+  itemsPageOf,
   pageQuerySchema,
   workshopClosuresSchema,
   workshopProfileSchema,
@@ -83,7 +83,7 @@ export function workshopsRoutes(app: App): void {
         summary:
           'Confirmed appointments at times when the workshop is now shut',
         querystring: pageQuerySchema,
-        response: { 200: listPageOf(appointmentSchema) },
+        response: { 200: itemsPageOf(appointmentSchema) },
       },
     },
     request =>

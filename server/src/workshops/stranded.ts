@@ -1,12 +1,12 @@
 import {
   instantSchema,
   type Appointment,
-  type ListPage,
+  type ItemsPage,
   type PageQuery,
 } from '@guaya/domain';
 import { APPOINTMENTS_OF } from '../appointments/sides';
 import type { Db } from '../database/db';
-import { readCursor, toListPage } from '../http/paging';
+import { readCursor, toItemsPage } from '../http/paging';
 import { heldOutsideHours } from './calendar';
 
 /**
@@ -18,7 +18,7 @@ export async function listStranded(
   workshopId: string,
   { cursor, limit }: PageQuery,
   now: Date,
-): Promise<ListPage<Appointment>> {
+): Promise<ItemsPage<Appointment>> {
   const after = readCursor(cursor, instantSchema) ?? now;
   const starts = await heldOutsideHours(db, workshopId, now);
   if (starts.length === 0) {
@@ -30,5 +30,5 @@ export async function listStranded(
      ORDER BY a.start LIMIT $5`,
     [workshopId, now, starts, after, limit + 1],
   );
-  return toListPage(rows, limit, ({ start }) => start);
+  return toItemsPage(rows, limit, ({ start }) => start);
 }

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../buttons/ActionButton';
-import { RoundButton } from '../buttons/RoundButton';
+import { DiscButton } from '../buttons/DiscButton';
 import { Banner } from '../common/Banner';
 import { Row } from '../common/layout';
 import { LeaveGuard } from '../forms/LeaveGuard';
@@ -89,7 +89,7 @@ export function Composer({
             style={styles.input}
           />
         </View>
-        <RoundButton
+        <DiscButton
           look="main"
           icon={SendHorizontal}
           label={t('common.send')}

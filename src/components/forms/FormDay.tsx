@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { RoundButton } from '../buttons/RoundButton';
+import { DiscButton } from '../buttons/DiscButton';
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../common/AppText';
 import { Labelled, outlineStyles, type LabelProps } from '../inputs/Labelled';
@@ -59,7 +59,7 @@ export function FormDay({
           </AppText>
         </Tappable>
         {labels.optional && value !== '' && (
-          <RoundButton
+          <DiscButton
             look="bare"
             icon={X}
             label={t('common.clear')}

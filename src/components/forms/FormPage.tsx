@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TitleBarProps } from '../headers/TitleBar';
-import { Page } from '../pages/Page';
+import { TitledPage } from '../pages/TitledPage';
 import { ScrollBody } from '../pages/ScrollBody';
 import { Form, type FormProps } from './Form';
 import { FormSubmit, type FormSubmitProps } from './FormSubmit';
@@ -31,12 +31,12 @@ export function FormPage<Values extends object, Input>({
   const { t } = useTranslation();
   return (
     <Form schema={schema} initialValues={initialValues} onSubmit={onSubmit}>
-      <Page
+      <TitledPage
         {...titleBar}
         footer={<FormSubmit label={t('common.save')} {...submit} />}
       >
         <ScrollBody>{children}</ScrollBody>
-      </Page>
+      </TitledPage>
       <FormLeaveGuard />
     </Form>
   );

@@ -5,7 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RoundButton, type IconAction } from '../buttons/RoundButton';
+import { DiscButton, type IconAction } from '../buttons/DiscButton';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/layout';
 
@@ -27,7 +27,7 @@ export function TitleBar({
   return (
     <Row gap="cards" style={[styles.bar, { paddingTop: top + gaps.small }]}>
       {!isTab && navigation.canGoBack() && (
-        <RoundButton
+        <DiscButton
           look="onBrand"
           icon={ChevronLeft}
           label={t('common.back')}
@@ -49,7 +49,7 @@ export function TitleBar({
           </AppText>
         ) : null}
       </View>
-      {action && <RoundButton look="onBrand" {...action} />}
+      {action && <DiscButton look="onBrand" {...action} />}
     </Row>
   );
 }

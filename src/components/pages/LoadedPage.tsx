@@ -1,7 +1,7 @@
 import type { Read } from '@hooks/reads';
 import type { ReactNode } from 'react';
 import { NotLoaded } from '../common/Loaded';
-import { Page } from './Page';
+import { TitledPage } from './TitledPage';
 
 interface LoadedPageProps<Data> {
   title: string;
@@ -20,8 +20,8 @@ export function LoadedPage<Data>({
     return children(read.data);
   }
   return (
-    <Page title={title}>
+    <TitledPage title={title}>
       <NotLoaded read={read} />
-    </Page>
+    </TitledPage>
   );
 }

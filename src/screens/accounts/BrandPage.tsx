@@ -3,7 +3,7 @@ import {
   BrandBackdrop,
   Column,
   GuayaMark,
-  RoundButton,
+  DiscButton,
 } from '@components';
 import { useBarInsets } from '@hooks/insets';
 import { gaps } from '@theme';
@@ -56,7 +56,7 @@ export function BrandPage({
           </View>
           {children}
           {onBack && (
-            <RoundButton
+            <DiscButton
               look="onBrand"
               icon={ChevronLeft}
               label={t('common.back')}

@@ -5,7 +5,7 @@ import {
   MessageBubble,
   MessageList,
   NotLoaded,
-  Page,
+  TitledPage,
   StaleNotice,
 } from '@components';
 import type { ChatMessage, Motorcycle } from '@guaya/domain';
@@ -72,7 +72,7 @@ export function AdvisorScreen(): ReactNode {
   const messages = chat.data?.messages;
 
   return (
-    <Page
+    <TitledPage
       title={t('tabs.Advisor')}
       subtitle={
         chat.data?.configured
@@ -108,6 +108,6 @@ export function AdvisorScreen(): ReactNode {
         )}
         <StaleNotice read={chat} />
       </MessageList>
-    </Page>
+    </TitledPage>
   );
 }

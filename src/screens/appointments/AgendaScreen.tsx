@@ -1,4 +1,4 @@
-import { Band, ChoiceChips, Page } from '@components';
+import { Band, ChoiceChips, TitledPage } from '@components';
 import { bogotaDay, type Day } from '@guaya/domain';
 import { useCurrentTime } from '@hooks/currentTime';
 import { useWaiting } from '@hooks/notices';
@@ -42,7 +42,7 @@ export function AgendaScreen(): ReactNode {
   }, [params]);
 
   return (
-    <Page
+    <TitledPage
       title={t('tabs.Agenda')}
       action={{
         icon: CalendarPlus,
@@ -91,6 +91,6 @@ export function AgendaScreen(): ReactNode {
           }}
         />
       )}
-    </Page>
+    </TitledPage>
   );
 }

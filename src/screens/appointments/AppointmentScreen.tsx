@@ -1,7 +1,7 @@
 import {
   FactLine,
   LoadedPage,
-  Page,
+  TitledPage,
   Panel,
   ScrollBody,
   StaleNotice,
@@ -36,7 +36,7 @@ export function AppointmentScreen({
       {appointment => {
         const step = nextStepOf(mine, appointment, now);
         return (
-          <Page
+          <TitledPage
             title={title}
             subtitle={otherSideOf(appointment)}
             footer={
@@ -68,7 +68,7 @@ export function AppointmentScreen({
                 </>
               )}
             </ScrollBody>
-          </Page>
+          </TitledPage>
         );
       }}
     </LoadedPage>

@@ -1,7 +1,7 @@
 import {
   Band,
   ChoiceChips,
-  Page,
+  TitledPage,
   PagedList,
   type ActionButtonProps,
 } from '@components';
@@ -52,7 +52,7 @@ export function MyAppointmentsScreen(): ReactNode {
   };
 
   return (
-    <Page
+    <TitledPage
       title={t('appointments.mine.title')}
       action={{ icon: CalendarPlus, ...findWorkshop }}
     >
@@ -80,6 +80,6 @@ export function MyAppointmentsScreen(): ReactNode {
       ) : (
         <AppointmentList view={list} action={findWorkshop} />
       )}
-    </Page>
+    </TitledPage>
   );
 }

@@ -4,7 +4,7 @@ import {
   FormSubmit,
   FormTick,
   LoadedPage,
-  Page,
+  TitledPage,
   Panel,
   ScrollBody,
   SectionHeading,
@@ -63,7 +63,10 @@ export function RescheduleScreen({
           initialValues={{ start: '', agreed: !appointment.ownerUserId }}
           onSubmit={submit}
         >
-          <Page title={title} footer={<HowToMove appointment={appointment} />}>
+          <TitledPage
+            title={title}
+            footer={<HowToMove appointment={appointment} />}
+          >
             <ScrollBody>
               <Panel>
                 <AppointmentSummary appointment={appointment} />
@@ -76,7 +79,7 @@ export function RescheduleScreen({
                 <SlotPicker name="start" workshopId={appointment.workshopId} />
               </Panel>
             </ScrollBody>
-          </Page>
+          </TitledPage>
         </Form>
       )}
     </LoadedPage>

@@ -3,7 +3,7 @@ import {
   Hero,
   ItemRow,
   LoadedPage,
-  Page,
+  TitledPage,
   PlateBadge,
   RowGroup,
   ScrollBody,
@@ -61,7 +61,7 @@ export function CustomerMotorcycleScreen({
   return (
     <LoadedPage title={title} read={read}>
       {held => (
-        <Page
+        <TitledPage
           title={title}
           subtitle={held.customer.name}
           action={{
@@ -91,7 +91,7 @@ export function CustomerMotorcycleScreen({
             </RowGroup>
             <PartingRows {...held} />
           </ScrollBody>
-        </Page>
+        </TitledPage>
       )}
     </LoadedPage>
   );

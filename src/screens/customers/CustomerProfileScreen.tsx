@@ -2,7 +2,7 @@ import {
   Banner,
   ContactButtons,
   LoadedPage,
-  Page,
+  TitledPage,
   ScrollBody,
   StaleNotice,
 } from '@components';
@@ -63,7 +63,7 @@ export function CustomerProfileScreen({
   return (
     <LoadedPage title={title} read={read}>
       {customer => (
-        <Page
+        <TitledPage
           title={title}
           action={{
             icon: Pencil,
@@ -78,7 +78,7 @@ export function CustomerProfileScreen({
             <StaleNotice read={read} />
             <Sections customer={customer} pickedId={picked?.id} />
           </ScrollBody>
-        </Page>
+        </TitledPage>
       )}
     </LoadedPage>
   );

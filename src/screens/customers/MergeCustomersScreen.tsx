@@ -1,4 +1,4 @@
-import { ActionButton, LoadedPage, Page, ScrollBody } from '@components';
+import { ActionButton, LoadedPage, TitledPage, ScrollBody } from '@components';
 import type { Customer } from '@guaya/domain';
 import { useAnnounce } from '@hooks/announcements';
 import { useCustomer, useMergeCustomers } from '@hooks/customers';
@@ -38,7 +38,7 @@ export function MergeCustomersScreen({
   return (
     <LoadedPage title={title} read={read}>
       {([kept, duplicate]) => (
-        <Page
+        <TitledPage
           title={title}
           footer={
             <ActionButton
@@ -51,7 +51,7 @@ export function MergeCustomersScreen({
           <ScrollBody>
             <MergePreview kept={kept} duplicate={duplicate} onSwap={swap} />
           </ScrollBody>
-        </Page>
+        </TitledPage>
       )}
     </LoadedPage>
   );

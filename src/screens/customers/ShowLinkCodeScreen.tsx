@@ -3,7 +3,7 @@ import {
   AppText,
   Hero,
   Loaded,
-  Page,
+  TitledPage,
   ScrollBody,
 } from '@components';
 import { useLinkCode, type ShownCode } from '@hooks/links';
@@ -64,7 +64,7 @@ export function ShowLinkCodeScreen({
   const { motorcycleId } = route.params;
   const read = useLinkCode(motorcycleId);
   return (
-    <Page title={t('customers.code.title')}>
+    <TitledPage title={t('customers.code.title')}>
       <ScrollBody>
         <Loaded read={read}>{shown => <CodeHero {...shown} />}</Loaded>
         <AppText color="secondaryText">{t('customers.code.meaning')}</AppText>
@@ -78,6 +78,6 @@ export function ShowLinkCodeScreen({
         />
         <LinkedWorkshops motorcycleId={motorcycleId} />
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

@@ -2,7 +2,7 @@ import {
   ActionButton,
   Banner,
   LoadedPage,
-  Page,
+  TitledPage,
   Panel,
   ScrollBody,
   SectionHeading,
@@ -40,7 +40,7 @@ export function TransferMotorcycleScreen({
   return (
     <LoadedPage title={title} read={read}>
       {([{ customer: seller, motorcycle }, buyer]) => (
-        <Page
+        <TitledPage
           title={title}
           footer={
             <ActionButton
@@ -67,7 +67,7 @@ export function TransferMotorcycleScreen({
               <Banner message={t('customers.transfer.linkEnds')} />
             )}
           </ScrollBody>
-        </Page>
+        </TitledPage>
       )}
     </LoadedPage>
   );

@@ -1,4 +1,4 @@
-import { Loaded, Page, ScrollBody } from '@components';
+import { Loaded, TitledPage, ScrollBody } from '@components';
 import { inBogota } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useCurrentTime } from '@hooks/currentTime';
@@ -57,7 +57,7 @@ export function WorkshopHomeScreen(): ReactNode {
   );
 
   return (
-    <Page
+    <TitledPage
       title={t(`dashboard.greetings.${partOfDay(now)}`, {
         name: name.split(' ')[0],
       })}
@@ -68,6 +68,6 @@ export function WorkshopHomeScreen(): ReactNode {
       ) : (
         body
       )}
-    </Page>
+    </TitledPage>
   );
 }

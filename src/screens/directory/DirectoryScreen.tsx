@@ -1,6 +1,6 @@
 import {
   Band,
-  Page,
+  TitledPage,
   PagedList,
   ServerSearchBox,
   type EmptyStateProps,
@@ -92,7 +92,7 @@ export function DirectoryScreen(): ReactNode {
   );
 
   return (
-    <Page
+    <TitledPage
       title={t('directory.title')}
       subtitle={useOriginWords(origin)}
       action={PinMap ? viewSwitch : undefined}
@@ -117,6 +117,6 @@ export function DirectoryScreen(): ReactNode {
           empty={empty}
         />
       )}
-    </Page>
+    </TitledPage>
   );
 }

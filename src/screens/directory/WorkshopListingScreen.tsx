@@ -8,7 +8,7 @@ import {
   Hero,
   ItemRow,
   Loaded,
-  Page,
+  TitledPage,
   Panel,
   Row,
   ScrollBody,
@@ -132,7 +132,7 @@ export function WorkshopListingScreen({
     navigation.navigate('BookAppointment', { workshopId });
 
   return (
-    <Page
+    <TitledPage
       title={t('directory.listing.title')}
       subtitle={distance && t('directory.listing.away', { distance })}
       footer={
@@ -178,7 +178,7 @@ export function WorkshopListingScreen({
           )}
         </Loaded>
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }
 

@@ -3,7 +3,7 @@ import {
   LoadedPage,
   MessageBubble,
   MessageList,
-  Page,
+  TitledPage,
   StaleNotice,
 } from '@components';
 import { MAX_INQUIRY_TEXT, type Conversation } from '@guaya/domain';
@@ -90,7 +90,7 @@ export function InquiryScreen({
   return (
     <LoadedPage title={t('inquiries.title')} read={read}>
       {conversation => (
-        <Page
+        <TitledPage
           title={conversation[theirs].name}
           subtitle={t(`inquiries.statuses.${conversation.status}`)}
           action={{
@@ -108,7 +108,7 @@ export function InquiryScreen({
             <Messages conversation={conversation} />
             <StaleNotice read={read} />
           </MessageList>
-        </Page>
+        </TitledPage>
       )}
     </LoadedPage>
   );

@@ -1,13 +1,12 @@
-import { FormPage, LoadedPage } from '@components';
+import { FormDelete, FormPage, LoadedPage } from '@components';
 import {
   formatNumber,
   itemEditSchema,
   type InventoryItem,
 } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import { useDeleteItem, useEditItem, useItem } from '@hooks/inventory';
 import type { RouteProps } from '@navigation/types';
-import { FormDelete } from '@screens/motorcycles/FormDelete';
-import { useCloseForm } from '@screens/motorcycles/useCloseForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemInputs } from './ItemInputs';

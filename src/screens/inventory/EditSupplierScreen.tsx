@@ -1,13 +1,12 @@
-import { FormPage, LoadedPage } from '@components';
+import { FormDelete, FormPage, LoadedPage } from '@components';
 import { formatPhone, supplierEditSchema } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import {
   useDeleteSupplier,
   useEditSupplier,
   useSupplier,
 } from '@hooks/suppliers';
 import type { RouteProps } from '@navigation/types';
-import { FormDelete } from '@screens/motorcycles/FormDelete';
-import { useCloseForm } from '@screens/motorcycles/useCloseForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplierInputs } from './SupplierInputs';

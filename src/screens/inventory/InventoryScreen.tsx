@@ -2,7 +2,7 @@ import {
   ActionButton,
   Band,
   ChoiceChips,
-  Page,
+  TitledPage,
   PagedList,
   Panel,
   Row,
@@ -110,7 +110,7 @@ export function InventoryScreen(): ReactNode {
   };
 
   return (
-    <Page title={t('tabs.Inventory')} add={mayEdit ? add : undefined}>
+    <TitledPage title={t('tabs.Inventory')} add={mayEdit ? add : undefined}>
       <Band>
         <ServerSearchBox placeholder={t('inventory.search')} onSearch={setQ} />
         <ChoiceChips
@@ -125,6 +125,6 @@ export function InventoryScreen(): ReactNode {
         />
       </Band>
       <ItemList key={String(onlyLow)} q={q} onlyLow={onlyLow} />
-    </Page>
+    </TitledPage>
   );
 }

@@ -1,8 +1,8 @@
 import { FormPage } from '@components';
 import { newItemSchema } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import { useAddItem } from '@hooks/inventory';
 import { useNewId } from '@hooks/runtime';
-import { useCloseForm } from '@screens/motorcycles/useCloseForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemInputs } from './ItemInputs';

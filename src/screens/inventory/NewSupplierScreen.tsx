@@ -1,8 +1,8 @@
 import { FormPage } from '@components';
 import { newSupplierSchema } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import { useNewId } from '@hooks/runtime';
 import { useAddSupplier } from '@hooks/suppliers';
-import { useCloseForm } from '@screens/motorcycles/useCloseForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplierInputs } from './SupplierInputs';

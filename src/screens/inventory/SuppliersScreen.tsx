@@ -2,7 +2,7 @@ import {
   Band,
   ContactButtons,
   ItemRow,
-  Page,
+  TitledPage,
   PagedList,
   Panel,
   ServerSearchBox,
@@ -51,7 +51,7 @@ export function SuppliersScreen({
   };
 
   return (
-    <Page
+    <TitledPage
       title={t('inventory.suppliers.title')}
       add={mayEdit ? add : undefined}
     >
@@ -70,6 +70,6 @@ export function SuppliersScreen({
           body: t(`inventory.empty.${whyEmpty}.body`),
         }}
       />
-    </Page>
+    </TitledPage>
   );
 }

@@ -2,7 +2,7 @@ import {
   ActionButton,
   Banner,
   Loaded,
-  Page,
+  TitledPage,
   Row,
   ScrollBody,
 } from '@components';
@@ -68,7 +68,7 @@ export function BrandingScreen({
   const { t } = useTranslation();
   const workshop = useOwnWorkshop();
   return (
-    <Page title={t('media.title')}>
+    <TitledPage title={t('media.title')}>
       <ScrollBody>
         <Loaded read={workshop}>
           {({ logoKey, signatureKey }) => (
@@ -88,6 +88,6 @@ export function BrandingScreen({
           )}
         </Loaded>
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

@@ -1,4 +1,10 @@
-import { ActionButton, AppText, Column, LeaveGuard, Page } from '@components';
+import {
+  ActionButton,
+  AppText,
+  Column,
+  LeaveGuard,
+  TitledPage,
+} from '@components';
 import { useSaveSignature } from '@hooks/media';
 import { useTask } from '@hooks/tasks';
 import type { RouteProps } from '@navigation/types';
@@ -39,7 +45,7 @@ export function SignatureScreen({
   }
 
   return (
-    <Page
+    <TitledPage
       title={t('media.signature.title')}
       footer={
         <ActionButton
@@ -65,7 +71,7 @@ export function SignatureScreen({
         />
       </Column>
       <LeaveGuard isUnsaved={hasInk} isSaving={saving.isRunning} />
-    </Page>
+    </TitledPage>
   );
 }
 

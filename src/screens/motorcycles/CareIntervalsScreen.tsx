@@ -12,11 +12,11 @@ import {
   SOON_KM,
   type Motorcycle,
 } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import { useMotorcycle, useMotorcycleChanges } from '@hooks/motorcycles';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCloseForm } from './useCloseForm';
 
 function IntervalsForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
   const { t } = useTranslation();

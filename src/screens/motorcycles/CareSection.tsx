@@ -1,7 +1,7 @@
 import {
   ActionButton,
   ItemRow,
-  RoundButton,
+  DiscButton,
   RowGroup,
   SectionHeading,
 } from '@components';
@@ -25,7 +25,7 @@ function LogCareButton({ motorcycleId, type }: LogCareButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <RoundButton
+    <DiscButton
       icon={Plus}
       label={t(`motorcycles.care.log.${type}`)}
       onPress={() =>

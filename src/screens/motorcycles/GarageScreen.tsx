@@ -1,4 +1,4 @@
-import { ActionButton, Band, Page, PagedList, Row } from '@components';
+import { ActionButton, Band, TitledPage, PagedList, Row } from '@components';
 import { useMotorcycles } from '@hooks/motorcycles';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -43,7 +43,7 @@ export function GarageScreen(): ReactNode {
     onPress: () => navigation.navigate('MotorcycleForm', {}),
   };
   return (
-    <Page
+    <TitledPage
       title={t('tabs.Garage')}
       subtitle={count > 0 ? t('motorcycles.count', { count }) : undefined}
       add={garage.data?.length === 0 ? undefined : add}
@@ -59,6 +59,6 @@ export function GarageScreen(): ReactNode {
           action: add,
         }}
       />
-    </Page>
+    </TitledPage>
   );
 }

@@ -14,6 +14,7 @@ import {
   type Mileage,
   type Motorcycle,
 } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import { useAnnounce } from '@hooks/announcements';
 import {
   useMotorcycle,
@@ -25,7 +26,6 @@ import type { Draft } from '@store/outbox.slice';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCloseForm } from './useCloseForm';
 import { useJumpCheck } from './useJumpCheck';
 
 function UndoPanel({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {

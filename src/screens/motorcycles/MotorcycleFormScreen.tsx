@@ -1,10 +1,18 @@
-import { FormPage, FormText, ItemRow, LoadedPage, Panel } from '@components';
+import {
+  FormDelete,
+  FormPage,
+  FormText,
+  ItemRow,
+  LoadedPage,
+  Panel,
+} from '@components';
 import {
   formatMileage,
   motorcycleEditSchema,
   newMotorcycleSchema,
   type Motorcycle,
 } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import {
   useAddMotorcycle,
   useMotorcycle,
@@ -17,9 +25,7 @@ import { MotorcycleIdentityFields } from '@screens/customers/MotorcycleIdentityF
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormDelete } from './FormDelete';
 import { LastCareFields } from './LastCareFields';
-import { useCloseForm } from './useCloseForm';
 
 const BLANK_MOTORCYCLE = {
   plate: '',

@@ -5,10 +5,10 @@ import {
   Hero,
   ItemRow,
   LoadedPage,
-  Page,
+  TitledPage,
   PagedList,
   PlateBadge,
-  RoundButton,
+  DiscButton,
   Row,
   RowGroup,
   SectionHeading,
@@ -46,7 +46,7 @@ function MotorcycleHero({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
             {formatMileage(motorcycle.currentKm)}
           </AppText>
         </Column>
-        <RoundButton
+        <DiscButton
           look="onBrand"
           icon={Gauge}
           label={t('motorcycles.mileage.update')}
@@ -92,7 +92,7 @@ export function MotorcycleScreen({
   return (
     <LoadedPage title={t('motorcycles.motorcycle')} read={read}>
       {motorcycle => (
-        <Page
+        <TitledPage
           title={`${motorcycle.brand} ${motorcycle.model}`}
           subtitle={String(motorcycle.year)}
           action={{
@@ -132,7 +132,7 @@ export function MotorcycleScreen({
               body: t('motorcycles.history.emptyBody'),
             }}
           />
-        </Page>
+        </TitledPage>
       )}
     </LoadedPage>
   );

@@ -4,7 +4,7 @@ import {
   ErrorLine,
   FormText,
   Panel,
-  RoundButton,
+  DiscButton,
   Row,
   useFormField,
 } from '@components';
@@ -90,7 +90,7 @@ export function LineFieldsPanel({
         </Column>
       </Row>
       <Row spread>
-        <RoundButton
+        <DiscButton
           icon={Trash}
           label={t('orders.removeLine', { name: line.description || kind })}
           onPress={() => onRemove(index)}

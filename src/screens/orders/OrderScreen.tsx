@@ -2,7 +2,7 @@ import {
   ActionButton,
   Banner,
   LoadedPage,
-  Page,
+  TitledPage,
   ScrollBody,
   StaleNotice,
 } from '@components';
@@ -44,7 +44,7 @@ function OrderPage({
   };
 
   return (
-    <Page
+    <TitledPage
       title={t('orders.numbered', { number: order.number })}
       subtitle={order.customerName ?? undefined}
       footer={
@@ -76,7 +76,7 @@ function OrderPage({
         )}
         {isOpen && <CancelOrderButton order={order} />}
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }
 

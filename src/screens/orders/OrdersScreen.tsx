@@ -1,4 +1,4 @@
-import { Banner, Page, PagedList } from '@components';
+import { Banner, TitledPage, PagedList } from '@components';
 import { formatPesos, type Dashboard } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useDashboard } from '@hooks/dashboard';
@@ -46,7 +46,7 @@ export function OrdersScreen(): ReactNode {
   const noneHere = { title: t('orders.noneHere'), body: t('orders.tryOthers') };
 
   return (
-    <Page
+    <TitledPage
       title={t(isAdmin ? 'orders.title' : 'orders.mine')}
       subtitle={
         figures.data &&
@@ -80,6 +80,6 @@ export function OrdersScreen(): ReactNode {
           ...(view === 'open' ? noneOpen : noneHere),
         }}
       />
-    </Page>
+    </TitledPage>
   );
 }

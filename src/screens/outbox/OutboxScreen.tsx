@@ -1,4 +1,4 @@
-import { ActionButton, EmptyState, Page, ScrollBody } from '@components';
+import { ActionButton, EmptyState, TitledPage, ScrollBody } from '@components';
 import { useRuntime, useStoreState } from '@hooks/runtime';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -11,7 +11,7 @@ export function OutboxScreen(): ReactNode {
   const changes = useStoreState(state => state.outbox);
   const isAnyWaiting = changes.some(change => !change.refusal);
   return (
-    <Page
+    <TitledPage
       title={t('outbox.title')}
       footer={
         isAnyWaiting && (
@@ -36,6 +36,6 @@ export function OutboxScreen(): ReactNode {
           />
         )}
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

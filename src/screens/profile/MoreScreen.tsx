@@ -4,7 +4,7 @@ import {
   Hero,
   InitialsDisc,
   ItemRow,
-  Page,
+  TitledPage,
   Row,
   RowGroup,
   ScrollBody,
@@ -73,7 +73,7 @@ export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
   return (
-    <Page title={t('tabs.More')}>
+    <TitledPage title={t('tabs.More')}>
       <ScrollBody>
         <UserHero />
         {role === 'admin' && (
@@ -92,6 +92,6 @@ export function MoreScreen(): ReactNode {
           {t('profile.version', { version })}
         </AppText>
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

@@ -1,4 +1,4 @@
-import { AppText, Page, Panel, ScrollBody } from '@components';
+import { AppText, TitledPage, Panel, ScrollBody } from '@components';
 import { useSupportContact } from '@hooks/words';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ export function PrivacyNoticeScreen(): ReactNode {
   const contact = useSupportContact();
   const sections = t('privacy.sections', { returnObjects: true, contact });
   return (
-    <Page title={t('privacy.title')} subtitle={t('privacy.law')}>
+    <TitledPage title={t('privacy.title')} subtitle={t('privacy.law')}>
       <ScrollBody>
         {sections.map(({ title, body }) => (
           <Panel key={title}>
@@ -19,6 +19,6 @@ export function PrivacyNoticeScreen(): ReactNode {
           </Panel>
         ))}
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

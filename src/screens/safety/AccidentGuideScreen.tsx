@@ -2,7 +2,7 @@ import {
   ActionButton,
   AppText,
   ChoiceChips,
-  Page,
+  TitledPage,
   Panel,
   ScrollBody,
 } from '@components';
@@ -37,7 +37,7 @@ export function AccidentGuideScreen(): ReactNode {
   const call = useCallEmergencyLine();
   const [branch, setBranch] = useState<Branch | null>(null);
   return (
-    <Page
+    <TitledPage
       title={t('safety.accident.title')}
       footer={
         <ActionButton
@@ -66,6 +66,6 @@ export function AccidentGuideScreen(): ReactNode {
         </Panel>
         {branch && <LaterSteps branch={branch} />}
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

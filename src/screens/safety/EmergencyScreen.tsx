@@ -1,6 +1,6 @@
 import {
   AppText,
-  Page,
+  TitledPage,
   ScrollBody,
   SectionHeading,
   Tappable,
@@ -34,7 +34,7 @@ function LargeCallButton(): ReactNode {
 export function EmergencyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Page title={t('safety.emergency')}>
+    <TitledPage title={t('safety.emergency')}>
       <ScrollBody>
         <LargeCallButton />
         <SectionHeading title={t('safety.location.title')} />
@@ -43,7 +43,7 @@ export function EmergencyScreen(): ReactNode {
         <SectionHeading title={t('safety.posts.title')} />
         <ReferencePostGuide />
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }
 

@@ -1,7 +1,7 @@
 import {
   Banner,
   ItemRow,
-  Page,
+  TitledPage,
   RowGroup,
   ScrollBody,
   SectionHeading,
@@ -27,7 +27,10 @@ export function GuidesScreen({ navigation }: RouteProps<'Guides'>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
-    <Page title={t('safety.guidesTitle')} subtitle={t('safety.worksOffline')}>
+    <TitledPage
+      title={t('safety.guidesTitle')}
+      subtitle={t('safety.worksOffline')}
+    >
       <ScrollBody>
         <AccidentGuideRow />
         <SectionHeading title={t('safety.rules')} />
@@ -44,6 +47,6 @@ export function GuidesScreen({ navigation }: RouteProps<'Guides'>): ReactNode {
         </RowGroup>
         <Banner message={t('safety.notLegalAdvice')} />
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

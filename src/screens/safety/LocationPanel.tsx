@@ -3,7 +3,7 @@ import {
   AppText,
   Column,
   Panel,
-  RoundButton,
+  DiscButton,
   Row,
 } from '@components';
 import type { LocationFix } from '@device/types';
@@ -85,7 +85,7 @@ export function LocationPanel(): ReactNode {
             <AppText>{t(`safety.location.noFix.${status}`)}</AppText>
           )}
         </Column>
-        <RoundButton
+        <DiscButton
           icon={LocateFixed}
           label={t('safety.location.lookAgain')}
           disabled={status === 'searching'}
@@ -106,7 +106,7 @@ export function LocationPanel(): ReactNode {
           label={t('safety.location.send')}
           onPress={() => sharing.shareText(text)}
         />
-        <RoundButton
+        <DiscButton
           icon={Copy}
           label={t('safety.location.copy')}
           onPress={copy}

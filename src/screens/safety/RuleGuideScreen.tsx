@@ -1,4 +1,4 @@
-import { Page, ScrollBody } from '@components';
+import { TitledPage, ScrollBody } from '@components';
 import { RULE_GUIDES } from '@content/rules';
 import { useLanguage } from '@hooks/words';
 import type { RouteProps } from '@navigation/types';
@@ -10,13 +10,13 @@ export function RuleGuideScreen({ route }: RouteProps<'RuleGuide'>): ReactNode {
   const language = useLanguage();
   const { title, summary, points } = RULE_GUIDES[route.params.topic];
   return (
-    <Page title={title[language]} subtitle={summary[language]}>
+    <TitledPage title={title[language]} subtitle={summary[language]}>
       <ScrollBody>
         {points.map(point => (
           <GuidePointPanel key={point.title.en} point={point} />
         ))}
         <LegalNote points={points} />
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

@@ -3,7 +3,7 @@ import {
   AppText,
   EmptyState,
   LoadedPage,
-  Page,
+  TitledPage,
   Panel,
   ScrollBody,
 } from '@components';
@@ -35,7 +35,7 @@ export function AssignTagScreen({
   return (
     <LoadedPage title={t('search.tag.link')} read={read}>
       {customer => (
-        <Page title={t('search.tag.link')} subtitle={customer.name}>
+        <TitledPage title={t('search.tag.link')} subtitle={customer.name}>
           <ScrollBody>
             {customer.motorcycles
               .filter(({ id }) => !pickedId || id === pickedId)
@@ -67,7 +67,7 @@ export function AssignTagScreen({
               />
             )}
           </ScrollBody>
-        </Page>
+        </TitledPage>
       )}
     </LoadedPage>
   );

@@ -1,4 +1,4 @@
-import { Band, Page, SearchBox, type PageProps } from '@components';
+import { Band, TitledPage, SearchBox, type TitledPageProps } from '@components';
 import type { AfterPicking } from '@navigation/picking';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
@@ -35,7 +35,7 @@ function BoxAndResults({ next, onType }: BoxAndResultsProps): ReactNode {
 }
 
 interface CustomerSearchPageProps extends Pick<
-  PageProps,
+  TitledPageProps,
   'title' | 'subtitle' | 'action'
 > {
   next?: AfterPicking;
@@ -50,7 +50,7 @@ export function CustomerSearchPage({
   // Not state, so that a keystroke leaves the page's frame alone.
   const typed = useRef('');
   return (
-    <Page
+    <TitledPage
       {...titleBar}
       add={{
         label: t('search.register'),
@@ -62,6 +62,6 @@ export function CustomerSearchPage({
       }}
     >
       <BoxAndResults next={next} onType={text => (typed.current = text)} />
-    </Page>
+    </TitledPage>
   );
 }

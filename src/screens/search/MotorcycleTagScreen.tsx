@@ -5,7 +5,7 @@ import {
   Confirmation,
   FactLine,
   LoadedPage,
-  Page,
+  TitledPage,
   Panel,
   ScrollBody,
   StatusTag,
@@ -119,7 +119,7 @@ function TagPage({ customer, motorcycle }: HeldMotorcycle): ReactNode {
   );
 
   return (
-    <Page
+    <TitledPage
       title={t('search.tag.title')}
       subtitle={customer.name}
       footer={step === 'linking' ? cancel : choices}
@@ -145,7 +145,7 @@ function TagPage({ customer, motorcycle }: HeldMotorcycle): ReactNode {
         )}
       </ScrollBody>
       {step === 'unlinking' && <Unlinking {...stepProps} />}
-    </Page>
+    </TitledPage>
   );
 }
 
@@ -164,11 +164,11 @@ export function MotorcycleTagScreen({
         motorcycle ? (
           <TagPage customer={customer} motorcycle={motorcycle} />
         ) : (
-          <Page title={t('search.tag.title')}>
+          <TitledPage title={t('search.tag.title')}>
             <ScrollBody>
               <Banner tone="attention" message={t('errors.notFound')} />
             </ScrollBody>
-          </Page>
+          </TitledPage>
         )
       }
     </LoadedPage>

@@ -1,4 +1,11 @@
-import { ActionButton, AppText, Banner, Column, Page, Row } from '@components';
+import {
+  ActionButton,
+  AppText,
+  Banner,
+  Column,
+  TitledPage,
+  Row,
+} from '@components';
 import type { PlateViewfinderHandle } from '@device/types';
 import { plateInText } from '@guaya/domain';
 import { useDevice } from '@hooks/runtime';
@@ -43,7 +50,7 @@ export function PlateAiming({
   }
 
   return (
-    <Page
+    <TitledPage
       title={t('search.plate.scan')}
       action={{
         icon: isTorchOn ? FlashlightOff : Flashlight,
@@ -91,7 +98,7 @@ export function PlateAiming({
           )}
         </View>
       </Column>
-    </Page>
+    </TitledPage>
   );
 }
 

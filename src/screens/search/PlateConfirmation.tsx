@@ -6,7 +6,7 @@ import {
   Form,
   FormSubmit,
   FormText,
-  Page,
+  TitledPage,
   Panel,
   PlateBadge,
   ScrollBody,
@@ -116,7 +116,7 @@ export function PlateConfirmation({
       initialValues={{ plate: reading }}
       onSubmit={confirm}
     >
-      <Page
+      <TitledPage
         title={t('search.plate.scan')}
         footer={<NextStep unknownPlate={unknownPlate} next={next} />}
       >
@@ -134,7 +134,7 @@ export function PlateConfirmation({
           </Panel>
           {children}
         </ScrollBody>
-      </Page>
+      </TitledPage>
     </Form>
   );
 }

@@ -1,4 +1,4 @@
-import { ActionButton, RoundButton, Row, type IconAction } from '@components';
+import { ActionButton, DiscButton, Row, type IconAction } from '@components';
 import { useHasNfc } from '@hooks/tags';
 import type { AfterPicking } from '@navigation/picking';
 import { useNavigation } from '@react-navigation/native';
@@ -38,7 +38,7 @@ export function ScanButtons({ next, compact }: ScanButtonsProps): ReactNode {
     <Row>
       {scans.map(scan =>
         compact ? (
-          <RoundButton key={scan.label} {...scan} />
+          <DiscButton key={scan.label} {...scan} />
         ) : (
           <ActionButton key={scan.label} fill look="outline" {...scan} />
         ),

@@ -1,4 +1,4 @@
-import { ActionButton, Banner, LoadingState, Page } from '@components';
+import { ActionButton, Banner, LoadingState, TitledPage } from '@components';
 import { useCameraPermission } from '@hooks/camera';
 import { useDevice } from '@hooks/runtime';
 import type { RouteProps } from '@navigation/types';
@@ -45,9 +45,9 @@ export function ScanPlateScreen({ route }: RouteProps<'ScanPlate'>): ReactNode {
 
   if (!camera) {
     return (
-      <Page title={t('search.plate.scan')}>
+      <TitledPage title={t('search.plate.scan')}>
         <LoadingState />
-      </Page>
+      </TitledPage>
     );
   }
   if (camera === 'granted' && reading === null) {

@@ -1,4 +1,4 @@
-import { ActionButton, EmptyState, Page, ScrollBody } from '@components';
+import { ActionButton, EmptyState, TitledPage, ScrollBody } from '@components';
 import { useLocateMotorcycle } from '@hooks/customerBook';
 import { useContinueWith } from '@hooks/picking';
 import type { RouteProps } from '@navigation/types';
@@ -38,15 +38,15 @@ export function ScanTagScreen({
 
   if (!unknownTagId) {
     return (
-      <Page title={t('search.tag.scan')}>
+      <TitledPage title={t('search.tag.scan')}>
         <ScrollBody>
           <TagReader onRead={open} />
         </ScrollBody>
-      </Page>
+      </TitledPage>
     );
   }
   return (
-    <Page
+    <TitledPage
       title={t('search.tag.scan')}
       footer={
         <>
@@ -70,6 +70,6 @@ export function ScanTagScreen({
           body={t('search.tag.unknownBody')}
         />
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

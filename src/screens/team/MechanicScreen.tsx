@@ -9,7 +9,7 @@ import {
   InitialsDisc,
   Loaded,
   OnOffRow,
-  Page,
+  TitledPage,
   Row,
   RowGroup,
   ScrollBody,
@@ -123,7 +123,7 @@ export function MechanicScreen({ route }: RouteProps<'Mechanic'>): ReactNode {
   const { t } = useTranslation();
   const read = useMember(route.params.mechanicId);
   return (
-    <Page title={t('team.mechanic')}>
+    <TitledPage title={t('team.mechanic')}>
       <ScrollBody onRefresh={read.refetch}>
         <Loaded read={read}>
           {member => (
@@ -142,6 +142,6 @@ export function MechanicScreen({ route }: RouteProps<'Mechanic'>): ReactNode {
           )}
         </Loaded>
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

@@ -2,7 +2,7 @@ import {
   ActionButton,
   InitialsDisc,
   ItemRow,
-  Page,
+  TitledPage,
   PagedList,
   Panel,
   Row,
@@ -66,7 +66,7 @@ export function TeamScreen(): ReactNode {
   }
 
   return (
-    <Page
+    <TitledPage
       title={t('team.title')}
       footer={
         <ActionButton
@@ -87,6 +87,6 @@ export function TeamScreen(): ReactNode {
         }}
       />
       {invite && <InviteSheet invite={invite} onClose={closeInvite} />}
-    </Page>
+    </TitledPage>
   );
 }

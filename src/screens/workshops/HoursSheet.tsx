@@ -5,7 +5,7 @@ import {
   Column,
   Labelled,
   OnOffRow,
-  RoundButton,
+  DiscButton,
   Row,
   Sheet,
   toggled,
@@ -46,7 +46,7 @@ function TimeStepper({
       <Column fill>
         <AppText variant="label">{label}</AppText>
       </Column>
-      <RoundButton
+      <DiscButton
         icon={Minus}
         label={t('workshops.hours.earlier', { label })}
         disabled={!earlier}
@@ -57,7 +57,7 @@ function TimeStepper({
           {dates.time(stretches[at.index]?.[at.end] ?? '')}
         </AppText>
       </Column>
-      <RoundButton
+      <DiscButton
         icon={Plus}
         label={t('workshops.hours.later', { label })}
         disabled={!later}

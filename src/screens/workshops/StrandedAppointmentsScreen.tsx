@@ -1,4 +1,4 @@
-import { Banner, Page, PagedList } from '@components';
+import { Banner, TitledPage, PagedList } from '@components';
 import { useStrandedAppointments } from '@hooks/workshops';
 import { AppointmentCard } from '@screens/appointments/AppointmentCard';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -9,7 +9,7 @@ export function StrandedAppointmentsScreen(): ReactNode {
   const { t } = useTranslation();
   const read = useStrandedAppointments();
   return (
-    <Page title={t('workshops.stranded.title')}>
+    <TitledPage title={t('workshops.stranded.title')}>
       <PagedList
         read={read}
         header={
@@ -30,6 +30,6 @@ export function StrandedAppointmentsScreen(): ReactNode {
           body: t('workshops.stranded.emptyBody'),
         }}
       />
-    </Page>
+    </TitledPage>
   );
 }

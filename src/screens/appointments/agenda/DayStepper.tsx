@@ -1,4 +1,4 @@
-import { AppText, RoundButton, Row, Tappable } from '@components';
+import { AppText, DiscButton, Row, Tappable } from '@components';
 import { WEEK, mondayOf, plusDays, type Day } from '@guaya/domain';
 import { useDayTitle } from '@hooks/appointmentWords';
 import { useDevice } from '@hooks/runtime';
@@ -73,12 +73,12 @@ export function DayStepper(props: DayStepperProps): ReactNode {
           <AppText variant="strong">{t('appointments.agenda.today')}</AppText>
         </Tappable>
       )}
-      <RoundButton
+      <DiscButton
         icon={ChevronLeft}
         label={t(`appointments.agenda.${step}.previous`)}
         onPress={() => onChange(plusDays(day, -days))}
       />
-      <RoundButton
+      <DiscButton
         icon={ChevronRight}
         label={t(`appointments.agenda.${step}.next`)}
         onPress={() => onChange(plusDays(day, days))}

@@ -3,7 +3,7 @@ import {
   Confirmation,
   ItemRow,
   Loaded,
-  RoundButton,
+  DiscButton,
   RowGroup,
   SectionHeading,
 } from '@components';
@@ -33,7 +33,7 @@ export function LinkedWorkshops({
       title={workshop.name}
       caption={workshop.city}
       trailing={
-        <RoundButton
+        <DiscButton
           icon={Unlink}
           label={t('customers.unlink.named', { name: workshop.name })}
           onPress={() => setLeaving(workshop)}

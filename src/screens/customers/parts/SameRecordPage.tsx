@@ -1,4 +1,4 @@
-import { EmptyState, Page } from '@components';
+import { EmptyState, TitledPage } from '@components';
 import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ export function SameRecordPage({
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Page title={title}>
+    <TitledPage title={title}>
       <EmptyState
         icon={UserRound}
         tone="attention"
@@ -23,6 +23,6 @@ export function SameRecordPage({
         body={reason}
         action={{ label: t('common.back'), onPress: navigation.goBack }}
       />
-    </Page>
+    </TitledPage>
   );
 }

@@ -1,7 +1,7 @@
 import {
   ActionButton,
   AppText,
-  Page,
+  TitledPage,
   Panel,
   RowGroup,
   ScrollBody,
@@ -66,7 +66,7 @@ export function WhoseCodePage({
   }
 
   return (
-    <Page
+    <TitledPage
       title={t('customers.link.enterTitle')}
       footer={
         <ActionButton
@@ -95,6 +95,6 @@ export function WhoseCodePage({
           </Panel>
         ))}
       </ScrollBody>
-    </Page>
+    </TitledPage>
   );
 }

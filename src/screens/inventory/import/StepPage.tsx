@@ -1,4 +1,4 @@
-import { Page } from '@components';
+import { TitledPage } from '@components';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ interface StepPageProps {
 export function StepPage({ step, footer, children }: StepPageProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Page
+    <TitledPage
       title={t('inventory.import.title')}
       subtitle={t('inventory.import.step', {
         number: STEPS.indexOf(step) + 1,
@@ -23,6 +23,6 @@ export function StepPage({ step, footer, children }: StepPageProps): ReactNode {
       footer={footer}
     >
       {children}
-    </Page>
+    </TitledPage>
   );
 }

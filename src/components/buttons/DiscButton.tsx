@@ -24,20 +24,20 @@ export interface IconAction {
   onPress(): unknown;
 }
 
-interface RoundButtonProps extends IconAction {
+interface DiscButtonProps extends IconAction {
   look?: keyof typeof LOOKS;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function RoundButton({
+export function DiscButton({
   icon: Glyph,
   label,
   onPress,
   look = 'soft',
   disabled,
   style,
-}: RoundButtonProps): ReactNode {
+}: DiscButtonProps): ReactNode {
   const { run, isRunning } = useTask(onPress);
   const { fill, ink } = LOOKS[look];
   return (

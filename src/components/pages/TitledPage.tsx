@@ -4,12 +4,12 @@ import { colors, depths, gaps } from '@theme';
 import Plus from 'lucide-react-native/icons/plus';
 import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { RoundButton } from '../buttons/RoundButton';
+import { DiscButton } from '../buttons/DiscButton';
 import { Column } from '../common/layout';
 import { SyncBar } from '../headers/SyncBar';
 import { TitleBar, type TitleBarProps } from '../headers/TitleBar';
 
-export interface PageProps extends TitleBarProps {
+export interface TitledPageProps extends TitleBarProps {
   children: ReactNode;
   /** Sticks to the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -18,12 +18,12 @@ export interface PageProps extends TitleBarProps {
 }
 
 /** The frame of every screen. Its body does not scroll: see `ScrollBody`, `PagedList`. */
-export function Page({
+export function TitledPage({
   children,
   footer,
   add,
   ...titleBar
-}: PageProps): ReactNode {
+}: TitledPageProps): ReactNode {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useBarInsets();
   // Tabs already stand clear of the system's bar.
@@ -44,7 +44,7 @@ export function Page({
         <Column fill>
           {children}
           {add && (
-            <RoundButton look="main" icon={Plus} style={styles.add} {...add} />
+            <DiscButton look="main" icon={Plus} style={styles.add} {...add} />
           )}
         </Column>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
