@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@device/types';
 
 /** The format of everything the phone stores. Raising it needs a migration. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 export function pack(value: unknown): string {
   return JSON.stringify({ format: STORAGE_FORMAT, value });

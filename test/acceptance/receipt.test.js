@@ -1,4 +1,5 @@
-import { fakePhone, ONE_PIXEL_PNG } from '../fakes/phone';
+import { fakePhone } from '../fakes/phone';
+import { ONE_PIXEL_PNG } from '../fakes/pictures';
 import { openApp, see, server, tap } from '../support/app';
 import {
   drawSignature,

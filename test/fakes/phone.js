@@ -2,10 +2,8 @@ import { dataFiles } from '../../dev/standIns/files';
 import { pretendPdf } from '../../dev/standIns/pdf';
 import { fakeNetwork } from './network';
 import { fakeNotifier } from './notifier';
+import { ONE_PIXEL_PNG } from './pictures';
 import { FakeDayPicker, FakePinMap, fakeViewfinder } from './views';
-
-export const ONE_PIXEL_PNG =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
 function deviceOf(phone) {
   return {

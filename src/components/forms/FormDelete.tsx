@@ -1,8 +1,9 @@
-import { ActionButton, Confirmation } from '@components';
 import { useFormikContext } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../buttons/ActionButton';
+import { Confirmation } from '../modals/Confirmation';
 
 interface FormDeleteProps {
   label: string;

@@ -1,5 +1,6 @@
-import { OnOffRow, useFormField } from '@components';
 import type { ReactNode } from 'react';
+import { OnOffRow } from '../inputs/OnOffRow';
+import { useFormField } from './useFormField';
 
 interface FormSwitchProps {
   name: string;

@@ -6,12 +6,12 @@ import {
   type Motorcycle,
   type ServiceRecord,
 } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import type { SaveForm } from '@hooks/writes';
 import type { Draft } from '@store/outbox.slice';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useCloseForm } from './useCloseForm';
 import { useJumpCheck } from './useJumpCheck';
 
 interface ServiceRecordFormProps<Input> {

@@ -1,4 +1,4 @@
-import { LoadedPage } from '@components';
+import { FormDelete, LoadedPage } from '@components';
 import {
   bogotaDay,
   newServiceRecordSchema,
@@ -17,7 +17,6 @@ import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormDelete } from './FormDelete';
 import { ServiceRecordForm } from './ServiceRecordForm';
 
 function NewRecord({

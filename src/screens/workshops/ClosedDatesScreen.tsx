@@ -1,4 +1,10 @@
-import { FormPage, LoadedPage, Panel, SectionHeading } from '@components';
+import {
+  FormPage,
+  FormSwitch,
+  LoadedPage,
+  Panel,
+  SectionHeading,
+} from '@components';
 import { bogotaDay, workshopClosuresSchema } from '@guaya/domain';
 import {
   useLeaveTimetableForm,
@@ -8,7 +14,6 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClosedDatesField } from './ClosedDatesField';
-import { FormSwitch } from './FormSwitch';
 import { StrandedBanner } from './StrandedBanner';
 
 export function ClosedDatesScreen(): ReactNode {

@@ -1,5 +1,6 @@
 import {
   ChoiceChips,
+  FormSwitch,
   FormText,
   Panel,
   SectionHeading,
@@ -8,7 +9,6 @@ import {
 import { townsLike } from '@guaya/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSwitch } from './FormSwitch';
 import { HoursField } from './HoursField';
 import { ServicesField } from './ServicesField';
 import { SpotField } from './SpotField';
