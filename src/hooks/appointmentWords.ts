@@ -2,7 +2,7 @@ import { bogotaDay, daysFrom, type Appointment, type Day } from '@guaya/domain';
 import type { DayStyle } from '@i18n/dates';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from './currentTime';
-import { useSides } from './inquiries';
+import { useSides } from './sides';
 import { useDateWords } from './words';
 
 /** A day as a title: `Today, Tue 2 Feb`, `Thu 4 Feb`. Another year is named. */

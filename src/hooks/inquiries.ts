@@ -1,24 +1,12 @@
-import type {
-  Conversation,
-  Inquiry,
-  InquirySide,
-  NewInquiry,
-} from '@guaya/domain';
+import type { Conversation, Inquiry, NewInquiry } from '@guaya/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { inquiryCalls } from '@services/inquiries.service';
 import type { Change } from '@store/outbox.slice';
 import { useEffect } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useUser } from './account';
 import { usePages, useRead, type PagedRead, type Read } from './reads';
 import { useIsOnline, useStoreState } from './runtime';
 import { useSave, useSend, type SaveForm } from './writes';
-
-export function useSides(): { mine: InquirySide; theirs: InquirySide } {
-  return useUser().role === 'owner'
-    ? { mine: 'owner', theirs: 'workshop' }
-    : { mine: 'workshop', theirs: 'owner' };
-}
 
 export function useInquiries({
   status,

@@ -8,8 +8,9 @@ export const MAX_OPEN_INQUIRIES = 5;
 /** Open when the owner wrote last, answered when the workshop did. */
 const inquiryStatusSchema = z.enum(['open', 'answered']);
 
-const inquirySideSchema = z.enum(['owner', 'workshop']);
-export type InquirySide = z.output<typeof inquirySideSchema>;
+const sideSchema = z.enum(['owner', 'workshop']);
+/** Either party to an inquiry or an appointment. */
+export type Side = z.output<typeof sideSchema>;
 
 export const newInquirySchema = z.object({
   id: idSchema.optional(),
@@ -66,7 +67,7 @@ export const conversationSchema = inquirySchema.extend({
   messages: z.array(
     z.object({
       id: z.string(),
-      author: inquirySideSchema,
+      author: sideSchema,
       text: z.string(),
       createdAt: z.string(),
     }),

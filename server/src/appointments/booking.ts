@@ -9,6 +9,7 @@ import { customerIn, motorcycleIn, type Book } from '../customers/book';
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
 import { Refusal } from '../http/refusal';
+import type { Viewer } from '../http/viewer';
 import { createOnce } from '../http/writes';
 import { checkBookable } from '../workshops/calendar';
 import { findLinkedOwner } from './filingQueries';
@@ -20,7 +21,6 @@ import {
   listPending,
 } from './queries';
 import { findAppointment } from './reading';
-import type { Viewer } from './sides';
 import { tellAdmin, tellOwner } from './telling';
 
 export async function requestAppointment(

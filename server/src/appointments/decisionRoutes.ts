@@ -10,6 +10,7 @@ import {
 } from '@guaya/domain';
 import type { z } from 'zod';
 import type { App } from '../http/types';
+import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
 import {
   acceptProposal,
@@ -25,7 +26,6 @@ import {
   type Deciding,
 } from './decisions';
 import { fileAsAnswered } from './filing';
-import { viewerOf } from './sides';
 
 interface Decision<Body> {
   summary: string;

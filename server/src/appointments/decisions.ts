@@ -8,6 +8,7 @@ import {
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
 import { found, Refusal } from '../http/refusal';
+import type { Viewer } from '../http/viewer';
 import { checkBookable } from '../workshops/calendar';
 import { fileUnlessInDoubt } from './filing';
 import { offerOtherTimes } from './offers';
@@ -21,7 +22,6 @@ import {
   type AppointmentRow,
 } from './queries';
 import { findAppointment } from './reading';
-import type { Viewer } from './sides';
 import { tellAdmin, tellOwner } from './telling';
 
 /** An appointment that one side is deciding on, locked for the transaction. */

@@ -8,7 +8,8 @@ import {
 import type { Db } from '../database/db';
 import { onViolation } from '../database/failures';
 import { Refusal } from '../http/refusal';
-import { BELONGS_TO, WANTED_START, type Viewer } from './sides';
+import type { Viewer } from '../http/viewer';
+import { BELONGS_TO, WANTED_START } from './sides';
 
 /** An appointment as it is stored. */
 export type AppointmentRow = Pick<

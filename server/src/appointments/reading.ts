@@ -12,18 +12,17 @@ import {
 } from '@guaya/domain';
 import { z } from 'zod';
 import { DAY, later } from '../clock';
+import { bindInto, type Bind } from '../database/binding';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
+import type { Viewer } from '../http/viewer';
 import { lookalikesOf } from './filing';
-import { APPOINTMENTS_OF, unanswered, type Viewer } from './sides';
+import { APPOINTMENTS_OF, unanswered } from './sides';
 
 const EXPIRED_SHOWN_FOR = 7 * DAY;
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
-
-/** Adds a value to the statement, and gives its placeholder. */
-type Bind = (value: unknown) => string;
 
 function inView(view: AppointmentView, now: Date, bind: Bind): string {
   switch (view) {
@@ -58,7 +57,7 @@ export async function listAppointments(
     throw new Refusal(403, 'notPermitted');
   }
   const values: unknown[] = [viewer.id, viewer.now];
-  const bind: Bind = value => `$${values.push(value)}`;
+  const bind = bindInto(values);
   const [order, beyond] = isSoonestFirst(view) ? ['ASC', '>'] : ['DESC', '<'];
   const last = readCursor(cursor, sortKeySchema);
 

@@ -12,12 +12,12 @@ import {
 import { bookOf, writeBook } from '../customers/book';
 import { found } from '../http/refusal';
 import type { App } from '../http/types';
+import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
 import { readAgenda } from './agenda';
 import { bookAtCounter, requestAppointment } from './booking';
 import { decisionRoutes } from './decisionRoutes';
 import { findAppointment, listAppointments } from './reading';
-import { viewerOf } from './sides';
 
 export function appointmentsRoutes(app: App): void {
   app.get(

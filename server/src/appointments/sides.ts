@@ -1,21 +1,3 @@
-import type { FastifyRequest } from 'fastify';
-import { workshopIdOf } from '../http/access';
-
-/** One side of an appointment, at one moment. */
-export interface Viewer {
-  side: 'owner' | 'workshop';
-  /** The owner's id, or the workshop's. */
-  id: string;
-  now: Date;
-}
-
-export function viewerOf(request: FastifyRequest): Viewer {
-  const now = request.server.clock();
-  return request.caller.role === 'owner'
-    ? { side: 'owner', id: request.caller.id, now }
-    : { side: 'workshop', id: workshopIdOf(request), now };
-}
-
 // In the SQL below, $1 is the viewer's id and $2 the present moment.
 
 export const BELONGS_TO = {

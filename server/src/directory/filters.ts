@@ -4,12 +4,10 @@ import {
   weekdayOf,
   type DirectorySearch,
 } from '@guaya/domain';
+import type { Bind } from '../database/binding';
 import { holidayOn } from '../workshops/holidays';
 import { hourTag, serviceTag } from '../workshops/tags';
 import { nameWords } from '../workshops/words';
-
-/** Adds a value to the statement, and gives its placeholder. */
-export type Bind = (value: unknown) => string;
 
 /** The domain's `openingAt`, in SQL. */
 function openAt(now: Date, bind: Bind): string {

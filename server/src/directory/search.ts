@@ -8,9 +8,10 @@ import {
   type Listing,
 } from '@guaya/domain';
 import { z } from 'zod';
+import { bindInto } from '../database/binding';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
-import { conditionOf, type Bind } from './filters';
+import { conditionOf } from './filters';
 import { LISTING_COLUMNS, toListing, type ListingRow } from './listings';
 
 const EARTH_RADIUS_KM = 6371;
@@ -30,7 +31,7 @@ function readRows(
   now: Date,
 ): Promise<RankedRow[]> {
   const values: unknown[] = [];
-  const bind: Bind = value => `$${values.push(value)}`;
+  const bind = bindInto(values);
   const { lat, lon } = positionOf(query) ?? MIDDLE_OF_COLOMBIA;
   const rank = `spot <-> map_spot(${bind(lat)}, ${bind(lon)})`;
   const last = readCursor(query.cursor, sortKeySchema);

@@ -2,27 +2,21 @@ import type {
   Conversation,
   InquiriesQuery,
   Inquiry,
-  InquirySide,
   ItemsPage,
   NewInquiry,
 } from '@guaya/domain';
 import { z } from 'zod';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
-
-/** One end of an inquiry: an owner by user id, or a workshop by its id. */
-export interface Correspondent {
-  side: InquirySide;
-  id: string;
-}
+import type { Viewer } from '../http/viewer';
 
 const COLUMNS_OF = {
   owner: { id: 'owner_user_id', read: 'read_by_owner', latest: 'message' },
   workshop: { id: 'workshop_id', read: 'read_by_workshop', latest: 'reply' },
 };
 
-/** The inquiries of the correspondent whose id is `$1`. */
-function selectOwn({ side }: Correspondent): string {
+/** The inquiries of the viewer whose id is `$1`. */
+function selectOwn({ side }: Viewer): string {
   return `
     SELECT i.id, i.workshop_id, i.owner_user_id, i.status, i.message, i.reply,
       i.updated_at, i.recency, i.${COLUMNS_OF[side].read} < i.message_count AS unread,
@@ -37,7 +31,7 @@ function selectOwn({ side }: Correspondent): string {
 
 export async function listInquiries(
   db: Db,
-  caller: Correspondent,
+  viewer: Viewer,
   { status, limit, cursor }: InquiriesQuery,
 ): Promise<ItemsPage<Inquiry>> {
   // Written into the statement, so that its plan can use the partial index.
@@ -47,9 +41,9 @@ export async function listInquiries(
     any: 'true',
   }[status ?? 'any'];
   const rows = await db.all<Inquiry & { recency: number }>(
-    `${selectOwn(caller)} AND ${statusFilter} AND i.recency < $2 ORDER BY i.recency DESC LIMIT $3`,
+    `${selectOwn(viewer)} AND ${statusFilter} AND i.recency < $2 ORDER BY i.recency DESC LIMIT $3`,
     [
-      caller.id,
+      viewer.id,
       readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER,
       limit + 1,
     ],
@@ -59,12 +53,12 @@ export async function listInquiries(
 
 export async function findConversation(
   db: Db,
-  caller: Correspondent,
+  viewer: Viewer,
   id: string,
 ): Promise<Conversation | undefined> {
   const inquiry = await db.first<Inquiry>(
-    `${selectOwn(caller)} AND i.id = $2`,
-    [caller.id, id],
+    `${selectOwn(viewer)} AND i.id = $2`,
+    [viewer.id, id],
   );
   return (
     inquiry && {
@@ -109,7 +103,6 @@ export interface WrittenMessage {
   id: string;
   inquiryId: string;
   text: string;
-  at: Date;
 }
 
 type Thread = Pick<Inquiry, 'workshopId' | 'ownerUserId'> & {
@@ -119,8 +112,8 @@ type Thread = Pick<Inquiry, 'workshopId' | 'ownerUserId'> & {
 /** Writing a message also marks the conversation read for its author. */
 export async function appendMessage(
   db: Db,
-  author: Correspondent,
-  { id, inquiryId, text, at }: WrittenMessage,
+  author: Viewer,
+  { id, inquiryId, text }: WrittenMessage,
 ): Promise<Thread> {
   const own = COLUMNS_OF[author.side];
   const thread = await db.one<Thread>(
@@ -133,20 +126,20 @@ export async function appendMessage(
       inquiryId,
       author.side === 'owner' ? 'open' : 'answered',
       text,
-      at,
+      author.now,
     ],
   );
   await db.run(
     `INSERT INTO inquiry_messages (id, inquiry_id, position, author, text, created_at)
      VALUES ($1, $2, $3, $4, $5, $6)`,
-    [id, inquiryId, thread.messageCount, author.side, text, at],
+    [id, inquiryId, thread.messageCount, author.side, text, author.now],
   );
   return thread;
 }
 
 export async function markRead(
   db: Db,
-  reader: Correspondent,
+  reader: Viewer,
   id: string,
   count: number,
 ): Promise<void> {

@@ -9,24 +9,12 @@ import {
   newInquirySchema,
   noContentSchema,
 } from '@guaya/domain';
-import type { FastifyRequest } from 'fastify';
-import { workshopIdOf } from '../http/access';
 import { found } from '../http/refusal';
 import type { App } from '../http/types';
+import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
-import {
-  findConversation,
-  listInquiries,
-  markRead,
-  type Correspondent,
-} from './queries';
+import { findConversation, listInquiries, markRead } from './queries';
 import { addMessage, openInquiry } from './service';
-
-function correspondentOf(request: FastifyRequest): Correspondent {
-  return request.caller.role === 'owner'
-    ? { side: 'owner', id: request.caller.id }
-    : { side: 'workshop', id: workshopIdOf(request) };
-}
 
 export function inquiriesRoutes(app: App): void {
   app.get(
@@ -39,7 +27,7 @@ export function inquiriesRoutes(app: App): void {
         response: { 200: itemsPageOf(inquirySchema) },
       },
     },
-    request => listInquiries(app.db, correspondentOf(request), request.query),
+    request => listInquiries(app.db, viewerOf(request), request.query),
   );
 
   app.get(
@@ -54,11 +42,7 @@ export function inquiriesRoutes(app: App): void {
     },
     async request =>
       found(
-        await findConversation(
-          app.db,
-          correspondentOf(request),
-          request.params.id,
-        ),
+        await findConversation(app.db, viewerOf(request), request.params.id),
       ),
   );
 
@@ -74,7 +58,7 @@ export function inquiriesRoutes(app: App): void {
     },
     async (request, reply) => {
       const conversation = await write(request, db =>
-        openInquiry(db, correspondentOf(request), request.body, app.clock()),
+        openInquiry(db, viewerOf(request), request.body),
       );
       return reply.code(201).send(conversation);
     },
@@ -94,7 +78,7 @@ export function inquiriesRoutes(app: App): void {
     async (request, reply) => {
       const { params, body } = request;
       const conversation = await write(request, db =>
-        addMessage(db, correspondentOf(request), params.id, body, app.clock()),
+        addMessage(db, viewerOf(request), params.id, body),
       );
       return reply.code(201).send(conversation);
     },
@@ -114,7 +98,7 @@ export function inquiriesRoutes(app: App): void {
     async (request, reply) => {
       const { params, body } = request;
       await write(request, db =>
-        markRead(db, correspondentOf(request), params.id, body.count),
+        markRead(db, viewerOf(request), params.id, body.count),
       );
       return reply.code(204).send();
     },

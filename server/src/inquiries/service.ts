@@ -7,6 +7,7 @@ import {
 } from '@guaya/domain';
 import type { Db } from '../database/db';
 import { Refusal } from '../http/refusal';
+import type { Viewer } from '../http/viewer';
 import { createOnce, takeTurn } from '../http/writes';
 import { tellUser, tellWorkshop, type NewNotice } from '../notices/queries';
 import {
@@ -14,13 +15,12 @@ import {
   countOpenInquiries,
   findConversation,
   insertInquiry,
-  type Correspondent,
   type WrittenMessage,
 } from './queries';
 
 async function deliverMessage(
   db: Db,
-  author: Correspondent,
+  author: Viewer,
   message: WrittenMessage,
 ): Promise<void> {
   const thread = await appendMessage(db, author, message);
@@ -42,9 +42,8 @@ async function deliverMessage(
 
 export function openInquiry(
   db: Db,
-  owner: Correspondent,
+  owner: Viewer,
   inquiry: NewInquiry,
-  at: Date,
 ): Promise<Conversation> {
   return createOnce(db, {
     id: inquiry.id,
@@ -64,7 +63,6 @@ export function openInquiry(
         id,
         inquiryId: id,
         text: inquiry.message,
-        at,
       });
     },
   });
@@ -72,10 +70,9 @@ export function openInquiry(
 
 export function addMessage(
   db: Db,
-  author: Correspondent,
+  author: Viewer,
   inquiryId: string,
   message: NewInquiryMessage,
-  at: Date,
 ): Promise<Conversation> {
   return createOnce(db, {
     id: message.id,
@@ -86,6 +83,6 @@ export function addMessage(
         : undefined;
     },
     insert: id =>
-      deliverMessage(db, author, { id, inquiryId, text: message.text, at }),
+      deliverMessage(db, author, { id, inquiryId, text: message.text }),
   });
 }

@@ -1,4 +1,5 @@
 import type { Activity, Notice, User, Waiting } from '@guaya/domain';
+import { unanswered } from '../appointments/sides';
 import type { Db } from '../database/db';
 
 const LATEST_NOTICE =
@@ -21,9 +22,8 @@ function countWaiting(
   }
   return db.one(
     `SELECT ${LATEST_NOTICE},
-       (SELECT count(*) FROM appointments
-        WHERE workshop_id = $3 AND status = 'requested' AND start > $2
-          AND (proposed_start IS NULL OR proposed_start <= $2)) AS appointments,
+       (SELECT count(*) FROM appointments a
+        WHERE workshop_id = $3 AND ${unanswered('a')} AND start > $2) AS appointments,
        (SELECT count(*) FROM inquiries WHERE workshop_id = $3 AND status = 'open') AS inquiries`,
     [user.id, now, user.workshopId],
   );

@@ -1,7 +1,7 @@
 import { ItemRow, Panel } from '@components';
 import { openProposal, type Appointment } from '@guaya/domain';
 import { useCurrentTime } from '@hooks/currentTime';
-import { useSides } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import { useDateWords } from '@hooks/words';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';

@@ -10,7 +10,7 @@ import { awaitsFiling } from '@guaya/domain';
 import { useAppointment } from '@hooks/appointments';
 import { useOtherSideName } from '@hooks/appointmentWords';
 import { useCurrentTime } from '@hooks/currentTime';
-import { useSides } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { appointmentCancelSchema } from '@guaya/domain';
 import { useDecisions } from '@hooks/appointments';
-import { useSides } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

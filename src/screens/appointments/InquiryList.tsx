@@ -1,5 +1,6 @@
 import { PagedList, type EmptyStateProps } from '@components';
-import { useInquiries, useSides } from '@hooks/inquiries';
+import { useInquiries } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import { InquiryCard } from '@screens/inquiries/InquiryCard';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';

@@ -8,7 +8,7 @@ import {
   StatusTag,
 } from '@components';
 import type { Inquiry } from '@guaya/domain';
-import { useSides } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import { useDateWords } from '@hooks/words';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

@@ -11,9 +11,9 @@ import { useDrafts } from '@hooks/drafts';
 import {
   useConversation,
   useSendMessage,
-  useSides,
   useUnsentMessages,
 } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import { useDateWords } from '@hooks/words';
 import type { RouteProps } from '@navigation/types';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';

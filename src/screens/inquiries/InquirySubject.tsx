@@ -6,7 +6,7 @@ import {
   PlateBadge,
 } from '@components';
 import type { Inquiry } from '@guaya/domain';
-import { useSides } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

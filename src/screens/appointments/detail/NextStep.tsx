@@ -4,7 +4,7 @@ import {
   appointmentStage,
   isStillToCome,
   type AppointmentDetail,
-  type InquirySide,
+  type Side,
 } from '@guaya/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -45,7 +45,7 @@ function workshopStep(
 
 /** The one thing that a side is likeliest to do now, which the footer offers. */
 export function nextStepOf(
-  side: InquirySide,
+  side: Side,
   appointment: AppointmentDetail,
   now: Date,
 ): NextStep | null {

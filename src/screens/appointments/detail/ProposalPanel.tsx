@@ -3,7 +3,7 @@ import { bogotaDay } from '@guaya/domain';
 import { useAnnounce } from '@hooks/announcements';
 import { useDecisions } from '@hooks/appointments';
 import { useDayTitle } from '@hooks/appointmentWords';
-import { useSides } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import { useDateWords } from '@hooks/words';
 import { colors } from '@theme';
 import type { ReactNode } from 'react';

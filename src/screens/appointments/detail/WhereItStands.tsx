@@ -1,6 +1,6 @@
 import { AppText, Banner } from '@components';
 import { appointmentStage, openProposal } from '@guaya/domain';
-import { useSides } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

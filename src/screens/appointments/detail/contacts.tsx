@@ -11,7 +11,7 @@ import {
   openProposal,
   type AppointmentStage,
 } from '@guaya/domain';
-import { useSides } from '@hooks/inquiries';
+import { useSides } from '@hooks/sides';
 import { useDateWords } from '@hooks/words';
 import { useNavigation } from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
