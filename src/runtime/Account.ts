@@ -48,15 +48,19 @@ export class Account {
     const user =
       this.user &&
       (await this.runtime.client.send(accountCalls.me()).catch(() => null));
-    if (
-      !user ||
-      !this.user ||
-      JSON.stringify(user) === JSON.stringify(this.user)
-    ) {
+    const before = this.user;
+    if (!user || !before || JSON.stringify(user) === JSON.stringify(before)) {
       return;
     }
-    if (lostAPermission(this.user.permissions, user.permissions)) {
+    const hasLostAccess = lostAPermission(before.permissions, user.permissions);
+    if (hasLostAccess) {
       await this.forgetServerData();
+    }
+    // The user may have signed out during the wipe.
+    if (this.user?.id !== user.id) {
+      return;
+    }
+    if (hasLostAccess) {
       this.runtime.store.dispatch(permissionLost(user));
     }
     await this.keepUser(user);
@@ -86,7 +90,6 @@ export class Account {
     await phoneData.remove('user');
     await device.secureStorage.clear();
     await this.forgetServerData();
-    await device.notifier.cancelAll();
   }
 
   private async keepUser(user: User): Promise<void> {
@@ -101,5 +104,6 @@ export class Account {
     book.forget();
     await userData.clear();
     await device.files.clearCache();
+    await device.notifier.cancelAll();
   }
 }

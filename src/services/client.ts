@@ -61,8 +61,13 @@ export class ServerClient {
       if (!tokens || status !== 401 || code === 'wrongPassword') {
         throw error;
       }
-      this.renewal ??= this.renew(tokens).finally(() => (this.renewal = null));
-      await this.renewal;
+      // Another call may have renewed the token while this one was out.
+      if (this.tokens === tokens) {
+        this.renewal ??= this.renew(tokens).finally(
+          () => (this.renewal = null),
+        );
+        await this.renewal;
+      }
       return this.attempt(call, idempotencyKey);
     }
   }

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import { dataFile, dataFiles } from '../../dev/standIns/files';
 import { customerCalls } from '../../src/services/customers.service';
 import { fakePhone } from '../fakes/phone';
+import { ONE_PIXEL_PNG } from '../fakes/pictures';
 import { newAdmin, newCustomer, PASSWORD } from '../support/builders';
 import { server, startRuntime } from '../support/runtime';
 
@@ -73,6 +75,50 @@ test('retries back off', async () => {
   await jest.advanceTimersByTimeAsync((2 + 4 + 8 + 16) * 1000);
   jest.useRealTimers();
   expect(phone.network.requests).toHaveLength(5);
+});
+
+test('a form waits 15 s at most, however long the queue takes', async () => {
+  jest.useFakeTimers();
+  failWith('hang');
+  const saving = register('Luz Peña');
+  await jest.advanceTimersByTimeAsync(15_000);
+  jest.useRealTimers();
+  expect(await saving).toBeNull();
+});
+
+describe('an upload whose file cannot be read', () => {
+  beforeEach(async () => {
+    const file = dataFile('logo.png', 'image/png', ONE_PIXEL_PNG);
+    phone.device.files.appendToForm = () =>
+      Promise.reject(new Error('Unreadable'));
+    await save('Logo', {
+      method: 'POST',
+      path: '/media',
+      body: { kind: 'logo' },
+      file,
+    }).catch(() => {});
+  });
+
+  test('holds up no other change', async () => {
+    expect(await register('Luz Peña')).toHaveProperty('id');
+  });
+
+  test('can be tried again from the tray', async () => {
+    phone.device.files.appendToForm = dataFiles.appendToForm;
+    await runtime.outbox.retry(tray()[0].id);
+    expect(tray()).toEqual([]);
+  });
+});
+
+test('a change discarded on its way does not come back with its refusal', async () => {
+  await newCustomer(admin);
+  failWith('dropRequest');
+  await register('Luz', { motorcycles: TAKEN_PLATE });
+  phone.network.fault = () => {
+    runtime.outbox.discardAll();
+  };
+  await runtime.outbox.flush();
+  expect(tray()).toEqual([]);
 });
 
 test('two offline edits of one record do not conflict with each other', async () => {

@@ -85,6 +85,18 @@ test('a revoked refresh token signs out and empties the keychain', async () => {
   expect([runtime.account.user, phone.keychain]).toEqual([null, null]);
 });
 
+test("signing in cancels the last user's reminders, even if they never signed out", async () => {
+  const phone = fakePhone();
+  await phone.notifier.schedule(
+    'motorcycle:1',
+    new Date('2099-01-01'),
+    'HJK21E',
+    '',
+  );
+  await startRuntime(phone, owner);
+  expect(phone.notifier.pending.size).toBe(0);
+});
+
 test('a call times out at 15 s', async () => {
   const network = fakeNetwork(async ({ timeout }) => ({
     status: 200,

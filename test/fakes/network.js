@@ -8,7 +8,7 @@ export function fakeNetwork(deliver = axios.getAdapter('fetch')) {
     online: true,
     /** Every request made, as `GET /path`. */
     requests: [],
-    /** Given a request, may answer `dropRequest`, `loseReply` or `timeOut`. */
+    /** Given a request, may answer `dropRequest`, `loseReply`, `timeOut` or `hang`. */
     fault: () => undefined,
 
     async setOnline(online) {
@@ -28,6 +28,9 @@ export function fakeNetwork(deliver = axios.getAdapter('fetch')) {
       const fault = network.online ? network.fault(request) : 'dropRequest';
       if (!fault) {
         return deliver(config);
+      }
+      if (fault === 'hang') {
+        return new Promise(() => {});
       }
       if (fault === 'loseReply') {
         await deliver(config).catch(() => {});

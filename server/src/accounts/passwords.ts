@@ -11,18 +11,19 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password);
 }
 
-function guessesAt(email: string): string {
-  return `password ${email}`;
+function guessesAt(account: string): string {
+  return `password ${account}`;
 }
 
 /** Throws `refusal` unless they match. Every route shares one count of guesses. */
-export function userWithPassword(
+export async function userWithPassword(
   app: App,
   { email, password }: Credentials,
   refusal: Refusal,
 ): Promise<User & { active: boolean }> {
-  return throttled(app, guessesAt(email), async () => {
-    const user = await findUserByEmail(app.db, email);
+  const user = await findUserByEmail(app.db, email);
+  // Counted by id, or changing the e-mail would start the count again.
+  return throttled(app, guessesAt(user?.id ?? email), async () => {
     if (!user) {
       // Takes as long as a real check, so timing does not tell who has an account.
       await hashPassword(password);
@@ -35,6 +36,6 @@ export function userWithPassword(
   });
 }
 
-export function forgiveWrongPasswords(db: Db, email: string): Promise<void> {
-  return forgetGuesses(db, guessesAt(email));
+export function forgiveWrongPasswords(db: Db, userId: string): Promise<void> {
+  return forgetGuesses(db, guessesAt(userId));
 }

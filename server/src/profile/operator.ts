@@ -12,7 +12,7 @@ const COMMANDS: Record<string, Command> = {
   async 'reset-password'(db, user) {
     const password = randomCode(12).toLowerCase();
     await replacePassword(db, user.id, await hashPassword(password));
-    await forgiveWrongPasswords(db, user.email);
+    await forgiveWrongPasswords(db, user.id);
     return `Give it only to ${user.name}, on ${user.phone}. New password: ${password}`;
   },
 

@@ -1,4 +1,5 @@
 import { useFaultWords } from '@hooks/words';
+import { useNavigation } from '@react-navigation/native';
 import { asFailure } from '@services/failure';
 import { colors, gaps, type ToneName } from '@theme';
 import type { LucideIcon } from 'lucide-react-native';
@@ -65,14 +66,20 @@ export function FailedState({
   onRetry(): unknown;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const wordsFor = useFaultWords();
+  const failure = asFailure(error);
+  const way =
+    failure.isRefusal && navigation.canGoBack()
+      ? { label: t('common.back'), onPress: navigation.goBack }
+      : { label: t('common.retry'), onPress: onRetry };
   return (
     <EmptyState
       icon={CircleAlert}
       tone="danger"
       title={t('common.loadFailed')}
-      body={wordsFor(asFailure(error))}
-      action={{ label: t('common.retry'), look: 'brand', onPress: onRetry }}
+      body={wordsFor(failure)}
+      action={{ ...way, look: 'brand' }}
     />
   );
 }

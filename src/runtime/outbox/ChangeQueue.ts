@@ -44,6 +44,14 @@ export class ChangeQueue {
     this.onChange();
   }
 
+  /** Does not bring back a change that has been discarded meanwhile. */
+  async setRefusal(id: string, refusal: Change['refusal']): Promise<void> {
+    const change = this.placed.get(id)?.change;
+    if (change) {
+      await this.put({ ...change, refusal });
+    }
+  }
+
   async remove(id: string): Promise<void> {
     const file = this.placed.get(id)?.change.call.file;
     await this.shelf.remove(id);

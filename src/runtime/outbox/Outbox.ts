@@ -12,6 +12,7 @@ import { v4 as uuid } from 'uuid';
 import { ChangeQueue } from './ChangeQueue';
 import { editsRebasedOn, nextToSend } from './order';
 
+const LONGEST_WAIT_MS = 15_000;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -75,7 +76,7 @@ export class Outbox {
     try {
       const file = call.file && (await this.parts.device.files.keep(call.file));
       await queue.put({ ...newChange, id, call: { ...call, file } });
-      await this.flush();
+      await this.flushForAWhile();
       if (verdict.refusal && isFormOpen() && !draft?.corrects) {
         await queue.remove(id);
       }
@@ -87,6 +88,12 @@ export class Outbox {
       throw verdict.refusal;
     }
     return (verdict.answer ?? null) as Answer | null;
+  }
+
+  /** Sends a refused change again, as it is. */
+  async retry(id: string): Promise<void> {
+    await this.queue?.setRefusal(id, undefined);
+    await this.flush();
   }
 
   async discard(id: string): Promise<void> {
@@ -104,6 +111,17 @@ export class Outbox {
     clearTimeout(this.retryTimer);
     this.sending ??= this.sendAll();
     return this.sending;
+  }
+
+  /** A slow upload ahead in the queue must not keep a form waiting. */
+  private flushForAWhile(): Promise<void> {
+    return new Promise(resolve => {
+      const timer = setTimeout(resolve, LONGEST_WAIT_MS);
+      this.flush().then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
   }
 
   private async sendAll(): Promise<void> {
@@ -137,13 +155,14 @@ export class Outbox {
       verdict.answer = await this.parts.client.send(change.call, change.id);
     } catch (error) {
       const failure = asFailure(error);
-      if (!failure.isRefusal) {
+      // A bug would fail on every try, and hold up the changes behind it.
+      if (!failure.isRefusal && failure.code !== 'unexpected') {
         throw failure;
       }
       const { code, fields, details } = failure;
       if (code !== 'alreadyApplied') {
         verdict.refusal = failure;
-        return queue.put({ ...change, refusal: { code, fields, details } });
+        return queue.setRefusal(change.id, { code, fields, details });
       }
     }
     for (const edit of editsRebasedOn(change, queue.changes)) {
