@@ -6,6 +6,8 @@ import {
   type Motorcycle,
 } from '@guaya/domain';
 import { careDueWords } from '@i18n/care';
+import { motorcycleCalls } from '@services/motorcycles.service';
+import { oneAtATime } from './oneAtATime';
 import type { Runtime } from './Runtime';
 
 const ALERTS_KEY = 'careAlerts';
@@ -40,61 +42,75 @@ function schedule(
   );
 }
 
-/** Each motorcycle's last alert whose time has come, and the soonest still to show. */
+/** Each motorcycle's last alert whose time has come. */
+function lastShownOf(alerts: GarageAlert[], now: Date): GarageAlert[] {
+  const past = alerts.filter(({ at }) => new Date(at) <= now);
+  return [...new Map(past.map(alert => [alert.motorcycleId, alert])).values()];
+}
+
+/** The soonest alerts still to show. */
 function planGarage(
   motorcycles: Motorcycle[],
-  before: GarageAlert[],
+  shown: GarageAlert[],
   now: Date,
-): { shown: GarageAlert[]; planned: GarageAlert[] } {
-  const shown: GarageAlert[] = [];
-  const planned: GarageAlert[] = [];
-  for (const motorcycle of motorcycles) {
-    const { id: motorcycleId, plate } = motorcycle;
-    const lastShown = before
-      .filter(
-        alert =>
-          alert.motorcycleId === motorcycleId && new Date(alert.at) <= now,
-      )
-      .pop();
-    if (lastShown) {
-      shown.push(lastShown);
-    }
-    for (const alert of planCareAlerts(motorcycle, lastShown, now)) {
-      planned.push({ ...alert, motorcycleId, plate });
-    }
-  }
-  planned.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-  return { shown, planned: planned.slice(0, MAX_PLANNED) };
+): GarageAlert[] {
+  return motorcycles
+    .flatMap(motorcycle => {
+      const { id: motorcycleId, plate } = motorcycle;
+      const lastShown = shown.find(
+        alert => alert.motorcycleId === motorcycleId,
+      );
+      const alerts = planCareAlerts(motorcycle, lastShown, now);
+      return alerts.map(alert => ({ ...alert, motorcycleId, plate }));
+    })
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .slice(0, MAX_PLANNED);
 }
 
-/** False until this sign-in has had a motorcycle to notify about. */
-export async function hasCareAlerts({ userData }: Runtime): Promise<boolean> {
-  return Boolean((await userData.read<GarageAlert[]>(ALERTS_KEY))?.length);
+/** Or a check made just after midnight would show the morning's alert at once. */
+function keepingItsHour(
+  alert: GarageAlert,
+  before: GarageAlert[],
+): GarageAlert {
+  const { at } = before.find(old => idOf(old) === idOf(alert)) ?? alert;
+  return { ...alert, at };
 }
 
-/**
- * Makes the phone's notifications match the garage. What was scheduled is
- * stored, which is how a later run knows what has been shown meanwhile.
- */
-export async function scheduleCareAlerts(
+// The garage comes from the server, never the cache, which can be older than
+// what a background check has seen.
+async function replaceAlerts(
   runtime: Runtime,
-  motorcycles: Motorcycle[],
+  beforeFirstAlert?: () => Promise<void>,
 ): Promise<void> {
-  const { account, device, userData, store } = runtime;
+  const { client, device, userData, store } = runtime;
+  const motorcycles = store.getState().preferences.notifications
+    ? (await client.send(motorcycleCalls.list())).items
+    : [];
   const before = (await userData.read<GarageAlert[]>(ALERTS_KEY)) ?? [];
-  if (!account.user) {
-    return;
+  if (motorcycles.length > 0 && before.length === 0) {
+    await beforeFirstAlert?.();
   }
-  const { shown, planned } = planGarage(motorcycles, before, new Date());
-  const wanted = store.getState().preferences.notifications ? planned : [];
-  const after = [...shown, ...wanted];
+
+  const now = new Date();
+  const shown = lastShownOf(before, now);
+  const planned = planGarage(motorcycles, shown, now).map(alert =>
+    keepingItsHour(alert, before),
+  );
+  const after = [...shown, ...planned];
 
   const keptIds = after.map(idOf);
   for (const id of before.map(idOf).filter(old => !keptIds.includes(old))) {
     await device.notifier.cancel(id);
   }
-  for (const alert of wanted) {
+  for (const alert of planned) {
     await schedule(runtime, alert);
   }
   await userData.write(ALERTS_KEY, after);
 }
+
+/**
+ * Makes the phone's notifications match the garage. What was scheduled is
+ * stored, which is how a later run knows what has been shown meanwhile. Two
+ * runs at once could announce the same change.
+ */
+export const refreshCareAlerts = oneAtATime(replaceAlerts);

@@ -3,6 +3,8 @@ import { dateWords } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
 import { noticeCalls } from '@services/notices.service';
 import { refreshAppointmentReminders } from './appointmentReminders';
+import { refreshCareAlerts } from './careAlerts';
+import { oneAtATime } from './oneAtATime';
 import type { Runtime } from './Runtime';
 
 const CURSOR_KEY = 'noticeCursor';
@@ -40,17 +42,11 @@ async function notifyOfNews(runtime: Runtime): Promise<Activity> {
   return activity;
 }
 
-let lastCheck: Promise<unknown> = Promise.resolve();
-
 /**
  * Asks the server what is new, and raises one notification for each thing.
  * Checks take turns: two that started from one cursor would both notify.
  */
-export function checkNotices(runtime: Runtime): Promise<Activity> {
-  const check = lastCheck.then(() => notifyOfNews(runtime));
-  lastCheck = check.catch(() => {});
-  return check;
-}
+export const checkNotices = oneAtATime(notifyOfNews);
 
 /** The same check, when the system wakes the app in the background. */
 export async function checkInBackground(runtime: Runtime): Promise<void> {
@@ -61,6 +57,7 @@ export async function checkInBackground(runtime: Runtime): Promise<void> {
     }
     if (role === 'owner') {
       await refreshAppointmentReminders(runtime);
+      await refreshCareAlerts(runtime);
     }
   } catch {
     // Without a signal there is nothing to do but wait for the next waking.
