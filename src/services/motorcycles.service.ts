@@ -3,6 +3,7 @@ import {
   type CareIntervals,
   type ItemsPage,
   type Mileage,
+  type MileageCorrection,
   type Motorcycle,
   type MotorcycleEdit,
   type NewMotorcycle,
@@ -26,6 +27,11 @@ export const motorcycleCalls = {
     post(`/motorcycles/${id}/mileage`, mileage),
   undoMileage: (id: string, mileage: Mileage): Call<Motorcycle> =>
     post(`/motorcycles/${id}/mileage/undo`, mileage),
+  correctMileage: (
+    id: string,
+    correction: MileageCorrection,
+  ): Call<Motorcycle> =>
+    post(`/motorcycles/${id}/mileage/correction`, correction),
   setIntervals: (id: string, intervals: CareIntervals): Call<Motorcycle> =>
     put(`/motorcycles/${id}/intervals`, intervals),
 

@@ -45,6 +45,40 @@ describe('126,500 typed after 12,600', () => {
   });
 });
 
+test('a first mileage with a digit too many is corrected without typing it twice', async () => {
+  await openGarage(await newRider({ currentKm: 100_000 }));
+  await enterMileage('10000');
+  await see(/mileage cannot be lower/);
+  await tap('Correct mileage');
+  await see('What you save here replaces 100.000 km.');
+  await tap('Save');
+  expect(await see('2022 · 10.000 km')).toBeVisible();
+});
+
+test('a correction saved offline already admits the next update', async () => {
+  const phone = await openGarage(await newRider({ currentKm: 100_000 }));
+  await phone.network.setOnline(false);
+  await tap('Update mileage');
+  await tap('Correct mileage');
+  await fill('True mileage', '10000');
+  await tap('Save');
+  await enterMileage('10200');
+  await see('2 changes to send');
+  await phone.network.setOnline(true);
+  expect(await see('2022 · 10.200 km')).toBeVisible();
+});
+
+test('a service saved offline already bars a mileage below its own', async () => {
+  const phone = await openGarage(await newRider());
+  await phone.network.setOnline(false);
+  await tap(/Yamaha FZ 150/);
+  await tap('Add an oil change');
+  await fill('Mileage that day', '12000');
+  await tap('Save');
+  await enterMileage('11000');
+  expect(await see(/mileage cannot be lower/)).toBeVisible();
+});
+
 describe('a mileage saved offline', () => {
   let phone;
 

@@ -134,7 +134,7 @@ describe('the mileage', () => {
     await setMileage(11_000);
     await setMileage(12_000);
     await undoMileage(12_000);
-    expect((await undoMileage(11_000)).body.code).toBe('mileageNotUndoable');
+    expect((await undoMileage(11_000)).body.code).toBe('mileageChangedSince');
   });
 
   test('keeps a newer reading when an undo arrives late', async () => {
@@ -142,6 +142,35 @@ describe('the mileage', () => {
     await setMileage(12_000);
     await undoMileage(11_000);
     expect((await owner.get(path)).currentKm).toBe(12_000);
+  });
+});
+
+describe('a correction of the mileage', () => {
+  const correct = fields =>
+    owner.try('POST', `${path}/mileage/correction`, {
+      mistypedKm: 10_000,
+      currentKm: 1_000,
+      lastOilKm: 980,
+      ...fields,
+    });
+
+  test('replaces the readings that the motorcycle was added with', async () => {
+    expect((await correct()).body).toMatchObject({
+      currentKm: 1_000,
+      lastOilKm: 980,
+    });
+  });
+
+  test('is refused when a newer reading has been saved meanwhile', async () => {
+    await setMileage(11_000);
+    expect(await correct()).toMatchObject(
+      refusal(409, { code: 'mileageChangedSince' }),
+    );
+  });
+
+  test('is refused with the oil change left beyond it', async () => {
+    const { body } = await correct({ lastOilKm: 9_800 });
+    expect(body.fields).toEqual({ lastOilKm: 'oilKmAhead' });
   });
 });
 

@@ -159,6 +159,13 @@ describe("a workshop's record", () => {
     expect((await motorcycle()).lastOilKm).toBe(12_900);
   });
 
+  test('at a km that the owner has undone leaves the reminder as it was', async () => {
+    await owner.post(`/motorcycles/${motorcycleId}/mileage/undo`, {
+      km: 12_900,
+    });
+    expect((await motorcycle()).lastOilKm).toBe(9_800);
+  });
+
   test('cannot be edited', async () => {
     expect((await tryEditing(record, { cost: 0 })).status).toBe(403);
   });

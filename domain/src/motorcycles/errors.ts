@@ -2,8 +2,8 @@ export const motorcyclesErrors = {
   plateInGarage: 'You already have a motorcycle with this plate.',
   garageFull: 'You can keep up to {{limit}} motorcycles. Delete one first.',
   mileageLower: 'The mileage cannot be lower than the one already saved.',
-  mileageNotUndoable:
-    'The mileage has changed since, so that update cannot be undone.',
+  mileageChangedSince:
+    'The mileage has changed since, so it was left as it is.',
   oilKmAhead: 'This cannot be more than the current mileage.',
   serviceDayAhead: 'This date has not come yet.',
   intervalKmOutOfRange: 'Type a distance from 500 to 30.000 km.',

@@ -49,9 +49,11 @@ export function isOilKmPlausible({
   return lastOilKm <= currentKm;
 }
 
+const OIL_KM_AHEAD = { path: ['lastOilKm'], error: 'oilKmAhead' };
+
 export const newMotorcycleSchema = motorcycleFieldsSchema
   .extend({ id: idSchema.optional(), currentKm: kmSchema })
-  .refine(isOilKmPlausible, { path: ['lastOilKm'], error: 'oilKmAhead' });
+  .refine(isOilKmPlausible, OIL_KM_AHEAD);
 export type NewMotorcycle = z.output<typeof newMotorcycleSchema>;
 
 /** The mileage is updated on its own, where it can be confirmed and undone. */
@@ -62,6 +64,12 @@ export type MotorcycleEdit = z.output<typeof motorcycleEditSchema>;
 
 export const mileageSchema = z.object({ km: kmSchema });
 export type Mileage = z.output<typeof mileageSchema>;
+
+/** Puts right a mileage that no undo reaches, such as a motorcycle's first. */
+export const mileageCorrectionSchema = z
+  .object({ mistypedKm: kmSchema, currentKm: kmSchema, lastOilKm: kmSchema })
+  .refine(isOilKmPlausible, OIL_KM_AHEAD);
+export type MileageCorrection = z.output<typeof mileageCorrectionSchema>;
 
 export function isMileageLower(fromKm: number, toKm: number): boolean {
   return toKm < fromKm;

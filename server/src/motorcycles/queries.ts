@@ -1,5 +1,6 @@
 import type {
   CareIntervals,
+  MileageCorrection,
   Motorcycle,
   MotorcycleEdit,
   NewMotorcycle,
@@ -12,7 +13,8 @@ import { Refusal } from '../http/refusal';
 export type MotorcycleRow = Omit<Motorcycle, 'health' | 'reminders'>;
 
 // The last oil change and inspection are looked up on each read, so editing or
-// deleting a record cannot leave a reminder behind.
+// deleting a record cannot leave a reminder behind. An oil change beyond the
+// mileage holds a mistyped km that was taken back, and would silence the reminder.
 const OWNERS_MOTORCYCLES = `
   SELECT m.id, m.plate, m.brand, m.model, m.year, m.current_km, m.previous_km, m.version,
     m.oil_interval_km, m.oil_interval_days, m.inspection_interval_days,
@@ -25,7 +27,8 @@ const OWNERS_MOTORCYCLES = `
       'lastInspectionDate', m.last_inspection_date
     ) AS stated
   FROM motorcycles m, LATERAL (
-    (SELECT date, km FROM service_records WHERE motorcycle_id = m.id AND type = 'oil'
+    (SELECT date, km FROM service_records
+     WHERE motorcycle_id = m.id AND type = 'oil' AND km <= m.current_km
      ORDER BY date DESC, km DESC LIMIT 1)
     UNION ALL SELECT m.last_oil_date, m.last_oil_km
     ORDER BY date DESC, km DESC LIMIT 1
@@ -165,15 +168,30 @@ export async function restorePreviousMileage(
   );
 }
 
+/** The edit form holds the oil change's km, so only a change of that raises `version`. */
+export async function replaceMileage(
+  db: Db,
+  id: string,
+  { currentKm, lastOilKm }: MileageCorrection,
+): Promise<void> {
+  await db.run(
+    `UPDATE motorcycles SET current_km = $2, previous_km = NULL, last_oil_km = $3,
+       version = CASE WHEN last_oil_km = $3 THEN version ELSE version + 1 END
+     WHERE id = $1`,
+    [id, currentKm, lastOilKm],
+  );
+}
+
 /** In a fixed order, so that locking their books cannot deadlock. */
 export function listLinkedWorkshops(
   db: Db,
-  id: string,
+  ownerId: string,
 ): Promise<{ workshopId: string }[]> {
   return db.all(
-    `SELECT workshop_id FROM customer_motorcycles
-     WHERE linked_motorcycle_id = $1 ORDER BY workshop_id`,
-    [id],
+    `SELECT DISTINCT c.workshop_id
+     FROM motorcycles m JOIN customer_motorcycles c ON c.linked_motorcycle_id = m.id
+     WHERE m.owner_user_id = $1 ORDER BY c.workshop_id`,
+    [ownerId],
   );
 }
 

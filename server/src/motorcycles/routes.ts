@@ -3,6 +3,7 @@ import {
   careIntervalsSchema,
   idParamsSchema,
   itemsPageOf,
+  mileageCorrectionSchema,
   mileageSchema,
   motorcycleEditSchema,
   motorcycleSchema,
@@ -28,6 +29,7 @@ import {
 import { recordRoutes } from './recordRoutes';
 import {
   addMotorcycle,
+  correctMileage,
   editMotorcycle,
   removeMotorcycle,
   undoMileage,
@@ -170,6 +172,23 @@ export function motorcyclesRoutes(app: App): void {
     request =>
       change(request, (db, motorcycle) =>
         undoMileage(db, motorcycle, request.body.km),
+      ),
+  );
+
+  app.post(
+    '/motorcycles/:id/mileage/correction',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'Replace a mileage that was mistyped',
+        params: idParamsSchema,
+        body: mileageCorrectionSchema,
+        response: { 200: motorcycleSchema },
+      },
+    },
+    request =>
+      change(request, (db, motorcycle) =>
+        correctMileage(db, motorcycle, request.body),
       ),
   );
 

@@ -6,6 +6,7 @@ import {
   mostPressingCare,
   plusDays,
   type Day,
+  type MileageCorrection,
   type Motorcycle,
   type MotorcycleEdit,
   type NewMotorcycle,
@@ -22,6 +23,7 @@ import {
   listLinkedWorkshops,
   raiseMileageIfHigher,
   readMotorcycle,
+  replaceMileage,
   restorePreviousMileage,
   updateMotorcycle,
   type MotorcycleRow,
@@ -85,9 +87,20 @@ export async function undoMileage(
   km: number,
 ): Promise<void> {
   if (motorcycle.previousKm === null || motorcycle.currentKm !== km) {
-    throw new Refusal(409, 'mileageNotUndoable');
+    throw new Refusal(409, 'mileageChangedSince');
   }
   await restorePreviousMileage(db, motorcycle.id);
+}
+
+export async function correctMileage(
+  db: Db,
+  motorcycle: MotorcycleRow,
+  correction: MileageCorrection,
+): Promise<void> {
+  if (motorcycle.currentKm !== correction.mistypedKm) {
+    throw new Refusal(409, 'mileageChangedSince');
+  }
+  await replaceMileage(db, motorcycle.id, correction);
 }
 
 export async function editMotorcycle(
@@ -106,15 +119,19 @@ export async function editMotorcycle(
   await updateMotorcycle(db, motorcycle.id, edit);
 }
 
+/** Deleting a motorcycle unlinks it in these books, and a book is locked before its rows. */
+export async function lockLinkedBooks(db: Db, ownerId: string): Promise<void> {
+  for (const { workshopId } of await listLinkedWorkshops(db, ownerId)) {
+    await lockBook(db, workshopId);
+  }
+}
+
 export async function removeMotorcycle(
   db: Db,
   ownerId: string,
   id: string,
 ): Promise<void> {
   await readMotorcycle(db, ownerId, id);
-  // Deleting it unlinks it in these workshops' books.
-  for (const { workshopId } of await listLinkedWorkshops(db, id)) {
-    await lockBook(db, workshopId);
-  }
+  await lockLinkedBooks(db, ownerId);
   await deleteMotorcycle(db, id);
 }

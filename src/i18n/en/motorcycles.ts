@@ -63,6 +63,14 @@ export const motorcycles = {
     undoBody: 'A mistake? The last update went from {{from}} to {{to}}.',
     undone: 'Update undone',
   },
+  correction: {
+    title: 'Correct mileage',
+    offer: 'Was {{reading}} mistyped?',
+    replaces: 'What you save here replaces {{reading}}.',
+    km: 'True mileage',
+    oilKm: 'Mileage at the oil change',
+    oilHint: 'The one of {{date}}. Correct it if it was mistyped too.',
+  },
   form: {
     year: 'Year',
     lastOil: 'Last oil change',

@@ -64,6 +64,14 @@ export const motorcycles = {
     undoBody: '¿Un error? La última actualización pasó de {{from}} a {{to}}.',
     undone: 'Actualización deshecha',
   },
+  correction: {
+    title: 'Corregir kilometraje',
+    offer: '¿Los {{reading}} quedaron mal escritos?',
+    replaces: 'Lo que guardes aquí reemplaza los {{reading}}.',
+    km: 'Kilometraje correcto',
+    oilKm: 'Kilometraje del cambio de aceite',
+    oilHint: 'El del {{date}}. Corrígelo si también quedó mal.',
+  },
   form: {
     year: 'Año',
     lastOil: 'Último cambio de aceite',
@@ -104,8 +112,8 @@ export const motorcyclesErrors = {
   plateInGarage: 'Ya tienes una moto con esta placa.',
   garageFull: 'Puedes tener hasta {{limit}} motos. Elimina una primero.',
   mileageLower: 'El kilometraje no puede ser menor que el que ya guardaste.',
-  mileageNotUndoable:
-    'El kilometraje cambió después, así que ya no se puede deshacer.',
+  mileageChangedSince:
+    'El kilometraje cambió después, así que se dejó como está.',
   oilKmAhead: 'No puede ser mayor que el kilometraje actual.',
   serviceDayAhead: 'Esta fecha aún no ha llegado.',
   intervalKmOutOfRange: 'Escribe una distancia entre 500 y 30.000 km.',

@@ -1,5 +1,6 @@
 import type { CareType } from '@guaya/domain';
 import { CareIntervalsScreen } from '@screens/motorcycles/CareIntervalsScreen';
+import { MileageCorrectionScreen } from '@screens/motorcycles/MileageCorrectionScreen';
 import { MileageScreen } from '@screens/motorcycles/MileageScreen';
 import { MotorcycleFormScreen } from '@screens/motorcycles/MotorcycleFormScreen';
 import { MotorcycleScreen } from '@screens/motorcycles/MotorcycleScreen';
@@ -10,6 +11,7 @@ export type MotorcyclesRoutes = {
   Motorcycle: { motorcycleId: string };
   MotorcycleForm: { motorcycleId?: string };
   Mileage: { motorcycleId: string };
+  MileageCorrection: { motorcycleId: string; typedKm: string };
   CareIntervals: { motorcycleId: string };
   ServiceRecordForm: {
     motorcycleId: string;
@@ -27,6 +29,12 @@ export const motorcyclesScreens: ScreenEntry[] = [
     isForm: true,
   },
   { name: 'Mileage', component: MileageScreen, access: 'owner', isForm: true },
+  {
+    name: 'MileageCorrection',
+    component: MileageCorrectionScreen,
+    access: 'owner',
+    isForm: true,
+  },
   {
     name: 'CareIntervals',
     component: CareIntervalsScreen,

@@ -1,6 +1,4 @@
 import {
-  ActionButton,
-  AppText,
   FormPage,
   FormText,
   ItemRow,
@@ -15,62 +13,25 @@ import {
   type Motorcycle,
 } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useAnnounce } from '@hooks/announcements';
-import {
-  useMotorcycle,
-  useMotorcycleChanges,
-  useOdometer,
-} from '@hooks/motorcycles';
+import { useMileageChanges, useOdometer } from '@hooks/mileage';
+import { useMotorcycle } from '@hooks/motorcycles';
 import type { RouteProps } from '@navigation/types';
 import type { Draft } from '@store/outbox.slice';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MileageMistakePanel } from './MileageMistakePanel';
 import { useJumpCheck } from './useJumpCheck';
-
-function UndoPanel({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
-  const { t } = useTranslation();
-  const announce = useAnnounce();
-  const { currentKm, previousKm } = useOdometer(motorcycle);
-  const { undoMileage } = useMotorcycleChanges(motorcycle);
-  if (previousKm === null) {
-    return null;
-  }
-
-  async function undo(): Promise<void> {
-    if (await undoMileage({ km: currentKm })) {
-      announce(t('motorcycles.mileage.undone'));
-    }
-  }
-
-  return (
-    <Panel>
-      <AppText>
-        {t('motorcycles.mileage.undoBody', {
-          from: formatMileage(previousKm),
-          to: formatMileage(currentKm),
-        })}
-      </AppText>
-      <ActionButton
-        look="outline"
-        icon={Undo2}
-        label={t('motorcycles.mileage.undo')}
-        onPress={undo}
-      />
-    </Panel>
-  );
-}
 
 function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
   const { t } = useTranslation();
   const close = useCloseForm();
   const { currentKm } = useOdometer(motorcycle);
-  const { updateMileage } = useMotorcycleChanges(motorcycle);
+  const { update } = useMileageChanges(motorcycle);
   const jump = useJumpCheck(motorcycle);
 
   async function submit(mileage: Mileage, draft: Draft): Promise<void> {
     if (jump.letsThrough(mileage.km)) {
-      close(await updateMileage(mileage, draft));
+      close(await update(mileage, draft));
     }
   }
 
@@ -97,7 +58,7 @@ function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
           hint={t('motorcycles.mileage.hint')}
         />
       </Panel>
-      <UndoPanel motorcycle={motorcycle} />
+      <MileageMistakePanel motorcycle={motorcycle} />
       {jump.question}
     </FormPage>
   );

@@ -6,7 +6,8 @@ import {
   type CareType,
   type Motorcycle,
 } from '@guaya/domain';
-import { useMotorcycle, useOdometer } from '@hooks/motorcycles';
+import { useOdometer } from '@hooks/mileage';
+import { useMotorcycle } from '@hooks/motorcycles';
 import { useNewId } from '@hooks/runtime';
 import {
   useAddServiceRecord,

@@ -1,6 +1,6 @@
 import { Confirmation } from '@components';
 import { formatMileage, isMileageJump, type Motorcycle } from '@guaya/domain';
-import { useOdometer } from '@hooks/motorcycles';
+import { useOdometer } from '@hooks/mileage';
 import { useFormikContext } from 'formik';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useRef, useState, type ReactNode } from 'react';

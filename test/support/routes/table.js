@@ -164,6 +164,7 @@ const ROWS = [
   ['DELETE /motorcycles/<motorcycle>', OWNER],
   ['POST /motorcycles/<motorcycle>/mileage', OWNER, { km: 12_000 }],
   ['POST /motorcycles/<riddenMotorcycle>/mileage/undo', OWNER, { km: 11_000 }],
+  ['POST /motorcycles/<riddenMotorcycle>/mileage/correction', OWNER, { mistypedKm: 11_000, currentKm: 1_100, lastOilKm: 980 }],
   ['PUT /motorcycles/<motorcycle>/intervals', OWNER, { oilIntervalKm: 2_000, oilIntervalDays: 60, inspectionIntervalDays: 365 }],
   ['GET /motorcycles/<motorcycle>/records', OWNER],
   ['POST /motorcycles/<motorcycle>/records', OWNER, service],

@@ -1,0 +1,85 @@
+import { Banner, FormPage, FormText, LoadedPage, Panel } from '@components';
+import {
+  formatMileage,
+  mileageCorrectionSchema,
+  type Motorcycle,
+} from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
+import { useMileageChanges, useOdometer } from '@hooks/mileage';
+import { useMotorcycle } from '@hooks/motorcycles';
+import { useDateWords } from '@hooks/words';
+import type { RouteProps } from '@navigation/types';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface CorrectionFormProps {
+  motorcycle: Motorcycle;
+  typedKm: string;
+}
+
+function CorrectionForm({
+  motorcycle,
+  typedKm,
+}: CorrectionFormProps): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  const close = useCloseForm();
+  const mistypedKm = useOdometer(motorcycle).currentKm;
+  const { correct } = useMileageChanges(motorcycle);
+  const { lastOilKm, lastOilDate } = motorcycle.stated;
+  return (
+    <FormPage
+      title={t('motorcycles.correction.title')}
+      subtitle={motorcycle.plate}
+      schema={mileageCorrectionSchema}
+      initialValues={{
+        mistypedKm,
+        currentKm: typedKm,
+        lastOilKm: String(lastOilKm),
+      }}
+      // It replaces the reading that the banner names, even from an older draft.
+      onSubmit={(correction, draft) =>
+        correct({ ...correction, mistypedKm }, draft).then(close)
+      }
+    >
+      <Banner
+        tone="attention"
+        message={t('motorcycles.correction.replaces', {
+          reading: formatMileage(mistypedKm),
+        })}
+      />
+      <Panel>
+        <FormText
+          name="currentKm"
+          kind="whole"
+          label={t('motorcycles.correction.km')}
+          hint={t('motorcycles.mileage.hint')}
+          next="lastOilKm"
+        />
+        <FormText
+          name="lastOilKm"
+          kind="whole"
+          label={t('motorcycles.correction.oilKm')}
+          hint={t('motorcycles.correction.oilHint', {
+            date: dates.day(lastOilDate),
+          })}
+        />
+      </Panel>
+    </FormPage>
+  );
+}
+
+export function MileageCorrectionScreen({
+  route,
+}: RouteProps<'MileageCorrection'>): ReactNode {
+  const { t } = useTranslation();
+  const { motorcycleId, typedKm } = route.params;
+  const read = useMotorcycle(motorcycleId);
+  return (
+    <LoadedPage title={t('motorcycles.correction.title')} read={read}>
+      {motorcycle => (
+        <CorrectionForm motorcycle={motorcycle} typedKm={typedKm} />
+      )}
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,75 @@
+import { ActionButton, AppText, Panel } from '@components';
+import { formatMileage, type Motorcycle } from '@guaya/domain';
+import { useAnnounce } from '@hooks/announcements';
+import { useMileageChanges, useOdometer } from '@hooks/mileage';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useFormikContext } from 'formik';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Inside the mileage form: undoes the last update or, with none to undo, corrects. */
+export function MileageMistakePanel({
+  motorcycle,
+}: {
+  motorcycle: Motorcycle;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const announce = useAnnounce();
+  const { values, resetForm } = useFormikContext<{ km: string }>();
+  const { currentKm, previousKm } = useOdometer(motorcycle);
+  const changes = useMileageChanges(motorcycle);
+
+  async function undo(): Promise<void> {
+    if (await changes.undo({ km: currentKm })) {
+      announce(t('motorcycles.mileage.undone'));
+    }
+  }
+
+  function openCorrection(): void {
+    // What was typed goes along, so leaving this form has nothing to ask.
+    resetForm();
+    navigation.dispatch(
+      StackActions.replace('MileageCorrection', {
+        motorcycleId: motorcycle.id,
+        typedKm: values.km,
+      }),
+    );
+  }
+
+  if (previousKm === null) {
+    return (
+      <Panel>
+        <AppText>
+          {t('motorcycles.correction.offer', {
+            reading: formatMileage(currentKm),
+          })}
+        </AppText>
+        <ActionButton
+          look="outline"
+          icon={Pencil}
+          label={t('motorcycles.correction.title')}
+          onPress={openCorrection}
+        />
+      </Panel>
+    );
+  }
+  return (
+    <Panel>
+      <AppText>
+        {t('motorcycles.mileage.undoBody', {
+          from: formatMileage(previousKm),
+          to: formatMileage(currentKm),
+        })}
+      </AppText>
+      <ActionButton
+        look="outline"
+        icon={Undo2}
+        label={t('motorcycles.mileage.undo')}
+        onPress={undo}
+      />
+    </Panel>
+  );
+}
