@@ -3,7 +3,7 @@ import { colors, gaps, sizes } from '@theme';
 import { setIn, useFormikContext } from 'formik';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Tappable } from '../buttons/Tappable';
@@ -19,7 +19,7 @@ interface FormMotorcycleProps {
   /** Holds a motorcycle's id, or an empty string. */
   name: string;
   motorcycles: Choosable[];
-  /** Nothing is preselected, and a second tap clears the choice. */
+  /** A second tap clears the choice. */
   optional?: boolean;
   /** Goes under the choices, such as a button that adds one. */
   children?: ReactNode;
@@ -77,7 +77,13 @@ export function FormMotorcycle({
   const { t } = useTranslation();
   const { value, setValue, error } = useFormField<string>(name);
   const onlyOne = motorcycles.length === 1 ? motorcycles[0] : undefined;
-  usePreselection(name, optional ? undefined : onlyOne?.id);
+  const [hasChosen, setChosen] = useState(false);
+  usePreselection(name, hasChosen ? undefined : onlyOne?.id);
+
+  function choose(id: string): void {
+    setChosen(true);
+    setValue(optional && id === value ? '' : id);
+  }
 
   return (
     <Labelled
@@ -86,19 +92,14 @@ export function FormMotorcycle({
       error={error}
     >
       <Column gap="small">
-        {motorcycles.map(motorcycle => {
-          const isSelected = motorcycle.id === value;
-          return (
-            <Option
-              key={motorcycle.id}
-              motorcycle={motorcycle}
-              isSelected={isSelected}
-              onPress={() =>
-                setValue(optional && isSelected ? '' : motorcycle.id)
-              }
-            />
-          );
-        })}
+        {motorcycles.map(motorcycle => (
+          <Option
+            key={motorcycle.id}
+            motorcycle={motorcycle}
+            isSelected={motorcycle.id === value}
+            onPress={() => choose(motorcycle.id)}
+          />
+        ))}
         {children}
       </Column>
     </Labelled>

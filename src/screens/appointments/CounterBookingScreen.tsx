@@ -12,7 +12,6 @@ import {
   bogotaDay,
   counterBookingSchema,
   type CounterBooking,
-  type Customer,
 } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useAnnounce } from '@hooks/announcements';
@@ -56,10 +55,6 @@ function SlotField({ tapped }: { tapped: string | undefined }): ReactNode {
   );
 }
 
-function onlyMotorcycleOf({ motorcycles }: Customer): string | undefined {
-  return motorcycles.length === 1 ? motorcycles[0]?.id : undefined;
-}
-
 export function CounterBookingScreen({
   route,
   navigation,
@@ -88,7 +83,7 @@ export function CounterBookingScreen({
           initialValues={{
             id,
             customerId,
-            motorcycleId: motorcycleId ?? onlyMotorcycleOf(customer) ?? '',
+            motorcycleId: motorcycleId ?? '',
             start: start ?? '',
             reason: '',
           }}
