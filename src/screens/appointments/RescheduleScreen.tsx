@@ -3,6 +3,7 @@ import {
   Form,
   FormSubmit,
   FormTick,
+  LeaveGuard,
   LoadedPage,
   TitledPage,
   Panel,
@@ -19,6 +20,7 @@ import { useAnnounce } from '@hooks/announcements';
 import { useAppointment, useDecisions } from '@hooks/appointments';
 import type { RouteProps } from '@navigation/types';
 import { SlotPicker } from '@screens/directory/SlotPicker';
+import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentSummary } from './AppointmentSummary';
@@ -26,6 +28,7 @@ import { AppointmentSummary } from './AppointmentSummary';
 /** The button says whether the time will be proposed or set. */
 function HowToMove({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
+  const { isSubmitting } = useFormikContext();
   const way = useFormField<boolean>('agreed').value ? 'set' : 'propose';
   return (
     <>
@@ -33,6 +36,7 @@ function HowToMove({ appointment }: { appointment: Appointment }): ReactNode {
         <FormTick name="agreed" label={t('appointments.reschedule.agreed')} />
       )}
       <FormSubmit needsConnection label={t(`appointments.reschedule.${way}`)} />
+      <LeaveGuard isUnsaved={false} isSaving={isSubmitting} />
     </>
   );
 }
