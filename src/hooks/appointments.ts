@@ -8,6 +8,7 @@ import {
   type AppointmentRequest,
   type CounterBooking,
   type Day,
+  type InquiryBooking,
   type OwnerFiling,
   type Reschedule,
 } from '@guaya/domain';
@@ -85,6 +86,13 @@ export function useRequestAppointment(): (
 export function useBookAtCounter(): (booking: CounterBooking) => Outcome {
   const send = useSendForAppointment();
   return booking => send(appointmentCalls.bookAtCounter(booking));
+}
+
+export function useBookFromInquiry(
+  inquiryId: string,
+): (booking: InquiryBooking) => Outcome {
+  const send = useSendForAppointment();
+  return booking => send(appointmentCalls.bookFromInquiry(inquiryId, booking));
 }
 
 export function useDecisions(id: string): Decisions {

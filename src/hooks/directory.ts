@@ -5,6 +5,7 @@ import type {
   Place,
   WorkshopDay,
 } from '@guaya/domain';
+import { useNavigation } from '@react-navigation/native';
 import { directoryCalls } from '@services/directory.service';
 import { usePages, useRead, type PagedRead, type Read } from './reads';
 import { useIsOnline } from './runtime';
@@ -42,4 +43,11 @@ export function useBookableDays(
     transient: true,
     staleTime: 0,
   });
+}
+
+/** Closes whatever covers the tabs, and shows the directory. */
+export function useOpenDirectory(): () => void {
+  const navigation = useNavigation();
+  return () =>
+    navigation.navigate('Tabs', { screen: 'Directory' }, { pop: true });
 }

@@ -1,10 +1,16 @@
 import type { Conversation, Inquiry, NewInquiry } from '@guaya/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { inquiryCalls } from '@services/inquiries.service';
-import type { Change } from '@store/outbox.slice';
+import type { Change, NewChange } from '@store/outbox.slice';
 import { useEffect } from 'react';
 import { v4 as uuid } from 'uuid';
-import { usePages, useRead, type PagedRead, type Read } from './reads';
+import {
+  usePages,
+  useRead,
+  useRemember,
+  type PagedRead,
+  type Read,
+} from './reads';
 import { useIsOnline, useStoreState } from './runtime';
 import { useSave, useSend, type SaveForm } from './writes';
 
@@ -33,24 +39,33 @@ export function useConversation(id: string): Read<Conversation> {
   return read;
 }
 
-export function useSendInquiry(): SaveForm<NewInquiry, Conversation> {
+/** Keeps the answer, so that a sent message shows without waiting for another read. */
+function useSaveMessage(): (
+  message: Omit<NewChange<Conversation>, 'kind'>,
+) => Promise<Conversation | null> {
   const save = useSave();
+  const remember = useRemember();
+  return async message => {
+    const conversation = await save({ kind: 'message', ...message });
+    if (conversation) {
+      remember(inquiryCalls.get(conversation.id), conversation);
+    }
+    return conversation;
+  };
+}
+
+export function useSendInquiry(): SaveForm<NewInquiry, Conversation> {
+  const save = useSaveMessage();
   return (inquiry, draft) =>
-    save({
-      kind: 'message',
-      title: inquiry.message,
-      call: inquiryCalls.create(inquiry),
-      draft,
-    });
+    save({ title: inquiry.message, call: inquiryCalls.create(inquiry), draft });
 }
 
 export function useSendMessage(
   inquiryId: string,
 ): SaveForm<string, Conversation> {
-  const save = useSave();
+  const save = useSaveMessage();
   return (text, draft) =>
     save({
-      kind: 'message',
       title: text,
       call: inquiryCalls.write(inquiryId, { id: uuid(), text }),
       draft,

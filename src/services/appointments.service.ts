@@ -6,6 +6,7 @@ import type {
   AppointmentRequest,
   CounterBooking,
   Day,
+  InquiryBooking,
   ItemsPage,
   OwnerFiling,
   Reschedule,
@@ -24,6 +25,8 @@ export const appointmentCalls = {
     post('/appointments', request),
   bookAtCounter: (booking: CounterBooking): AppointmentCall =>
     post('/agenda', booking),
+  bookFromInquiry: (id: string, booking: InquiryBooking): AppointmentCall =>
+    post(`/inquiries/${id}/appointments`, booking),
 
   confirm: (id: string): AppointmentCall => post(`/appointments/${id}/confirm`),
   decline: (id: string, reason: string): AppointmentCall =>

@@ -10,14 +10,21 @@ import {
   server,
   tap,
 } from '../support/app';
-import { newAdmin, newOwner } from '../support/builders';
+import { inTwoDays, newRider } from '../support/appointments';
+import {
+  newFindableWorkshop,
+  openInquiry,
+  openWorkshopPage,
+  tapEach,
+  THAT_DAY,
+} from '../support/appointmentScreens';
 import { startRuntime } from '../support/runtime';
 
 const QUESTION = '¿Tienen kit de arrastre?';
 let admin, owner;
 
 beforeEach(async () => {
-  [admin, owner] = await Promise.all([newAdmin(server), newOwner(server)]);
+  [admin, owner] = await Promise.all([newFindableWorkshop(), newRider(server)]);
 });
 
 const ask = () =>
@@ -133,8 +140,52 @@ test('a message written offline waits in the conversation, then is sent', async 
   );
 });
 
-test('a conversation leads to a booking', async () => {
+test('a conversation leads the owner to a booking', async () => {
   await openAnsweredInquiry();
   await tap('Book appointment');
   expect(await see('Send request')).toBeVisible();
+});
+
+test('the admin books from a conversation without typing anything', async () => {
+  await openInquiry(admin, await ask());
+  await tapEach([
+    'Book appointment',
+    THAT_DAY,
+    '9:00 a. m.',
+    'Book appointment',
+  ]);
+  await see('Confirmed');
+  expect((await owner.get('/appointments')).items).toMatchObject([
+    { status: 'confirmed', start: inTwoDays('09:00'), reason: QUESTION },
+  ]);
+});
+
+test('a sent message shows even if the signal drops right after it', async () => {
+  const phone = await openInquiry(owner, await ask());
+  await fill('Write a message', '¿Instalado?');
+  phone.network.fault = request => request.startsWith('GET') && 'dropRequest';
+  await tap('Send');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Write a message')).toHaveDisplayValue(''),
+  );
+  expect(await see('¿Instalado?')).toBeVisible();
+});
+
+describe('a new inquiry', () => {
+  async function sendAfter(taps) {
+    await openWorkshopPage(owner, admin);
+    await tap('Send inquiry');
+    await fill('What would you like to ask?', QUESTION);
+    await tapEach([...taps, 'Send inquiry']);
+    await screen.findByLabelText('Write a message');
+    return (await admin.get('/inquiries')).items[0];
+  }
+
+  test("is about the owner's only motorcycle", async () => {
+    expect((await sendAfter([])).motorcycle).toMatchObject({ plate: 'HJK21E' });
+  });
+
+  test('leaves the motorcycle out after a tap on it', async () => {
+    expect((await sendAfter([/Yamaha FZ 150/])).motorcycle).toBeNull();
+  });
 });

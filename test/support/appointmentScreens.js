@@ -36,6 +36,12 @@ export async function openAppointment(actor, { id }) {
   return phone;
 }
 
+export async function openInquiry(actor, { id }) {
+  const phone = await openApp({ as: actor });
+  await phone.notifier.tap(`inquiry:${id}`);
+  return phone;
+}
+
 export async function tapEach(names) {
   for (const name of names) {
     await tap(name);

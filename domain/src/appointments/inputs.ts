@@ -29,6 +29,13 @@ export const counterBookingSchema = z.object({
 });
 export type CounterBooking = z.output<typeof counterBookingSchema>;
 
+/** The inquiry itself says who comes, and with which motorcycle. */
+export const inquiryBookingSchema = counterBookingSchema.omit({
+  customerId: true,
+  motorcycleId: true,
+});
+export type InquiryBooking = z.output<typeof inquiryBookingSchema>;
+
 export const appointmentDeclineSchema = z.object({ reason: reasonSchema });
 
 export const appointmentCancelSchema = z.object({

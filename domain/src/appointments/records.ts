@@ -31,6 +31,9 @@ export const appointmentSchema = z.object({
     address: z.string(),
     city: z.string(),
     phone: z.string(),
+    listed: z.boolean(),
+    /** Its admin has deleted their account. */
+    hasLeft: z.boolean(),
   }),
   /** Null once deleted, or when none was named at the counter. */
   motorcycle: motorcycleSchema.nullable(),

@@ -42,7 +42,7 @@ export const inquirySchema = z.object({
   id: z.string(),
   workshopId: z.string(),
   ownerUserId: z.string(),
-  workshop: correspondentSchema,
+  workshop: correspondentSchema.extend({ listed: z.boolean() }),
   owner: correspondentSchema,
   motorcycle: z
     .object({

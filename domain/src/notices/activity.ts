@@ -11,7 +11,7 @@ const noticeSchema = z.object({
   kind: z.enum(NOTICE_KINDS),
   appointmentId: z.string().nullable(),
   inquiryId: z.string().nullable(),
-  /** The other side's name. Null once they have deleted their account. */
+  /** The other side's name. Null once their data has been erased. */
   from: z.string().nullable(),
   /** The appointment's time, or the time proposed for it. */
   start: z.string().nullable(),

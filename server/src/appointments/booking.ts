@@ -4,6 +4,7 @@ import {
   type AppointmentDetail,
   type AppointmentRequest,
   type CounterBooking,
+  type InquiryBooking,
 } from '@guaya/domain';
 import { customerIn, motorcycleIn, type Book } from '../customers/book';
 import { lockBook } from '../customers/queries';
@@ -11,7 +12,9 @@ import type { Db } from '../database/db';
 import { Refusal } from '../http/refusal';
 import type { Viewer } from '../http/viewer';
 import { createOnce } from '../http/writes';
+import { getInquirer } from '../inquiries/queries';
 import { checkBookable } from '../workshops/calendar';
+import { fileUnlessInDoubt } from './filing';
 import { findLinkedOwner } from './filingQueries';
 import { offerOtherTimes } from './offers';
 import {
@@ -19,6 +22,7 @@ import {
   checkUnheld,
   insertRow,
   listPending,
+  type Visitor,
 } from './queries';
 import { findAppointment } from './reading';
 import { tellAdmin, tellOwner } from './telling';
@@ -60,33 +64,58 @@ export async function requestAppointment(
   });
 }
 
-/** Confirmed at once. The owner of a linked motorcycle follows it in their app. */
-export function bookAtCounter(
-  book: Book,
-  { customerId, motorcycleId, ...booking }: CounterBooking,
+/** What the workshop books itself is confirmed at once. */
+function bookConfirmed(
+  { db, workshopId, now }: Book,
+  booking: Pick<CounterBooking, 'id' | 'start' | 'reason'>,
+  findVisitor: () => Promise<Visitor>,
 ): Promise<AppointmentDetail> {
-  const { db, workshopId, now } = book;
   const workshop: Viewer = { side: 'workshop', id: workshopId, now };
 
   return createOnce(db, {
     id: booking.id,
     find: id => findAppointment(db, workshop, id),
     async insert(id) {
-      await (motorcycleId
-        ? motorcycleIn(book, { id: customerId, motorcycleId })
-        : customerIn(book, customerId));
+      const visitor = await findVisitor();
       await checkBookable(db, workshopId, booking.start, atCounter(now));
       const appointment = await insertRow(db, {
         ...booking,
-        ...(await findLinkedOwner(db, motorcycleId)),
+        ...visitor,
         id,
         workshopId,
-        customerId,
-        customerMotorcycleId: motorcycleId,
         status: 'confirmed',
       });
+      await fileUnlessInDoubt(db, appointment);
       await tellOwner(db, appointment, 'appointmentConfirmed');
       await offerOtherTimes(db, appointment, now);
     },
   });
+}
+
+/** The owner of a linked motorcycle follows it in their app. */
+export function bookAtCounter(
+  book: Book,
+  { customerId, motorcycleId, ...booking }: CounterBooking,
+): Promise<AppointmentDetail> {
+  return bookConfirmed(book, booking, async () => {
+    await (motorcycleId
+      ? motorcycleIn(book, { id: customerId, motorcycleId })
+      : customerIn(book, customerId));
+    return {
+      ...(await findLinkedOwner(book.db, motorcycleId)),
+      customerId,
+      customerMotorcycleId: motorcycleId,
+    };
+  });
+}
+
+/** Whoever sent the inquiry is filed as if their own request had been confirmed. */
+export function bookFromInquiry(
+  book: Book,
+  inquiryId: string,
+  booking: InquiryBooking,
+): Promise<AppointmentDetail> {
+  return bookConfirmed(book, booking, () =>
+    getInquirer(book.db, book.workshopId, inquiryId),
+  );
 }

@@ -77,7 +77,7 @@ async function file(
   filing: OwnerFiling,
 ): Promise<void> {
   const { workshopId } = appointment;
-  // The owner consents by booking, so the consent is recorded as theirs.
+  // The booking and inquiry forms tell the owner of this, so the consent is theirs.
   const customerId =
     filing.customerId ??
     linkedCustomerId ??

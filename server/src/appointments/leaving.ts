@@ -1,13 +1,15 @@
+import { isStillToCome } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { ROW_COLUMNS, type AppointmentRow } from './queries';
+import { ROW_COLUMNS, setEnded, type AppointmentRow } from './queries';
 import { tellAdmin, tellOwner } from './telling';
 
 const LEAVERS = {
   owner: { column: 'owner_user_id', by: 'byOwner', tell: tellAdmin },
   workshop: { column: 'workshop_id', by: 'byWorkshop', tell: tellOwner },
   customer: { column: 'customer_id', by: 'byWorkshop', tell: tellOwner },
-};
+} as const;
 
+/** Expired requests end too, quietly: nobody is left to propose a time to. */
 async function cancelUpcoming(
   db: Db,
   leaver: keyof typeof LEAVERS,
@@ -15,15 +17,21 @@ async function cancelUpcoming(
   now: Date,
 ): Promise<void> {
   const { column, by, tell } = LEAVERS[leaver];
-  const cancelled = await db.all<AppointmentRow>(
-    `UPDATE appointments SET status = 'cancelled', cancellation = $3, proposed_start = NULL
-     WHERE ${column} = $1 AND status IN ('requested', 'confirmed')
-       AND (start > $2 OR proposed_start > $2)
-     RETURNING ${ROW_COLUMNS}`,
-    [id, now, by],
+  const open = await db.all<AppointmentRow>(
+    `SELECT ${ROW_COLUMNS} FROM appointments
+     WHERE ${column} = $1 AND (status = 'requested'
+       OR (status = 'confirmed' AND (start > $2 OR proposed_start > $2)))
+     FOR NO KEY UPDATE`,
+    [id, now],
   );
-  for (const appointment of cancelled) {
-    await tell(db, appointment, 'appointmentCancelled');
+  for (const appointment of open) {
+    await setEnded(db, appointment.id, {
+      status: 'cancelled',
+      cancellation: by,
+    });
+    if (isStillToCome(appointment, now)) {
+      await tell(db, appointment, 'appointmentCancelled');
+    }
   }
 }
 

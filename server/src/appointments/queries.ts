@@ -28,15 +28,16 @@ export type AppointmentRow = Pick<
 export const ROW_COLUMNS =
   'id, workshop_id, owner_user_id, motorcycle_id, customer_id, start, status, proposed_start, cancellation';
 
-type NewRow = Pick<
-  Appointment,
-  'id' | 'workshopId' | 'start' | 'reason' | 'status'
-> & {
+/** Who comes and with what: in the owner's account, in the book, or in both. */
+export interface Visitor {
   ownerUserId?: string;
-  motorcycleId?: string;
+  motorcycleId?: string | null;
   customerId?: string;
   customerMotorcycleId?: string | null;
-};
+}
+
+type NewRow = Visitor &
+  Pick<Appointment, 'id' | 'workshopId' | 'start' | 'reason' | 'status'>;
 
 type Ending = Pick<Appointment, 'status'> &
   Partial<Pick<Appointment, 'cancellation' | 'closingReason'>>;

@@ -7,6 +7,7 @@ import {
   appointmentSchema,
   counterBookingSchema,
   idParamsSchema,
+  inquiryBookingSchema,
   itemsPageOf,
 } from '@guaya/domain';
 import { bookOf, writeBook } from '../customers/book';
@@ -15,7 +16,7 @@ import type { App } from '../http/types';
 import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
 import { readAgenda } from './agenda';
-import { bookAtCounter, requestAppointment } from './booking';
+import { bookAtCounter, bookFromInquiry, requestAppointment } from './booking';
 import { decisionRoutes } from './decisionRoutes';
 import { findAppointment, listAppointments } from './reading';
 
@@ -93,6 +94,25 @@ export function appointmentsRoutes(app: App): void {
     async (request, reply) => {
       const appointment = await writeBook(request, book =>
         bookAtCounter(book, request.body),
+      );
+      return reply.code(201).send(appointment);
+    },
+  );
+
+  app.post(
+    '/inquiries/:id/appointments',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Book whoever sent an inquiry, and file them in the book',
+        params: idParamsSchema,
+        body: inquiryBookingSchema,
+        response: { 201: appointmentDetailSchema },
+      },
+    },
+    async (request, reply) => {
+      const appointment = await writeBook(request, book =>
+        bookFromInquiry(book, request.params.id, request.body),
       );
       return reply.code(201).send(appointment);
     },

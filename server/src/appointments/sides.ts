@@ -37,7 +37,8 @@ export function ofMotorcycle(expression: string): string {
 const SHARED_COLUMNS = `
   a.id, a.workshop_id, a.owner_user_id, a.motorcycle_id, a.start, a.reason, a.status,
   a.proposed_start, a.cancellation, a.closing_reason,
-  (SELECT json_build_object('name', name, 'address', address, 'city', city, 'phone', phone)
+  (SELECT json_build_object('name', name, 'address', address, 'city', city, 'phone', phone,
+     'listed', listed, 'hasLeft', closed_at IS NOT NULL)
    FROM workshops WHERE id = a.workshop_id) AS workshop,
   (SELECT count(*) > 0 FROM appointments holder
    WHERE holder.workshop_id = a.workshop_id AND holder.start = ${WANTED_START}

@@ -20,7 +20,7 @@ function selectOwn({ side }: Viewer): string {
   return `
     SELECT i.id, i.workshop_id, i.owner_user_id, i.status, i.message, i.reply,
       i.updated_at, i.recency, i.${COLUMNS_OF[side].read} < i.message_count AS unread,
-      (SELECT json_build_object('name', name, 'phone', phone)
+      (SELECT json_build_object('name', name, 'phone', phone, 'listed', listed)
        FROM workshops WHERE id = i.workshop_id) AS workshop,
       (SELECT json_build_object('name', name, 'phone', phone)
        FROM users WHERE id = i.owner_user_id) AS owner,
@@ -68,6 +68,18 @@ export async function findConversation(
         [id],
       ),
     }
+  );
+}
+
+/** The lock keeps the account and the motorcycle from being deleted meanwhile. */
+export function getInquirer(
+  db: Db,
+  workshopId: string,
+  id: string,
+): Promise<{ ownerUserId: string; motorcycleId: string | null }> {
+  return db.one(
+    'SELECT owner_user_id, motorcycle_id FROM inquiries WHERE workshop_id = $1 AND id = $2 FOR SHARE',
+    [workshopId, id],
   );
 }
 

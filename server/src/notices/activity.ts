@@ -1,5 +1,5 @@
 import type { Activity, Notice, User, Waiting } from '@guaya/domain';
-import { unanswered } from '../appointments/sides';
+import { ofPerson, unanswered } from '../appointments/sides';
 import type { Db } from '../database/db';
 
 const LATEST_NOTICE =
@@ -35,7 +35,7 @@ function listNotices(db: Db, user: User, after: number): Promise<Notice[]> {
        CASE WHEN n.kind = 'timeProposed' THEN coalesce(a.proposed_start, a.start) ELSE a.start END AS start,
        CASE WHEN $3 = 'owner'
          THEN (SELECT name FROM workshops WHERE id = coalesce(a.workshop_id, i.workshop_id))
-         ELSE (SELECT name FROM users WHERE id = coalesce(a.owner_user_id, i.owner_user_id))
+         ELSE coalesce((SELECT name FROM users WHERE id = i.owner_user_id), ${ofPerson('name')})
        END AS "from"
      FROM notices n
      LEFT JOIN appointments a ON a.id = n.appointment_id

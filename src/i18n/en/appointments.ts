@@ -4,6 +4,8 @@ export const appointments = {
   todayIs: 'Today, {{day}}',
   tomorrowIs: 'Tomorrow, {{day}}',
   erasedPerson: 'Erased customer',
+  personErased: 'This person’s details have been erased.',
+  workshopLeft: '{{name}} no longer uses Guaya.',
   accept: 'Accept',
   confirmed: 'Appointment confirmed',
   markDone: 'Mark done',
@@ -35,6 +37,7 @@ export const appointments = {
     openOrder: 'Open an order',
     seeOrder: 'See the order',
     bookAgain: 'Book again',
+    findWorkshop: 'Find another workshop',
   },
   ended: {
     owner: {
@@ -82,6 +85,8 @@ export const appointments = {
     title: 'New appointment',
     change: 'Change',
     book: 'Book appointment',
+    fromInquiry:
+      'Choose the time you agreed on. We confirm it to them and save them among your customers.',
   },
   decline: {
     open: 'Decline',

@@ -51,6 +51,12 @@ export const directory = {
     approximate:
       'This workshop has not marked its exact spot. Go by the address.',
   },
+  unlisted: {
+    title: 'This workshop has left the directory',
+    body: 'It takes no new requests or inquiries through Guaya.',
+    callInstead:
+      'This workshop is not in the directory. To book, call or write to it.',
+  },
   closures: {
     holiday: 'Closed for a holiday: {{name}}',
     withNote: 'Closed: {{note}}',

@@ -4,12 +4,19 @@ export const inquiries = {
   question: 'What would you like to ask?',
   example: 'For example: how much is a new chain and sprockets?',
   whatTheySee:
-    'The workshop will see your name, your phone and the motorcycle you choose.',
+    'The workshop will see your name, your phone and the motorcycle you choose. If it books you an appointment, it keeps you as a customer and its services reach your history.',
   write: 'Write a message',
   unread: 'New',
   fromMe: 'You: {{text}}',
   statuses: { open: 'Open', answered: 'Answered' },
   book: { owner: 'Book appointment', workshop: 'Book appointment' },
+  deleted: {
+    title: 'This inquiry is gone',
+    body: {
+      owner: 'The workshop no longer uses Guaya.',
+      workshop: 'The person who sent it deleted their account.',
+    },
+  },
   whatsApp: {
     owner: 'Hello, this is {{owner}}. I wrote to you on Guaya: “{{message}}”',
     workshop:

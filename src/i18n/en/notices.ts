@@ -1,5 +1,5 @@
 export const notices = {
-  someone: 'An owner',
+  someone: 'A rider',
   titles: {
     appointmentRequested: 'New appointment request',
     appointmentConfirmed: 'Your appointment is confirmed',

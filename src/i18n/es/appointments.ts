@@ -4,6 +4,8 @@ export const appointments = {
   todayIs: 'Hoy, {{day}}',
   tomorrowIs: 'Mañana, {{day}}',
   erasedPerson: 'Cliente eliminado',
+  personErased: 'Los datos de esta persona fueron eliminados.',
+  workshopLeft: '{{name}} ya no usa Guaya.',
   accept: 'Aceptar',
   confirmed: 'Cita confirmada',
   markDone: 'Marcar como atendida',
@@ -34,6 +36,7 @@ export const appointments = {
     openOrder: 'Abrir orden',
     seeOrder: 'Ver la orden',
     bookAgain: 'Pedir otra cita',
+    findWorkshop: 'Buscar otro taller',
   },
   ended: {
     owner: {
@@ -73,7 +76,13 @@ export const appointments = {
     send: 'Enviar solicitud',
     sent: 'Solicitud enviada',
   },
-  counter: { title: 'Nueva cita', change: 'Cambiar', book: 'Agendar cita' },
+  counter: {
+    title: 'Nueva cita',
+    change: 'Cambiar',
+    book: 'Agendar cita',
+    fromInquiry:
+      'Elige la hora que acordaron. Se la confirmamos y queda entre tus clientes.',
+  },
   decline: {
     open: 'Rechazar',
     title: 'Rechazar solicitud',

@@ -51,6 +51,12 @@ export const directory = {
     approximate:
       'Este taller no ha marcado su punto exacto. Guíate por la dirección.',
   },
+  unlisted: {
+    title: 'Este taller ya no está en el directorio',
+    body: 'No recibe nuevas solicitudes ni consultas por Guaya.',
+    callInstead:
+      'Este taller no está en el directorio. Para pedir cita, llámalo o escríbele.',
+  },
   closures: {
     holiday: 'Cerrado por festivo: {{name}}',
     withNote: 'Cerrado: {{note}}',

@@ -3,12 +3,20 @@ export const inquiries = {
   send: 'Enviar consulta',
   question: '¿Qué quieres preguntar?',
   example: 'Por ejemplo: ¿cuánto vale el cambio del kit de arrastre?',
-  whatTheySee: 'El taller verá tu nombre, tu celular y la moto que elijas.',
+  whatTheySee:
+    'El taller verá tu nombre, tu celular y la moto que elijas. Si te agenda una cita, te guarda entre sus clientes y sus servicios llegan a tu historial.',
   write: 'Escribe un mensaje',
   unread: 'Nuevo',
   fromMe: 'Tú: {{text}}',
   statuses: { open: 'Sin responder', answered: 'Respondida' },
   book: { owner: 'Pedir cita', workshop: 'Agendar cita' },
+  deleted: {
+    title: 'Esta consulta ya no existe',
+    body: {
+      owner: 'El taller ya no usa Guaya.',
+      workshop: 'Quien la envió eliminó su cuenta.',
+    },
+  },
   whatsApp: {
     owner: 'Hola, soy {{owner}}. Les escribí por Guaya: «{{message}}»',
     workshop:

@@ -3,6 +3,7 @@ import { BookAppointmentScreen } from '@screens/appointments/BookAppointmentScre
 import { CancelAppointmentScreen } from '@screens/appointments/CancelAppointmentScreen';
 import { CounterBookingScreen } from '@screens/appointments/CounterBookingScreen';
 import { DeclineRequestScreen } from '@screens/appointments/DeclineRequestScreen';
+import { InquiryBookingScreen } from '@screens/appointments/InquiryBookingScreen';
 import { RescheduleScreen } from '@screens/appointments/RescheduleScreen';
 import type { PickedCustomer } from '../picking';
 import type { ScreenEntry } from '../types';
@@ -15,6 +16,7 @@ export type AppointmentsRoutes = {
   Appointment: OneAppointment;
   BookAppointment: { workshopId: string; motorcycleId?: string };
   CounterBooking: PickedCustomer & { start?: string };
+  InquiryBooking: { inquiryId: string };
   Reschedule: OneAppointment;
   DeclineRequest: OneAppointment;
   CancelAppointment: OneAppointment;
@@ -35,6 +37,12 @@ export const appointmentsScreens: ScreenEntry[] = [
   {
     name: 'CounterBooking',
     component: CounterBookingScreen,
+    access: 'admin',
+    isForm: true,
+  },
+  {
+    name: 'InquiryBooking',
+    component: InquiryBookingScreen,
     access: 'admin',
     isForm: true,
   },

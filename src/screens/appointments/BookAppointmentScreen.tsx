@@ -1,4 +1,10 @@
-import { Banner, FormPage, Panel, SectionHeading } from '@components';
+import {
+  Banner,
+  FormPage,
+  Panel,
+  SectionHeading,
+  TitledPage,
+} from '@components';
 import {
   appointmentRequestSchema,
   type AppointmentRequest,
@@ -7,9 +13,11 @@ import { useAnnounce } from '@hooks/announcements';
 import { useRequestAppointment } from '@hooks/appointments';
 import { useListing } from '@hooks/directory';
 import { useAskToNotify } from '@hooks/notices';
+import { isMissing } from '@hooks/missing';
 import { useNewId } from '@hooks/runtime';
 import type { RouteProps } from '@navigation/types';
 import { SlotPicker } from '@screens/directory/SlotPicker';
+import { UnlistedState } from '@screens/directory/UnlistedState';
 import { MotorcycleChoice } from '@screens/motorcycles/MotorcycleChoice';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
@@ -35,6 +43,13 @@ export function BookAppointmentScreen({
     askToNotify();
   }
 
+  if (isMissing(listing)) {
+    return (
+      <TitledPage title={t('appointments.book.title')}>
+        <UnlistedState />
+      </TitledPage>
+    );
+  }
   return (
     <FormPage
       title={t('appointments.book.title')}

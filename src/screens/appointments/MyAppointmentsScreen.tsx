@@ -6,8 +6,8 @@ import {
   type ActionButtonProps,
 } from '@components';
 import { useAppointments } from '@hooks/appointments';
+import { useOpenDirectory } from '@hooks/directory';
 import { useWaiting } from '@hooks/notices';
-import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
@@ -43,12 +43,11 @@ function AppointmentList({
 
 export function MyAppointmentsScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const waiting = useWaiting();
   const [list, setList] = useState<ListName>('upcoming');
   const findWorkshop = {
     label: t('appointments.mine.findWorkshop'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Directory' }),
+    onPress: useOpenDirectory(),
   };
 
   return (

@@ -23,6 +23,7 @@ import {
   type WorkshopDay,
 } from '@guaya/domain';
 import { useBookableDays, useListing } from '@hooks/directory';
+import { isMissing } from '@hooks/missing';
 import { useDateWords } from '@hooks/words';
 import { useServiceWords } from '@hooks/workshopWords';
 import type { RouteProps } from '@navigation/types';
@@ -35,6 +36,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OpeningLine } from './OpeningLine';
+import { UnlistedState } from './UnlistedState';
 import { WeekHours } from './WeekHours';
 
 function ListingHero({ listing }: { listing: Listing }): ReactNode {
@@ -131,6 +133,13 @@ export function WorkshopListingScreen({
   const book = (): void =>
     navigation.navigate('BookAppointment', { workshopId });
 
+  if (isMissing(read) || isMissing(days)) {
+    return (
+      <TitledPage title={t('directory.listing.title')}>
+        <UnlistedState />
+      </TitledPage>
+    );
+  }
   return (
     <TitledPage
       title={t('directory.listing.title')}

@@ -1,22 +1,31 @@
 import {
+  ActionButton,
   Composer,
+  EmptyState,
   LoadedPage,
   MessageBubble,
   MessageList,
   TitledPage,
   StaleNotice,
 } from '@components';
-import { MAX_INQUIRY_TEXT, type Conversation } from '@guaya/domain';
+import {
+  MAX_INQUIRY_TEXT,
+  type Conversation,
+  type Inquiry,
+} from '@guaya/domain';
 import { useDrafts } from '@hooks/drafts';
 import {
   useConversation,
   useSendMessage,
   useUnsentMessages,
 } from '@hooks/inquiries';
+import { isMissing } from '@hooks/missing';
 import { useSides } from '@hooks/sides';
 import { useDateWords } from '@hooks/words';
 import type { RouteProps } from '@navigation/types';
+import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InquirySubject } from './InquirySubject';
@@ -66,47 +75,69 @@ function ReplyBox({ inquiryId }: { inquiryId: string }): ReactNode {
   );
 }
 
-export function InquiryScreen({
-  route,
-  navigation,
-}: RouteProps<'Inquiry'>): ReactNode {
+/** Follows the last message, where it stays in sight however long they talk. */
+function BookButton({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { t } = useTranslation();
-  const { mine, theirs } = useSides();
-  const read = useConversation(route.params.inquiryId);
-
-  function book({ workshopId, motorcycle }: Conversation): void {
-    if (mine === 'owner') {
-      navigation.navigate('BookAppointment', {
-        workshopId,
-        motorcycleId: motorcycle?.id,
-      });
-    } else {
-      navigation.navigate('FindCustomer', {
-        next: { screen: 'CounterBooking' },
-      });
-    }
+  const navigation = useNavigation();
+  const { mine } = useSides();
+  const { id, workshopId, workshop, motorcycle } = inquiry;
+  if (mine === 'owner' && !workshop.listed) {
+    return null;
   }
+  return (
+    <ActionButton
+      look="outline"
+      icon={CalendarPlus}
+      label={t(`inquiries.book.${mine}`)}
+      onPress={() =>
+        mine === 'owner'
+          ? navigation.navigate('BookAppointment', {
+              workshopId,
+              motorcycleId: motorcycle?.id,
+            })
+          : navigation.navigate('InquiryBooking', { inquiryId: id })
+      }
+    />
+  );
+}
 
+/** A conversation goes with either side's account, but its notification may linger. */
+function DeletedInquiry(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mine } = useSides();
+  return (
+    <TitledPage title={t('inquiries.title')}>
+      <EmptyState
+        icon={MessagesSquare}
+        title={t('inquiries.deleted.title')}
+        body={t(`inquiries.deleted.body.${mine}`)}
+        action={{ label: t('common.close'), onPress: navigation.goBack }}
+      />
+    </TitledPage>
+  );
+}
+
+export function InquiryScreen({ route }: RouteProps<'Inquiry'>): ReactNode {
+  const { t } = useTranslation();
+  const { theirs } = useSides();
+  const read = useConversation(route.params.inquiryId);
+  if (isMissing(read)) {
+    return <DeletedInquiry />;
+  }
   return (
     <LoadedPage title={t('inquiries.title')} read={read}>
       {conversation => (
         <TitledPage
           title={conversation[theirs].name}
           subtitle={t(`inquiries.statuses.${conversation.status}`)}
-          action={{
-            icon: CalendarPlus,
-            label: t(`inquiries.book.${mine}`),
-            onPress: () => book(conversation),
-          }}
           footer={<ReplyBox inquiryId={conversation.id} />}
         >
           <MessageList>
-            <InquirySubject
-              inquiry={conversation}
-              onBook={() => book(conversation)}
-            />
+            <InquirySubject inquiry={conversation} />
             <Messages conversation={conversation} />
             <StaleNotice read={read} />
+            <BookButton inquiry={conversation} />
           </MessageList>
         </TitledPage>
       )}

@@ -1,34 +1,40 @@
 import {
-  ActionButton,
+  AppText,
   ContactButtons,
   ItemRow,
   Panel,
   PlateBadge,
 } from '@components';
-import type { Inquiry } from '@guaya/domain';
+import type { Inquiry, MotorcycleIdentity } from '@guaya/domain';
 import { useSides } from '@hooks/sides';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** Heads a conversation: the motorcycle, and the quicker ways to settle it. */
-export function InquirySubject({
-  inquiry,
-  onBook,
+export function InquiryMotorcycle({
+  motorcycle: { plate, brand, model },
 }: {
-  inquiry: Inquiry;
-  onBook(): void;
+  motorcycle: MotorcycleIdentity;
 }): ReactNode {
+  return (
+    <ItemRow
+      leading={<PlateBadge plate={plate} />}
+      title={`${brand} ${model}`}
+    />
+  );
+}
+
+/** Heads a conversation: the motorcycle, and the quicker ways to settle it. */
+export function InquirySubject({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { t } = useTranslation();
   const { mine, theirs } = useSides();
   const { motorcycle, owner, workshop, message } = inquiry;
   return (
     <Panel>
-      {motorcycle && (
-        <ItemRow
-          leading={<PlateBadge plate={motorcycle.plate} />}
-          title={`${motorcycle.brand} ${motorcycle.model}`}
-        />
+      {motorcycle && <InquiryMotorcycle motorcycle={motorcycle} />}
+      {mine === 'owner' && !workshop.listed && (
+        <AppText variant="caption">
+          {t('directory.unlisted.callInstead')}
+        </AppText>
       )}
       <ContactButtons
         phone={inquiry[theirs].phone}
@@ -37,12 +43,6 @@ export function InquirySubject({
           workshop: workshop.name,
           message,
         })}
-      />
-      <ActionButton
-        look="brand"
-        icon={CalendarPlus}
-        label={t(`inquiries.book.${mine}`)}
-        onPress={onBook}
       />
     </Panel>
   );

@@ -3,9 +3,12 @@ import { MAX_INQUIRY_TEXT, newInquirySchema } from '@guaya/domain';
 import { useListing } from '@hooks/directory';
 import { useSendInquiry } from '@hooks/inquiries';
 import { useAskToNotify } from '@hooks/notices';
+import { isMissing } from '@hooks/missing';
 import { useNewId } from '@hooks/runtime';
 import type { RouteProps } from '@navigation/types';
+import { UnlistedState } from '@screens/directory/UnlistedState';
 import { MotorcycleChoice } from '@screens/motorcycles/MotorcycleChoice';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +39,7 @@ export function NewInquiryScreen({
         askToNotify();
       }}
     >
+      {isMissing(listing) && <UnlistedState />}
       <Panel>
         <FormText
           name="message"
@@ -46,7 +50,7 @@ export function NewInquiryScreen({
         />
         <MotorcycleChoice name="motorcycleId" optional />
       </Panel>
-      <Banner message={t('inquiries.whatTheySee')} />
+      <Banner icon={Eye} message={t('inquiries.whatTheySee')} />
     </FormPage>
   );
 }

@@ -122,6 +122,7 @@ const ROWS = [
   ['POST /inquiries', OWNER, { ...toWorkshop, message: 'Hola' }],
   ['GET /inquiries/<inquiry>', BOTH_SIDES],
   ['POST /inquiries/<inquiry>/messages', BOTH_SIDES, { text: 'Hola' }],
+  ['POST /inquiries/<inquiry>/appointments', ADMIN, visit],
   ['POST /inquiries/<inquiry>/read', BOTH_SIDES, { count: 1 }],
 
   ['GET /dashboard', ofAnyWorkshop(STAFF)],

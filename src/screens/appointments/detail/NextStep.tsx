@@ -6,6 +6,7 @@ import {
   type AppointmentDetail,
   type Side,
 } from '@guaya/domain';
+import { useOpenDirectory } from '@hooks/directory';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { AcceptButton } from '../AcceptButton';
 import type { PartProps } from './types';
 
 type NextStep =
-  | { name: 'accept' | 'reschedule' | 'bookAgain' }
+  | { name: 'accept' | 'reschedule' | 'bookAgain' | 'findWorkshop' }
   | { name: 'arrived' | 'openOrder'; customerId: string }
   | { name: 'seeOrder'; orderId: string };
 
@@ -52,7 +53,10 @@ export function nextStepOf(
   if (side === 'workshop') {
     return workshopStep(appointment, now);
   }
-  return isStillToCome(appointment, now) ? null : { name: 'bookAgain' };
+  if (isStillToCome(appointment, now)) {
+    return null;
+  }
+  return { name: appointment.workshop.listed ? 'bookAgain' : 'findWorkshop' };
 }
 
 export function NextStepButton({
@@ -61,6 +65,7 @@ export function NextStepButton({
 }: PartProps & { step: NextStep }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openDirectory = useOpenDirectory();
   const { id: appointmentId, workshopId, reason } = appointment;
 
   function go(): void {
@@ -82,6 +87,8 @@ export function NextStepButton({
           workshopId,
           motorcycleId: appointment.motorcycleId ?? undefined,
         });
+      case 'findWorkshop':
+        return openDirectory();
     }
   }
 

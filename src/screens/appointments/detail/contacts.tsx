@@ -1,5 +1,6 @@
 import {
   AppText,
+  Banner,
   ContactButtons,
   InitialsDisc,
   ItemRow,
@@ -51,17 +52,34 @@ function useWhatsAppMessage({ appointment, now }: TimedPartProps): string {
 }
 
 export function WorkshopContact(props: TimedPartProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const message = useWhatsAppMessage(props);
   const { workshop, workshopId } = props.appointment;
+  if (workshop.hasLeft) {
+    return (
+      <Banner
+        message={t('appointments.workshopLeft', { name: workshop.name })}
+      />
+    );
+  }
   return (
     <Panel>
       <ItemRow
         icon={Wrench}
         title={workshop.name}
         caption={`${workshop.address}, ${workshop.city}`}
-        onPress={() => navigation.navigate('WorkshopListing', { workshopId })}
+        onPress={
+          workshop.listed
+            ? () => navigation.navigate('WorkshopListing', { workshopId })
+            : undefined
+        }
       />
+      {!workshop.listed && (
+        <AppText variant="caption">
+          {t('directory.unlisted.callInstead')}
+        </AppText>
+      )}
       <ContactButtons phone={workshop.phone} message={message} />
     </Panel>
   );
@@ -73,7 +91,7 @@ export function CustomerContact(props: TimedPartProps): ReactNode {
   const message = useWhatsAppMessage(props);
   const { person, customerId, ownerUserId } = props.appointment;
   if (!person) {
-    return null;
+    return <Banner message={t('appointments.personErased')} />;
   }
   return (
     <Panel>

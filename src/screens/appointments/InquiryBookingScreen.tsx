@@ -1,0 +1,71 @@
+import {
+  Banner,
+  FormPage,
+  LoadedPage,
+  Panel,
+  SectionHeading,
+} from '@components';
+import { inquiryBookingSchema, type InquiryBooking } from '@guaya/domain';
+import { useAnnounce } from '@hooks/announcements';
+import { useBookFromInquiry } from '@hooks/appointments';
+import { useConversation } from '@hooks/inquiries';
+import { useNewId } from '@hooks/runtime';
+import type { RouteProps } from '@navigation/types';
+import { SlotPicker } from '@screens/directory/SlotPicker';
+import { InquiryMotorcycle } from '@screens/inquiries/InquirySubject';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonField } from './forms/ReasonField';
+
+export function InquiryBookingScreen({
+  route,
+  navigation,
+}: RouteProps<'InquiryBooking'>): ReactNode {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
+  const { inquiryId } = route.params;
+  const read = useConversation(inquiryId);
+  const bookFromInquiry = useBookFromInquiry(inquiryId);
+  const id = useNewId();
+  const title = t('appointments.counter.title');
+
+  async function book(booking: InquiryBooking): Promise<void> {
+    const appointment = await bookFromInquiry(booking);
+    announce(t('appointments.confirmed'));
+    navigation.replace('Appointment', { appointmentId: appointment.id });
+  }
+
+  return (
+    <LoadedPage title={title} read={read}>
+      {({ workshopId, owner, motorcycle, messages: [question] }) => (
+        <FormPage
+          title={title}
+          subtitle={owner.name}
+          schema={inquiryBookingSchema}
+          initialValues={{ id, start: '', reason: question?.text ?? '' }}
+          onSubmit={book}
+          submit={{
+            label: t('appointments.counter.book'),
+            needsConnection: true,
+          }}
+        >
+          <Banner message={t('appointments.counter.fromInquiry')} />
+          {motorcycle && (
+            <Panel>
+              <InquiryMotorcycle motorcycle={motorcycle} />
+            </Panel>
+          )}
+          <Panel>
+            <SlotPicker name="start" workshopId={workshopId} />
+          </Panel>
+          <SectionHeading title={t('appointments.book.what')} />
+          <ReasonField
+            common="visit"
+            label={t('appointments.reason')}
+            hint={t('appointments.decline.hint')}
+          />
+        </FormPage>
+      )}
+    </LoadedPage>
+  );
+}
