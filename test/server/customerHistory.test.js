@@ -149,6 +149,17 @@ describe('once KDT40F is sold to Luz', () => {
     expect(customerName).toBe(jose.name);
   });
 
+  test('erasing Luz leaves the plate on José’s orders', async () => {
+    await admin.delete(`/customers/${luz.id}`);
+    expect((await admin.get(`/orders/${oldOrder.id}`)).plate).toBe('KDT40F');
+  });
+
+  test('erasing them both takes the plate too', async () => {
+    await admin.delete(`/customers/${luz.id}`);
+    await admin.delete(`/customers/${jose.id}`);
+    expect((await admin.get(`/orders/${oldOrder.id}`)).plate).toBe('------');
+  });
+
   test('José’s app gets no later record', async () => {
     await moveTo(admin, await newOrder(admin, luz), 'delivered');
     const { items } = await josesApp.get(
@@ -189,6 +200,21 @@ describe('erasing a customer', () => {
       total: 40_000,
       customerName: null,
     });
+  });
+
+  test('takes their plate and complaint off their orders', async () => {
+    const { id } = await newOrder(admin, jose);
+    await erase();
+    expect(await admin.get(`/orders/${id}`)).toMatchObject({
+      plate: '------',
+      complaint: '',
+    });
+  });
+
+  test('takes the reason off their appointments', async () => {
+    const { id } = await bookTomorrow(jose);
+    await erase();
+    expect((await admin.get(`/appointments/${id}`)).reason).toBe('');
   });
 
   test('deletes their stored receipts', async () => {

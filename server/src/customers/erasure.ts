@@ -2,6 +2,9 @@ import { cancelUpcomingOfCustomer } from '../appointments/leaving';
 import type { Db } from '../database/db';
 import { customerIn, type Book } from './book';
 
+/** Drawn as a plate with its characters struck out. */
+const ERASED_PLATE = '------';
+
 export async function blankCustomers(
   db: Db,
   workshopId: string,
@@ -15,15 +18,19 @@ export async function blankCustomers(
   );
 }
 
-/** Their motorcycles stay as removed rows, which orders name by plate. */
-async function eraseCustomers(
+/** Free text may hold a name or a phone. An order's lines stay, being its amounts. */
+async function blankHistory(
   db: Db,
   workshopId: string,
   ids: string[],
 ): Promise<void> {
-  await blankCustomers(db, workshopId, ids);
   await db.run(
-    `UPDATE customer_motorcycles SET removed_at = now(), nfc_tag_id = NULL, linked_motorcycle_id = NULL
+    `UPDATE appointments SET reason = '', closing_reason = NULL
+     WHERE workshop_id = $1 AND customer_id = ANY($2)`,
+    [workshopId, ids],
+  );
+  await db.run(
+    `UPDATE orders SET complaint = '', version = version + 1
      WHERE workshop_id = $1 AND customer_id = ANY($2)`,
     [workshopId, ids],
   );
@@ -32,6 +39,42 @@ async function eraseCustomers(
        (SELECT id FROM orders WHERE workshop_id = $1 AND customer_id = ANY($2))`,
     [workshopId, ids],
   );
+}
+
+/**
+ * The rows stay for the orders that point to them. A plate leads to its owner,
+ * so it goes too, unless it is also on an order of someone still in the book.
+ */
+async function blankMotorcycles(
+  db: Db,
+  workshopId: string,
+  ids: string[],
+): Promise<void> {
+  await db.run(
+    `UPDATE customer_motorcycles SET removed_at = now(), year = NULL, color = NULL,
+       current_km = NULL, nfc_tag_id = NULL, linked_motorcycle_id = NULL
+     WHERE workshop_id = $1 AND customer_id = ANY($2)`,
+    [workshopId, ids],
+  );
+  await db.run(
+    `UPDATE customer_motorcycles m SET plate = $2 FROM customers holder
+     WHERE holder.workshop_id = $1 AND holder.removed_at IS NOT NULL
+       AND m.customer_id = holder.id AND m.plate <> $2
+       AND NOT EXISTS (
+         SELECT FROM orders o JOIN customers c ON c.id = o.customer_id
+         WHERE o.workshop_id = $1 AND o.motorcycle_id = m.id AND c.removed_at IS NULL)`,
+    [workshopId, ERASED_PLATE],
+  );
+}
+
+async function eraseCustomers(
+  db: Db,
+  workshopId: string,
+  ids: string[],
+): Promise<void> {
+  await blankCustomers(db, workshopId, ids);
+  await blankHistory(db, workshopId, ids);
+  await blankMotorcycles(db, workshopId, ids);
 }
 
 export async function eraseCustomer(book: Book, id: string): Promise<void> {

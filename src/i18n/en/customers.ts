@@ -67,7 +67,7 @@ export const customers = {
     formerMember: 'a former team member',
     manage: 'Manage record',
     unsent:
-      'This customer is only on your phone so far. You can open an order now; search will find them once they are sent.',
+      'This customer is only on your phone so far. You can open an order now; your team will see them once they are sent.',
   },
   fleet: {
     add: 'Add motorcycle',
@@ -113,7 +113,7 @@ export const customers = {
     caption: 'If the customer asks',
     question: 'Erase the data of {{name}}?',
     consequence:
-      'Their record and receipts are erased, and their coming appointments cancelled. Orders keep the plate and the amounts, without their name. This cannot be undone.',
+      'Their record, plates and receipts are erased, and their coming appointments cancelled. Their orders, even open ones, keep only the work and the amounts. This cannot be undone.',
     confirm: 'Erase for good',
     done: 'Data erased',
   },

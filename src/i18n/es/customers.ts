@@ -68,7 +68,7 @@ export const customers = {
     formerMember: 'un antiguo miembro del equipo',
     manage: 'Administrar ficha',
     unsent:
-      'Este cliente aún está solo en tu teléfono. Ya puedes abrirle una orden; saldrá en la búsqueda cuando se envíe.',
+      'Este cliente aún está solo en tu teléfono. Ya puedes abrirle una orden; tu equipo lo verá cuando se envíe.',
   },
   fleet: {
     add: 'Agregar moto',
@@ -116,7 +116,7 @@ export const customers = {
     caption: 'Si el cliente lo pide',
     question: '¿Borrar los datos de {{name}}?',
     consequence:
-      'Se borran su ficha y sus recibos, y se cancelan sus próximas citas. Las órdenes conservan la placa y los valores, sin su nombre. No se puede deshacer.',
+      'Se borran su ficha, sus placas y sus recibos, y se cancelan sus próximas citas. Sus órdenes, aun las abiertas, quedan solo con los trabajos y los valores. No se puede deshacer.',
     confirm: 'Borrar para siempre',
     done: 'Datos borrados',
   },
