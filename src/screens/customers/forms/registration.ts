@@ -1,5 +1,5 @@
 import {
-  fieldForQuery,
+  fieldsForQuery,
   newCustomerSchema,
   type LinkClaim,
 } from '@guaya/domain';
@@ -40,14 +40,14 @@ export function startRegistration(
   query: string = '',
   claim?: LinkClaim,
 ): RegistrationValues {
-  const { field, value } = fieldForQuery(query);
-  const searched = { [field]: value };
+  const { plate, ...person } = fieldsForQuery(claim ? '' : query);
   return {
-    ...customerValues(claim?.owner ?? searched),
+    ...customerValues(claim?.owner ?? {}),
+    ...person,
     id: uuid(),
     consent: false,
     motorcycles: [
-      newMotorcycleValues(claim?.motorcycle ?? searched, claim?.id),
+      newMotorcycleValues(claim?.motorcycle ?? { plate }, claim?.id),
     ],
   };
 }
