@@ -1,7 +1,8 @@
 import type { Unsubscribe } from '@device/types';
-import { inTurns } from '@guaya/domain';
+import { inTurns, type BookChanges } from '@guaya/domain';
 import { searchCalls } from '@services/search.service';
 import type { Runtime } from '../Runtime';
+import { forgetReadsHolding, updateCachedProfiles } from './cachedReads';
 import { customerBookOver, type CustomerBook } from './customerBook';
 import { StoredBook } from './StoredBook';
 
@@ -50,12 +51,30 @@ export class LocalBook {
         searchCalls.changesSince(revision),
       );
       if (changes.revision !== revision || !isWhole) {
+        this.passOn(changes);
         stored.apply(changes);
         this.publish();
       }
       // A full phone still searches from memory, and saves when it has room.
       await stored.save().catch(() => {});
       hasMore = changes.hasMore;
+    }
+  }
+
+  /** Profiles, orders, the agenda and shared files all repeat a customer's details. */
+  private passOn({ customers, removedIds }: BookChanges): void {
+    const { queryClient, device } = this.runtime;
+    updateCachedProfiles(queryClient, customers);
+    if (removedIds.length > 0) {
+      const names = removedIds.flatMap(
+        id => this.current?.byId(id)?.name ?? [],
+      );
+      forgetReadsHolding(queryClient, [
+        ...removedIds,
+        // In its quotes, so that "Ana" is not found in "Ana María".
+        ...names.map(name => JSON.stringify(name)),
+      ]);
+      device.files.clearCache().catch(() => {});
     }
   }
 
