@@ -4,6 +4,7 @@ import {
   formatPhone,
   type Customer,
 } from '@guaya/domain';
+import { fromByteArray } from 'base64-js';
 import type { TFunction } from 'i18next';
 import { loadSpreadsheetLibrary } from './spreadsheetLibrary';
 
@@ -101,5 +102,11 @@ export async function customerWorkbook(
     MOTORCYCLE_COLUMNS,
     customers.flatMap(motorcycleRows),
   );
-  return write(workbook, { type: 'base64', bookSST: true, compression: true });
+  // For `base64` and `array`, SheetJS builds a string a byte at a time.
+  const bytes: Uint8Array = write(workbook, {
+    type: 'buffer',
+    bookSST: true,
+    compression: true,
+  });
+  return fromByteArray(bytes);
 }
