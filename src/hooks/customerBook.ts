@@ -1,12 +1,6 @@
-import {
-  motorcycleAmong,
-  type HeldMotorcycle,
-  type MotorcycleSign,
-} from '@guaya/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { CustomerBook } from '@runtime/book/customerBook';
 import type { LocalBook } from '@runtime/book/LocalBook';
-import { searchCalls } from '@services/search.service';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { POLL_MS, type Read } from './reads';
@@ -49,22 +43,4 @@ export function useBookRefresh(): Pick<Read<unknown>, 'error' | 'refetch'> {
 export function useCustomerBook(): CustomerBook | null {
   const { book } = useRuntime();
   return useSyncExternalStore(book.subscribe, () => book.current);
-}
-
-/** Looks a scanned plate or tag up on the phone or, without a copy yet, on the server. */
-export function useLocateMotorcycle(): (
-  sign: MotorcycleSign,
-) => Promise<HeldMotorcycle | undefined> {
-  const { book, client } = useRuntime();
-  useBookRefresh();
-  return async sign => {
-    await book.open();
-    if (book.current) {
-      return 'plate' in sign
-        ? book.current.byPlate(sign.plate)
-        : book.current.byTag(sign.nfcTagId);
-    }
-    const { items } = await client.send(searchCalls.bySign(sign));
-    return motorcycleAmong(items, sign);
-  };
 }

@@ -1,9 +1,15 @@
-import type { Customer } from '@guaya/domain';
+import {
+  motorcycleAmong,
+  type Customer,
+  type HeldMotorcycle,
+  type MotorcycleSign,
+} from '@guaya/domain';
 import { searchCalls } from '@services/search.service';
 import { useMemo, useState } from 'react';
 import { useBookRefresh, useCustomerBook } from './customerBook';
 import { usePages, type PagedRead } from './reads';
-import { useIsOnline } from './runtime';
+import { useIsOnline, useRuntime } from './runtime';
+import { useUnsentBook } from './unsentCustomers';
 
 const PAGE_SIZE = 20;
 const RECENT_COUNT = 5;
@@ -51,4 +57,41 @@ export function useRecentCustomers(): Customer[] {
     () => (book && book.size > RECENT_COUNT ? book.recent(RECENT_COUNT) : []),
     [book],
   );
+}
+
+/** Like `useCustomerMatches`, among those that the server has yet to hear of. */
+export function useUnsentMatches(query: string): Customer[] {
+  const unsent = useUnsentBook();
+  return query ? unsent.search(query, unsent.size) : unsent.all();
+}
+
+/** Looks a scanned plate or tag up on the phone or, without a copy yet, on the server. */
+export function useLocateMotorcycle(): (
+  sign: MotorcycleSign,
+) => Promise<HeldMotorcycle | undefined> {
+  const { book, client } = useRuntime();
+  const unsent = useUnsentBook();
+  useBookRefresh();
+
+  async function amongSaved(
+    sign: MotorcycleSign,
+  ): Promise<HeldMotorcycle | undefined> {
+    await book.open();
+    if (book.current) {
+      return 'plate' in sign
+        ? book.current.byPlate(sign.plate)
+        : book.current.byTag(sign.nfcTagId);
+    }
+    const { items } = await client.send(searchCalls.bySign(sign));
+    return motorcycleAmong(items, sign);
+  }
+
+  return async sign => {
+    if ('plate' in sign) {
+      return unsent.byPlate(sign.plate) ?? amongSaved(sign);
+    }
+    // A tag follows its motorcycle to a buyer who is not sent yet.
+    const held = await amongSaved(sign);
+    return held && (unsent.byPlate(held.motorcycle.plate) ?? held);
+  };
 }

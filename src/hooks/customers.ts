@@ -4,39 +4,32 @@ import type {
   CustomerEdit,
   CustomerRegistration,
 } from '@guaya/domain';
+import { expectedCustomer, withUnsentMotorcycles } from '@runtime/book/unsent';
 import { customerCalls } from '@services/customers.service';
 import { asFailure } from '@services/failure';
 import type { Draft } from '@store/outbox.slice';
 import { useCustomerBook } from './customerBook';
 import { useDuplicateGuard } from './duplicateGuard';
 import { useRead, useRemember, type Read } from './reads';
-import { useIsOnline } from './runtime';
-import {
-  expectedCustomer,
-  useIsUnsent,
-  useWithUnsentMotorcycles,
-} from './unsentCustomers';
+import { useStoreState } from './runtime';
+import { useIsUnsent, useUnsentBook } from './unsentCustomers';
 import { useSave, useSend, type SaveForm } from './writes';
 
-/** The server's record. Until it answers, or when it cannot, the phone's copy. */
-function useSavedCustomer(id: string): Read<Customer> {
-  const isOnline = useIsOnline();
-  const inBook = useCustomerBook()?.byId(id);
-  const read = useRead(customerCalls.one(id), { enabled: !useIsUnsent(id) });
-  const { data, error } = read;
-
-  if (!inBook || (error && asFailure(error).isRefusal)) {
-    return read;
-  }
-  // An answer that cannot be refreshed may be weeks older than the book.
-  const isAnswerBetter =
-    data && ((isOnline && !error) || data.version > inBook.version);
-  return isAnswerBetter ? read : { ...read, data: inBook };
-}
-
+/**
+ * The server's record or, until it answers, the phone's. It includes the
+ * motorcycles that wait in the outbox, so that an order can name one.
+ */
 export function useCustomer(id: string): Read<Customer> {
-  const read = useSavedCustomer(id);
-  return { ...read, data: useWithUnsentMotorcycles(read.data) };
+  const changes = useStoreState(state => state.outbox);
+  const unsent = useUnsentBook().byId(id);
+  const onPhone = useCustomerBook()?.byId(id) ?? unsent;
+  const read = useRead(customerCalls.one(id), { enabled: !useIsUnsent(id) });
+  const isGone = read.error && asFailure(read.error).isRefusal;
+  const customer = read.data ?? (isGone ? undefined : onPhone);
+  return {
+    ...read,
+    data: customer && withUnsentMotorcycles(customer, changes),
+  };
 }
 
 export function useConsent(customerId: string): Read<CustomerConsent> {

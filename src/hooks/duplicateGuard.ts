@@ -1,6 +1,6 @@
 import type { FleetPlace } from '@guaya/domain';
 import { Failure } from '@services/failure';
-import { useCustomerBook } from './customerBook';
+import { useHolders } from './unsentCustomers';
 
 /** Each check throws when a record other than `id` has the document or plate. */
 interface DuplicateGuard {
@@ -13,21 +13,21 @@ interface DuplicateGuard {
 }
 
 /**
- * Refuses what the phone's copy of the book shows to be a duplicate. Offline,
- * the server's own refusal would come after the customer had left.
+ * Refuses what the phone knows to be a duplicate. Offline, the server's
+ * own refusal would come after the customer had left.
  */
 export function useDuplicateGuard(): DuplicateGuard {
-  const book = useCustomerBook();
+  const holders = useHolders();
   return {
     checkDocument({ id, nationalId }) {
-      const holder = nationalId ? book?.byNationalId(nationalId) : undefined;
+      const holder = nationalId ? holders.byNationalId(nationalId) : undefined;
       if (holder && holder.id !== id) {
         const details = { name: holder.name };
         throw new Failure({ code: 'documentTaken', details });
       }
     },
     checkPlate({ id, plate, takesOver }) {
-      const held = book?.byPlate(plate);
+      const held = holders.byPlate(plate);
       if (held && held.motorcycle.id !== (takesOver?.motorcycleId ?? id)) {
         const details = { plate, name: held.customer.name };
         throw new Failure({ code: 'plateInBook', details });

@@ -5,13 +5,13 @@ import type {
   HeldMotorcycle,
   NewCustomerMotorcycle,
 } from '@guaya/domain';
+import { expectedMotorcycle } from '@runtime/book/unsent';
 import { fleetCalls } from '@services/customers.service';
 import { Failure } from '@services/failure';
 import type { Draft } from '@store/outbox.slice';
 import { useCustomer } from './customers';
 import { useDuplicateGuard } from './duplicateGuard';
 import type { Read } from './reads';
-import { expectedMotorcycle } from './unsentCustomers';
 import { useSave, useSend, type SaveForm } from './writes';
 
 export function useHeldMotorcycle(place: FleetPlace): Read<HeldMotorcycle> {

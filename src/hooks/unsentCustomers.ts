@@ -1,62 +1,41 @@
-import {
-  customerMotorcycleSchema,
-  customerSchema,
-  type Customer,
-  type CustomerMotorcycle,
-  type CustomerRegistration,
-  type NewCustomerMotorcycle,
-} from '@guaya/domain';
-import { fleetPath } from '@services/customers.service';
+import type { CustomerBook } from '@runtime/book/customerBook';
+import { unsentBook } from '@runtime/book/unsent';
+import { registrationIn } from '@services/customers.service';
+import { useMemo } from 'react';
+import { useCustomerBook } from './customerBook';
 import { useStoreState } from './runtime';
 
-/** The record that the server will make of a new motorcycle. */
-export function expectedMotorcycle(
-  added: NewCustomerMotorcycle,
-): CustomerMotorcycle {
-  return customerMotorcycleSchema.parse({
-    ...added,
-    id: added.takesOver?.motorcycleId ?? added.id,
-    nfcTagId: null,
-    linked: added.claimId !== null,
-    version: 1,
-  });
-}
-
-export function expectedCustomer(registration: CustomerRegistration): Customer {
-  return customerSchema.parse({
-    ...registration,
-    motorcycles: registration.motorcycles.map(expectedMotorcycle),
-    lastVisitAt: null,
-    createdAt: new Date().toISOString(),
-    version: 1,
-  });
-}
-
-/** Whether the customer's registration still waits in the outbox. */
+/** Whether the customer's registration is still in the outbox. */
 export function useIsUnsent(customerId: string): boolean {
   return useStoreState(state =>
-    state.outbox.some(
-      ({ call: { body } }) => body && 'id' in body && body.id === customerId,
-    ),
+    state.outbox.some(({ call }) => registrationIn(call)?.id === customerId),
   );
 }
 
-/** Adds the motorcycles that wait in the outbox, so that an order can name one. */
-export function useWithUnsentMotorcycles(
-  customer: Customer | undefined,
-): Customer | undefined {
+/** A small book of its own, so that the server's stays as it was given. */
+export function useUnsentBook(): CustomerBook {
   const changes = useStoreState(state => state.outbox);
-  if (!customer) {
-    return undefined;
-  }
-  const unsent = changes
-    .filter(
-      ({ call, refusal }) => call.path === fleetPath(customer.id) && !refusal,
-    )
-    .map(({ call }) => expectedMotorcycle(call.body as NewCustomerMotorcycle))
-    // After a lost reply, the server has one that still waits.
-    .filter(({ id }) => !customer.motorcycles.some(saved => saved.id === id));
-  return unsent.length > 0
-    ? { ...customer, motorcycles: [...customer.motorcycles, ...unsent] }
-    : customer;
+  const saved = useCustomerBook();
+  return useMemo(() => unsentBook(changes, saved), [changes, saved]);
+}
+
+type Holders = Pick<CustomerBook, 'byNationalId' | 'byPhone' | 'byPlate'>;
+
+/** Who has a document, a phone or a plate, among the sent and the unsent alike. */
+export function useHolders(): Holders {
+  const saved = useCustomerBook();
+  const unsent = useUnsentBook();
+  return useMemo(
+    () => ({
+      byNationalId: nationalId =>
+        saved?.byNationalId(nationalId) ?? unsent.byNationalId(nationalId),
+      byPhone: phone => [
+        ...unsent.byPhone(phone),
+        ...(saved?.byPhone(phone) ?? []).filter(({ id }) => !unsent.byId(id)),
+      ],
+      // An unsent buyer comes before the seller whom the server still names.
+      byPlate: plate => unsent.byPlate(plate) ?? saved?.byPlate(plate),
+    }),
+    [saved, unsent],
+  );
 }

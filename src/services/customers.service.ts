@@ -15,7 +15,9 @@ import type {
 } from '@guaya/domain';
 import { get, post, put, remove, type Call } from './calls';
 
-export function fleetPath(customerId: string): string {
+const FLEET_PATH = /^\/customers\/([^/]+)\/motorcycles$/;
+
+function fleetPath(customerId: string): string {
   return `/customers/${customerId}/motorcycles`;
 }
 
@@ -52,6 +54,23 @@ export const fleetCalls = {
     post(`${pathTo(place)}/transfer`, { toCustomerId }),
   remove: (place: FleetPlace): Call<void> => remove(pathTo(place)),
 };
+
+/** Reads back a call of `customerCalls.register` that waits in the outbox. */
+export function registrationIn(call: Call): CustomerRegistration | undefined {
+  return call.path === '/customers'
+    ? (call.body as CustomerRegistration)
+    : undefined;
+}
+
+/** Likewise for `fleetCalls.add`. */
+export function additionIn(
+  call: Call,
+): { customerId: string; motorcycle: NewCustomerMotorcycle } | undefined {
+  const customerId = FLEET_PATH.exec(call.path)?.[1];
+  return customerId
+    ? { customerId, motorcycle: call.body as NewCustomerMotorcycle }
+    : undefined;
+}
 
 export const linkCalls = {
   issueCode: (ownerMotorcycleId: string): Call<LinkCode> =>

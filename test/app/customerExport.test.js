@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { base64Of } from '../../dev/standIns/files';
 import { server, tap } from '../support/app';
 import { newAdmin, newCustomer, newMechanic } from '../support/builders';
-import { openBook } from '../support/counter';
 import { newLuz } from '../support/customers';
+import { openCustomers } from '../support/search';
 
 let admin;
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 async function exportSheets() {
-  const phone = await openBook(admin);
+  const phone = await openCustomers(admin);
   await tap('Export to Excel');
   await waitFor(() => expect(phone.shared).toHaveLength(1));
   return read(base64Of(phone.shared[0]), { cellNF: true }).Sheets;
@@ -58,6 +58,6 @@ test.each(['=1+1', '000856'])('%s is exported as text', async name => {
 
 test('a mechanic is not offered the export', async () => {
   await newLuz(admin);
-  await openBook(await newMechanic(admin, { canCreateOrders: true }));
+  await openCustomers(await newMechanic(admin, { canCreateOrders: true }));
   expect(screen.queryByLabelText('Export to Excel')).toBeNull();
 });

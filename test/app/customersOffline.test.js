@@ -1,8 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, see, server, tap, waitUntilGone } from '../support/app';
 import { newAdmin, newCustomer } from '../support/builders';
-import { bestMatch, openBook, typeLuz } from '../support/counter';
+import { bestMatch, typeLuz } from '../support/counter';
 import { newLuz } from '../support/customers';
+import {
+  listed,
+  openCustomers,
+  restartOffline,
+  searchFor,
+} from '../support/search';
 
 const NKD = { Plate: 'ABC12D', Brand: 'AKT', Model: 'NKD 125' };
 
@@ -13,7 +19,7 @@ let phone;
 beforeEach(async () => {
   admin = await newAdmin(server);
   jose = await newCustomer(admin, { notes: 'Paga con Nequi' });
-  phone = await openBook(admin);
+  phone = await openCustomers(admin);
   await phone.network.setOnline(false);
 });
 
@@ -46,6 +52,85 @@ test('a registration outlasts a restart and is sent with the signal', async () =
   await see('1 change to send');
   await reconnect();
   expect((await bestMatch(admin, 'abc12d')).name).toBe('Luz Peña');
+});
+
+describe('a registration that waits', () => {
+  beforeEach(async () => {
+    await registerLuz({ ...NKD, 'National ID': '43555111' });
+    await tap('Back');
+  });
+
+  test('is found by a search, apart from the server’s customers', async () => {
+    await searchFor('555');
+    await see('Registered');
+    expect(listed(/Peña$|^Not sent yet$|^Registered$/)).toEqual([
+      'Not sent yet',
+      'Luz Peña',
+      'Registered',
+      jose.name,
+    ]);
+  });
+
+  test('is opened by a scan of its plate', async () => {
+    await tap('Scan plate');
+    await tap('Type it');
+    await fill('Plate', 'abc12d');
+    await tap('Confirm plate');
+    expect(await see(/only on your phone so far/)).toBeVisible();
+  });
+
+  test('opens after a restart that kept only the outbox', async () => {
+    await screen.unmountAsync();
+    phone.stored.delete('user/queries');
+    await restartOffline(phone);
+    await tap(/Luz Peña/);
+    expect(await see(/only on your phone so far/)).toBeVisible();
+  });
+
+  test.each([
+    ['Phone', '3005550111', /Luz Peña has this phone too/],
+    ['National ID', '43.555.111', /already belongs to Luz Peña/],
+    ['Plate', 'abc 12d', /already registered to Luz Peña/],
+  ])('is named when its %s is typed again', async (label, text, notice) => {
+    await tap('Register customer');
+    await fill(label, text);
+    expect(await see(notice)).toBeVisible();
+  });
+
+  test('cannot be queued a second time', async () => {
+    await typeLuz(NKD);
+    await tap('Register');
+    await waitFor(() =>
+      expect(screen.getAllByText(/already registered to Luz/)).toHaveLength(2),
+    );
+    expect(await see('1 change to send')).toBeVisible();
+  });
+
+  test('can give its motorcycle up to another that waits', async () => {
+    await typeLuz({ Name: 'Yeison Vásquez', Plate: 'ABC12D' });
+    await tap('Transfer to this customer');
+    await tap('Register');
+    await see('2 changes to send');
+    await reconnect();
+    expect((await bestMatch(admin, 'abc12d')).name).toBe('Yeison Vásquez');
+  });
+
+  test('is listed once when it has been sent', async () => {
+    await reconnect();
+    await see('2 registered');
+    expect(listed(/^Luz Peña$|^Not sent yet$/)).toEqual(['Luz Peña']);
+  });
+});
+
+test('a motorcycle that waits finds its customer by plate', async () => {
+  await typeLuz({ ...NKD, Phone: jose.phone });
+  await tap('Add this motorcycle to them');
+  await tap('Save');
+  await see('Customer since');
+  await tap('Back');
+  await searchFor('abc12d');
+  await screen.findByRole('img', { name: 'Plate ABC12D', selected: true });
+  expect(listed(/Peña$|^Not sent yet$/)).toEqual(['Not sent yet', jose.name]);
 });
 
 describe('an order can follow at once', () => {

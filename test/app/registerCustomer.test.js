@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, see, server, tap } from '../support/app';
 import { newAdmin, newCustomer } from '../support/builders';
-import { bestMatch, openBook, typeLuz } from '../support/counter';
+import { bestMatch, typeLuz } from '../support/counter';
+import { openCustomers, searchFor } from '../support/search';
 
 const NKD = { Plate: 'abc12d', Brand: 'AKT', Model: 'NKD 125' };
 
@@ -11,7 +12,7 @@ let jose;
 beforeEach(async () => {
   admin = await newAdmin(server);
   jose = await newCustomer(admin, { nationalId: '1020304050' });
-  await openBook(admin);
+  await openCustomers(admin);
 });
 
 async function register() {
@@ -88,8 +89,9 @@ test.each([
   ['3005550111', 'Phone', '300 555 0111'],
   ['43555111', 'National ID', '43555111'],
   ['abc-12d', 'Plate', 'ABC12D'],
+  ['luz 3005550111 abc12d', 'Name', 'Luz'],
 ])('a fruitless search for %s fills in %s', async (query, label, text) => {
-  await fill('Name, phone, ID or plate', query);
+  await searchFor(query);
   await see(/Nobody matches/);
   await tap('Register as new');
   expect(await screen.findByLabelText(label)).toHaveDisplayValue(text);

@@ -1,15 +1,8 @@
-import { fill, openApp, see, tap } from './app';
-
-/** Opens Customers, and waits until the phone has its copy of the book. */
-export async function openBook(staff) {
-  const phone = await openApp({ as: staff });
-  await tap('Customers', 'tab');
-  await see(/^\d+ registered$/);
-  return phone;
-}
+import { fill, see, tap } from './app';
+import { openCustomers } from './search';
 
 export async function openProfile(staff, customer) {
-  const phone = await openBook(staff);
+  const phone = await openCustomers(staff);
   await tap(new RegExp(customer.name));
   await see('Customer since');
   return phone;

@@ -24,3 +24,16 @@ export async function seeProfileOf({ name }) {
   await screen.findByRole('button', { name: 'Edit customer' });
   return see(name);
 }
+
+function textOf(node) {
+  return typeof node === 'string' ? node : node.children.map(textOf).join('');
+}
+
+/** The list reuses its rows, so their order in the tree is not their order on screen. */
+export function listed(pattern) {
+  const rowOf = node => node.props.index ?? rowOf(node.parent);
+  return screen
+    .getAllByText(pattern)
+    .sort((a, b) => rowOf(a) - rowOf(b))
+    .map(textOf);
+}

@@ -44,8 +44,12 @@ export function RegisterCustomerScreen({
   const { query, claim, next } = route.params;
   const register = useRegisterCustomer();
   const continueWith = useContinueWith(next);
-  const isCorrection = Boolean(useDrafts({ isEdit: false }).resumed);
-  const [start] = useState(() => startRegistration(query, claim));
+  const { resumed } = useDrafts({ isEdit: false });
+  const isCorrection = resumed !== undefined;
+  const [start] = useState(() => ({
+    ...startRegistration(query, claim),
+    ...resumed?.draft?.values,
+  }));
   const isFilledIn = isCorrection || claim !== undefined;
   const firstBlank = start.name ? 'phone' : 'name';
   const plate = start.motorcycles[0]?.plate;

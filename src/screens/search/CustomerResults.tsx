@@ -6,7 +6,11 @@ import {
   type EmptyStateProps,
 } from '@components';
 import type { Customer } from '@guaya/domain';
-import { useCustomerMatches, useRecentCustomers } from '@hooks/customerSearch';
+import {
+  useCustomerMatches,
+  useRecentCustomers,
+  useUnsentMatches,
+} from '@hooks/customerSearch';
 import { useContinueWith } from '@hooks/picking';
 import type { AfterPicking, PickedCustomer } from '@navigation/picking';
 import { useNavigation } from '@react-navigation/native';
@@ -35,6 +39,25 @@ function section(customers: Customer[], heading?: string): ListedCustomer[] {
   }));
 }
 
+/** Undefined while there is neither an answer nor anyone unsent to show. */
+function useRows(
+  query: string,
+  matches: Customer[] | undefined,
+): ListedCustomer[] | undefined {
+  const { t } = useTranslation();
+  const unsent = useUnsentMatches(query);
+  const recent = useRecentCustomers();
+  const above = [
+    ...section(unsent, t('search.unsent')),
+    ...section(query ? [] : recent, t('search.recent')),
+  ];
+  if (above.length === 0) {
+    return matches && section(matches);
+  }
+  const heading = t(query ? 'search.registered' : 'search.everyone');
+  return [...above, ...section(matches ?? [], heading)];
+}
+
 interface CustomerResultsProps {
   query: string;
   /** Without it, a customer opens over this screen. */
@@ -46,16 +69,7 @@ function Results({ query, next }: CustomerResultsProps): ReactNode {
   const navigation = useNavigation();
   const continueWith = useContinueWith(next);
   const matches = useCustomerMatches(query);
-  const recent = useRecentCustomers();
-
-  function rowsOf(customers: Customer[]): ListedCustomer[] {
-    return query || recent.length === 0
-      ? section(customers)
-      : [
-          ...section(recent, t('search.recent')),
-          ...section(customers, t('search.everyone')),
-        ];
-  }
+  const rows = useRows(query, matches.data);
 
   function pick(picked: PickedCustomer): void {
     Keyboard.dismiss();
@@ -83,22 +97,19 @@ function Results({ query, next }: CustomerResultsProps): ReactNode {
         body: t('search.emptyBody'),
       };
   // Those found may all be other people, so the last of them offers it too.
-  const lastMatch =
-    query && !matches.hasMore ? matches.data?.at(-1) : undefined;
+  const lastId = query && !matches.hasMore ? rows?.at(-1)?.id : undefined;
 
   return (
     <PagedList
-      read={{ ...matches, data: matches.data && rowsOf(matches.data) }}
+      read={{ ...matches, data: rows }}
       subject={query}
       header={!query && <ScanButtons next={next} />}
       empty={{ ...empty, action: register }}
-      renderItem={({ customer, heading }) => (
+      renderItem={({ id, customer, heading }) => (
         <Column gap="cards">
           {heading ? <SectionHeading title={heading} /> : null}
           <CustomerMatch customer={customer} query={query} onPick={pick} />
-          {customer === lastMatch && (
-            <ActionButton look="outline" {...register} />
-          )}
+          {id === lastId && <ActionButton look="outline" {...register} />}
         </Column>
       )}
     />

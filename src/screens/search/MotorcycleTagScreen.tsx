@@ -10,8 +10,12 @@ import {
   ScrollBody,
   StatusTag,
 } from '@components';
-import type { FleetPlace, HeldMotorcycle } from '@guaya/domain';
-import { useCustomer } from '@hooks/customers';
+import {
+  fleetPlaceOf,
+  type FleetPlace,
+  type HeldMotorcycle,
+} from '@guaya/domain';
+import { useHeldMotorcycle } from '@hooks/fleet';
 import { useTagActions } from '@hooks/tags';
 import { useFaultWords } from '@hooks/words';
 import type { RouteProps } from '@navigation/types';
@@ -88,7 +92,7 @@ function TagPage({ customer, motorcycle }: HeldMotorcycle): ReactNode {
   const [step, setStep] = useState<'linking' | 'unlinking'>();
   const hasTag = motorcycle.nfcTagId !== null;
   const stepProps: StepProps = {
-    place: { customerId: customer.id, motorcycleId: motorcycle.id },
+    place: fleetPlaceOf(customer, motorcycle),
     onEnd: () => setStep(undefined),
   };
 
@@ -153,24 +157,10 @@ export function MotorcycleTagScreen({
   route,
 }: RouteProps<'MotorcycleTag'>): ReactNode {
   const { t } = useTranslation();
-  const { customerId, motorcycleId } = route.params;
-  const read = useCustomer(customerId);
-  const motorcycle = read.data?.motorcycles.find(
-    ({ id }) => id === motorcycleId,
-  );
+  const read = useHeldMotorcycle(route.params);
   return (
     <LoadedPage title={t('search.tag.title')} read={read}>
-      {customer =>
-        motorcycle ? (
-          <TagPage customer={customer} motorcycle={motorcycle} />
-        ) : (
-          <TitledPage title={t('search.tag.title')}>
-            <ScrollBody>
-              <Banner tone="attention" message={t('errors.notFound')} />
-            </ScrollBody>
-          </TitledPage>
-        )
-      }
+      {held => <TagPage {...held} />}
     </LoadedPage>
   );
 }

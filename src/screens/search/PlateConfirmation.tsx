@@ -12,9 +12,15 @@ import {
   ScrollBody,
   useFormField,
 } from '@components';
-import { PLATE_PATTERN, plateSchema, tidyPlate } from '@guaya/domain';
-import { useCustomerBook, useLocateMotorcycle } from '@hooks/customerBook';
+import {
+  fleetPlaceOf,
+  PLATE_PATTERN,
+  plateSchema,
+  tidyPlate,
+} from '@guaya/domain';
+import { useLocateMotorcycle } from '@hooks/customerSearch';
 import { useContinueWith } from '@hooks/picking';
+import { useHolders } from '@hooks/unsentCustomers';
 import type { AfterPicking } from '@navigation/picking';
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -32,11 +38,11 @@ function useTypedPlate(): string {
 /** The plate drawn large, and whose it is: the quickest check that it was read right. */
 function Likeness(): ReactNode {
   const plate = useTypedPlate();
-  const book = useCustomerBook();
+  const holders = useHolders();
   if (!PLATE_PATTERN.test(plate)) {
     return null;
   }
-  const held = book?.byPlate(plate);
+  const held = holders.byPlate(plate);
   return (
     <Column gap="tiny" style={styles.likeness}>
       <PlateBadge large plate={plate} />
@@ -101,10 +107,7 @@ export function PlateConfirmation({
   async function confirm({ plate }: { plate: string }): Promise<void> {
     const held = await locate({ plate });
     if (held) {
-      continueWith({
-        customerId: held.customer.id,
-        motorcycleId: held.motorcycle.id,
-      });
+      continueWith(fleetPlaceOf(held.customer, held.motorcycle));
     } else {
       setUnknownPlate(plate);
     }

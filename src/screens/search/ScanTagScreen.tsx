@@ -1,5 +1,6 @@
 import { ActionButton, EmptyState, TitledPage, ScrollBody } from '@components';
-import { useLocateMotorcycle } from '@hooks/customerBook';
+import { fleetPlaceOf } from '@guaya/domain';
+import { useLocateMotorcycle } from '@hooks/customerSearch';
 import { useContinueWith } from '@hooks/picking';
 import type { RouteProps } from '@navigation/types';
 import Nfc from 'lucide-react-native/icons/nfc';
@@ -20,10 +21,7 @@ export function ScanTagScreen({
   async function open(nfcTagId: string): Promise<void> {
     const held = await locate({ nfcTagId });
     if (held) {
-      continueWith({
-        customerId: held.customer.id,
-        motorcycleId: held.motorcycle.id,
-      });
+      continueWith(fleetPlaceOf(held.customer, held.motorcycle));
     } else {
       setUnknownTagId(nfcTagId);
     }

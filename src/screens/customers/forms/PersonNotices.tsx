@@ -6,7 +6,7 @@ import {
   type DocumentType,
   type IdentityDocument,
 } from '@guaya/domain';
-import { useCustomerBook } from '@hooks/customerBook';
+import { useHolders } from '@hooks/unsentCustomers';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OpenRecordButton } from './OpenRecordButton';
@@ -33,12 +33,12 @@ export function SharedPhoneNotice({
   Offer,
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
-  const book = useCustomerBook();
+  const holders = useHolders();
   const typed = useFormField<string>('phone').value;
   const sharers = useMemo(() => {
     const phone = parsePhone(typed);
-    return phone && book ? book.byPhone(phone) : [];
-  }, [book, typed]);
+    return phone ? holders.byPhone(phone) : [];
+  }, [holders, typed]);
 
   return sharers
     .filter(({ id }) => id !== customerId)
@@ -60,11 +60,11 @@ export function DocumentTakenNotice({
   Offer,
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
-  const book = useCustomerBook();
+  const holders = useHolders();
   const { nationalId } = useTypedDocument();
   const holder = useMemo(
-    () => (nationalId ? book?.byNationalId(nationalId) : undefined),
-    [book, nationalId],
+    () => (nationalId ? holders.byNationalId(nationalId) : undefined),
+    [holders, nationalId],
   );
 
   if (!holder || holder.id === customerId) {

@@ -7,6 +7,7 @@ import {
   type HeldMotorcycle,
 } from '@guaya/domain';
 import { useCustomerBook } from '@hooks/customerBook';
+import { useHolders } from '@hooks/unsentCustomers';
 import { getIn, setIn, useFormikContext } from 'formik';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -90,27 +91,36 @@ export function PlateNotice({
   customerId,
   motorcycleId,
 }: PlateNoticeProps): ReactNode {
-  const book = useCustomerBook();
+  const hasBook = useCustomerBook() !== null;
+  const holders = useHolders();
   const plate = tidyPlate(useFormField<string>(`${prefix}plate`).value);
   const newId = useFormField<string | undefined>(`${prefix}id`).value;
   const held = useMemo(
-    () => (PLATE_PATTERN.test(plate) ? book?.byPlate(plate) : undefined),
-    [book, plate],
+    () => (PLATE_PATTERN.test(plate) ? holders.byPlate(plate) : undefined),
+    [holders, plate],
   );
   const { value: takesOver, setValue: setTakesOver } =
     useFormField<FleetPlace | null>(`${prefix}takesOver`);
 
   // Typing another plate withdraws the transfer that was accepted for the last.
   useEffect(() => {
-    if (book && takesOver && takesOver.motorcycleId !== held?.motorcycle.id) {
+    if (
+      hasBook &&
+      takesOver &&
+      takesOver.motorcycleId !== held?.motorcycle.id
+    ) {
       setTakesOver(null);
     }
-  }, [book, held, takesOver, setTakesOver]);
+  }, [hasBook, held, takesOver, setTakesOver]);
 
   if (!held || held.motorcycle.id === (motorcycleId ?? newId)) {
     return null;
   }
-  return motorcycleId || held.customer.id === customerId ? (
+  if (held.customer.id === customerId) {
+    // With a transfer accepted, it is theirs because this form was just saved.
+    return takesOver ? null : <PlateTaken held={held} />;
+  }
+  return motorcycleId ? (
     <PlateTaken held={held} />
   ) : (
     <Takeover prefix={prefix} held={held} />
