@@ -39,3 +39,8 @@ CREATE TABLE inventory_items (
 CREATE UNIQUE INDEX one_sku_a_workshop ON inventory_items (workshop_id, inventory_fold(sku));
 CREATE INDEX ON inventory_items (workshop_id, search_text, id);
 CREATE INDEX low_stock ON inventory_items (workshop_id, search_text, id) WHERE qty <= min_qty;
+
+-- Both ship with PostgreSQL, and the database's owner may add them.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+CREATE INDEX item_search ON inventory_items USING gin (workshop_id, search_text gin_trgm_ops);

@@ -49,7 +49,12 @@ export function useItem(id: string): Read<InventoryItem> {
 /** Lets an item's form open at once on what its list showed. */
 export function useRememberItem(): (item: InventoryItem) => void {
   const remember = useRemember();
-  return item => remember(inventoryCalls.item(item.id), item);
+  return item => {
+    // A list read before the permission to edit was granted has no costs.
+    if (item.cost !== undefined) {
+      remember(inventoryCalls.item(item.id), item);
+    }
+  };
 }
 
 export function useAddItem(): SaveForm<NewItem, InventoryItem> {

@@ -136,6 +136,7 @@ describe('the list', () => {
     ['BUJIA', ['Bujía iridium']],
     ['levas árb', ['Árbol de levas']],
     ['ngk-7', ['Bujía iridium']],
+    ['ridi', ['Bujía iridium']],
     ['%', ['aceite 100% sintético']],
     ['_', []],
     ['\\', []],
@@ -147,11 +148,20 @@ describe('the list', () => {
 });
 
 describe('a mechanic', () => {
-  test('reads the inventory without any permission', async () => {
+  test('without any permission reads all of an item but its cost', async () => {
     const item = await newItem(admin);
-    expect((await (await newMechanic(admin)).get('/inventory')).items).toEqual([
-      item,
-    ]);
+    const { items } = await (await newMechanic(admin)).get('/inventory');
+    expect(items).toEqual([{ ...item, cost: undefined }]);
+  });
+
+  test.each([
+    ['canSeeIncome', undefined],
+    ['canCreateOrders', undefined],
+    ['canEditInventory', 24_000],
+  ])('with %s is told a cost of %s', async (permission, cost) => {
+    const { id } = await newItem(admin);
+    const mechanic = await newMechanic(admin, { [permission]: true });
+    expect((await mechanic.get(`/inventory/${id}`)).cost).toBe(cost);
   });
 
   test.each([

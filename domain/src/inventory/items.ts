@@ -12,11 +12,13 @@ import {
 
 export const inventoryItemSchema = z.object({
   id: z.string(),
+  workshopId: z.string(),
   sku: z.string().nullable(),
   name: z.string(),
   qty: z.number(),
   minQty: z.number(),
-  cost: z.number(),
+  /** Absent without the permission to edit the inventory. */
+  cost: z.number().optional(),
   price: z.number(),
   supplierId: z.string().nullable(),
   supplierName: z.string().nullable(),

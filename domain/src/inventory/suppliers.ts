@@ -11,6 +11,7 @@ import {
 
 export const supplierSchema = z.object({
   id: z.string(),
+  workshopId: z.string(),
   name: z.string(),
   phone: z.string().nullable(),
   contact: z.string().nullable(),

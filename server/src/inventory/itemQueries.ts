@@ -15,7 +15,7 @@ import { Refusal } from '../http/refusal';
 import { checkVersion } from '../http/writes';
 
 const ITEM_COLUMNS = `
-  i.id, i.sku, i.name, i.qty, i.min_qty, i.cost, i.price, i.supplier_id, i.version,
+  i.id, i.workshop_id, i.sku, i.name, i.qty, i.min_qty, i.cost, i.price, i.supplier_id, i.version,
   i.qty <= i.min_qty AS low,
   (SELECT name FROM suppliers WHERE id = i.supplier_id) AS supplier_name`;
 
@@ -24,14 +24,9 @@ const ONE_ITEM = `SELECT ${ITEM_COLUMNS} FROM inventory_items i WHERE i.workshop
 const sortKeySchema = z.tuple([anyText(1000), idSchema]);
 const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'];
 
-// Left out when nothing is searched for: PostgreSQL expects it to pass few rows,
-// and would sort every item instead of reading one page off the index.
-const HAS_EVERY_WORD = `search_text LIKE ALL (ARRAY(
-  SELECT inventory_fold(pattern) FROM unnest($5::text[]) pattern
-))`;
-
 function patternsOf(q: string): string[] {
-  return q.split(/\s+/).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const words = q.match(/\S+/g) ?? [];
+  return words.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
 export async function listItems(
@@ -40,13 +35,17 @@ export async function listItems(
   { q, low, limit, cursor }: InventoryQuery,
 ): Promise<ItemsPage<InventoryItem>> {
   const after = readCursor(cursor, sortKeySchema) ?? BEFORE_ALL;
-  const values = [workshopId, ...after, limit + 1];
+  const patterns = patternsOf(q);
+  // A condition for each word, since the trigram index cannot serve LIKE ALL.
+  const hasEveryWord = patterns
+    .map((_, index) => `AND search_text LIKE inventory_fold($${index + 5})`)
+    .join(' ');
   const rows = await db.all<InventoryItem & { searchText: string }>(
     `SELECT ${ITEM_COLUMNS}, i.search_text FROM inventory_items i
      WHERE workshop_id = $1 AND (search_text, id) > ($2, $3)
-       ${low ? 'AND qty <= min_qty' : ''} ${q ? `AND ${HAS_EVERY_WORD}` : ''}
+       ${low ? 'AND qty <= min_qty' : ''} ${hasEveryWord}
      ORDER BY search_text, id LIMIT $4`,
-    q ? [...values, patternsOf(q)] : values,
+    [workshopId, ...after, limit + 1, ...patterns],
   );
   return toItemsPage(rows, limit, last => [last.searchText, last.id]);
 }

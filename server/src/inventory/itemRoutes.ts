@@ -6,6 +6,8 @@ import {
   itemsPageOf,
   newItemSchema,
   noContentSchema,
+  type InventoryItem,
+  type User,
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
@@ -20,6 +22,11 @@ import {
 } from './itemQueries';
 import { writeInventory } from './writes';
 
+/** Cost beside price is the workshop's margin, which working on orders does not need. */
+function asSeenBy({ permissions }: User, item: InventoryItem): InventoryItem {
+  return permissions.canEditInventory ? item : { ...item, cost: undefined };
+}
+
 export function itemRoutes(app: App): void {
   app.get(
     '/inventory',
@@ -31,7 +38,11 @@ export function itemRoutes(app: App): void {
         response: { 200: itemsPageOf(inventoryItemSchema) },
       },
     },
-    request => listItems(app.db, workshopIdOf(request), request.query),
+    async request => {
+      const { caller, query } = request;
+      const page = await listItems(app.db, workshopIdOf(request), query);
+      return { ...page, items: page.items.map(item => asSeenBy(caller, item)) };
+    },
   );
 
   app.get(
@@ -44,7 +55,11 @@ export function itemRoutes(app: App): void {
         response: { 200: inventoryItemSchema },
       },
     },
-    request => getItem(app.db, workshopIdOf(request), request.params.id),
+    async request => {
+      const { caller, params } = request;
+      const item = await getItem(app.db, workshopIdOf(request), params.id);
+      return asSeenBy(caller, item);
+    },
   );
 
   app.post(

@@ -12,7 +12,7 @@ import { readCursor, toItemsPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { checkVersion } from '../http/writes';
 
-const SUPPLIER_COLUMNS = 'id, name, phone, contact, version';
+const SUPPLIER_COLUMNS = 'id, workshop_id, name, phone, contact, version';
 
 const ONE_SUPPLIER = `SELECT ${SUPPLIER_COLUMNS} FROM suppliers WHERE workshop_id = $1 AND id = $2`;
 

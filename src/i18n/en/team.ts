@@ -11,7 +11,7 @@ export const team = {
   permissions: {
     canEditInventory: {
       label: 'Edit inventory',
-      caption: 'Adds, changes and imports items and suppliers.',
+      caption: 'Adds, changes and imports items and suppliers, and sees costs.',
     },
     canSeeIncome: {
       label: 'See income',

@@ -11,7 +11,8 @@ export const team = {
   permissions: {
     canEditInventory: {
       label: 'Editar inventario',
-      caption: 'Agrega, cambia e importa repuestos y proveedores.',
+      caption:
+        'Agrega, cambia e importa repuestos y proveedores, y ve los costos.',
     },
     canSeeIncome: {
       label: 'Ver ingresos',

@@ -17,7 +17,7 @@ function asTyped(item: InventoryItem): object {
     sku: item.sku ?? '',
     qty: formatNumber(item.qty),
     minQty: formatNumber(item.minQty),
-    cost: formatNumber(item.cost),
+    cost: item.cost === undefined ? '' : formatNumber(item.cost),
     price: formatNumber(item.price),
   };
 }

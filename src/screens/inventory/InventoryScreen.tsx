@@ -87,6 +87,7 @@ function ItemList({ q, onlyLow }: { q: string; onlyLow: boolean }): ReactNode {
   return (
     <PagedList
       read={items}
+      subject={q}
       header={q ? null : <Shortcuts />}
       renderItem={item => <ItemPanel item={item} />}
       empty={{

@@ -63,6 +63,7 @@ export function SuppliersScreen({
       </Band>
       <PagedList
         read={suppliers}
+        subject={q}
         renderItem={supplier => <SupplierPanel supplier={supplier} />}
         empty={{
           icon: Truck,
