@@ -26,6 +26,7 @@ async function deliverAt(instant, pesos) {
 test("a new workshop's figures are zero, whatever others have", async () => {
   await deliverAt(server.now, 50_000);
   expect(await (await newAdmin(server)).get('/dashboard')).toEqual({
+    day: '2027-02-02',
     incomeToday: 0,
     incomeThisMonth: 0,
     openOrders: 0,
@@ -79,6 +80,7 @@ test('a mechanic gets their own orders, and no income or agenda', async () => {
   await newOrder(admin, customer);
   await newOrder(admin, customer, { mechanicId: mechanic.user.id });
   expect(await mechanic.get('/dashboard')).toEqual({
+    day: '2027-02-02',
     openOrders: 1,
     openByStatus: { received: 1 },
     criticalStock: 0,

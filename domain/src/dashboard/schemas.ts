@@ -4,6 +4,8 @@ import { OPEN_STATUSES } from '../orders';
 
 /** A mechanic's counts of orders cover those assigned to them. */
 export const dashboardSchema = z.object({
+  /** What "today" was when they were counted, since a phone may show them later. */
+  day: z.string(),
   /** Both are absent without the permission to see income. */
   incomeToday: z.number().optional(),
   incomeThisMonth: z.number().optional(),

@@ -8,7 +8,7 @@ export function getFigures(
   today: Day,
 ): Promise<Dashboard> {
   return db.one(
-    `SELECT coalesce(sum(count), 0) AS open_orders,
+    `SELECT $3::date AS day, coalesce(sum(count), 0) AS open_orders,
        coalesce(json_object_agg(status, count), '{}') AS open_by_status,
        (SELECT max(number) FROM orders WHERE workshop_id = $1) IS NOT NULL AS has_orders,
        (SELECT count(*) FROM inventory_items

@@ -204,11 +204,6 @@ export const appointments = {
     inquiries_one: '{{count}} inquiry to answer',
     inquiries_other: '{{count}} inquiries to answer',
   },
-  today: {
-    title: 'Today’s agenda',
-    none: 'No appointments today',
-    openAgenda: 'See the week',
-  },
   ofCustomer: {
     title: 'Appointments',
     none: 'No appointments yet.',

@@ -13,6 +13,20 @@ export const dashboard = {
   appointmentsToday: 'Today’s appointments',
   incomeToday: 'Today’s income',
   incomeThisMonth: 'This month’s income',
+  customers: 'Your customers',
+  fromEarlierDay: 'These figures are from {{day}}.',
+  agenda: {
+    title: 'Coming next',
+    open: 'See the whole day',
+    openHint: 'Open the agenda',
+    none: 'No appointments left today',
+    later_one: '{{count}} later',
+    later_other: '{{count}} later',
+    late_one: '{{count}} has not arrived',
+    late_other: '{{count}} have not arrived',
+    attended_one: '{{count}} done',
+    attended_other: '{{count}} done',
+  },
   firstSteps: 'Get your workshop ready',
   steps: {
     Branding: {

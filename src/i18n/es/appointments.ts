@@ -199,11 +199,6 @@ export const appointments = {
     inquiries_one: '{{count}} consulta por responder',
     inquiries_other: '{{count}} consultas por responder',
   },
-  today: {
-    title: 'Agenda de hoy',
-    none: 'No hay citas para hoy',
-    openAgenda: 'Ver la semana',
-  },
   ofCustomer: {
     title: 'Citas',
     none: 'Aún no tiene citas.',

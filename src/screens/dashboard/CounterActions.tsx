@@ -14,6 +14,7 @@ export function CounterActions(): ReactNode {
       <Row gap="cards">
         <ActionButton
           fill
+          look="brand"
           label={startOrder.label}
           onPress={startOrder.onPress}
         />

@@ -5,13 +5,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+const ICON_SQUARE = 36;
+
 interface HomeTileProps {
   icon: LucideIcon;
   tone?: ToneName;
   label: string;
   figure: string;
-  /** Takes a row of its own, which a sum of money needs. */
-  wide?: boolean;
+  /** Sets the figure smaller, so that a long sum fits half a screen. */
+  isLong?: boolean;
   onPress(): void;
 }
 
@@ -20,34 +22,38 @@ export function HomeTile({
   tone,
   label,
   figure,
-  wide,
+  isLong,
   onPress,
 }: HomeTileProps): ReactNode {
-  return wide ? (
-    <Panel onPress={onPress} style={styles.wide}>
-      <IconSquare icon={icon} tone={tone} />
-      <Column fill>
-        <AppText variant="label">{label}</AppText>
-        <AppText variant="figure">{figure}</AppText>
-      </Column>
-      <ChevronRight size={sizes.icon} color={colors.outline} />
-    </Panel>
-  ) : (
-    <Panel onPress={onPress} style={styles.half}>
-      <Row gap="cards">
-        <IconSquare icon={icon} tone={tone} />
-        <AppText variant="figure">{figure}</AppText>
+  return (
+    <Panel onPress={onPress} style={styles.tile}>
+      <Row spread>
+        <IconSquare icon={icon} tone={tone} size={ICON_SQUARE} />
+        <ChevronRight size={sizes.icon} color={colors.outline} />
       </Row>
-      <AppText variant="label">{label}</AppText>
+      <Column>
+        <AppText
+          variant={isLong ? 'title' : 'figure'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {figure}
+        </AppText>
+        <AppText variant="label">{label}</AppText>
+      </Column>
     </Panel>
   );
 }
 
+export function TilePair({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row gap="cards" style={styles.pair}>
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  half: { flex: 1, gap: gaps.small, padding: gaps.cards },
-  wide: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: gaps.cards,
-  },
+  tile: { flex: 1, gap: gaps.tiny, padding: gaps.cards },
+  pair: { alignItems: 'stretch' },
 });

@@ -1,5 +1,5 @@
-import { Row } from '@components';
 import { formatNumber, formatPesos, type Dashboard } from '@guaya/domain';
+import { useCustomerBook } from '@hooks/customerBook';
 import type { TabRoutes } from '@navigation/types';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -7,66 +7,97 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Package from 'lucide-react-native/icons/package';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { HomeTile } from './HomeTile';
+import { HomeTile, TilePair } from './HomeTile';
 
-/** A tile for each figure that the server gave this user. Each opens its list. */
-export function HomeTiles({ figures }: { figures: Dashboard }): ReactNode {
+const SMALLEST_LONG_SUM = 10_000_000;
+
+function IncomeTiles({ incomeToday, incomeThisMonth }: Dashboard): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation<NavigationProp<TabRoutes>>();
-  const { incomeToday, incomeThisMonth, appointmentsToday, criticalStock } =
-    figures;
+  if (incomeToday === undefined || incomeThisMonth === undefined) {
+    return null;
+  }
+  const isLong = incomeThisMonth >= SMALLEST_LONG_SUM;
   return (
-    <>
-      <Row gap="cards" style={styles.pair}>
-        <HomeTile
-          icon={ClipboardList}
-          label={t('dashboard.openOrders')}
-          figure={formatNumber(figures.openOrders)}
-          onPress={() => navigate('Orders', { view: 'open' })}
-        />
-        <HomeTile
-          icon={Package}
-          tone={criticalStock > 0 ? 'danger' : 'neutral'}
-          label={t('dashboard.criticalStock')}
-          figure={formatNumber(criticalStock)}
-          onPress={() => navigate('Inventory', { onlyLow: true })}
-        />
-      </Row>
-      {incomeToday !== undefined && (
-        <HomeTile
-          wide
-          icon={Banknote}
-          tone="success"
-          label={t('dashboard.incomeToday')}
-          figure={formatPesos(incomeToday)}
-          onPress={() => navigate('Orders', { view: 'today' })}
-        />
-      )}
-      {incomeThisMonth !== undefined && (
-        <HomeTile
-          wide
-          icon={ChartColumn}
-          tone="success"
-          label={t('dashboard.incomeThisMonth')}
-          figure={formatPesos(incomeThisMonth)}
-          onPress={() => navigate('Orders', { view: 'thisMonth' })}
-        />
-      )}
-      {appointmentsToday !== undefined && (
-        <HomeTile
-          wide
-          icon={CalendarDays}
-          tone="attention"
-          label={t('dashboard.appointmentsToday')}
-          figure={formatNumber(appointmentsToday)}
-          onPress={() => navigate('Agenda', { view: 'day' })}
-        />
-      )}
-    </>
+    <TilePair>
+      <HomeTile
+        icon={Banknote}
+        tone="success"
+        label={t('dashboard.incomeToday')}
+        figure={formatPesos(incomeToday)}
+        isLong={isLong}
+        onPress={() => navigate('Orders', { view: 'today' })}
+      />
+      <HomeTile
+        icon={ChartColumn}
+        tone="success"
+        label={t('dashboard.incomeThisMonth')}
+        figure={formatPesos(incomeThisMonth)}
+        isLong={isLong}
+        onPress={() => navigate('Orders', { view: 'thisMonth' })}
+      />
+    </TilePair>
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: 'stretch' } });
+function WorkTiles({ openOrders, criticalStock }: Dashboard): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation<NavigationProp<TabRoutes>>();
+  return (
+    <TilePair>
+      <HomeTile
+        icon={ClipboardList}
+        label={t('dashboard.openOrders')}
+        figure={formatNumber(openOrders)}
+        onPress={() => navigate('Orders', { view: 'open' })}
+      />
+      <HomeTile
+        icon={Package}
+        tone={criticalStock > 0 ? 'danger' : 'neutral'}
+        label={t('dashboard.criticalStock')}
+        figure={formatNumber(criticalStock)}
+        onPress={() => navigate('Inventory', { onlyLow: true })}
+      />
+    </TilePair>
+  );
+}
+
+function CounterTiles({ appointmentsToday }: Dashboard): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation<NavigationProp<TabRoutes>>();
+  const book = useCustomerBook();
+  if (appointmentsToday === undefined) {
+    return null;
+  }
+  return (
+    <TilePair>
+      <HomeTile
+        icon={CalendarDays}
+        tone="attention"
+        label={t('dashboard.appointmentsToday')}
+        figure={formatNumber(appointmentsToday)}
+        onPress={() => navigate('Agenda', { view: 'day' })}
+      />
+      <HomeTile
+        icon={Users}
+        label={t('dashboard.customers')}
+        figure={book ? formatNumber(book.size) : '–'}
+        onPress={() => navigate('CustomerBook')}
+      />
+    </TilePair>
+  );
+}
+
+/** A tile for each figure that this user may see. Each opens its list. */
+export function HomeTiles({ figures }: { figures: Dashboard }): ReactNode {
+  return (
+    <>
+      <IncomeTiles {...figures} />
+      <WorkTiles {...figures} />
+      <CounterTiles {...figures} />
+    </>
+  );
+}

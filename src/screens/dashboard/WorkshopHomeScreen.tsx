@@ -1,12 +1,11 @@
-import { Loaded, TitledPage, ScrollBody } from '@components';
-import { inBogota } from '@guaya/domain';
+import { Banner, Loaded, ScrollBody, TitledPage } from '@components';
+import { bogotaDay, inBogota } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useCurrentTime } from '@hooks/currentTime';
 import { useDashboard } from '@hooks/dashboard';
 import { useRuntime } from '@hooks/runtime';
 import { useDateWords } from '@hooks/words';
 import { useOwnWorkshop } from '@hooks/workshops';
-import { TodayAppointments } from '@screens/appointments/TodayAppointments';
 import { WaitingBanner } from '@screens/appointments/WaitingBanner';
 import { OrderSection } from '@screens/orders/OrderSection';
 import { CustomerFinder } from '@screens/search/CustomerFinder';
@@ -15,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { CounterActions } from './CounterActions';
 import { FirstSteps } from './FirstSteps';
 import { HomeTiles } from './HomeTiles';
+import { NextAppointments } from './NextAppointments';
 import { WorkshopHero } from './WorkshopHero';
 
 function partOfDay(now: Date): 'morning' | 'afternoon' | 'evening' {
@@ -34,9 +34,18 @@ export function WorkshopHomeScreen(): ReactNode {
   const workshop = useOwnWorkshop();
   const isAdmin = role === 'admin';
   const now = useCurrentTime();
+  const figuresDay = dashboard.data?.day;
 
   const body = (
     <ScrollBody onRefresh={() => runtime.refreshReads()}>
+      {figuresDay && figuresDay < bogotaDay(now) && (
+        <Banner
+          tone="attention"
+          message={t('dashboard.fromEarlierDay', {
+            day: dates.day(figuresDay, 'withWeekday'),
+          })}
+        />
+      )}
       <Loaded read={dashboard}>
         {figures => <WorkshopHero workshop={workshop.data} figures={figures} />}
       </Loaded>
@@ -45,7 +54,7 @@ export function WorkshopHomeScreen(): ReactNode {
       {isAdmin && dashboard.data?.hasOrders === false && <FirstSteps />}
       {dashboard.data && <HomeTiles figures={dashboard.data} />}
       {isAdmin ? (
-        <TodayAppointments />
+        <NextAppointments />
       ) : (
         <OrderSection
           title={t('orders.mine')}

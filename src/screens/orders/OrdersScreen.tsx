@@ -1,5 +1,5 @@
 import { Banner, TitledPage, PagedList } from '@components';
-import { formatPesos, type Dashboard } from '@guaya/domain';
+import { bogotaDay, formatPesos, type Dashboard } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useDashboard } from '@hooks/dashboard';
 import { useOrders } from '@hooks/orders';
@@ -20,9 +20,12 @@ import { filterOf, type OrderView } from './orderViews';
 import { useStartOrder } from './useStartOrder';
 
 function incomeIn(view: OrderView, figures?: Dashboard): number | undefined {
+  if (figures?.day !== bogotaDay(new Date())) {
+    return undefined;
+  }
   const incomes: Partial<Record<OrderView, number>> = {
-    today: figures?.incomeToday,
-    thisMonth: figures?.incomeThisMonth,
+    today: figures.incomeToday,
+    thisMonth: figures.incomeThisMonth,
   };
   return incomes[view];
 }
