@@ -13,6 +13,8 @@ CREATE TABLE orders (
     'received', 'diagnosing', 'inProgress', 'waitingParts', 'ready', 'delivered', 'cancelled'
   )),
   total bigint NOT NULL DEFAULT 0,
+  deposit bigint NOT NULL DEFAULT 0,
+  promised_on date,
   receipt_key uuid,
   version integer NOT NULL DEFAULT 1,
   created_at timestamptz NOT NULL DEFAULT now(),

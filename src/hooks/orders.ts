@@ -1,17 +1,18 @@
-import type {
-  Customer,
-  NewOrder,
-  Order,
-  OrderEdit,
-  OrderQuery,
-  OrderStatus,
-  OrderSummary,
+import {
+  OPEN_STATUSES,
+  type Customer,
+  type NewOrder,
+  type Order,
+  type OrderEdit,
+  type OrderQuery,
+  type OrderStatus,
 } from '@guaya/domain';
 import { orderCalls } from '@services/orders.service';
 import { useTranslation } from 'react-i18next';
+import { useListedRecord } from './listedRecord';
 import {
+  POLL_MS,
   usePages,
-  useRead,
   useRemember,
   type PagedRead,
   type Read,
@@ -19,12 +20,19 @@ import {
 import { useStoreState } from './runtime';
 import { useSave, useSend, type SaveForm } from './writes';
 
-export function useOrders(query: Partial<OrderQuery>): PagedRead<OrderSummary> {
-  return usePages(orderCalls.list(query));
+/** Open orders are polled, since the admin and the mechanics move them for each other. */
+export function useOrders(query: Partial<OrderQuery>): PagedRead<Order> {
+  const isLive = ['open', ...OPEN_STATUSES].includes(query.status ?? '');
+  return usePages(orderCalls.list(query), {
+    refetchInterval: isLive ? POLL_MS : undefined,
+  });
 }
 
 export function useOrder(id: string): Read<Order> {
-  return useRead(orderCalls.one(id));
+  return useListedRecord(id, {
+    one: orderCalls.one(id),
+    list: orderCalls.list({}),
+  });
 }
 
 /** Shows the order that a write answered with, ahead of the next read. */

@@ -1,7 +1,6 @@
 import type {
   Invite,
   InviteAcceptance,
-  ItemsPage,
   Member,
   PermissionChanges,
 } from '@guaya/domain';
@@ -22,13 +21,15 @@ interface MemberChanges {
   setActive(active: boolean): Promise<void>;
 }
 
-/** The first hundred mechanics, active ones first. Only an admin may read it. */
-export function useTeam(): Read<ItemsPage<Member>> {
-  return useRead(teamCalls.list());
-}
-
+/** Active mechanics first. Only an admin may read it. */
 export function useMembers(): PagedRead<Member> {
   return usePages(teamCalls.list());
+}
+
+/** Those who can be given an order, up to the hundred of the first page. */
+export function useActiveMechanics(): Read<Member[]> {
+  const read = useMembers();
+  return { ...read, data: read.data?.filter(member => member.active) };
 }
 
 export function useMember(id: string): Read<Member> {

@@ -4,13 +4,12 @@ import type {
   Order,
   OrderEdit,
   OrderQuery,
-  OrderSummary,
   StatusChange,
 } from '@guaya/domain';
 import { get, post, put, type Call } from './calls';
 
 export const orderCalls = {
-  list: (query: Partial<OrderQuery>): Call<ItemsPage<OrderSummary>> =>
+  list: (query: Partial<OrderQuery>): Call<ItemsPage<Order>> =>
     get('/orders', query),
   one: (id: string): Call<Order> => get(`/orders/${id}`),
   open: (order: NewOrder): Call<Order> => post('/orders', order),

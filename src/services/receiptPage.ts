@@ -4,7 +4,9 @@ import {
   formatPesos,
   formatPhone,
   lineAmount,
+  orderSums,
   type Order,
+  type OrderSum,
   type Workshop,
 } from '@guaya/domain';
 import type { DateWords } from '@i18n/dates';
@@ -36,14 +38,17 @@ const STYLES = `
   header img { max-width: 150px; max-height: 84px; margin-right: 16px; }
   section, table { margin-top: 18px; }
   .plate { padding: 0 5px; border: 1.5px solid; border-radius: 4px; color: ${colors.plateInk}; background: ${colors.plate}; }
+  .blank { margin-top: 8px; border-bottom: 1px dotted; }
   .typed { white-space: pre-line; }
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 4px 10px; text-align: left; border-bottom: 1px solid ${colors.brandWash}; }
   th { background: ${colors.brandWash}; }
   td small { white-space: nowrap; }
   tr, footer { page-break-inside: avoid; }
-  .total { padding: 12px 10px; font-size: 20px; border-top: 2px solid; }
+  .sums { padding: 12px 10px; border-top: 2px solid; }
+  .sums p:last-child { font-size: 20px; }
   footer { page-break-before: avoid; }
+  section + footer { margin-top: 18px; }
   footer .row { align-items: flex-end; }
   .signature { width: 220px; text-align: center; }
   .signature div { height: 110px; border-bottom: 1px solid; }
@@ -70,22 +75,32 @@ function letterhead({ order, workshop, logo, t }: Receipt): string {
       ${paragraphs(`${workshop.address}, ${workshop.city}`, formatPhone(workshop.phone))}
     </div>
     <div class="figure">
-      <h2>${t('orders.receipt.title')}</h2>
+      <h2>${t(order.deliveredAt ? 'orders.receipt.title' : 'orders.receipt.intakeTitle')}</h2>
       <h1>${t('orders.numbered', { number: order.number })}</h1>
     </div>
   </header>`;
 }
 
-function particulars({ order, t, dates }: Receipt): string {
-  const { customerName, customerPhone, customerAddress, deliveredAt } = order;
+function returnDate({ order, t, dates }: Receipt): string {
+  if (order.deliveredAt) {
+    return dates.dayAndTime(order.deliveredAt, 'long');
+  }
+  return order.promisedOn
+    ? dates.day(order.promisedOn)
+    : t('orders.receipt.notKnown');
+}
+
+function particulars(receipt: Receipt): string {
+  const { order, t, dates } = receipt;
+  const { customerName, customerPhone, customerAddress } = order;
   const name = customerName ?? t('orders.erasedCustomer');
-  const delivery = deliveredAt
-    ? dates.dayAndTime(deliveredAt, 'long')
-    : t('orders.receipt.notDelivered');
+  // The law asks for the address, so one that the book lacks is written by hand.
+  const addressBlank = `<p class="blank">${t('orders.receipt.address')}</p>`;
   return `<section class="row">
     <div class="wide">
       <h2>${t('orders.customer')}</h2>
       ${paragraphs(name, customerPhone && formatPhone(customerPhone), customerAddress)}
+      ${customerAddress ? '' : addressBlank}
     </div>
     <div class="wide">
       <h2>${t('orders.motorcycle')}</h2>
@@ -95,17 +110,27 @@ function particulars({ order, t, dates }: Receipt): string {
     <div class="figure">
       <h2>${t('orders.cameIn')}</h2>
       ${paragraphs(dates.dayAndTime(order.createdAt, 'long'))}
-      <h2>${t('orders.wentOut')}</h2>
-      ${paragraphs(delivery)}
+      <h2>${t(order.deliveredAt ? 'orders.wentOut' : 'orders.promisedOn')}</h2>
+      ${paragraphs(returnDate(receipt))}
     </div>
-  </section>
-  <section>
+  </section>`;
+}
+
+/** Blank once the customer's data has been erased. */
+function complaint({ order, t }: Receipt): string {
+  if (!order.complaint) {
+    return '';
+  }
+  return `<section>
     <h2>${t('orders.complaint')}</h2>
     <p class="typed">${escaped(order.complaint)}</p>
   </section>`;
 }
 
 function lineTable({ order, t }: Receipt): string {
+  if (order.lines.length === 0) {
+    return '';
+  }
   const rows = order.lines.map(
     line => `<tr>
       <td>${escaped(line.description)}</td>
@@ -126,9 +151,25 @@ function lineTable({ order, t }: Receipt): string {
   </table>`;
 }
 
-function closing({ order, workshop, signature, t }: Receipt): string {
+function sums({ order, t }: Receipt): string {
+  const row = (name: OrderSum['name'], value: string): string =>
+    `<p>${t(`orders.sums.${name}`)} <b>${value}</b></p>`;
+
+  // A total of $ 0 on the day of intake would promise a free repair.
+  if (order.lines.length === 0 && !order.deliveredAt) {
+    const deposit =
+      order.deposit > 0 ? row('deposit', formatPesos(order.deposit)) : '';
+    return row('total', t('orders.receipt.notKnown')) + deposit;
+  }
+  return orderSums(order)
+    .map(({ name, pesos }) => row(name, formatPesos(pesos)))
+    .join('');
+}
+
+function closing(receipt: Receipt): string {
+  const { order, workshop, signature, t } = receipt;
   return `<footer>
-    <p class="total figure">${t('orders.total')} <b>${formatPesos(order.total)}</b></p>
+    <div class="sums figure">${sums(receipt)}</div>
     <div class="row">
       <div class="wide">
         <h2>${t('orders.receipt.warranty')}</h2>
@@ -143,7 +184,10 @@ function closing({ order, workshop, signature, t }: Receipt): string {
   </footer>`;
 }
 
-/** The HTML that the phone prints to PDF. Whatever someone typed is escaped. */
+/**
+ * The HTML that the phone prints to PDF, with what Ley 1480 de 2011, art. 18,
+ * asks of a workshop that takes in a vehicle. Whatever someone typed is escaped.
+ */
 export function receiptPage(receipt: Receipt): string {
   return `<!DOCTYPE html>
     <html>
@@ -151,6 +195,7 @@ export function receiptPage(receipt: Receipt): string {
       <body>
         ${letterhead(receipt)}
         ${particulars(receipt)}
+        ${complaint(receipt)}
         ${lineTable(receipt)}
         ${closing(receipt)}
       </body>

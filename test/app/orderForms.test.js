@@ -38,6 +38,18 @@ describe('a new order', () => {
     expect(await see('$ 50.000')).toBeVisible();
   });
 
+  test('with a deposit shows what is left to pay', async () => {
+    await newCustomer(admin);
+    await fillNewOrder();
+    await tap('Add labour');
+    await fill('Labour', 'Sincronización');
+    await fill('Unit price', '80.000');
+    await fill(/^Deposit/, '30.000');
+    await tap('Create order');
+    await see('Order #1');
+    expect(await see('$ 50.000')).toBeVisible();
+  });
+
   test('asks which motorcycle when the customer has two', async () => {
     const motorcycles = ['KDT40F', 'LUZ10A'].map(plate => ({
       plate,

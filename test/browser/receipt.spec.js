@@ -11,9 +11,15 @@ const PICTURE = `data:image/svg+xml;base64,${btoa(
 // The printable width of a Letter page.
 test.use({ viewport: { width: 710, height: 950 } });
 
-function receiptWith(lineCount, description = 'Kit de arrastre 428H') {
-  const line = { kind: 'part', description, qty: 1.5, unitPrice: 185_000 };
-  const lines = Array(lineCount).fill(line);
+const LINE = {
+  kind: 'part',
+  description: 'Kit de arrastre 428H',
+  qty: 1.5,
+  unitPrice: 185_000,
+};
+
+function receiptWith(lineCount, changes) {
+  const lines = Array(lineCount).fill(LINE);
   return receiptPage({
     order: {
       number: 128,
@@ -29,6 +35,8 @@ function receiptWith(lineCount, description = 'Kit de arrastre 428H') {
       deliveredAt: '2027-02-04T01:30:00Z',
       lines,
       total: orderTotal(lines),
+      deposit: 0,
+      ...changes,
     },
     workshop: {
       name: 'Motos La 70',
@@ -88,6 +96,38 @@ test('a description that looks like markup is printed as typed', async ({
   page,
 }) => {
   const typed = 'Guaya <b>clutch</b> &amp; funda 3/8"';
-  await page.setContent(receiptWith(1, typed));
+  await page.setContent(
+    receiptWith(1, { lines: [{ ...LINE, description: typed }] }),
+  );
   await expect(page.getByRole('cell').first()).toHaveText(typed);
+});
+
+test('a deposit is taken off the total', async ({ page }) => {
+  await page.setContent(receiptWith(1, { deposit: 100_000 }));
+  await expect(page.locator('footer')).toContainText(
+    /Total.*277\.500.*Abono.*100\.000.*Saldo.*177\.500/s,
+  );
+});
+
+test('a receipt of intake gives the expected day of delivery', async ({
+  page,
+}) => {
+  await page.setContent(
+    receiptWith(1, { deliveredAt: null, promisedOn: '2027-02-05' }),
+  );
+  await expect(page.locator('body')).toContainText(
+    /Recibo de ingreso.*Entrega prevista\s*5 de febrero de 2027/s,
+  );
+});
+
+test('a receipt of intake without lines promises no price', async ({
+  page,
+}) => {
+  await page.setContent(receiptWith(0, { deliveredAt: null }));
+  await expect(page.getByText(/^Total/)).toHaveText('Total Por definir');
+});
+
+test('a missing address leaves a line to write it on', async ({ page }) => {
+  await page.setContent(receiptWith(1, { customerAddress: null }));
+  await expect(page.getByText('Dirección:')).toBeVisible();
 });

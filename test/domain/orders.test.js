@@ -3,6 +3,7 @@ import {
   isDoubtfulKmIn,
   lineAmount,
   orderFieldsSchema,
+  orderSums,
   orderTotal,
   statusesAfter,
 } from '@guaya/domain';
@@ -63,4 +64,13 @@ test('a total too large to stay exact is refused', () => {
   expect(faultsIn([labor(1_000_000_000, 1001)])).toEqual({
     lines: 'totalTooLarge',
   });
+});
+
+test.each([
+  [0, { name: 'total', pesos: 80_000 }],
+  [30_000, { name: 'balance', pesos: 50_000 }],
+  [80_000, { name: 'balance', pesos: 0 }],
+  [100_000, { name: 'credit', pesos: 20_000 }],
+])('80,000 with a deposit of %i ends in %j', (deposit, last) => {
+  expect(orderSums({ total: 80_000, deposit }).at(-1)).toEqual(last);
 });

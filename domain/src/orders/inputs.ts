@@ -32,6 +32,8 @@ export const orderFieldsSchema = z.object({
   complaint: requiredText(2000),
   /** Delivering it resets the linked owner's oil reminder. */
   isOilChange: z.boolean().default(false),
+  deposit: orNull(pesosSchema).transform(pesos => pesos ?? 0),
+  promisedOn: orNull(daySchema),
   lines: z
     .array(lineFieldsSchema)
     .max(MAX_ORDER_LINES)

@@ -16,13 +16,16 @@ const orderLineSchema = z.object({
 });
 export type OrderLine = z.output<typeof orderLineSchema>;
 
-export const orderSummarySchema = z.object({
+export const orderSchema = z.object({
   id: z.string(),
+  workshopId: z.string(),
   number: z.number(),
   status: z.enum(ORDER_STATUSES),
   customerId: z.string(),
-  /** Null once their data has been erased. */
+  /** Name and phone are null once the customer's data has been erased. */
   customerName: z.string().nullable(),
+  customerPhone: z.string().nullable(),
+  customerAddress: z.string().nullable(),
   /** The workshop's record of the motorcycle. */
   motorcycleId: z.string(),
   plate: z.string(),
@@ -30,19 +33,17 @@ export const orderSummarySchema = z.object({
   model: z.string(),
   mechanicId: z.string().nullable(),
   mechanicName: z.string().nullable(),
-  complaint: z.string(),
-  total: z.number(),
-  createdAt: z.string(),
-  deliveredAt: z.string().nullable(),
-});
-export type OrderSummary = z.output<typeof orderSummarySchema>;
-
-export const orderSchema = orderSummarySchema.extend({
-  customerPhone: z.string().nullable(),
-  customerAddress: z.string().nullable(),
   kmIn: z.number(),
+  complaint: z.string(),
   isOilChange: z.boolean(),
   lines: z.array(orderLineSchema),
+  total: z.number(),
+  /** What the customer has paid ahead. It joins the income at delivery. */
+  deposit: z.number(),
+  /** The day on which the customer was told to expect the motorcycle. */
+  promisedOn: z.string().nullable(),
+  createdAt: z.string(),
+  deliveredAt: z.string().nullable(),
   /**
    * Whether the delivery reaches, or reached, an owner's history in the app.
    * It cannot once the motorcycle is `gone`: sold, or taken out of the book.

@@ -15,3 +15,28 @@ export function lineAmount({ qty, unitPrice }: Priced): number {
 export function orderTotal(lines: Priced[]): number {
   return lines.reduce((total, line) => total + lineAmount(line), 0);
 }
+
+export interface OrderSum {
+  name: 'total' | 'deposit' | 'balance' | 'credit';
+  pesos: number;
+}
+
+/** The total and, after a deposit, what the customer still owes or has in credit. */
+export function orderSums({
+  total,
+  deposit,
+}: {
+  total: number;
+  deposit: number;
+}): OrderSum[] {
+  if (deposit === 0) {
+    return [{ name: 'total', pesos: total }];
+  }
+  return [
+    { name: 'total', pesos: total },
+    { name: 'deposit', pesos: deposit },
+    deposit > total
+      ? { name: 'credit', pesos: deposit - total }
+      : { name: 'balance', pesos: total - deposit },
+  ];
+}

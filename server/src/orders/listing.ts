@@ -3,12 +3,12 @@ import {
   instantSchema,
   type ItemsPage,
   type OrderQuery,
-  type OrderSummary,
+  type Order,
 } from '@guaya/domain';
 import { z } from 'zod';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
-import { SUMMARY_COLUMNS, WITH_PARTIES } from './queries';
+import { ORDER_COLUMNS, WITH_PARTIES } from './queries';
 import { IS_OPEN, type OrderScope } from './scope';
 
 const sortKeySchema = z.object({
@@ -21,7 +21,7 @@ export async function listOrders(
   db: Db,
   scope: OrderScope,
   { status, customerId, deliveredSince, limit, cursor }: OrderQuery,
-): Promise<ItemsPage<OrderSummary>> {
+): Promise<ItemsPage<Order>> {
   const isByDelivery = status === 'delivered' || deliveredSince !== undefined;
   const last = readCursor(cursor, sortKeySchema);
 
@@ -56,8 +56,8 @@ export async function listOrders(
   const sorting = isByDelivery
     ? 'o.delivered_at DESC, o.number DESC'
     : 'o.number DESC';
-  const rows = await db.all<OrderSummary>(
-    `SELECT ${SUMMARY_COLUMNS} FROM orders o ${WITH_PARTIES}
+  const rows = await db.all<Order>(
+    `SELECT ${ORDER_COLUMNS} FROM orders o ${WITH_PARTIES}
      WHERE ${conditions.join(' AND ')} ORDER BY ${sorting} LIMIT ${bind(limit + 1)}`,
     values,
   );

@@ -12,11 +12,25 @@ import { onViolation } from '../database/failures';
 import { found, Refusal } from '../http/refusal';
 import { IN_SCOPE, type OrderScope } from './scope';
 
-/** An `OrderSummary`, from `orders o` and `WITH_PARTIES`. Erasure blanks a name. */
-export const SUMMARY_COLUMNS = `
-  o.id, o.number, o.status, o.customer_id, o.motorcycle_id, o.mechanic_id, o.complaint, o.total,
-  o.created_at, o.delivered_at, nullif(c.name, '') AS customer_name, m.plate, m.brand, m.model,
-  (SELECT name FROM users WHERE id = o.mechanic_id) AS mechanic_name`;
+/** An `Order`, from `orders o` and `WITH_PARTIES`. Erasure blanks a name and a phone. */
+export const ORDER_COLUMNS = `
+  o.id, o.workshop_id, o.number, o.status, o.customer_id, o.motorcycle_id, o.mechanic_id,
+  o.km_in, o.complaint, o.is_oil_change, o.total, o.deposit, o.promised_on, o.created_at,
+  o.delivered_at, o.receipt_key, o.version, m.plate, m.brand, m.model,
+  nullif(c.name, '') AS customer_name, nullif(c.phone, '') AS customer_phone,
+  c.address AS customer_address,
+  (SELECT name FROM users WHERE id = o.mechanic_id) AS mechanic_name,
+  CASE
+    WHEN EXISTS (SELECT FROM service_records WHERE order_id = o.id) THEN 'linked'
+    WHEN m.customer_id <> o.customer_id OR m.removed_at IS NOT NULL THEN 'gone'
+    WHEN m.linked_motorcycle_id IS NOT NULL AND o.delivered_at IS NULL THEN 'linked'
+    ELSE 'unlinked'
+  END AS link,
+  (SELECT coalesce(json_agg(line), '[]') FROM (
+     SELECT kind, item_id AS "itemId", description, qty, unit_price AS "unitPrice",
+       (SELECT qty FROM inventory_items WHERE id = item_id) AS "inStock"
+     FROM order_lines WHERE order_id = o.id ORDER BY position
+   ) line) AS lines`;
 
 export const WITH_PARTIES = `
   JOIN customers c ON c.id = o.customer_id
@@ -28,21 +42,7 @@ export function findOrder(
   id: string,
 ): Promise<Order | undefined> {
   return db.first(
-    `SELECT ${SUMMARY_COLUMNS}, o.km_in, o.is_oil_change, o.receipt_key, o.version,
-       nullif(c.phone, '') AS customer_phone, c.address AS customer_address,
-       CASE
-         WHEN EXISTS (SELECT FROM service_records WHERE order_id = o.id) THEN 'linked'
-         WHEN m.customer_id <> o.customer_id OR m.removed_at IS NOT NULL THEN 'gone'
-         WHEN m.linked_motorcycle_id IS NOT NULL AND o.delivered_at IS NULL THEN 'linked'
-         ELSE 'unlinked'
-       END AS link,
-       (SELECT coalesce(json_agg(json_build_object(
-           'kind', l.kind, 'itemId', l.item_id, 'description', l.description,
-           'qty', l.qty, 'unitPrice', l.unit_price,
-           'inStock', (SELECT qty FROM inventory_items WHERE id = l.item_id)
-         ) ORDER BY l.position), '[]')
-        FROM order_lines l WHERE l.order_id = o.id) AS lines
-     FROM orders o ${WITH_PARTIES} WHERE ${IN_SCOPE} AND o.id = $3`,
+    `SELECT ${ORDER_COLUMNS} FROM orders o ${WITH_PARTIES} WHERE ${IN_SCOPE} AND o.id = $3`,
     [workshopId, mechanicId, id],
   );
 }
@@ -97,8 +97,8 @@ export async function insertOrder(
   await db
     .run(
       `INSERT INTO orders (workshop_id, id, created_at, customer_id, motorcycle_id, mechanic_id,
-         appointment_id, km_in, complaint, is_oil_change, total, number)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11,
+         appointment_id, km_in, complaint, is_oil_change, total, deposit, promised_on, number)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13,
          (SELECT coalesce(max(number), 0) + 1 FROM orders WHERE workshop_id = $1))`,
       [
         workshopId,
@@ -112,6 +112,8 @@ export async function insertOrder(
         order.complaint,
         order.isOilChange,
         orderTotal(order.lines),
+        order.deposit,
+        order.promisedOn,
       ],
     )
     .catch(
@@ -126,13 +128,13 @@ export async function insertOrder(
 export async function updateOrder(
   db: Db,
   id: string,
-  { kmIn, complaint, isOilChange, lines }: OrderFields,
+  { kmIn, complaint, isOilChange, lines, deposit, promisedOn }: OrderFields,
 ): Promise<void> {
   await db.run(
     `UPDATE orders SET km_in = $2, complaint = $3, is_oil_change = $4, total = $5,
-       version = version + 1
+       deposit = $6, promised_on = $7, version = version + 1
      WHERE id = $1`,
-    [id, kmIn, complaint, isOilChange, orderTotal(lines)],
+    [id, kmIn, complaint, isOilChange, orderTotal(lines), deposit, promisedOn],
   );
   await db.run('DELETE FROM order_lines WHERE order_id = $1', [id]);
   await insertLines(db, id, lines);

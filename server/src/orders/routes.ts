@@ -6,7 +6,6 @@ import {
   orderEditSchema,
   orderQuerySchema,
   orderSchema,
-  orderSummarySchema,
   statusChangeSchema,
 } from '@guaya/domain';
 import { writeBook } from '../customers/book';
@@ -25,7 +24,7 @@ export function ordersRoutes(app: App): void {
       schema: {
         summary: 'List orders. A mechanic gets those assigned to them',
         querystring: orderQuerySchema,
-        response: { 200: itemsPageOf(orderSummarySchema) },
+        response: { 200: itemsPageOf(orderSchema) },
       },
     },
     request => listOrders(app.db, orderScopeOf(request), request.query),

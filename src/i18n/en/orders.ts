@@ -42,7 +42,7 @@ export const orders = {
   create: 'Create order',
   edit: 'Edit order',
   customer: 'Customer',
-  erasedCustomer: 'Deleted customer',
+  erasedCustomer: 'Erased customer',
   motorcycle: 'Motorcycle',
   addMotorcycle: 'Add motorcycle',
   kmIn: 'Km in',
@@ -63,7 +63,14 @@ export const orders = {
   kinds: { labor: 'Labour', part: 'Part' },
   qty: 'Quantity',
   unitPrice: 'Unit price',
-  total: 'Total',
+  sums: {
+    total: 'Total',
+    deposit: 'Deposit',
+    balance: 'Balance',
+    credit: 'In credit',
+  },
+  agreed: 'Agreed with the customer',
+  promisedOn: 'Expected delivery',
   addLabor: 'Add labour',
   addPart: 'Add part',
   outsidePart: 'It is not in the inventory',
@@ -106,6 +113,8 @@ export const orders = {
   whatsApp: {
     ready:
       'Hello, {{name}}. Your motorcycle {{plate}} is ready at {{workshop}}. The total is {{total}}.',
+    readyWithDeposit:
+      'Hello, {{name}}. Your motorcycle {{plate}} is ready at {{workshop}}. The total is {{total}}, and you have already paid {{deposit}}.',
     other:
       'Hello, {{name}}. This is {{workshop}}, about your motorcycle {{plate}}.',
   },
@@ -115,7 +124,9 @@ export const orders = {
     shareStored: 'Resend last receipt',
     fileName: 'Receipt-{{number}}-{{plate}}',
     title: 'Service receipt',
-    notDelivered: 'Pending',
+    intakeTitle: 'Intake receipt',
+    notKnown: 'To be agreed',
+    address: 'Address:',
     amount: 'Amount',
     warranty: 'Warranty',
     warrantyTerms:

@@ -67,7 +67,14 @@ export const orders = {
   kinds: { labor: 'Mano de obra', part: 'Repuesto' },
   qty: 'Cantidad',
   unitPrice: 'Valor unitario',
-  total: 'Total',
+  sums: {
+    total: 'Total',
+    deposit: 'Abono',
+    balance: 'Saldo',
+    credit: 'Saldo a favor',
+  },
+  agreed: 'Lo acordado con el cliente',
+  promisedOn: 'Entrega prevista',
   addLabor: 'Agregar mano de obra',
   addPart: 'Agregar repuesto',
   outsidePart: 'No está en el inventario',
@@ -110,6 +117,8 @@ export const orders = {
   whatsApp: {
     ready:
       'Hola, {{name}}. Tu moto {{plate}} ya está lista en {{workshop}}. El total es {{total}}.',
+    readyWithDeposit:
+      'Hola, {{name}}. Tu moto {{plate}} ya está lista en {{workshop}}. El total es {{total}} y ya abonaste {{deposit}}.',
     other:
       'Hola, {{name}}. Te escribimos de {{workshop}} por tu moto {{plate}}.',
   },
@@ -119,7 +128,9 @@ export const orders = {
     shareStored: 'Reenviar último recibo',
     fileName: 'Recibo-{{number}}-{{plate}}',
     title: 'Recibo de servicio',
-    notDelivered: 'Pendiente',
+    intakeTitle: 'Recibo de ingreso',
+    notKnown: 'Por definir',
+    address: 'Dirección:',
     amount: 'Valor',
     warranty: 'Garantía',
     warrantyTerms:

@@ -1,8 +1,8 @@
 import { FormPage, LoadedPage } from '@components';
 import { formatNumber, orderEditSchema, type Order } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import { useEditOrder, useOrder } from '@hooks/orders';
 import type { RouteProps } from '@navigation/types';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { valuesOfLine } from './lineValues';
@@ -10,7 +10,7 @@ import { WorkFields } from './WorkFields';
 
 function EditOrderForm({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const close = useCloseForm();
   const editOrder = useEditOrder(order);
   return (
     <FormPage
@@ -23,11 +23,10 @@ function EditOrderForm({ order }: { order: Order }): ReactNode {
         complaint: order.complaint,
         isOilChange: order.isOilChange,
         lines: order.lines.map(valuesOfLine),
+        deposit: order.deposit > 0 ? formatNumber(order.deposit) : '',
+        promisedOn: order.promisedOn ?? '',
       }}
-      onSubmit={async (edit, draft) => {
-        await editOrder(edit, draft);
-        navigation.goBack();
-      }}
+      onSubmit={(edit, draft) => editOrder(edit, draft).then(close)}
     >
       <WorkFields />
     </FormPage>

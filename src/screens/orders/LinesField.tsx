@@ -7,7 +7,7 @@ import {
   Sheet,
   useFormField,
 } from '@components';
-import { MAX_ORDER_LINES } from '@guaya/domain';
+import { MAX_ORDER_LINES, parseNumber } from '@guaya/domain';
 import { ItemSearch } from '@screens/inventory/ItemSearch';
 import { FieldArray } from 'formik';
 import Package from 'lucide-react-native/icons/package';
@@ -22,7 +22,7 @@ import {
   typedAmount,
   type LineValues,
 } from './lineValues';
-import { TotalRow } from './TotalRow';
+import { OrderSums } from './OrderSums';
 
 // A keystroke in one line leaves the others as they are.
 const SteadyLine = memo(LineFieldsPanel);
@@ -73,6 +73,7 @@ export function LinesField(): ReactNode {
   const { t } = useTranslation();
   const { value: lines, error } = useFormField<LineValues[]>('lines');
   const total = lines.reduce((sum, line) => sum + typedAmount(line), 0);
+  const deposit = parseNumber(useFormField<string>('deposit').value) ?? 0;
   return (
     <FieldArray name="lines">
       {({ push, remove }) => (
@@ -90,7 +91,7 @@ export function LinesField(): ReactNode {
             {lines.length === 0 ? (
               <AppText color="secondaryText">{t('orders.linesLater')}</AppText>
             ) : (
-              <TotalRow total={total} />
+              <OrderSums total={total} deposit={deposit} />
             )}
             <ErrorLine error={error} />
             {lines.length < MAX_ORDER_LINES && <AddButtons onAdd={push} />}

@@ -12,7 +12,7 @@ import { useUser } from '@hooks/account';
 import { useCustomer } from '@hooks/customers';
 import { useOpenOrder } from '@hooks/orders';
 import { useNewId } from '@hooks/runtime';
-import { useTeam } from '@hooks/team';
+import { useActiveMechanics } from '@hooks/team';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
@@ -56,7 +56,7 @@ function MotorcyclePanel({
 
 function MechanicPanel(): ReactNode {
   const { t } = useTranslation();
-  const mechanics = useTeam().data?.items.filter(({ active }) => active) ?? [];
+  const mechanics = useActiveMechanics().data ?? [];
   const { value: chosenId } = useFormField<string>('mechanicId');
   if (mechanics.length === 0 && !chosenId) {
     return null;
@@ -101,6 +101,8 @@ function NewOrderForm({
         complaint: complaint ?? '',
         isOilChange: false,
         lines: [],
+        deposit: '',
+        promisedOn: '',
       }}
       submit={{ label: t('orders.create') }}
       onSubmit={async (input, draft) => {

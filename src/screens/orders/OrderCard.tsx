@@ -1,5 +1,5 @@
 import { AppText, Column, Panel, PlateBadge, Row } from '@components';
-import { formatPesos, type OrderSummary } from '@guaya/domain';
+import { formatPesos, type Order } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useDateWords } from '@hooks/words';
 import { useNavigation } from '@react-navigation/native';
@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusTag } from './OrderStatusTag';
 
-export function OrderCard({ order }: { order: OrderSummary }): ReactNode {
+export function OrderCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateWords();
@@ -26,7 +26,9 @@ export function OrderCard({ order }: { order: OrderSummary }): ReactNode {
           {order.customerName ?? t('orders.erasedCustomer')}
         </AppText>
         <AppText color="secondaryText" numberOfLines={2}>
-          {`${order.brand} ${order.model} · ${order.complaint}`}
+          {[`${order.brand} ${order.model}`, order.complaint]
+            .filter(Boolean)
+            .join(' · ')}
         </AppText>
       </Column>
       <Row>

@@ -55,13 +55,23 @@ function OwnerLink({ order }: { order: Order }): ReactNode {
   );
 }
 
+function messageKind({
+  status,
+  deposit,
+}: Order): 'ready' | 'readyWithDeposit' | 'other' {
+  if (status !== 'ready') {
+    return 'other';
+  }
+  return deposit > 0 ? 'readyWithDeposit' : 'ready';
+}
+
 function Contact({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canCreateOrders } = useUser().permissions;
   const workshop = useOwnWorkshop().data;
   const { customerName: name, customerPhone: phone } = order;
-  const { customerId, motorcycleId, plate, status, total } = order;
+  const { customerId, motorcycleId, plate, total, deposit } = order;
 
   if (!name || !phone) {
     return (
@@ -73,11 +83,12 @@ function Contact({ order }: { order: Order }): ReactNode {
     navigation.navigate('CustomerProfile', { customerId, motorcycleId });
   const message =
     workshop &&
-    t(status === 'ready' ? 'orders.whatsApp.ready' : 'orders.whatsApp.other', {
+    t(`orders.whatsApp.${messageKind(order)}`, {
       name,
       plate,
       workshop: workshop.name,
       total: formatPesos(total),
+      deposit: formatPesos(deposit),
     });
 
   return (

@@ -42,7 +42,7 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
           value: dates.day(order.createdAt, 'short'),
         },
         { label: t('orders.km'), value: formatNumber(order.kmIn) },
-        { label: t('orders.total'), value: formatPesos(order.total) },
+        { label: t('orders.sums.total'), value: formatPesos(order.total) },
       ]}
     >
       <Row spread wrap>

@@ -9,7 +9,7 @@ import {
 } from '@components';
 import { isOpenStatus, type Member, type Order } from '@guaya/domain';
 import { useAssignOrder } from '@hooks/orders';
-import { useTeam } from '@hooks/team';
+import { useActiveMechanics } from '@hooks/team';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import UserCog from 'lucide-react-native/icons/user-cog';
@@ -67,16 +67,11 @@ function MechanicButtons({
 
 function MechanicSheet(props: ChoosingProps): ReactNode {
   const { t } = useTranslation();
-  const team = useTeam();
+  const read = useActiveMechanics();
   return (
     <Sheet title={t('orders.assign')} onClose={props.onClose}>
-      <Loaded read={team}>
-        {({ items }) => (
-          <MechanicButtons
-            {...props}
-            mechanics={items.filter(member => member.active)}
-          />
-        )}
+      <Loaded read={read}>
+        {mechanics => <MechanicButtons {...props} mechanics={mechanics} />}
       </Loaded>
     </Sheet>
   );

@@ -22,7 +22,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TotalRow } from './TotalRow';
+import { OrderSums } from './OrderSums';
 
 function LineRow({
   line,
@@ -57,12 +57,18 @@ export function OrderWork({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateWords();
-  const { id, lines, deliveredAt } = order;
+  const { id, lines, total, deposit, promisedOn, deliveredAt } = order;
   const isOpen = isOpenStatus(order.status);
   return (
     <>
       <Panel>
         <FactLine label={t('orders.complaint')} value={order.complaint} />
+        {isOpen && promisedOn && (
+          <FactLine
+            label={t('orders.promisedOn')}
+            value={dates.day(promisedOn, 'withWeekday')}
+          />
+        )}
         <FactLine
           label={t('orders.wentOut')}
           value={deliveredAt && dates.dayAndTime(deliveredAt, 'long')}
@@ -75,10 +81,11 @@ export function OrderWork({ order }: { order: Order }): ReactNode {
           <LineRow key={index} line={line} isOpen={isOpen} />
         ))}
         <Column gap="cards">
-          {lines.length === 0 ? (
+          {lines.length === 0 && (
             <AppText color="secondaryText">{t('orders.noLines')}</AppText>
-          ) : (
-            <TotalRow total={order.total} />
+          )}
+          {(lines.length > 0 || deposit > 0) && (
+            <OrderSums total={total} deposit={deposit} />
           )}
           {isOpen && (
             <ActionButton

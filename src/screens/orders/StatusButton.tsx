@@ -5,8 +5,8 @@ import { useFaultWords } from '@hooks/words';
 import { asFailure, type Fault } from '@services/failure';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OrderSums } from './OrderSums';
 import { STATUS_LOOKS } from './statusLooks';
-import { TotalRow } from './TotalRow';
 
 interface StepProps {
   order: Order;
@@ -20,7 +20,7 @@ function DeliveryStep({ order, onClose }: StepProps): ReactNode {
   const [fault, setFault] = useState<Fault | null>(null);
   return (
     <>
-      <TotalRow total={order.total} />
+      <OrderSums total={order.total} deposit={order.deposit} />
       <AppText>{t('orders.deliveryBody')}</AppText>
       {fault && <Banner tone="danger" message={wordsFor(fault)} />}
       <ActionButton

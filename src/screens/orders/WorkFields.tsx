@@ -1,5 +1,14 @@
-import { Banner, FormText, FormTick, Panel, useFormField } from '@components';
 import {
+  Banner,
+  FormDay,
+  FormText,
+  FormTick,
+  Panel,
+  SectionHeading,
+  useFormField,
+} from '@components';
+import {
+  bogotaDay,
   formatMileage,
   isDoubtfulKmIn,
   parseNumber,
@@ -56,6 +65,21 @@ export function WorkFields({ motorcycles }: WorkFieldsProps): ReactNode {
         <FormTick name="isOilChange" label={t('orders.oilChange')} />
       </Panel>
       <LinesField />
+      <SectionHeading title={t('orders.agreed')} />
+      <Panel>
+        <FormText
+          name="deposit"
+          kind="whole"
+          label={t('orders.sums.deposit')}
+          optional
+        />
+        <FormDay
+          name="promisedOn"
+          label={t('orders.promisedOn')}
+          min={bogotaDay(new Date())}
+          optional
+        />
+      </Panel>
     </>
   );
 }
