@@ -8,6 +8,7 @@ import {
   type ItemsPage,
 } from '@guaya/domain';
 import { z } from 'zod';
+import { bindInto } from '../database/binding';
 import type { Db } from '../database/db';
 import { violates } from '../database/failures';
 import { readCursor, toItemsPage } from '../http/paging';
@@ -35,17 +36,18 @@ export async function listItems(
   { q, low, limit, cursor }: InventoryQuery,
 ): Promise<ItemsPage<InventoryItem>> {
   const after = readCursor(cursor, sortKeySchema) ?? BEFORE_ALL;
-  const patterns = patternsOf(q);
+  const values = [workshopId, ...after, limit + 1];
+  const bind = bindInto(values);
   // A condition for each word, since the trigram index cannot serve LIKE ALL.
-  const hasEveryWord = patterns
-    .map((_, index) => `AND search_text LIKE inventory_fold($${index + 5})`)
+  const hasEveryWord = patternsOf(q)
+    .map(pattern => `AND search_text LIKE inventory_fold(${bind(pattern)})`)
     .join(' ');
   const rows = await db.all<InventoryItem & { searchText: string }>(
     `SELECT ${ITEM_COLUMNS}, i.search_text FROM inventory_items i
      WHERE workshop_id = $1 AND (search_text, id) > ($2, $3)
        ${low ? 'AND qty <= min_qty' : ''} ${hasEveryWord}
      ORDER BY search_text, id LIMIT $4`,
-    [workshopId, ...after, limit + 1, ...patterns],
+    values,
   );
   return toItemsPage(rows, limit, last => [last.searchText, last.id]);
 }

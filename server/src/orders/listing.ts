@@ -6,6 +6,7 @@ import {
   type Order,
 } from '@guaya/domain';
 import { z } from 'zod';
+import { bindInto } from '../database/binding';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
 import { ORDER_COLUMNS, WITH_PARTIES } from './queries';
@@ -27,7 +28,7 @@ export async function listOrders(
 
   // Only the filters in use go into the statement, so each gets its own index.
   const values: unknown[] = [];
-  const bind = (value: unknown): string => `$${values.push(value)}`;
+  const bind = bindInto(values);
   const conditions = [`o.workshop_id = ${bind(scope.workshopId)}`];
   if (scope.mechanicId) {
     conditions.push(`o.mechanic_id = ${bind(scope.mechanicId)}`);
