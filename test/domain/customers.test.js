@@ -19,6 +19,8 @@ describe('a document', () => {
   test.each([
     ['CC', '1.020.304.050', '1020304050'],
     ['CC', "79'456.123", '79456123'],
+    ['CC', 'C.C. 1.020.304.050', '1020304050'],
+    ['passport', 'CC79456123', 'CC79456123'],
     ['CE', '004 512', '004512'],
     ['passport', 'av-123456', 'AV123456'],
     ['NIT', '800.197.268-4', '800197268'],
@@ -33,6 +35,7 @@ describe('a document', () => {
 
   test.each([
     ['1020304050', 'CC'],
+    ['ce 456789', 'CE'],
     ['800.197.268 - 4', 'NIT'],
   ])('typed as %s with no type is a %s', (nationalId, documentType) => {
     expect(readDocument({ documentType: null, nationalId })).toMatchObject({

@@ -1,10 +1,11 @@
-import type { Customer } from './records';
+import type { Customer, DocumentType } from './records';
 
 const NIT_WEIGHTS = [3, 7, 13, 17, 19, 23, 29, 37, 41, 43];
 const NIT_WITH_HYPHEN = /^(\d{1,9}|[1-7]\d{9})-(\d)$/;
 // A company's NIT has nine digits and a person's up to ten, so one digit more
 // than that is the check digit, even without its hyphen.
 const NIT_RUN_TOGETHER = /^([89]\d{8}|1\d{9})(\d)$/;
+const TYPE_BEFORE_NUMBER = /^(CC|CE|TI|PPT|NIT)(?=\d)/;
 
 export type IdentityDocument = Pick<Customer, 'documentType' | 'nationalId'>;
 
@@ -45,7 +46,7 @@ function readOtherNumber(bare: string): NumberReading {
 }
 
 /**
- * Reads a document as people type it: `1.020.304.050`, `800.197.268-4`. A
+ * Reads a document as people type it: `CC 1.020.304.050`, `800.197.268-4`. A
  * number without a type is a cédula or a NIT, and a type alone is dropped.
  */
 export function readDocument(
@@ -54,9 +55,15 @@ export function readDocument(
   if (!written.nationalId) {
     return { documentType: null, nationalId: null };
   }
-  const bare = written.nationalId.replace(/[\s.,'’]/g, '').toUpperCase();
+  const text = written.nationalId.replace(/[\s.,'’]/g, '').toUpperCase();
+  // A passport's own letters may spell a type.
+  const typeInText =
+    written.documentType === 'passport'
+      ? undefined
+      : (TYPE_BEFORE_NUMBER.exec(text)?.[0] as DocumentType | undefined);
+  const bare = text.slice(typeInText?.length);
   const documentType =
-    written.documentType ?? (/\d-\d$/.test(bare) ? 'NIT' : 'CC');
+    typeInText ?? written.documentType ?? (/\d-\d$/.test(bare) ? 'NIT' : 'CC');
   const read = documentType === 'NIT' ? readNit : readOtherNumber;
   return { documentType, ...read(bare) };
 }
