@@ -10,6 +10,7 @@ test.each([
   ['mu jos', '[Jos]é Andrés [Mu]ñoz Peña'],
   ['munos', 'José Andrés [Muñoz] Peña'],
   ['anrdes', 'José [Andrés] Muñoz Peña'],
+  ['josemunoz', '[José] Andrés [Muñoz] Peña'],
   ['', 'José Andrés Muñoz Peña'],
 ])('“%s” marks the name as %s', (query, marked) => {
   expect(marksFor(JOSE, query).nameWords.map(bracketed).join(' ')).toBe(marked);

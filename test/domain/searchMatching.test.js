@@ -30,6 +30,9 @@ test.each([
   'jose kdt',
   'munoz 0142',
   'jose kdt 40f',
+  '3105550142 1020304050',
+  'josemunoz',
+  'pena joseand',
 ])('%s finds José', query => {
   expect(namesFound(book, query)).toEqual([JOSE.name]);
 });
@@ -63,6 +66,7 @@ test.each([
   'KDT41F',
   'kdt 04f',
   'jose 0143',
+  '3105550142 1020304051',
 ])('the wrong digit in %s is not forgiven', query => {
   expect(namesFound(book, query)).toEqual([]);
 });
@@ -141,6 +145,12 @@ test('a short term leaves the word that a longer one needs', () => {
   expect(namesFound(indexOf('María Marulanda'), 'mar maria')).toEqual([
     'María Marulanda',
   ]);
+});
+
+test('a word is not split when it is someone’s name as it stands', () => {
+  const index = indexOf('Luzmila Gil', 'Luz Milagros Paz');
+
+  expect(namesFound(index, 'luzmila')).toEqual(['Luzmila Gil']);
 });
 
 test('any text can be a name or a query without an error', () => {

@@ -12,7 +12,7 @@ import {
 } from './matching';
 import { bestOf, compareRanks } from './ordering';
 import type { NamePlace, SearchRank } from './schemas';
-import { readingsOf, type Term } from './terms';
+import { readingsOf, respacedReadingsOf, type Term } from './terms';
 import { Vocabulary } from './Vocabulary';
 import { wordsOf } from './words';
 
@@ -79,9 +79,7 @@ export class CustomerIndex {
 
   /** The best matches by name, phone, document or plate. */
   search(query: string, limit: number, after?: SearchRank): RankedCustomer[] {
-    const readings = readingsOf(query).map(terms =>
-      terms.map(term => this.judge(term)),
-    );
+    const readings = readingsOf(query).map(terms => this.judge(terms));
     let hits = hitsFor(readings);
     const doubted = readings.flat().filter(term => mayHoldTypo(term.spelling));
     if (hits.length < FEW_HITS && doubted.length > 0) {
@@ -90,19 +88,25 @@ export class CustomerIndex {
       }
       hits = hitsFor(readings);
     }
+    if (hits.length === 0) {
+      const respaced = respacedReadingsOf(query, word =>
+        this.vocabulary.has(word),
+      );
+      hits = hitsFor(respaced.map(terms => this.judge(terms)));
+    }
     return bestOf(
       after ? hits.filter(hit => compareRanks(hit, after) > 0) : hits,
       limit,
     );
   }
 
-  private judge({ spelling, place, code }: Term): JudgedTerm {
-    return {
+  private judge(terms: Term[]): JudgedTerm[] {
+    return terms.map(({ spelling, place, code }) => ({
       spelling,
       place,
       code,
       wordCosts: this.vocabulary.judge(spelling, spellingCost),
       codeHolders: new Set(code && this.codeList.holding(code.trace)),
-    };
+    }));
   }
 }

@@ -41,6 +41,10 @@ export class Vocabulary<Bearer> {
     }
   }
 
+  has(text: string): boolean {
+    return this.byText.has(text);
+  }
+
   /** The words that a typed one fits, each with its cost. */
   judge(
     typed: Spelling,

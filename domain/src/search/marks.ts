@@ -7,7 +7,7 @@ import {
   phoneCost,
   plateCost,
 } from './costs';
-import { readingsOf, type Code, type Term } from './terms';
+import { readingsOf, respacedReadingsOf, type Code, type Term } from './terms';
 import { spellingOf, wordsOf } from './words';
 
 /** Text as it is shown, cut around the part that the query matched, if any. */
@@ -83,7 +83,9 @@ export function marksFor(customer: Customer, query: string): CustomerMarks {
   }));
   const parts = [...nameWords, phone, document, ...plates];
 
-  const fits = readingsOf(query)
+  const names = wordsOf(customer.name);
+  const respaced = respacedReadingsOf(query, word => names.includes(word));
+  const fits = [...readingsOf(query), ...respaced]
     .map(terms =>
       terms.map(term => ({ term, best: bestPartsFor(term, parts) })),
     )

@@ -3,7 +3,9 @@ import { spellingOf, wordsOf, type Spelling } from './words';
 
 const COUNTRY_CODE = /(\+|^00)\s*57(?=\D*[36])/;
 const DOCUMENT_LABEL = /\b(cc|ce|ti|ppt|nit) (?=\d{5})/;
-const SPACE_IN_A_NUMBER = /\b(\d+) (?=\d+\b)/g;
+const GROUPS_OF_DIGITS = /\b\d+( \d+\b)+/g;
+/** A phone with its 57. Any more digits in a row are two numbers. */
+const LONGEST_NUMBER = 12;
 const DIGITS = /^\d+$/;
 const PLATE_LETTERS = /^[A-Z]{1,3}$/;
 // A plate has no digit left when both were typed as O or I.
@@ -12,6 +14,7 @@ const MIXED = /\d|^[A-Z]{3}[OI]{2}[A-Z]$/;
 const LONGEST_CODE_START = 3;
 /** Further words are ignored: they would add work and narrow nothing. */
 const MAX_TERMS = 10;
+const SHORTEST_NAME = 3;
 
 /** One word of a query. A customer is found when every term fits them. */
 export interface Term {
@@ -47,6 +50,11 @@ function termOf(word: string, place: number): Term {
   return { spelling: spellingOf(word), place, code: codeOf(word) };
 }
 
+function joinedIfOneNumber(groups: string): string {
+  const number = groups.replace(/ /g, '');
+  return number.length <= LONGEST_NUMBER ? number : groups;
+}
+
 /**
  * The ways to read a query. `ana 123` has two: the plate ANA123, and an Ana
  * with 123 in one of her numbers.
@@ -54,7 +62,7 @@ function termOf(word: string, place: number): Term {
 export function readingsOf(query: string): Term[][] {
   const words = wordsOf(query.replace(COUNTRY_CODE, ' '))
     .join(' ')
-    .replace(SPACE_IN_A_NUMBER, '$1')
+    .replace(GROUPS_OF_DIGITS, joinedIfOneNumber)
     .replace(DOCUMENT_LABEL, '')
     .split(' ', MAX_TERMS);
   const [first, ...others] = words;
@@ -70,4 +78,24 @@ export function readingsOf(query: string): Term[][] {
   }
   const together = termOf(words.join(''), 0);
   return together.code ? [[together], apart] : [apart];
+}
+
+/** The readings with one missing space put back after a known name: `luzmarina`. */
+export function respacedReadingsOf(
+  query: string,
+  isName: (word: string) => boolean,
+): Term[][] {
+  const words = wordsOf(query);
+  const readings: Term[][] = [];
+  words.forEach((word, place) => {
+    for (let cut = SHORTEST_NAME; cut <= word.length - SHORTEST_NAME; cut++) {
+      const name = word.slice(0, cut);
+      if (isName(name)) {
+        const respaced = [...words];
+        respaced[place] = `${name} ${word.slice(cut)}`;
+        readings.push(...readingsOf(respaced.join(' ')));
+      }
+    }
+  });
+  return readings;
 }
