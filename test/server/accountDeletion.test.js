@@ -61,8 +61,19 @@ describe('after an admin deletes their account', () => {
     expect(await tablesHolding(made.customer.phone)).toEqual([]);
   });
 
-  test('its receipts and signature are gone', async () => {
-    expect(await tablesHolding(made.workshop.id)).not.toContain('media');
+  test.each(['media', 'inventory_items', 'suppliers'])(
+    'it has nothing left in %s',
+    async table => {
+      expect(await tablesHolding(made.workshop.id)).not.toContain(table);
+    },
+  );
+
+  test("its phone, which may be the admin's own, is erased", async () => {
+    expect(
+      await server.db.one('SELECT phone FROM workshops WHERE id = $1', [
+        made.workshop.id,
+      ]),
+    ).toEqual({ phone: '' });
   });
 
   test('owners keep the records of its work', async () => {

@@ -6,11 +6,14 @@ import {
 import { eraseAllCustomers } from '../customers/erasure';
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
+import { lockLinkedBooks } from '../motorcycles/service';
 
 /** The workshop's row and its orders stay, because owners' records point to them. */
 async function closeWorkshop(db: Db, id: string, now: Date): Promise<void> {
+  // A workshop's phone is often the admin's own.
   await db.run(
-    'UPDATE workshops SET listed = false, closed_at = $2, version = version + 1 WHERE id = $1',
+    `UPDATE workshops SET listed = false, phone = '', closed_at = $2, version = version + 1
+     WHERE id = $1`,
     [id, now],
   );
   await db.run('DELETE FROM invites WHERE workshop_id = $1', [id]);
@@ -18,6 +21,8 @@ async function closeWorkshop(db: Db, id: string, now: Date): Promise<void> {
   await cancelUpcomingOfWorkshop(db, id, now);
   await eraseAllCustomers(db, id);
   await db.run('DELETE FROM inquiries WHERE workshop_id = $1', [id]);
+  await db.run('DELETE FROM inventory_items WHERE workshop_id = $1', [id]);
+  await db.run('DELETE FROM suppliers WHERE workshop_id = $1', [id]);
   await db.run('DELETE FROM media WHERE workshop_id = $1', [id]);
 }
 
@@ -33,6 +38,9 @@ export async function deleteAccount(
   if (user.workshopId && user.role === 'admin') {
     await closeWorkshop(db, user.workshopId, now);
   }
-  await cancelUpcomingOfOwner(db, user.id, now);
+  if (user.role === 'owner') {
+    await lockLinkedBooks(db, user.id);
+    await cancelUpcomingOfOwner(db, user.id, now);
+  }
   await db.run('DELETE FROM users WHERE id = $1', [user.id]);
 }

@@ -24,11 +24,13 @@ export const profile = {
     'The phone does not let Guaya show notifications. Turn them on in its settings.',
   version: 'Guaya, version {{version}}',
   signOut: 'Sign out',
-  signOutTitle: 'Sign out before everything is sent?',
+  signOutTitle: 'Sign out now?',
   signOutLoses_one: '{{count}} change is only on this phone. It will be lost.',
   signOutLoses_other:
     '{{count}} changes are only on this phone. They will be lost.',
-  signOutAnyway: 'Discard and sign out',
+  signOutOffline:
+    'You cannot sign in again or see your data until the signal returns.',
+  signOutAnyway: 'Sign out anyway',
   password: {
     title: 'Change password',
     current: 'Current password',
@@ -47,16 +49,16 @@ export const profile = {
     owner: {
       goes: 'Your account, your motorcycles, their history, your inquiries and your chats with the advisor. Your upcoming appointments are cancelled.',
       stays:
-        'Each workshop keeps its orders and its own customer record, with no link to your account. You can ask it to erase that record.',
+        'Each workshop keeps its orders, its appointments and its own customer record, with no link to your account. You can ask it to erase that record.',
     },
     mechanic: {
       goes: 'Your account and your access to the workshop.',
       stays: 'Your orders stay with the workshop, unassigned.',
     },
     admin: {
-      goes: 'Your account, your customers’ personal data, the inquiries, the receipts, the logo and the signature. The workshop closes and leaves the directory, its team is deactivated and its appointments are cancelled.',
+      goes: 'Your account, your customers’ personal data, the inquiries, the inventory, the suppliers, the receipts, the logo and the signature. The workshop closes and leaves the directory, its team is deactivated and its appointments are cancelled.',
       stays:
-        'The amounts of the orders, and the services already in each owner’s history.',
+        'The orders, with their plate and without the customer’s name. Each owner keeps their services and appointments, with the workshop’s name and address.',
     },
   },
 };

@@ -27,12 +27,14 @@ export const profile = {
     'El teléfono no deja que Guaya muestre notificaciones. Actívalas en sus ajustes.',
   version: 'Guaya, versión {{version}}',
   signOut: 'Cerrar sesión',
-  signOutTitle: '¿Cerrar sesión sin enviar todo?',
+  signOutTitle: '¿Cerrar sesión ahora?',
   signOutLoses_one:
     'Hay {{count}} cambio que solo está en este teléfono. Se perderá.',
   signOutLoses_other:
     'Hay {{count}} cambios que solo están en este teléfono. Se perderán.',
-  signOutAnyway: 'Descartar y cerrar sesión',
+  signOutOffline:
+    'No podrás volver a iniciar sesión ni ver tus datos hasta que vuelva la señal.',
+  signOutAnyway: 'Cerrar de todos modos',
   password: {
     title: 'Cambiar contraseña',
     current: 'Contraseña actual',
@@ -51,16 +53,16 @@ export const profile = {
     owner: {
       goes: 'Tu cuenta, tus motos, su historial, tus consultas y tus chats con el asesor. Tus próximas citas se cancelan.',
       stays:
-        'Cada taller conserva sus órdenes y su propia ficha de cliente, sin vínculo con tu cuenta. Puedes pedirle que la borre.',
+        'Cada taller conserva sus órdenes, sus citas y su propia ficha de cliente, sin vínculo con tu cuenta. Puedes pedirle que borre la ficha.',
     },
     mechanic: {
       goes: 'Tu cuenta y tu acceso al taller.',
       stays: 'Tus órdenes quedan en el taller, sin asignar.',
     },
     admin: {
-      goes: 'Tu cuenta, los datos personales de tus clientes, las consultas, los recibos, el logo y la firma. El taller se cierra y sale del directorio, su equipo se desactiva y sus citas se cancelan.',
+      goes: 'Tu cuenta, los datos personales de tus clientes, las consultas, el inventario, los proveedores, los recibos, el logo y la firma. El taller se cierra y sale del directorio, su equipo se desactiva y sus citas se cancelan.',
       stays:
-        'Los valores de las órdenes, y los servicios que ya están en el historial de cada motociclista.',
+        'Las órdenes, con su placa y sin el nombre del cliente. Cada motociclista conserva sus servicios y citas, con el nombre y la dirección del taller.',
     },
   },
 };

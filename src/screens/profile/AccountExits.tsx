@@ -1,16 +1,27 @@
 import { ActionButton, Confirmation } from '@components';
-import { useRuntime, useStoreState } from '@hooks/runtime';
+import { useIsOnline, useRuntime, useStoreState } from '@hooks/runtime';
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+/** What signing out now would cost, in the user's words. */
+function useSignOutWarning(): string | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const unsent = useStoreState(state => state.outbox.length);
+  if (unsent > 0) {
+    return t('profile.signOutLoses', { count: unsent });
+  }
+  return isOnline ? null : t('profile.signOutOffline');
+}
 
 /** Sign out, and delete the account. */
 export function AccountExits(): ReactNode {
   const { t } = useTranslation();
   const { account } = useRuntime();
   const navigation = useNavigation();
-  const unsent = useStoreState(state => state.outbox.length);
+  const warning = useSignOutWarning();
   const [isAsking, setAsking] = useState(false);
 
   return (
@@ -19,17 +30,17 @@ export function AccountExits(): ReactNode {
         look="outline"
         icon={LogOut}
         label={t('profile.signOut')}
-        onPress={() => (unsent > 0 ? setAsking(true) : account.signOut())}
+        onPress={() => (warning ? setAsking(true) : account.signOut())}
       />
       <ActionButton
         look="dangerOutline"
         label={t('profile.close.title')}
         onPress={() => navigation.navigate('CloseAccount')}
       />
-      {isAsking && (
+      {isAsking && warning && (
         <Confirmation
           title={t('profile.signOutTitle')}
-          consequence={t('profile.signOutLoses', { count: unsent })}
+          consequence={warning}
           confirm={{
             label: t('profile.signOutAnyway'),
             look: 'danger',

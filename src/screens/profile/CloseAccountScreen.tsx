@@ -1,7 +1,8 @@
 import {
   ActionButton,
+  AppText,
   Banner,
-  FactLine,
+  Column,
   FormPage,
   FormText,
   Panel,
@@ -14,6 +15,8 @@ import { useCloseAccount } from '@hooks/profile';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+const FATES = ['goes', 'stays'] as const;
 
 export function CloseAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,14 +41,14 @@ export function CloseAccountScreen(): ReactNode {
     >
       <Banner tone="danger" message={t('profile.close.final')} />
       <Panel>
-        <FactLine
-          label={t('profile.close.goes')}
-          value={t(`profile.close.${role}.goes`)}
-        />
-        <FactLine
-          label={t('profile.close.stays')}
-          value={t(`profile.close.${role}.stays`)}
-        />
+        {FATES.map(fate => (
+          <Column key={fate} gap="tiny">
+            <AppText role="heading" variant="title">
+              {t(`profile.close.${fate}`)}
+            </AppText>
+            <AppText>{t(`profile.close.${role}.${fate}`)}</AppText>
+          </Column>
+        ))}
         {role === 'admin' && workshopId !== null && (
           <ActionButton
             look="brand"
