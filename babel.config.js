@@ -27,7 +27,10 @@ module.exports = {
     ],
     [
       'module:react-native-dotenv',
-      { allowlist: ['API_URL', 'SUPPORT_CONTACT'], quiet: true },
+      {
+        allowlist: ['API_URL', 'SUPPORT_CONTACT', 'DATA_CONTROLLER'],
+        quiet: true,
+      },
     ],
     // zod ships `export * as`, which the preset leaves untouched.
     '@babel/plugin-transform-export-namespace-from',

@@ -4,7 +4,7 @@ import 'react-native-get-random-values';
 import { askForBackgroundTime } from '@device/native/backgroundCheck';
 import { nativeDevice } from '@device/native/index';
 import { listenForNotificationTaps } from '@device/native/notifier';
-import { API_URL, SUPPORT_CONTACT } from '@env';
+import { API_URL, DATA_CONTROLLER, SUPPORT_CONTACT } from '@env';
 import { checkBuildSettings } from '@runtime/buildSettings';
 import { checkWhileClosed } from '@runtime/noticeCheck';
 import { Runtime } from '@runtime/Runtime';
@@ -13,7 +13,11 @@ import { App } from './App';
 import { name as appName } from './app.json';
 
 const settings = checkBuildSettings(
-  { apiUrl: API_URL, supportContact: SUPPORT_CONTACT },
+  {
+    apiUrl: API_URL,
+    supportContact: SUPPORT_CONTACT,
+    dataController: DATA_CONTROLLER,
+  },
   process.env.NODE_ENV === 'production' ? 'release' : 'debug',
 );
 

@@ -1,5 +1,5 @@
 // Gradle and Xcode run this before they bundle a release, so that a wrong
-// address stops the build rather than the app.
+// setting stops the build rather than the app.
 import { existsSync } from 'node:fs';
 import { checkBuildSettings } from '../src/runtime/buildSettings';
 
@@ -13,6 +13,14 @@ const ENV_FILES = [
 
 for (const file of ENV_FILES.filter(existsSync)) {
   process.loadEnvFile(file);
+}
+
+for (const name of ['SUPPORT_CONTACT', 'DATA_CONTROLLER']) {
+  if (!process.env[name]) {
+    throw new Error(
+      `Set ${name} in .env. A release's privacy notice shows it.`,
+    );
+  }
 }
 
 const { apiUrl } = checkBuildSettings(

@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, see, server, tap } from '../support/app';
-import {
-  newAdmin,
-  newCustomer,
-  newMotorcycle,
-  newOwner,
-  PASSWORD,
-} from '../support/builders';
+import { newAdmin, newCustomer, newOwner, PASSWORD } from '../support/builders';
+import { newRider } from '../support/garage';
 
 async function openMenu(as) {
   const phone = await openApp({ as: as ?? (await newOwner(server)) });
@@ -66,11 +61,21 @@ test("notifications that the phone blocks lead to the phone's settings", async (
   expect(phone.opened).toEqual(['app settings']);
 });
 
-test('the privacy notice says whom to ask', async () => {
-  await openApp({ settings: { supportContact: 'ayuda@example.com' } });
+test.each([
+  ['whom to ask', 'supportContact'],
+  ['who answers for the data', 'dataController'],
+])('the privacy notice says %s', async (_, setting) => {
+  await openApp({ settings: { [setting]: 'Rodar SAS' } });
   await tap('Create account');
   await tap('Read the privacy notice');
-  expect(await see(/ask ayuda@example.com/)).toBeVisible();
+  expect(await see(/Rodar SAS/)).toBeVisible();
+});
+
+test('signing out with no signal to sign in again asks first', async () => {
+  const phone = await openMenu();
+  await phone.network.setOnline(false);
+  await tap('Sign out');
+  expect(await see(/cannot sign in again/)).toBeVisible();
 });
 
 test('signing out with a change waiting asks first', async () => {
@@ -104,12 +109,7 @@ describe('deleting the account', () => {
   });
 
   test('wipes the phone, scheduled notifications included', async () => {
-    const owner = await newOwner(server);
-    const lastOilDate = new Date(Date.now() - 86_400_000)
-      .toISOString()
-      .slice(0, 10);
-    await newMotorcycle(owner, { lastOilDate });
-    const phone = await openMenu(owner);
+    const phone = await openMenu(await newRider());
     await waitFor(() => expect(phone.notifier.pending.size).toBeGreaterThan(0));
     await deleteAccount(PASSWORD);
     await see('Your account has been deleted');

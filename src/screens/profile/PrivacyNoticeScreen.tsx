@@ -1,4 +1,5 @@
 import { AppText, TitledPage, Panel, ScrollBody } from '@components';
+import { useRuntime } from '@hooks/runtime';
 import { useSupportContact } from '@hooks/words';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,13 @@ import { useTranslation } from 'react-i18next';
 export function PrivacyNoticeScreen(): ReactNode {
   const { t } = useTranslation();
   const contact = useSupportContact();
-  const sections = t('privacy.sections', { returnObjects: true, contact });
+  const controller =
+    useRuntime().settings.dataController || t('accounts.defaultContact');
+  const sections = t('privacy.sections', {
+    returnObjects: true,
+    contact,
+    controller,
+  });
   return (
     <TitledPage title={t('privacy.title')} subtitle={t('privacy.law')}>
       <ScrollBody>
