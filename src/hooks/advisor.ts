@@ -1,4 +1,4 @@
-import type { AdvisorChat, AdvisorQuestion } from '@guaya/domain';
+import type { AdvisorChat, ChatMessage } from '@guaya/domain';
 import { advisorCalls } from '@services/advisor.service';
 import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -7,38 +7,46 @@ import { useSend } from './writes';
 
 interface Advisor {
   chat: Read<AdvisorChat>;
-  /** The question just sent, until the chat holds it with its answer. */
-  awaited: AdvisorQuestion | null;
-  ask(message: string): Promise<void>;
+  /** The chat's own, then what has been said since it was read. */
+  messages: ChatMessage[] | undefined;
+  ask(text: string): Promise<void>;
 }
 
 export function useAdvisor(motorcycleId: string | null): Advisor {
   const chat = useRead(advisorCalls.chat());
   const send = useSend();
-  const [sent, setSent] = useState<AdvisorQuestion | null>(null);
-  const failed = useRef<AdvisorQuestion | null>(null);
+  const [justSaid, setJustSaid] = useState<ChatMessage[]>([]);
+  const failed = useRef<ChatMessage | null>(null);
 
   /** A retry keeps its id, so an answer lost on the way is not charged twice. */
-  function questionFor(message: string): AdvisorQuestion {
+  function questionFor(text: string): ChatMessage {
     const last = failed.current;
-    return last?.message === message && last.motorcycleId === motorcycleId
-      ? last
-      : { id: uuid(), message, motorcycleId };
+    if (last?.text === text && last.motorcycleId === motorcycleId) {
+      return last;
+    }
+    const createdAt = new Date().toISOString();
+    return { id: uuid(), role: 'user', text, motorcycleId, createdAt };
   }
 
-  async function ask(message: string): Promise<void> {
-    const question = questionFor(message);
-    setSent(question);
+  async function ask(text: string): Promise<void> {
+    const question = questionFor(text);
+    setJustSaid([question]);
     try {
-      await send(advisorCalls.ask(question));
+      const answer = await send(
+        advisorCalls.ask({ id: question.id, message: text, motorcycleId }),
+      );
+      setJustSaid([question, answer]);
       failed.current = null;
     } catch (error) {
+      setJustSaid([]);
       failed.current = question;
-      setSent(null);
       throw error;
     }
   }
 
-  const isInChat = chat.data?.messages.some(({ id }) => id === sent?.id);
-  return { chat, awaited: isInChat ? null : sent, ask };
+  const stored = chat.data?.messages;
+  const messages = stored?.concat(
+    justSaid.filter(said => !stored.some(({ id }) => id === said.id)),
+  );
+  return { chat, messages, ask };
 }

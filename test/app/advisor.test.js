@@ -41,6 +41,14 @@ test('a question gets its answer', async () => {
   expect(await see(CANNED_ADVICE)).toBeVisible();
 });
 
+test('an answer shows even if the chat cannot be read again', async () => {
+  const { network } = await openAdvisor();
+  await see(/left today/);
+  network.fault = request => request === 'GET /advisor' && 'dropRequest';
+  await ask('No prende');
+  expect(await see(CANNED_ADVICE)).toBeVisible();
+});
+
 test('the disclaimer is shown', async () => {
   await openAdvisor();
   expect(await see(/not a substitute for a mechanic/)).toBeVisible();

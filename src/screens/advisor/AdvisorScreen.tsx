@@ -6,7 +6,6 @@ import {
   MessageList,
   NotLoaded,
   TitledPage,
-  StaleNotice,
 } from '@components';
 import type { ChatMessage, Motorcycle } from '@guaya/domain';
 import { useAdvisor } from '@hooks/advisor';
@@ -68,8 +67,7 @@ export function AdvisorScreen(): ReactNode {
   const garage = useMotorcycles().data ?? [];
   const [pickedId, setPickedId] = useState<string>();
   const subject = garage.find(({ id }) => id === pickedId) ?? garage[0];
-  const { chat, awaited, ask } = useAdvisor(subject?.id ?? null);
-  const messages = chat.data?.messages;
+  const { chat, messages, ask } = useAdvisor(subject?.id ?? null);
 
   return (
     <TitledPage
@@ -95,18 +93,13 @@ export function AdvisorScreen(): ReactNode {
       )}
       <MessageList>
         {!messages && <NotLoaded read={chat} />}
-        {messages?.length === 0 && !awaited && <Invitation subject={subject} />}
+        {messages?.length === 0 && <Invitation subject={subject} />}
         {messages?.map(message => (
           <ChatLine key={message.id} message={message} garage={garage} />
         ))}
-        {awaited && (
-          <MessageBubble
-            text={awaited.message}
-            isMine
-            caption={t('advisor.thinking')}
-          />
+        {messages?.at(-1)?.role === 'user' && (
+          <MessageBubble text={t('advisor.thinking')} isMine={false} />
         )}
-        <StaleNotice read={chat} />
       </MessageList>
     </TitledPage>
   );
