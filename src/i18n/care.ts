@@ -1,4 +1,4 @@
-import { formatMileage, type CareReminder } from '@guaya/domain';
+import { formatMileage, RECORD_TYPES, type CareReminder } from '@guaya/domain';
 import type { TFunction } from 'i18next';
 
 /** How far off a reminder is, or by how much it has been passed. */
@@ -21,4 +21,10 @@ export function careDueWords(
         count: daysToGo,
         distance: formatMileage(kmToGo),
       });
+}
+
+/** A type that the app does not offer shows as it was written. */
+export function recordTypeWords(t: TFunction, type: string): string {
+  const known = RECORD_TYPES.find(offered => offered === type);
+  return known ? t(`motorcycles.types.${known}`) : type;
 }

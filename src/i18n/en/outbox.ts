@@ -8,6 +8,8 @@ export const outbox = {
   refused_other: '{{count}} changes were not applied',
   isWaiting: 'Waiting',
   isRefused: 'Not applied',
+  heldUp:
+    'What is left to send depends on a change that was not applied. Correct or discard it.',
   sendNow: 'Send now',
   correct: 'Correct',
   discardTitle: 'Discard this change?',

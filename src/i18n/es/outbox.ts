@@ -7,6 +7,8 @@ export const outbox = {
   refused_other: '{{count}} cambios no se aplicaron',
   isWaiting: 'Por enviar',
   isRefused: 'No se aplicó',
+  heldUp:
+    'Lo que falta por enviar depende de un cambio que no se aplicó. Corrígelo o descártalo.',
   sendNow: 'Enviar ahora',
   correct: 'Corregir',
   discardTitle: '¿Descartar este cambio?',

@@ -6,6 +6,7 @@ import {
   type ServiceRecord,
 } from '@guaya/domain';
 import { useDateWords } from '@hooks/words';
+import { recordTypeWords } from '@i18n/care';
 import { useNavigation } from '@react-navigation/native';
 import { colors, sizes } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -41,9 +42,7 @@ export function HistoryEntry({ record, isLast }: HistoryEntryProps): ReactNode {
         <Row>
           <Column fill gap="tiny">
             <AppText variant="caption">{`${dates.day(date, 'short')} · ${formatMileage(km)}`}</AppText>
-            <AppText variant="title">
-              {knownType ? t(`motorcycles.types.${knownType}`) : record.type}
-            </AppText>
+            <AppText variant="title">{recordTypeWords(t, record.type)}</AppText>
             {notes ? <AppText>{notes}</AppText> : null}
             {cost > 0 && (
               <AppText variant="strong">{formatPesos(cost)}</AppText>

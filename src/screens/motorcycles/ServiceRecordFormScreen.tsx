@@ -81,7 +81,7 @@ function SavedRecord({
           <FormDelete
             label={t('motorcycles.record.delete')}
             consequence={t('motorcycles.record.deleteBody')}
-            onDelete={remove}
+            onDelete={() => remove(type)}
             onDeleted={navigation.goBack}
           />
         </ServiceRecordForm>

@@ -3,10 +3,10 @@ import type { ToneName } from '@theme';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Cog from 'lucide-react-native/icons/cog';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Hammer from 'lucide-react-native/icons/hammer';
-import Link from 'lucide-react-native/icons/link';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Wrench from 'lucide-react-native/icons/wrench';
 
@@ -22,7 +22,7 @@ export const RECORD_ICONS: Record<RecordType, LucideIcon> = {
   service: Wrench,
   brakes: Disc3,
   tyres: CircleDot,
-  chain: Link,
+  chain: Cog,
   repair: Hammer,
   other: NotebookPen,
 };

@@ -59,6 +59,13 @@ export function ChangePanel({ change }: { change: Change }): ReactNode {
             onPress={() => reopen(draft)}
           />
         )}
+        {refusal && !draft && (
+          <ActionButton
+            fill
+            label={t('common.retry')}
+            onPress={() => outbox.retry(id)}
+          />
+        )}
       </Row>
       {isDiscarding && (
         <Confirmation

@@ -1,5 +1,11 @@
-import { ActionButton, EmptyState, TitledPage, ScrollBody } from '@components';
-import { useRuntime, useStoreState } from '@hooks/runtime';
+import {
+  ActionButton,
+  Banner,
+  EmptyState,
+  TitledPage,
+  ScrollBody,
+} from '@components';
+import { useTray } from '@hooks/tray';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,23 +13,22 @@ import { ChangePanel } from './ChangePanel';
 
 export function OutboxScreen(): ReactNode {
   const { t } = useTranslation();
-  const { outbox } = useRuntime();
-  const changes = useStoreState(state => state.outbox);
-  const isAnyWaiting = changes.some(change => !change.refusal);
+  const { changes, canSend, isHeldUp, sendNow } = useTray();
   return (
     <TitledPage
       title={t('outbox.title')}
       footer={
-        isAnyWaiting && (
+        canSend && (
           <ActionButton
             needsConnection
             label={t('outbox.sendNow')}
-            onPress={() => outbox.flush()}
+            onPress={sendNow}
           />
         )
       }
     >
       <ScrollBody>
+        {isHeldUp && <Banner tone="attention" message={t('outbox.heldUp')} />}
         {changes.map(change => (
           <ChangePanel key={change.id} change={change} />
         ))}

@@ -1,0 +1,29 @@
+import { nextToSend } from '@runtime/outbox/order';
+import { Failure } from '@services/failure';
+import type { Change } from '@store/outbox.slice';
+import { useRuntime, useStoreState } from './runtime';
+
+interface Tray {
+  changes: Change[];
+  canSend: boolean;
+  /** Something waits, and only because a change that it needs was refused. */
+  isHeldUp: boolean;
+  /** Rejects if something is left that the server has not answered. */
+  sendNow(): Promise<void>;
+}
+
+export function useTray(): Tray {
+  const { outbox, store } = useRuntime();
+  const changes = useStoreState(state => state.outbox);
+  const canSend = nextToSend(changes) !== undefined;
+
+  async function sendNow(): Promise<void> {
+    await outbox.flush();
+    if (nextToSend(store.getState().outbox)) {
+      throw new Failure({ code: 'unreachable' });
+    }
+  }
+
+  const isHeldUp = !canSend && changes.some(({ refusal }) => !refusal);
+  return { changes, canSend, isHeldUp, sendNow };
+}
