@@ -1,5 +1,6 @@
 export const safety = {
   emergency: 'Emergency',
+  emergencyCaption: 'Call 123 and send your location',
   call: 'Call 123',
   callCaption: 'National emergency line, free',
   location: {

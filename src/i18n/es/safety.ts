@@ -1,5 +1,6 @@
 export const safety = {
   emergency: 'Emergencia',
+  emergencyCaption: 'Llama al 123 y envía tu ubicación',
   call: 'Llamar al 123',
   callCaption: 'Línea nacional de emergencias, gratis',
   location: {

@@ -2,11 +2,11 @@ import { ActionButton, Banner, ItemRow, Panel } from '@components';
 import { useStoreState } from '@hooks/runtime';
 import { useFaultWords } from '@hooks/words';
 import type { RouteProps } from '@navigation/types';
+import { RoadRows } from '@screens/safety/RoadRows';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandPage } from './BrandPage';
-import { RoadRows } from './RoadRows';
 
 export function WelcomeScreen({
   navigation,

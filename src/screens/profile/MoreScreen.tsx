@@ -13,7 +13,7 @@ import {
 } from '@components';
 import { useUser } from '@hooks/account';
 import { useNavigation } from '@react-navigation/native';
-import { RoadRows } from '@screens/accounts/RoadRows';
+import { RoadRows } from '@screens/safety/RoadRows';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';

@@ -8,6 +8,7 @@ import {
 } from '@components';
 import type { LocationFix } from '@device/types';
 import { useAnnounce } from '@hooks/announcements';
+import { useCurrentTime } from '@hooks/currentTime';
 import { useBestFix } from '@hooks/emergency';
 import { useDevice } from '@hooks/runtime';
 import { useDateWords, useLanguage } from '@hooks/words';
@@ -15,10 +16,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share2 from 'lucide-react-native/icons/share-2';
 import moment from 'moment';
-import { useEffect, useReducer, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-const AGE_REFRESH_MS = 15_000;
 const OLD_FIX_MINUTES = 5;
 
 /** Five decimals are about a metre. */
@@ -29,14 +29,9 @@ function coordinatesOf({ lat, lon }: LocationFix, separator: string): string {
 function FixSummary({ fix }: { fix: LocationFix }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [, redraw] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => {
-    const timer = setInterval(redraw, AGE_REFRESH_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  const age = moment(fix.at).locale(language).fromNow(true);
-  const isOld = moment().diff(fix.at, 'minutes') >= OLD_FIX_MINUTES;
+  const now = useCurrentTime();
+  const age = moment(fix.at).locale(language).from(now, true);
+  const isOld = moment(now).diff(fix.at, 'minutes') >= OLD_FIX_MINUTES;
   return (
     <>
       <AppText variant="heading" selectable>

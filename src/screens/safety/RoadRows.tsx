@@ -15,15 +15,15 @@ export function RoadRows({ children }: { children?: ReactNode }): ReactNode {
       <ItemRow
         icon={Siren}
         tone="danger"
-        title={t('accounts.emergency')}
-        caption={t('accounts.emergencyCaption')}
+        title={t('safety.emergency')}
+        caption={t('safety.emergencyCaption')}
         onPress={() => navigation.navigate('Emergency')}
       />
       <ItemRow
         icon={BookOpen}
         tone="attention"
-        title={t('accounts.guides')}
-        caption={t('accounts.guidesCaption')}
+        title={t('safety.guidesTitle')}
+        caption={t('safety.worksOffline')}
         onPress={() => navigation.navigate('Guides')}
       />
     </RowGroup>
