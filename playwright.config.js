@@ -1,6 +1,6 @@
-const { execFileSync } = require('node:child_process');
+import { chromiumPath } from './dev/chromium';
 
-module.exports = {
+export default {
   testDir: 'test/browser',
   outputDir: 'build/playwright',
   reporter: 'list',
@@ -10,10 +10,6 @@ module.exports = {
     locale: 'es-CO',
     viewport: { width: 360, height: 640 },
     actionTimeout: 60_000,
-    launchOptions: {
-      executablePath:
-        process.env.CHROMIUM ||
-        execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    },
+    launchOptions: { executablePath: chromiumPath() },
   },
 };

@@ -1,7 +1,7 @@
 // Draws every icon and launch image of both native projects: `npm run icons`.
 import { chromium, type Page } from '@playwright/test';
 import { readFileSync, writeFileSync } from 'node:fs';
-import playwright from '../../playwright.config';
+import { chromiumPath } from '../chromium';
 import { colors } from '../../src/theme';
 
 const ANDROID_RES = 'android/app/src/main/res';
@@ -113,7 +113,7 @@ async function drawIosSet(
 }
 
 async function main(): Promise<void> {
-  const browser = await chromium.launch(playwright.use?.launchOptions);
+  const browser = await chromium.launch({ executablePath: chromiumPath() });
   const page = await browser.newPage();
   await drawAndroid(page);
   await drawIosSet(page, 'AppIcon.appiconset', SQUARE);
