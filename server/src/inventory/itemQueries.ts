@@ -24,6 +24,7 @@ const ONE_ITEM = `SELECT ${ITEM_COLUMNS} FROM inventory_items i WHERE i.workshop
 
 const sortKeySchema = z.tuple([anyText(1000), idSchema]);
 const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'];
+const HAS_TRIGRAM = /[\p{L}\d]{3}/u;
 
 function patternsOf(q: string): string[] {
   const words = q.match(/\S+/g) ?? [];
@@ -39,14 +40,21 @@ export async function listItems(
   const values = [workshopId, ...after, limit + 1];
   const bind = bindInto(values);
   // A condition for each word, since the trigram index cannot serve LIKE ALL.
+  // The subquery folds the word once, and not for every row.
   const hasEveryWord = patternsOf(q)
-    .map(pattern => `AND search_text LIKE inventory_fold(${bind(pattern)})`)
+    .map(
+      pattern =>
+        `AND search_text LIKE (SELECT inventory_fold(${bind(pattern)}))`,
+    )
     .join(' ');
+  // Given an index in name order, PostgreSQL walks the alphabet up to "válvula".
+  // An order that no index holds makes it find the matches first.
+  const name = HAS_TRIGRAM.test(q) ? `search_text || ''` : 'search_text';
   const rows = await db.all<InventoryItem & { searchText: string }>(
     `SELECT ${ITEM_COLUMNS}, i.search_text FROM inventory_items i
      WHERE workshop_id = $1 AND (search_text, id) > ($2, $3)
        ${low ? 'AND qty <= min_qty' : ''} ${hasEveryWord}
-     ORDER BY search_text, id LIMIT $4`,
+     ORDER BY ${name}, id LIMIT $4`,
     values,
   );
   return toItemsPage(rows, limit, last => [last.searchText, last.id]);
