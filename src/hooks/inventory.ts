@@ -1,9 +1,4 @@
-import type {
-  InventoryItem,
-  ItemEdit,
-  ItemsPage,
-  NewItem,
-} from '@guaya/domain';
+import type { InventoryItem, ItemEdit, NewItem } from '@guaya/domain';
 import { inventoryCalls } from '@services/inventory.service';
 import { useUser } from './account';
 import {
@@ -16,8 +11,6 @@ import {
 } from './reads';
 import { useIsOnline } from './runtime';
 import { useSave, type SaveForm } from './writes';
-
-const BEST_FEW = 6;
 
 /** Offline, the lists are read-only for everyone. */
 export function useMayEditInventory(): boolean {
@@ -32,13 +25,6 @@ export function useSearchOptions(q: string): ReadOptions {
 
 export function useItems(q: string, low: boolean): PagedRead<InventoryItem> {
   return usePages(inventoryCalls.list({ q, low }), useSearchOptions(q));
-}
-
-export function useItemMatches(q: string): Read<ItemsPage<InventoryItem>> {
-  return useRead(
-    inventoryCalls.list({ q, limit: BEST_FEW }),
-    useSearchOptions(q),
-  );
 }
 
 /** Always read again, since deliveries change the stock. */

@@ -114,6 +114,7 @@ export const inventory = {
   inStock: '{{qty}} in stock',
   low: 'Low',
   noMatch: 'No item matches',
+  moreMatch: 'There are more. Type more of the name, or the SKU.',
   empty: {
     editor: {
       title: 'Your inventory is empty',

@@ -66,7 +66,7 @@ export const orders = {
   sums: {
     total: 'Total',
     deposit: 'Deposit',
-    balance: 'Balance',
+    balance: 'Due at delivery',
     credit: 'In credit',
   },
   agreed: 'Agreed with the customer',
@@ -91,6 +91,8 @@ export const orders = {
   cancel: 'Cancel order',
   cancelTitle: 'Cancel order #{{number}}?',
   cancelBody: 'It cannot be reopened. Stock and income stay as they are.',
+  cancelWithDeposit:
+    'The customer paid a deposit of {{deposit}}: remember to agree on its refund.',
   keep: 'Keep order',
 
   mechanic: 'Mechanic',

@@ -115,6 +115,7 @@ export const inventory = {
   inStock: 'Hay {{qty}}',
   low: 'Bajo',
   noMatch: 'Ningún repuesto coincide',
+  moreMatch: 'Hay más repuestos. Escribe más del nombre o el código.',
   empty: {
     editor: {
       title: 'Tu inventario está vacío',

@@ -70,7 +70,7 @@ export const orders = {
   sums: {
     total: 'Total',
     deposit: 'Abono',
-    balance: 'Saldo',
+    balance: 'Saldo al entregar',
     credit: 'Saldo a favor',
   },
   agreed: 'Lo acordado con el cliente',
@@ -95,6 +95,8 @@ export const orders = {
   cancel: 'Cancelar orden',
   cancelTitle: '¿Cancelar la orden #{{number}}?',
   cancelBody: 'No se podrá reabrir. El inventario y los ingresos no cambian.',
+  cancelWithDeposit:
+    'El cliente abonó {{deposit}}: recuerda acordar la devolución.',
   keep: 'Conservar orden',
 
   mechanic: 'Mecánico',

@@ -1,11 +1,13 @@
 import { AppText, Loaded, Panel, ServerSearchBox } from '@components';
 import type { InventoryItem } from '@guaya/domain';
-import { useItemMatches } from '@hooks/inventory';
+import { useItems } from '@hooks/inventory';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemSummary } from './ItemSummary';
 
-/** A search box and the best few matches, to go inside a `Sheet`. */
+const MOST_SHOWN = 6;
+
+/** A search box and the first few matches, to go inside a `Sheet`. */
 export function ItemSearch({
   onPick,
 }: {
@@ -13,18 +15,18 @@ export function ItemSearch({
 }): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const matches = useItemMatches(text);
+  const matches = useItems(text, false);
   return (
     <>
       <ServerSearchBox placeholder={t('inventory.search')} onSearch={setText} />
       <Loaded read={matches}>
-        {({ items }) =>
+        {items =>
           items.length === 0 ? (
             <AppText color="secondaryText" centered>
               {t('inventory.noMatch')}
             </AppText>
           ) : (
-            items.map(item => (
+            items.slice(0, MOST_SHOWN).map(item => (
               <Panel key={item.id} onPress={() => onPick(item)}>
                 <ItemSummary item={item} />
               </Panel>
@@ -32,6 +34,11 @@ export function ItemSearch({
           )
         }
       </Loaded>
+      {matches.data && matches.data.length > MOST_SHOWN && (
+        <AppText variant="caption" centered>
+          {t('inventory.moreMatch')}
+        </AppText>
+      )}
     </>
   );
 }

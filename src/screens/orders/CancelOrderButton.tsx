@@ -1,5 +1,5 @@
 import { ActionButton, Confirmation } from '@components';
-import type { Order } from '@guaya/domain';
+import { formatPesos, type Order } from '@guaya/domain';
 import { useMoveOrder } from '@hooks/orders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,10 @@ export function CancelOrderButton({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const moveTo = useMoveOrder(order);
   const [isAsking, setAsking] = useState(false);
+  const refund =
+    order.deposit > 0
+      ? t('orders.cancelWithDeposit', { deposit: formatPesos(order.deposit) })
+      : '';
   return (
     <>
       <ActionButton
@@ -21,7 +25,7 @@ export function CancelOrderButton({ order }: { order: Order }): ReactNode {
         <Confirmation
           icon={STATUS_LOOKS.cancelled.icon}
           title={t('orders.cancelTitle', { number: order.number })}
-          consequence={t('orders.cancelBody')}
+          consequence={`${t('orders.cancelBody')} ${refund}`.trim()}
           confirm={{
             label: t('orders.cancel'),
             look: 'danger',
