@@ -3,31 +3,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { checkInBackground } from '../../src/runtime/noticeCheck';
 import { openApp, see, tap } from '../support/app';
 import { daysAgo, newRider, openGarage } from '../support/garage';
+import { fakePhoneDate } from '../support/phoneDate';
 import { startRuntime } from '../support/runtime';
 
-// Only the phone's date is faked, and only ever moved forward: the cache's
-// writer sleeps until the clock is past its last write. It starts years back,
-// because the server refuses a service dated after its own today.
-beforeAll(() => {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: [
-      'cancelAnimationFrame',
-      'clearImmediate',
-      'clearInterval',
-      'clearTimeout',
-      'hrtime',
-      'nextTick',
-      'performance',
-      'queueMicrotask',
-      'requestAnimationFrame',
-      'setImmediate',
-      'setInterval',
-      'setTimeout',
-    ],
-  });
-});
-afterAll(() => jest.useRealTimers());
+// The dates start years back, because the server refuses a service dated after
+// its own today.
+fakePhoneDate();
 
 const untilStored = (phone, key) =>
   waitFor(() => expect(phone.stored.get(key)).toContain('HJK21E'));

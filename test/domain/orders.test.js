@@ -1,6 +1,7 @@
 import {
   fieldCodesOf,
   isDoubtfulKmIn,
+  isShortOfStock,
   lineAmount,
   orderFieldsSchema,
   orderSums,
@@ -74,3 +75,14 @@ test.each([
 ])('80,000 with a deposit of %i ends in %j', (deposit, last) => {
   expect(orderSums({ total: 80_000, deposit }).at(-1)).toEqual(last);
 });
+
+test.each([
+  [[3, 3], 5, true],
+  [[0.1, 0.2], 0.3, false],
+])(
+  'lines of %j from a stock of %s are short: %s',
+  (quantities, inStock, isShort) => {
+    const lines = quantities.map(qty => ({ itemId: 'oil', qty, inStock }));
+    expect(isShortOfStock(lines[0], lines)).toBe(isShort);
+  },
+);

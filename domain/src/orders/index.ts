@@ -3,4 +3,5 @@ export * from './inputs';
 export * from './mileage';
 export * from './records';
 export * from './status';
+export * from './stock';
 export * from './totals';

@@ -4,8 +4,6 @@ export const dashboard = {
     afternoon: 'Good afternoon, {{name}}',
     evening: 'Good evening, {{name}}',
   },
-  inMyCare_one: '{{count}} motorcycle in your care',
-  inMyCare_other: '{{count}} motorcycles in your care',
   stages: { waiting: 'To start', working: 'Under way', ready: 'To deliver' },
   newCustomer: 'New customer',
   openOrders: 'Open orders',

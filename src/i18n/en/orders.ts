@@ -5,6 +5,8 @@ export const orders = {
   numbered: 'Order #{{number}}',
   inService_one: '{{count}} motorcycle in service',
   inService_other: '{{count}} motorcycles in service',
+  inMyCare_one: '{{count}} motorcycle in your care',
+  inMyCare_other: '{{count}} motorcycles in your care',
   statuses: {
     received: 'Received',
     diagnosing: 'Diagnosing',

@@ -4,8 +4,6 @@ export const dashboard = {
     afternoon: 'Buenas tardes, {{name}}',
     evening: 'Buenas noches, {{name}}',
   },
-  inMyCare_one: '{{count}} moto a tu cargo',
-  inMyCare_other: '{{count}} motos a tu cargo',
   stages: {
     waiting: 'Por empezar',
     working: 'En trabajo',

@@ -5,6 +5,8 @@ export const orders = {
   numbered: 'Orden #{{number}}',
   inService_one: '{{count}} moto en servicio',
   inService_other: '{{count}} motos en servicio',
+  inMyCare_one: '{{count}} moto a tu cargo',
+  inMyCare_other: '{{count}} motos a tu cargo',
   statuses: {
     received: 'Recibida',
     diagnosing: 'En diagnóstico',

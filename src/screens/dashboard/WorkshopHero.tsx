@@ -62,7 +62,7 @@ export function WorkshopHero({
             {workshop?.name}
           </AppText>
           <AppText variant="strong" color="onBrandMuted">
-            {t(isAdmin ? 'orders.inService' : 'dashboard.inMyCare', {
+            {t(isAdmin ? 'orders.inService' : 'orders.inMyCare', {
               count: figures.openOrders,
             })}
           </AppText>

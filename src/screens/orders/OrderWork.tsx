@@ -13,6 +13,7 @@ import {
   formatNumber,
   formatPesos,
   isOpenStatus,
+  isShortOfStock,
   lineAmount,
   type Order,
   type OrderLine,
@@ -26,10 +27,10 @@ import { OrderSums } from './OrderSums';
 
 function LineRow({
   line,
-  isOpen,
+  isShort,
 }: {
   line: OrderLine;
-  isOpen: boolean;
+  isShort: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const { kind, description, qty, unitPrice, inStock } = line;
@@ -44,41 +45,56 @@ function LineRow({
       <AppText variant="caption">
         {`${t(`orders.kinds.${kind}`)} · ${formatNumber(qty)} × ${formatPesos(unitPrice)}`}
       </AppText>
-      {isOpen && inStock !== null && qty > inStock && (
+      {isShort && (
         <AppText variant="caption" color="dangerText">
-          {t('orders.shortOfStock', { qty: formatNumber(inStock) })}
+          {t('orders.shortOfStock', { qty: formatNumber(inStock ?? 0) })}
         </AppText>
       )}
     </Column>
   );
 }
 
+function Particulars({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  const { complaint, deliveredAt, isOilChange } = order;
+  const promisedOn = isOpenStatus(order.status) ? order.promisedOn : null;
+  // Erasing a customer blanks the complaint, which can leave nothing to show.
+  if (!complaint && !promisedOn && !deliveredAt && !isOilChange) {
+    return null;
+  }
+  return (
+    <Panel>
+      <FactLine label={t('orders.complaint')} value={complaint} />
+      <FactLine
+        label={t('orders.promisedOn')}
+        value={promisedOn && dates.day(promisedOn, 'withWeekday')}
+      />
+      <FactLine
+        label={t('orders.wentOut')}
+        value={deliveredAt && dates.dayAndTime(deliveredAt, 'long')}
+      />
+      {isOilChange && <StatusTag label={t('orders.oilChange')} />}
+    </Panel>
+  );
+}
+
 export function OrderWork({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
-  const { id, lines, total, deposit, promisedOn, deliveredAt } = order;
+  const { id, lines, total, deposit } = order;
   const isOpen = isOpenStatus(order.status);
   return (
     <>
-      <Panel>
-        <FactLine label={t('orders.complaint')} value={order.complaint} />
-        {isOpen && promisedOn && (
-          <FactLine
-            label={t('orders.promisedOn')}
-            value={dates.day(promisedOn, 'withWeekday')}
-          />
-        )}
-        <FactLine
-          label={t('orders.wentOut')}
-          value={deliveredAt && dates.dayAndTime(deliveredAt, 'long')}
-        />
-        {order.isOilChange && <StatusTag label={t('orders.oilChange')} />}
-      </Panel>
+      <Particulars order={order} />
       <SectionHeading title={t('orders.lines')} />
       <RowGroup>
         {lines.map((line, index) => (
-          <LineRow key={index} line={line} isOpen={isOpen} />
+          <LineRow
+            key={index}
+            line={line}
+            isShort={isOpen && isShortOfStock(line, lines)}
+          />
         ))}
         <Column gap="cards">
           {lines.length === 0 && (

@@ -53,7 +53,9 @@ export function OrdersScreen(): ReactNode {
       title={t(isAdmin ? 'orders.title' : 'orders.mine')}
       subtitle={
         figures.data &&
-        t('orders.inService', { count: figures.data.openOrders })
+        t(isAdmin ? 'orders.inService' : 'orders.inMyCare', {
+          count: figures.data.openOrders,
+        })
       }
       add={startOrder}
     >
