@@ -5,7 +5,6 @@ import type { Fault } from '@services/failure';
 export type ChangeKind =
   | 'customer'
   | 'motorcycle'
-  | 'tag'
   | 'mileage'
   | 'reminders'
   | 'record'

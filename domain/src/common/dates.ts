@@ -6,6 +6,7 @@ export type Day = string;
 
 const DAY_MS = 86_400_000;
 const BOGOTA_OFFSET = '-05:00';
+const BEHIND_UTC_MS = 5 * 3_600_000;
 const PLAUSIBLE_YEAR = /^(19|20)\d\d-/;
 
 export const WEEK = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
@@ -29,8 +30,12 @@ export function inBogota(instant: Date | string): Moment {
   return moment(instant).utcOffset(BOGOTA_OFFSET);
 }
 
+function utcDay(milliseconds: number): Day {
+  return new Date(milliseconds).toISOString().slice(0, 10);
+}
+
 export function bogotaDay(instant: Date | string): Day {
-  return inBogota(instant).format('YYYY-MM-DD');
+  return utcDay(new Date(instant).getTime() - BEHIND_UTC_MS);
 }
 
 /** The ISO instant at which Bogotá's clock shows `time` (`HH:mm`) on `day`. */
@@ -39,7 +44,7 @@ export function bogotaInstant(day: Day, time: string = '00:00'): string {
 }
 
 export function plusDays(day: Day, days: number): Day {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return utcDay(Date.parse(day) + days * DAY_MS);
 }
 
 export function daysFrom(first: Day, second: Day): number {

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 
+const PARTICLE = /^(de|del|el|la|las|los|y)$/i;
+
 interface InitialsDiscProps {
   name: string;
   /** Gold and larger, to stand on a hero. */
@@ -12,6 +14,7 @@ interface InitialsDiscProps {
 export function InitialsDisc({ name, onBrand }: InitialsDiscProps): ReactNode {
   const [first = '', second = ''] = name
     .split(' ')
+    .filter(word => !PARTICLE.test(word))
     .map(word => Array.from(word)[0]);
   return (
     <View aria-hidden style={[styles.disc, onBrand && styles.onBrand]}>

@@ -2,7 +2,13 @@ import { fieldCodesOf, type FieldCodes } from '@guaya/domain';
 import { useDrafts } from '@hooks/drafts';
 import { asFailure, type Fault } from '@services/failure';
 import type { Draft } from '@store/outbox.slice';
-import { FormikProvider, setIn, useFormik, type FormikErrors } from 'formik';
+import {
+  FormikProvider,
+  getIn,
+  setIn,
+  useFormik,
+  type FormikErrors,
+} from 'formik';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import type { z } from 'zod';
@@ -38,6 +44,14 @@ function versionOf(values: object): unknown {
   return 'version' in values ? values.version : undefined;
 }
 
+function changedFields(values: object, before: object): object {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => value !== getIn(before, name),
+    ),
+  );
+}
+
 export function Form<Values extends object, Input>({
   schema,
   initialValues,
@@ -46,7 +60,8 @@ export function Form<Values extends object, Input>({
 }: FormProps<Values, Input>): ReactNode {
   const [inputs] = useState(() => new Map<string, TextInput>());
   const version = versionOf(initialValues);
-  const { resumed, draftOf } = useDrafts({ isEdit: version !== undefined });
+  const isEdit = version !== undefined;
+  const { resumed, draftOf } = useDrafts({ isEdit });
   const startingValues = {
     ...initialValues,
     ...resumed?.draft?.values,
@@ -66,13 +81,24 @@ export function Form<Values extends object, Input>({
     async onSubmit(values, { setStatus, resetForm }) {
       setStatus(undefined);
       try {
-        await onSubmit(schema.parse(values), draftOf(values));
+        await onSubmit(
+          schema.parse(values),
+          draftOf(isEdit ? edits() : values),
+        );
         resetForm({ values });
       } catch (error) {
         setStatus({ fault: asFailure(error), values } satisfies FailedSave);
       }
     },
   });
+
+  /** Only what the user changed, so that a second try undoes nobody else's change. */
+  function edits(): object {
+    return {
+      ...resumed?.draft?.values,
+      ...changedFields(formik.values, formik.initialValues),
+    };
+  }
 
   // The form may open on a cached record. A newer one replaces it while nothing
   // is typed. After a conflict the typing stays, and can be saved knowingly.
@@ -81,7 +107,9 @@ export function Form<Values extends object, Input>({
       return;
     }
     if (formik.status?.fault.code === 'staleVersion') {
-      formik.setFieldValue('version', version);
+      const merged = { ...startingValues, ...edits() };
+      formik.resetForm({ values: startingValues, status: formik.status });
+      formik.setValues(merged);
     } else if (!formik.dirty) {
       formik.resetForm({ values: startingValues });
     }

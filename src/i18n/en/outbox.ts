@@ -19,7 +19,6 @@ export const outbox = {
   kinds: {
     customer: 'Customer',
     motorcycle: 'Motorcycle',
-    tag: 'NFC tag',
     mileage: 'Mileage',
     reminders: 'Reminders',
     record: 'Service',

@@ -18,7 +18,6 @@ export const outbox = {
   kinds: {
     customer: 'Cliente',
     motorcycle: 'Moto',
-    tag: 'Etiqueta NFC',
     mileage: 'Kilometraje',
     reminders: 'Recordatorios',
     record: 'Servicio',
