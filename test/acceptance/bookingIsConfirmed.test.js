@@ -7,7 +7,7 @@ import {
   THAT_DAY,
 } from '../support/appointmentScreens';
 
-test('an owner books a slot, the inbox shows it, and once confirmed the owner sees "confirmed"', async () => {
+test('check 6: an owner books a slot, the inbox shows it, and once confirmed the owner sees "confirmed"', async () => {
   const [admin, rider] = await Promise.all([
     newFindableWorkshop(),
     newRider(server),

@@ -27,7 +27,7 @@ async function deliver() {
   await see('Delivered');
 }
 
-describe('an order with 2 of an item that has 5 and a minimum of 3, delivered', () => {
+describe('check 7: an order with 2 of an item that has 5 and a minimum of 3, delivered', () => {
   let admin;
   let owner;
 

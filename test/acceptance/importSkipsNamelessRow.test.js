@@ -17,7 +17,7 @@ const TEN_ROWS = csvBytes(
   'A-10,Pastillas de freno,8,26000',
 );
 
-test('a CSV of 10 rows, one without a name, previews 1 error and saves 9 items', async () => {
+test('check 9: a CSV of 10 rows, one without a name, previews 1 error and saves 9 items', async () => {
   const admin = await newAdmin(server);
   await pickForImport(admin, TEN_ROWS);
   await tap('Continue');

@@ -8,7 +8,7 @@ import {
   PASSWORD,
 } from '../support/builders';
 
-describe('a mechanic without income permission who signs in', () => {
+describe('check 11: a mechanic without income permission who signs in', () => {
   beforeEach(async () => {
     const admin = await newAdmin(server);
     const { user } = await newMechanic(admin, { canSeeIncome: false });

@@ -21,7 +21,7 @@ async function setLogoAndSignature() {
   await tap('Back');
 }
 
-test('a receipt shows the logo, the signature, the line items and the total', async () => {
+test('check 8: a receipt shows the logo, the signature, the line items and the total', async () => {
   const admin = await newAdmin(server);
   const lines = [labor(40_000), part(await newItem(admin), 2)];
   await newOrder(admin, await newCustomer(admin), { lines });

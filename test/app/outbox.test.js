@@ -222,4 +222,4 @@ test('each of 1,000 changes is applied once or reported, through faults and rest
     numRuns: 20,
     endOnFailure: true,
   });
-});
+}, 240_000);

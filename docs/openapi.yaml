@@ -1,0 +1,14776 @@
+openapi: 3.1.0
+info:
+  title: Guaya
+  version: 1.0.0
+components:
+  securitySchemes:
+    token:
+      type: http
+      scheme: bearer
+  schemas: {}
+paths:
+  /health:
+    get:
+      summary: Whether the database answers
+      description: "Access: public."
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  status:
+                    type: string
+                required:
+                  - status
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /auth/register:
+    post:
+      summary: Create an account
+      description: "Access: public."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                phone:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                password:
+                  type: string
+                  minLength: 8
+                  maxLength: 200
+                acceptsPrivacyPolicy:
+                  type: boolean
+                role:
+                  type: string
+                  enum:
+                    - owner
+                    - admin
+              required:
+                - name
+                - email
+                - phone
+                - password
+                - acceptsPrivacyPolicy
+                - role
+      security: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  accessToken:
+                    type: string
+                  refreshToken:
+                    type: string
+                  user:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                      name:
+                        type: string
+                      email:
+                        type: string
+                      phone:
+                        type: string
+                      role:
+                        type: string
+                        enum:
+                          - owner
+                          - admin
+                          - mechanic
+                      workshopId:
+                        type:
+                          - string
+                          - "null"
+                      permissions:
+                        type: object
+                        properties:
+                          canEditInventory:
+                            type: boolean
+                          canSeeIncome:
+                            type: boolean
+                          canCreateOrders:
+                            type: boolean
+                        required:
+                          - canEditInventory
+                          - canSeeIncome
+                          - canCreateOrders
+                        additionalProperties: false
+                      version:
+                        type: number
+                      createdAt:
+                        type: string
+                    required:
+                      - id
+                      - name
+                      - email
+                      - phone
+                      - role
+                      - workshopId
+                      - permissions
+                      - version
+                      - createdAt
+                    additionalProperties: false
+                required:
+                  - accessToken
+                  - refreshToken
+                  - user
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /auth/login:
+    post:
+      summary: Sign in
+      description: "Access: public."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+              required:
+                - email
+                - password
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  accessToken:
+                    type: string
+                  refreshToken:
+                    type: string
+                  user:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                      name:
+                        type: string
+                      email:
+                        type: string
+                      phone:
+                        type: string
+                      role:
+                        type: string
+                        enum:
+                          - owner
+                          - admin
+                          - mechanic
+                      workshopId:
+                        type:
+                          - string
+                          - "null"
+                      permissions:
+                        type: object
+                        properties:
+                          canEditInventory:
+                            type: boolean
+                          canSeeIncome:
+                            type: boolean
+                          canCreateOrders:
+                            type: boolean
+                        required:
+                          - canEditInventory
+                          - canSeeIncome
+                          - canCreateOrders
+                        additionalProperties: false
+                      version:
+                        type: number
+                      createdAt:
+                        type: string
+                    required:
+                      - id
+                      - name
+                      - email
+                      - phone
+                      - role
+                      - workshopId
+                      - permissions
+                      - version
+                      - createdAt
+                    additionalProperties: false
+                required:
+                  - accessToken
+                  - refreshToken
+                  - user
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /auth/refresh:
+    post:
+      summary: Get a new access token
+      description: "Access: public."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                refreshToken:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+              required:
+                - refreshToken
+      security: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  accessToken:
+                    type: string
+                  refreshToken:
+                    type: string
+                  user:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                      name:
+                        type: string
+                      email:
+                        type: string
+                      phone:
+                        type: string
+                      role:
+                        type: string
+                        enum:
+                          - owner
+                          - admin
+                          - mechanic
+                      workshopId:
+                        type:
+                          - string
+                          - "null"
+                      permissions:
+                        type: object
+                        properties:
+                          canEditInventory:
+                            type: boolean
+                          canSeeIncome:
+                            type: boolean
+                          canCreateOrders:
+                            type: boolean
+                        required:
+                          - canEditInventory
+                          - canSeeIncome
+                          - canCreateOrders
+                        additionalProperties: false
+                      version:
+                        type: number
+                      createdAt:
+                        type: string
+                    required:
+                      - id
+                      - name
+                      - email
+                      - phone
+                      - role
+                      - workshopId
+                      - permissions
+                      - version
+                      - createdAt
+                    additionalProperties: false
+                required:
+                  - accessToken
+                  - refreshToken
+                  - user
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /auth/logout:
+    post:
+      summary: Revoke a refresh token and its access tokens
+      description: "Access: public."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                refreshToken:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+              required:
+                - refreshToken
+      security: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /me:
+    get:
+      summary: The signed-in user
+      description: "Access: signedIn."
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  email:
+                    type: string
+                  phone:
+                    type: string
+                  role:
+                    type: string
+                    enum:
+                      - owner
+                      - admin
+                      - mechanic
+                  workshopId:
+                    type:
+                      - string
+                      - "null"
+                  permissions:
+                    type: object
+                    properties:
+                      canEditInventory:
+                        type: boolean
+                      canSeeIncome:
+                        type: boolean
+                      canCreateOrders:
+                        type: boolean
+                    required:
+                      - canEditInventory
+                      - canSeeIncome
+                      - canCreateOrders
+                    additionalProperties: false
+                  version:
+                    type: number
+                  createdAt:
+                    type: string
+                required:
+                  - id
+                  - name
+                  - email
+                  - phone
+                  - role
+                  - workshopId
+                  - permissions
+                  - version
+                  - createdAt
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    put:
+      summary: Edit the caller's profile
+      description: "Access: signedIn."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                phone:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - name
+                - email
+                - phone
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  email:
+                    type: string
+                  phone:
+                    type: string
+                  role:
+                    type: string
+                    enum:
+                      - owner
+                      - admin
+                      - mechanic
+                  workshopId:
+                    type:
+                      - string
+                      - "null"
+                  permissions:
+                    type: object
+                    properties:
+                      canEditInventory:
+                        type: boolean
+                      canSeeIncome:
+                        type: boolean
+                      canCreateOrders:
+                        type: boolean
+                    required:
+                      - canEditInventory
+                      - canSeeIncome
+                      - canCreateOrders
+                    additionalProperties: false
+                  version:
+                    type: number
+                  createdAt:
+                    type: string
+                required:
+                  - id
+                  - name
+                  - email
+                  - phone
+                  - role
+                  - workshopId
+                  - permissions
+                  - version
+                  - createdAt
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Delete the caller's account. An admin's workshop closes with it
+      description: "Access: signedIn."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+              required:
+                - password
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /me/password:
+    post:
+      summary: Change the password, and sign out the caller's other phones
+      description: "Access: signedIn."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+                newPassword:
+                  type: string
+                  minLength: 8
+                  maxLength: 200
+              required:
+                - password
+                - newPassword
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshop:
+    get:
+      summary: The caller's workshop
+      description: "Access: staff."
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  address:
+                    type: string
+                  city:
+                    type: string
+                  lat:
+                    type: number
+                  lon:
+                    type: number
+                  phone:
+                    type: string
+                  services:
+                    type: array
+                    items:
+                      type: string
+                  hours:
+                    type: object
+                    propertyNames:
+                      type: string
+                      enum:
+                        - mon
+                        - tue
+                        - wed
+                        - thu
+                        - fri
+                        - sat
+                        - sun
+                    additionalProperties:
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                          to:
+                            type: string
+                        required:
+                          - from
+                          - to
+                        additionalProperties: false
+                    required:
+                      - mon
+                      - tue
+                      - wed
+                      - thu
+                      - fri
+                      - sat
+                      - sun
+                  logoKey:
+                    type:
+                      - string
+                      - "null"
+                  signatureKey:
+                    type:
+                      - string
+                      - "null"
+                  listed:
+                    type: boolean
+                  opensOnHolidays:
+                    type: boolean
+                  closedDates:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        from:
+                          type: string
+                        to:
+                          type: string
+                        note:
+                          type:
+                            - string
+                            - "null"
+                      required:
+                        - from
+                        - to
+                        - note
+                      additionalProperties: false
+                  version:
+                    type: number
+                  closuresVersion:
+                    type: number
+                required:
+                  - id
+                  - name
+                  - address
+                  - city
+                  - lat
+                  - lon
+                  - phone
+                  - services
+                  - hours
+                  - logoKey
+                  - signatureKey
+                  - listed
+                  - opensOnHolidays
+                  - closedDates
+                  - version
+                  - closuresVersion
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    put:
+      summary: Create or update the admin's workshop
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                lat:
+                  type: number
+                lon:
+                  type: number
+                  minimum: -180
+                  maximum: 180
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                address:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+                city:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                phone:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                services:
+                  maxItems: 30
+                  type: array
+                  items:
+                    type: string
+                    minLength: 1
+                    maxLength: 60
+                listed:
+                  type: boolean
+                hours:
+                  type: object
+                  properties:
+                    mon:
+                      maxItems: 4
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                          to:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                        required:
+                          - from
+                          - to
+                    tue:
+                      maxItems: 4
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                          to:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                        required:
+                          - from
+                          - to
+                    wed:
+                      maxItems: 4
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                          to:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                        required:
+                          - from
+                          - to
+                    thu:
+                      maxItems: 4
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                          to:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                        required:
+                          - from
+                          - to
+                    fri:
+                      maxItems: 4
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                          to:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                        required:
+                          - from
+                          - to
+                    sat:
+                      maxItems: 4
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                          to:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                        required:
+                          - from
+                          - to
+                    sun:
+                      maxItems: 4
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                          to:
+                            type: string
+                            pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+                        required:
+                          - from
+                          - to
+                  required:
+                    - mon
+                    - tue
+                    - wed
+                    - thu
+                    - fri
+                    - sat
+                    - sun
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - lat
+                - lon
+                - name
+                - address
+                - city
+                - phone
+                - services
+                - listed
+                - hours
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  address:
+                    type: string
+                  city:
+                    type: string
+                  lat:
+                    type: number
+                  lon:
+                    type: number
+                  phone:
+                    type: string
+                  services:
+                    type: array
+                    items:
+                      type: string
+                  hours:
+                    type: object
+                    propertyNames:
+                      type: string
+                      enum:
+                        - mon
+                        - tue
+                        - wed
+                        - thu
+                        - fri
+                        - sat
+                        - sun
+                    additionalProperties:
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                          to:
+                            type: string
+                        required:
+                          - from
+                          - to
+                        additionalProperties: false
+                    required:
+                      - mon
+                      - tue
+                      - wed
+                      - thu
+                      - fri
+                      - sat
+                      - sun
+                  logoKey:
+                    type:
+                      - string
+                      - "null"
+                  signatureKey:
+                    type:
+                      - string
+                      - "null"
+                  listed:
+                    type: boolean
+                  opensOnHolidays:
+                    type: boolean
+                  closedDates:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        from:
+                          type: string
+                        to:
+                          type: string
+                        note:
+                          type:
+                            - string
+                            - "null"
+                      required:
+                        - from
+                        - to
+                        - note
+                      additionalProperties: false
+                  version:
+                    type: number
+                  closuresVersion:
+                    type: number
+                required:
+                  - id
+                  - name
+                  - address
+                  - city
+                  - lat
+                  - lon
+                  - phone
+                  - services
+                  - hours
+                  - logoKey
+                  - signatureKey
+                  - listed
+                  - opensOnHolidays
+                  - closedDates
+                  - version
+                  - closuresVersion
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshop/closures:
+    put:
+      summary: Set the closed dates, and whether the workshop opens on holidays
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                opensOnHolidays:
+                  type: boolean
+                closedDates:
+                  maxItems: 50
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      from:
+                        type: string
+                        format: date
+                        allOf:
+                          - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                          - pattern: ^(19|20)\d\d-
+                      to:
+                        type: string
+                        format: date
+                        allOf:
+                          - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                          - pattern: ^(19|20)\d\d-
+                      note:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 80
+                          - type: "null"
+                    required:
+                      - from
+                      - to
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - opensOnHolidays
+                - closedDates
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  address:
+                    type: string
+                  city:
+                    type: string
+                  lat:
+                    type: number
+                  lon:
+                    type: number
+                  phone:
+                    type: string
+                  services:
+                    type: array
+                    items:
+                      type: string
+                  hours:
+                    type: object
+                    propertyNames:
+                      type: string
+                      enum:
+                        - mon
+                        - tue
+                        - wed
+                        - thu
+                        - fri
+                        - sat
+                        - sun
+                    additionalProperties:
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                          to:
+                            type: string
+                        required:
+                          - from
+                          - to
+                        additionalProperties: false
+                    required:
+                      - mon
+                      - tue
+                      - wed
+                      - thu
+                      - fri
+                      - sat
+                      - sun
+                  logoKey:
+                    type:
+                      - string
+                      - "null"
+                  signatureKey:
+                    type:
+                      - string
+                      - "null"
+                  listed:
+                    type: boolean
+                  opensOnHolidays:
+                    type: boolean
+                  closedDates:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        from:
+                          type: string
+                        to:
+                          type: string
+                        note:
+                          type:
+                            - string
+                            - "null"
+                      required:
+                        - from
+                        - to
+                        - note
+                      additionalProperties: false
+                  version:
+                    type: number
+                  closuresVersion:
+                    type: number
+                required:
+                  - id
+                  - name
+                  - address
+                  - city
+                  - lat
+                  - lon
+                  - phone
+                  - services
+                  - hours
+                  - logoKey
+                  - signatureKey
+                  - listed
+                  - opensOnHolidays
+                  - closedDates
+                  - version
+                  - closuresVersion
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshop/stranded:
+    get:
+      summary: Confirmed appointments at times when the workshop is now shut
+      description: "Access: admin."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        ownerUserId:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        start:
+                          type: string
+                        reason:
+                          type: string
+                        status:
+                          type: string
+                          enum:
+                            - requested
+                            - confirmed
+                            - declined
+                            - done
+                            - cancelled
+                        proposedStart:
+                          type:
+                            - string
+                            - "null"
+                        cancellation:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - byOwner
+                                - byWorkshop
+                                - noShow
+                            - type: "null"
+                        closingReason:
+                          type:
+                            - string
+                            - "null"
+                        isTimeTaken:
+                          type: boolean
+                        workshop:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            address:
+                              type: string
+                            city:
+                              type: string
+                            phone:
+                              type: string
+                            listed:
+                              type: boolean
+                            hasLeft:
+                              type: boolean
+                          required:
+                            - name
+                            - address
+                            - city
+                            - phone
+                            - listed
+                            - hasLeft
+                          additionalProperties: false
+                        motorcycle:
+                          anyOf:
+                            - type: object
+                              properties:
+                                plate:
+                                  type: string
+                                brand:
+                                  type: string
+                                model:
+                                  type: string
+                              required:
+                                - plate
+                                - brand
+                                - model
+                              additionalProperties: false
+                            - type: "null"
+                        person:
+                          anyOf:
+                            - type: object
+                              properties:
+                                name:
+                                  type: string
+                                phone:
+                                  type: string
+                              required:
+                                - name
+                                - phone
+                              additionalProperties: false
+                            - type: "null"
+                        customerId:
+                          type:
+                            - string
+                            - "null"
+                        rivals:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - ownerUserId
+                        - motorcycleId
+                        - start
+                        - reason
+                        - status
+                        - proposedStart
+                        - cancellation
+                        - closingReason
+                        - isTimeTaken
+                        - workshop
+                        - motorcycle
+                        - person
+                        - customerId
+                        - rivals
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshops:
+    get:
+      summary: Listed workshops, nearest first to a position or else to Bogotá
+      description: "Access: signedIn."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: number
+          in: query
+          name: lat
+          required: false
+        - schema:
+            type: number
+          in: query
+          name: lon
+          required: false
+        - schema:
+            type: string
+            maxLength: 100
+          in: query
+          name: q
+          required: false
+        - schema:
+            type: string
+            minLength: 1
+            maxLength: 60
+          in: query
+          name: service
+          required: false
+        - schema:
+            type: string
+          in: query
+          name: openNow
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        address:
+                          type: string
+                        city:
+                          type: string
+                        lat:
+                          type: number
+                        lon:
+                          type: number
+                        phone:
+                          type: string
+                        services:
+                          type: array
+                          items:
+                            type: string
+                        hours:
+                          type: object
+                          propertyNames:
+                            type: string
+                            enum:
+                              - mon
+                              - tue
+                              - wed
+                              - thu
+                              - fri
+                              - sat
+                              - sun
+                          additionalProperties:
+                            type: array
+                            items:
+                              type: object
+                              properties:
+                                from:
+                                  type: string
+                                to:
+                                  type: string
+                              required:
+                                - from
+                                - to
+                              additionalProperties: false
+                          required:
+                            - mon
+                            - tue
+                            - wed
+                            - thu
+                            - fri
+                            - sat
+                            - sun
+                        logoKey:
+                          type:
+                            - string
+                            - "null"
+                        opensOnHolidays:
+                          type: boolean
+                        closedDates:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              from:
+                                type: string
+                              to:
+                                type: string
+                              note:
+                                type:
+                                  - string
+                                  - "null"
+                            required:
+                              - from
+                              - to
+                              - note
+                            additionalProperties: false
+                        today:
+                          type: object
+                          properties:
+                            day:
+                              type: string
+                            closure:
+                              anyOf:
+                                - oneOf:
+                                    - type: object
+                                      properties:
+                                        kind:
+                                          type: string
+                                          enum:
+                                            - closedDates
+                                        note:
+                                          type:
+                                            - string
+                                            - "null"
+                                      required:
+                                        - kind
+                                        - note
+                                      additionalProperties: false
+                                    - type: object
+                                      properties:
+                                        kind:
+                                          type: string
+                                          enum:
+                                            - holiday
+                                        name:
+                                          type: object
+                                          properties:
+                                            es:
+                                              type: string
+                                            en:
+                                              type: string
+                                          required:
+                                            - es
+                                            - en
+                                          additionalProperties: false
+                                      required:
+                                        - kind
+                                        - name
+                                      additionalProperties: false
+                                    - type: object
+                                      properties:
+                                        kind:
+                                          type: string
+                                          enum:
+                                            - dayOff
+                                      required:
+                                        - kind
+                                      additionalProperties: false
+                                - type: "null"
+                          required:
+                            - day
+                            - closure
+                          additionalProperties: false
+                        distanceKm:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - id
+                        - name
+                        - address
+                        - city
+                        - lat
+                        - lon
+                        - phone
+                        - services
+                        - hours
+                        - logoKey
+                        - opensOnHolidays
+                        - closedDates
+                        - today
+                        - distanceKm
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /geocode:
+    get:
+      summary: Places among the listed workshops' cities and addresses
+      description: "Access: signedIn."
+      parameters:
+        - schema:
+            type: string
+            maxLength: 100
+          in: query
+          name: q
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        address:
+                          type:
+                            - string
+                            - "null"
+                        city:
+                          type: string
+                        lat:
+                          type: number
+                        lon:
+                          type: number
+                      required:
+                        - address
+                        - city
+                        - lat
+                        - lon
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshops/{id}:
+    get:
+      summary: A listed workshop, or the caller's own
+      description: "Access: signedIn."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  address:
+                    type: string
+                  city:
+                    type: string
+                  lat:
+                    type: number
+                  lon:
+                    type: number
+                  phone:
+                    type: string
+                  services:
+                    type: array
+                    items:
+                      type: string
+                  hours:
+                    type: object
+                    propertyNames:
+                      type: string
+                      enum:
+                        - mon
+                        - tue
+                        - wed
+                        - thu
+                        - fri
+                        - sat
+                        - sun
+                    additionalProperties:
+                      type: array
+                      items:
+                        type: object
+                        properties:
+                          from:
+                            type: string
+                          to:
+                            type: string
+                        required:
+                          - from
+                          - to
+                        additionalProperties: false
+                    required:
+                      - mon
+                      - tue
+                      - wed
+                      - thu
+                      - fri
+                      - sat
+                      - sun
+                  logoKey:
+                    type:
+                      - string
+                      - "null"
+                  opensOnHolidays:
+                    type: boolean
+                  closedDates:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        from:
+                          type: string
+                        to:
+                          type: string
+                        note:
+                          type:
+                            - string
+                            - "null"
+                      required:
+                        - from
+                        - to
+                        - note
+                      additionalProperties: false
+                  today:
+                    type: object
+                    properties:
+                      day:
+                        type: string
+                      closure:
+                        anyOf:
+                          - oneOf:
+                              - type: object
+                                properties:
+                                  kind:
+                                    type: string
+                                    enum:
+                                      - closedDates
+                                  note:
+                                    type:
+                                      - string
+                                      - "null"
+                                required:
+                                  - kind
+                                  - note
+                                additionalProperties: false
+                              - type: object
+                                properties:
+                                  kind:
+                                    type: string
+                                    enum:
+                                      - holiday
+                                  name:
+                                    type: object
+                                    properties:
+                                      es:
+                                        type: string
+                                      en:
+                                        type: string
+                                    required:
+                                      - es
+                                      - en
+                                    additionalProperties: false
+                                required:
+                                  - kind
+                                  - name
+                                additionalProperties: false
+                              - type: object
+                                properties:
+                                  kind:
+                                    type: string
+                                    enum:
+                                      - dayOff
+                                required:
+                                  - kind
+                                additionalProperties: false
+                          - type: "null"
+                    required:
+                      - day
+                      - closure
+                    additionalProperties: false
+                  distanceKm:
+                    type:
+                      - number
+                      - "null"
+                required:
+                  - id
+                  - name
+                  - address
+                  - city
+                  - lat
+                  - lon
+                  - phone
+                  - services
+                  - hours
+                  - logoKey
+                  - opensOnHolidays
+                  - closedDates
+                  - today
+                  - distanceKm
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshops/{id}/days:
+    get:
+      summary: Every day that can be booked, with its free times or closure
+      description: "Access: signedIn."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        day:
+                          type: string
+                        closure:
+                          anyOf:
+                            - oneOf:
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - closedDates
+                                    note:
+                                      type:
+                                        - string
+                                        - "null"
+                                  required:
+                                    - kind
+                                    - note
+                                  additionalProperties: false
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - holiday
+                                    name:
+                                      type: object
+                                      properties:
+                                        es:
+                                          type: string
+                                        en:
+                                          type: string
+                                      required:
+                                        - es
+                                        - en
+                                      additionalProperties: false
+                                  required:
+                                    - kind
+                                    - name
+                                  additionalProperties: false
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - dayOff
+                                  required:
+                                    - kind
+                                  additionalProperties: false
+                            - type: "null"
+                        freeTimes:
+                          type: array
+                          items:
+                            type: string
+                      required:
+                        - day
+                        - closure
+                        - freeTimes
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshops/{id}/slots:
+    get:
+      summary: One day's free slots, or why the workshop is shut
+      description: "Access: signedIn."
+      parameters:
+        - schema:
+            type: string
+            format: date
+            allOf:
+              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+              - pattern: ^(19|20)\d\d-
+          in: query
+          name: date
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        start:
+                          type: string
+                      required:
+                        - start
+                      additionalProperties: false
+                  nextCursor:
+                    type: "null"
+                  closure:
+                    anyOf:
+                      - oneOf:
+                          - type: object
+                            properties:
+                              kind:
+                                type: string
+                                enum:
+                                  - closedDates
+                              note:
+                                type:
+                                  - string
+                                  - "null"
+                            required:
+                              - kind
+                              - note
+                            additionalProperties: false
+                          - type: object
+                            properties:
+                              kind:
+                                type: string
+                                enum:
+                                  - holiday
+                              name:
+                                type: object
+                                properties:
+                                  es:
+                                    type: string
+                                  en:
+                                    type: string
+                                required:
+                                  - es
+                                  - en
+                                additionalProperties: false
+                            required:
+                              - kind
+                              - name
+                            additionalProperties: false
+                          - type: object
+                            properties:
+                              kind:
+                                type: string
+                                enum:
+                                  - dayOff
+                            required:
+                              - kind
+                            additionalProperties: false
+                      - type: "null"
+                required:
+                  - items
+                  - nextCursor
+                  - closure
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/{id}/motorcycles:
+    post:
+      summary: Add a motorcycle to a customer
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                plate:
+                  type: string
+                  minLength: 1
+                  maxLength: 20
+                  pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
+                brand:
+                  type: string
+                  minLength: 1
+                  maxLength: 40
+                model:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                year:
+                  anyOf:
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
+                color:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 40
+                    - type: "null"
+                currentKm:
+                  anyOf:
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                takesOver:
+                  anyOf:
+                    - type: object
+                      properties:
+                        customerId:
+                          type: string
+                          format: uuid
+                          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                        motorcycleId:
+                          type: string
+                          format: uuid
+                          pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                      required:
+                        - customerId
+                        - motorcycleId
+                    - type: "null"
+                claimId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+              required:
+                - plate
+                - brand
+                - model
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type:
+                      - number
+                      - "null"
+                  color:
+                    type:
+                      - string
+                      - "null"
+                  currentKm:
+                    type:
+                      - number
+                      - "null"
+                  nfcTagId:
+                    type:
+                      - string
+                      - "null"
+                  linked:
+                    type: boolean
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - color
+                  - currentKm
+                  - nfcTagId
+                  - linked
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/{id}/motorcycles/{motorcycleId}:
+    put:
+      summary: Edit a customer’s motorcycle
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                plate:
+                  type: string
+                  minLength: 1
+                  maxLength: 20
+                  pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
+                brand:
+                  type: string
+                  minLength: 1
+                  maxLength: 40
+                model:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                year:
+                  anyOf:
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
+                color:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 40
+                    - type: "null"
+                currentKm:
+                  anyOf:
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - plate
+                - brand
+                - model
+                - version
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: motorcycleId
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type:
+                      - number
+                      - "null"
+                  color:
+                    type:
+                      - string
+                      - "null"
+                  currentKm:
+                    type:
+                      - number
+                      - "null"
+                  nfcTagId:
+                    type:
+                      - string
+                      - "null"
+                  linked:
+                    type: boolean
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - color
+                  - currentKm
+                  - nfcTagId
+                  - linked
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Remove a customer’s motorcycle; its orders stay
+      description: "Access: canCreateOrders."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: motorcycleId
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/{id}/motorcycles/{motorcycleId}/transfer:
+    post:
+      summary: Transfer a sold motorcycle to another customer
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                toCustomerId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+              required:
+                - toCustomerId
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: motorcycleId
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type:
+                      - number
+                      - "null"
+                  color:
+                    type:
+                      - string
+                      - "null"
+                  currentKm:
+                    type:
+                      - number
+                      - "null"
+                  nfcTagId:
+                    type:
+                      - string
+                      - "null"
+                  linked:
+                    type: boolean
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - color
+                  - currentKm
+                  - nfcTagId
+                  - linked
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/link-code:
+    post:
+      summary: Make a code that lets one workshop link this motorcycle
+      description: "Access: owner."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  expiresAt:
+                    type: string
+                required:
+                  - code
+                  - expiresAt
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/workshops:
+    get:
+      summary: The workshops linked to a motorcycle
+      description: "Access: owner."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        city:
+                          type: string
+                      required:
+                        - id
+                        - name
+                        - city
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/workshops/{workshopId}:
+    delete:
+      summary: Unlink a motorcycle from a workshop
+      description: "Access: owner."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: workshopId
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /link-codes/redeem:
+    post:
+      summary: Exchange an owner’s code for their details and a claim to link
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                code:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+              required:
+                - code
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  claim:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                      owner:
+                        type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      motorcycle:
+                        type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                          year:
+                            type: number
+                          currentKm:
+                            type: number
+                        required:
+                          - plate
+                          - brand
+                          - model
+                          - year
+                          - currentKm
+                        additionalProperties: false
+                    required:
+                      - id
+                      - owner
+                      - motorcycle
+                    additionalProperties: false
+                  candidates:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        documentType:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - CC
+                                - NIT
+                                - CE
+                                - PPT
+                                - TI
+                                - passport
+                            - type: "null"
+                        nationalId:
+                          type:
+                            - string
+                            - "null"
+                        email:
+                          type:
+                            - string
+                            - "null"
+                        address:
+                          type:
+                            - string
+                            - "null"
+                        notes:
+                          type:
+                            - string
+                            - "null"
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              id:
+                                type: string
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                              year:
+                                type:
+                                  - number
+                                  - "null"
+                              color:
+                                type:
+                                  - string
+                                  - "null"
+                              currentKm:
+                                type:
+                                  - number
+                                  - "null"
+                              nfcTagId:
+                                type:
+                                  - string
+                                  - "null"
+                              linked:
+                                type: boolean
+                              version:
+                                type: number
+                            required:
+                              - id
+                              - plate
+                              - brand
+                              - model
+                              - year
+                              - color
+                              - currentKm
+                              - nfcTagId
+                              - linked
+                              - version
+                            additionalProperties: false
+                        lastVisitAt:
+                          type:
+                            - string
+                            - "null"
+                        createdAt:
+                          type: string
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - name
+                        - phone
+                        - documentType
+                        - nationalId
+                        - email
+                        - address
+                        - notes
+                        - motorcycles
+                        - lastVisitAt
+                        - createdAt
+                        - version
+                      additionalProperties: false
+                required:
+                  - claim
+                  - candidates
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/{id}/motorcycles/{motorcycleId}/link:
+    post:
+      summary: Link a customer’s motorcycle to its owner’s app
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                claimId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+              required:
+                - claimId
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: motorcycleId
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type:
+                      - number
+                      - "null"
+                  color:
+                    type:
+                      - string
+                      - "null"
+                  currentKm:
+                    type:
+                      - number
+                      - "null"
+                  nfcTagId:
+                    type:
+                      - string
+                      - "null"
+                  linked:
+                    type: boolean
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - color
+                  - currentKm
+                  - nfcTagId
+                  - linked
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Unlink a customer’s motorcycle from its owner’s app
+      description: "Access: canCreateOrders."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: motorcycleId
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers:
+    post:
+      summary: Register a customer with their motorcycles
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                documentType:
+                  anyOf:
+                    - type: string
+                      enum:
+                        - CC
+                        - NIT
+                        - CE
+                        - PPT
+                        - TI
+                        - passport
+                    - type: "null"
+                nationalId:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 30
+                    - type: "null"
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                phone:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                email:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 254
+                      pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                    - type: "null"
+                address:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 200
+                    - type: "null"
+                notes:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 2000
+                    - type: "null"
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                consent:
+                  type: boolean
+                motorcycles:
+                  maxItems: 200
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      plate:
+                        type: string
+                        minLength: 1
+                        maxLength: 20
+                        pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
+                      brand:
+                        type: string
+                        minLength: 1
+                        maxLength: 40
+                      model:
+                        type: string
+                        minLength: 1
+                        maxLength: 60
+                      year:
+                        anyOf:
+                          - anyOf:
+                              - type: number
+                              - type: string
+                                maxLength: 40
+                          - type: "null"
+                      color:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 40
+                          - type: "null"
+                      currentKm:
+                        anyOf:
+                          - anyOf:
+                              - type: number
+                              - type: string
+                                maxLength: 40
+                          - type: "null"
+                      id:
+                        type: string
+                        format: uuid
+                        pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                      takesOver:
+                        anyOf:
+                          - type: object
+                            properties:
+                              customerId:
+                                type: string
+                                format: uuid
+                                pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                              motorcycleId:
+                                type: string
+                                format: uuid
+                                pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                            required:
+                              - customerId
+                              - motorcycleId
+                          - type: "null"
+                      claimId:
+                        anyOf:
+                          - type: string
+                            format: uuid
+                            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                          - type: "null"
+                    required:
+                      - plate
+                      - brand
+                      - model
+              required:
+                - name
+                - phone
+                - consent
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  phone:
+                    type: string
+                  documentType:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - CC
+                          - NIT
+                          - CE
+                          - PPT
+                          - TI
+                          - passport
+                      - type: "null"
+                  nationalId:
+                    type:
+                      - string
+                      - "null"
+                  email:
+                    type:
+                      - string
+                      - "null"
+                  address:
+                    type:
+                      - string
+                      - "null"
+                  notes:
+                    type:
+                      - string
+                      - "null"
+                  motorcycles:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        plate:
+                          type: string
+                        brand:
+                          type: string
+                        model:
+                          type: string
+                        year:
+                          type:
+                            - number
+                            - "null"
+                        color:
+                          type:
+                            - string
+                            - "null"
+                        currentKm:
+                          type:
+                            - number
+                            - "null"
+                        nfcTagId:
+                          type:
+                            - string
+                            - "null"
+                        linked:
+                          type: boolean
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - plate
+                        - brand
+                        - model
+                        - year
+                        - color
+                        - currentKm
+                        - nfcTagId
+                        - linked
+                        - version
+                      additionalProperties: false
+                  lastVisitAt:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  version:
+                    type: number
+                required:
+                  - id
+                  - name
+                  - phone
+                  - documentType
+                  - nationalId
+                  - email
+                  - address
+                  - notes
+                  - motorcycles
+                  - lastVisitAt
+                  - createdAt
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    get:
+      summary: Find customers, best match first, or list them by name
+      description: "Access: canCreateOrders."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            maxLength: 100
+          in: query
+          name: q
+          required: false
+        - schema:
+            type: string
+            pattern: ^[\dA-F]{8,32}$
+          in: query
+          name: tag
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        documentType:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - CC
+                                - NIT
+                                - CE
+                                - PPT
+                                - TI
+                                - passport
+                            - type: "null"
+                        nationalId:
+                          type:
+                            - string
+                            - "null"
+                        email:
+                          type:
+                            - string
+                            - "null"
+                        address:
+                          type:
+                            - string
+                            - "null"
+                        notes:
+                          type:
+                            - string
+                            - "null"
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              id:
+                                type: string
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                              year:
+                                type:
+                                  - number
+                                  - "null"
+                              color:
+                                type:
+                                  - string
+                                  - "null"
+                              currentKm:
+                                type:
+                                  - number
+                                  - "null"
+                              nfcTagId:
+                                type:
+                                  - string
+                                  - "null"
+                              linked:
+                                type: boolean
+                              version:
+                                type: number
+                            required:
+                              - id
+                              - plate
+                              - brand
+                              - model
+                              - year
+                              - color
+                              - currentKm
+                              - nfcTagId
+                              - linked
+                              - version
+                            additionalProperties: false
+                        lastVisitAt:
+                          type:
+                            - string
+                            - "null"
+                        createdAt:
+                          type: string
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - name
+                        - phone
+                        - documentType
+                        - nationalId
+                        - email
+                        - address
+                        - notes
+                        - motorcycles
+                        - lastVisitAt
+                        - createdAt
+                        - version
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/{id}:
+    get:
+      summary: A customer with their motorcycles
+      description: "Access: canCreateOrders."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  phone:
+                    type: string
+                  documentType:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - CC
+                          - NIT
+                          - CE
+                          - PPT
+                          - TI
+                          - passport
+                      - type: "null"
+                  nationalId:
+                    type:
+                      - string
+                      - "null"
+                  email:
+                    type:
+                      - string
+                      - "null"
+                  address:
+                    type:
+                      - string
+                      - "null"
+                  notes:
+                    type:
+                      - string
+                      - "null"
+                  motorcycles:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        plate:
+                          type: string
+                        brand:
+                          type: string
+                        model:
+                          type: string
+                        year:
+                          type:
+                            - number
+                            - "null"
+                        color:
+                          type:
+                            - string
+                            - "null"
+                        currentKm:
+                          type:
+                            - number
+                            - "null"
+                        nfcTagId:
+                          type:
+                            - string
+                            - "null"
+                        linked:
+                          type: boolean
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - plate
+                        - brand
+                        - model
+                        - year
+                        - color
+                        - currentKm
+                        - nfcTagId
+                        - linked
+                        - version
+                      additionalProperties: false
+                  lastVisitAt:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  version:
+                    type: number
+                required:
+                  - id
+                  - name
+                  - phone
+                  - documentType
+                  - nationalId
+                  - email
+                  - address
+                  - notes
+                  - motorcycles
+                  - lastVisitAt
+                  - createdAt
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    put:
+      summary: Edit a customer
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                documentType:
+                  anyOf:
+                    - type: string
+                      enum:
+                        - CC
+                        - NIT
+                        - CE
+                        - PPT
+                        - TI
+                        - passport
+                    - type: "null"
+                nationalId:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 30
+                    - type: "null"
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                phone:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                email:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 254
+                      pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                    - type: "null"
+                address:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 200
+                    - type: "null"
+                notes:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 2000
+                    - type: "null"
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - name
+                - phone
+                - version
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  phone:
+                    type: string
+                  documentType:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - CC
+                          - NIT
+                          - CE
+                          - PPT
+                          - TI
+                          - passport
+                      - type: "null"
+                  nationalId:
+                    type:
+                      - string
+                      - "null"
+                  email:
+                    type:
+                      - string
+                      - "null"
+                  address:
+                    type:
+                      - string
+                      - "null"
+                  notes:
+                    type:
+                      - string
+                      - "null"
+                  motorcycles:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        plate:
+                          type: string
+                        brand:
+                          type: string
+                        model:
+                          type: string
+                        year:
+                          type:
+                            - number
+                            - "null"
+                        color:
+                          type:
+                            - string
+                            - "null"
+                        currentKm:
+                          type:
+                            - number
+                            - "null"
+                        nfcTagId:
+                          type:
+                            - string
+                            - "null"
+                        linked:
+                          type: boolean
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - plate
+                        - brand
+                        - model
+                        - year
+                        - color
+                        - currentKm
+                        - nfcTagId
+                        - linked
+                        - version
+                      additionalProperties: false
+                  lastVisitAt:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  version:
+                    type: number
+                required:
+                  - id
+                  - name
+                  - phone
+                  - documentType
+                  - nationalId
+                  - email
+                  - address
+                  - notes
+                  - motorcycles
+                  - lastVisitAt
+                  - createdAt
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Erase a customer’s personal data; order amounts stay
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/{id}/consent:
+    get:
+      summary: Who recorded a customer’s consent, and when
+      description: "Access: canCreateOrders."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  recordedBy:
+                    type:
+                      - string
+                      - "null"
+                  recordedAt:
+                    type: string
+                required:
+                  - recordedBy
+                  - recordedAt
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/{id}/merge:
+    post:
+      summary: Merge a duplicate record into this customer
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                duplicateId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+                duplicateVersion:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - duplicateId
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  phone:
+                    type: string
+                  documentType:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - CC
+                          - NIT
+                          - CE
+                          - PPT
+                          - TI
+                          - passport
+                      - type: "null"
+                  nationalId:
+                    type:
+                      - string
+                      - "null"
+                  email:
+                    type:
+                      - string
+                      - "null"
+                  address:
+                    type:
+                      - string
+                      - "null"
+                  notes:
+                    type:
+                      - string
+                      - "null"
+                  motorcycles:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        plate:
+                          type: string
+                        brand:
+                          type: string
+                        model:
+                          type: string
+                        year:
+                          type:
+                            - number
+                            - "null"
+                        color:
+                          type:
+                            - string
+                            - "null"
+                        currentKm:
+                          type:
+                            - number
+                            - "null"
+                        nfcTagId:
+                          type:
+                            - string
+                            - "null"
+                        linked:
+                          type: boolean
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - plate
+                        - brand
+                        - model
+                        - year
+                        - color
+                        - currentKm
+                        - nfcTagId
+                        - linked
+                        - version
+                      additionalProperties: false
+                  lastVisitAt:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  version:
+                    type: number
+                required:
+                  - id
+                  - name
+                  - phone
+                  - documentType
+                  - nationalId
+                  - email
+                  - address
+                  - notes
+                  - motorcycles
+                  - lastVisitAt
+                  - createdAt
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/{id}/motorcycles/{motorcycleId}/tag:
+    put:
+      summary: Link an NFC tag to a motorcycle, replacing any that it had
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                nfcTagId:
+                  type: string
+                  pattern: ^[\dA-F]{8,32}$
+                takesOver:
+                  default: false
+                  type: boolean
+              required:
+                - nfcTagId
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: motorcycleId
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type:
+                      - number
+                      - "null"
+                  color:
+                    type:
+                      - string
+                      - "null"
+                  currentKm:
+                    type:
+                      - number
+                      - "null"
+                  nfcTagId:
+                    type:
+                      - string
+                      - "null"
+                  linked:
+                    type: boolean
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - color
+                  - currentKm
+                  - nfcTagId
+                  - linked
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Unlink a motorcycle’s NFC tag
+      description: "Access: canCreateOrders."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: motorcycleId
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/changes:
+    get:
+      summary: What changed in the book since a revision, removals included
+      description: "Access: canCreateOrders."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: query
+          name: since
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  startsOver:
+                    type: boolean
+                  customers:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        documentType:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - CC
+                                - NIT
+                                - CE
+                                - PPT
+                                - TI
+                                - passport
+                            - type: "null"
+                        nationalId:
+                          type:
+                            - string
+                            - "null"
+                        email:
+                          type:
+                            - string
+                            - "null"
+                        address:
+                          type:
+                            - string
+                            - "null"
+                        notes:
+                          type:
+                            - string
+                            - "null"
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              id:
+                                type: string
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                              year:
+                                type:
+                                  - number
+                                  - "null"
+                              color:
+                                type:
+                                  - string
+                                  - "null"
+                              currentKm:
+                                type:
+                                  - number
+                                  - "null"
+                              nfcTagId:
+                                type:
+                                  - string
+                                  - "null"
+                              linked:
+                                type: boolean
+                              version:
+                                type: number
+                            required:
+                              - id
+                              - plate
+                              - brand
+                              - model
+                              - year
+                              - color
+                              - currentKm
+                              - nfcTagId
+                              - linked
+                              - version
+                            additionalProperties: false
+                        lastVisitAt:
+                          type:
+                            - string
+                            - "null"
+                        createdAt:
+                          type: string
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - name
+                        - phone
+                        - documentType
+                        - nationalId
+                        - email
+                        - address
+                        - notes
+                        - motorcycles
+                        - lastVisitAt
+                        - createdAt
+                        - version
+                      additionalProperties: false
+                  removedIds:
+                    type: array
+                    items:
+                      type: string
+                  revision:
+                    type:
+                      - string
+                      - "null"
+                  hasMore:
+                    type: boolean
+                required:
+                  - startsOver
+                  - customers
+                  - removedIds
+                  - revision
+                  - hasMore
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments:
+    get:
+      summary: The caller's appointments
+      description: "Access: owner, admin."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            enum:
+              - upcoming
+              - past
+              - waiting
+              - proposed
+              - expired
+          in: query
+          name: view
+          required: false
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: query
+          name: customerId
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        ownerUserId:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        start:
+                          type: string
+                        reason:
+                          type: string
+                        status:
+                          type: string
+                          enum:
+                            - requested
+                            - confirmed
+                            - declined
+                            - done
+                            - cancelled
+                        proposedStart:
+                          type:
+                            - string
+                            - "null"
+                        cancellation:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - byOwner
+                                - byWorkshop
+                                - noShow
+                            - type: "null"
+                        closingReason:
+                          type:
+                            - string
+                            - "null"
+                        isTimeTaken:
+                          type: boolean
+                        workshop:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            address:
+                              type: string
+                            city:
+                              type: string
+                            phone:
+                              type: string
+                            listed:
+                              type: boolean
+                            hasLeft:
+                              type: boolean
+                          required:
+                            - name
+                            - address
+                            - city
+                            - phone
+                            - listed
+                            - hasLeft
+                          additionalProperties: false
+                        motorcycle:
+                          anyOf:
+                            - type: object
+                              properties:
+                                plate:
+                                  type: string
+                                brand:
+                                  type: string
+                                model:
+                                  type: string
+                              required:
+                                - plate
+                                - brand
+                                - model
+                              additionalProperties: false
+                            - type: "null"
+                        person:
+                          anyOf:
+                            - type: object
+                              properties:
+                                name:
+                                  type: string
+                                phone:
+                                  type: string
+                              required:
+                                - name
+                                - phone
+                              additionalProperties: false
+                            - type: "null"
+                        customerId:
+                          type:
+                            - string
+                            - "null"
+                        rivals:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - ownerUserId
+                        - motorcycleId
+                        - start
+                        - reason
+                        - status
+                        - proposedStart
+                        - cancellation
+                        - closingReason
+                        - isTimeTaken
+                        - workshop
+                        - motorcycle
+                        - person
+                        - customerId
+                        - rivals
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Ask a listed workshop for an appointment
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                workshopId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                motorcycleId:
+                  type: string
+                  minLength: 1
+                start:
+                  type: string
+                  minLength: 1
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 500
+              required:
+                - workshopId
+                - motorcycleId
+                - start
+                - reason
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}:
+    get:
+      summary: One appointment
+      description: "Access: owner, admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /agenda:
+    get:
+      summary: Seven days of appointments and free slots
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: date
+            allOf:
+              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+              - pattern: ^(19|20)\d\d-
+          in: query
+          name: from
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  days:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        day:
+                          type: string
+                        closure:
+                          anyOf:
+                            - oneOf:
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - closedDates
+                                    note:
+                                      type:
+                                        - string
+                                        - "null"
+                                  required:
+                                    - kind
+                                    - note
+                                  additionalProperties: false
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - holiday
+                                    name:
+                                      type: object
+                                      properties:
+                                        es:
+                                          type: string
+                                        en:
+                                          type: string
+                                      required:
+                                        - es
+                                        - en
+                                      additionalProperties: false
+                                  required:
+                                    - kind
+                                    - name
+                                  additionalProperties: false
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - dayOff
+                                  required:
+                                    - kind
+                                  additionalProperties: false
+                            - type: "null"
+                        freeTimes:
+                          type: array
+                          items:
+                            type: string
+                      required:
+                        - day
+                        - closure
+                        - freeTimes
+                      additionalProperties: false
+                  entries:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        start:
+                          type: string
+                        reason:
+                          type: string
+                        status:
+                          type: string
+                          enum:
+                            - requested
+                            - confirmed
+                            - declined
+                            - done
+                            - cancelled
+                        proposedStart:
+                          type:
+                            - string
+                            - "null"
+                        cancellation:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - byOwner
+                                - byWorkshop
+                                - noShow
+                            - type: "null"
+                        name:
+                          type:
+                            - string
+                            - "null"
+                        plate:
+                          type:
+                            - string
+                            - "null"
+                      required:
+                        - id
+                        - start
+                        - reason
+                        - status
+                        - proposedStart
+                        - cancellation
+                        - name
+                        - plate
+                      additionalProperties: false
+                required:
+                  - days
+                  - entries
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Book a caller or walk-in from the customer book
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                customerId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                motorcycleId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+                start:
+                  type: string
+                  minLength: 1
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 500
+              required:
+                - customerId
+                - start
+                - reason
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inquiries/{id}/appointments:
+    post:
+      summary: Book whoever sent an inquiry, and file them in the book
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                start:
+                  type: string
+                  minLength: 1
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 500
+              required:
+                - start
+                - reason
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/confirm:
+    post:
+      summary: Confirm a request, and file its owner in the book
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/decline:
+    post:
+      summary: Decline a request, with a reason
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 500
+              required:
+                - reason
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/reschedule:
+    post:
+      summary: Propose another time, or set one that was agreed by phone
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                start:
+                  type: string
+                  minLength: 1
+                agreed:
+                  default: false
+                  type: boolean
+              required:
+                - start
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/withdraw:
+    post:
+      summary: Withdraw a proposed time
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                start:
+                  type: string
+                  format: date-time
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - pattern: ^(19|20)\d\d-
+              required:
+                - start
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/accept:
+    post:
+      summary: Accept a proposed time
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                start:
+                  type: string
+                  format: date-time
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - pattern: ^(19|20)\d\d-
+              required:
+                - start
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/turn-down:
+    post:
+      summary: Turn down a proposed time
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                start:
+                  type: string
+                  format: date-time
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - pattern: ^(19|20)\d\d-
+              required:
+                - start
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/cancel:
+    post:
+      summary: Cancel a request or an appointment
+      description: "Access: owner, admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reason:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 500
+                    - type: "null"
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/done:
+    post:
+      summary: Mark an appointment as done
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/no-show:
+    post:
+      summary: Cancel an appointment because nobody came
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/file:
+    post:
+      summary: Say whether the owner is a customer with their plate or phone
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                customerId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+                changedHands:
+                  default: false
+                  type: boolean
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type: string
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type: string
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type: string
+                              model:
+                                type: string
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - orderId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inquiries:
+    get:
+      summary: The caller's inquiries, latest first
+      description: "Access: owner, admin."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            enum:
+              - open
+              - answered
+          in: query
+          name: status
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        ownerUserId:
+                          type: string
+                        workshop:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            phone:
+                              type: string
+                            listed:
+                              type: boolean
+                          required:
+                            - name
+                            - phone
+                            - listed
+                          additionalProperties: false
+                        owner:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            phone:
+                              type: string
+                          required:
+                            - name
+                            - phone
+                          additionalProperties: false
+                        motorcycle:
+                          anyOf:
+                            - type: object
+                              properties:
+                                id:
+                                  type: string
+                                plate:
+                                  type: string
+                                brand:
+                                  type: string
+                                model:
+                                  type: string
+                              required:
+                                - id
+                                - plate
+                                - brand
+                                - model
+                              additionalProperties: false
+                            - type: "null"
+                        status:
+                          type: string
+                          enum:
+                            - open
+                            - answered
+                        message:
+                          type: string
+                        reply:
+                          type:
+                            - string
+                            - "null"
+                        unread:
+                          type: boolean
+                        updatedAt:
+                          type: string
+                      required:
+                        - id
+                        - workshopId
+                        - ownerUserId
+                        - workshop
+                        - owner
+                        - motorcycle
+                        - status
+                        - message
+                        - reply
+                        - unread
+                        - updatedAt
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Send an inquiry to a listed workshop
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                workshopId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                motorcycleId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+                message:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+              required:
+                - workshopId
+                - message
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type: string
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                    required:
+                      - name
+                      - phone
+                      - listed
+                    additionalProperties: false
+                  owner:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      phone:
+                        type: string
+                    required:
+                      - name
+                      - phone
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - id
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  status:
+                    type: string
+                    enum:
+                      - open
+                      - answered
+                  message:
+                    type: string
+                  reply:
+                    type:
+                      - string
+                      - "null"
+                  unread:
+                    type: boolean
+                  updatedAt:
+                    type: string
+                  messages:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        author:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        text:
+                          type: string
+                        createdAt:
+                          type: string
+                      required:
+                        - id
+                        - author
+                        - text
+                        - createdAt
+                      additionalProperties: false
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - workshop
+                  - owner
+                  - motorcycle
+                  - status
+                  - message
+                  - reply
+                  - unread
+                  - updatedAt
+                  - messages
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inquiries/{id}:
+    get:
+      summary: An inquiry with its messages
+      description: "Access: owner, admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type: string
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                    required:
+                      - name
+                      - phone
+                      - listed
+                    additionalProperties: false
+                  owner:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      phone:
+                        type: string
+                    required:
+                      - name
+                      - phone
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - id
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  status:
+                    type: string
+                    enum:
+                      - open
+                      - answered
+                  message:
+                    type: string
+                  reply:
+                    type:
+                      - string
+                      - "null"
+                  unread:
+                    type: boolean
+                  updatedAt:
+                    type: string
+                  messages:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        author:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        text:
+                          type: string
+                        createdAt:
+                          type: string
+                      required:
+                        - id
+                        - author
+                        - text
+                        - createdAt
+                      additionalProperties: false
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - workshop
+                  - owner
+                  - motorcycle
+                  - status
+                  - message
+                  - reply
+                  - unread
+                  - updatedAt
+                  - messages
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inquiries/{id}/messages:
+    post:
+      summary: Write in an inquiry
+      description: "Access: owner, admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                text:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+              required:
+                - text
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type: string
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                    required:
+                      - name
+                      - phone
+                      - listed
+                    additionalProperties: false
+                  owner:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      phone:
+                        type: string
+                    required:
+                      - name
+                      - phone
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - id
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  status:
+                    type: string
+                    enum:
+                      - open
+                      - answered
+                  message:
+                    type: string
+                  reply:
+                    type:
+                      - string
+                      - "null"
+                  unread:
+                    type: boolean
+                  updatedAt:
+                    type: string
+                  messages:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        author:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        text:
+                          type: string
+                        createdAt:
+                          type: string
+                      required:
+                        - id
+                        - author
+                        - text
+                        - createdAt
+                      additionalProperties: false
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - workshop
+                  - owner
+                  - motorcycle
+                  - status
+                  - message
+                  - reply
+                  - unread
+                  - updatedAt
+                  - messages
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inquiries/{id}/read:
+    post:
+      summary: Mark an inquiry's messages as read
+      description: "Access: owner, admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                count:
+                  type: integer
+                  minimum: 0
+                  maximum: 200
+              required:
+                - count
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /activity:
+    get:
+      summary: "The poll: what waits, and what is new since the last one"
+      description: "Access: owner, admin."
+      parameters:
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 9007199254740991
+          in: query
+          name: after
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  waiting:
+                    type: object
+                    properties:
+                      appointments:
+                        type: number
+                      inquiries:
+                        type: number
+                    required:
+                      - appointments
+                      - inquiries
+                    additionalProperties: false
+                  notices:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: number
+                        kind:
+                          type: string
+                          enum:
+                            - appointmentRequested
+                            - appointmentConfirmed
+                            - appointmentDeclined
+                            - appointmentCancelled
+                            - appointmentMoved
+                            - timeProposed
+                            - proposalAccepted
+                            - proposalRejected
+                            - inquiryMessage
+                        appointmentId:
+                          type:
+                            - string
+                            - "null"
+                        inquiryId:
+                          type:
+                            - string
+                            - "null"
+                        from:
+                          type:
+                            - string
+                            - "null"
+                        start:
+                          type:
+                            - string
+                            - "null"
+                        text:
+                          type:
+                            - string
+                            - "null"
+                      required:
+                        - id
+                        - kind
+                        - appointmentId
+                        - inquiryId
+                        - from
+                        - start
+                        - text
+                      additionalProperties: false
+                  cursor:
+                    type: number
+                required:
+                  - waiting
+                  - notices
+                  - cursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /orders:
+    get:
+      summary: List orders. A mechanic gets those assigned to them
+      description: "Access: staff."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            enum:
+              - received
+              - diagnosing
+              - inProgress
+              - waitingParts
+              - ready
+              - delivered
+              - cancelled
+              - open
+          in: query
+          name: status
+          required: false
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: query
+          name: customerId
+          required: false
+        - schema:
+            type: string
+            format: date
+            allOf:
+              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+              - pattern: ^(19|20)\d\d-
+          in: query
+          name: deliveredSince
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        number:
+                          type: number
+                        status:
+                          type: string
+                          enum:
+                            - received
+                            - diagnosing
+                            - inProgress
+                            - waitingParts
+                            - ready
+                            - delivered
+                            - cancelled
+                        customerId:
+                          type: string
+                        customerName:
+                          type:
+                            - string
+                            - "null"
+                        customerPhone:
+                          type:
+                            - string
+                            - "null"
+                        customerAddress:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
+                          type: string
+                        plate:
+                          type: string
+                        brand:
+                          type: string
+                        model:
+                          type: string
+                        mechanicId:
+                          type:
+                            - string
+                            - "null"
+                        mechanicName:
+                          type:
+                            - string
+                            - "null"
+                        kmIn:
+                          type: number
+                        complaint:
+                          type: string
+                        isOilChange:
+                          type: boolean
+                        lines:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              kind:
+                                type: string
+                                enum:
+                                  - labor
+                                  - part
+                              itemId:
+                                type:
+                                  - string
+                                  - "null"
+                              description:
+                                type: string
+                              qty:
+                                type: number
+                              unitPrice:
+                                type: number
+                              inStock:
+                                type:
+                                  - number
+                                  - "null"
+                            required:
+                              - kind
+                              - itemId
+                              - description
+                              - qty
+                              - unitPrice
+                              - inStock
+                            additionalProperties: false
+                        total:
+                          type: number
+                        deposit:
+                          type: number
+                        promisedOn:
+                          type:
+                            - string
+                            - "null"
+                        createdAt:
+                          type: string
+                        deliveredAt:
+                          type:
+                            - string
+                            - "null"
+                        link:
+                          type: string
+                          enum:
+                            - linked
+                            - unlinked
+                            - gone
+                        receiptKey:
+                          type:
+                            - string
+                            - "null"
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - number
+                        - status
+                        - customerId
+                        - customerName
+                        - customerPhone
+                        - customerAddress
+                        - motorcycleId
+                        - plate
+                        - brand
+                        - model
+                        - mechanicId
+                        - mechanicName
+                        - kmIn
+                        - complaint
+                        - isOilChange
+                        - lines
+                        - total
+                        - deposit
+                        - promisedOn
+                        - createdAt
+                        - deliveredAt
+                        - link
+                        - receiptKey
+                        - version
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Open an order
+      description: "Access: canCreateOrders."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                kmIn:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                complaint:
+                  type: string
+                  minLength: 1
+                  maxLength: 2000
+                isOilChange:
+                  default: false
+                  type: boolean
+                deposit:
+                  anyOf:
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
+                promisedOn:
+                  anyOf:
+                    - type: string
+                      format: date
+                      allOf:
+                        - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                        - pattern: ^(19|20)\d\d-
+                    - type: "null"
+                lines:
+                  maxItems: 200
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      kind:
+                        type: string
+                        enum:
+                          - labor
+                          - part
+                      itemId:
+                        anyOf:
+                          - type: string
+                            format: uuid
+                            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                          - type: "null"
+                      description:
+                        type: string
+                        minLength: 1
+                        maxLength: 200
+                      qty:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      unitPrice:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                    required:
+                      - kind
+                      - description
+                      - qty
+                      - unitPrice
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                customerId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                motorcycleId:
+                  type: string
+                  minLength: 1
+                mechanicId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+                appointmentId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+              required:
+                - kmIn
+                - complaint
+                - lines
+                - customerId
+                - motorcycleId
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  number:
+                    type: number
+                  status:
+                    type: string
+                    enum:
+                      - received
+                      - diagnosing
+                      - inProgress
+                      - waitingParts
+                      - ready
+                      - delivered
+                      - cancelled
+                  customerId:
+                    type: string
+                  customerName:
+                    type:
+                      - string
+                      - "null"
+                  customerPhone:
+                    type:
+                      - string
+                      - "null"
+                  customerAddress:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  mechanicId:
+                    type:
+                      - string
+                      - "null"
+                  mechanicName:
+                    type:
+                      - string
+                      - "null"
+                  kmIn:
+                    type: number
+                  complaint:
+                    type: string
+                  isOilChange:
+                    type: boolean
+                  lines:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - labor
+                            - part
+                        itemId:
+                          type:
+                            - string
+                            - "null"
+                        description:
+                          type: string
+                        qty:
+                          type: number
+                        unitPrice:
+                          type: number
+                        inStock:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - kind
+                        - itemId
+                        - description
+                        - qty
+                        - unitPrice
+                        - inStock
+                      additionalProperties: false
+                  total:
+                    type: number
+                  deposit:
+                    type: number
+                  promisedOn:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  deliveredAt:
+                    type:
+                      - string
+                      - "null"
+                  link:
+                    type: string
+                    enum:
+                      - linked
+                      - unlinked
+                      - gone
+                  receiptKey:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - number
+                  - status
+                  - customerId
+                  - customerName
+                  - customerPhone
+                  - customerAddress
+                  - motorcycleId
+                  - plate
+                  - brand
+                  - model
+                  - mechanicId
+                  - mechanicName
+                  - kmIn
+                  - complaint
+                  - isOilChange
+                  - lines
+                  - total
+                  - deposit
+                  - promisedOn
+                  - createdAt
+                  - deliveredAt
+                  - link
+                  - receiptKey
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /orders/{id}:
+    get:
+      summary: One order, with its lines
+      description: "Access: staff."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  number:
+                    type: number
+                  status:
+                    type: string
+                    enum:
+                      - received
+                      - diagnosing
+                      - inProgress
+                      - waitingParts
+                      - ready
+                      - delivered
+                      - cancelled
+                  customerId:
+                    type: string
+                  customerName:
+                    type:
+                      - string
+                      - "null"
+                  customerPhone:
+                    type:
+                      - string
+                      - "null"
+                  customerAddress:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  mechanicId:
+                    type:
+                      - string
+                      - "null"
+                  mechanicName:
+                    type:
+                      - string
+                      - "null"
+                  kmIn:
+                    type: number
+                  complaint:
+                    type: string
+                  isOilChange:
+                    type: boolean
+                  lines:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - labor
+                            - part
+                        itemId:
+                          type:
+                            - string
+                            - "null"
+                        description:
+                          type: string
+                        qty:
+                          type: number
+                        unitPrice:
+                          type: number
+                        inStock:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - kind
+                        - itemId
+                        - description
+                        - qty
+                        - unitPrice
+                        - inStock
+                      additionalProperties: false
+                  total:
+                    type: number
+                  deposit:
+                    type: number
+                  promisedOn:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  deliveredAt:
+                    type:
+                      - string
+                      - "null"
+                  link:
+                    type: string
+                    enum:
+                      - linked
+                      - unlinked
+                      - gone
+                  receiptKey:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - number
+                  - status
+                  - customerId
+                  - customerName
+                  - customerPhone
+                  - customerAddress
+                  - motorcycleId
+                  - plate
+                  - brand
+                  - model
+                  - mechanicId
+                  - mechanicName
+                  - kmIn
+                  - complaint
+                  - isOilChange
+                  - lines
+                  - total
+                  - deposit
+                  - promisedOn
+                  - createdAt
+                  - deliveredAt
+                  - link
+                  - receiptKey
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    put:
+      summary: Edit an open order and replace its lines
+      description: "Access: staff."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                kmIn:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                complaint:
+                  type: string
+                  minLength: 1
+                  maxLength: 2000
+                isOilChange:
+                  default: false
+                  type: boolean
+                deposit:
+                  anyOf:
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
+                promisedOn:
+                  anyOf:
+                    - type: string
+                      format: date
+                      allOf:
+                        - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                        - pattern: ^(19|20)\d\d-
+                    - type: "null"
+                lines:
+                  maxItems: 200
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      kind:
+                        type: string
+                        enum:
+                          - labor
+                          - part
+                      itemId:
+                        anyOf:
+                          - type: string
+                            format: uuid
+                            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                          - type: "null"
+                      description:
+                        type: string
+                        minLength: 1
+                        maxLength: 200
+                      qty:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      unitPrice:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                    required:
+                      - kind
+                      - description
+                      - qty
+                      - unitPrice
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - kmIn
+                - complaint
+                - lines
+                - version
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  number:
+                    type: number
+                  status:
+                    type: string
+                    enum:
+                      - received
+                      - diagnosing
+                      - inProgress
+                      - waitingParts
+                      - ready
+                      - delivered
+                      - cancelled
+                  customerId:
+                    type: string
+                  customerName:
+                    type:
+                      - string
+                      - "null"
+                  customerPhone:
+                    type:
+                      - string
+                      - "null"
+                  customerAddress:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  mechanicId:
+                    type:
+                      - string
+                      - "null"
+                  mechanicName:
+                    type:
+                      - string
+                      - "null"
+                  kmIn:
+                    type: number
+                  complaint:
+                    type: string
+                  isOilChange:
+                    type: boolean
+                  lines:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - labor
+                            - part
+                        itemId:
+                          type:
+                            - string
+                            - "null"
+                        description:
+                          type: string
+                        qty:
+                          type: number
+                        unitPrice:
+                          type: number
+                        inStock:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - kind
+                        - itemId
+                        - description
+                        - qty
+                        - unitPrice
+                        - inStock
+                      additionalProperties: false
+                  total:
+                    type: number
+                  deposit:
+                    type: number
+                  promisedOn:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  deliveredAt:
+                    type:
+                      - string
+                      - "null"
+                  link:
+                    type: string
+                    enum:
+                      - linked
+                      - unlinked
+                      - gone
+                  receiptKey:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - number
+                  - status
+                  - customerId
+                  - customerName
+                  - customerPhone
+                  - customerAddress
+                  - motorcycleId
+                  - plate
+                  - brand
+                  - model
+                  - mechanicId
+                  - mechanicName
+                  - kmIn
+                  - complaint
+                  - isOilChange
+                  - lines
+                  - total
+                  - deposit
+                  - promisedOn
+                  - createdAt
+                  - deliveredAt
+                  - link
+                  - receiptKey
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /orders/{id}/status:
+    post:
+      summary: Move an order forward, deliver it or cancel it. A repeat changes nothing
+      description: "Access: staff."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                status:
+                  type: string
+                  enum:
+                    - received
+                    - diagnosing
+                    - inProgress
+                    - waitingParts
+                    - ready
+                    - delivered
+                    - cancelled
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - status
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  number:
+                    type: number
+                  status:
+                    type: string
+                    enum:
+                      - received
+                      - diagnosing
+                      - inProgress
+                      - waitingParts
+                      - ready
+                      - delivered
+                      - cancelled
+                  customerId:
+                    type: string
+                  customerName:
+                    type:
+                      - string
+                      - "null"
+                  customerPhone:
+                    type:
+                      - string
+                      - "null"
+                  customerAddress:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  mechanicId:
+                    type:
+                      - string
+                      - "null"
+                  mechanicName:
+                    type:
+                      - string
+                      - "null"
+                  kmIn:
+                    type: number
+                  complaint:
+                    type: string
+                  isOilChange:
+                    type: boolean
+                  lines:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - labor
+                            - part
+                        itemId:
+                          type:
+                            - string
+                            - "null"
+                        description:
+                          type: string
+                        qty:
+                          type: number
+                        unitPrice:
+                          type: number
+                        inStock:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - kind
+                        - itemId
+                        - description
+                        - qty
+                        - unitPrice
+                        - inStock
+                      additionalProperties: false
+                  total:
+                    type: number
+                  deposit:
+                    type: number
+                  promisedOn:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  deliveredAt:
+                    type:
+                      - string
+                      - "null"
+                  link:
+                    type: string
+                    enum:
+                      - linked
+                      - unlinked
+                      - gone
+                  receiptKey:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - number
+                  - status
+                  - customerId
+                  - customerName
+                  - customerPhone
+                  - customerAddress
+                  - motorcycleId
+                  - plate
+                  - brand
+                  - model
+                  - mechanicId
+                  - mechanicName
+                  - kmIn
+                  - complaint
+                  - isOilChange
+                  - lines
+                  - total
+                  - deposit
+                  - promisedOn
+                  - createdAt
+                  - deliveredAt
+                  - link
+                  - receiptKey
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /orders/{id}/mechanic:
+    put:
+      summary: Assign an open order to a mechanic, or to nobody
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                mechanicId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+              required:
+                - mechanicId
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  number:
+                    type: number
+                  status:
+                    type: string
+                    enum:
+                      - received
+                      - diagnosing
+                      - inProgress
+                      - waitingParts
+                      - ready
+                      - delivered
+                      - cancelled
+                  customerId:
+                    type: string
+                  customerName:
+                    type:
+                      - string
+                      - "null"
+                  customerPhone:
+                    type:
+                      - string
+                      - "null"
+                  customerAddress:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  mechanicId:
+                    type:
+                      - string
+                      - "null"
+                  mechanicName:
+                    type:
+                      - string
+                      - "null"
+                  kmIn:
+                    type: number
+                  complaint:
+                    type: string
+                  isOilChange:
+                    type: boolean
+                  lines:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        kind:
+                          type: string
+                          enum:
+                            - labor
+                            - part
+                        itemId:
+                          type:
+                            - string
+                            - "null"
+                        description:
+                          type: string
+                        qty:
+                          type: number
+                        unitPrice:
+                          type: number
+                        inStock:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - kind
+                        - itemId
+                        - description
+                        - qty
+                        - unitPrice
+                        - inStock
+                      additionalProperties: false
+                  total:
+                    type: number
+                  deposit:
+                    type: number
+                  promisedOn:
+                    type:
+                      - string
+                      - "null"
+                  createdAt:
+                    type: string
+                  deliveredAt:
+                    type:
+                      - string
+                      - "null"
+                  link:
+                    type: string
+                    enum:
+                      - linked
+                      - unlinked
+                      - gone
+                  receiptKey:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - number
+                  - status
+                  - customerId
+                  - customerName
+                  - customerPhone
+                  - customerAddress
+                  - motorcycleId
+                  - plate
+                  - brand
+                  - model
+                  - mechanicId
+                  - mechanicName
+                  - kmIn
+                  - complaint
+                  - isOilChange
+                  - lines
+                  - total
+                  - deposit
+                  - promisedOn
+                  - createdAt
+                  - deliveredAt
+                  - link
+                  - receiptKey
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /media/{key}:
+    get:
+      summary: A stored file, for those who may see it
+      description: "Access: signedIn."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: key
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            image/png: &a1
+              schema:
+                type: string
+                format: binary
+            image/jpeg: *a1
+            application/pdf: *a1
+        default:
+          description: Default Response
+          content:
+            image/png: &a2
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+            image/jpeg: *a2
+            application/pdf: *a2
+  /workshop/branding/{kind}:
+    delete:
+      summary: Remove the logo or the signature
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - logo
+              - signature
+          in: path
+          name: kind
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inventory:
+    get:
+      summary: List or search the inventory
+      description: "Access: staff."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            default: ""
+            type: string
+            maxLength: 100
+          in: query
+          name: q
+          required: false
+        - schema:
+            type: string
+          in: query
+          name: low
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        sku:
+                          type:
+                            - string
+                            - "null"
+                        name:
+                          type: string
+                        qty:
+                          type: number
+                        minQty:
+                          type: number
+                        cost:
+                          type: number
+                        price:
+                          type: number
+                        supplierId:
+                          type:
+                            - string
+                            - "null"
+                        supplierName:
+                          type:
+                            - string
+                            - "null"
+                        low:
+                          type: boolean
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - sku
+                        - name
+                        - qty
+                        - minQty
+                        - price
+                        - supplierId
+                        - supplierName
+                        - low
+                        - version
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Add an item
+      description: "Access: canEditInventory."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                sku:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 60
+                    - type: "null"
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+                qty:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                minQty:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                cost:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                price:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                supplierId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+              required:
+                - name
+                - qty
+                - minQty
+                - cost
+                - price
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  sku:
+                    type:
+                      - string
+                      - "null"
+                  name:
+                    type: string
+                  qty:
+                    type: number
+                  minQty:
+                    type: number
+                  cost:
+                    type: number
+                  price:
+                    type: number
+                  supplierId:
+                    type:
+                      - string
+                      - "null"
+                  supplierName:
+                    type:
+                      - string
+                      - "null"
+                  low:
+                    type: boolean
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - sku
+                  - name
+                  - qty
+                  - minQty
+                  - price
+                  - supplierId
+                  - supplierName
+                  - low
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inventory/{id}:
+    get:
+      summary: One item
+      description: "Access: staff."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  sku:
+                    type:
+                      - string
+                      - "null"
+                  name:
+                    type: string
+                  qty:
+                    type: number
+                  minQty:
+                    type: number
+                  cost:
+                    type: number
+                  price:
+                    type: number
+                  supplierId:
+                    type:
+                      - string
+                      - "null"
+                  supplierName:
+                    type:
+                      - string
+                      - "null"
+                  low:
+                    type: boolean
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - sku
+                  - name
+                  - qty
+                  - minQty
+                  - price
+                  - supplierId
+                  - supplierName
+                  - low
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    put:
+      summary: Edit an item
+      description: "Access: canEditInventory."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                sku:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 60
+                    - type: "null"
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+                qty:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                minQty:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                cost:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                price:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                supplierId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - name
+                - qty
+                - minQty
+                - cost
+                - price
+                - version
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  sku:
+                    type:
+                      - string
+                      - "null"
+                  name:
+                    type: string
+                  qty:
+                    type: number
+                  minQty:
+                    type: number
+                  cost:
+                    type: number
+                  price:
+                    type: number
+                  supplierId:
+                    type:
+                      - string
+                      - "null"
+                  supplierName:
+                    type:
+                      - string
+                      - "null"
+                  low:
+                    type: boolean
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - sku
+                  - name
+                  - qty
+                  - minQty
+                  - price
+                  - supplierId
+                  - supplierName
+                  - low
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Delete an item. Orders keep their lines
+      description: "Access: canEditInventory."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /suppliers:
+    get:
+      summary: List or search the suppliers
+      description: "Access: staff."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            default: ""
+            type: string
+            maxLength: 100
+          in: query
+          name: q
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        name:
+                          type: string
+                        phone:
+                          type:
+                            - string
+                            - "null"
+                        contact:
+                          type:
+                            - string
+                            - "null"
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - name
+                        - phone
+                        - contact
+                        - version
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Add a supplier
+      description: "Access: canEditInventory."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                phone:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 30
+                    - type: "null"
+                contact:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 120
+                    - type: "null"
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+              required:
+                - name
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  name:
+                    type: string
+                  phone:
+                    type:
+                      - string
+                      - "null"
+                  contact:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - name
+                  - phone
+                  - contact
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /suppliers/{id}:
+    get:
+      summary: One supplier
+      description: "Access: staff."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  name:
+                    type: string
+                  phone:
+                    type:
+                      - string
+                      - "null"
+                  contact:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - name
+                  - phone
+                  - contact
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    put:
+      summary: Edit a supplier
+      description: "Access: canEditInventory."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                phone:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 30
+                    - type: "null"
+                contact:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 120
+                    - type: "null"
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - name
+                - version
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  name:
+                    type: string
+                  phone:
+                    type:
+                      - string
+                      - "null"
+                  contact:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - workshopId
+                  - name
+                  - phone
+                  - contact
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Delete a supplier. Their items stay
+      description: "Access: canEditInventory."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inventory/import/preview:
+    post:
+      summary: Which rows of an import would update an item. Saves nothing
+      description: "Access: canEditInventory."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                rows:
+                  minItems: 1
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      sku:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 60
+                          - type: "null"
+                      name:
+                        type: string
+                        minLength: 1
+                        maxLength: 200
+                      qty:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      minQty:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      cost:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      price:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      supplier:
+                        type: string
+                        minLength: 1
+                        maxLength: 120
+                    required:
+                      - name
+              required:
+                - rows
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  updates:
+                    type: array
+                    items:
+                      type: boolean
+                required:
+                  - updates
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inventory/import:
+    post:
+      summary: Add and update up to 5,000 items, all or none
+      description: "Access: canEditInventory."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                rows:
+                  minItems: 1
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      sku:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 60
+                          - type: "null"
+                      name:
+                        type: string
+                        minLength: 1
+                        maxLength: 200
+                      qty:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      minQty:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      cost:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      price:
+                        anyOf:
+                          - type: number
+                          - type: string
+                            maxLength: 40
+                      supplier:
+                        type: string
+                        minLength: 1
+                        maxLength: 120
+                    required:
+                      - name
+              required:
+                - rows
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  created:
+                    type: number
+                  updated:
+                    type: number
+                required:
+                  - created
+                  - updated
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /team/invites:
+    post:
+      summary: Make a single-use code for a mechanic to join with
+      description: "Access: admin."
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  expiresAt:
+                    type: string
+                required:
+                  - code
+                  - expiresAt
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /auth/invite/accept:
+    post:
+      summary: Join a workshop as a mechanic
+      description: "Access: public."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                phone:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                password:
+                  type: string
+                  minLength: 8
+                  maxLength: 200
+                acceptsPrivacyPolicy:
+                  type: boolean
+                code:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+              required:
+                - name
+                - email
+                - phone
+                - password
+                - acceptsPrivacyPolicy
+                - code
+      security: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  accessToken:
+                    type: string
+                  refreshToken:
+                    type: string
+                  user:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                      name:
+                        type: string
+                      email:
+                        type: string
+                      phone:
+                        type: string
+                      role:
+                        type: string
+                        enum:
+                          - owner
+                          - admin
+                          - mechanic
+                      workshopId:
+                        type:
+                          - string
+                          - "null"
+                      permissions:
+                        type: object
+                        properties:
+                          canEditInventory:
+                            type: boolean
+                          canSeeIncome:
+                            type: boolean
+                          canCreateOrders:
+                            type: boolean
+                        required:
+                          - canEditInventory
+                          - canSeeIncome
+                          - canCreateOrders
+                        additionalProperties: false
+                      version:
+                        type: number
+                      createdAt:
+                        type: string
+                    required:
+                      - id
+                      - name
+                      - email
+                      - phone
+                      - role
+                      - workshopId
+                      - permissions
+                      - version
+                      - createdAt
+                    additionalProperties: false
+                required:
+                  - accessToken
+                  - refreshToken
+                  - user
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /team:
+    get:
+      summary: The workshop’s mechanics, active ones first
+      description: "Access: admin."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        email:
+                          type: string
+                        phone:
+                          type: string
+                        permissions:
+                          type: object
+                          properties:
+                            canEditInventory:
+                              type: boolean
+                            canSeeIncome:
+                              type: boolean
+                            canCreateOrders:
+                              type: boolean
+                          required:
+                            - canEditInventory
+                            - canSeeIncome
+                            - canCreateOrders
+                          additionalProperties: false
+                        active:
+                          type: boolean
+                      required:
+                        - id
+                        - name
+                        - email
+                        - phone
+                        - permissions
+                        - active
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /team/{id}:
+    get:
+      summary: One mechanic
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  email:
+                    type: string
+                  phone:
+                    type: string
+                  permissions:
+                    type: object
+                    properties:
+                      canEditInventory:
+                        type: boolean
+                      canSeeIncome:
+                        type: boolean
+                      canCreateOrders:
+                        type: boolean
+                    required:
+                      - canEditInventory
+                      - canSeeIncome
+                      - canCreateOrders
+                    additionalProperties: false
+                  active:
+                    type: boolean
+                required:
+                  - id
+                  - name
+                  - email
+                  - phone
+                  - permissions
+                  - active
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /team/{id}/permissions:
+    put:
+      summary: Set what a mechanic may do
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                canEditInventory:
+                  type: boolean
+                canSeeIncome:
+                  type: boolean
+                canCreateOrders:
+                  type: boolean
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  email:
+                    type: string
+                  phone:
+                    type: string
+                  permissions:
+                    type: object
+                    properties:
+                      canEditInventory:
+                        type: boolean
+                      canSeeIncome:
+                        type: boolean
+                      canCreateOrders:
+                        type: boolean
+                    required:
+                      - canEditInventory
+                      - canSeeIncome
+                      - canCreateOrders
+                    additionalProperties: false
+                  active:
+                    type: boolean
+                required:
+                  - id
+                  - name
+                  - email
+                  - phone
+                  - permissions
+                  - active
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /team/{id}/active:
+    put:
+      summary: Deactivate or reactivate a mechanic
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                active:
+                  type: boolean
+              required:
+                - active
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  name:
+                    type: string
+                  email:
+                    type: string
+                  phone:
+                    type: string
+                  permissions:
+                    type: object
+                    properties:
+                      canEditInventory:
+                        type: boolean
+                      canSeeIncome:
+                        type: boolean
+                      canCreateOrders:
+                        type: boolean
+                    required:
+                      - canEditInventory
+                      - canSeeIncome
+                      - canCreateOrders
+                    additionalProperties: false
+                  active:
+                    type: boolean
+                required:
+                  - id
+                  - name
+                  - email
+                  - phone
+                  - permissions
+                  - active
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /dashboard:
+    get:
+      summary: The workshop's figures that the caller may see
+      description: "Access: staff."
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  day:
+                    type: string
+                  incomeToday:
+                    type: number
+                  incomeThisMonth:
+                    type: number
+                  openOrders:
+                    type: number
+                  openByStatus:
+                    type: object
+                    propertyNames:
+                      type: string
+                      enum:
+                        - received
+                        - diagnosing
+                        - inProgress
+                        - waitingParts
+                        - ready
+                    additionalProperties:
+                      type: number
+                  criticalStock:
+                    type: number
+                  hasOrders:
+                    type: boolean
+                  appointmentsToday:
+                    type: number
+                required:
+                  - day
+                  - openOrders
+                  - openByStatus
+                  - criticalStock
+                  - hasOrders
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles:
+    get:
+      summary: The owner's motorcycles, by plate
+      description: "Access: owner."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        plate:
+                          type: string
+                        brand:
+                          type: string
+                        model:
+                          type: string
+                        year:
+                          type: number
+                        currentKm:
+                          type: number
+                        lastOilKm:
+                          type: number
+                        lastOilDate:
+                          type: string
+                        lastInspectionDate:
+                          type:
+                            - string
+                            - "null"
+                        oilIntervalKm:
+                          type: number
+                        oilIntervalDays:
+                          type: number
+                        inspectionIntervalDays:
+                          type: number
+                        previousKm:
+                          type:
+                            - number
+                            - "null"
+                        stated:
+                          type: object
+                          properties:
+                            lastOilKm:
+                              type: number
+                            lastOilDate:
+                              type: string
+                            lastInspectionDate:
+                              type:
+                                - string
+                                - "null"
+                          required:
+                            - lastOilKm
+                            - lastOilDate
+                            - lastInspectionDate
+                          additionalProperties: false
+                        health:
+                          type: string
+                          enum:
+                            - ok
+                            - dueSoon
+                            - overdue
+                        reminders:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              type:
+                                type: string
+                                enum:
+                                  - oil
+                                  - inspection
+                              state:
+                                type: string
+                                enum:
+                                  - ok
+                                  - dueSoon
+                                  - overdue
+                              dueDate:
+                                type: string
+                              daysToGo:
+                                type: number
+                              dueKm:
+                                type:
+                                  - number
+                                  - "null"
+                              kmToGo:
+                                type:
+                                  - number
+                                  - "null"
+                            required:
+                              - type
+                              - state
+                              - dueDate
+                              - daysToGo
+                              - dueKm
+                              - kmToGo
+                            additionalProperties: false
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - plate
+                        - brand
+                        - model
+                        - year
+                        - currentKm
+                        - lastOilKm
+                        - lastOilDate
+                        - lastInspectionDate
+                        - oilIntervalKm
+                        - oilIntervalDays
+                        - inspectionIntervalDays
+                        - previousKm
+                        - stated
+                        - health
+                        - reminders
+                        - version
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Add a motorcycle
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                plate:
+                  type: string
+                  minLength: 1
+                  maxLength: 20
+                  pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
+                brand:
+                  type: string
+                  minLength: 1
+                  maxLength: 40
+                model:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                year:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                lastOilKm:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                lastOilDate:
+                  type: string
+                  format: date
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                    - pattern: ^(19|20)\d\d-
+                lastInspectionDate:
+                  anyOf:
+                    - type: string
+                      format: date
+                      allOf:
+                        - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                        - pattern: ^(19|20)\d\d-
+                    - type: "null"
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                currentKm:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+              required:
+                - plate
+                - brand
+                - model
+                - year
+                - lastOilKm
+                - lastOilDate
+                - currentKm
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type: number
+                  currentKm:
+                    type: number
+                  lastOilKm:
+                    type: number
+                  lastOilDate:
+                    type: string
+                  lastInspectionDate:
+                    type:
+                      - string
+                      - "null"
+                  oilIntervalKm:
+                    type: number
+                  oilIntervalDays:
+                    type: number
+                  inspectionIntervalDays:
+                    type: number
+                  previousKm:
+                    type:
+                      - number
+                      - "null"
+                  stated:
+                    type: object
+                    properties:
+                      lastOilKm:
+                        type: number
+                      lastOilDate:
+                        type: string
+                      lastInspectionDate:
+                        type:
+                          - string
+                          - "null"
+                    required:
+                      - lastOilKm
+                      - lastOilDate
+                      - lastInspectionDate
+                    additionalProperties: false
+                  health:
+                    type: string
+                    enum:
+                      - ok
+                      - dueSoon
+                      - overdue
+                  reminders:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        type:
+                          type: string
+                          enum:
+                            - oil
+                            - inspection
+                        state:
+                          type: string
+                          enum:
+                            - ok
+                            - dueSoon
+                            - overdue
+                        dueDate:
+                          type: string
+                        daysToGo:
+                          type: number
+                        dueKm:
+                          type:
+                            - number
+                            - "null"
+                        kmToGo:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - type
+                        - state
+                        - dueDate
+                        - daysToGo
+                        - dueKm
+                        - kmToGo
+                      additionalProperties: false
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - currentKm
+                  - lastOilKm
+                  - lastOilDate
+                  - lastInspectionDate
+                  - oilIntervalKm
+                  - oilIntervalDays
+                  - inspectionIntervalDays
+                  - previousKm
+                  - stated
+                  - health
+                  - reminders
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}:
+    get:
+      summary: One motorcycle, with its reminders
+      description: "Access: owner."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type: number
+                  currentKm:
+                    type: number
+                  lastOilKm:
+                    type: number
+                  lastOilDate:
+                    type: string
+                  lastInspectionDate:
+                    type:
+                      - string
+                      - "null"
+                  oilIntervalKm:
+                    type: number
+                  oilIntervalDays:
+                    type: number
+                  inspectionIntervalDays:
+                    type: number
+                  previousKm:
+                    type:
+                      - number
+                      - "null"
+                  stated:
+                    type: object
+                    properties:
+                      lastOilKm:
+                        type: number
+                      lastOilDate:
+                        type: string
+                      lastInspectionDate:
+                        type:
+                          - string
+                          - "null"
+                    required:
+                      - lastOilKm
+                      - lastOilDate
+                      - lastInspectionDate
+                    additionalProperties: false
+                  health:
+                    type: string
+                    enum:
+                      - ok
+                      - dueSoon
+                      - overdue
+                  reminders:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        type:
+                          type: string
+                          enum:
+                            - oil
+                            - inspection
+                        state:
+                          type: string
+                          enum:
+                            - ok
+                            - dueSoon
+                            - overdue
+                        dueDate:
+                          type: string
+                        daysToGo:
+                          type: number
+                        dueKm:
+                          type:
+                            - number
+                            - "null"
+                        kmToGo:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - type
+                        - state
+                        - dueDate
+                        - daysToGo
+                        - dueKm
+                        - kmToGo
+                      additionalProperties: false
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - currentKm
+                  - lastOilKm
+                  - lastOilDate
+                  - lastInspectionDate
+                  - oilIntervalKm
+                  - oilIntervalDays
+                  - inspectionIntervalDays
+                  - previousKm
+                  - stated
+                  - health
+                  - reminders
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    put:
+      summary: Edit a motorcycle
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                plate:
+                  type: string
+                  minLength: 1
+                  maxLength: 20
+                  pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
+                brand:
+                  type: string
+                  minLength: 1
+                  maxLength: 40
+                model:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                year:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                lastOilKm:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                lastOilDate:
+                  type: string
+                  format: date
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                    - pattern: ^(19|20)\d\d-
+                lastInspectionDate:
+                  anyOf:
+                    - type: string
+                      format: date
+                      allOf:
+                        - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                        - pattern: ^(19|20)\d\d-
+                    - type: "null"
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - plate
+                - brand
+                - model
+                - year
+                - lastOilKm
+                - lastOilDate
+                - version
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type: number
+                  currentKm:
+                    type: number
+                  lastOilKm:
+                    type: number
+                  lastOilDate:
+                    type: string
+                  lastInspectionDate:
+                    type:
+                      - string
+                      - "null"
+                  oilIntervalKm:
+                    type: number
+                  oilIntervalDays:
+                    type: number
+                  inspectionIntervalDays:
+                    type: number
+                  previousKm:
+                    type:
+                      - number
+                      - "null"
+                  stated:
+                    type: object
+                    properties:
+                      lastOilKm:
+                        type: number
+                      lastOilDate:
+                        type: string
+                      lastInspectionDate:
+                        type:
+                          - string
+                          - "null"
+                    required:
+                      - lastOilKm
+                      - lastOilDate
+                      - lastInspectionDate
+                    additionalProperties: false
+                  health:
+                    type: string
+                    enum:
+                      - ok
+                      - dueSoon
+                      - overdue
+                  reminders:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        type:
+                          type: string
+                          enum:
+                            - oil
+                            - inspection
+                        state:
+                          type: string
+                          enum:
+                            - ok
+                            - dueSoon
+                            - overdue
+                        dueDate:
+                          type: string
+                        daysToGo:
+                          type: number
+                        dueKm:
+                          type:
+                            - number
+                            - "null"
+                        kmToGo:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - type
+                        - state
+                        - dueDate
+                        - daysToGo
+                        - dueKm
+                        - kmToGo
+                      additionalProperties: false
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - currentKm
+                  - lastOilKm
+                  - lastOilDate
+                  - lastInspectionDate
+                  - oilIntervalKm
+                  - oilIntervalDays
+                  - inspectionIntervalDays
+                  - previousKm
+                  - stated
+                  - health
+                  - reminders
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Delete a motorcycle and its history
+      description: "Access: owner."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/mileage:
+    post:
+      summary: Update the mileage
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                km:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+              required:
+                - km
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type: number
+                  currentKm:
+                    type: number
+                  lastOilKm:
+                    type: number
+                  lastOilDate:
+                    type: string
+                  lastInspectionDate:
+                    type:
+                      - string
+                      - "null"
+                  oilIntervalKm:
+                    type: number
+                  oilIntervalDays:
+                    type: number
+                  inspectionIntervalDays:
+                    type: number
+                  previousKm:
+                    type:
+                      - number
+                      - "null"
+                  stated:
+                    type: object
+                    properties:
+                      lastOilKm:
+                        type: number
+                      lastOilDate:
+                        type: string
+                      lastInspectionDate:
+                        type:
+                          - string
+                          - "null"
+                    required:
+                      - lastOilKm
+                      - lastOilDate
+                      - lastInspectionDate
+                    additionalProperties: false
+                  health:
+                    type: string
+                    enum:
+                      - ok
+                      - dueSoon
+                      - overdue
+                  reminders:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        type:
+                          type: string
+                          enum:
+                            - oil
+                            - inspection
+                        state:
+                          type: string
+                          enum:
+                            - ok
+                            - dueSoon
+                            - overdue
+                        dueDate:
+                          type: string
+                        daysToGo:
+                          type: number
+                        dueKm:
+                          type:
+                            - number
+                            - "null"
+                        kmToGo:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - type
+                        - state
+                        - dueDate
+                        - daysToGo
+                        - dueKm
+                        - kmToGo
+                      additionalProperties: false
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - currentKm
+                  - lastOilKm
+                  - lastOilDate
+                  - lastInspectionDate
+                  - oilIntervalKm
+                  - oilIntervalDays
+                  - inspectionIntervalDays
+                  - previousKm
+                  - stated
+                  - health
+                  - reminders
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/mileage/undo:
+    post:
+      summary: Undo the last update, which set the mileage to `km`
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                km:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+              required:
+                - km
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type: number
+                  currentKm:
+                    type: number
+                  lastOilKm:
+                    type: number
+                  lastOilDate:
+                    type: string
+                  lastInspectionDate:
+                    type:
+                      - string
+                      - "null"
+                  oilIntervalKm:
+                    type: number
+                  oilIntervalDays:
+                    type: number
+                  inspectionIntervalDays:
+                    type: number
+                  previousKm:
+                    type:
+                      - number
+                      - "null"
+                  stated:
+                    type: object
+                    properties:
+                      lastOilKm:
+                        type: number
+                      lastOilDate:
+                        type: string
+                      lastInspectionDate:
+                        type:
+                          - string
+                          - "null"
+                    required:
+                      - lastOilKm
+                      - lastOilDate
+                      - lastInspectionDate
+                    additionalProperties: false
+                  health:
+                    type: string
+                    enum:
+                      - ok
+                      - dueSoon
+                      - overdue
+                  reminders:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        type:
+                          type: string
+                          enum:
+                            - oil
+                            - inspection
+                        state:
+                          type: string
+                          enum:
+                            - ok
+                            - dueSoon
+                            - overdue
+                        dueDate:
+                          type: string
+                        daysToGo:
+                          type: number
+                        dueKm:
+                          type:
+                            - number
+                            - "null"
+                        kmToGo:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - type
+                        - state
+                        - dueDate
+                        - daysToGo
+                        - dueKm
+                        - kmToGo
+                      additionalProperties: false
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - currentKm
+                  - lastOilKm
+                  - lastOilDate
+                  - lastInspectionDate
+                  - oilIntervalKm
+                  - oilIntervalDays
+                  - inspectionIntervalDays
+                  - previousKm
+                  - stated
+                  - health
+                  - reminders
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/mileage/correction:
+    post:
+      summary: Replace a mileage that was mistyped
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                mistypedKm:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                currentKm:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                lastOilKm:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+              required:
+                - mistypedKm
+                - currentKm
+                - lastOilKm
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type: number
+                  currentKm:
+                    type: number
+                  lastOilKm:
+                    type: number
+                  lastOilDate:
+                    type: string
+                  lastInspectionDate:
+                    type:
+                      - string
+                      - "null"
+                  oilIntervalKm:
+                    type: number
+                  oilIntervalDays:
+                    type: number
+                  inspectionIntervalDays:
+                    type: number
+                  previousKm:
+                    type:
+                      - number
+                      - "null"
+                  stated:
+                    type: object
+                    properties:
+                      lastOilKm:
+                        type: number
+                      lastOilDate:
+                        type: string
+                      lastInspectionDate:
+                        type:
+                          - string
+                          - "null"
+                    required:
+                      - lastOilKm
+                      - lastOilDate
+                      - lastInspectionDate
+                    additionalProperties: false
+                  health:
+                    type: string
+                    enum:
+                      - ok
+                      - dueSoon
+                      - overdue
+                  reminders:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        type:
+                          type: string
+                          enum:
+                            - oil
+                            - inspection
+                        state:
+                          type: string
+                          enum:
+                            - ok
+                            - dueSoon
+                            - overdue
+                        dueDate:
+                          type: string
+                        daysToGo:
+                          type: number
+                        dueKm:
+                          type:
+                            - number
+                            - "null"
+                        kmToGo:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - type
+                        - state
+                        - dueDate
+                        - daysToGo
+                        - dueKm
+                        - kmToGo
+                      additionalProperties: false
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - currentKm
+                  - lastOilKm
+                  - lastOilDate
+                  - lastInspectionDate
+                  - oilIntervalKm
+                  - oilIntervalDays
+                  - inspectionIntervalDays
+                  - previousKm
+                  - stated
+                  - health
+                  - reminders
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/intervals:
+    put:
+      summary: Set the reminders' intervals
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                oilIntervalKm:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                oilIntervalDays:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                inspectionIntervalDays:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+              required:
+                - oilIntervalKm
+                - oilIntervalDays
+                - inspectionIntervalDays
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  plate:
+                    type: string
+                  brand:
+                    type: string
+                  model:
+                    type: string
+                  year:
+                    type: number
+                  currentKm:
+                    type: number
+                  lastOilKm:
+                    type: number
+                  lastOilDate:
+                    type: string
+                  lastInspectionDate:
+                    type:
+                      - string
+                      - "null"
+                  oilIntervalKm:
+                    type: number
+                  oilIntervalDays:
+                    type: number
+                  inspectionIntervalDays:
+                    type: number
+                  previousKm:
+                    type:
+                      - number
+                      - "null"
+                  stated:
+                    type: object
+                    properties:
+                      lastOilKm:
+                        type: number
+                      lastOilDate:
+                        type: string
+                      lastInspectionDate:
+                        type:
+                          - string
+                          - "null"
+                    required:
+                      - lastOilKm
+                      - lastOilDate
+                      - lastInspectionDate
+                    additionalProperties: false
+                  health:
+                    type: string
+                    enum:
+                      - ok
+                      - dueSoon
+                      - overdue
+                  reminders:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        type:
+                          type: string
+                          enum:
+                            - oil
+                            - inspection
+                        state:
+                          type: string
+                          enum:
+                            - ok
+                            - dueSoon
+                            - overdue
+                        dueDate:
+                          type: string
+                        daysToGo:
+                          type: number
+                        dueKm:
+                          type:
+                            - number
+                            - "null"
+                        kmToGo:
+                          type:
+                            - number
+                            - "null"
+                      required:
+                        - type
+                        - state
+                        - dueDate
+                        - daysToGo
+                        - dueKm
+                        - kmToGo
+                      additionalProperties: false
+                  version:
+                    type: number
+                required:
+                  - id
+                  - plate
+                  - brand
+                  - model
+                  - year
+                  - currentKm
+                  - lastOilKm
+                  - lastOilDate
+                  - lastInspectionDate
+                  - oilIntervalKm
+                  - oilIntervalDays
+                  - inspectionIntervalDays
+                  - previousKm
+                  - stated
+                  - health
+                  - reminders
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/records:
+    get:
+      summary: A motorcycle's history, newest first
+      description: "Access: owner."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        motorcycleId:
+                          type: string
+                        date:
+                          type: string
+                        km:
+                          type: number
+                        type:
+                          type: string
+                        notes:
+                          type: string
+                        cost:
+                          type: number
+                        source:
+                          type: string
+                          enum:
+                            - manual
+                            - workshop
+                        workshopId:
+                          type:
+                            - string
+                            - "null"
+                        workshopName:
+                          type:
+                            - string
+                            - "null"
+                        orderId:
+                          type:
+                            - string
+                            - "null"
+                        version:
+                          type: number
+                      required:
+                        - id
+                        - motorcycleId
+                        - date
+                        - km
+                        - type
+                        - notes
+                        - cost
+                        - source
+                        - workshopId
+                        - workshopName
+                        - orderId
+                        - version
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Add a service record. A higher km raises the mileage
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                date:
+                  type: string
+                  format: date
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                    - pattern: ^(19|20)\d\d-
+                km:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                type:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                notes:
+                  default: ""
+                  type: string
+                  maxLength: 2000
+                cost:
+                  anyOf:
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+              required:
+                - date
+                - km
+                - type
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  motorcycleId:
+                    type: string
+                  date:
+                    type: string
+                  km:
+                    type: number
+                  type:
+                    type: string
+                  notes:
+                    type: string
+                  cost:
+                    type: number
+                  source:
+                    type: string
+                    enum:
+                      - manual
+                      - workshop
+                  workshopId:
+                    type:
+                      - string
+                      - "null"
+                  workshopName:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - motorcycleId
+                  - date
+                  - km
+                  - type
+                  - notes
+                  - cost
+                  - source
+                  - workshopId
+                  - workshopName
+                  - orderId
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /motorcycles/{id}/records/{recordId}:
+    put:
+      summary: Edit a record that the owner added
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                date:
+                  type: string
+                  format: date
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                    - pattern: ^(19|20)\d\d-
+                km:
+                  anyOf:
+                    - type: number
+                    - type: string
+                      maxLength: 40
+                type:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                notes:
+                  default: ""
+                  type: string
+                  maxLength: 2000
+                cost:
+                  anyOf:
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+              required:
+                - date
+                - km
+                - type
+                - version
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: recordId
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  motorcycleId:
+                    type: string
+                  date:
+                    type: string
+                  km:
+                    type: number
+                  type:
+                    type: string
+                  notes:
+                    type: string
+                  cost:
+                    type: number
+                  source:
+                    type: string
+                    enum:
+                      - manual
+                      - workshop
+                  workshopId:
+                    type:
+                      - string
+                      - "null"
+                  workshopName:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - motorcycleId
+                  - date
+                  - km
+                  - type
+                  - notes
+                  - cost
+                  - source
+                  - workshopId
+                  - workshopName
+                  - orderId
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Delete a record that the owner added
+      description: "Access: owner."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: recordId
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /advisor:
+    get:
+      summary: The owner's latest chat, and the messages left today
+      description: "Access: owner."
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  configured:
+                    type: boolean
+                  leftToday:
+                    type: number
+                  messages:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        role:
+                          type: string
+                          enum:
+                            - user
+                            - assistant
+                        text:
+                          type: string
+                        createdAt:
+                          type: string
+                      required:
+                        - id
+                        - motorcycleId
+                        - role
+                        - text
+                        - createdAt
+                      additionalProperties: false
+                required:
+                  - configured
+                  - leftToday
+                  - messages
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    post:
+      summary: Ask the advisor, about one motorcycle or in general
+      description: "Access: owner."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                message:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+                motorcycleId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                    - type: "null"
+              required:
+                - message
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  role:
+                    type: string
+                    enum:
+                      - user
+                      - assistant
+                  text:
+                    type: string
+                  createdAt:
+                    type: string
+                required:
+                  - id
+                  - motorcycleId
+                  - role
+                  - text
+                  - createdAt
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /media:
+    post:
+      summary: Store the logo, the signature or an order's receipt, in place of the last
+      description: "Access: staff."
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                kind:
+                  type: string
+                  enum:
+                    - logo
+                    - signature
+                    - receipt
+                orderId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                file:
+                  type: string
+                  format: binary
+              required:
+                - file
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  key:
+                    type: string
+                    format: uuid
+                    pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                required:
+                  - key
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
