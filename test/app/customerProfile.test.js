@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fill, see, server, tap, waitUntilGone } from '../support/app';
 import {
   newAdmin,
@@ -143,6 +143,16 @@ describe('a merge', () => {
 
   test('keeps the record that it started from', async () => {
     expect(await merge()).toMatchObject([{ id: jose.id }]);
+  });
+
+  test('answered after the user has left leaves them where they are', async () => {
+    await see('What is dropped');
+    // With no wait between the presses, the answer cannot come first.
+    for (const name of ['Merge', 'Back', 'Back']) {
+      fireEvent.press(screen.getByRole('button', { name }));
+    }
+    await see('Records merged');
+    expect(screen.getByRole('tab', { name: 'Customers' })).toBeSelected();
   });
 
   test('can keep the other record instead', async () => {

@@ -25,6 +25,12 @@ export function EnterLinkCodeScreen({
     navigation.replace('RegisterCustomer', { claim, query, next });
   }
 
+  function close(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   async function redeem({ code }: { code: string }): Promise<void> {
     const answer = await redeemCode(code);
     if (customerId || answer.candidates.length > 0) {
@@ -39,7 +45,7 @@ export function EnterLinkCodeScreen({
       <WhoseCodePage
         redeemed={redeemed}
         expectedId={customerId}
-        onLinked={customerId ? () => navigation.goBack() : continueWith}
+        onLinked={customerId ? close : continueWith}
         onNewCustomer={() => register(redeemed.claim)}
       />
     );

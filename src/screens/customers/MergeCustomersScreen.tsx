@@ -23,7 +23,9 @@ export function MergeCustomersScreen({
   async function merge(kept: Customer, duplicate: Customer): Promise<void> {
     await mergeCustomers(kept, duplicate);
     announce(t('customers.merge.done'));
-    navigation.popTo('CustomerProfile', { customerId: kept.id });
+    if (navigation.isFocused()) {
+      navigation.popTo('CustomerProfile', { customerId: kept.id });
+    }
   }
 
   function swap(): void {

@@ -31,7 +31,9 @@ export function TransferMotorcycleScreen({
   async function transfer(): Promise<void> {
     await transferTo(buyerId);
     announce(t('customers.transfer.done'));
-    navigation.popTo('CustomerProfile', { ...sold, customerId: buyerId });
+    if (navigation.isFocused()) {
+      navigation.popTo('CustomerProfile', { ...sold, customerId: buyerId });
+    }
   }
 
   if (buyerId === sold.customerId) {

@@ -26,7 +26,9 @@ export function AdminSection({ customer }: { customer: Customer }): ReactNode {
     await eraseCustomer();
     setErasing(false);
     announce(t('customers.erase.done'));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (

@@ -28,7 +28,9 @@ export function PartingRows({
   async function remove(): Promise<void> {
     await removeFromFleet();
     setRemoving(false);
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (
