@@ -46,6 +46,12 @@ test('a profile never opened before opens from the phone’s book', async () => 
   expect(await see('Paga con Nequi')).toBeVisible();
 });
 
+test('merging and erasing say that they need a connection', async () => {
+  await tap(/José Andrés/);
+  await see('Manage record');
+  expect(screen.getAllByText(/You need a connection/)).toHaveLength(2);
+});
+
 test('a registration outlasts a restart and is sent with the signal', async () => {
   await registerLuz(NKD);
   await openApp({ phone });

@@ -60,7 +60,6 @@ export const search = {
     willReplace: 'It already has a tag. This one replaces it.',
     noMotorcycles: '{{name}} has no motorcycles',
     noMotorcyclesBody: 'Add the motorcycle to link the tag to it.',
-    openCustomer: 'Open customer',
     has: 'Has a tag',
     hasNone: 'No tag',
     serial: 'Serial number',

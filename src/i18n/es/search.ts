@@ -11,7 +11,7 @@ export const search = {
   export: 'Exportar a Excel',
   register: 'Registrar cliente',
   registerAsNew: 'Registrar como nuevo',
-  noMatch: 'Nadie coincide con “{{query}}”',
+  noMatch: 'Nadie coincide con «{{query}}»',
   noMatchBody: 'Lo que escribiste pasa al registro.',
   emptyTitle: 'Registra tu primer cliente',
   emptyBody:
@@ -61,7 +61,6 @@ export const search = {
     willReplace: 'Ya tiene una etiqueta. Esta la reemplaza.',
     noMotorcycles: '{{name}} no tiene motos',
     noMotorcyclesBody: 'Agrégale la moto para vincularle la etiqueta.',
-    openCustomer: 'Abrir cliente',
     has: 'Con etiqueta',
     hasNone: 'Sin etiqueta',
     serial: 'Número de serie',

@@ -4,6 +4,7 @@ import {
   tidyPlate,
   type CustomerMotorcycle,
 } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import { useEditInFleet, useHeldMotorcycle } from '@hooks/fleet';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
@@ -21,11 +22,11 @@ function UnlinkWarning({ saved }: { saved: CustomerMotorcycle }): ReactNode {
 
 export function EditCustomerMotorcycleScreen({
   route,
-  navigation,
 }: RouteProps<'EditCustomerMotorcycle'>): ReactNode {
   const { t } = useTranslation();
   const read = useHeldMotorcycle(route.params);
   const saveEdit = useEditInFleet(route.params);
+  const closeForm = useCloseForm();
   const title = t('customers.fleet.edit');
   return (
     <LoadedPage title={title} read={read}>
@@ -38,9 +39,7 @@ export function EditCustomerMotorcycleScreen({
             ...motorcycleValues(motorcycle),
             version: motorcycle.version,
           }}
-          onSubmit={(edit, draft) =>
-            saveEdit(edit, draft).then(() => navigation.goBack())
-          }
+          onSubmit={(edit, draft) => saveEdit(edit, draft).then(closeForm)}
         >
           <UnlinkWarning saved={motorcycle} />
           <Panel>

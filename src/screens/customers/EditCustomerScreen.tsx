@@ -1,5 +1,6 @@
 import { FormPage, LoadedPage } from '@components';
 import { customerEditSchema } from '@guaya/domain';
+import { useCloseForm } from '@hooks/closeForm';
 import { useCustomer, useEditCustomer } from '@hooks/customers';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
@@ -9,12 +10,12 @@ import { customerValues } from './forms/values';
 
 export function EditCustomerScreen({
   route,
-  navigation,
 }: RouteProps<'EditCustomer'>): ReactNode {
   const { t } = useTranslation();
   const { customerId } = route.params;
   const read = useCustomer(customerId);
   const saveEdit = useEditCustomer(customerId);
+  const closeForm = useCloseForm();
   const title = t('customers.profile.edit');
   return (
     <LoadedPage title={title} read={read}>
@@ -26,9 +27,7 @@ export function EditCustomerScreen({
             ...customerValues(customer),
             version: customer.version,
           }}
-          onSubmit={(edit, draft) =>
-            saveEdit(edit, draft).then(() => navigation.goBack())
-          }
+          onSubmit={(edit, draft) => saveEdit(edit, draft).then(closeForm)}
         >
           <PersonFields customerId={customerId} />
         </FormPage>

@@ -51,7 +51,7 @@ export function RegisterCustomerScreen({
     ...resumed?.draft?.values,
   }));
   const isFilledIn = isCorrection || claim !== undefined;
-  const firstBlank = start.name ? 'phone' : 'name';
+  const firstBlank = (['name', 'phone'] as const).find(field => !start[field]);
   const plate = start.motorcycles[0]?.plate;
 
   async function submit(
@@ -89,7 +89,7 @@ export function RegisterCustomerScreen({
       </Row>
       <PersonFields
         customerId={start.id}
-        focused={isFilledIn ? undefined : firstBlank}
+        focused={firstBlank}
         next="motorcycles.0.plate"
         Offer={isCorrection ? undefined : SamePersonButton}
       />

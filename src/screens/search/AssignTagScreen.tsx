@@ -60,9 +60,9 @@ export function AssignTagScreen({
                 title={t('search.tag.noMotorcycles', { name: customer.name })}
                 body={t('search.tag.noMotorcyclesBody')}
                 action={{
-                  label: t('search.tag.openCustomer'),
+                  label: t('customers.fleet.add'),
                   onPress: () =>
-                    navigation.push('CustomerProfile', { customerId }),
+                    navigation.push('AddCustomerMotorcycle', { customerId }),
                 }}
               />
             )}

@@ -1,4 +1,4 @@
-import { Confirmation, ItemRow, RowGroup, SectionHeading } from '@components';
+import { Confirmation, RowGroup, SectionHeading } from '@components';
 import type { Customer } from '@guaya/domain';
 import { useAnnounce } from '@hooks/announcements';
 import { useEraseCustomer } from '@hooks/customers';
@@ -7,6 +7,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OnlineRow } from './OnlineRow';
 
 export function AdminSection({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
@@ -35,13 +36,13 @@ export function AdminSection({ customer }: { customer: Customer }): ReactNode {
     <>
       <SectionHeading title={t('customers.profile.manage')} />
       <RowGroup>
-        <ItemRow
+        <OnlineRow
           icon={Merge}
           title={t('customers.merge.action')}
           caption={t('customers.merge.caption')}
           onPress={pickDuplicate}
         />
-        <ItemRow
+        <OnlineRow
           icon={Trash}
           tone="danger"
           title={t('customers.erase.action')}

@@ -1,4 +1,4 @@
-import { Confirmation, ItemRow } from '@components';
+import { Confirmation } from '@components';
 import { fleetPlaceOf, type HeldMotorcycle } from '@guaya/domain';
 import { useUnlinkOwner } from '@hooks/links';
 import { useNavigation } from '@react-navigation/native';
@@ -6,6 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OnlineRow } from './OnlineRow';
 
 /** Links a motorcycle to its owner's app, or ends the link. */
 export function OwnerLinkRow({
@@ -19,7 +20,7 @@ export function OwnerLinkRow({
 
   if (!motorcycle.linked) {
     return (
-      <ItemRow
+      <OnlineRow
         icon={Smartphone}
         title={t('customers.link.action')}
         caption={t('customers.link.caption')}
@@ -31,7 +32,7 @@ export function OwnerLinkRow({
   }
   return (
     <>
-      <ItemRow
+      <OnlineRow
         icon={Unlink}
         title={t('customers.unlink.action')}
         onPress={() => setUnlinking(true)}

@@ -1,4 +1,4 @@
-import { Confirmation, ItemRow, RowGroup } from '@components';
+import { Confirmation, RowGroup } from '@components';
 import { fleetPlaceOf, type HeldMotorcycle } from '@guaya/domain';
 import { useRemoveFromFleet } from '@hooks/fleet';
 import { useNavigation } from '@react-navigation/native';
@@ -6,6 +6,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OnlineRow } from './OnlineRow';
 
 /** The two ways a motorcycle leaves its customer. */
 export function PartingRows({
@@ -36,13 +37,13 @@ export function PartingRows({
   return (
     <>
       <RowGroup>
-        <ItemRow
+        <OnlineRow
           icon={ArrowRightLeft}
           title={t('customers.transfer.action')}
           caption={t('customers.transfer.caption')}
           onPress={pickBuyer}
         />
-        <ItemRow
+        <OnlineRow
           icon={Trash}
           tone="danger"
           title={t('customers.remove.action')}

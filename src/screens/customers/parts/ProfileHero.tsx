@@ -11,7 +11,14 @@ export function ProfileHero({ customer }: { customer: Customer }): ReactNode {
   const documentWords = useDocumentWords();
   const { name, phone, motorcycles, lastVisitAt, createdAt } = customer;
   const figures = [
-    { label: t('customers.motorcycles'), value: String(motorcycles.length) },
+    {
+      label: t(
+        motorcycles.length === 1
+          ? 'customers.motorcycle'
+          : 'customers.motorcycles',
+      ),
+      value: String(motorcycles.length),
+    },
     {
       label: t('customers.fields.lastVisit'),
       value: lastVisitAt

@@ -10,16 +10,14 @@ import type { ReactNode } from 'react';
 
 interface PersonRowProps {
   person: Pick<Customer, 'name' | 'phone'>;
-  onPress?(): void;
 }
 
-export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
+export function PersonRow({ person }: PersonRowProps): ReactNode {
   return (
     <ItemRow
       leading={<InitialsDisc name={person.name} />}
       title={person.name}
       caption={formatPhone(person.phone)}
-      onPress={onPress}
     />
   );
 }
