@@ -10,7 +10,7 @@ import {
   tap,
   waitUntilGone,
 } from '../support/app';
-import { newAdmin, newCustomer, newMechanic } from '../support/builders';
+import { newAdmin, newCustomer } from '../support/builders';
 import { newLuz } from '../support/customers';
 import {
   listed,

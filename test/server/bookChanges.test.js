@@ -60,7 +60,7 @@ describe('the changes since a revision', () => {
 
     expect(await changesSince(admin, revision)).toMatchObject({
       startsOver: false,
-      customers: [luz],
+      customers: [{ id: luz.id, name: luz.name }],
     });
   });
 

@@ -48,6 +48,13 @@ describe('registering', () => {
     });
   });
 
+  test('answers with whose customer and whose motorcycle each is', () => {
+    expect(jose).toMatchObject({
+      workshopId: admin.user.workshopId,
+      motorcycles: [{ customerId: jose.id }],
+    });
+  });
+
   test('needs no motorcycle', async () => {
     expect(await registerLuz()).toMatchObject({
       status: 201,

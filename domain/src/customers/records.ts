@@ -44,6 +44,15 @@ export const customerSchema = z.object({
 });
 export type Customer = z.output<typeof customerSchema>;
 
+/** As the routes give a customer. Copies of the book omit these two ids, to stay small. */
+export const customerAnswerSchema = customerSchema.extend({
+  workshopId: z.string(),
+  motorcycles: z.array(
+    customerMotorcycleSchema.extend({ customerId: z.string() }),
+  ),
+});
+export type CustomerAnswer = z.output<typeof customerAnswerSchema>;
+
 /** The proof that a customer agreed to be in the book. */
 export const customerConsentSchema = z.object({
   /** Null once that user has deleted their account. */

@@ -14,6 +14,7 @@ export const customerQuerySchema = pageQuerySchema.extend({
   /** In place of `q`: the customer whose motorcycle has this tag. */
   tag: tagIdSchema.optional(),
 });
+export type CustomerQuery = z.output<typeof customerQuerySchema>;
 
 /** Where a customer stands in the results of a search. */
 export const searchRankSchema = z.object({

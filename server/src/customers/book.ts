@@ -1,4 +1,4 @@
-import type { Customer, CustomerMotorcycle } from '@guaya/domain';
+import type { CustomerAnswer, CustomerMotorcycle } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../database/db';
 import { workshopIdOf } from '../http/access';
@@ -33,7 +33,7 @@ export function writeBook<Result>(
 export async function customerIn(
   { db, workshopId }: Book,
   id: string,
-): Promise<Customer> {
+): Promise<CustomerAnswer> {
   const customer = await findCustomer(db, workshopId, id);
   if (!customer) {
     throw new Refusal(404, 'notFound');

@@ -1,6 +1,7 @@
 import {
   MAX_FLEET_SIZE,
   type Customer,
+  type CustomerAnswer,
   type CustomerConsent,
   type CustomerFields,
   type CustomerMotorcycleFields,
@@ -40,16 +41,28 @@ export async function lockBook(db: Db, workshopId: string): Promise<void> {
   await db.run('SELECT lock_book($1)', [workshopId]);
 }
 
-export function findCustomer(
+export function answerOf(
+  workshopId: string,
+  customer: Customer,
+): CustomerAnswer {
+  const motorcycles = customer.motorcycles.map(motorcycle => ({
+    ...motorcycle,
+    customerId: customer.id,
+  }));
+  return { ...customer, workshopId, motorcycles };
+}
+
+export async function findCustomer(
   db: Db,
   workshopId: string,
   id: string,
-): Promise<Customer | undefined> {
-  return db.first(
+): Promise<CustomerAnswer | undefined> {
+  const customer = await db.first<Customer>(
     `SELECT ${CUSTOMER_COLUMNS} FROM customers c
      WHERE c.workshop_id = $1 AND c.id = $2 AND c.removed_at IS NULL`,
     [workshopId, id],
   );
+  return customer && answerOf(workshopId, customer);
 }
 
 export function getConsent(

@@ -1,8 +1,8 @@
 import {
+  customerAnswerSchema,
   customerConsentSchema,
   customerEditSchema,
   customerMergeSchema,
-  customerSchema,
   idParamsSchema,
   newCustomerSchema,
   noContentSchema,
@@ -30,7 +30,7 @@ export function customersRoutes(app: App): void {
       schema: {
         summary: 'Register a customer with their motorcycles',
         body: newCustomerSchema,
-        response: { 201: customerSchema },
+        response: { 201: customerAnswerSchema },
       },
     },
     async (request, reply) => {
@@ -53,7 +53,7 @@ export function customersRoutes(app: App): void {
       schema: {
         summary: 'A customer with their motorcycles',
         params: idParamsSchema,
-        response: { 200: customerSchema },
+        response: { 200: customerAnswerSchema },
       },
     },
     request => customerIn(bookOf(request), request.params.id),
@@ -80,7 +80,7 @@ export function customersRoutes(app: App): void {
         summary: 'Edit a customer',
         params: idParamsSchema,
         body: customerEditSchema,
-        response: { 200: customerSchema },
+        response: { 200: customerAnswerSchema },
       },
     },
     request =>
@@ -101,7 +101,7 @@ export function customersRoutes(app: App): void {
         summary: 'Merge a duplicate record into this customer',
         params: idParamsSchema,
         body: customerMergeSchema,
-        response: { 200: customerSchema },
+        response: { 200: customerAnswerSchema },
       },
     },
     request =>

@@ -1,16 +1,18 @@
 import {
   bookChangesQuerySchema,
   bookChangesSchema,
+  customerAnswerSchema,
   customerQuerySchema,
-  customerSchema,
   itemsPageOf,
   namePlaceSchema,
   searchRankSchema,
   type Customer,
   type CustomerIndex,
+  type CustomerQuery,
   type ItemsPage,
   type PageQuery,
 } from '@guaya/domain';
+import { answerOf } from '../customers/queries';
 import { workshopIdOf } from '../http/access';
 import { readCursor, toItemsPage } from '../http/paging';
 import type { App } from '../http/types';
@@ -49,6 +51,18 @@ export function searchRoutes(app: App): void {
   const copies = new BookCopies(app.db);
   tagRoutes(app);
 
+  async function find(
+    workshopId: string,
+    { q, tag, ...page }: CustomerQuery,
+  ): Promise<ItemsPage<Customer>> {
+    if (tag) {
+      const items = await listCustomersWithTag(app.db, workshopId, tag);
+      return { items, nextCursor: null };
+    }
+    const book = await copies.current(workshopId);
+    return q ? byMatch(book, q, page) : byName(book, page);
+  }
+
   app.get(
     '/customers',
     {
@@ -56,18 +70,16 @@ export function searchRoutes(app: App): void {
       schema: {
         summary: 'Find customers, best match first, or list them by name',
         querystring: customerQuerySchema,
-        response: { 200: itemsPageOf(customerSchema) },
+        response: { 200: itemsPageOf(customerAnswerSchema) },
       },
     },
     async request => {
-      const { q, tag, ...page } = request.query;
       const workshopId = workshopIdOf(request);
-      if (tag) {
-        const items = await listCustomersWithTag(app.db, workshopId, tag);
-        return { items, nextCursor: null };
-      }
-      const book = await copies.current(workshopId);
-      return q ? byMatch(book, q, page) : byName(book, page);
+      const { items, nextCursor } = await find(workshopId, request.query);
+      return {
+        items: items.map(customer => answerOf(workshopId, customer)),
+        nextCursor,
+      };
     },
   );
 
