@@ -81,7 +81,7 @@ describe('setting up', () => {
     await startSetUp('Medellín');
 
     await tap(/Monday to Friday/);
-    await tap('Fri');
+    await tap('Friday', 'checkbox');
     await tap('Closes for lunch');
     await tap('Opens: earlier');
     await tap('Done');

@@ -1,14 +1,12 @@
 import {
   ActionButton,
   AppText,
-  ChoiceChips,
   Column,
   Labelled,
   OnOffRow,
   DiscButton,
   Row,
   Sheet,
-  toggled,
 } from '@components';
 import {
   USUAL_HALF_DAY,
@@ -25,6 +23,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WeekdayToggles } from './WeekdayToggles';
 
 interface DayProps {
   stretches: OpenStretch[];
@@ -127,14 +126,7 @@ export function HoursSheet({
   return (
     <Sheet title={t('workshops.hours.edit')} onClose={onClose}>
       <Labelled label={t('workshops.hours.appliesTo')}>
-        <ChoiceChips
-          choices={WEEK.map(day => ({
-            value: day,
-            label: t(`workshops.weekdays.${day}`).slice(0, 3),
-          }))}
-          selected={days}
-          onPress={day => setDays(toggled(days, day))}
-        />
+        <WeekdayToggles days={days} onChange={setDays} />
       </Labelled>
       <Column gap="tiny">
         <OnOffRow
