@@ -96,16 +96,28 @@ describe('a conversation', () => {
     expect(messages).toHaveLength(2);
   });
 
-  test('ends at two hundred messages', async () => {
-    const { id } = await ask();
-    await server.db.run(
-      'UPDATE inquiries SET message_count = 200 WHERE id = $1',
-      [id],
-    );
-    const reply = await owner.try('POST', `/inquiries/${id}/messages`, {
-      text: 'Hola',
+  describe('at 199 messages', () => {
+    let inquiry;
+
+    beforeEach(async () => {
+      inquiry = await ask();
+      await server.db.run(
+        'UPDATE inquiries SET message_count = 199 WHERE id = $1',
+        [inquiry.id],
+      );
     });
-    expect(reply.body.code).toBe('inquiryFull');
+
+    const trySaying = author =>
+      author.try('POST', `/inquiries/${inquiry.id}/messages`, { text: 'Hola' });
+
+    test('keeps the last one for the workshop', async () => {
+      expect((await trySaying(owner)).body.code).toBe('inquiryFull');
+    });
+
+    test('ends with that one', async () => {
+      await say(admin, inquiry, 'Con gusto');
+      expect((await trySaying(admin)).body.code).toBe('inquiryFull');
+    });
   });
 
   test('moves to the top of the list with each message', async () => {

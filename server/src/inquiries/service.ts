@@ -24,7 +24,9 @@ async function deliverMessage(
   message: WrittenMessage,
 ): Promise<void> {
   const thread = await appendMessage(db, author, message);
-  if (thread.messageCount > MAX_INQUIRY_MESSAGES) {
+  // The last message is kept for the workshop, or a full inquiry could stay open for ever.
+  const reserved = author.side === 'owner' ? 1 : 0;
+  if (thread.messageCount + reserved > MAX_INQUIRY_MESSAGES) {
     throw new Refusal(422, 'inquiryFull', {
       details: { limit: MAX_INQUIRY_MESSAGES },
     });
