@@ -1,12 +1,14 @@
 import {
+  decide,
   newConfirmed,
   newRequest,
   newRider,
   noticeKindsOf,
+  reread,
   today,
   wednesday,
 } from '../support/appointments';
-import { newAdmin, PASSWORD } from '../support/builders';
+import { newAdmin, newCustomer, PASSWORD } from '../support/builders';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -26,6 +28,27 @@ test('the workshop is told which customer cancelled by deleting their account', 
     kind: 'appointmentCancelled',
     from: 'Camila Torres',
   });
+});
+
+test('a request that was never confirmed keeps nothing of a deleted account', async () => {
+  const request = await newRequest(rider, admin, wednesday('09:00'));
+  await leave();
+  expect(await reread(admin, request)).toMatchObject({
+    person: null,
+    motorcycle: null,
+    reason: '',
+  });
+});
+
+test("an erased customer's appointment does not fall back on their own garage", async () => {
+  const { plate, brand, model } = rider.motorcycle;
+  await newCustomer(admin, { motorcycles: [{ plate, brand, model }] });
+  const appointment = await newConfirmed(rider, admin, wednesday('09:00'));
+  const filedAlone = await decide(admin, appointment, 'file', {
+    changedHands: false,
+  });
+  await admin.delete(`/customers/${filedAlone.customerId}`);
+  expect((await reread(admin, appointment)).motorcycle).toBeNull();
 });
 
 describe('an expired request of a deleted account', () => {

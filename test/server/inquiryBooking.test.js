@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  decide,
   newConfirmed,
   newOtherRider,
   newRider,
@@ -68,6 +69,18 @@ describe('an appointment booked from an inquiry', () => {
       customerId: null,
       lookalikes: [{ id }],
     });
+  });
+
+  test('does not link a motorcycle that its owner has since unlinked', async () => {
+    const links = `/motorcycles/${rider.motorcycle.id}/workshops`;
+    const { customerId } = await admin.post(path, VISIT);
+    await rider.delete(`${links}/${admin.workshop.id}`);
+    const again = await admin.post(path, {
+      ...VISIT,
+      start: wednesday('15:00'),
+    });
+    await decide(admin, again, 'file', { customerId });
+    expect((await rider.get(links)).items).toEqual([]);
   });
 
   test('cannot take a confirmed slot', async () => {

@@ -44,6 +44,18 @@ export function cancelUpcomingOfOwner(
   return cancelUpcoming(db, 'owner', ownerUserId, now);
 }
 
+/** What an owner wrote to workshops that never filed them goes with their account. */
+export async function eraseUnfiledReasons(
+  db: Db,
+  ownerUserId: string,
+): Promise<void> {
+  await db.run(
+    `UPDATE appointments SET reason = '', closing_reason = NULL
+     WHERE owner_user_id = $1 AND customer_id IS NULL`,
+    [ownerUserId],
+  );
+}
+
 /** For a workshop that closes for good. Each owner is told. */
 export function cancelUpcomingOfWorkshop(
   db: Db,

@@ -26,10 +26,11 @@ export function ofPerson(expression: string): string {
     ELSE (SELECT ${expression} FROM customers WHERE id = a.customer_id AND removed_at IS NULL) END`;
 }
 
-/** Likewise, from the book or else from the owner's garage. */
+/** Likewise, from the book or else from the owner's garage, unless the customer was erased. */
 export function ofMotorcycle(expression: string): string {
   return `CASE WHEN a.customer_motorcycle_id IS NULL
-    THEN (SELECT ${expression} FROM motorcycles WHERE id = a.motorcycle_id)
+    THEN (SELECT ${expression} FROM motorcycles WHERE id = a.motorcycle_id AND NOT EXISTS (
+            SELECT FROM customers WHERE id = a.customer_id AND removed_at IS NOT NULL))
     ELSE (SELECT ${expression} FROM customer_motorcycles
           WHERE id = a.customer_motorcycle_id AND removed_at IS NULL) END`;
 }

@@ -18,6 +18,7 @@ import { Refusal } from '../http/refusal';
 import { throttled } from '../http/throttle';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
+import { dropMotorcycleFromInquiries } from '../inquiries/queries';
 import { lockMotorcycle, readMotorcycle } from '../motorcycles/queries';
 import { motorcycleIn, writeBook } from './book';
 import { issueLinkCode, linkByClaim, redeemLinkCode } from './linking';
@@ -88,6 +89,7 @@ export function ownerLinkRoutes(app: App): void {
           throw new Refusal(404, 'notFound');
         }
         await deleteClaims(db, workshopId, id);
+        await dropMotorcycleFromInquiries(db, workshopId, id);
       });
       return reply.code(204).send();
     },

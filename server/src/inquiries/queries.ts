@@ -83,6 +83,18 @@ export function getInquirer(
   );
 }
 
+/** For an owner who unlinks it: a booking from an old inquiry must not link it again. */
+export async function dropMotorcycleFromInquiries(
+  db: Db,
+  workshopId: string,
+  motorcycleId: string,
+): Promise<void> {
+  await db.run(
+    'UPDATE inquiries SET motorcycle_id = NULL WHERE workshop_id = $1 AND motorcycle_id = $2',
+    [workshopId, motorcycleId],
+  );
+}
+
 export async function countOpenInquiries(
   db: Db,
   ownerId: string,

@@ -2,6 +2,7 @@ import type { User } from '@guaya/domain';
 import {
   cancelUpcomingOfOwner,
   cancelUpcomingOfWorkshop,
+  eraseUnfiledReasons,
 } from '../appointments/leaving';
 import { eraseAllCustomers } from '../customers/erasure';
 import { lockBook } from '../customers/queries';
@@ -41,6 +42,7 @@ export async function deleteAccount(
   if (user.role === 'owner') {
     await lockLinkedBooks(db, user.id);
     await cancelUpcomingOfOwner(db, user.id, now);
+    await eraseUnfiledReasons(db, user.id);
   }
   await db.run('DELETE FROM users WHERE id = $1', [user.id]);
 }
