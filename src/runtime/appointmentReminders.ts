@@ -2,6 +2,7 @@ import type { Appointment } from '@guaya/domain';
 import { dateWords } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
 import { appointmentCalls } from '@services/appointments.service';
+import { oneAtATime } from './oneAtATime';
 import type { Runtime } from './Runtime';
 
 const SCHEDULED_KEY = 'appointmentReminders';
@@ -54,14 +55,8 @@ async function replaceReminders(runtime: Runtime): Promise<void> {
   }
 }
 
-let lastRefresh: Promise<unknown> = Promise.resolve();
-
 /**
  * Leaves the owner with one reminder, an hour ahead, for each confirmed
  * appointment. Refreshes take turns, or an old answer could undo a newer one.
  */
-export function refreshAppointmentReminders(runtime: Runtime): Promise<void> {
-  const refresh = lastRefresh.then(() => replaceReminders(runtime));
-  lastRefresh = refresh.catch(() => {});
-  return refresh;
-}
+export const refreshAppointmentReminders = oneAtATime(replaceReminders);

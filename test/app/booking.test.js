@@ -1,3 +1,4 @@
+import { bogotaDay, plusDays } from '@guaya/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fill, openApp, see, server, tap } from '../support/app';
 import {
@@ -74,6 +75,17 @@ describe('booking', () => {
     expect(await requestsReceived()).toHaveLength(1);
   });
 
+  test('another time after the answer was lost says that the first one stands', async () => {
+    await tapEach(FILL_IN);
+    phone.network.fault = request =>
+      request === 'POST /appointments' && 'loseReply';
+    await tap('Send request');
+    await see(/could not reach the server/);
+    phone.network.fault = () => undefined;
+    await tapEach(['9:30 a. m.', 'Send request']);
+    expect(await see(/earlier try did go through.*9:00/)).toBeVisible();
+  });
+
   test('a slot that has just gone keeps the form and offers the nearest', async () => {
     await tapEach(FILL_IN);
     await newConfirmed(await newOtherRider(server), admin, NINE);
@@ -99,6 +111,20 @@ describe('booking', () => {
     await see('You need a connection to do this.');
     expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
   });
+});
+
+test('the next free slot opens the form with that time chosen', async () => {
+  const eve = plusDays(bogotaDay(NINE), -1);
+  await admin.put('/workshop/closures', {
+    opensOnHolidays: true,
+    closedDates: [{ from: plusDays(eve, -1), to: eve }],
+  });
+  await openWorkshopPage(rider, admin);
+  await tapEach([/Next free slot/, 'Oil change', 'Send request']);
+  await see('Not confirmed');
+  expect(await requestsReceived()).toMatchObject([
+    { start: inTwoDays('00:00') },
+  ]);
 });
 
 test('an owner without a motorcycle adds one on the spot, and keeps the chosen time', async () => {

@@ -146,18 +146,29 @@ test('a conversation leads the owner to a booking', async () => {
   expect(await see('Send request')).toBeVisible();
 });
 
-test('the admin books from a conversation without typing anything', async () => {
-  await openInquiry(admin, await ask());
-  await tapEach([
-    'Book appointment',
-    THAT_DAY,
-    '9:00 a. m.',
-    'Book appointment',
-  ]);
-  await see('Confirmed');
-  expect((await owner.get('/appointments')).items).toMatchObject([
-    { status: 'confirmed', start: inTwoDays('09:00'), reason: QUESTION },
-  ]);
+describe('when the admin books from a conversation', () => {
+  beforeEach(async () => {
+    await openInquiry(admin, await ask());
+    await tapEach([
+      'Book appointment',
+      THAT_DAY,
+      '9:00 a. m.',
+      'Book appointment',
+    ]);
+    await see('Confirmed');
+  });
+
+  test('nothing has to be typed', async () => {
+    expect((await owner.get('/appointments')).items).toMatchObject([
+      { status: 'confirmed', start: inTwoDays('09:00'), reason: QUESTION },
+    ]);
+  });
+
+  test('the inquiry is answered with the time', async () => {
+    expect((await owner.get('/inquiries')).items).toMatchObject([
+      { status: 'answered', reply: expect.stringContaining('9:00') },
+    ]);
+  });
 });
 
 test('a sent message shows even if the signal drops right after it', async () => {

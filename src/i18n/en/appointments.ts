@@ -80,13 +80,14 @@ export const appointments = {
       'The workshop will see your name, your phone, the motorcycle and the reason. If it confirms, it keeps you as a customer and its services reach your history.',
     send: 'Send request',
     sent: 'Request sent',
+    earlierTry: 'Your earlier try did go through, so the time is {{when}}',
   },
   counter: {
     title: 'New appointment',
     change: 'Change',
     book: 'Book appointment',
     fromInquiry:
-      'Choose the time you agreed on. We confirm it to them and save them among your customers.',
+      'Choose the time you agreed on. We confirm it in the conversation and save them among your customers.',
   },
   decline: {
     open: 'Decline',

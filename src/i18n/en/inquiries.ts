@@ -10,6 +10,7 @@ export const inquiries = {
   fromMe: 'You: {{text}}',
   statuses: { open: 'Open', answered: 'Answered' },
   book: { owner: 'Book appointment', workshop: 'Book appointment' },
+  booked: 'We have booked you in for {{when}}',
   deleted: {
     title: 'This inquiry is gone',
     body: {

@@ -75,13 +75,14 @@ export const appointments = {
       'El taller verá tu nombre, tu celular, la moto y el motivo. Si confirma, te guarda entre sus clientes y sus servicios llegan a tu historial.',
     send: 'Enviar solicitud',
     sent: 'Solicitud enviada',
+    earlierTry: 'Tu intento anterior sí llegó: quedó para el {{when}}',
   },
   counter: {
     title: 'Nueva cita',
     change: 'Cambiar',
     book: 'Agendar cita',
     fromInquiry:
-      'Elige la hora que acordaron. Se la confirmamos y queda entre tus clientes.',
+      'Elige la hora que acordaron. Se la confirmamos en la conversación y la persona queda entre tus clientes.',
   },
   decline: {
     open: 'Rechazar',

@@ -10,6 +10,7 @@ export const inquiries = {
   fromMe: 'Tú: {{text}}',
   statuses: { open: 'Sin responder', answered: 'Respondida' },
   book: { owner: 'Pedir cita', workshop: 'Agendar cita' },
+  booked: 'Te agendamos la cita para el {{when}}',
   deleted: {
     title: 'Esta consulta ya no existe',
     body: {

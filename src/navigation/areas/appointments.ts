@@ -14,7 +14,11 @@ type OneAppointment = { appointmentId: string };
 
 export type AppointmentsRoutes = {
   Appointment: OneAppointment;
-  BookAppointment: { workshopId: string; motorcycleId?: string };
+  BookAppointment: {
+    workshopId: string;
+    motorcycleId?: string;
+    start?: string;
+  };
   CounterBooking: PickedCustomer & { start?: string };
   InquiryBooking: { inquiryId: string };
   Reschedule: OneAppointment;

@@ -50,12 +50,14 @@ export function AppointmentScreen({
               {mine === 'workshop' && awaitsFiling(appointment) && (
                 <SamePersonQuestion appointment={appointment} />
               )}
-              <Panel>
-                <FactLine
-                  label={t('appointments.reason')}
-                  value={appointment.reason}
-                />
-              </Panel>
+              {appointment.reason !== '' && (
+                <Panel>
+                  <FactLine
+                    label={t('appointments.reason')}
+                    value={appointment.reason}
+                  />
+                </Panel>
+              )}
               {mine === 'owner' ? (
                 <>
                   <WorkshopContact appointment={appointment} now={now} />

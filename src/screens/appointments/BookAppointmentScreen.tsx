@@ -9,8 +9,8 @@ import {
   appointmentRequestSchema,
   type AppointmentRequest,
 } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
 import { useRequestAppointment } from '@hooks/appointments';
+import { useShowBooked } from '@hooks/bookingOutcome';
 import { useListing } from '@hooks/directory';
 import { useAskToNotify } from '@hooks/notices';
 import { isMissing } from '@hooks/missing';
@@ -26,20 +26,17 @@ import { ReasonField } from './forms/ReasonField';
 
 export function BookAppointmentScreen({
   route,
-  navigation,
 }: RouteProps<'BookAppointment'>): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showBooked = useShowBooked();
   const askToNotify = useAskToNotify();
   const requestAppointment = useRequestAppointment();
-  const { workshopId, motorcycleId = '' } = route.params;
+  const { workshopId, motorcycleId = '', start = '' } = route.params;
   const listing = useListing(workshopId);
   const id = useNewId();
 
   async function send(request: AppointmentRequest): Promise<void> {
-    const appointment = await requestAppointment(request);
-    announce(t('appointments.book.sent'));
-    navigation.replace('Appointment', { appointmentId: appointment.id });
+    showBooked(await requestAppointment(request), request.start);
     askToNotify();
   }
 
@@ -55,7 +52,7 @@ export function BookAppointmentScreen({
       title={t('appointments.book.title')}
       subtitle={listing.data?.name}
       schema={appointmentRequestSchema}
-      initialValues={{ id, workshopId, motorcycleId, start: '', reason: '' }}
+      initialValues={{ id, workshopId, motorcycleId, start, reason: '' }}
       onSubmit={send}
       submit={{ label: t('appointments.book.send'), needsConnection: true }}
     >

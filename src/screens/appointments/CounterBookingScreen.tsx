@@ -14,9 +14,9 @@ import {
   type CounterBooking,
 } from '@guaya/domain';
 import { useUser } from '@hooks/account';
-import { useAnnounce } from '@hooks/announcements';
 import { useBookAtCounter } from '@hooks/appointments';
 import { useDayTitle } from '@hooks/appointmentWords';
+import { useShowBooked } from '@hooks/bookingOutcome';
 import { useCustomer } from '@hooks/customers';
 import { useNewId } from '@hooks/runtime';
 import { useDateWords } from '@hooks/words';
@@ -57,10 +57,9 @@ function SlotField({ tapped }: { tapped: string | undefined }): ReactNode {
 
 export function CounterBookingScreen({
   route,
-  navigation,
 }: RouteProps<'CounterBooking'>): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showBooked = useShowBooked();
   const bookAtCounter = useBookAtCounter();
   const { customerId, motorcycleId, start } = route.params;
   const read = useCustomer(customerId);
@@ -68,9 +67,7 @@ export function CounterBookingScreen({
   const title = t('appointments.counter.title');
 
   async function book(booking: CounterBooking): Promise<void> {
-    const appointment = await bookAtCounter(booking);
-    announce(t('appointments.confirmed'));
-    navigation.replace('Appointment', { appointmentId: appointment.id });
+    showBooked(await bookAtCounter(booking), booking.start);
   }
 
   return (

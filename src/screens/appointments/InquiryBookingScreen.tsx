@@ -6,10 +6,11 @@ import {
   SectionHeading,
 } from '@components';
 import { inquiryBookingSchema, type InquiryBooking } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
 import { useBookFromInquiry } from '@hooks/appointments';
-import { useConversation } from '@hooks/inquiries';
+import { useShowBooked } from '@hooks/bookingOutcome';
+import { useConversation, useSendMessage } from '@hooks/inquiries';
 import { useNewId } from '@hooks/runtime';
+import { useDateWords } from '@hooks/words';
 import type { RouteProps } from '@navigation/types';
 import { SlotPicker } from '@screens/directory/SlotPicker';
 import { InquiryMotorcycle } from '@screens/inquiries/InquirySubject';
@@ -19,20 +20,23 @@ import { ReasonField } from './forms/ReasonField';
 
 export function InquiryBookingScreen({
   route,
-  navigation,
 }: RouteProps<'InquiryBooking'>): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const dates = useDateWords();
+  const showBooked = useShowBooked();
   const { inquiryId } = route.params;
   const read = useConversation(inquiryId);
   const bookFromInquiry = useBookFromInquiry(inquiryId);
+  const sendMessage = useSendMessage(inquiryId);
   const id = useNewId();
   const title = t('appointments.counter.title');
 
   async function book(booking: InquiryBooking): Promise<void> {
     const appointment = await bookFromInquiry(booking);
-    announce(t('appointments.confirmed'));
-    navigation.replace('Appointment', { appointmentId: appointment.id });
+    const when = dates.dayAndTime(appointment.start);
+    // The booking stands, and its owner is notified, even if this is refused.
+    await sendMessage(t('inquiries.booked', { when })).catch(() => {});
+    showBooked(appointment, booking.start);
   }
 
   return (

@@ -4,10 +4,12 @@ import {
   formatDistance,
   formatPhone,
   formatPlace,
+  openingAt,
   townCentredAt,
   weekdayOf,
   type Listing,
 } from '@guaya/domain';
+import { useCurrentTime } from '@hooks/currentTime';
 import { useHoursWords, useServiceWords } from '@hooks/workshopWords';
 import { useNavigation } from '@react-navigation/native';
 import { WorkshopLogo } from '@screens/media/WorkshopLogo';
@@ -43,11 +45,12 @@ function Detail({
 function Details({ listing }: { listing: Listing }): ReactNode {
   const serviceWords = useServiceWords();
   const hoursWords = useHoursWords();
-  const { services, hours, phone, today } = listing;
-  const stretches = hours[weekdayOf(bogotaDay(new Date()))];
+  const now = useCurrentTime();
+  const { services, hours, phone } = listing;
+  const stretches = hours[weekdayOf(bogotaDay(now))];
   return (
     <Column gap="tiny">
-      {!today.closure && (
+      {openingAt(listing, now).state !== 'closedAllDay' && (
         <Detail icon={Clock} text={hoursWords.stretches(stretches)} />
       )}
       {services.length > 0 && (

@@ -63,7 +63,7 @@ function NextSlot({
   onBook,
 }: {
   days: WorkshopDay[];
-  onBook(): void;
+  onBook(start: string): void;
 }): ReactNode {
   const { t } = useTranslation();
   const dates = useDateWords();
@@ -71,14 +71,15 @@ function NextSlot({
   if (!next) {
     return <Banner message={t('directory.listing.noSlots')} />;
   }
+  const start = bogotaInstant(next.day, next.freeTimes[0]);
   return (
     <Panel>
       <ItemRow
         icon={CalendarCheck}
         tone="success"
         title={t('directory.listing.nextSlot')}
-        caption={dates.dayAndTime(bogotaInstant(next.day, next.freeTimes[0]))}
-        onPress={onBook}
+        caption={dates.dayAndTime(start)}
+        onPress={() => onBook(start)}
       />
     </Panel>
   );
@@ -95,7 +96,9 @@ function Services({ services }: { services: string[] }): ReactNode {
           {services.map(service => (
             <Row key={service} gap="tiny" style={styles.service}>
               <Check size={sizes.icon} color={colors.success} />
-              <AppText variant="strong">{serviceWords(service)}</AppText>
+              <Column fill>
+                <AppText variant="strong">{serviceWords(service)}</AppText>
+              </Column>
             </Row>
           ))}
         </Row>
@@ -130,8 +133,8 @@ export function WorkshopListingScreen({
   const { workshopId, distance } = route.params;
   const read = useListing(workshopId);
   const days = useBookableDays(workshopId);
-  const book = (): void =>
-    navigation.navigate('BookAppointment', { workshopId });
+  const book = (start?: string): void =>
+    navigation.navigate('BookAppointment', { workshopId, start });
 
   if (isMissing(read) || isMissing(days)) {
     return (
@@ -156,7 +159,7 @@ export function WorkshopListingScreen({
             <ActionButton
               fill
               label={t('directory.listing.book')}
-              onPress={book}
+              onPress={() => book()}
             />
           </Row>
         )

@@ -90,7 +90,7 @@ export function WorkshopActions({
           onPress={finish}
         />
       )}
-      {may('reschedule') && (
+      {may('reschedule') && appointment.person && (
         <ActionButton
           look="outline"
           icon={CalendarClock}
