@@ -88,19 +88,30 @@ function take({ name, start, pick }, cast, appointments) {
   return ACTIONS[target ? name : 'request']({ ...cast, rider, target, start });
 }
 
-function changesBetween(before, after) {
-  return after
-    .map(({ id, status }) => [
-      before.find(old => old.id === id)?.status ?? 'new',
-      status,
-    ])
-    .filter(([from, to]) => from !== to)
-    .map(([from, to]) => `${from} to ${to}`);
+// Two actions at once can change a status twice, so the database logs each change.
+beforeAll(async () => {
+  await server.db.run('CREATE TABLE status_changes (change text)');
+  await server.db.run(`
+    CREATE FUNCTION log_status_change() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      INSERT INTO status_changes SELECT coalesce(OLD.status, 'new') || ' to ' || NEW.status
+      WHERE OLD.status IS DISTINCT FROM NEW.status;
+      RETURN NULL;
+    END $$`);
+  await server.db.run(`
+    CREATE TRIGGER log_status_change AFTER INSERT OR UPDATE ON appointments
+    FOR EACH ROW EXECUTE FUNCTION log_status_change()`);
+});
+
+async function changesSoFar() {
+  const rows = await server.db.all(
+    'SELECT DISTINCT change FROM status_changes',
+  );
+  return rows.map(({ change }) => change);
 }
 
 test('no sequence of actions holds a slot twice or changes a status illegally', async () => {
   const riders = [await newRider(server), await newOtherRider(server)];
-  const seen = new Set();
 
   async function play(steps) {
     server.now = new Date(today('10:00'));
@@ -115,7 +126,7 @@ test('no sequence of actions holds a slot twice or changes a status illegally', 
         'SELECT * FROM appointments WHERE workshop_id = $1 ORDER BY created_at',
         [cast.admin.workshop.id],
       );
-      const changes = changesBetween(before, after);
+      const changes = await changesSoFar();
       const held = after
         .filter(({ status }) => status === 'confirmed' || status === 'done')
         .map(({ start }) => start);
@@ -123,15 +134,15 @@ test('no sequence of actions holds a slot twice or changes a status illegally', 
       expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
       expect(held).toEqual([...new Set(held)]);
       expect(LEGAL_CHANGES).toEqual(expect.arrayContaining(changes));
-      changes.forEach(change => seen.add(change));
       before = after;
     }
   }
 
   await fc.assert(
     fc.asyncProperty(fc.array(anyStep, { minLength: 15, maxLength: 25 }), play),
-    { seed: 4, numRuns: 20 },
+    // A race does not repeat itself, so shrinking would only run out the clock.
+    { seed: 4, numRuns: 20, endOnFailure: true },
   );
   // Otherwise the sequences could pass by having every action refused.
-  expect(seen).toEqual(new Set(LEGAL_CHANGES));
+  expect(new Set(await changesSoFar())).toEqual(new Set(LEGAL_CHANGES));
 });
