@@ -6,8 +6,13 @@ const DAY_AFTER_TOMORROW = plusDays(bogotaDay(new Date()), 2);
 /** An owner with one motorcycle: Camila Torres and HJK21E. */
 export async function newRider(server, fields, motorcycleFields) {
   const owner = await newOwner(server, fields);
+  // Fresh oil, so that no care reminder joins the notifications under test.
+  const lastOilDate = bogotaDay(server.now ?? new Date());
   return Object.assign(owner, {
-    motorcycle: await newMotorcycle(owner, motorcycleFields),
+    motorcycle: await newMotorcycle(owner, {
+      lastOilDate,
+      ...motorcycleFields,
+    }),
   });
 }
 
