@@ -102,11 +102,7 @@ export async function customerWorkbook(
     MOTORCYCLE_COLUMNS,
     customers.flatMap(motorcycleRows),
   );
-  // For `base64` and `array`, SheetJS builds a string a byte at a time.
-  const bytes: Uint8Array = write(workbook, {
-    type: 'buffer',
-    bookSST: true,
-    compression: true,
-  });
+  // The app waits for this. `compression` and SheetJS's own base64 would nearly double it.
+  const bytes: Uint8Array = write(workbook, { type: 'buffer', bookSST: true });
   return fromByteArray(bytes);
 }
