@@ -3661,6 +3661,8 @@ paths:
                           type: boolean
                         version:
                           type: number
+                        customerId:
+                          type: string
                       required:
                         - id
                         - plate
@@ -3672,6 +3674,7 @@ paths:
                         - nfcTagId
                         - linked
                         - version
+                        - customerId
                       additionalProperties: false
                   lastVisitAt:
                     type:
@@ -3681,6 +3684,8 @@ paths:
                     type: string
                   version:
                     type: number
+                  workshopId:
+                    type: string
                 required:
                   - id
                   - name
@@ -3694,6 +3699,7 @@ paths:
                   - lastVisitAt
                   - createdAt
                   - version
+                  - workshopId
                 additionalProperties: false
         default:
           description: Default Response
@@ -3835,6 +3841,8 @@ paths:
                                 type: boolean
                               version:
                                 type: number
+                              customerId:
+                                type: string
                             required:
                               - id
                               - plate
@@ -3846,6 +3854,7 @@ paths:
                               - nfcTagId
                               - linked
                               - version
+                              - customerId
                             additionalProperties: false
                         lastVisitAt:
                           type:
@@ -3855,6 +3864,8 @@ paths:
                           type: string
                         version:
                           type: number
+                        workshopId:
+                          type: string
                       required:
                         - id
                         - name
@@ -3868,6 +3879,7 @@ paths:
                         - lastVisitAt
                         - createdAt
                         - version
+                        - workshopId
                       additionalProperties: false
                   nextCursor:
                     type:
@@ -3994,6 +4006,8 @@ paths:
                           type: boolean
                         version:
                           type: number
+                        customerId:
+                          type: string
                       required:
                         - id
                         - plate
@@ -4005,6 +4019,7 @@ paths:
                         - nfcTagId
                         - linked
                         - version
+                        - customerId
                       additionalProperties: false
                   lastVisitAt:
                     type:
@@ -4014,6 +4029,8 @@ paths:
                     type: string
                   version:
                     type: number
+                  workshopId:
+                    type: string
                 required:
                   - id
                   - name
@@ -4027,6 +4044,7 @@ paths:
                   - lastVisitAt
                   - createdAt
                   - version
+                  - workshopId
                 additionalProperties: false
         default:
           description: Default Response
@@ -4203,6 +4221,8 @@ paths:
                           type: boolean
                         version:
                           type: number
+                        customerId:
+                          type: string
                       required:
                         - id
                         - plate
@@ -4214,6 +4234,7 @@ paths:
                         - nfcTagId
                         - linked
                         - version
+                        - customerId
                       additionalProperties: false
                   lastVisitAt:
                     type:
@@ -4223,6 +4244,8 @@ paths:
                     type: string
                   version:
                     type: number
+                  workshopId:
+                    type: string
                 required:
                   - id
                   - name
@@ -4236,6 +4259,7 @@ paths:
                   - lastVisitAt
                   - createdAt
                   - version
+                  - workshopId
                 additionalProperties: false
         default:
           description: Default Response
@@ -4481,6 +4505,8 @@ paths:
                           type: boolean
                         version:
                           type: number
+                        customerId:
+                          type: string
                       required:
                         - id
                         - plate
@@ -4492,6 +4518,7 @@ paths:
                         - nfcTagId
                         - linked
                         - version
+                        - customerId
                       additionalProperties: false
                   lastVisitAt:
                     type:
@@ -4501,6 +4528,8 @@ paths:
                     type: string
                   version:
                     type: number
+                  workshopId:
+                    type: string
                 required:
                   - id
                   - name
@@ -4514,6 +4543,7 @@ paths:
                   - lastVisitAt
                   - createdAt
                   - version
+                  - workshopId
                 additionalProperties: false
         default:
           description: Default Response
