@@ -21,7 +21,8 @@ async function addEverything(
   const { id, admin } = await addWorkshops(url, dice);
   const book: Customer[] = [];
   for (const customer of inventCustomers(300, SEED)) {
-    book.push(await admin.post('/customers', customer));
+    const phone = `${customer.phone.slice(0, 6)}555${customer.phone.slice(-4)}`;
+    book.push(await admin.post('/customers', { ...customer, phone }));
   }
   const scene: Scene = {
     workshopId: id,

@@ -12,7 +12,7 @@ export const privacy = {
     },
     {
       title: 'Who sees it',
-      body: 'A workshop sees your name, your phone and the motorcycle you choose when you book it, write to it or show it your code; with the code, its mileage too. When it confirms your appointment or uses your code, it may file you as a customer. It does not see your e-mail or the rest of your history.\n\nIf you are a mechanic, your workshop sees your name, e-mail and phone. Every user sees the profile of a workshop listed in the directory.',
+      body: 'A workshop sees your name, your phone and the motorcycle you choose when you book it, write to it or show it your code; with the code, its mileage too. When it confirms or books an appointment for you, or uses your code, it may file you as a customer. It does not see your e-mail or the rest of your history.\n\nIf you are a mechanic, your workshop sees your name, e-mail and phone. Every user sees the profile of a workshop listed in the directory.',
     },
     {
       title: 'Location and camera',

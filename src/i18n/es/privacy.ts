@@ -12,7 +12,7 @@ export const privacy = {
     },
     {
       title: 'Quién los ve',
-      body: 'Un taller ve tu nombre, tu celular y la moto que elijas cuando le pides una cita, le escribes o le muestras tu código; con el código, también su kilometraje. Al confirmar tu cita o usar tu código puede registrarte como cliente. No ve tu correo ni el resto de tu historial.\n\nSi eres mecánico, tu taller ve tu nombre, correo y celular. El perfil de un taller que aparece en el directorio lo ven todos los usuarios.',
+      body: 'Un taller ve tu nombre, tu celular y la moto que elijas cuando le pides una cita, le escribes o le muestras tu código; con el código, también su kilometraje. Al confirmarte o agendarte una cita, o al usar tu código, puede registrarte como cliente. No ve tu correo ni el resto de tu historial.\n\nSi eres mecánico, tu taller ve tu nombre, correo y celular. El perfil de un taller que aparece en el directorio lo ven todos los usuarios.',
     },
     {
       title: 'Ubicación y cámara',
