@@ -21,6 +21,7 @@ CREATE TABLE customers (
 );
 CREATE INDEX ON customers (consent_recorded_by);
 CREATE INDEX ON customers (workshop_id, phone);
+CREATE INDEX removed_customers ON customers (workshop_id) WHERE removed_at IS NOT NULL;
 
 CREATE TABLE customer_motorcycles (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -33,6 +33,7 @@ CREATE INDEX ON orders (workshop_id, delivered_at, number) WHERE delivered_at IS
 CREATE INDEX ON orders (mechanic_id, number);
 CREATE INDEX ON orders (mechanic_id, delivered_at, number) WHERE delivered_at IS NOT NULL;
 CREATE INDEX ON orders (customer_id, number);
+CREATE INDEX ON orders (motorcycle_id);
 
 CREATE TABLE order_lines (
   order_id uuid NOT NULL REFERENCES orders ON DELETE CASCADE,

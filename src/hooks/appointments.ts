@@ -17,6 +17,7 @@ import type { Call } from '@services/calls';
 import { useMemo } from 'react';
 import { useCurrentTime } from './currentTime';
 import {
+  POLL_MS,
   usePages,
   useRead,
   useRemember,
@@ -54,7 +55,10 @@ export function useAppointment(id: string): Read<AppointmentDetail> {
 /** Monday to Sunday around `day`. */
 export function useAgendaWeek(day: Day): Read<AgendaDay[]> {
   const now = useCurrentTime();
-  const read = useRead(appointmentCalls.week(mondayOf(day)));
+  const read = useRead(appointmentCalls.week(mondayOf(day)), {
+    // A booking made on the admin's other phone raises no notice.
+    refetchInterval: POLL_MS,
+  });
   const week = read.data;
   const data = useMemo(() => week && agendaDays(week, now), [week, now]);
   return { ...read, data };
