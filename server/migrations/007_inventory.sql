@@ -38,6 +38,7 @@ CREATE TABLE inventory_items (
 );
 CREATE UNIQUE INDEX one_sku_a_workshop ON inventory_items (workshop_id, inventory_fold(sku));
 CREATE INDEX ON inventory_items (workshop_id, search_text, id);
+CREATE INDEX ON inventory_items (supplier_id) WHERE supplier_id IS NOT NULL;
 CREATE INDEX low_stock ON inventory_items (workshop_id, search_text, id) WHERE qty <= min_qty;
 
 -- Both ship with PostgreSQL, and the database's owner may add them.

@@ -15,5 +15,7 @@ CREATE INDEX ON media (order_id);
 ALTER TABLE workshops
   ADD FOREIGN KEY (logo_key) REFERENCES media ON DELETE SET NULL,
   ADD FOREIGN KEY (signature_key) REFERENCES media ON DELETE SET NULL;
+CREATE INDEX ON workshops (logo_key) WHERE logo_key IS NOT NULL;
+CREATE INDEX ON workshops (signature_key) WHERE signature_key IS NOT NULL;
 ALTER TABLE orders ADD FOREIGN KEY (receipt_key) REFERENCES media ON DELETE SET NULL;
 CREATE INDEX ON orders (receipt_key) WHERE receipt_key IS NOT NULL;

@@ -125,6 +125,8 @@ test('two new accounts do the core job, from sign-up to a confirmed appointment'
     await tap(owner, 'Enviar consulta');
     await see(owner, 'Sin responder');
     await tap(owner, 'Pedir cita');
+    // The last day on offer, whose slots cannot pass while the test runs.
+    await tap(owner, /^\S+ \d+ de \S+$/);
     await tap(owner, /^\d+:\d\d/);
     await tap(owner, 'Frenos');
     await tap(owner, 'Enviar solicitud');

@@ -21,7 +21,8 @@ export const ORDER_COLUMNS = `
   c.address AS customer_address,
   (SELECT name FROM users WHERE id = o.mechanic_id) AS mechanic_name,
   CASE
-    WHEN EXISTS (SELECT FROM service_records WHERE order_id = o.id) THEN 'linked'
+    -- Not EXISTS, for which a list's plan reads every workshop's records.
+    WHEN (SELECT true FROM service_records WHERE order_id = o.id) THEN 'linked'
     WHEN m.customer_id <> o.customer_id OR m.removed_at IS NOT NULL THEN 'gone'
     WHEN m.linked_motorcycle_id IS NOT NULL AND o.delivered_at IS NULL THEN 'linked'
     ELSE 'unlinked'
