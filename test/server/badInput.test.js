@@ -6,6 +6,9 @@ import { setUpServer } from '../support/testServer';
 
 const server = setUpServer({ advisorModel: cannedAdvisor });
 
+// Odd invite codes count as guesses, which would lock out the next test's mechanic.
+afterEach(() => server.db.run('DELETE FROM attempts'));
+
 const cursorOf = key => Buffer.from(JSON.stringify(key)).toString('base64url');
 const NO_SUCH_ID = '00000000-0000-0000-0000-000000000000';
 

@@ -58,7 +58,7 @@ export const profile = {
     admin: {
       goes: 'Your account, your customers’ personal data, the inquiries, the inventory, the suppliers, the receipts, the logo and the signature. The workshop closes and leaves the directory, its team is deactivated and its appointments are cancelled.',
       stays:
-        'The orders, with their plate and without the customer’s name. Each owner keeps their services and appointments, with the workshop’s name and address.',
+        'The orders’ amounts, without the customer’s name or plate. Each owner keeps their services and appointments, with the workshop’s name and address.',
     },
   },
 };

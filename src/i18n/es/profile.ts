@@ -62,7 +62,7 @@ export const profile = {
     admin: {
       goes: 'Tu cuenta, los datos personales de tus clientes, las consultas, el inventario, los proveedores, los recibos, el logo y la firma. El taller se cierra y sale del directorio, su equipo se desactiva y sus citas se cancelan.',
       stays:
-        'Las órdenes, con su placa y sin el nombre del cliente. Cada motociclista conserva sus servicios y citas, con el nombre y la dirección del taller.',
+        'Los valores de las órdenes, sin el nombre ni la placa del cliente. Cada motociclista conserva sus servicios y citas, con el nombre y la dirección del taller.',
     },
   },
 };
