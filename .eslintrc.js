@@ -71,7 +71,7 @@ module.exports = {
     mayNotImport(['src/components/**'], deviceLibraries, services, screens),
     mayNotImport(['src/hooks/**'], deviceLibraries, screens),
     mayNotImport(
-      ['src/{services,runtime,store}/**'],
+      ['src/{outbox,runtime,services,storage,store}/**'],
       deviceLibraries,
       screens,
       hooks,

@@ -5,9 +5,11 @@ const folders = [
   'hooks',
   'i18n',
   'navigation',
+  'outbox',
   'runtime',
   'screens',
   'services',
+  'storage',
   'store',
   'theme',
 ];
@@ -49,7 +51,17 @@ module.exports = {
         ],
       ],
     },
-    // Jest runs CommonJS, which has no `import()`.
-    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    test: {
+      // A test file then loads only the modules that it runs. A native
+      // module's stand-in has to be in place before its library loads.
+      presets: [
+        [
+          'module:@react-native/babel-preset',
+          { lazyImportExportTransform: name => !name.includes('fakes/native') },
+        ],
+      ],
+      // Jest runs CommonJS, which has no `import()`.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
   },
 };

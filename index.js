@@ -6,7 +6,6 @@ import { nativeDevice } from '@device/native/index';
 import { listenForNotificationTaps } from '@device/native/notifier';
 import { API_URL, DATA_CONTROLLER, SUPPORT_CONTACT } from '@env';
 import { checkBuildSettings } from '@runtime/buildSettings';
-import { checkWhileClosed } from '@runtime/noticeCheck';
 import { Runtime } from '@runtime/Runtime';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
@@ -28,7 +27,7 @@ function Guaya({ lacksMapKey }) {
 }
 
 nativeDevice.backgroundCheck.register(() =>
-  checkWhileClosed(new Runtime(nativeDevice, settings)),
+  new Runtime(nativeDevice, settings).checkWhileClosed(),
 );
 askForBackgroundTime();
 listenForNotificationTaps();

@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Guaya
-  version: 1.0.0
+  version: 1.1.0
 components:
   securitySchemes:
     token:
@@ -596,10 +596,6 @@ paths:
                   type: integer
                   minimum: 1
                   maximum: 2147483647
-              required:
-                - name
-                - email
-                - phone
       security:
         - token: []
       responses:
@@ -939,7 +935,7 @@ paths:
                   - message
                 additionalProperties: false
     put:
-      summary: Create or update the admin's workshop
+      summary: Edit the admin's workshop, or create it from a whole profile
       description: "Access: admin."
       requestBody:
         required: true
@@ -1099,16 +1095,6 @@ paths:
                   type: integer
                   minimum: 1
                   maximum: 2147483647
-              required:
-                - lat
-                - lon
-                - name
-                - address
-                - city
-                - phone
-                - services
-                - listed
-                - hours
       security:
         - token: []
       responses:
@@ -1295,9 +1281,6 @@ paths:
                   type: integer
                   minimum: 1
                   maximum: 2147483647
-              required:
-                - opensOnHolidays
-                - closedDates
       security:
         - token: []
       responses:
@@ -2620,9 +2603,6 @@ paths:
                   minimum: 1
                   maximum: 2147483647
               required:
-                - plate
-                - brand
-                - model
                 - version
       parameters:
         - schema:
@@ -4134,8 +4114,6 @@ paths:
                   minimum: 1
                   maximum: 2147483647
               required:
-                - name
-                - phone
                 - version
       parameters:
         - schema:
@@ -9386,6 +9364,8 @@ paths:
                           items:
                             type: object
                             properties:
+                              id:
+                                type: string
                               kind:
                                 type: string
                                 enum:
@@ -9406,6 +9386,7 @@ paths:
                                   - number
                                   - "null"
                             required:
+                              - id
                               - kind
                               - itemId
                               - description
@@ -9547,6 +9528,10 @@ paths:
                   items:
                     type: object
                     properties:
+                      id:
+                        type: string
+                        format: uuid
+                        pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
                       kind:
                         type: string
                         enum:
@@ -9673,6 +9658,8 @@ paths:
                     items:
                       type: object
                       properties:
+                        id:
+                          type: string
                         kind:
                           type: string
                           enum:
@@ -9693,6 +9680,7 @@ paths:
                             - number
                             - "null"
                       required:
+                        - id
                         - kind
                         - itemId
                         - description
@@ -9862,6 +9850,8 @@ paths:
                     items:
                       type: object
                       properties:
+                        id:
+                          type: string
                         kind:
                           type: string
                           enum:
@@ -9882,6 +9872,7 @@ paths:
                             - number
                             - "null"
                       required:
+                        - id
                         - kind
                         - itemId
                         - description
@@ -9973,7 +9964,7 @@ paths:
                   - message
                 additionalProperties: false
     put:
-      summary: Edit an open order and replace its lines
+      summary: Edit an open order. `lines` replaces all of its lines
       description: "Access: staff."
       requestBody:
         required: true
@@ -9992,7 +9983,6 @@ paths:
                   minLength: 1
                   maxLength: 2000
                 isOilChange:
-                  default: false
                   type: boolean
                 deposit:
                   anyOf:
@@ -10015,6 +10005,10 @@ paths:
                   items:
                     type: object
                     properties:
+                      id:
+                        type: string
+                        format: uuid
+                        pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
                       kind:
                         type: string
                         enum:
@@ -10050,9 +10044,6 @@ paths:
                   minimum: 1
                   maximum: 2147483647
               required:
-                - kmIn
-                - complaint
-                - lines
                 - version
       parameters:
         - schema:
@@ -10129,6 +10120,8 @@ paths:
                     items:
                       type: object
                       properties:
+                        id:
+                          type: string
                         kind:
                           type: string
                           enum:
@@ -10149,6 +10142,7 @@ paths:
                             - number
                             - "null"
                       required:
+                        - id
                         - kind
                         - itemId
                         - description
@@ -10341,6 +10335,8 @@ paths:
                     items:
                       type: object
                       properties:
+                        id:
+                          type: string
                         kind:
                           type: string
                           enum:
@@ -10361,6 +10357,7 @@ paths:
                             - number
                             - "null"
                       required:
+                        - id
                         - kind
                         - itemId
                         - description
@@ -10545,6 +10542,8 @@ paths:
                     items:
                       type: object
                       properties:
+                        id:
+                          type: string
                         kind:
                           type: string
                           enum:
@@ -10565,6 +10564,7 @@ paths:
                             - number
                             - "null"
                       required:
+                        - id
                         - kind
                         - itemId
                         - description
@@ -11166,11 +11166,6 @@ paths:
                   minimum: 1
                   maximum: 2147483647
               required:
-                - name
-                - qty
-                - minQty
-                - cost
-                - price
                 - version
       parameters:
         - schema:
@@ -11610,7 +11605,6 @@ paths:
                   minimum: 1
                   maximum: 2147483647
               required:
-                - name
                 - version
       parameters:
         - schema:
@@ -12652,6 +12646,25 @@ paths:
                             - lastOilDate
                             - lastInspectionDate
                           additionalProperties: false
+                        careRecords:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              id:
+                                type: string
+                              type:
+                                type: string
+                              date:
+                                type: string
+                              km:
+                                type: number
+                            required:
+                              - id
+                              - type
+                              - date
+                              - km
+                            additionalProperties: false
                         health:
                           type: string
                           enum:
@@ -12711,6 +12724,7 @@ paths:
                         - inspectionIntervalDays
                         - previousKm
                         - stated
+                        - careRecords
                         - health
                         - reminders
                         - version
@@ -12872,6 +12886,25 @@ paths:
                       - lastOilDate
                       - lastInspectionDate
                     additionalProperties: false
+                  careRecords:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        type:
+                          type: string
+                        date:
+                          type: string
+                        km:
+                          type: number
+                      required:
+                        - id
+                        - type
+                        - date
+                        - km
+                      additionalProperties: false
                   health:
                     type: string
                     enum:
@@ -12931,6 +12964,7 @@ paths:
                   - inspectionIntervalDays
                   - previousKm
                   - stated
+                  - careRecords
                   - health
                   - reminders
                   - version
@@ -13032,6 +13066,25 @@ paths:
                       - lastOilDate
                       - lastInspectionDate
                     additionalProperties: false
+                  careRecords:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        type:
+                          type: string
+                        date:
+                          type: string
+                        km:
+                          type: number
+                      required:
+                        - id
+                        - type
+                        - date
+                        - km
+                      additionalProperties: false
                   health:
                     type: string
                     enum:
@@ -13091,6 +13144,7 @@ paths:
                   - inspectionIntervalDays
                   - previousKm
                   - stated
+                  - careRecords
                   - health
                   - reminders
                   - version
@@ -13176,12 +13230,6 @@ paths:
                   minimum: 1
                   maximum: 2147483647
               required:
-                - plate
-                - brand
-                - model
-                - year
-                - lastOilKm
-                - lastOilDate
                 - version
       parameters:
         - schema:
@@ -13247,6 +13295,25 @@ paths:
                       - lastOilDate
                       - lastInspectionDate
                     additionalProperties: false
+                  careRecords:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        type:
+                          type: string
+                        date:
+                          type: string
+                        km:
+                          type: number
+                      required:
+                        - id
+                        - type
+                        - date
+                        - km
+                      additionalProperties: false
                   health:
                     type: string
                     enum:
@@ -13306,6 +13373,7 @@ paths:
                   - inspectionIntervalDays
                   - previousKm
                   - stated
+                  - careRecords
                   - health
                   - reminders
                   - version
@@ -13466,6 +13534,25 @@ paths:
                       - lastOilDate
                       - lastInspectionDate
                     additionalProperties: false
+                  careRecords:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        type:
+                          type: string
+                        date:
+                          type: string
+                        km:
+                          type: number
+                      required:
+                        - id
+                        - type
+                        - date
+                        - km
+                      additionalProperties: false
                   health:
                     type: string
                     enum:
@@ -13525,6 +13612,7 @@ paths:
                   - inspectionIntervalDays
                   - previousKm
                   - stated
+                  - careRecords
                   - health
                   - reminders
                   - version
@@ -13640,6 +13728,25 @@ paths:
                       - lastOilDate
                       - lastInspectionDate
                     additionalProperties: false
+                  careRecords:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        type:
+                          type: string
+                        date:
+                          type: string
+                        km:
+                          type: number
+                      required:
+                        - id
+                        - type
+                        - date
+                        - km
+                      additionalProperties: false
                   health:
                     type: string
                     enum:
@@ -13699,6 +13806,7 @@ paths:
                   - inspectionIntervalDays
                   - previousKm
                   - stated
+                  - careRecords
                   - health
                   - reminders
                   - version
@@ -13826,6 +13934,25 @@ paths:
                       - lastOilDate
                       - lastInspectionDate
                     additionalProperties: false
+                  careRecords:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        type:
+                          type: string
+                        date:
+                          type: string
+                        km:
+                          type: number
+                      required:
+                        - id
+                        - type
+                        - date
+                        - km
+                      additionalProperties: false
                   health:
                     type: string
                     enum:
@@ -13885,6 +14012,7 @@ paths:
                   - inspectionIntervalDays
                   - previousKm
                   - stated
+                  - careRecords
                   - health
                   - reminders
                   - version
@@ -13944,10 +14072,6 @@ paths:
                     - type: number
                     - type: string
                       maxLength: 40
-              required:
-                - oilIntervalKm
-                - oilIntervalDays
-                - inspectionIntervalDays
       parameters:
         - schema:
             type: string
@@ -14012,6 +14136,25 @@ paths:
                       - lastOilDate
                       - lastInspectionDate
                     additionalProperties: false
+                  careRecords:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        type:
+                          type: string
+                        date:
+                          type: string
+                        km:
+                          type: number
+                      required:
+                        - id
+                        - type
+                        - date
+                        - km
+                      additionalProperties: false
                   health:
                     type: string
                     enum:
@@ -14071,6 +14214,7 @@ paths:
                   - inspectionIntervalDays
                   - previousKm
                   - stated
+                  - careRecords
                   - health
                   - reminders
                   - version
@@ -14368,6 +14512,110 @@ paths:
                   - message
                 additionalProperties: false
   /motorcycles/{id}/records/{recordId}:
+    get:
+      summary: One service record
+      description: "Access: owner."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: recordId
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  motorcycleId:
+                    type: string
+                  date:
+                    type: string
+                  km:
+                    type: number
+                  type:
+                    type: string
+                  notes:
+                    type: string
+                  cost:
+                    type: number
+                  source:
+                    type: string
+                    enum:
+                      - manual
+                      - workshop
+                  workshopId:
+                    type:
+                      - string
+                      - "null"
+                  workshopName:
+                    type:
+                      - string
+                      - "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                  version:
+                    type: number
+                required:
+                  - id
+                  - motorcycleId
+                  - date
+                  - km
+                  - type
+                  - notes
+                  - cost
+                  - source
+                  - workshopId
+                  - workshopName
+                  - orderId
+                  - version
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
     put:
       summary: Edit a record that the owner added
       description: "Access: owner."
@@ -14394,7 +14642,6 @@ paths:
                   minLength: 1
                   maxLength: 60
                 notes:
-                  default: ""
                   type: string
                   maxLength: 2000
                 cost:
@@ -14409,9 +14656,6 @@ paths:
                   minimum: 1
                   maximum: 2147483647
               required:
-                - date
-                - km
-                - type
                 - version
       parameters:
         - schema:

@@ -11,6 +11,7 @@ import type { Clock } from './clock';
 import { databaseOn } from './database/db';
 import { keepHouseHourly } from './housekeeping';
 import { guardRoutes } from './http/access';
+import { requireAppVersion } from './http/appVersion';
 import { answerErrors } from './http/errors';
 import { loggerFor, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openapi';
@@ -54,6 +55,7 @@ export async function buildApp(parts: AppParts): Promise<App> {
     secret: settings.TOKEN_SECRET,
     sign: { expiresIn: '15m' },
   });
+  requireAppVersion(app, settings.MIN_APP_VERSION);
   guardRoutes(app);
   await limitRates(app, settings);
   await describeRoutes(app);

@@ -16,6 +16,10 @@ const settingsSchema = z
     TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
     RATE_LIMIT_PER_MINUTE: perMinute.default(600),
     AUTH_RATE_LIMIT_PER_MINUTE: perMinute.default(120),
+    MIN_APP_VERSION: z
+      .string()
+      .regex(/^\d+\.\d+\.\d+$/, 'must look like 1.2.0')
+      .default('0.0.0'),
     ADVISOR_URL: z.url({ protocol: /^https?$/ }).optional(),
     ADVISOR_KEY: z.string().optional(),
     ADVISOR_MODEL: z.string().optional(),

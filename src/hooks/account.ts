@@ -1,4 +1,10 @@
-import type { Credentials, Registration, SignedIn, User } from '@guaya/domain';
+import {
+  AREAS,
+  type Credentials,
+  type Registration,
+  type SignedIn,
+  type User,
+} from '@guaya/domain';
 import { accountCalls } from '@services/accounts.service';
 import type { Call } from '@services/calls';
 import { focusManager } from '@tanstack/react-query';
@@ -39,8 +45,7 @@ export function useAccountPolling(): void {
   useEffect(() => {
     const timer = setInterval(() => {
       if (focusManager.isFocused()) {
-        runtime.account.refresh();
-        runtime.refreshReads();
+        runtime.refresh(AREAS);
       }
     }, POLL_MS);
     return () => clearInterval(timer);

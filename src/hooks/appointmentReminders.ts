@@ -3,13 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useRuntime, useStoreState } from './runtime';
 import { useLanguage } from './words';
 
-/** Being a query, it runs again whenever a write or a notice refreshes the reads. */
+/** Being a query, it runs again whenever a write or a notice makes appointments stale. */
 export function useAppointmentReminders(): void {
   const runtime = useRuntime();
   const language = useLanguage();
   const areWanted = useStoreState(state => state.preferences.notifications);
   useQuery({
-    queryKey: ['appointmentReminders', language, areWanted],
+    queryKey: ['appointments', 'reminders', language, areWanted],
     queryFn: () => refreshAppointmentReminders(runtime).then(() => null),
     staleTime: 0,
     // Withdrawing them needs no connection.

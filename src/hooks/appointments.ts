@@ -13,9 +13,10 @@ import {
   type Reschedule,
 } from '@guaya/domain';
 import { appointmentCalls } from '@services/appointments.service';
-import type { Call } from '@services/calls';
+import type { WriteCall } from '@services/calls';
 import { useMemo } from 'react';
 import { useCurrentTime } from './currentTime';
+import { useWithPending } from './pending';
 import {
   POLL_MS,
   usePages,
@@ -44,12 +45,17 @@ interface Decisions {
 export function useAppointments(
   filter: Partial<AppointmentQuery>,
 ): PagedRead<Appointment> {
-  return usePages(appointmentCalls.list(filter));
+  return usePages(appointmentCalls.list(filter), {
+    shows: { kind: 'appointments', parentId: filter.customerId },
+  });
 }
 
 /** Always read anew: it is often opened because a notification says that it changed. */
 export function useAppointment(id: string): Read<AppointmentDetail> {
-  return useRead(appointmentCalls.one(id), { staleTime: 0 });
+  return useRead(appointmentCalls.one(id), {
+    staleTime: 0,
+    shows: { kind: 'appointments', id },
+  });
 }
 
 /** Monday to Sunday around `day`. */
@@ -60,7 +66,11 @@ export function useAgendaWeek(day: Day): Read<AgendaDay[]> {
     refetchInterval: POLL_MS,
   });
   const week = read.data;
-  const data = useMemo(() => week && agendaDays(week, now), [week, now]);
+  const entries = useWithPending({ kind: 'appointments' }, week?.entries);
+  const data = useMemo(
+    () => week && entries && agendaDays({ ...week, entries }, now),
+    [week, entries, now],
+  );
   return { ...read, data };
 }
 
@@ -70,7 +80,9 @@ export function useAgendaDay(day: Day): Read<AgendaDay> {
   return { ...read, data: read.data?.find(other => other.day === day) };
 }
 
-function useSendForAppointment(): (call: Call<AppointmentDetail>) => Outcome {
+function useSendForAppointment(): (
+  call: WriteCall<AppointmentDetail>,
+) => Outcome {
   const send = useSend();
   const remember = useRemember();
   return async call => {

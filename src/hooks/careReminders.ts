@@ -1,20 +1,23 @@
 import { refreshCareAlerts } from '@runtime/careAlerts';
 import { useQuery } from '@tanstack/react-query';
 import { useAskToNotify } from './notices';
+import { usePendingChanges } from './pending';
 import { useRuntime, useStoreState } from './runtime';
 import { useLanguage } from './words';
 
-/** Being a query, it runs again whenever a write or a notice refreshes the reads. */
+/** Being a query, it runs again whenever a write or a notice makes motorcycles stale. */
 export function useCareReminders(): void {
   const runtime = useRuntime();
   const askToNotify = useAskToNotify();
   const language = useLanguage();
   const areWanted = useStoreState(state => state.preferences.notifications);
+  const pendingIds = usePendingChanges().map(({ id }) => id);
   useQuery({
-    queryKey: ['careReminders', language, areWanted],
+    queryKey: ['motorcycles', 'alerts', language, areWanted, pendingIds],
     queryFn: () => refreshCareAlerts(runtime, askToNotify).then(() => null),
     staleTime: 0,
-    networkMode: areWanted ? 'online' : 'always',
+    networkMode: 'always',
+    refetchOnReconnect: true,
     meta: { transient: true },
   });
 }

@@ -1,16 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import type { SaveResult } from '@outbox/Outbox';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAnnounce } from './announcements';
 
-/** Takes what the save resolved with. The outbox announces a change that waits. */
-export function useCloseForm(): (saved: object | null) => void {
+/** Leaves a form that has been saved. `useCommand` announces a change that waits. */
+export function useCloseForm(): (result: SaveResult) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const announce = useAnnounce();
-  return saved => {
-    if (saved) {
+  return ({ outcome }) => {
+    if (outcome === 'saved') {
       announce(t('common.saved'));
     }
-    navigation.goBack();
+    if (outcome === 'conflict') {
+      navigation.dispatch(StackActions.popTo('Outbox'));
+    } else {
+      navigation.goBack();
+    }
   };
 }

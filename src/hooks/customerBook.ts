@@ -7,12 +7,12 @@ import { POLL_MS, type Read } from './reads';
 import { useRuntime } from './runtime';
 
 /**
- * Catching up is a query, so it runs whenever reads do: after a write, when
+ * Catching up is a query, so it runs whenever reads do: after a write to customers, when
  * the signal returns and when the app comes to the foreground.
  */
 function catchingUp(book: LocalBook): UseQueryOptions<null> {
   return {
-    queryKey: ['book'],
+    queryKey: ['customers', 'book'],
     queryFn: () => book.catchUp().then(() => null),
     // A query without data would not run again for a write during its first run.
     initialData: null,
@@ -43,4 +43,10 @@ export function useBookRefresh(): Pick<Read<unknown>, 'error' | 'refetch'> {
 export function useCustomerBook(): CustomerBook | null {
   const { book } = useRuntime();
   return useSyncExternalStore(book.subscribe, () => book.current);
+}
+
+/** As much of the book as the phone has, which is enough to warn of a duplicate. */
+export function useKnownCustomers(): CustomerBook {
+  const { book } = useRuntime();
+  return useSyncExternalStore(book.subscribe, () => book.known);
 }

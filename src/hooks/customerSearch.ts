@@ -6,10 +6,13 @@ import {
 } from '@guaya/domain';
 import { searchCalls } from '@services/search.service';
 import { useMemo, useState } from 'react';
-import { useBookRefresh, useCustomerBook } from './customerBook';
+import {
+  useBookRefresh,
+  useCustomerBook,
+  useKnownCustomers,
+} from './customerBook';
 import { usePages, type PagedRead } from './reads';
 import { useIsOnline, useRuntime } from './runtime';
-import { useUnsentBook } from './unsentCustomers';
 
 const PAGE_SIZE = 20;
 const RECENT_COUNT = 5;
@@ -17,6 +20,7 @@ const RECENT_COUNT = 5;
 /** Those who match, best first; for an empty query, everyone by name. */
 export function useCustomerMatches(query: string): PagedRead<Customer> {
   const book = useCustomerBook();
+  const known = useKnownCustomers();
   const { error, refetch } = useBookRefresh();
   const fromServer = usePages(searchCalls.list(book ? '' : query), {
     enabled: !book,
@@ -28,10 +32,11 @@ export function useCustomerMatches(query: string): PagedRead<Customer> {
   const [scrolled, setScrolled] = useState({ query, limit: PAGE_SIZE });
   const limit = scrolled.query === query ? scrolled.limit : PAGE_SIZE;
   const matches = useMemo(
-    () => (query ? book?.search(query, limit) : book?.all(limit)),
-    [book, query, limit],
+    () => (query ? known.search(query, limit) : known.all(limit)),
+    [known, query, limit],
   );
-  if (!matches) {
+
+  if (!book && (fromServer.data || matches.length === 0)) {
     return fromServer;
   }
 
@@ -59,39 +64,23 @@ export function useRecentCustomers(): Customer[] {
   );
 }
 
-/** Like `useCustomerMatches`, among those that the server has yet to hear of. */
-export function useUnsentMatches(query: string): Customer[] {
-  const unsent = useUnsentBook();
-  return query ? unsent.search(query, unsent.size) : unsent.all();
-}
-
 /** Looks a scanned plate or tag up on the phone or, without a copy yet, on the server. */
 export function useLocateMotorcycle(): (
   sign: MotorcycleSign,
 ) => Promise<HeldMotorcycle | undefined> {
   const { book, client } = useRuntime();
-  const unsent = useUnsentBook();
   useBookRefresh();
 
-  async function amongSaved(
-    sign: MotorcycleSign,
-  ): Promise<HeldMotorcycle | undefined> {
+  return async sign => {
     await book.open();
-    if (book.current) {
-      return 'plate' in sign
-        ? book.current.byPlate(sign.plate)
-        : book.current.byTag(sign.nfcTagId);
+    const held =
+      'plate' in sign
+        ? book.known.byPlate(sign.plate)
+        : book.known.byTag(sign.nfcTagId);
+    if (held || book.current) {
+      return held;
     }
     const { items } = await client.send(searchCalls.bySign(sign));
     return motorcycleAmong(items, sign);
-  }
-
-  return async sign => {
-    if ('plate' in sign) {
-      return unsent.byPlate(sign.plate) ?? amongSaved(sign);
-    }
-    // A tag follows its motorcycle to a buyer who is not sent yet.
-    const held = await amongSaved(sign);
-    return held && (unsent.byPlate(held.motorcycle.plate) ?? held);
   };
 }

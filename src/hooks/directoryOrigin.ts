@@ -1,14 +1,24 @@
-import type { Coordinates, Place } from '@guaya/domain';
+import {
+  coordinatesSchema,
+  placeSchema,
+  type Coordinates,
+  type Place,
+} from '@guaya/domain';
 import { useIsFocused } from '@react-navigation/native';
+import type { StoredItem } from '@storage/JsonStore';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { z } from 'zod';
 import { useLocating, type LocationProblem } from './locating';
 import { useRuntime } from './runtime';
 
-const STORED_AS = 'directoryOrigin';
-
 /** What the directory measures from: a place that was searched for, or the phone. */
 export type Origin = Place | Coordinates;
+
+const STORED_AS: StoredItem<Origin> = {
+  key: 'directoryOrigin',
+  schema: z.union([placeSchema, coordinatesSchema]),
+};
 
 interface DirectoryOrigin {
   /** Undefined while it is being looked for, and null when there is none. */
@@ -60,7 +70,7 @@ export function useDirectoryOrigin(): DirectoryOrigin {
   }
 
   const start = useEffectEvent(async () => {
-    const stored = await userData.read<Origin>(STORED_AS);
+    const stored = await userData.read(STORED_AS);
     setOrigin(stored ?? undefined);
     if (!stored || onlineManager.isOnline()) {
       await followPhone();

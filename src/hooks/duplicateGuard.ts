@@ -1,10 +1,10 @@
 import type { FleetPlace } from '@guaya/domain';
 import { Failure } from '@services/failure';
-import { useHolders } from './unsentCustomers';
+import { useKnownCustomers } from './customerBook';
 
 /** Each check throws when a record other than `id` has the document or plate. */
 interface DuplicateGuard {
-  checkDocument(customer: { id?: string; nationalId: string | null }): void;
+  checkDocument(customer: { id?: string; nationalId?: string | null }): void;
   checkPlate(motorcycle: {
     id?: string;
     plate: string;
@@ -17,7 +17,7 @@ interface DuplicateGuard {
  * own refusal would come after the customer had left.
  */
 export function useDuplicateGuard(): DuplicateGuard {
-  const holders = useHolders();
+  const holders = useKnownCustomers();
   return {
     checkDocument({ id, nationalId }) {
       const holder = nationalId ? holders.byNationalId(nationalId) : undefined;

@@ -1,18 +1,9 @@
-import type {
-  CustomerMotorcycle,
-  CustomerMotorcycleEdit,
-  FleetPlace,
-  HeldMotorcycle,
-  NewCustomerMotorcycle,
-} from '@guaya/domain';
-import { expectedMotorcycle } from '@runtime/book/unsent';
+import type { FleetPlace, HeldMotorcycle } from '@guaya/domain';
 import { fleetCalls } from '@services/customers.service';
 import { Failure } from '@services/failure';
-import type { Draft } from '@store/outbox.slice';
 import { useCustomer } from './customers';
-import { useDuplicateGuard } from './duplicateGuard';
 import type { Read } from './reads';
-import { useSave, useSend, type SaveForm } from './writes';
+import { useSend } from './writes';
 
 export function useHeldMotorcycle(place: FleetPlace): Read<HeldMotorcycle> {
   const read = useCustomer(place.customerId);
@@ -27,45 +18,9 @@ export function useHeldMotorcycle(place: FleetPlace): Read<HeldMotorcycle> {
   return { ...read, data: undefined, error };
 }
 
-export function useAddToFleet(
-  customerId: string,
-): (
-  motorcycle: NewCustomerMotorcycle,
-  draft: Draft,
-) => Promise<CustomerMotorcycle> {
-  const save = useSave();
-  const guard = useDuplicateGuard();
-  return async (motorcycle, draft) => {
-    guard.checkPlate(motorcycle);
-    const answer = await save({
-      kind: 'motorcycle',
-      title: motorcycle.plate,
-      call: fleetCalls.add(customerId, motorcycle),
-      draft,
-    });
-    return answer ?? expectedMotorcycle(motorcycle);
-  };
-}
-
-export function useEditInFleet(
-  place: FleetPlace,
-): SaveForm<CustomerMotorcycleEdit, CustomerMotorcycle> {
-  const save = useSave();
-  const guard = useDuplicateGuard();
-  return async (edit, draft) => {
-    guard.checkPlate({ ...edit, id: place.motorcycleId });
-    return save({
-      kind: 'motorcycle',
-      title: edit.plate,
-      call: fleetCalls.edit(place, edit),
-      draft,
-    });
-  };
-}
-
 export function useTransfer(
   place: FleetPlace,
-): (buyerId: string) => Promise<CustomerMotorcycle> {
+): (buyerId: string) => Promise<void> {
   const send = useSend();
   return buyerId => send(fleetCalls.transfer(place, buyerId));
 }

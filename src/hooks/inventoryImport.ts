@@ -5,7 +5,7 @@ import type {
   ImportSheet,
   SheetReading,
 } from '@guaya/domain';
-import type { Call } from '@services/calls';
+import type { WriteCall } from '@services/calls';
 import { inventoryCalls } from '@services/inventory.service';
 import { loadSpreadsheetLibrary } from '@services/spreadsheetLibrary';
 import { checkFileSize, readSpreadsheet } from '@services/spreadsheetReading';
@@ -44,7 +44,7 @@ export function usePickSpreadsheet(): () => Promise<PickedSpreadsheet | null> {
 }
 
 function useUpload<Answer>(
-  toCall: (rows: ImportRow[]) => Call<Answer>,
+  toCall: (rows: ImportRow[]) => WriteCall<Answer>,
 ): Upload<Answer> {
   const send = useSend();
   const [progress, setProgress] = useState<number | null>(null);

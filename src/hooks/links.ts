@@ -1,17 +1,17 @@
 import {
+  fleetPlaceOf,
   LINK_CODE_MINUTES,
   motorcycleAmong,
-  fleetPlaceOf,
   type FleetPlace,
-  type LinkedWorkshop,
   type ItemsPage,
+  type LinkedWorkshop,
   type RedeemedLinkCode,
 } from '@guaya/domain';
 import { fleetCalls, linkCalls } from '@services/customers.service';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRead, type Read } from './reads';
-import { useIsOnline, useRuntime } from './runtime';
+import { useIsOnline, useNewId, useRuntime } from './runtime';
 import { useSend } from './writes';
 
 // The owner is at the counter, waiting to see the workshop appear.
@@ -73,18 +73,22 @@ export function useLinkTo({
   const send = useSend();
   const held = motorcycleAmong(candidates, claim.motorcycle);
   const place = held ? fleetPlaceOf(held.customer, held.motorcycle) : null;
+  const newId = useNewId();
   return async customerId => {
-    const { id } = await send(
-      place?.customerId === customerId
-        ? linkCalls.link(place, claim.id)
-        : fleetCalls.add(customerId, {
-            ...claim.motorcycle,
-            color: null,
-            takesOver: place,
-            claimId: claim.id,
-          }),
-    );
-    return { customerId, motorcycleId: id };
+    if (place?.customerId === customerId) {
+      await send(linkCalls.link(place, claim.id));
+    } else {
+      await send(
+        fleetCalls.add(customerId, {
+          ...claim.motorcycle,
+          id: newId,
+          color: null,
+          takesOver: place,
+          claimId: claim.id,
+        }),
+      );
+    }
+    return { customerId, motorcycleId: place?.motorcycleId ?? newId };
   };
 }
 

@@ -1,14 +1,17 @@
 import type { ItemsPage } from '@guaya/domain';
-import type { Call } from '@services/calls';
+import type { RecordKind } from '@outbox/records';
+import type { ReadCall } from '@services/calls';
 import { asFailure } from '@services/failure';
 import type { InfiniteData } from '@tanstack/react-query';
+import { useWithPending } from './pending';
 import { useRead, type Read } from './reads';
 import { useRuntime } from './runtime';
 
 interface Sources<Item> {
-  one: Call<Item>;
+  kind: RecordKind;
+  one: ReadCall<Item>;
   /** Its pages hold whole records. They are looked in under every filter. */
-  list: Call<ItemsPage<Item>>;
+  list: ReadCall<ItemsPage<Item>>;
 }
 
 /**
@@ -17,16 +20,13 @@ interface Sources<Item> {
  */
 export function useListedRecord<Item extends { id: string }>(
   id: string,
-  { one, list }: Sources<Item>,
+  { kind, one, list }: Sources<Item>,
 ): Read<Item> {
   const cache = useRuntime().queryClient.getQueryCache();
-  const read = useRead(one);
-  if (read.error && asFailure(read.error).isRefusal) {
-    return read;
-  }
+  const read = useRead(one, { shows: { kind, id } });
 
-  const statesOf = ({ path }: Call) =>
-    cache.findAll({ queryKey: [path] }).map(query => query.state);
+  const statesOf = ({ area, path }: ReadCall) =>
+    cache.findAll({ queryKey: [area, path] }).map(query => query.state);
   const readAt = statesOf(one)[0]?.dataUpdatedAt ?? 0;
   const listed = statesOf(list)
     .filter(({ data, dataUpdatedAt }) => data && dataUpdatedAt > readAt)
@@ -34,5 +34,10 @@ export function useListedRecord<Item extends { id: string }>(
     .flatMap(({ data }) => (data as InfiniteData<ItemsPage<Item>>).pages)
     .flatMap(page => page.items)
     .find(item => item.id === id);
-  return { ...read, data: listed ?? read.data };
+  const shown = useWithPending({ kind }, listed && [listed])?.find(
+    item => item.id === id,
+  );
+
+  const isRefused = read.error && asFailure(read.error).isRefusal;
+  return isRefused || !listed ? read : { ...read, data: shown };
 }

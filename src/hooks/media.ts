@@ -1,5 +1,10 @@
 import type { LocalFile } from '@device/types';
-import { MAX_MEDIA_BYTES, type BrandingKind } from '@guaya/domain';
+import {
+  MAX_MEDIA_BYTES,
+  type BrandingKind,
+  type UploadFields,
+} from '@guaya/domain';
+import type { SaveResult } from '@outbox/Outbox';
 import { Failure } from '@services/failure';
 import { mediaCalls } from '@services/media.service';
 import { pictureUri } from '@services/pictures';
@@ -7,9 +12,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type Svg from 'react-native-svg';
 import { useAnnounce } from './announcements';
+import { usePendingChanges } from './pending';
 import { useRead, type Read } from './reads';
 import { useDevice } from './runtime';
-import { useSave, useSend } from './writes';
+import { useCommand, useSend } from './writes';
 
 /** A stored logo or signature, as an address that `Image` can draw. */
 export function usePicture(key: string): Read<string> {
@@ -22,19 +28,36 @@ export function usePicture(key: string): Read<string> {
   return { ...read, data };
 }
 
+/** Queues a copy of the file, since the system may empty the cache. */
+export function useUploadFile(): (
+  file: LocalFile,
+  fields: UploadFields,
+  title: string,
+) => Promise<SaveResult> {
+  const { files } = useDevice();
+  const upload = useCommand('upload');
+  return async (file, fields, title) =>
+    upload({ file: await files.keep(file), fields }, title);
+}
+
+/** The address of the newest logo or signature that waits to be sent. */
+export function useUnsentPicture(kind: BrandingKind): string | undefined {
+  return usePendingChanges()
+    .flatMap(({ type, payload }) =>
+      type === 'upload' && payload.fields.kind === kind ? payload.file.uri : [],
+    )
+    .at(-1);
+}
+
 function useUploadBranding(
   kind: BrandingKind,
 ): (file: LocalFile) => Promise<void> {
   const { t } = useTranslation();
-  const save = useSave();
+  const upload = useUploadFile();
   const announce = useAnnounce();
   return async file => {
-    const stored = await save({
-      kind: 'upload',
-      title: t(`media.${kind}.title`),
-      call: mediaCalls.upload(file, { kind }),
-    });
-    if (stored) {
+    const { outcome } = await upload(file, { kind }, t(`media.${kind}.title`));
+    if (outcome === 'saved') {
       announce(t(`media.${kind}.saved`));
     }
   };

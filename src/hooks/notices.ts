@@ -8,7 +8,7 @@ import { useUser } from './account';
 import { POLL_MS } from './reads';
 import { useDevice, useRuntime, useStoreState } from './runtime';
 
-const POLL_KEY = 'poll';
+const POLL_KEY = 'activity';
 const NOTHING_WAITS: Waiting = { appointments: 0, inquiries: 0 };
 
 function pollOf(runtime: Runtime): UseQueryOptions<Waiting> {

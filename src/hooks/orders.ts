@@ -1,14 +1,10 @@
 import {
   OPEN_STATUSES,
-  type Customer,
-  type NewOrder,
   type Order,
-  type OrderEdit,
   type OrderQuery,
   type OrderStatus,
 } from '@guaya/domain';
 import { orderCalls } from '@services/orders.service';
-import { useTranslation } from 'react-i18next';
 import { useListedRecord } from './listedRecord';
 import {
   POLL_MS,
@@ -17,26 +13,27 @@ import {
   type PagedRead,
   type Read,
 } from './reads';
-import { useStoreState } from './runtime';
-import { useSave, useSend, type SaveForm } from './writes';
+import { useCommand, useSend, type Save } from './writes';
 
 /** Open orders are polled, since the admin and the mechanics move them for each other. */
 export function useOrders(query: Partial<OrderQuery>): PagedRead<Order> {
   const isLive = ['open', ...OPEN_STATUSES].includes(query.status ?? '');
   return usePages(orderCalls.list(query), {
+    shows: { kind: 'orders', status: query.status, parentId: query.customerId },
     refetchInterval: isLive ? POLL_MS : undefined,
   });
 }
 
 export function useOrder(id: string): Read<Order> {
   return useListedRecord(id, {
+    kind: 'orders',
     one: orderCalls.one(id),
     list: orderCalls.list({}),
   });
 }
 
 /** Shows the order that a write answered with, ahead of the next read. */
-function useShowAnswer(): <Answer extends Order | null>(
+function useShowAnswer(): <Answer extends Order | undefined>(
   order: Answer,
 ) => Answer {
   const remember = useRemember();
@@ -48,37 +45,17 @@ function useShowAnswer(): <Answer extends Order | null>(
   };
 }
 
-export function useOpenOrder(customer: Customer): SaveForm<NewOrder, Order> {
-  const save = useSave();
+/** The answer brings the order's number and version, which only the server knows. */
+export function useOrderCommand<Type extends 'openOrder' | 'editOrder'>(
+  type: Type,
+): Save<Type> {
+  const save = useCommand(type);
   const show = useShowAnswer();
-  return (order, draft) =>
-    save({
-      kind: 'order',
-      title: customer.name,
-      call: orderCalls.open(order),
-      draft,
-    }).then(show);
-}
-
-export function useEditOrder(order: Order): SaveForm<OrderEdit, Order> {
-  const { t } = useTranslation();
-  const save = useSave();
-  const show = useShowAnswer();
-  return (edit, draft) =>
-    save({
-      kind: 'order',
-      title: `${t('orders.numbered', { number: order.number })} · ${order.plate}`,
-      call: orderCalls.edit(order.id, edit),
-      draft,
-    }).then(show);
-}
-
-export function useHasUnsentEdit(id: string): boolean {
-  return useStoreState(state =>
-    state.outbox.some(
-      ({ call, refusal }) => call.path.includes(id) && !refusal,
-    ),
-  );
+  return async (payload, title) => {
+    const result = await save(payload, title);
+    show(result.answer);
+    return result;
+  };
 }
 
 export function useMoveOrder({

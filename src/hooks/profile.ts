@@ -1,23 +1,8 @@
-import type {
-  PasswordChange,
-  PasswordProof,
-  ProfileEdit,
-  User,
-} from '@guaya/domain';
+import type { PasswordChange, PasswordProof } from '@guaya/domain';
+import { asFailure } from '@services/failure';
 import { profileCalls } from '@services/profile.service';
 import { useRuntime } from './runtime';
-import { useSave, useSend, type SaveForm } from './writes';
-
-export function useEditProfile(): SaveForm<ProfileEdit, User> {
-  const save = useSave();
-  return (edit, draft) =>
-    save({
-      kind: 'profile',
-      title: edit.name,
-      call: profileCalls.edit(edit),
-      draft,
-    });
-}
+import { useSend } from './writes';
 
 export function useChangePassword(): (change: PasswordChange) => Promise<void> {
   const send = useSend();
@@ -27,7 +12,14 @@ export function useChangePassword(): (change: PasswordChange) => Promise<void> {
 export function useCloseAccount(): (proof: PasswordProof) => Promise<void> {
   const { client, account } = useRuntime();
   return async proof => {
-    await client.send(profileCalls.close(proof));
-    await account.signOut();
+    try {
+      await client.send(profileCalls.close(proof));
+    } catch (error) {
+      // This is the answer when an earlier try arrived unheard.
+      if (asFailure(error).code !== 'accountDeleted') {
+        throw error;
+      }
+    }
+    await account.end('accountDeleted');
   };
 }

@@ -1,6 +1,7 @@
 import type { ItemsPage } from '@guaya/domain';
+import type { RecordView } from '@outbox/pending';
 import { useIsFocused } from '@react-navigation/native';
-import type { Call } from '@services/calls';
+import type { ReadCall } from '@services/calls';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -8,6 +9,7 @@ import {
   type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsOnlyOnPhone, useWithPending } from './pending';
 import { useRuntime } from './runtime';
 
 /** How often the open app asks the server what is new. */
@@ -28,6 +30,8 @@ export interface PagedRead<Item> extends Read<Item[]> {
 
 export interface ReadOptions {
   enabled?: boolean;
+  /** The records in the answer, for unsent changes to be shown over them. */
+  shows?: RecordView;
   /** Not stored on the phone: searches, free slots, pictures. */
   transient?: boolean;
   /** Shows the last answer while the next loads, for search as you type. */
@@ -38,20 +42,22 @@ export interface ReadOptions {
   refetchInterval?: number;
 }
 
-function keyOf({ path, params }: Call): unknown[] {
-  return [path, params];
+export function queryKeyOf({ area, path, params }: ReadCall): unknown[] {
+  return [area, path, params];
 }
 
 function useQueryOptions(
-  call: Call,
-  { transient, keepPrevious, ...rest }: ReadOptions,
+  call: ReadCall,
+  { transient, keepPrevious, shows, enabled = true, ...rest }: ReadOptions,
 ) {
+  const isOnlyOnPhone = useIsOnlyOnPhone(shows?.id ?? shows?.parentId);
   return {
-    queryKey: keyOf(call),
+    queryKey: queryKeyOf(call),
+    enabled: enabled && !isOnlyOnPhone,
     // A screen that is covered neither redraws nor refetches until it is back.
     subscribed: useIsFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    meta: { transient },
+    meta: { transient, shows },
     ...rest,
   };
 }
@@ -66,26 +72,34 @@ function toRead<Data>({
 
 /** Reads one answer: at once from the cache, then fresh from the server. */
 export function useRead<Answer>(
-  call: Call<Answer>,
+  call: ReadCall<Answer>,
   options: ReadOptions = {},
 ): Read<Answer> {
   const { client } = useRuntime();
-  return toRead(
+  const { shows } = options;
+  const read = toRead(
     useQuery<Answer>({
       ...useQueryOptions(call, options),
       queryFn: () => client.send(call),
     }),
   );
+  const shown = useWithPending(
+    shows,
+    read.data ? [read.data as Answer & { id: string }] : [],
+  );
+  return shows
+    ? { ...read, data: shown?.find(({ id }) => id === shows.id) }
+    : read;
 }
 
 /** Hands the cache an answer that is already known, so that its screen opens at once. */
 export function useRemember(): <Answer>(
-  call: Call<Answer>,
+  call: ReadCall<Answer>,
   answer: Answer,
 ) => void {
   const { queryClient } = useRuntime();
   return (call, answer) => {
-    queryClient.setQueryData(keyOf(call), answer);
+    queryClient.setQueryData(queryKeyOf(call), answer);
   };
 }
 
@@ -95,7 +109,7 @@ function allItems<Item>({ pages }: InfiniteData<ItemsPage<Item>>): Item[] {
 
 /** Reads a list a page at a time. */
 export function usePages<Item>(
-  call: Call<ItemsPage<Item>>,
+  call: ReadCall<ItemsPage<Item>>,
   options: ReadOptions = {},
 ): PagedRead<Item> {
   const { client } = useRuntime();
@@ -112,8 +126,13 @@ export function usePages<Item>(
     getNextPageParam: (page: ItemsPage<Item>) => page.nextCursor,
     select: allItems<Item>,
   });
+  const startsEmpty = useIsOnlyOnPhone(options.shows?.parentId);
   return {
     ...toRead<Item[]>(query),
+    data: useWithPending(
+      options.shows,
+      query.data ?? (startsEmpty ? [] : undefined),
+    ),
     hasMore: query.hasNextPage,
     loadMore() {
       if (query.hasNextPage) {

@@ -6,10 +6,11 @@ import { receiptPage } from '@services/receiptPage';
 import { workshopCalls } from '@services/workshops.service';
 import { fromByteArray } from 'base64-js';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useUploadFile } from './media';
 import { useRuntime } from './runtime';
 import { useDateWords } from './words';
 import { useOwnWorkshop } from './workshops';
-import { useSave } from './writes';
 
 // One stored value overflows near 2 MB on Android.
 const MAX_KEPT_CHARACTERS = 1_000_000;
@@ -29,13 +30,17 @@ async function brandingPicture(
   if (!key) {
     return null;
   }
-  const kept = await userData.read<{ key: string; uri: string }>(kind);
+  const copy = {
+    key: kind,
+    schema: z.object({ key: z.string(), uri: z.string() }),
+  };
+  const kept = await userData.read(copy);
   if (kept?.key === key) {
     return kept.uri;
   }
   const uri = pictureUri(await client.send(mediaCalls.file(key)));
   if (uri.length <= MAX_KEPT_CHARACTERS) {
-    await userData.write(kind, { key, uri });
+    await userData.write(copy, { key, uri });
   }
   return uri;
 }
@@ -45,7 +50,7 @@ export function useReceipts(order: Order): Receipts {
   const dates = useDateWords();
   const runtime = useRuntime();
   const ownWorkshop = useOwnWorkshop();
-  const save = useSave();
+  const upload = useUploadFile();
   const { client, device } = runtime;
   const { number, plate } = order;
   const name = t('orders.receipt.fileName', { number, plate });
@@ -59,10 +64,10 @@ export function useReceipts(order: Order): Receipts {
     ]);
     const page = receiptPage({ order, workshop, logo, signature, t, dates });
     const file = await device.printer.htmlToPdf(page, name);
-    const call = mediaCalls.upload(file, { orderId: order.id });
+
     await Promise.all([
       // The server keeps no receipt for a customer whose data was erased.
-      order.customerName && save({ kind: 'upload', title: file.name, call }),
+      order.customerName && upload(file, { orderId: order.id }, file.name),
       device.sharing.shareFile(file),
     ]);
   }

@@ -4,9 +4,9 @@ import type {
   Member,
   PermissionChanges,
 } from '@guaya/domain';
-import type { Call } from '@services/calls';
+import type { WriteCall } from '@services/calls';
 import { teamCalls } from '@services/team.service';
-import { useEnterWith } from './account';
+import { useEnterWith, useUser } from './account';
 import {
   usePages,
   useRead,
@@ -23,7 +23,7 @@ interface MemberChanges {
 
 /** Active mechanics first. Only an admin may read it. */
 export function useMembers(): PagedRead<Member> {
-  return usePages(teamCalls.list());
+  return usePages(teamCalls.list(), { enabled: useUser().role === 'admin' });
 }
 
 /** Those who can be given an order, up to the hundred of the first page. */
@@ -39,7 +39,7 @@ export function useMember(id: string): Read<Member> {
 export function useMemberChanges(id: string): MemberChanges {
   const send = useSend();
   const remember = useRemember();
-  const change = async (call: Call<Member>): Promise<void> =>
+  const change = async (call: WriteCall<Member>): Promise<void> =>
     remember(teamCalls.member(id), await send(call));
   return {
     setPermissions: changes => change(teamCalls.setPermissions(id, changes)),

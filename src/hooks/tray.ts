@@ -1,6 +1,6 @@
-import { nextToSend } from '@runtime/outbox/order';
+import { isPending, type Change } from '@outbox/change';
+import { nextToSend } from '@outbox/sendOrder';
 import { Failure } from '@services/failure';
-import type { Change } from '@store/outbox.slice';
 import { useRuntime, useStoreState } from './runtime';
 
 interface Tray {
@@ -24,6 +24,6 @@ export function useTray(): Tray {
     }
   }
 
-  const isHeldUp = !canSend && changes.some(({ refusal }) => !refusal);
+  const isHeldUp = !canSend && changes.some(isPending);
   return { changes, canSend, isHeldUp, sendNow };
 }

@@ -1,9 +1,5 @@
-import {
-  isCommonService,
-  type Closure,
-  type HoursRun,
-  type OpenStretch,
-} from '@guaya/domain';
+import type { Closure, HoursRun, OpenStretch } from '@guaya/domain';
+import { serviceLabel, stretchesLabel } from '@i18n/workshops';
 import { useTranslation } from 'react-i18next';
 import { useDateWords, useLanguage } from './words';
 
@@ -29,14 +25,13 @@ export function useClosureWords(): (closure: Closure) => string {
 
 export function useServiceWords(): (service: string) => string {
   const { t } = useTranslation();
-  return service =>
-    isCommonService(service) ? t(`workshops.services.${service}`) : service;
+  return service => serviceLabel(t, service);
 }
 
 interface HoursWords {
   /** `Monday to Friday`. */
   days(run: HoursRun): string;
-  /** A line for each stretch, or `Closed`. */
+
   stretches(stretches: OpenStretch[]): string;
 }
 
@@ -51,9 +46,6 @@ export function useHoursWords(): HoursWords {
         first === last ? first : t('workshops.hours.run', { first, last });
       return days.charAt(0).toUpperCase() + days.slice(1);
     },
-    stretches: stretches =>
-      stretches
-        .map(({ from, to }) => `${dates.time(from)} – ${dates.time(to)}`)
-        .join('\n') || t('workshops.hours.closed'),
+    stretches: stretches => stretchesLabel(t, dates, stretches),
   };
 }

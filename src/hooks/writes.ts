@@ -1,23 +1,30 @@
-import type { Call } from '@services/calls';
-import type { Draft, NewChange } from '@store/outbox.slice';
-import { useCallback, useEffect, useRef } from 'react';
+import type {
+  AnswerOf,
+  Command,
+  CommandType,
+  PayloadOf,
+} from '@outbox/commands';
+import type { SaveResult } from '@outbox/Outbox';
+import type { WriteCall } from '@services/calls';
+import { RetrySafeWriter } from '@services/RetrySafeWriter';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnounce } from './announcements';
+import { useRefusedChange } from './pending';
 import { useRuntime } from './runtime';
 
-/** Saves a form. Resolves with the record, or with null if it waits in the outbox. */
-export type SaveForm<Input, Answer> = (
-  input: Input,
-  draft?: Draft,
-) => Promise<Answer | null>;
+/** `title` tells the change apart in the tray. */
+export type Save<Type extends CommandType> = (
+  payload: PayloadOf<Type>,
+  title: string,
+) => Promise<SaveResult<AnswerOf<Type>>>;
 
-/** For forms: the change is stored on the phone, then sent now or later. */
-export function useSave(): <Answer>(
-  change: NewChange<Answer>,
-) => Promise<Answer | null> {
+/** For forms: the command is stored on the phone, then sent now or later. */
+export function useCommand<Type extends CommandType>(type: Type): Save<Type> {
   const { outbox } = useRuntime();
   const { t } = useTranslation();
   const announce = useAnnounce();
+  const refused = useRefusedChange();
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -27,27 +34,30 @@ export function useSave(): <Answer>(
     };
   }, []);
 
-  return useCallback(
-    async change => {
-      const answer = await outbox.save(change, () => isMounted.current);
-      if (answer === null) {
-        announce(t('outbox.savedForLater'), 'attention');
-      }
-      return answer;
-    },
-    [outbox, announce, t],
-  );
+  return async (payload, title) => {
+    const result = await outbox.save({ type, payload } as Command, title, {
+      corrects: refused?.type === type ? refused.id : undefined,
+      isFormOpen: () => isMounted.current,
+    });
+    if (result.outcome === 'waiting') {
+      announce(t('outbox.savedForLater'), 'attention');
+    }
+    return result as SaveResult<AnswerOf<Type>>;
+  };
 }
 
 /** For what needs the server's answer now: booking, confirming, merging. */
-export function useSend(): <Answer>(call: Call<Answer>) => Promise<Answer> {
+export function useSend(): <Answer>(
+  call: WriteCall<Answer>,
+) => Promise<Answer> {
   const runtime = useRuntime();
+  const [writer] = useState(() => new RetrySafeWriter(runtime.client));
   return useCallback(
     // A refusal refreshes too: it often means that the screen was out of date.
     call =>
-      runtime.client.send(call).finally(() => {
-        runtime.refreshReads();
+      writer.send(call).finally(() => {
+        runtime.refresh(call.stale);
       }),
-    [runtime],
+    [runtime, writer],
   );
 }

@@ -1,4 +1,5 @@
 import { UserContext } from '@hooks/account';
+import { useWithPending } from '@hooks/pending';
 import { useStoreState } from '@hooks/runtime';
 import {
   DefaultTheme,
@@ -33,11 +34,13 @@ const theme: Theme = {
 
 /** The first screen listed is where each kind of user starts. */
 export function AppNavigator(): ReactNode {
-  const { user, accessEpoch } = useStoreState(state => state.account);
+  const saved = useStoreState(state => state.account.user);
+  const user =
+    useWithPending({ kind: 'users' }, saved ? [saved] : [])?.[0] ?? null;
   const needsSetUp = user?.role === 'admin' && !user.workshopId;
   return (
     <UserContext value={user}>
-      <NavigationContainer key={`${user?.id} ${accessEpoch}`} theme={theme}>
+      <NavigationContainer key={user?.id} theme={theme}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {needsSetUp && (
             <Stack.Screen

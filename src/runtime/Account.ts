@@ -1,75 +1,107 @@
-import type { ErrorCode, Permissions, SignedIn, User } from '@guaya/domain';
+import type { Device } from '@device/types';
+import {
+  PERMISSION_NAMES,
+  signedInSchema,
+  userSchema,
+  type Area,
+  type ErrorCode,
+  type Permissions,
+  type SignedIn,
+  type User,
+} from '@guaya/domain';
+import { Outbox } from '@outbox/Outbox';
+import { expireUnsentChanges } from '@outbox/storage/expiry';
 import { accountCalls } from '@services/accounts.service';
-import type { Tokens } from '@services/client';
-import { permissionLost, signedOut, userKnown } from '@store/account.slice';
-import type { Runtime } from './Runtime';
-import { pack, unpack } from './shelf';
+import { ServerClient, type Tokens } from '@services/client';
+import { deserialize, serialize } from '@storage/formats';
+import { JsonStore } from '@storage/JsonStore';
+import { signedOut, userKnown } from '@store/account.slice';
+import type { AppStore } from '@store/index';
+import { QueryClient } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
+import { LocalBook } from './book/LocalBook';
+import { inAreas } from './queryCache';
 
-function lostAPermission(before: Permissions, after: Permissions): boolean {
-  const names = Object.keys(before) as (keyof Permissions)[];
-  return names.some(name => before[name] && !after[name]);
+const STORED_USER = { key: 'user', schema: userSchema };
+const STORED_TOKENS = { schema: signedInSchema.omit({ user: true }) };
+
+/** What the phone must forget when its user loses each permission. */
+const GUARDED_BY: Record<keyof Permissions, Area[]> = {
+  canCreateOrders: ['customers'],
+  canEditInventory: ['inventory'],
+  canSeeIncome: ['dashboard'],
+};
+
+interface AccountParts {
+  device: Device;
+  store: AppStore;
+  client: ServerClient;
+  queryClient: QueryClient;
+  outbox: Outbox;
+  book: LocalBook;
+  phoneData: JsonStore;
+  userData: JsonStore;
+}
+
+function areasLost(before: Permissions, after: Permissions): Area[] {
+  return PERMISSION_NAMES.filter(name => before[name] && !after[name]).flatMap(
+    name => GUARDED_BY[name],
+  );
 }
 
 /** Who is signed in on this phone, and what the phone forgets when that changes. */
 export class Account {
-  constructor(private readonly runtime: Runtime) {}
+  constructor(private readonly parts: AccountParts) {}
 
   get user(): User | null {
-    return this.runtime.store.getState().account.user;
+    return this.parts.store.getState().account.user;
   }
 
   /** Needs no network. iOS keeps the keychain after an uninstall, hence both checks. */
   async restore(): Promise<void> {
-    const { device, phoneData, client, outbox, store } = this.runtime;
-    const user = await phoneData.read<User>('user');
-    const tokens = user && unpack<Tokens>(await device.secureStorage.read());
+    const { device, phoneData, client, outbox, store } = this.parts;
+    const user = await phoneData.read(STORED_USER);
+    const tokens =
+      user && deserialize(STORED_TOKENS, await device.secureStorage.read());
     if (user && tokens) {
       client.tokens = tokens;
       await outbox.open(user.id);
       store.dispatch(userKnown(user));
     }
+    await this.expireOthersChanges();
   }
 
   async begin({ user, ...tokens }: SignedIn): Promise<void> {
     await this.forgetServerData();
     await this.keepTokens(tokens);
-    await this.runtime.outbox.open(user.id);
+    await this.parts.outbox.open(user.id);
     await this.keepUser(user);
-    this.runtime.outbox.flush();
+    await this.expireOthersChanges();
+    this.parts.outbox.flush();
   }
 
   async keepTokens(tokens: Tokens): Promise<void> {
-    this.runtime.client.tokens = tokens;
-    await this.runtime.device.secureStorage.write(pack(tokens));
+    this.parts.client.tokens = tokens;
+    await this.parts.device.secureStorage.write(
+      serialize(STORED_TOKENS, tokens),
+    );
   }
 
   /** Learns of a changed profile, workshop or permission. Silent when offline. */
   async refresh(): Promise<void> {
     const user =
       this.user &&
-      (await this.runtime.client.send(accountCalls.me()).catch(() => null));
+      (await this.parts.client.send(accountCalls.me()).catch(() => null));
     const before = this.user;
-    if (!user || !before || JSON.stringify(user) === JSON.stringify(before)) {
-      return;
+    if (user && before?.id === user.id && !isEqual(user, before)) {
+      await this.keepUser(user);
+      await this.forgetAreas(areasLost(before.permissions, user.permissions));
     }
-    const hasLostAccess = lostAPermission(before.permissions, user.permissions);
-    if (hasLostAccess) {
-      await this.forgetServerData();
-    }
-    // The user may have signed out during the wipe.
-    if (this.user?.id !== user.id) {
-      return;
-    }
-    if (hasLostAccess) {
-      this.runtime.store.dispatch(permissionLost(user));
-    }
-    await this.keepUser(user);
   }
 
   async signOut(): Promise<void> {
-    const { client, outbox } = this.runtime;
+    const { client } = this.parts;
     const { tokens } = client;
-    await outbox.discardAll();
     await this.end();
     if (tokens) {
       // Offline, the token is gone from the phone and expires on the server.
@@ -77,31 +109,46 @@ export class Account {
     }
   }
 
-  /** Wipes the phone but for the outbox, which waits for the same user. */
+  /** Wipes the phone. Unsent changes wait for the same user, unless the account is gone. */
   async end(because?: ErrorCode): Promise<void> {
-    const { device, phoneData, client, outbox, store } = this.runtime;
-    if (because === 'deactivated') {
-      await outbox.discardAll();
-    }
+    const { device, phoneData, client, outbox, store } = this.parts;
+    await (because === 'accountDeleted'
+      ? outbox.clear()
+      : outbox.forgetDiscarded());
     client.tokens = null;
     client.abortAll();
     outbox.close();
     store.dispatch(signedOut(because));
-    await phoneData.remove('user');
+    await phoneData.remove(STORED_USER.key);
     await device.secureStorage.clear();
     await this.forgetServerData();
+    await this.expireOthersChanges();
   }
 
-  private async keepUser(user: User): Promise<void> {
-    this.runtime.store.dispatch(userKnown(user));
-    await this.runtime.phoneData.write('user', user);
+  async keepUser(user: User): Promise<void> {
+    this.parts.store.dispatch(userKnown(user));
+    await this.parts.phoneData.write(STORED_USER, user);
+  }
+
+  private async expireOthersChanges(): Promise<void> {
+    const { device, phoneData } = this.parts;
+    // A full phone must still start. The next start tries again.
+    await expireUnsentChanges(device, phoneData, this.user?.id).catch(() => {});
+  }
+
+  private async forgetAreas(areas: Area[]): Promise<void> {
+    const { queryClient, book } = this.parts;
+    if (areas.includes('customers')) {
+      await book.forget();
+    }
+    queryClient.resetQueries(inAreas(areas));
   }
 
   private async forgetServerData(): Promise<void> {
-    const { device, client, queryClient, book, userData } = this.runtime;
+    const { device, client, queryClient, book, userData } = this.parts;
     client.abortAll();
     queryClient.clear();
-    book.forget();
+    await book.forget();
     await userData.clear();
     await device.files.clearCache();
     await device.notifier.cancelAll();

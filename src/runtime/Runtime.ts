@@ -1,76 +1,112 @@
 import type { Device, Unsubscribe } from '@device/types';
+import type { Area } from '@guaya/domain';
 import { createTranslator } from '@i18n/index';
 import { languageFor } from '@i18n/languages';
+import { applyToCache } from '@outbox/cacheUpdates';
+import type { Change } from '@outbox/change';
+import { Outbox } from '@outbox/Outbox';
+import { withChanges } from '@outbox/pending';
 import { ServerClient } from '@services/client';
+import { JsonStore, type StoredItem } from '@storage/JsonStore';
+import { updateRequired } from '@store/appVersion.slice';
 import { createAppStore } from '@store/index';
+import { outboxChanged } from '@store/outbox.slice';
 import { preferencesChanged, type Preferences } from '@store/preferences.slice';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-} from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
+import { z } from 'zod';
 import { Account } from './Account';
 import { LocalBook } from './book/LocalBook';
 import type { BuildSettings } from './buildSettings';
 import { checkInBackground } from './noticeCheck';
-import { Outbox } from './outbox/Outbox';
-import { cachePersistence, createQueryClient } from './queryCache';
-import { Shelf } from './shelf';
+import { createQueryClient, inAreas, persistCache } from './queryCache';
+
+const STORED_PREFERENCES: StoredItem<Preferences> = {
+  key: 'preferences',
+  schema: z.object({
+    language: z.enum(['es', 'en']).nullable(),
+    notifications: z.boolean(),
+  }),
+};
 
 /** The app's long-lived parts, wired to the device that was handed in. */
 export class Runtime {
   readonly store = createAppStore();
   readonly queryClient = createQueryClient();
   readonly translator = createTranslator();
-  readonly account: Account = new Account(this);
-  readonly book: LocalBook = new LocalBook(this);
   /** Outlives a sign-in. */
-  readonly phoneData: Shelf;
-  /** Wiped at sign-out, and when the user loses a permission. */
-  readonly userData: Shelf;
+  readonly phoneData: JsonStore;
+  /** Wiped at sign-out. */
+  readonly userData: JsonStore;
   readonly client: ServerClient;
+  readonly book: LocalBook;
   readonly outbox: Outbox;
+  readonly account: Account;
 
   constructor(
     readonly device: Device,
     readonly settings: BuildSettings,
   ) {
-    this.phoneData = new Shelf(device.storage, 'phone/');
-    this.userData = new Shelf(device.storage, 'user/');
-    this.client = new ServerClient(settings.apiUrl, device, {
+    const { store, queryClient } = this;
+    this.phoneData = new JsonStore(device.storage, 'phone/');
+    this.userData = new JsonStore(device.storage, 'user/');
+    const { phoneData, userData } = this;
+
+    const client = new ServerClient(settings.apiUrl, device, {
       onRenewed: tokens => this.account.keepTokens(tokens),
       onSignInRefused: failure => this.account.end(failure.code),
       onNotPermitted: () => this.account.refresh(),
+      onUpdateRequired: () => store.dispatch(updateRequired()),
     });
-    this.outbox = new Outbox({
+    const book = new LocalBook({
+      client,
+      store,
+      userData,
+      onCustomersRemoved: () => this.forgetRemovedCustomers(),
+    });
+    const outbox = new Outbox({
       device,
-      client: this.client,
-      store: this.store,
-      onAnswered: kinds => {
-        this.refreshReads();
-        if (kinds.includes('profile') || kinds.includes('workshop')) {
-          this.account.refresh();
-        }
+      client,
+      onChanges: changes => {
+        store.dispatch(outboxChanged(changes));
+        book.showPending();
       },
+      onApplied: change => this.keepApplied(change),
+      onStale: areas => this.refresh(areas),
+    });
+    this.client = client;
+    this.book = book;
+    this.outbox = outbox;
+    this.account = new Account({
+      device,
+      store,
+      client,
+      queryClient,
+      outbox,
+      book,
+      phoneData,
+      userData,
     });
   }
 
   /** Reads the language, the user and their outbox from the phone. */
   async restore(): Promise<void> {
     await this.applyPreferences(
-      (await this.phoneData.read<Preferences>('preferences')) ?? {},
+      (await this.phoneData.read(STORED_PREFERENCES)) ?? {},
     );
     await this.account.restore();
   }
 
+  /** For when the system wakes the closed app. */
+  async checkWhileClosed(): Promise<void> {
+    await this.restore();
+    await checkInBackground(this);
+  }
+
   /** Restores everything and follows the network and the foreground, until stopped. */
   async start(): Promise<Unsubscribe> {
-    const persistence = cachePersistence(this.queryClient, this.userData);
     await this.restore();
-    await persistQueryClientRestore(persistence);
-
-    const stopPersisting = persistQueryClientSubscribe(persistence);
+    const stopPersisting = await persistCache(this.queryClient, this.userData);
     const stopWatchingNetwork = this.device.connectivity.watch(online => {
       onlineManager.setOnline(online);
       this.catchUpIf(online);
@@ -93,14 +129,17 @@ export class Runtime {
   }
 
   /** The screen in front reads again now, and the others when they come forward. */
-  refreshReads(): Promise<void> {
-    return this.queryClient.invalidateQueries();
+  async refresh(areas: readonly Area[]): Promise<void> {
+    await Promise.all([
+      this.queryClient.invalidateQueries(inAreas(areas)),
+      areas.includes('account') && this.account.refresh(),
+    ]);
   }
 
   async changePreferences(changes: Partial<Preferences>): Promise<void> {
     await this.applyPreferences(changes);
     await this.phoneData.write(
-      'preferences',
+      STORED_PREFERENCES,
       this.store.getState().preferences,
     );
   }
@@ -111,6 +150,39 @@ export class Runtime {
       this.store.getState().preferences.language ??
         languageFor(this.device.locale.languageCode()),
     );
+  }
+
+  /** An accepted change moves from the outbox into the phone's copies of the server's data. */
+  private async keepApplied(change: Change): Promise<void> {
+    const { user } = this.account;
+    if (!user) {
+      return;
+    }
+    const viewpoint = { user, customerById: this.book.known.byId };
+    applyToCache(this.queryClient, change, viewpoint);
+    await this.book.keepApplied(change);
+    const [edited = user] = withChanges(
+      { kind: 'users' },
+      [user],
+      [change],
+      viewpoint,
+    );
+    if (edited !== user) {
+      await this.account.keepUser(edited);
+    }
+  }
+
+  /** Cached answers and shared files repeat the details of those who were erased or merged. */
+  private forgetRemovedCustomers(): void {
+    const naming = inAreas([
+      'appointments',
+      'customers',
+      'inquiries',
+      'orders',
+    ]);
+    this.queryClient.resetQueries({ ...naming, type: 'inactive' });
+    this.queryClient.invalidateQueries(naming, { cancelRefetch: false });
+    this.device.files.clearCache().catch(() => {});
   }
 
   private catchUpIf(isBack: boolean): void {

@@ -2,10 +2,11 @@ import type { Appointment } from '@guaya/domain';
 import { dateWords } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
 import { appointmentCalls } from '@services/appointments.service';
+import { z } from 'zod';
+import type { NotificationParts } from './notificationParts';
 import { oneAtATime } from './oneAtATime';
-import type { Runtime } from './Runtime';
 
-const SCHEDULED_KEY = 'appointmentReminders';
+const SCHEDULED = { key: 'appointmentReminders', schema: z.array(z.string()) };
 const AN_HOUR_MS = 60 * 60_000;
 
 /** Names the time too, so that a move withdraws the old reminder. */
@@ -14,7 +15,7 @@ function reminderIdOf({ id, start }: Appointment): string {
 }
 
 async function remindOf(
-  { device, translator }: Runtime,
+  { device, translator }: NotificationParts,
   appointment: Appointment,
 ): Promise<void> {
   const { start, workshop } = appointment;
@@ -32,26 +33,28 @@ async function remindOf(
   }
 }
 
-async function readConfirmed({ client }: Runtime): Promise<Appointment[]> {
+async function readConfirmed({
+  client,
+}: NotificationParts): Promise<Appointment[]> {
   const { items } = await client.send(
     appointmentCalls.list({ view: 'upcoming', limit: 100 }),
   );
   return items.filter(({ status }) => status === 'confirmed');
 }
 
-async function replaceReminders(runtime: Runtime): Promise<void> {
-  const { device, store, userData } = runtime;
+async function replaceReminders(parts: NotificationParts): Promise<void> {
+  const { device, store, userData } = parts;
   const confirmed = store.getState().preferences.notifications
-    ? await readConfirmed(runtime)
+    ? await readConfirmed(parts)
     : [];
   const wanted = confirmed.map(reminderIdOf);
-  const scheduled = (await userData.read<string[]>(SCHEDULED_KEY)) ?? [];
+  const scheduled = (await userData.read(SCHEDULED)) ?? [];
   for (const id of scheduled.filter(other => !wanted.includes(other))) {
     await device.notifier.cancel(id);
   }
-  await userData.write(SCHEDULED_KEY, wanted);
+  await userData.write(SCHEDULED, wanted);
   for (const appointment of confirmed) {
-    await remindOf(runtime, appointment);
+    await remindOf(parts, appointment);
   }
 }
 

@@ -1,16 +1,20 @@
 import {
   bogotaDay,
+  careReminderSchema,
   mostPressingCare,
+  motorcycleSchema,
   planCareAlerts,
   type CareAlert,
   type Motorcycle,
 } from '@guaya/domain';
 import { careDueWords } from '@i18n/care';
+import { isPending } from '@outbox/change';
+import { withChanges } from '@outbox/pending';
 import { motorcycleCalls } from '@services/motorcycles.service';
+import type { StoredItem } from '@storage/JsonStore';
+import { z } from 'zod';
+import type { NotificationParts } from './notificationParts';
 import { oneAtATime } from './oneAtATime';
-import type { Runtime } from './Runtime';
-
-const ALERTS_KEY = 'careAlerts';
 
 // A phone holds some 50 scheduled notifications, and appointments need a share.
 const MAX_PLANNED = 24;
@@ -20,12 +24,27 @@ interface GarageAlert extends CareAlert {
   plate: string;
 }
 
+const ALERTS: StoredItem<GarageAlert[]> = {
+  key: 'careAlerts',
+  schema: z.array(
+    z.object({
+      motorcycleId: z.string(),
+      plate: z.string(),
+      at: z.string(),
+      due: z.array(careReminderSchema),
+    }),
+  ),
+};
+
+/** Kept apart from the query cache, which a check of the closed app does not update. */
+const GARAGE = { key: 'garage', schema: z.array(motorcycleSchema) };
+
 function idOf({ motorcycleId, at }: GarageAlert): string {
   return `motorcycle:${motorcycleId}:${bogotaDay(at)}`;
 }
 
 function schedule(
-  { device, translator: { t } }: Runtime,
+  { device, translator: { t } }: NotificationParts,
   alert: GarageAlert,
 ): Promise<void> {
   const { plate, at, due } = alert;
@@ -76,17 +95,39 @@ function keepingItsHour(
   return { ...alert, at };
 }
 
-// The garage comes from the server, never the cache, which can be older than
-// what a background check has seen.
+/** The server's or, offline, the last one read, with the unsent changes over it. */
+async function readGarage({
+  client,
+  store,
+  userData,
+}: NotificationParts): Promise<Motorcycle[] | undefined> {
+  const fresh = await client.send(motorcycleCalls.list()).catch(() => null);
+  const saved = fresh?.items ?? (await userData.read(GARAGE));
+  const {
+    account: { user },
+    outbox,
+  } = store.getState();
+  if (!saved || !user) {
+    return undefined;
+  }
+  await userData.write(GARAGE, saved);
+  return withChanges({ kind: 'motorcycles' }, saved, outbox.filter(isPending), {
+    user,
+    customerById: () => undefined,
+  });
+}
 async function replaceAlerts(
-  runtime: Runtime,
+  parts: NotificationParts,
   beforeFirstAlert?: () => Promise<void>,
 ): Promise<void> {
-  const { client, device, userData, store } = runtime;
+  const { device, userData, store } = parts;
   const motorcycles = store.getState().preferences.notifications
-    ? (await client.send(motorcycleCalls.list())).items
+    ? await readGarage(parts)
     : [];
-  const before = (await userData.read<GarageAlert[]>(ALERTS_KEY)) ?? [];
+  if (!motorcycles) {
+    return;
+  }
+  const before = (await userData.read(ALERTS)) ?? [];
   if (motorcycles.length > 0 && before.length === 0) {
     await beforeFirstAlert?.();
   }
@@ -103,9 +144,9 @@ async function replaceAlerts(
     await device.notifier.cancel(id);
   }
   for (const alert of planned) {
-    await schedule(runtime, alert);
+    await schedule(parts, alert);
   }
-  await userData.write(ALERTS_KEY, after);
+  await userData.write(ALERTS, after);
 }
 
 /**

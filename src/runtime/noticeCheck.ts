@@ -2,15 +2,16 @@ import type { Activity, Notice } from '@guaya/domain';
 import { dateWords } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
 import { noticeCalls } from '@services/notices.service';
+import { z } from 'zod';
 import { refreshAppointmentReminders } from './appointmentReminders';
 import { refreshCareAlerts } from './careAlerts';
+import type { NotificationParts } from './notificationParts';
 import { oneAtATime } from './oneAtATime';
-import type { Runtime } from './Runtime';
 
-const CURSOR_KEY = 'noticeCursor';
+const CURSOR = { key: 'noticeCursor', schema: z.number() };
 
 function notify(
-  { device, translator }: Runtime,
+  { device, translator }: NotificationParts,
   notice: Notice,
 ): Promise<void> {
   const subject = notice.inquiryId
@@ -28,16 +29,16 @@ function notify(
   );
 }
 
-async function notifyOfNews(runtime: Runtime): Promise<Activity> {
-  const after = await runtime.userData.read<number>(CURSOR_KEY);
-  const activity = await runtime.client.send(noticeCalls.activity(after));
-  if (runtime.store.getState().preferences.notifications) {
+async function notifyOfNews(parts: NotificationParts): Promise<Activity> {
+  const after = await parts.userData.read(CURSOR);
+  const activity = await parts.client.send(noticeCalls.activity(after));
+  if (parts.store.getState().preferences.notifications) {
     for (const notice of activity.notices) {
-      await notify(runtime, notice);
+      await notify(parts, notice);
     }
   }
   if (activity.cursor !== after) {
-    await runtime.userData.write(CURSOR_KEY, activity.cursor);
+    await parts.userData.write(CURSOR, activity.cursor);
   }
   return activity;
 }
@@ -49,22 +50,19 @@ async function notifyOfNews(runtime: Runtime): Promise<Activity> {
 export const checkNotices = oneAtATime(notifyOfNews);
 
 /** The same check, when the system wakes the app in the background. */
-export async function checkInBackground(runtime: Runtime): Promise<void> {
-  const role = runtime.account.user?.role;
+export async function checkInBackground(
+  parts: NotificationParts,
+): Promise<void> {
+  const role = parts.store.getState().account.user?.role;
   try {
     if (role === 'owner' || role === 'admin') {
-      await checkNotices(runtime);
+      await checkNotices(parts);
     }
     if (role === 'owner') {
-      await refreshAppointmentReminders(runtime);
-      await refreshCareAlerts(runtime);
+      await refreshAppointmentReminders(parts);
+      await refreshCareAlerts(parts);
     }
   } catch {
     // Without a signal there is nothing to do but wait for the next waking.
   }
-}
-
-export async function checkWhileClosed(runtime: Runtime): Promise<void> {
-  await runtime.restore();
-  await checkInBackground(runtime);
 }

@@ -1,14 +1,34 @@
+import type { Unsubscribe } from '@device/types';
+import type { Area } from '@guaya/domain';
 import { asFailure } from '@services/failure';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
-import type { Shelf } from './shelf';
+import { JsonStore } from '@storage/JsonStore';
+import {
+  dehydrate,
+  hydrate,
+  QueryCache,
+  QueryClient,
+  type DehydratedState,
+  type QueryFilters,
+} from '@tanstack/react-query';
+import { z } from 'zod';
+import shapes from './cacheShapes.json';
 
+const SAVE_DELAY_MS = 1_000;
 // One stored value overflows near 2 MB on Android.
 const MAX_STORED_CHARACTERS = 1_000_000;
+
+const STORED_ANSWERS = {
+  key: 'queries',
+  schema: z.object({
+    shape: z.literal(shapes.answers),
+    state: z.custom<DehydratedState>(),
+  }),
+};
+
+/** Every query's key starts with its area. */
+export function inAreas(areas: readonly Area[]): QueryFilters {
+  return { predicate: ({ queryKey }) => areas.includes(queryKey[0] as Area) };
+}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -26,39 +46,62 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function serializeNewest(client: PersistedClient): string {
+function newestAnswers(queryClient: QueryClient): DehydratedState {
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && !meta?.transient,
+  });
   let room = MAX_STORED_CHARACTERS;
-  const queries = [...client.clientState.queries]
+  const fitting = queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    // An error holds its request, and with it the access token.
+    .map(query => ({
+      ...query,
+      state: {
+        ...query.state,
+        status: 'success' as const,
+        error: null,
+        fetchFailureReason: null,
+      },
+    }))
     .filter(query => {
       const size = JSON.stringify(query).length;
       const fits = size <= room;
       room -= fits ? size : 0;
       return fits;
     });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  return { mutations: [], queries: fitting };
 }
 
-/** Keeps the latest answers on the phone, so that screens open offline. */
-export function cachePersistence(
+/** Restores the stored answers and keeps storing the latest, so that screens open offline. */
+export async function persistCache(
   queryClient: QueryClient,
-  shelf: Shelf,
-): PersistQueryClientOptions {
-  return {
-    queryClient,
-    maxAge: Infinity,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined && !meta?.transient,
-    },
-    persister: createAsyncStoragePersister({
-      key: 'queries',
-      serialize: serializeNewest,
-      storage: {
-        getItem: key => shelf.read<string>(key),
-        setItem: (key, value) => shelf.write(key, value),
-        removeItem: key => shelf.remove(key),
-      },
-    }),
+  userData: JsonStore,
+): Promise<Unsubscribe> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function save(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    // On a full phone the answers stay in memory.
+    userData
+      .write(STORED_ANSWERS, {
+        shape: shapes.answers,
+        state: newestAnswers(queryClient),
+      })
+      .catch(() => {});
+  }
+
+  hydrate(queryClient, (await userData.read(STORED_ANSWERS))?.state ?? {});
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated' || type === 'removed') {
+      timer ??= setTimeout(save, SAVE_DELAY_MS);
+    }
+  });
+  return () => {
+    unsubscribe();
+    if (timer) {
+      save();
+    }
   };
 }

@@ -1,8 +1,8 @@
 import type { AdvisorChat, AdvisorQuestion, ChatMessage } from '@guaya/domain';
-import { get, post, type Call } from './calls';
+import { get, post, type ReadCall, type WriteCall } from './calls';
 
 export const advisorCalls = {
-  chat: (): Call<AdvisorChat> => get('/advisor'),
-  ask: (question: AdvisorQuestion): Call<ChatMessage> =>
-    post('/advisor', question),
+  chat: (): ReadCall<AdvisorChat> => get('advisor', '/advisor'),
+  ask: (question: AdvisorQuestion): WriteCall<ChatMessage> =>
+    post(['advisor'], '/advisor', question),
 };

@@ -4,6 +4,7 @@ import type {
   AppointmentDetail,
   AppointmentQuery,
   AppointmentRequest,
+  Area,
   CounterBooking,
   Day,
   InquiryBooking,
@@ -11,38 +12,59 @@ import type {
   OwnerFiling,
   Reschedule,
 } from '@guaya/domain';
-import { get, post, type Call } from './calls';
+import { get, post, type ReadCall, type WriteCall } from './calls';
 
-type AppointmentCall = Call<AppointmentDetail>;
+type AppointmentCall = WriteCall<AppointmentDetail>;
+
+/** A booking takes a free time, and may add its owner to the book. */
+const STALE: Area[] = [
+  'appointments',
+  'activity',
+  'customers',
+  'dashboard',
+  'directory',
+];
+
+function one(id: string): ReadCall<AppointmentDetail> {
+  return get('appointments', `/appointments/${id}`);
+}
+
+function decide(id: string, decision: string, body?: object): AppointmentCall {
+  return {
+    ...post(STALE, `/appointments/${id}/${decision}`, body),
+    whenRepeated: one(id),
+  };
+}
 
 export const appointmentCalls = {
-  list: (filter: Partial<AppointmentQuery>): Call<ItemsPage<Appointment>> =>
-    get('/appointments', filter),
-  one: (id: string): AppointmentCall => get(`/appointments/${id}`),
-  week: (from: Day): Call<AgendaWeek> => get('/agenda', { from }),
+  list: (filter: Partial<AppointmentQuery>): ReadCall<ItemsPage<Appointment>> =>
+    get('appointments', '/appointments', filter),
+  one,
+  week: (from: Day): ReadCall<AgendaWeek> =>
+    get('appointments', '/agenda', { from }),
 
   request: (request: AppointmentRequest): AppointmentCall =>
-    post('/appointments', request),
+    post(STALE, '/appointments', request),
   bookAtCounter: (booking: CounterBooking): AppointmentCall =>
-    post('/agenda', booking),
+    post(STALE, '/agenda', booking),
   bookFromInquiry: (id: string, booking: InquiryBooking): AppointmentCall =>
-    post(`/inquiries/${id}/appointments`, booking),
+    post([...STALE, 'inquiries'], `/inquiries/${id}/appointments`, booking),
 
-  confirm: (id: string): AppointmentCall => post(`/appointments/${id}/confirm`),
+  confirm: (id: string): AppointmentCall => decide(id, 'confirm'),
   decline: (id: string, reason: string): AppointmentCall =>
-    post(`/appointments/${id}/decline`, { reason }),
+    decide(id, 'decline', { reason }),
   reschedule: (id: string, reschedule: Reschedule): AppointmentCall =>
-    post(`/appointments/${id}/reschedule`, reschedule),
+    decide(id, 'reschedule', reschedule),
   withdraw: (id: string, start: string): AppointmentCall =>
-    post(`/appointments/${id}/withdraw`, { start }),
+    decide(id, 'withdraw', { start }),
   accept: (id: string, start: string): AppointmentCall =>
-    post(`/appointments/${id}/accept`, { start }),
+    decide(id, 'accept', { start }),
   turnDown: (id: string, start: string): AppointmentCall =>
-    post(`/appointments/${id}/turn-down`, { start }),
+    decide(id, 'turn-down', { start }),
   cancel: (id: string, reason: string | null): AppointmentCall =>
-    post(`/appointments/${id}/cancel`, { reason }),
-  finish: (id: string): AppointmentCall => post(`/appointments/${id}/done`),
-  noShow: (id: string): AppointmentCall => post(`/appointments/${id}/no-show`),
+    decide(id, 'cancel', { reason }),
+  finish: (id: string): AppointmentCall => decide(id, 'done'),
+  noShow: (id: string): AppointmentCall => decide(id, 'no-show'),
   file: (id: string, filing: OwnerFiling): AppointmentCall =>
-    post(`/appointments/${id}/file`, filing),
+    decide(id, 'file', filing),
 };

@@ -1,8 +1,9 @@
 import type { LocalFile } from '@device/types';
+import type { Area } from '@guaya/domain';
 
 export type QueryParams = Record<string, string | number | boolean | undefined>;
 
-/** A request as plain data, so that it can key the cache or wait in the outbox. */
+/** A request as plain data, so that it can key the cache. */
 export interface Call<Answer = unknown> {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
@@ -10,7 +11,7 @@ export interface Call<Answer = unknown> {
   body?: object;
   /** Makes it a multipart upload, with `body` as its other fields. */
   file?: LocalFile;
-  /** Hears what share of a large body has left the phone. Never for the outbox. */
+  /** Hears what share of a large body has left the phone.  */
   onProgress?(share: number): void;
   /** The answer is an ArrayBuffer. */
   binary?: boolean;
@@ -18,21 +19,54 @@ export interface Call<Answer = unknown> {
   answer?: Answer;
 }
 
-export function get<Answer>(path: string, params?: QueryParams): Call<Answer> {
-  return { method: 'GET', path, params };
+export interface ReadCall<Answer = unknown> extends Call<Answer> {
+  area: Area;
 }
 
-export function post<Answer>(path: string, body: object = {}): Call<Answer> {
-  return { method: 'POST', path, body };
+export interface WriteCall<Answer = unknown> extends Call<Answer> {
+  /** What has to be read again after it. */
+  stale: Area[];
+  /** For a write that cannot be made twice: how a retry ends once the first try turns out to have arrived. */
+  whenRepeated?: ReadCall<Answer> | 'succeed';
 }
 
-export function put<Answer>(path: string, body: object): Call<Answer> {
-  return { method: 'PUT', path, body };
+export function get<Answer>(
+  area: Area,
+  path: string,
+  params?: QueryParams,
+): ReadCall<Answer> {
+  return { method: 'GET', area, path, params };
 }
 
-export function remove<Answer = void>(
+export function post<Answer>(
+  stale: Area[],
+  path: string,
+  body: object = {},
+): WriteCall<Answer> {
+  return { method: 'POST', stale, path, body };
+}
+
+/** A `POST` whose answer the app does not need. */
+export function postOnce(
+  stale: Area[],
   path: string,
   body?: object,
-): Call<Answer> {
-  return { method: 'DELETE', path, body };
+): WriteCall<void> {
+  return { ...post(stale, path, body), whenRepeated: 'succeed' };
+}
+
+export function put<Answer>(
+  stale: Area[],
+  path: string,
+  body: object,
+): WriteCall<Answer> {
+  return { method: 'PUT', stale, path, body };
+}
+
+export function remove(
+  stale: Area[],
+  path: string,
+  body?: object,
+): WriteCall<void> {
+  return { method: 'DELETE', stale, path, body, whenRepeated: 'succeed' };
 }

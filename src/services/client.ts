@@ -5,6 +5,8 @@ import { accountCalls } from './accounts.service';
 import type { Call } from './calls';
 import { asFailure, type Failure } from './failure';
 
+import { version } from '../../package.json';
+
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 90_000;
 
@@ -27,6 +29,7 @@ export interface ClientEvents {
   /** The server refused the refresh token. Nothing else ends a sign-in. */
   onSignInRefused(failure: Failure): Promise<void>;
   onNotPermitted(): void;
+  onUpdateRequired(): void;
 }
 
 export class ServerClient {
@@ -44,6 +47,7 @@ export class ServerClient {
     this.http = axios.create({
       baseURL: apiUrl,
       adapter: device.http,
+      headers: { 'Guaya-Version': version },
       transitional: { clarifyTimeoutError: true },
     });
   }
@@ -120,6 +124,9 @@ export class ServerClient {
       const failure = asFailure(error);
       if (failure.status === 403) {
         this.events.onNotPermitted();
+      }
+      if (failure.code === 'updateRequired') {
+        this.events.onUpdateRequired();
       }
       throw failure;
     }

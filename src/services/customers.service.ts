@@ -1,4 +1,5 @@
 import type {
+  Area,
   Customer,
   CustomerConsent,
   CustomerEdit,
@@ -7,15 +8,30 @@ import type {
   CustomerMotorcycleEdit,
   CustomerRegistration,
   FleetPlace,
+  ItemsPage,
   LinkCode,
   LinkedWorkshop,
-  ItemsPage,
   NewCustomerMotorcycle,
   RedeemedLinkCode,
 } from '@guaya/domain';
-import { get, post, put, remove, type Call } from './calls';
+import {
+  get,
+  post,
+  postOnce,
+  put,
+  remove,
+  type ReadCall,
+  type WriteCall,
+} from './calls';
 
-const FLEET_PATH = /^\/customers\/([^/]+)\/motorcycles$/;
+/** Orders and appointments repeat a customer's details. */
+const WHEREVER_NAMED: Area[] = ['customers', 'orders', 'appointments'];
+const AFTER_ERASING: Area[] = [
+  ...WHEREVER_NAMED,
+  'inquiries',
+  'dashboard',
+  'activity',
+];
 
 function fleetPath(customerId: string): string {
   return `/customers/${customerId}/motorcycles`;
@@ -26,62 +42,54 @@ function pathTo({ customerId, motorcycleId }: FleetPlace): string {
 }
 
 export const customerCalls = {
-  register: (customer: CustomerRegistration): Call<Customer> =>
-    post('/customers', customer),
-  one: (id: string): Call<Customer> => get(`/customers/${id}`),
-  consent: (id: string): Call<CustomerConsent> =>
-    get(`/customers/${id}/consent`),
-  edit: (id: string, edit: CustomerEdit): Call<Customer> =>
-    put(`/customers/${id}`, edit),
-  merge: (id: string, merge: CustomerMerge): Call<Customer> =>
-    post(`/customers/${id}/merge`, merge),
-  erase: (id: string): Call<void> => remove(`/customers/${id}`),
+  register: (customer: CustomerRegistration): WriteCall<Customer> =>
+    post(['customers'], '/customers', customer),
+  one: (id: string): ReadCall<Customer> => get('customers', `/customers/${id}`),
+  consent: (id: string): ReadCall<CustomerConsent> =>
+    get('customers', `/customers/${id}/consent`),
+  edit: (id: string, edit: CustomerEdit): WriteCall<Customer> =>
+    put(WHEREVER_NAMED, `/customers/${id}`, edit),
+  merge: (id: string, merge: CustomerMerge): WriteCall<void> =>
+    postOnce(WHEREVER_NAMED, `/customers/${id}/merge`, merge),
+  erase: (id: string): WriteCall<void> =>
+    remove(AFTER_ERASING, `/customers/${id}`),
 };
 
 export const fleetCalls = {
   add: (
     customerId: string,
     motorcycle: NewCustomerMotorcycle,
-  ): Call<CustomerMotorcycle> => post(fleetPath(customerId), motorcycle),
+  ): WriteCall<CustomerMotorcycle> =>
+    post(['customers', 'orders'], fleetPath(customerId), motorcycle),
   edit: (
     place: FleetPlace,
     edit: CustomerMotorcycleEdit,
-  ): Call<CustomerMotorcycle> => put(pathTo(place), edit),
-  transfer: (
-    place: FleetPlace,
-    toCustomerId: string,
-  ): Call<CustomerMotorcycle> =>
-    post(`${pathTo(place)}/transfer`, { toCustomerId }),
-  remove: (place: FleetPlace): Call<void> => remove(pathTo(place)),
+  ): WriteCall<CustomerMotorcycle> => put(WHEREVER_NAMED, pathTo(place), edit),
+  transfer: (place: FleetPlace, toCustomerId: string): WriteCall<void> =>
+    postOnce(WHEREVER_NAMED, `${pathTo(place)}/transfer`, { toCustomerId }),
+  remove: (place: FleetPlace): WriteCall<void> =>
+    remove(WHEREVER_NAMED, pathTo(place)),
 };
 
-/** Reads back a call of `customerCalls.register` that waits in the outbox. */
-export function registrationIn(call: Call): CustomerRegistration | undefined {
-  return call.path === '/customers'
-    ? (call.body as CustomerRegistration)
-    : undefined;
-}
-
-/** Likewise for `fleetCalls.add`. */
-export function additionIn(
-  call: Call,
-): { customerId: string; motorcycle: NewCustomerMotorcycle } | undefined {
-  const customerId = FLEET_PATH.exec(call.path)?.[1];
-  return customerId
-    ? { customerId, motorcycle: call.body as NewCustomerMotorcycle }
-    : undefined;
-}
-
 export const linkCalls = {
-  issueCode: (ownerMotorcycleId: string): Call<LinkCode> =>
-    post(`/motorcycles/${ownerMotorcycleId}/link-code`),
-  workshops: (ownerMotorcycleId: string): Call<ItemsPage<LinkedWorkshop>> =>
-    get(`/motorcycles/${ownerMotorcycleId}/workshops`, { limit: 100 }),
-  unlinkWorkshop: (ownerMotorcycleId: string, workshopId: string): Call<void> =>
-    remove(`/motorcycles/${ownerMotorcycleId}/workshops/${workshopId}`),
-  redeem: (code: string): Call<RedeemedLinkCode> =>
-    post('/link-codes/redeem', { code }),
-  link: (place: FleetPlace, claimId: string): Call<CustomerMotorcycle> =>
-    post(`${pathTo(place)}/link`, { claimId }),
-  unlink: (place: FleetPlace): Call<void> => remove(`${pathTo(place)}/link`),
+  issueCode: (ownerMotorcycleId: string): WriteCall<LinkCode> =>
+    post([], `/motorcycles/${ownerMotorcycleId}/link-code`),
+  workshops: (ownerMotorcycleId: string): ReadCall<ItemsPage<LinkedWorkshop>> =>
+    get('motorcycles', `/motorcycles/${ownerMotorcycleId}/workshops`, {
+      limit: 100,
+    }),
+  unlinkWorkshop: (
+    ownerMotorcycleId: string,
+    workshopId: string,
+  ): WriteCall<void> =>
+    remove(
+      ['motorcycles', 'inquiries'],
+      `/motorcycles/${ownerMotorcycleId}/workshops/${workshopId}`,
+    ),
+  redeem: (code: string): WriteCall<RedeemedLinkCode> =>
+    post([], '/link-codes/redeem', { code }),
+  link: (place: FleetPlace, claimId: string): WriteCall<void> =>
+    postOnce(WHEREVER_NAMED, `${pathTo(place)}/link`, { claimId }),
+  unlink: (place: FleetPlace): WriteCall<void> =>
+    remove(WHEREVER_NAMED, `${pathTo(place)}/link`),
 };

@@ -1,6 +1,6 @@
 import type { Dashboard } from '@guaya/domain';
-import { get, type Call } from './calls';
+import { get, type ReadCall } from './calls';
 
 export const dashboardCalls = {
-  figures: (): Call<Dashboard> => get('/dashboard'),
+  figures: (): ReadCall<Dashboard> => get('dashboard', '/dashboard'),
 };

@@ -5,13 +5,15 @@ import type {
   Place,
   WorkshopDay,
 } from '@guaya/domain';
-import { get, type Call } from './calls';
+import { get, type ReadCall } from './calls';
 
 export const directoryCalls = {
-  search: (search: DirectorySearch): Call<ItemsPage<Listing>> =>
-    get('/workshops', search),
-  geocode: (q: string): Call<ItemsPage<Place>> => get('/geocode', { q }),
-  listing: (id: string): Call<Listing> => get(`/workshops/${id}`),
-  days: (id: string): Call<ItemsPage<WorkshopDay>> =>
-    get(`/workshops/${id}/days`),
+  search: (search: DirectorySearch): ReadCall<ItemsPage<Listing>> =>
+    get('directory', '/workshops', search),
+  geocode: (q: string): ReadCall<ItemsPage<Place>> =>
+    get('directory', '/geocode', { q }),
+  listing: (id: string): ReadCall<Listing> =>
+    get('directory', `/workshops/${id}`),
+  days: (id: string): ReadCall<ItemsPage<WorkshopDay>> =>
+    get('directory', `/workshops/${id}/days`),
 };

@@ -1,20 +1,24 @@
 import type {
+  Area,
   Conversation,
   Inquiry,
   ItemsPage,
   NewInquiry,
   NewInquiryMessage,
 } from '@guaya/domain';
-import { get, post, type Call } from './calls';
+import { get, post, type ReadCall, type WriteCall } from './calls';
+
+const STALE: Area[] = ['inquiries', 'activity'];
 
 export const inquiryCalls = {
-  list: (status?: Inquiry['status']): Call<ItemsPage<Inquiry>> =>
-    get('/inquiries', { status }),
-  get: (id: string): Call<Conversation> => get(`/inquiries/${id}`),
-  create: (inquiry: NewInquiry): Call<Conversation> =>
-    post('/inquiries', inquiry),
-  write: (id: string, message: NewInquiryMessage): Call<Conversation> =>
-    post(`/inquiries/${id}/messages`, message),
-  markRead: (id: string, count: number): Call<void> =>
-    post(`/inquiries/${id}/read`, { count }),
+  list: (status?: Inquiry['status']): ReadCall<ItemsPage<Inquiry>> =>
+    get('inquiries', '/inquiries', { status }),
+  get: (id: string): ReadCall<Conversation> =>
+    get('inquiries', `/inquiries/${id}`),
+  create: (inquiry: NewInquiry): WriteCall<Conversation> =>
+    post(STALE, '/inquiries', inquiry),
+  write: (id: string, message: NewInquiryMessage): WriteCall<Conversation> =>
+    post(STALE, `/inquiries/${id}/messages`, message),
+  markRead: (id: string, count: number): WriteCall<void> =>
+    post(STALE, `/inquiries/${id}/read`, { count }),
 };

@@ -1,4 +1,5 @@
 import type {
+  Area,
   ImportPreview,
   ImportResult,
   ImportRow,
@@ -8,18 +9,23 @@ import type {
   ItemsPage,
   NewItem,
 } from '@guaya/domain';
-import { get, post, put, remove, type Call } from './calls';
+import { get, post, put, remove, type ReadCall, type WriteCall } from './calls';
+
+/** An order's lines show their stock. */
+const STALE: Area[] = ['inventory', 'orders', 'dashboard'];
 
 export const inventoryCalls = {
-  list: (query: Partial<InventoryQuery>): Call<ItemsPage<InventoryItem>> =>
-    get('/inventory', query),
-  item: (id: string): Call<InventoryItem> => get(`/inventory/${id}`),
-  add: (item: NewItem): Call<InventoryItem> => post('/inventory', item),
-  edit: (id: string, edit: ItemEdit): Call<InventoryItem> =>
-    put(`/inventory/${id}`, edit),
-  remove: (id: string): Call<void> => remove(`/inventory/${id}`),
-  previewImport: (rows: ImportRow[]): Call<ImportPreview> =>
-    post('/inventory/import/preview', { rows }),
-  saveImport: (rows: ImportRow[]): Call<ImportResult> =>
-    post('/inventory/import', { rows }),
+  list: (query: Partial<InventoryQuery>): ReadCall<ItemsPage<InventoryItem>> =>
+    get('inventory', '/inventory', query),
+  item: (id: string): ReadCall<InventoryItem> =>
+    get('inventory', `/inventory/${id}`),
+  add: (item: NewItem): WriteCall<InventoryItem> =>
+    post(STALE, '/inventory', item),
+  edit: (id: string, edit: ItemEdit): WriteCall<InventoryItem> =>
+    put(STALE, `/inventory/${id}`, edit),
+  remove: (id: string): WriteCall<void> => remove(STALE, `/inventory/${id}`),
+  previewImport: (rows: ImportRow[]): WriteCall<ImportPreview> =>
+    post([], '/inventory/import/preview', { rows }),
+  saveImport: (rows: ImportRow[]): WriteCall<ImportResult> =>
+    post(STALE, '/inventory/import', { rows }),
 };

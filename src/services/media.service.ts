@@ -1,16 +1,16 @@
 import type { LocalFile } from '@device/types';
 import type { BrandingKind, MediaKey, UploadFields } from '@guaya/domain';
-import { get, post, remove, type Call } from './calls';
+import { get, post, remove, type ReadCall, type WriteCall } from './calls';
 
 export const mediaCalls = {
-  file: (key: string): Call<ArrayBuffer> => ({
-    ...get(`/media/${key}`),
+  file: (key: string): ReadCall<ArrayBuffer> => ({
+    ...get('media', `/media/${key}`),
     binary: true,
   }),
-  upload: (file: LocalFile, fields: UploadFields): Call<MediaKey> => ({
-    ...post('/media', fields),
+  upload: (file: LocalFile, fields: UploadFields): WriteCall<MediaKey> => ({
+    ...post([fields.orderId ? 'orders' : 'workshop'], '/media', fields),
     file,
   }),
-  removeBranding: (kind: BrandingKind): Call<void> =>
-    remove(`/workshop/branding/${kind}`),
+  removeBranding: (kind: BrandingKind): WriteCall<void> =>
+    remove(['workshop'], `/workshop/branding/${kind}`),
 };

@@ -1,6 +1,7 @@
 import type { Activity } from '@guaya/domain';
-import { get, type Call } from './calls';
+import { get, type ReadCall } from './calls';
 
 export const noticeCalls = {
-  activity: (after?: number): Call<Activity> => get('/activity', { after }),
+  activity: (after?: number): ReadCall<Activity> =>
+    get('activity', '/activity', { after }),
 };

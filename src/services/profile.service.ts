@@ -4,11 +4,11 @@ import type {
   ProfileEdit,
   User,
 } from '@guaya/domain';
-import { post, put, remove, type Call } from './calls';
+import { postOnce, put, remove, type WriteCall } from './calls';
 
 export const profileCalls = {
-  edit: (edit: ProfileEdit): Call<User> => put('/me', edit),
-  changePassword: (change: PasswordChange): Call<void> =>
-    post('/me/password', change),
-  close: (proof: PasswordProof): Call<void> => remove('/me', proof),
+  edit: (edit: ProfileEdit): WriteCall<User> => put(['account'], '/me', edit),
+  changePassword: (change: PasswordChange): WriteCall<void> =>
+    postOnce([], '/me/password', change),
+  close: (proof: PasswordProof): WriteCall<void> => remove([], '/me', proof),
 };

@@ -7,18 +7,19 @@ import type {
   MotorcycleSign,
   TagLink,
 } from '@guaya/domain';
-import { get, put, remove, type Call } from './calls';
+import { get, put, remove, type ReadCall, type WriteCall } from './calls';
 
 export const searchCalls = {
-  list: (query: string): Call<ItemsPage<Customer>> =>
-    get('/customers', { q: query }),
-  bySign: (sign: MotorcycleSign): Call<ItemsPage<Customer>> =>
+  list: (query: string): ReadCall<ItemsPage<Customer>> =>
+    get('customers', '/customers', { q: query }),
+  bySign: (sign: MotorcycleSign): ReadCall<ItemsPage<Customer>> =>
     get(
+      'customers',
       '/customers',
       'plate' in sign ? { q: sign.plate } : { tag: sign.nfcTagId },
     ),
-  changesSince: (revision: string | null): Call<BookChanges> =>
-    get('/customers/changes', { since: revision ?? undefined }),
+  changesSince: (revision: string | null): ReadCall<BookChanges> =>
+    get('customers', '/customers/changes', { since: revision ?? undefined }),
 };
 
 function tagPath({ customerId, motorcycleId }: FleetPlace): string {
@@ -26,7 +27,8 @@ function tagPath({ customerId, motorcycleId }: FleetPlace): string {
 }
 
 export const tagCalls = {
-  link: (place: FleetPlace, link: TagLink): Call<CustomerMotorcycle> =>
-    put(tagPath(place), link),
-  unlink: (place: FleetPlace): Call<void> => remove(tagPath(place)),
+  link: (place: FleetPlace, link: TagLink): WriteCall<CustomerMotorcycle> =>
+    put(['customers'], tagPath(place), link),
+  unlink: (place: FleetPlace): WriteCall<void> =>
+    remove(['customers'], tagPath(place)),
 };

@@ -4,13 +4,16 @@ import type {
   Supplier,
   SupplierEdit,
 } from '@guaya/domain';
-import { get, post, put, remove, type Call } from './calls';
+import { get, post, put, remove, type ReadCall, type WriteCall } from './calls';
 
 export const supplierCalls = {
-  list: (q: string): Call<ItemsPage<Supplier>> => get('/suppliers', { q }),
-  one: (id: string): Call<Supplier> => get(`/suppliers/${id}`),
-  add: (supplier: NewSupplier): Call<Supplier> => post('/suppliers', supplier),
-  edit: (id: string, edit: SupplierEdit): Call<Supplier> =>
-    put(`/suppliers/${id}`, edit),
-  remove: (id: string): Call<void> => remove(`/suppliers/${id}`),
+  list: (q: string): ReadCall<ItemsPage<Supplier>> =>
+    get('inventory', '/suppliers', { q }),
+  one: (id: string): ReadCall<Supplier> => get('inventory', `/suppliers/${id}`),
+  add: (supplier: NewSupplier): WriteCall<Supplier> =>
+    post(['inventory'], '/suppliers', supplier),
+  edit: (id: string, edit: SupplierEdit): WriteCall<Supplier> =>
+    put(['inventory'], `/suppliers/${id}`, edit),
+  remove: (id: string): WriteCall<void> =>
+    remove(['inventory'], `/suppliers/${id}`),
 };

@@ -6,16 +6,16 @@ import type {
   PermissionChanges,
   SignedIn,
 } from '@guaya/domain';
-import { get, post, put, type Call } from './calls';
+import { get, post, put, type ReadCall, type WriteCall } from './calls';
 
 export const teamCalls = {
-  list: (): Call<ItemsPage<Member>> => get('/team', { limit: 100 }),
-  member: (id: string): Call<Member> => get(`/team/${id}`),
-  invite: (): Call<Invite> => post('/team/invites'),
-  join: (acceptance: InviteAcceptance): Call<SignedIn> =>
-    post('/auth/invite/accept', acceptance),
-  setPermissions: (id: string, changes: PermissionChanges): Call<Member> =>
-    put(`/team/${id}/permissions`, changes),
-  setActive: (id: string, active: boolean): Call<Member> =>
-    put(`/team/${id}/active`, { active }),
+  list: (): ReadCall<ItemsPage<Member>> => get('team', '/team', { limit: 100 }),
+  member: (id: string): ReadCall<Member> => get('team', `/team/${id}`),
+  invite: (): WriteCall<Invite> => post(['team'], '/team/invites'),
+  join: (acceptance: InviteAcceptance): WriteCall<SignedIn> =>
+    post([], '/auth/invite/accept', acceptance),
+  setPermissions: (id: string, changes: PermissionChanges): WriteCall<Member> =>
+    put(['team'], `/team/${id}/permissions`, changes),
+  setActive: (id: string, active: boolean): WriteCall<Member> =>
+    put(['team'], `/team/${id}/active`, { active }),
 };

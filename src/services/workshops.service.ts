@@ -1,17 +1,21 @@
 import type {
   Appointment,
+  Area,
+  ClosuresEdit,
   ItemsPage,
   Workshop,
-  WorkshopClosures,
-  WorkshopProfile,
+  WorkshopEdit,
 } from '@guaya/domain';
-import { get, put, type Call } from './calls';
+import { get, put, type ReadCall, type WriteCall } from './calls';
+
+const STALE: Area[] = ['workshop', 'appointments', 'directory'];
 
 export const workshopCalls = {
-  own: (): Call<Workshop> => get('/workshop'),
-  saveProfile: (profile: WorkshopProfile): Call<Workshop> =>
-    put('/workshop', profile),
-  saveClosures: (closures: WorkshopClosures): Call<Workshop> =>
-    put('/workshop/closures', closures),
-  stranded: (): Call<ItemsPage<Appointment>> => get('/workshop/stranded'),
+  own: (): ReadCall<Workshop> => get('workshop', '/workshop'),
+  saveProfile: (profile: WorkshopEdit): WriteCall<Workshop> =>
+    put(STALE, '/workshop', profile),
+  saveClosures: (closures: ClosuresEdit): WriteCall<Workshop> =>
+    put(STALE, '/workshop/closures', closures),
+  stranded: (): ReadCall<ItemsPage<Appointment>> =>
+    get('appointments', '/workshop/stranded'),
 };

@@ -5,29 +5,18 @@ interface AccountState {
   user: User | null;
   /** Why the server ended the last sign-in, for the sign-in screen to say. */
   endedBecause?: ErrorCode;
-  /** Rises when the user loses a permission, so that every screen starts over. */
-  accessEpoch: number;
 }
-
-const initialState: AccountState = { user: null, accessEpoch: 0 };
 
 export const accountSlice = createSlice({
   name: 'account',
-  initialState,
+  initialState: { user: null } as AccountState,
   reducers: {
-    userKnown: ({ accessEpoch }, { payload }: PayloadAction<User>) => ({
-      user: payload,
-      accessEpoch,
-    }),
-    permissionLost: ({ accessEpoch }, { payload }: PayloadAction<User>) => ({
-      user: payload,
-      accessEpoch: accessEpoch + 1,
-    }),
+    userKnown: (_, { payload }: PayloadAction<User>) => ({ user: payload }),
     signedOut: (_, { payload }: PayloadAction<ErrorCode | undefined>) => ({
-      ...initialState,
+      user: null,
       endedBecause: payload,
     }),
   },
 });
 
-export const { userKnown, permissionLost, signedOut } = accountSlice.actions;
+export const { userKnown, signedOut } = accountSlice.actions;

@@ -27,6 +27,14 @@ function storedText() {
   return [...phone.stored.values()].join();
 }
 
+function changeStored(key, change) {
+  const stored = JSON.parse(phone.stored.get(key));
+  phone.stored.set(
+    key,
+    JSON.stringify({ ...stored, value: change(stored.value) }),
+  );
+}
+
 /** Runs `step` before each write to the phone's storage. */
 function beforeStoring(step) {
   const { storage } = phone.device;
@@ -95,7 +103,7 @@ describe('a book of 250 customers', () => {
 
     await book.catchUp();
 
-    expect(written).toEqual(['user/book/1', 'user/book/cover']);
+    expect(written).toEqual(['user/book/1', 'user/book/header']);
   });
 
   test('is read again if a stored chunk is damaged', async () => {
@@ -147,19 +155,25 @@ describe('a book with José in it', () => {
   });
 
   test('starts over when the server does not know its revision, as after a restore', async () => {
-    const { userData } = await startCaughtUp(admin);
+    await startCaughtUp(admin);
     const lost = await newLuz(await newAdmin(server));
-    await userData.write('book/0', [jose, lost]);
-    await userData.write('book/cover', {
+    changeStored('user/book/0', () => [jose, lost]);
+    changeStored('user/book/header', header => ({
+      ...header,
       revision: lost.id,
-      isWhole: true,
-      chunkCount: 1,
-    });
+    }));
 
     const { book } = await startCaughtUp();
 
     expect(book.current.all()).toMatchObject([{ id: jose.id }]);
     expect(storedText()).not.toContain(lost.name);
+  });
+
+  test('is dropped if it was stored in another shape', async () => {
+    await startCaughtUp(admin);
+    changeStored('user/book/header', header => ({ ...header, shape: 'older' }));
+
+    expect((await start()).book.current).toBeNull();
   });
 
   test('misses no change when the app dies halfway through saving it', async () => {

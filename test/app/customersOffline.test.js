@@ -1,5 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, openApp, see, server, tap, waitUntilGone } from '../support/app';
+import { base64Of } from '../../dev/standIns/files';
+import {
+  fill,
+  openApp,
+  reconnect,
+  see,
+  server,
+  tap,
+  waitUntilGone,
+} from '../support/app';
 import { newAdmin, newCustomer } from '../support/builders';
 import { bestMatch, typeLuz } from '../support/counter';
 import { newLuz } from '../support/customers';
@@ -8,6 +17,7 @@ import {
   openCustomers,
   restartOffline,
   searchFor,
+  seeProfileOf,
 } from '../support/search';
 
 const NKD = { Plate: 'ABC12D', Brand: 'AKT', Model: 'NKD 125' };
@@ -36,11 +46,6 @@ async function editOpenCustomer(label, text) {
   await see('Customer since');
 }
 
-async function reconnect() {
-  await phone.network.setOnline(true);
-  await waitUntilGone(/changes? to send/);
-}
-
 test('a profile never opened before opens from the phone’s book', async () => {
   await tap(/José Andrés/);
   expect(await see('Paga con Nequi')).toBeVisible();
@@ -56,7 +61,7 @@ test('a registration outlasts a restart and is sent with the signal', async () =
   await registerLuz(NKD);
   await openApp({ phone });
   await see('1 change to send');
-  await reconnect();
+  await reconnect(phone);
   expect((await bestMatch(admin, 'abc12d')).name).toBe('Luz Peña');
 });
 
@@ -66,13 +71,13 @@ describe('a registration that waits', () => {
     await tap('Back');
   });
 
-  test('is found by a search, apart from the server’s customers', async () => {
+  test('is found by a search, and marked among the server’s customers', async () => {
     await searchFor('555');
-    await see('Registered');
-    expect(listed(/Peña$|^Not sent yet$|^Registered$/)).toEqual([
-      'Not sent yet',
+
+    await see('Register as new');
+    expect(listed(/Peña$|^Not sent yet$/)).toEqual([
       'Luz Peña',
-      'Registered',
+      'Not sent yet',
       jose.name,
     ]);
   });
@@ -117,12 +122,12 @@ describe('a registration that waits', () => {
     await tap('Transfer to this customer');
     await tap('Register');
     await see('2 changes to send');
-    await reconnect();
+    await reconnect(phone);
     expect((await bestMatch(admin, 'abc12d')).name).toBe('Yeison Vásquez');
   });
 
   test('is listed once when it has been sent', async () => {
-    await reconnect();
+    await reconnect(phone);
     await see('2 registered');
     expect(listed(/^Luz Peña$|^Not sent yet$/)).toEqual(['Luz Peña']);
   });
@@ -136,7 +141,7 @@ test('a motorcycle that waits finds its customer by plate', async () => {
   await tap('Back');
   await searchFor('abc12d');
   await screen.findByRole('img', { name: 'Plate ABC12D', selected: true });
-  expect(listed(/Peña$|^Not sent yet$/)).toEqual(['Not sent yet', jose.name]);
+  expect(listed(/Peña$|^Not sent yet$/)).toEqual([jose.name, 'Not sent yet']);
 });
 
 describe('an order can follow at once', () => {
@@ -146,7 +151,7 @@ describe('an order can follow at once', () => {
     await fill('Complaint', 'No prende');
     await tap('Create order');
     await see('2 changes to send');
-    await reconnect();
+    await reconnect(phone);
     return (await admin.get('/orders')).items;
   }
 
@@ -197,7 +202,7 @@ test('two edits of one customer both take effect', async () => {
   await tap(/José Andrés/);
   await editOpenCustomer('Phone', '3205550100');
   await editOpenCustomer('Notes', 'Madruga');
-  await reconnect();
+  await reconnect(phone);
   expect(await admin.get(`/customers/${jose.id}`)).toMatchObject({
     phone: '+573205550100',
     notes: 'Madruga',
@@ -208,7 +213,7 @@ test('an edit loses to one made meanwhile, with a notice', async () => {
   await tap(/José Andrés/);
   await editOpenCustomer('Notes', 'Madruga');
   await admin.put(`/customers/${jose.id}`, { ...jose, notes: 'Trasnocha' });
-  await reconnect();
+  await reconnect(phone);
   await see('1 change was not applied');
   expect(await see('Trasnocha')).toBeVisible();
 });
@@ -216,7 +221,7 @@ test('an edit loses to one made meanwhile, with a notice', async () => {
 test('a refused registration is corrected from the tray', async () => {
   await registerLuz({ ...NKD, 'National ID': '43555111' });
   await newLuz(admin, { name: 'Yeison Vásquez', nationalId: '43555111' });
-  await reconnect();
+  await reconnect(phone);
   await tap('1 change was not applied');
   await tap('Correct');
   await fill('National ID', '43555112');
@@ -226,4 +231,164 @@ test('a refused registration is corrected from the tray', async () => {
     name: 'Luz Peña',
     nationalId: '43555112',
   });
+});
+
+describe('with a new phone and a new plate waiting', () => {
+  beforeEach(async () => {
+    await tap(/José Andrés/);
+    await editOpenCustomer('Phone', '3205550100');
+    await tap(/Boxer/);
+    await tap('Edit motorcycle');
+    await fill('Plate', 'QWE45G');
+    await tap('Save');
+    await see('2 changes to send');
+    await waitUntilGone('Save');
+    await tap('Back');
+  });
+
+  test('the record is marked', async () => {
+    expect(await see('Not sent yet')).toBeVisible();
+  });
+
+  test('Call dials the new number', async () => {
+    await tap('Call');
+
+    expect(phone.opened).toEqual(['tel:+573205550100']);
+  });
+
+  test.each(['3205550100', 'qwe45g'])(
+    'a search for %s finds him',
+    async query => {
+      await tap('Back');
+
+      await searchFor(query);
+
+      await see('Register as new');
+      expect(await see(jose.name)).toBeVisible();
+    },
+  );
+
+  test('a scan of the new plate opens him', async () => {
+    await tap('Back');
+    await tap('Scan plate');
+    await tap('Type it');
+    await fill('Plate', 'qwe45g');
+
+    await tap('Confirm plate');
+
+    expect(await seeProfileOf(jose)).toBeVisible();
+  });
+});
+
+test('a note that waits undoes no correction of its refused registration', async () => {
+  await registerLuz(NKD);
+  await tap('Edit customer');
+  await tap(/notes/i);
+  await fill('Notes', 'Madruga');
+  await tap('Save');
+  await see('2 changes to send');
+  await newCustomer(admin, {
+    name: 'Otro',
+    motorcycles: [{ plate: 'ABC12D', brand: 'AKT', model: 'NKD' }],
+  });
+  await reconnect(phone);
+
+  await tap('1 change was not applied');
+  await tap('Correct');
+  await fill('Plate', 'ABC13D');
+  await fill('Phone', '3005550122');
+  await fill('National ID', '43555111');
+  await tap('Register');
+
+  await see('Everything has been sent');
+  expect(await bestMatch(admin, 'abc13d')).toMatchObject({
+    phone: '+573005550122',
+    nationalId: '43555111',
+    notes: 'Madruga',
+  });
+});
+
+describe('an order for someone who turns out to be in the book', () => {
+  async function openOrder() {
+    await tap('New order');
+    await fill('Km in', '12000');
+    await fill('Complaint', 'No prende');
+    await tap('Create order');
+    await see('Order, no number yet');
+  }
+
+  async function openTray() {
+    await reconnect(phone);
+    await tap('1 change was not applied');
+  }
+
+  async function ordersAfterChoosingThem() {
+    await openTray();
+    await tap('Use this customer');
+    await see('Everything has been sent');
+    return (await admin.get('/orders')).items;
+  }
+
+  test('can be read in the tray', async () => {
+    await registerLuz({ ...NKD, 'National ID': '43555111' });
+    await openOrder();
+    await newLuz(admin, { nationalId: '43555111' });
+
+    await openTray();
+
+    await see('Use this customer');
+    expect(await see('No prende')).toBeVisible();
+  });
+
+  test.each([
+    ['without the motorcycle', []],
+    [
+      'with the same motorcycle',
+      [{ plate: 'ABC12D', brand: 'AKT', model: 'NKD' }],
+    ],
+  ])(
+    'joins the customer whom a colleague registered %s',
+    async (_, motorcycles) => {
+      await registerLuz({ ...NKD, 'National ID': '43555111' });
+      await openOrder();
+      const luz = await newLuz(admin, { nationalId: '43555111', motorcycles });
+
+      expect(await ordersAfterChoosingThem()).toMatchObject([
+        { customerId: luz.id, plate: 'ABC12D', complaint: 'No prende' },
+      ]);
+    },
+  );
+
+  test('joins the record that its customer was merged into', async () => {
+    await tap(/José Andrés/);
+    await openOrder();
+    const kept = await newLuz(admin);
+    await admin.post(`/customers/${kept.id}/merge`, { duplicateId: jose.id });
+
+    expect(await ordersAfterChoosingThem()).toMatchObject([
+      { customerId: kept.id, plate: 'KDT40F' },
+    ]);
+  });
+});
+
+test('the export includes a customer who waits', async () => {
+  await registerLuz(NKD);
+  await tap('Back');
+
+  await tap(/Export/);
+
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+  expect(Buffer.from(base64Of(phone.shared[0]), 'base64').toString()).toContain(
+    'Luz Peña',
+  );
+});
+
+test('a customer who was sent stays in sight if the signal drops before the book is read again', async () => {
+  await registerLuz(NKD);
+  phone.network.fault = request => request.startsWith('GET') && 'dropRequest';
+  await reconnect(phone);
+
+  await restartOffline(phone);
+
+  expect(await see('Luz Peña')).toBeVisible();
 });

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { checkWhileClosed } from '../../src/runtime/noticeCheck';
 import { Runtime } from '../../src/runtime/Runtime';
 import { fakePhone } from '../fakes/phone';
 import {
@@ -35,7 +34,7 @@ const ask = () =>
 const answer = ({ id }) =>
   admin.post(`/inquiries/${id}/messages`, { text: 'Sí, hay' });
 const wake = phone =>
-  checkWhileClosed(new Runtime(phone.device, { apiUrl: server.url }));
+  new Runtime(phone.device, { apiUrl: server.url }).checkWhileClosed();
 
 /** A phone that has checked once, so that whatever follows is news to it. */
 async function phoneOf(user) {

@@ -104,14 +104,14 @@ describe('the item form', () => {
     expect(await see('2,5 in stock')).toBeVisible();
   });
 
-  test('shows the present stock when someone else changed it first', async () => {
+  test('keeps the stock that someone else changed first', async () => {
     await openInventory(admin);
     await tap(/Aceite/);
     await fill('Price', '35.000');
     await admin.put(`/inventory/${oil.id}`, { ...oil, qty: 2 });
     await tap('Save');
-    await see(/Someone else changed this first/);
-    expect(await see('Now 2 in stock.')).toBeVisible();
+    await see('Saved');
+    expect(await see('2 in stock')).toBeVisible();
   });
 
   test('deletes a half-edited item after one question', async () => {

@@ -141,7 +141,7 @@ describe('editing an order', () => {
     phone.network.fault = request => request.startsWith('PUT') && 'dropRequest';
     await fill('Quantity', '2');
     await tap('Save');
-    await see(/Your changes to this order are waiting/);
+    await see(/^Not sent yet/);
     for (const name of ['Change status', 'Generate receipt']) {
       expect(screen.getByRole('button', { name })).toBeDisabled();
     }

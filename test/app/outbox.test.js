@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { dataFile, dataFiles } from '../../dev/standIns/files';
-import { customerCalls } from '../../src/services/customers.service';
 import { fakePhone } from '../fakes/phone';
 import { ONE_PIXEL_PNG } from '../fakes/pictures';
 import { newAdmin, newCustomer, PASSWORD } from '../support/builders';
+import { save, saveEdit, trayOf, withId } from '../support/commands';
 import { server, startRuntime } from '../support/runtime';
 
 let admin, phone, runtime;
@@ -24,18 +24,18 @@ beforeEach(signInOnANewPhone);
 afterEach(() => runtime.outbox.close());
 
 const PHONE = '3105550142';
-const TAKEN_PLATE = [{ plate: 'KDT40F', brand: 'AKT', model: 'NKD' }];
+const TAKEN_PLATE = [withId({ plate: 'KDT40F', brand: 'AKT', model: 'NKD' })];
 
-const save = (title, call) =>
-  runtime.outbox.save({ kind: 'customer', title, call });
 const register = (name, fields) =>
   save(
+    runtime,
+    'registerCustomer',
+    withId({ name, phone: PHONE, consent: true, ...fields }),
     name,
-    customerCalls.register({ name, phone: PHONE, consent: true, ...fields }),
   );
-const rename = ({ id, version }, name) =>
-  save(name, customerCalls.edit(id, { name, phone: PHONE, version }));
-const tray = () => runtime.store.getState().outbox;
+const rename = (customer, name) =>
+  saveEdit(runtime, 'editCustomer', customer, { name });
+const tray = () => trayOf(runtime);
 const failWith = fault => (phone.network.fault = () => fault);
 
 async function reconnect() {
@@ -60,7 +60,79 @@ test('a retry after a lost answer makes no second record', async () => {
   failWith('loseReply');
   await register('Luz Peña');
   await reconnect();
-  expect([await namesInTheBook(), tray()]).toEqual([['Luz Peña'], []]);
+  expect(await namesInTheBook()).toEqual(['Luz Peña']);
+});
+
+test('a change whose answer was lost leaves the tray at the retry', async () => {
+  failWith('loseReply');
+  await register('Luz Peña');
+
+  await reconnect();
+
+  expect(tray()).toEqual([]);
+});
+
+describe('with three changes waiting', () => {
+  beforeEach(async () => {
+    failWith('dropRequest');
+    for (const name of ['Ana', 'Beto', 'Caro']) {
+      await register(name);
+    }
+  });
+
+  test('a 500 from the server only delays them', async () => {
+    failWith('serverError');
+    await runtime.outbox.flush();
+
+    await reconnect();
+
+    expect(await namesInTheBook()).toEqual(['Ana', 'Beto', 'Caro']);
+  });
+
+  test('one that the server fails on holds up no unrelated one', async () => {
+    const faults = ['serverError'];
+    phone.network.fault = () => faults.pop();
+
+    await runtime.outbox.flush();
+
+    expect(await namesInTheBook()).toEqual(['Beto', 'Caro']);
+  });
+
+  describe('and the second damaged in storage', () => {
+    beforeEach(async () => {
+      phone.stored.set(
+        `outbox/${admin.user.id}/${tray()[1].id}`,
+        '{"format":2,"value":{"Bet',
+      );
+      await restart();
+      await reconnect();
+    });
+
+    test('the app starts and sends the others', async () => {
+      expect(await namesInTheBook()).toEqual(['Ana', 'Caro']);
+    });
+
+    test('the tray keeps what is left of it', () => {
+      expect(tray()).toMatchObject([
+        {
+          type: 'unreadable',
+          payload: { text: expect.stringContaining('Bet') },
+        },
+      ]);
+    });
+  });
+});
+
+test('a write refreshes only what it touched', async () => {
+  runtime.queryClient.setQueryData(['customers'], []);
+  runtime.queryClient.setQueryData(['inventory'], []);
+
+  await register('Luz Peña');
+
+  const stale = runtime.queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => state.isInvalidated });
+  expect(stale).toMatchObject([{ queryKey: ['customers'] }]);
 });
 
 test('a change that the phone cannot store is not called saved', async () => {
@@ -83,7 +155,7 @@ test('a form waits 15 s at most, however long the queue takes', async () => {
   const saving = register('Luz Peña');
   await jest.advanceTimersByTimeAsync(15_000);
   jest.useRealTimers();
-  expect(await saving).toBeNull();
+  expect(await saving).toEqual({ outcome: 'waiting' });
 });
 
 describe('an upload whose file cannot be read', () => {
@@ -91,21 +163,18 @@ describe('an upload whose file cannot be read', () => {
     const file = dataFile('logo.png', 'image/png', ONE_PIXEL_PNG);
     phone.device.files.appendToForm = () =>
       Promise.reject(new Error('Unreadable'));
-    await save('Logo', {
-      method: 'POST',
-      path: '/media',
-      body: { kind: 'logo' },
-      file,
-    }).catch(() => {});
+    await save(runtime, 'upload', { file, fields: { kind: 'logo' } }).catch(
+      () => {},
+    );
   });
 
   test('holds up no other change', async () => {
-    expect(await register('Luz Peña')).toHaveProperty('id');
+    expect(await register('Luz Peña')).toHaveProperty('outcome', 'saved');
   });
 
   test('can be tried again from the tray', async () => {
     phone.device.files.appendToForm = dataFiles.appendToForm;
-    await runtime.outbox.retry(tray()[0].id);
+    await runtime.outbox.retry(tray()[0]);
     expect(tray()).toEqual([]);
   });
 });
@@ -115,7 +184,7 @@ test('a change discarded on its way does not come back with its refusal', async 
   failWith('dropRequest');
   await register('Luz', { motorcycles: TAKEN_PLATE });
   phone.network.fault = () => {
-    runtime.outbox.discardAll();
+    runtime.outbox.discard(tray()[0]);
   };
   await runtime.outbox.flush();
   expect(tray()).toEqual([]);
@@ -125,7 +194,7 @@ test('two offline edits of one record do not conflict with each other', async ()
   const customer = await newCustomer(admin);
   failWith('dropRequest');
   await rename(customer, 'José Muñoz');
-  await rename(customer, 'José A. Muñoz');
+  await rename({ ...customer, name: 'José Muñoz' }, 'José A. Muñoz');
   await reconnect();
   expect(await namesInTheBook()).toEqual(['José A. Muñoz']);
 });
@@ -141,7 +210,15 @@ test('on a conflict the server wins, and the change is reported', async () => {
   await reconnect();
   expect(await namesInTheBook()).toEqual(['From elsewhere']);
   expect(tray()).toMatchObject([
-    { title: 'From the phone', refusal: { code: 'staleVersion' } },
+    {
+      payload: {
+        edit: {
+          from: { name: 'From elsewhere' },
+          to: { name: 'From the phone' },
+        },
+      },
+      error: { code: 'staleVersion' },
+    },
   ]);
 });
 
@@ -152,7 +229,7 @@ test('a change waits for the refused record that it names', async () => {
   await register('Luz', { id, motorcycles: TAKEN_PLATE });
   await rename({ id, version: 1 }, 'Luz Peña');
   await reconnect();
-  expect(tray().map(({ refusal }) => Boolean(refusal))).toEqual([true, false]);
+  expect(tray().map(({ error }) => Boolean(error))).toEqual([true, false]);
 });
 
 describe('after the sign-in has expired', () => {
@@ -195,7 +272,6 @@ test('each of 1,000 changes is applied once or reported, through faults and rest
     await newCustomer(admin, { name: 'Holder' });
     phone.network.fault = () => nextFaults.next().value;
 
-    // No change carries an id, so one applied twice would show as two customers.
     const names = plan.map((_, index) => `Cliente ${index}`);
     for (const [index, { isRefusable, restartsAfter }] of plan.entries()) {
       await register(names[index], {
@@ -212,9 +288,7 @@ test('each of 1,000 changes is applied once or reported, through faults and rest
     expect((await namesInTheBook()).sort()).toEqual(
       [...acceptable, 'Holder'].sort(),
     );
-    expect(tray().map(({ title, refusal }) => refusal && title)).toEqual(
-      refusable,
-    );
+    expect(tray().map(({ title, error }) => error && title)).toEqual(refusable);
   }
 
   await fc.assert(fc.asyncProperty(steps, faults, play), {

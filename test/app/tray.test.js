@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fakePhone } from '../fakes/phone';
 import { openApp, see, tap } from '../support/app';
+import { save } from '../support/commands';
 import { enterMileage, newRider, openGarage } from '../support/garage';
 import { startRuntime } from '../support/runtime';
 
@@ -18,6 +19,10 @@ describe('a mileage that met no server', () => {
     expect(await see('HJK21E · 12.600 km')).toBeVisible();
   });
 
+  test('says what it changes', async () => {
+    expect(await see('Mileage updated')).toBeVisible();
+  });
+
   test('says why when Send now fails too', async () => {
     await tap('Send now');
     expect(await see(/could not reach the server/i)).toBeVisible();
@@ -31,16 +36,15 @@ describe('a mileage that met no server', () => {
   });
 });
 
-/** Opens the tray on calls that were saved offline, the first of which is refused. */
-async function openTrayOn(rider, calls) {
+/** Opens the tray on commands that were saved offline, the first of which is refused. */
+async function openTrayOn(rider, commands) {
   const phone = fakePhone();
   await phone.network.setOnline(false);
-  const { outbox } = await startRuntime(phone, rider);
-  for (const [path, body] of calls) {
-    const call = { method: 'POST', path, body };
-    await outbox.save({ kind: 'motorcycle', title: 'HJK21E', call });
+  const runtime = await startRuntime(phone, rider);
+  for (const [type, payload] of commands) {
+    await save(runtime, type, payload);
   }
-  outbox.close();
+  runtime.outbox.close();
   await phone.network.setOnline(true);
   await openApp({ phone });
   await tap('1 change was not applied');
@@ -49,7 +53,9 @@ async function openTrayOn(rider, calls) {
 test('a refused change that has no form can be tried again', async () => {
   const rider = await newRider();
   const mileagePath = `${rider.motorcyclePath}/mileage`;
-  await openTrayOn(rider, [[`${mileagePath}/undo`, { km: 11_000 }]]);
+  await openTrayOn(rider, [
+    ['undoMileage', { motorcycleId: rider.motorcycle.id, km: 11_000 }],
+  ]);
   await rider.post(mileagePath, { km: 11_000 });
   await tap('Try again');
   expect(await see('Everything has been sent')).toBeVisible();
@@ -59,8 +65,8 @@ test('the tray says when a change waits behind a refused one', async () => {
   const rider = await newRider();
   const twin = { ...rider.motorcycle, id: randomUUID() };
   await openTrayOn(rider, [
-    ['/motorcycles', twin],
-    [`/motorcycles/${twin.id}/mileage`, { km: 11_000 }],
+    ['addMotorcycle', twin],
+    ['updateMileage', { motorcycleId: twin.id, km: 11_000 }],
   ]);
   expect(await see(/depends on a change that was not applied/)).toBeVisible();
 });

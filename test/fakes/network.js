@@ -1,6 +1,13 @@
 import { act } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 
+export function errorAnswer(status, code) {
+  return new AxiosError(code, '', undefined, undefined, {
+    status,
+    data: { code, message: code },
+  });
+}
+
 /** The phone's link to the server, which a test can cut or make unreliable. */
 export function fakeNetwork(deliver = axios.getAdapter('fetch')) {
   const listeners = new Set();
@@ -8,7 +15,7 @@ export function fakeNetwork(deliver = axios.getAdapter('fetch')) {
     online: true,
     /** Every request made, as `GET /path`. */
     requests: [],
-    /** Given a request, may answer `dropRequest`, `loseReply`, `timeOut` or `hang`. */
+    /** Given a request, may answer `dropRequest`, `loseReply`, `timeOut`, `serverError` or `hang`. */
     fault: () => undefined,
 
     async setOnline(online) {
@@ -31,6 +38,9 @@ export function fakeNetwork(deliver = axios.getAdapter('fetch')) {
       }
       if (fault === 'hang') {
         return new Promise(() => {});
+      }
+      if (fault === 'serverError') {
+        throw errorAnswer(500, 'unexpected');
       }
       if (fault === 'loseReply') {
         await deliver(config).catch(() => {});

@@ -64,3 +64,9 @@ export async function returnToForeground() {
   await act(async () => focusManager.setFocused(false));
   await act(async () => focusManager.setFocused(true));
 }
+
+/** Brings the signal back, and waits until the server has answered every change. */
+export async function reconnect(phone) {
+  await phone.network.setOnline(true);
+  await waitUntilGone(/\d changes? to send/);
+}

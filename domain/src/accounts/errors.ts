@@ -4,5 +4,6 @@ export const accountsErrors = {
   emailTaken: 'An account with this e-mail already exists. Sign in instead.',
   wrongCredentials: 'The e-mail or the password is wrong.',
   deactivated: 'Your workshop has deactivated this account.',
+  accountDeleted: 'This account has been deleted.',
   workshopNotSetUp: 'Set up your workshop first.',
 };

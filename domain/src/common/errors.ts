@@ -30,6 +30,8 @@ export const commonErrors = {
   tooManyAttempts: 'Too many failed attempts. Wait 15 minutes and try again.',
   unavailable: 'The server is not available right now. Try again.',
   unexpected: 'Something went wrong. Try again.',
+  updateRequired: 'Update Guaya. Your unsent changes will go once you do.',
+  unreadableChange: 'This change was damaged on the phone and cannot be sent.',
   unreachable:
     'We could not reach the server. Check your connection and try again.',
   timedOut: 'The server took too long to answer. Try again.',

@@ -1,5 +1,7 @@
+export * from './areas';
 export * from './codes';
 export * from './dates';
+export * from './edits';
 export * from './errors';
 export * from './numbers';
 export * from './phones';

@@ -30,6 +30,31 @@ export function orNull<Output, Input>(
     .default(null);
 }
 
+/** An amount that may be left out or left blank, which makes it zero. */
+export function orZero<Input>(
+  schema: z.ZodType<number, Input>,
+): z.ZodDefault<z.ZodType<number, Input | null>> {
+  return orNull(schema)
+    .unwrap()
+    .transform(amount => amount ?? 0)
+    .default(0);
+}
+
+type Changes<Shape extends z.ZodRawShape> = {
+  [Field in keyof Shape]: z.ZodOptional<Shape[Field]>;
+};
+
+/** The body of a `PUT`: a field that is left out keeps its value, so none has a default. */
+export function changesOf<Shape extends z.ZodRawShape>(
+  fields: z.ZodObject<Shape>,
+): z.ZodObject<Changes<Shape>> {
+  const optional = Object.entries(fields.shape).map(([name, field]) => [
+    name,
+    z.optional(field instanceof z.ZodDefault ? field.unwrap() : field),
+  ]);
+  return z.object(Object.fromEntries(optional) as Changes<Shape>);
+}
+
 export const searchTextSchema = anyText(100);
 
 export const pageQuerySchema = z.object({

@@ -9,6 +9,7 @@ export const customersErrors = {
   tagTaken: 'This tag is already linked to {{plate}}.',
   fleetTooLarge: 'A customer can have {{limit}} motorcycles at most.',
   alreadyTheirs: 'The motorcycle already belongs to this customer.',
+  customerMerged: 'This record was merged into that of {{name}}.',
   mergeWithItself: 'Choose a different record to merge with.',
   mergedNotesTooLong:
     'Together the notes pass {{limit}} characters. Shorten them first.',

@@ -5,3 +5,4 @@ export * from './links';
 export * from './merging';
 export * from './records';
 export * from './schemas';
+export * from './takeover';

@@ -12,6 +12,7 @@ import {
   versionSchema,
   yearSchema,
 } from '../common';
+import { changesOf } from '../common/records';
 import { readDocument } from './documents';
 import {
   DOCUMENT_TYPES,
@@ -29,15 +30,17 @@ export const motorcycleIdentitySchema = z.object({
 });
 export type MotorcycleIdentity = z.output<typeof motorcycleIdentitySchema>;
 
-const motorcycleFieldsSchema = motorcycleIdentitySchema.extend({
+export const customerMotorcycleFieldsSchema = motorcycleIdentitySchema.extend({
   year: orNull(yearSchema),
   color: orNull(requiredText(40)),
   currentKm: orNull(kmSchema),
 });
-export type CustomerMotorcycleFields = z.output<typeof motorcycleFieldsSchema>;
+export type CustomerMotorcycleFields = z.output<
+  typeof customerMotorcycleFieldsSchema
+>;
 
 /** Names one of a customer's motorcycles. */
-const fleetPlaceSchema = z.object({
+export const fleetPlaceSchema = z.object({
   customerId: idSchema,
   motorcycleId: idSchema,
 });
@@ -50,18 +53,21 @@ export function fleetPlaceOf(
   return { customerId: customer.id, motorcycleId: motorcycle.id };
 }
 
-export const newCustomerMotorcycleSchema = motorcycleFieldsSchema.extend({
-  id: idSchema.optional(),
-  /** The seller's record of this plate, to transfer it instead of being refused. */
-  takesOver: orNull(fleetPlaceSchema),
-  /** From redeeming an owner's code: links the motorcycle to theirs. */
-  claimId: orNull(idSchema),
-});
+export const newCustomerMotorcycleSchema =
+  customerMotorcycleFieldsSchema.extend({
+    id: idSchema.optional(),
+    /** The seller's record of this plate, to transfer it instead of being refused. */
+    takesOver: orNull(fleetPlaceSchema),
+    /** From redeeming an owner's code: links the motorcycle to theirs. */
+    claimId: orNull(idSchema),
+  });
 export type NewCustomerMotorcycle = z.output<
   typeof newCustomerMotorcycleSchema
 >;
 
-export const customerMotorcycleEditSchema = motorcycleFieldsSchema.extend({
+export const customerMotorcycleEditSchema = changesOf(
+  customerMotorcycleFieldsSchema,
+).extend({
   version: versionSchema,
 });
 export type CustomerMotorcycleEdit = z.output<
@@ -86,7 +92,7 @@ const documentSchema = z.object({
   nationalId: orNull(requiredText(30)),
 });
 
-const customerFieldsSchema = documentSchema
+export const customerFieldsSchema = documentSchema
   .extend({
     name: personNameSchema,
     phone: phoneSchema,
@@ -123,9 +129,13 @@ export const newCustomerSchema = customerFieldsSchema
   .transform(withTidyDocument);
 export type CustomerRegistration = z.output<typeof newCustomerSchema>;
 
-export const customerEditSchema = customerFieldsSchema
-  .safeExtend({ version: versionSchema })
-  .transform(withTidyDocument);
+export const customerFormSchema =
+  customerFieldsSchema.transform(withTidyDocument);
+
+/** The document is read once the type or the number that is left out is known. */
+export const customerEditSchema = changesOf(customerFieldsSchema).extend({
+  version: versionSchema,
+});
 export type CustomerEdit = z.output<typeof customerEditSchema>;
 
 export const customerMergeSchema = z.object({

@@ -9,6 +9,7 @@ import {
   searchTextSchema,
   versionSchema,
 } from '../common';
+import { changesOf } from '../common/records';
 
 export const inventoryItemSchema = z.object({
   id: z.string(),
@@ -45,7 +46,7 @@ export const newItemSchema = itemFieldsSchema.extend({
 });
 export type NewItem = z.output<typeof newItemSchema>;
 
-export const itemEditSchema = itemFieldsSchema.extend({
+export const itemEditSchema = changesOf(itemFieldsSchema).extend({
   version: versionSchema,
 });
 export type ItemEdit = z.output<typeof itemEditSchema>;

@@ -8,6 +8,7 @@ import {
   searchTextSchema,
   versionSchema,
 } from '../common';
+import { changesOf } from '../common/records';
 
 export const supplierSchema = z.object({
   id: z.string(),
@@ -32,7 +33,7 @@ export const newSupplierSchema = supplierFieldsSchema.extend({
 });
 export type NewSupplier = z.output<typeof newSupplierSchema>;
 
-export const supplierEditSchema = supplierFieldsSchema.extend({
+export const supplierEditSchema = changesOf(supplierFieldsSchema).extend({
   version: versionSchema,
 });
 export type SupplierEdit = z.output<typeof supplierEditSchema>;

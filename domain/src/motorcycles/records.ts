@@ -4,11 +4,11 @@ import {
   daySchema,
   idSchema,
   kmSchema,
-  orNull,
   pesosSchema,
   requiredText,
   versionSchema,
 } from '../common';
+import { changesOf, orZero } from '../common/records';
 
 /** The types that the app offers and translates. A record may hold any other. */
 export const RECORD_TYPES = [
@@ -39,20 +39,32 @@ export const serviceRecordSchema = z.object({
 });
 export type ServiceRecord = z.output<typeof serviceRecordSchema>;
 
-const recordFieldsSchema = z.object({
+/** As much of a record as reminders count from. */
+export const careRecordSchema = serviceRecordSchema.pick({
+  id: true,
+  type: true,
+  date: true,
+  km: true,
+});
+export type CareRecord = z.output<typeof careRecordSchema>;
+
+export const serviceRecordFieldsSchema = z.object({
   date: daySchema,
   km: kmSchema,
   type: requiredText(60),
   notes: anyText(2_000).default(''),
-  cost: orNull(pesosSchema).transform(cost => cost ?? 0),
+  cost: orZero(pesosSchema),
 });
+export type ServiceRecordFields = z.output<typeof serviceRecordFieldsSchema>;
 
-export const newServiceRecordSchema = recordFieldsSchema.extend({
+export const newServiceRecordSchema = serviceRecordFieldsSchema.extend({
   id: idSchema.optional(),
 });
 export type NewServiceRecord = z.output<typeof newServiceRecordSchema>;
 
-export const serviceRecordEditSchema = recordFieldsSchema.extend({
+export const serviceRecordEditSchema = changesOf(
+  serviceRecordFieldsSchema,
+).extend({
   version: versionSchema,
 });
 export type ServiceRecordEdit = z.output<typeof serviceRecordEditSchema>;

@@ -8,7 +8,9 @@ import {
   versionSchema,
   yearSchema,
 } from '../common';
+import { changesOf } from '../common/records';
 import { motorcycleIdentitySchema } from '../customers';
+import { careRecordSchema } from './records';
 import { CARE_STATES, careFactsSchema, careReminderSchema } from './reminders';
 
 /** An owner's whole garage fits one page of the list. */
@@ -29,18 +31,35 @@ export const motorcycleSchema = z.object({
     lastOilDate: true,
     lastInspectionDate: true,
   }),
+  /** The newest oil changes and inspections of its history. */
+  careRecords: z.array(careRecordSchema),
   health: z.enum(CARE_STATES),
   reminders: z.array(careReminderSchema),
   version: z.number(),
 });
 export type Motorcycle = z.output<typeof motorcycleSchema>;
 
-const motorcycleFieldsSchema = motorcycleIdentitySchema.extend({
+export const motorcycleFieldsSchema = motorcycleIdentitySchema.extend({
   year: yearSchema,
   lastOilKm: kmSchema,
   lastOilDate: daySchema,
   lastInspectionDate: orNull(daySchema),
 });
+export type MotorcycleFields = z.output<typeof motorcycleFieldsSchema>;
+
+export function motorcycleFieldsOf({
+  plate,
+  brand,
+  model,
+  year,
+  stated,
+  version,
+}: Pick<
+  Motorcycle,
+  'plate' | 'brand' | 'model' | 'year' | 'stated' | 'version'
+>): MotorcycleFields & { version: number } {
+  return { plate, brand, model, year, ...stated, version };
+}
 
 export function isOilKmPlausible({
   lastOilKm,
@@ -57,7 +76,7 @@ export const newMotorcycleSchema = motorcycleFieldsSchema
 export type NewMotorcycle = z.output<typeof newMotorcycleSchema>;
 
 /** The mileage is updated on its own, where it can be confirmed and undone. */
-export const motorcycleEditSchema = motorcycleFieldsSchema.extend({
+export const motorcycleEditSchema = changesOf(motorcycleFieldsSchema).extend({
   version: versionSchema,
 });
 export type MotorcycleEdit = z.output<typeof motorcycleEditSchema>;
@@ -106,3 +125,11 @@ export const careIntervalsSchema = z.object({
   inspectionIntervalDays: intervalDaysSchema,
 });
 export type CareIntervals = z.output<typeof careIntervalsSchema>;
+
+export const careIntervalsEditSchema = changesOf(careIntervalsSchema);
+
+export const USUAL_INTERVALS: CareIntervals = {
+  oilIntervalKm: 3_000,
+  oilIntervalDays: 90,
+  inspectionIntervalDays: 365,
+};

@@ -10,7 +10,8 @@ import {
   requiredText,
   versionSchema,
 } from '../common';
-import { lineKindSchema } from './records';
+import { changesOf, orZero } from '../common/records';
+import { lineKindSchema, type Order } from './records';
 import { ORDER_STATUSES } from './status';
 import { MAX_ORDER_TOTAL, orderTotal } from './totals';
 
@@ -18,6 +19,8 @@ export const MAX_ORDER_LINES = 200;
 
 const lineFieldsSchema = z
   .object({
+    /** Lets two people's changes to different lines be merged. */
+    id: idSchema.optional(),
     kind: lineKindSchema,
     itemId: orNull(idSchema),
     description: requiredText(200),
@@ -27,19 +30,40 @@ const lineFieldsSchema = z
   .refine(line => line.kind === 'part' || !line.itemId, { path: ['itemId'] });
 export type LineFields = z.output<typeof lineFieldsSchema>;
 
+function haveDistinctIds(lines: LineFields[]): boolean {
+  const ids = lines.flatMap(({ id }) => id ?? []);
+  return new Set(ids).size === ids.length;
+}
+
 export const orderFieldsSchema = z.object({
   kmIn: kmSchema,
   complaint: requiredText(2000),
   /** Delivering it resets the linked owner's oil reminder. */
   isOilChange: z.boolean().default(false),
-  deposit: orNull(pesosSchema).transform(pesos => pesos ?? 0),
+  deposit: orZero(pesosSchema),
   promisedOn: orNull(daySchema),
   lines: z
     .array(lineFieldsSchema)
     .max(MAX_ORDER_LINES)
+    .refine(haveDistinctIds)
     .refine(lines => orderTotal(lines) <= MAX_ORDER_TOTAL, 'totalTooLarge'),
 });
 export type OrderFields = z.output<typeof orderFieldsSchema>;
+
+export function orderFieldsOf(order: Order): OrderFields & { version: number } {
+  const { kmIn, complaint, isOilChange, deposit, promisedOn, version } = order;
+  const lines = order.lines.map(
+    ({ id, kind, itemId, description, qty, unitPrice }) => ({
+      id,
+      kind,
+      itemId,
+      description,
+      qty,
+      unitPrice,
+    }),
+  );
+  return { kmIn, complaint, isOilChange, deposit, promisedOn, lines, version };
+}
 
 export const newOrderSchema = orderFieldsSchema.extend({
   id: idSchema.optional(),
@@ -51,7 +75,7 @@ export const newOrderSchema = orderFieldsSchema.extend({
 });
 export type NewOrder = z.output<typeof newOrderSchema>;
 
-export const orderEditSchema = orderFieldsSchema.extend({
+export const orderEditSchema = changesOf(orderFieldsSchema).extend({
   version: versionSchema,
 });
 export type OrderEdit = z.output<typeof orderEditSchema>;

@@ -5,6 +5,7 @@ export const lineKindSchema = z.enum(['labor', 'part']);
 export type LineKind = z.output<typeof lineKindSchema>;
 
 const orderLineSchema = z.object({
+  id: z.string(),
   kind: lineKindSchema,
   /** Null for labour, a part from elsewhere, or an item since deleted. */
   itemId: z.string().nullable(),
@@ -15,6 +16,9 @@ const orderLineSchema = z.object({
   inStock: z.number().nullable(),
 });
 export type OrderLine = z.output<typeof orderLineSchema>;
+
+/** The `number` of an order that is only on a phone so far. The server's start at 1. */
+export const UNNUMBERED = 0;
 
 export const orderSchema = z.object({
   id: z.string(),

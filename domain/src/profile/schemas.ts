@@ -5,10 +5,18 @@ import {
   passwordSchema,
 } from '../accounts';
 import { versionSchema } from '../common';
+import { changesOf } from '../common/records';
 
-export const profileEditSchema = newAccountSchema
-  .pick({ name: true, email: true, phone: true })
-  .extend({ version: versionSchema.optional() });
+export const profileFieldsSchema = newAccountSchema.pick({
+  name: true,
+  email: true,
+  phone: true,
+});
+export type ProfileFields = z.output<typeof profileFieldsSchema>;
+
+export const profileEditSchema = changesOf(profileFieldsSchema).extend({
+  version: versionSchema.optional(),
+});
 export type ProfileEdit = z.output<typeof profileEditSchema>;
 
 export const passwordProofSchema = z.object({ password: passwordSchema });

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import {
-  WEEK,
   coordinatesSchema,
   daySchema,
   orNull,
   phoneSchema,
   requiredText,
   versionSchema,
+  WEEK,
 } from '../common';
+import { changesOf } from '../common/records';
 import { weeklyHoursSchema } from './hours';
 
 const MAX_SERVICES = 30;
@@ -27,9 +28,14 @@ export const workshopProfileSchema = coordinatesSchema.extend({
     .overwrite(services => [...new Set(services)]),
   listed: z.boolean(),
   hours: weeklyHoursSchema,
-  version: versionSchema.optional(),
 });
 export type WorkshopProfile = z.output<typeof workshopProfileSchema>;
+
+/** Creating the workshop takes the whole profile. */
+export const workshopEditSchema = changesOf(workshopProfileSchema).extend({
+  version: versionSchema.optional(),
+});
+export type WorkshopEdit = z.output<typeof workshopEditSchema>;
 
 /** A run of days, both ends included. Owners read the note. */
 const closedDatesSchema = z
@@ -48,10 +54,14 @@ export const workshopClosuresSchema = z.object({
     .overwrite(runs =>
       [...runs].sort((one, other) => one.from.localeCompare(other.from)),
     ),
+});
+export type WorkshopClosures = z.output<typeof workshopClosuresSchema>;
+
+export const closuresEditSchema = changesOf(workshopClosuresSchema).extend({
   /** The workshop's `closuresVersion`. */
   version: versionSchema.optional(),
 });
-export type WorkshopClosures = z.output<typeof workshopClosuresSchema>;
+export type ClosuresEdit = z.output<typeof closuresEditSchema>;
 
 export const workshopSchema = z.object({
   id: z.string(),
@@ -78,3 +88,11 @@ export const workshopSchema = z.object({
   closuresVersion: z.number(),
 });
 export type Workshop = z.output<typeof workshopSchema>;
+
+export function closuresOf({
+  opensOnHolidays,
+  closedDates,
+  closuresVersion,
+}: Workshop): WorkshopClosures & { version: number } {
+  return { opensOnHolidays, closedDates, version: closuresVersion };
+}

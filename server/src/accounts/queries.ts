@@ -100,3 +100,15 @@ export async function deleteSession(
     refreshTokenHash,
   ]);
 }
+
+export async function isOfDeletedAccount(
+  db: Db,
+  refreshTokenHash: string,
+): Promise<boolean> {
+  return Boolean(
+    await db.first(
+      'SELECT FROM deleted_account_sessions WHERE refresh_token_hash = $1',
+      [refreshTokenHash],
+    ),
+  );
+}

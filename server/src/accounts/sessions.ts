@@ -9,6 +9,7 @@ import {
   extendSession,
   findCaller,
   insertSession,
+  isOfDeletedAccount,
   type Caller,
 } from './queries';
 
@@ -59,14 +60,17 @@ export async function renewSession(
   refreshToken: string,
 ): Promise<SignedIn> {
   const now = app.clock();
-  const user = admit(
-    await extendSession(
-      app.db,
-      fingerprint(refreshToken),
-      now,
-      later(now, IDLE_SESSION_LIFETIME),
-    ),
+  const hash = fingerprint(refreshToken);
+  const caller = await extendSession(
+    app.db,
+    hash,
+    now,
+    later(now, IDLE_SESSION_LIFETIME),
   );
+  if (!caller && (await isOfDeletedAccount(app.db, hash))) {
+    throw new Refusal(401, 'accountDeleted');
+  }
+  const user = admit(caller);
   return {
     accessToken: signAccessToken(app, user.sessionId),
     refreshToken,

@@ -4,7 +4,7 @@ import type { Db } from '../database/db';
 import { workshopIdOf } from '../http/access';
 import { Refusal } from '../http/refusal';
 import { write } from '../http/writes';
-import { findCustomer, lockBook } from './queries';
+import { findCustomer, findMergedInto, lockBook } from './queries';
 
 /** One workshop's customers, as one request sees them. */
 export interface Book {
@@ -35,10 +35,13 @@ export async function customerIn(
   id: string,
 ): Promise<CustomerAnswer> {
   const customer = await findCustomer(db, workshopId, id);
-  if (!customer) {
-    throw new Refusal(404, 'notFound');
+  if (customer) {
+    return customer;
   }
-  return customer;
+  const details = await findMergedInto(db, workshopId, id);
+  throw details
+    ? new Refusal(404, 'customerMerged', { details })
+    : new Refusal(404, 'notFound');
 }
 
 export async function motorcycleIn(

@@ -55,7 +55,8 @@ export function fleetRoutes(app: App): void {
         const { params, body } = request;
         const motorcycle = await motorcycleIn(book, params);
         checkVersion(motorcycle, body.version);
-        await checkPlate(book, body.plate, {
+        const fields = { ...motorcycle, ...body };
+        await checkPlate(book, fields.plate, {
           customerId: params.id,
           motorcycleId: motorcycle.id,
         });
@@ -63,7 +64,7 @@ export function fleetRoutes(app: App): void {
           book.db,
           book.workshopId,
           motorcycle.id,
-          body,
+          fields,
         );
         return motorcycleIn(book, params);
       }),

@@ -42,6 +42,10 @@ export async function mergeCustomers(
 
   // The duplicate goes first, since the kept record may take its document.
   await blankCustomers(db, workshopId, [duplicate.id]);
+  await db.run(
+    'UPDATE customers SET merged_into = $2 WHERE id = $1 OR merged_into = $1',
+    [duplicate.id, kept.id],
+  );
   await updateCustomer(db, workshopId, kept.id, merged);
   await db.run(
     'UPDATE customers SET last_visit_at = $3 WHERE workshop_id = $1 AND id = $2',

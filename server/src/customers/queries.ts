@@ -89,6 +89,19 @@ export function findDocumentHolder(
   );
 }
 
+export function findMergedInto(
+  db: Db,
+  workshopId: string,
+  id: string,
+): Promise<Holder | undefined> {
+  return db.first(
+    `SELECT kept.id AS customer_id, kept.name
+     FROM customers merged JOIN customers kept ON kept.id = merged.merged_into
+     WHERE merged.workshop_id = $1 AND merged.id = $2 AND kept.removed_at IS NULL`,
+    [workshopId, id],
+  );
+}
+
 export function findPlateHolder(
   db: Db,
   workshopId: string,

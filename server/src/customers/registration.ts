@@ -1,11 +1,16 @@
-import type {
-  CustomerMotorcycle,
-  CustomerRegistration,
-  FleetPlace,
-  NewCustomerMotorcycle,
+import {
+  readDocument,
+  takenOver,
+  type Customer,
+  type CustomerEdit,
+  type CustomerMotorcycle,
+  type CustomerRegistration,
+  type FleetPlace,
+  type IdentityDocument,
+  type NewCustomerMotorcycle,
 } from '@guaya/domain';
 import { Refusal } from '../http/refusal';
-import { createOnce } from '../http/writes';
+import { checkVersion, createOnce } from '../http/writes';
 import { customerIn, motorcycleIn, type Book } from './book';
 import { linkByClaim } from './linking';
 import {
@@ -14,6 +19,7 @@ import {
   insertCustomer,
   insertCustomerMotorcycle,
   transferMotorcycle,
+  updateCustomer,
   updateCustomerMotorcycle,
 } from './queries';
 
@@ -46,7 +52,6 @@ export async function checkPlate(
   return holder;
 }
 
-/** Transfers a motorcycle. What was typed wins, and what was left blank stays. */
 async function takeOver(
   book: Book,
   buyerId: string,
@@ -56,12 +61,12 @@ async function takeOver(
   const { db, workshopId } = book;
   await transferMotorcycle(db, workshopId, motorcycleId, buyerId);
   const known = await motorcycleIn(book, { id: buyerId, motorcycleId });
-  await updateCustomerMotorcycle(db, workshopId, motorcycleId, {
-    ...typed,
-    year: typed.year ?? known.year,
-    color: typed.color ?? known.color,
-    currentKm: typed.currentKm ?? known.currentKm,
-  });
+  await updateCustomerMotorcycle(
+    db,
+    workshopId,
+    motorcycleId,
+    takenOver(known, typed),
+  );
   return motorcycleId;
 }
 
@@ -117,4 +122,34 @@ export async function registerCustomer(
       `motorcycles.${index}.plate`,
     );
   }
+}
+
+function editedDocument(
+  customer: Customer,
+  edit: CustomerEdit,
+): IdentityDocument {
+  const { documentType, nationalId } = { ...customer, ...edit };
+  if (
+    documentType === customer.documentType &&
+    nationalId === customer.nationalId
+  ) {
+    return { documentType, nationalId };
+  }
+  const { fault, ...document } = readDocument({ documentType, nationalId });
+  if (fault) {
+    throw new Refusal(400, 'malformed', { fields: { nationalId: fault } });
+  }
+  return document;
+}
+
+export async function editCustomer(
+  book: Book,
+  id: string,
+  edit: CustomerEdit,
+): Promise<void> {
+  const customer = await customerIn(book, id);
+  checkVersion(customer, edit.version);
+  const fields = { ...customer, ...edit, ...editedDocument(customer, edit) };
+  await checkDocument(book, fields.nationalId, id);
+  await updateCustomer(book.db, book.workshopId, id, fields);
 }

@@ -9,14 +9,14 @@ import {
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
-import { checkVersion, createOnce } from '../http/writes';
+import { createOnce } from '../http/writes';
 import { bookOf, customerIn, writeBook } from './book';
 import { eraseCustomer } from './erasure';
 import { fleetRoutes } from './fleetRoutes';
 import { ownerLinkRoutes, workshopLinkRoutes } from './linkRoutes';
 import { mergeCustomers } from './merging';
-import { findCustomer, getConsent, updateCustomer } from './queries';
-import { checkDocument, registerCustomer } from './registration';
+import { findCustomer, getConsent } from './queries';
+import { editCustomer, registerCustomer } from './registration';
 
 export function customersRoutes(app: App): void {
   fleetRoutes(app);
@@ -86,9 +86,7 @@ export function customersRoutes(app: App): void {
     request =>
       writeBook(request, async book => {
         const { params, body } = request;
-        checkVersion(await customerIn(book, params.id), body.version);
-        await checkDocument(book, body.nationalId, params.id);
-        await updateCustomer(book.db, book.workshopId, params.id, body);
+        await editCustomer(book, params.id, body);
         return customerIn(book, params.id);
       }),
   );

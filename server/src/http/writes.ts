@@ -2,24 +2,39 @@ import { idSchema } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { DatabaseError } from 'pg';
+import { z } from 'zod';
 import { DAY, later } from '../clock';
 import type { Db } from '../database/db';
 import { Refusal } from './refusal';
+import { parseOrRefuse } from './validation';
 
 const KEY_LIFETIME = 180 * DAY;
+
+const keySchema = z.object({ 'Idempotency-Key': idSchema.optional() });
+
+function idempotencyKeyOf({ headers }: FastifyRequest): string | undefined {
+  const given = { 'Idempotency-Key': headers['idempotency-key'] };
+  return parseOrRefuse(keySchema, given)['Idempotency-Key'];
+}
+
+/** For a route with checks before its `write` that a repeat would fail. */
+export async function refuseIfApplied(request: FastifyRequest): Promise<void> {
+  const applied = await request.server.db.first(
+    'SELECT FROM applied_changes WHERE user_id = $1 AND key = $2',
+    [request.caller.id, idempotencyKeyOf(request)],
+  );
+  if (applied) {
+    throw new Refusal(409, 'alreadyApplied');
+  }
+}
 
 async function claimIdempotencyKey(
   db: Db,
   request: FastifyRequest,
 ): Promise<void> {
-  const key = request.headers['idempotency-key'];
+  const key = idempotencyKeyOf(request);
   if (key === undefined) {
     return;
-  }
-  if (!idSchema.safeParse(key).success) {
-    throw new Refusal(400, 'malformed', {
-      fields: { 'Idempotency-Key': 'invalid' },
-    });
   }
   const claimed = await db.run(
     'INSERT INTO applied_changes VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',

@@ -112,16 +112,17 @@ export async function updateItem(
   id: string,
   edit: ItemEdit,
 ): Promise<InventoryItem> {
-  checkVersion(
-    await db.one(`${ONE_ITEM} FOR NO KEY UPDATE`, [workshopId, id]),
-    edit.version,
+  const item = await db.one<Required<InventoryItem>>(
+    `${ONE_ITEM} FOR NO KEY UPDATE`,
+    [workshopId, id],
   );
+  checkVersion(item, edit.version);
   return db
     .one<InventoryItem>(
       `UPDATE inventory_items i SET sku = $2, name = $3, qty = $4, min_qty = $5, cost = $6,
          price = $7, supplier_id = $8, version = version + 1
        WHERE id = $1 RETURNING ${ITEM_COLUMNS}`,
-      [id, ...valuesOf(edit)],
+      [id, ...valuesOf({ ...item, ...edit })],
     )
     .catch(refuseOnField);
 }

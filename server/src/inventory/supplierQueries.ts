@@ -69,9 +69,11 @@ export async function updateSupplier(
   db: Db,
   workshopId: string,
   id: string,
-  { name, phone, contact, version }: SupplierEdit,
+  edit: SupplierEdit,
 ): Promise<Supplier> {
-  checkVersion(await getSupplier(db, workshopId, id), version);
+  const supplier = await getSupplier(db, workshopId, id);
+  checkVersion(supplier, edit.version);
+  const { name, phone, contact } = { ...supplier, ...edit };
   return db
     .one<Supplier>(
       `UPDATE suppliers SET name = $2, phone = $3, contact = $4, version = version + 1

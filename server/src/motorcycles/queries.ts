@@ -1,38 +1,33 @@
-import type {
-  CareIntervals,
-  MileageCorrection,
-  Motorcycle,
-  MotorcycleEdit,
-  NewMotorcycle,
+import {
+  odometerRaised,
+  type CareIntervals,
+  type MotorcycleFields,
+  type NewMotorcycle,
+  type Odometer,
+  type StoredMotorcycle,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
 import { onViolation } from '../database/failures';
 import { Refusal } from '../http/refusal';
 
-/** A motorcycle without what depends on today's date. */
-export type MotorcycleRow = Omit<Motorcycle, 'health' | 'reminders'>;
+// Ten of each let a phone work out the reminders after some are deleted offline.
+const CARE_RECORDS = `
+  SELECT coalesce(json_agg(newest), '[]')
+  FROM unnest(ARRAY['oil', 'inspection']) care, LATERAL (
+    SELECT id, type, date, km FROM service_records WHERE motorcycle_id = m.id AND type = care
+    ORDER BY date DESC, km DESC LIMIT 10
+  ) newest`;
 
-// The last oil change and inspection are looked up on each read, so editing or
-// deleting a record cannot leave a reminder behind. An oil change beyond the
-// mileage holds a mistyped km that was taken back, and would silence the reminder.
 const OWNERS_MOTORCYCLES = `
   SELECT m.id, m.plate, m.brand, m.model, m.year, m.current_km, m.previous_km, m.version,
     m.oil_interval_km, m.oil_interval_days, m.inspection_interval_days,
-    oil.km AS last_oil_km, oil.date AS last_oil_date,
-    greatest(m.last_inspection_date, (
-      SELECT max(date) FROM service_records WHERE motorcycle_id = m.id AND type = 'inspection'
-    )) AS last_inspection_date,
+    (${CARE_RECORDS}) AS care_records,
     json_build_object(
-      'lastOilKm', m.last_oil_km, 'lastOilDate', m.last_oil_date,
+      'lastOilKm', m.last_oil_km,
+      'lastOilDate', m.last_oil_date,
       'lastInspectionDate', m.last_inspection_date
     ) AS stated
-  FROM motorcycles m, LATERAL (
-    (SELECT date, km FROM service_records
-     WHERE motorcycle_id = m.id AND type = 'oil' AND km <= m.current_km
-     ORDER BY date DESC, km DESC LIMIT 1)
-    UNION ALL SELECT m.last_oil_date, m.last_oil_km
-    ORDER BY date DESC, km DESC LIMIT 1
-  ) oil
+  FROM motorcycles m
   WHERE m.owner_user_id = $1`;
 
 const ONE_MOTORCYCLE = `${OWNERS_MOTORCYCLES} AND m.id = $2`;
@@ -46,7 +41,7 @@ export function listMotorcycles(
   ownerId: string,
   count: number,
   afterPlate: string = '',
-): Promise<MotorcycleRow[]> {
+): Promise<StoredMotorcycle[]> {
   return db.all(
     `${OWNERS_MOTORCYCLES} AND m.plate > $2 ORDER BY m.plate LIMIT $3`,
     [ownerId, afterPlate, count],
@@ -57,7 +52,7 @@ export function findMotorcycle(
   db: Db,
   ownerId: string,
   id: string,
-): Promise<MotorcycleRow | undefined> {
+): Promise<StoredMotorcycle | undefined> {
   return db.first(ONE_MOTORCYCLE, [ownerId, id]);
 }
 
@@ -65,7 +60,7 @@ export function readMotorcycle(
   db: Db,
   ownerId: string,
   id: string,
-): Promise<MotorcycleRow> {
+): Promise<StoredMotorcycle> {
   return db.one(ONE_MOTORCYCLE, [ownerId, id]);
 }
 
@@ -74,7 +69,7 @@ export function lockMotorcycle(
   db: Db,
   ownerId: string,
   id: string,
-): Promise<MotorcycleRow> {
+): Promise<StoredMotorcycle> {
   return db.one(`${ONE_MOTORCYCLE} FOR NO KEY UPDATE OF m`, [ownerId, id]);
 }
 
@@ -89,7 +84,7 @@ export async function countMotorcycles(
   return count;
 }
 
-function statedValues(fields: NewMotorcycle | MotorcycleEdit): unknown[] {
+function statedValues(fields: MotorcycleFields): unknown[] {
   return [
     fields.plate,
     fields.brand,
@@ -120,7 +115,7 @@ export async function insertMotorcycle(
 export async function updateMotorcycle(
   db: Db,
   id: string,
-  fields: MotorcycleEdit,
+  fields: MotorcycleFields,
 ): Promise<void> {
   await db
     .run(
@@ -146,39 +141,39 @@ export async function updateIntervals(
 }
 
 /** Leaves `version` alone, or a new mileage would conflict with an edit under way. */
+export async function setOdometer(
+  db: Db,
+  id: string,
+  { currentKm, previousKm }: Odometer,
+): Promise<void> {
+  await db.run(
+    'UPDATE motorcycles SET current_km = $2, previous_km = $3 WHERE id = $1',
+    [id, currentKm, previousKm],
+  );
+}
+
+/** The motorcycle is locked already. */
 export async function raiseMileageIfHigher(
   db: Db,
   id: string,
   km: number,
 ): Promise<void> {
-  await db.run(
-    `UPDATE motorcycles SET previous_km = current_km, current_km = $2
-     WHERE id = $1 AND current_km < $2`,
-    [id, km],
-  );
-}
-
-export async function restorePreviousMileage(
-  db: Db,
-  id: string,
-): Promise<void> {
-  await db.run(
-    'UPDATE motorcycles SET current_km = previous_km, previous_km = NULL WHERE id = $1',
+  const odometer = await db.one<Odometer>(
+    'SELECT current_km, previous_km FROM motorcycles WHERE id = $1',
     [id],
   );
+  await setOdometer(db, id, odometerRaised(odometer, km));
 }
 
-/** The edit form holds the oil change's km, so only a change of that raises `version`. */
-export async function replaceMileage(
+/** The edit form holds this km too, so a change of it raises `version`. */
+export async function setStatedOilKm(
   db: Db,
   id: string,
-  { currentKm, lastOilKm }: MileageCorrection,
+  km: number,
 ): Promise<void> {
   await db.run(
-    `UPDATE motorcycles SET current_km = $2, previous_km = NULL, last_oil_km = $3,
-       version = CASE WHEN last_oil_km = $3 THEN version ELSE version + 1 END
-     WHERE id = $1`,
-    [id, currentKm, lastOilKm],
+    'UPDATE motorcycles SET last_oil_km = $2, version = version + 1 WHERE id = $1 AND last_oil_km <> $2',
+    [id, km],
   );
 }
 

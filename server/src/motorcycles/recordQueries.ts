@@ -3,7 +3,7 @@ import {
   idSchema,
   type NewServiceRecord,
   type ServiceRecord,
-  type ServiceRecordEdit,
+  type ServiceRecordFields,
 } from '@guaya/domain';
 import { z } from 'zod';
 import type { Db } from '../database/db';
@@ -72,7 +72,7 @@ export async function insertManualRecord(
 export async function updateRecord(
   db: Db,
   id: string,
-  { date, km, type, notes, cost }: ServiceRecordEdit,
+  { date, km, type, notes, cost }: ServiceRecordFields,
 ): Promise<void> {
   await db.run(
     `UPDATE service_records

@@ -96,6 +96,22 @@ export function recordRoutes(app: App): void {
     },
   );
 
+  app.get(
+    '/motorcycles/:id/records/:recordId',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: 'One service record',
+        params: recordParamsSchema,
+        response: { 200: serviceRecordSchema },
+      },
+    },
+    async ({ caller, params }) => {
+      const motorcycle = await readMotorcycle(app.db, caller.id, params.id);
+      return readRecord(app.db, motorcycle.id, params.recordId);
+    },
+  );
+
   app.put(
     '/motorcycles/:id/records/:recordId',
     {
@@ -112,9 +128,10 @@ export function recordRoutes(app: App): void {
         const { caller, params, body } = request;
         const record = await lockManualRecord(db, caller.id, params);
         checkVersion(record, body.version);
-        refuseFutureDays({ date: body.date }, bogotaDay(app.clock()));
-        await updateRecord(db, record.id, body);
-        await raiseMileageIfHigher(db, record.motorcycleId, body.km);
+        const fields = { ...record, ...body };
+        refuseFutureDays({ date: fields.date }, bogotaDay(app.clock()));
+        await updateRecord(db, record.id, fields);
+        await raiseMileageIfHigher(db, record.motorcycleId, fields.km);
         return readRecord(db, record.motorcycleId, record.id);
       }),
   );

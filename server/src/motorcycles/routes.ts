@@ -1,6 +1,6 @@
 import {
   bogotaDay,
-  careIntervalsSchema,
+  careIntervalsEditSchema,
   idParamsSchema,
   itemsPageOf,
   mileageCorrectionSchema,
@@ -11,8 +11,10 @@ import {
   noContentSchema,
   pageQuerySchema,
   plateSchema,
+  withCare,
   type Day,
   type Motorcycle,
+  type StoredMotorcycle,
 } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../database/db';
@@ -24,7 +26,6 @@ import {
   lockMotorcycle,
   readMotorcycle,
   updateIntervals,
-  type MotorcycleRow,
 } from './queries';
 import { recordRoutes } from './recordRoutes';
 import {
@@ -34,7 +35,6 @@ import {
   removeMotorcycle,
   undoMileage,
   updateMileage,
-  withHealth,
 } from './service';
 
 export function motorcyclesRoutes(app: App): void {
@@ -43,15 +43,12 @@ export function motorcyclesRoutes(app: App): void {
   /** Applies a change to the caller's motorcycle, and answers with the result. */
   function change(
     request: FastifyRequest & { params: { id: string } },
-    apply: (db: Db, motorcycle: MotorcycleRow) => Promise<void>,
+    apply: (db: Db, motorcycle: StoredMotorcycle) => Promise<void>,
   ): Promise<Motorcycle> {
     const { caller, params } = request;
     return write(request, async db => {
       await apply(db, await lockMotorcycle(db, caller.id, params.id));
-      return withHealth(
-        await readMotorcycle(db, caller.id, params.id),
-        today(),
-      );
+      return withCare(await readMotorcycle(db, caller.id, params.id), today());
     });
   }
 
@@ -69,7 +66,7 @@ export function motorcyclesRoutes(app: App): void {
       const after = readCursor(cursor, plateSchema);
       const rows = await listMotorcycles(app.db, caller.id, limit + 1, after);
       const day = today();
-      const motorcycles = rows.map(row => withHealth(row, day));
+      const motorcycles = rows.map(row => withCare(row, day));
       return toItemsPage(motorcycles, limit, ({ plate }) => plate);
     },
   );
@@ -88,7 +85,7 @@ export function motorcyclesRoutes(app: App): void {
       const row = await write(request, db =>
         addMotorcycle(db, request.caller.id, request.body, today()),
       );
-      return reply.code(201).send(withHealth(row, today()));
+      return reply.code(201).send(withCare(row, today()));
     },
   );
 
@@ -103,7 +100,7 @@ export function motorcyclesRoutes(app: App): void {
       },
     },
     async ({ caller, params }) =>
-      withHealth(await readMotorcycle(app.db, caller.id, params.id), today()),
+      withCare(await readMotorcycle(app.db, caller.id, params.id), today()),
   );
 
   app.put(
@@ -199,12 +196,14 @@ export function motorcyclesRoutes(app: App): void {
       schema: {
         summary: "Set the reminders' intervals",
         params: idParamsSchema,
-        body: careIntervalsSchema,
+        body: careIntervalsEditSchema,
         response: { 200: motorcycleSchema },
       },
     },
     request =>
-      change(request, (db, { id }) => updateIntervals(db, id, request.body)),
+      change(request, (db, motorcycle) =>
+        updateIntervals(db, motorcycle.id, { ...motorcycle, ...request.body }),
+      ),
   );
 
   recordRoutes(app);

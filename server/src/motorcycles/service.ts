@@ -1,15 +1,17 @@
 import {
-  careRemindersOn,
   isMileageLower,
   isOilKmPlausible,
   MAX_GARAGE_SIZE,
-  mostPressingCare,
+  motorcycleFieldsOf,
+  odometerCorrected,
+  odometerUndone,
   plusDays,
   type Day,
   type MileageCorrection,
-  type Motorcycle,
   type MotorcycleEdit,
   type NewMotorcycle,
+  type Odometer,
+  type StoredMotorcycle,
 } from '@guaya/domain';
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
@@ -23,16 +25,10 @@ import {
   listLinkedWorkshops,
   raiseMileageIfHigher,
   readMotorcycle,
-  replaceMileage,
-  restorePreviousMileage,
+  setOdometer,
+  setStatedOilKm,
   updateMotorcycle,
-  type MotorcycleRow,
 } from './queries';
-
-export function withHealth(row: MotorcycleRow, today: Day): Motorcycle {
-  const reminders = careRemindersOn(row, today);
-  return { ...row, reminders, health: mostPressingCare(reminders).state };
-}
 
 /** Takes days by field. Tomorrow passes, since a phone's clock may run ahead. */
 export function refuseFutureDays(
@@ -51,7 +47,7 @@ export function addMotorcycle(
   ownerId: string,
   fields: NewMotorcycle,
   today: Day,
-): Promise<MotorcycleRow> {
+): Promise<StoredMotorcycle> {
   const { lastOilDate, lastInspectionDate } = fields;
   refuseFutureDays({ lastOilDate, lastInspectionDate }, today);
   return createOnce(db, {
@@ -71,7 +67,7 @@ export function addMotorcycle(
 
 export async function updateMileage(
   db: Db,
-  motorcycle: MotorcycleRow,
+  motorcycle: StoredMotorcycle,
   km: number,
 ): Promise<void> {
   if (isMileageLower(motorcycle.currentKm, km)) {
@@ -80,43 +76,54 @@ export async function updateMileage(
   await raiseMileageIfHigher(db, motorcycle.id, km);
 }
 
-/** `km` is the reading to withdraw, so that an undo sent late spares a newer one. */
-export async function undoMileage(
-  db: Db,
-  motorcycle: MotorcycleRow,
-  km: number,
-): Promise<void> {
-  if (motorcycle.previousKm === null || motorcycle.currentKm !== km) {
+function unlessChanged(odometer: Odometer | null): Odometer {
+  if (!odometer) {
     throw new Refusal(409, 'mileageChangedSince');
   }
-  await restorePreviousMileage(db, motorcycle.id);
+  return odometer;
+}
+
+/** `km` is the reading to withdraw. */
+export async function undoMileage(
+  db: Db,
+  motorcycle: StoredMotorcycle,
+  km: number,
+): Promise<void> {
+  await setOdometer(
+    db,
+    motorcycle.id,
+    unlessChanged(odometerUndone(motorcycle, km)),
+  );
 }
 
 export async function correctMileage(
   db: Db,
-  motorcycle: MotorcycleRow,
+  motorcycle: StoredMotorcycle,
   correction: MileageCorrection,
 ): Promise<void> {
-  if (motorcycle.currentKm !== correction.mistypedKm) {
-    throw new Refusal(409, 'mileageChangedSince');
-  }
-  await replaceMileage(db, motorcycle.id, correction);
+  await setOdometer(
+    db,
+    motorcycle.id,
+    unlessChanged(odometerCorrected(motorcycle, correction)),
+  );
+  await setStatedOilKm(db, motorcycle.id, correction.lastOilKm);
 }
 
 export async function editMotorcycle(
   db: Db,
-  motorcycle: MotorcycleRow,
+  motorcycle: StoredMotorcycle,
   edit: MotorcycleEdit,
   today: Day,
 ): Promise<void> {
-  const { lastOilKm, lastOilDate, lastInspectionDate } = edit;
+  const fields = { ...motorcycleFieldsOf(motorcycle), ...edit };
+  const { lastOilKm, lastOilDate, lastInspectionDate } = fields;
   const { currentKm } = motorcycle;
   checkVersion(motorcycle, edit.version);
   refuseFutureDays({ lastOilDate, lastInspectionDate }, today);
   if (!isOilKmPlausible({ lastOilKm, currentKm })) {
     throw Refusal.ofField(422, 'lastOilKm', 'oilKmAhead');
   }
-  await updateMotorcycle(db, motorcycle.id, edit);
+  await updateMotorcycle(db, motorcycle.id, fields);
 }
 
 /** Deleting a motorcycle unlinks it in these books, and a book is locked before its rows. */

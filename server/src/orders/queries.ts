@@ -1,4 +1,5 @@
 import {
+  bookMileageAfter,
   orderTotal,
   type LineFields,
   type NewOrder,
@@ -6,6 +7,7 @@ import {
   type OrderFields,
   type OrderStatus,
 } from '@guaya/domain';
+import { randomUUID } from 'node:crypto';
 import type { Book } from '../customers/book';
 import type { Db } from '../database/db';
 import { onViolation } from '../database/failures';
@@ -28,7 +30,7 @@ export const ORDER_COLUMNS = `
     ELSE 'unlinked'
   END AS link,
   (SELECT coalesce(json_agg(line), '[]') FROM (
-     SELECT kind, item_id AS "itemId", description, qty, unit_price AS "unitPrice",
+     SELECT id, kind, item_id AS "itemId", description, qty, unit_price AS "unitPrice",
        (SELECT qty FROM inventory_items WHERE id = item_id) AS "inStock"
      FROM order_lines WHERE order_id = o.id ORDER BY position
    ) line) AS lines`;
@@ -75,8 +77,8 @@ async function insertLines(
   lines: LineFields[],
 ): Promise<void> {
   await db.run(
-    `INSERT INTO order_lines (order_id, kind, item_id, description, qty, unit_price, position)
-     SELECT $1, * FROM unnest($2::text[], $3::uuid[], $4::text[], $5::numeric[], $6::bigint[])
+    `INSERT INTO order_lines (order_id, kind, item_id, description, qty, unit_price, id, position)
+     SELECT $1, * FROM unnest($2::text[], $3::uuid[], $4::text[], $5::numeric[], $6::bigint[], $7::uuid[])
        WITH ORDINALITY`,
     [
       orderId,
@@ -85,6 +87,7 @@ async function insertLines(
       lines.map(line => line.description),
       lines.map(line => line.qty),
       lines.map(line => line.unitPrice),
+      lines.map(line => line.id ?? randomUUID()),
     ],
   );
 }
@@ -174,17 +177,19 @@ export async function noteVisit(
   );
 }
 
-/** The book's mileage only rises, unless it came from the `mistyped` reading. */
 export async function noteMileage(
   { db, workshopId }: Book,
   motorcycleId: string,
   km: number,
   mistyped?: number,
 ): Promise<void> {
+  const { currentKm } = await db.one<{ currentKm: number | null }>(
+    'SELECT current_km FROM customer_motorcycles WHERE workshop_id = $1 AND id = $2',
+    [workshopId, motorcycleId],
+  );
   await db.run(
-    `UPDATE customer_motorcycles SET current_km = $3, version = version + 1
-     WHERE workshop_id = $1 AND id = $2
-       AND (current_km IS NULL OR current_km < $3 OR current_km = $4)`,
-    [workshopId, motorcycleId, km, mistyped],
+    `UPDATE customer_motorcycles SET current_km = $2, version = version + 1
+     WHERE id = $1 AND current_km IS DISTINCT FROM $2`,
+    [motorcycleId, bookMileageAfter(currentKm, km, mistyped)],
   );
 }

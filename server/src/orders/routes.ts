@@ -72,7 +72,7 @@ export function ordersRoutes(app: App): void {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Edit an open order and replace its lines',
+        summary: 'Edit an open order. `lines` replaces all of its lines',
         params: idParamsSchema,
         body: orderEditSchema,
         response: { 200: orderSchema },

@@ -57,10 +57,11 @@ export async function editOrder(
   const order = await lockOrder(book.db, scope, id);
   checkOpen(order);
   checkVersion(order, edit.version);
-  await checkItems(book, edit.lines);
-  await updateOrder(book.db, id, edit);
-  if (edit.kmIn !== order.kmIn) {
-    await noteMileage(book, order.motorcycleId, edit.kmIn, order.kmIn);
+  const fields = { ...order, ...edit };
+  await checkItems(book, fields.lines);
+  await updateOrder(book.db, id, fields);
+  if (fields.kmIn !== order.kmIn) {
+    await noteMileage(book, order.motorcycleId, fields.kmIn, order.kmIn);
   }
   return getOrder(book.db, scope, id);
 }

@@ -44,5 +44,11 @@ export async function deleteAccount(
     await cancelUpcomingOfOwner(db, user.id, now);
     await eraseUnfiledReasons(db, user.id);
   }
+  await db.run(
+    `INSERT INTO deleted_account_sessions
+     SELECT refresh_token_hash, expires_at FROM sessions WHERE user_id = $1
+     ON CONFLICT DO NOTHING`,
+    [user.id],
+  );
   await db.run('DELETE FROM users WHERE id = $1', [user.id]);
 }

@@ -8,14 +8,14 @@ import { checkVersion } from '../http/writes';
 export async function saveOwnProfile(
   db: Db,
   userId: string,
-  { name, email, phone, version }: ProfileEdit,
+  edit: ProfileEdit,
 ): Promise<User> {
-  checkVersion(
-    await db.one('SELECT version FROM users WHERE id = $1 FOR NO KEY UPDATE', [
-      userId,
-    ]),
-    version,
+  const user = await db.one<User>(
+    `SELECT ${USER_COLUMNS} FROM users u WHERE id = $1 FOR NO KEY UPDATE`,
+    [userId],
   );
+  checkVersion(user, edit.version);
+  const { name, email, phone } = { ...user, ...edit };
   return db
     .one<User>(
       `UPDATE users u SET name = $2, email = $3, phone = $4, version = version + 1

@@ -9,7 +9,7 @@ import {
 import { hashPassword, userWithPassword } from '../accounts/passwords';
 import { Refusal } from '../http/refusal';
 import type { App } from '../http/types';
-import { write } from '../http/writes';
+import { refuseIfApplied, write } from '../http/writes';
 import { deleteAccount } from './deletion';
 import { replacePassword, saveOwnProfile } from './queries';
 
@@ -46,6 +46,8 @@ export function profileRoutes(app: App): void {
     },
     async (request, reply) => {
       const { caller, body } = request;
+      // After a lost answer, the password that the retry holds is no longer theirs.
+      await refuseIfApplied(request);
       await checkPassword(caller, body.password);
       const passwordHash = await hashPassword(body.newPassword);
       await write(request, db =>

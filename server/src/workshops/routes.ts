@@ -1,14 +1,16 @@
 import {
   appointmentSchema,
+  closuresEditSchema,
   itemsPageOf,
   pageQuerySchema,
-  workshopClosuresSchema,
+  workshopEditSchema,
   workshopProfileSchema,
   workshopSchema,
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
 import { found } from '../http/refusal';
 import type { App } from '../http/types';
+import { parseOrRefuse } from '../http/validation';
 import { checkVersion, write } from '../http/writes';
 import {
   getWorkshop,
@@ -37,8 +39,8 @@ export function workshopsRoutes(app: App): void {
     {
       config: { access: 'admin' },
       schema: {
-        summary: "Create or update the admin's workshop",
-        body: workshopProfileSchema,
+        summary: "Edit the admin's workshop, or create it from a whole profile",
+        body: workshopEditSchema,
         response: { 200: workshopSchema },
       },
     },
@@ -47,10 +49,14 @@ export function workshopsRoutes(app: App): void {
         const { body, caller } = request;
         const current = await lockWorkshopOfAdmin(db, caller.id);
         if (!current) {
-          return insertWorkshop(db, caller.id, body);
+          return insertWorkshop(
+            db,
+            caller.id,
+            parseOrRefuse(workshopProfileSchema, body),
+          );
         }
         checkVersion(current, body.version);
-        return updateWorkshop(db, current.id, body);
+        return updateWorkshop(db, current.id, { ...current, ...body });
       }),
   );
 
@@ -61,7 +67,7 @@ export function workshopsRoutes(app: App): void {
       schema: {
         summary:
           'Set the closed dates, and whether the workshop opens on holidays',
-        body: workshopClosuresSchema,
+        body: closuresEditSchema,
         response: { 200: workshopSchema },
       },
     },
@@ -71,7 +77,7 @@ export function workshopsRoutes(app: App): void {
         const id = workshopIdOf(request);
         const current = found(await lockWorkshopOfAdmin(db, caller.id));
         checkVersion({ version: current.closuresVersion }, body.version);
-        return updateClosures(db, id, body);
+        return updateClosures(db, id, { ...current, ...body });
       }),
   );
 

@@ -8,7 +8,7 @@ import { Form, type FormProps } from './Form';
 import { FormSubmit, type FormSubmitProps } from './FormSubmit';
 import { LeaveGuard } from './LeaveGuard';
 
-interface FormPageProps<Values, Input>
+export interface FormPageProps<Values, Input>
   extends FormProps<Values, Input>, TitleBarProps {
   /** The sticky button, when it is not a plain "Save". */
   submit?: FormSubmitProps;

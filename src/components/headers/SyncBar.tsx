@@ -2,6 +2,7 @@ import { useIsOnline, useStoreState } from '@hooks/runtime';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { colors, gaps, sizes, tones } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,11 +25,23 @@ function OfflineStrip(): ReactNode {
   );
 }
 
+function UpdateStrip(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.strip, styles.offline]}>
+      <CircleArrowUp size={16} color={colors.text} />
+      <AppText role="alert" variant="caption" color="text">
+        {t('errors.updateRequired')}
+      </AppText>
+    </View>
+  );
+}
+
 function OutboxStrip(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const changes = useStoreState(state => state.outbox);
-  const refused = changes.filter(change => change.refusal).length;
+  const refused = changes.filter(change => change.error).length;
   const { fill, ink } = tones[refused > 0 ? 'danger' : 'neutral'];
   if (changes.length === 0) {
     return null;
@@ -51,9 +64,11 @@ function OutboxStrip(): ReactNode {
 /** Under every title bar: says when the phone is offline or changes are waiting. */
 export function SyncBar(): ReactNode {
   const isOnline = useIsOnline();
+  const isTooOld = useStoreState(state => state.appVersion.isTooOld);
   const route = useRoute();
   return (
     <>
+      {isTooOld && <UpdateStrip />}
       {!isOnline && <OfflineStrip />}
       {route.name !== 'Outbox' && <OutboxStrip />}
     </>

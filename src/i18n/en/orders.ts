@@ -3,6 +3,7 @@ export const orders = {
   mine: 'My orders',
   one: 'Order',
   numbered: 'Order #{{number}}',
+  unnumbered: 'Order, no number yet',
   inService_one: '{{count}} motorcycle in service',
   inService_other: '{{count}} motorcycles in service',
   inMyCare_one: '{{count}} motorcycle in your care',
@@ -82,7 +83,7 @@ export const orders = {
   inStock: 'In stock: {{qty}}',
   shortOfStock: 'Not enough to deliver. In stock: {{qty}}',
   unsentEdit:
-    'Your changes to this order are waiting to be sent. They show here once the server has them.',
+    'Not sent yet. You can change its status and make its receipt once it is.',
 
   changeStatus: 'Change status',
   forwardOnly: 'You can skip steps, but the order cannot go back.',

@@ -25,9 +25,10 @@ export const profile = {
   version: 'Guaya, version {{version}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out now?',
-  signOutLoses_one: '{{count}} change is only on this phone. It will be lost.',
-  signOutLoses_other:
-    '{{count}} changes are only on this phone. They will be lost.',
+  signOutUnsent_one:
+    '{{count}} change is only on this phone. It is sent if you sign in here again within {{days}} days.',
+  signOutUnsent_other:
+    '{{count}} changes are only on this phone. They are sent if you sign in here again within {{days}} days.',
   signOutOffline:
     'You cannot sign in again or see your data until the signal returns.',
   signOutAnyway: 'Sign out anyway',

@@ -4,8 +4,6 @@ export const search = {
   choose: 'Choose the customer',
   count_one: '1 registered',
   count_other: '{{written}} registered',
-  unsent: 'Not sent yet',
-  registered: 'Registered',
   recent: 'Recent',
   everyone: 'Everyone, A to Z',
   export: 'Export to Excel',

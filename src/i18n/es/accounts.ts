@@ -25,5 +25,6 @@ export const accountsErrors = {
   emailTaken: 'Ya hay una cuenta con este correo. Inicia sesión.',
   wrongCredentials: 'El correo o la contraseña no coinciden.',
   deactivated: 'Tu taller desactivó esta cuenta.',
+  accountDeleted: 'Esta cuenta fue eliminada.',
   workshopNotSetUp: 'Primero configura tu taller.',
 };

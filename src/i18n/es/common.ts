@@ -86,6 +86,9 @@ export const commonErrors = {
   unavailable:
     'El servidor no está disponible en este momento. Inténtalo de nuevo.',
   unexpected: 'Algo salió mal. Inténtalo de nuevo.',
+  updateRequired:
+    'Actualiza Guaya. Tus cambios por enviar saldrán cuando lo hagas.',
+  unreadableChange: 'Este cambio se dañó en el teléfono y no se puede enviar.',
   unreachable:
     'No pudimos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
   timedOut: 'El servidor tardó demasiado en responder. Inténtalo de nuevo.',

@@ -177,6 +177,7 @@ export const customersErrors = {
   tagTaken: 'Esta etiqueta ya está vinculada a {{plate}}.',
   fleetTooLarge: 'Un cliente puede tener máximo {{limit}} motos.',
   alreadyTheirs: 'La moto ya es de este cliente.',
+  customerMerged: 'Este registro se unió al de {{name}}.',
   mergeWithItself: 'Elige una ficha distinta para unir.',
   mergedNotesTooLong:
     'Las notas de las dos fichas pasan de {{limit}} caracteres. Acórtalas primero.',

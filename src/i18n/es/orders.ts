@@ -3,6 +3,7 @@ export const orders = {
   mine: 'Mis órdenes',
   one: 'Orden',
   numbered: 'Orden #{{number}}',
+  unnumbered: 'Orden aún sin número',
   inService_one: '{{count}} moto en servicio',
   inService_other: '{{count}} motos en servicio',
   inMyCare_one: '{{count}} moto a tu cargo',
@@ -86,7 +87,7 @@ export const orders = {
   inStock: 'En inventario: {{qty}}',
   shortOfStock: 'No alcanza para entregar. En inventario: {{qty}}',
   unsentEdit:
-    'Tus cambios a esta orden están por enviar. Los verás aquí cuando lleguen al servidor.',
+    'Sin enviar. Podrás cambiar su estado y generar el recibo cuando se envíe.',
 
   changeStatus: 'Cambiar estado',
   forwardOnly: 'Puedes saltarte pasos, pero no devolver la orden.',

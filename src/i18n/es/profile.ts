@@ -28,10 +28,10 @@ export const profile = {
   version: 'Guaya, versión {{version}}',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión ahora?',
-  signOutLoses_one:
-    'Hay {{count}} cambio que solo está en este teléfono. Se perderá.',
-  signOutLoses_other:
-    'Hay {{count}} cambios que solo están en este teléfono. Se perderán.',
+  signOutUnsent_one:
+    '{{count}} cambio está solo en este teléfono. Se enviará si vuelves a entrar aquí antes de {{days}} días.',
+  signOutUnsent_other:
+    '{{count}} cambios están solo en este teléfono. Se enviarán si vuelves a entrar aquí antes de {{days}} días.',
   signOutOffline:
     'No podrás volver a iniciar sesión ni ver tus datos hasta que vuelva la señal.',
   signOutAnyway: 'Cerrar de todos modos',

@@ -4,8 +4,6 @@ export const search = {
   choose: 'Elige el cliente',
   count_one: '1 registrado',
   count_other: '{{written}} registrados',
-  unsent: 'Por enviar',
-  registered: 'Registrados',
   recent: 'Recientes',
   everyone: 'Todos, de la A a la Z',
   export: 'Exportar a Excel',

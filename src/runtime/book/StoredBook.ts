@@ -1,120 +1,146 @@
 import { BookCopy, type BookChanges, type Customer } from '@guaya/domain';
-import type { Shelf } from '../shelf';
+import { JsonStore, type StoredItem } from '@storage/JsonStore';
+import { z } from 'zod';
+import shapes from '../cacheShapes.json';
 
 /** About 100 KB, far from the 2 MB at which a stored value overflows on Android. */
 const CUSTOMERS_PER_CHUNK = 200;
-const COVER_KEY = 'book/cover';
 
-interface Cover extends Pick<BookCopy, 'revision' | 'isWhole'> {
-  chunkCount: number;
-}
+const HEADER = {
+  key: 'header',
+  schema: z.object({
+    shape: z.literal(shapes.book),
+    revision: z.string().nullable(),
+    isWhole: z.boolean(),
+    chunkCount: z.int(),
+  }),
+};
 
-interface Chunk {
-  key: string;
-  ids: Set<string>;
+// The header vouches for their shape. Checking thousands again would slow every start.
+const chunkSchema = z.custom<Customer[]>(Array.isArray);
+
+interface Chunk extends StoredItem<Customer[]> {
+  customers: Map<string, Customer>;
   isSaved: boolean;
 }
 
-/** A copy of the book kept on the phone in chunks, so that a change rewrites only its own. */
+/** The server's book as the phone keeps it, in chunks, so that a change rewrites only its own. */
 export class StoredBook {
-  readonly copy = new BookCopy();
-  private readonly chunks: Chunk[] = [];
-  private isCoverSaved = false;
+  copy = new BookCopy();
+  private chunks: Chunk[] = [];
+  private isHeaderSaved = false;
   private isClosed = false;
 
-  constructor(private readonly shelf: Shelf) {}
+  constructor(private readonly store: JsonStore) {}
 
-  /** If any of it is missing or unreadable the copy gets no revision, and so starts over. */
+  /** As the server gave them, whatever `copy` has been shown since. */
+  saved(id: string): Customer | undefined {
+    return this.chunks
+      .find(({ customers }) => customers.has(id))
+      ?.customers.get(id);
+  }
+
+  /** If any of it is missing, unreadable or of an older shape, it is dropped and starts over. */
   async load(): Promise<void> {
-    const cover = await this.read<Cover>(COVER_KEY);
-    if (!cover) {
-      return;
+    if (!(await this.readAll())) {
+      this.copy = new BookCopy();
+      this.chunks = [];
+      await this.store.clear();
     }
-    const { index } = this.copy;
-    while (this.chunks.length < cover.chunkCount) {
-      this.addChunk();
-    }
-    for (const chunk of this.chunks) {
-      const customers = await this.read<Customer[]>(chunk.key);
-      if (!customers) {
-        return;
-      }
-      for (const customer of customers) {
-        index.put(customer);
-        chunk.ids.add(customer.id);
-      }
-      chunk.isSaved = true;
-    }
-    this.copy.revision = cover.revision;
-    this.copy.isWhole = cover.isWhole;
-    this.isCoverSaved = true;
   }
 
   apply(changes: BookChanges): void {
     this.copy.apply(changes);
-    this.isCoverSaved = false;
+    this.isHeaderSaved = false;
     for (const chunk of this.chunks) {
-      for (const id of changes.startsOver ? chunk.ids : changes.removedIds) {
-        if (chunk.ids.delete(id)) {
+      for (const id of changes.startsOver
+        ? chunk.customers.keys()
+        : changes.removedIds) {
+        if (chunk.customers.delete(id)) {
           chunk.isSaved = false;
         }
       }
     }
-    for (const { id } of changes.customers) {
-      const chunk = this.chunkFor(id);
-      chunk.ids.add(id);
+    for (const customer of changes.customers) {
+      const chunk = this.chunkFor(customer.id);
+      chunk.customers.set(customer.id, customer);
       chunk.isSaved = false;
     }
   }
 
-  /** The cover goes last: after a crash its revision is behind, and the changes come again. */
+  /** The header goes last: after a crash its revision is behind, and the changes come again. */
   async save(): Promise<void> {
-    const { index, revision, isWhole } = this.copy;
+    const { revision, isWhole } = this.copy;
     for (const chunk of this.chunks.filter(({ isSaved }) => !isSaved)) {
-      await this.write(
-        chunk.key,
-        Array.from(chunk.ids, id => index.get(id)),
-      );
+      await this.write(chunk, [...chunk.customers.values()]);
       chunk.isSaved = true;
     }
-    if (!this.isCoverSaved) {
-      const cover: Cover = {
+    if (!this.isHeaderSaved) {
+      await this.write(HEADER, {
+        shape: shapes.book,
         revision,
         isWhole,
         chunkCount: this.chunks.length,
-      };
-      await this.write(COVER_KEY, cover);
-      this.isCoverSaved = true;
+      });
+      this.isHeaderSaved = true;
     }
   }
 
-  /** Keeps a save under way from refilling a shelf that is being wiped. */
+  /** Keeps a save under way from refilling storage that is being wiped. */
   close(): void {
     this.isClosed = true;
   }
 
+  private async readAll(): Promise<boolean> {
+    const header = await this.store.read(HEADER);
+    if (!header) {
+      return false;
+    }
+    while (this.chunks.length < header.chunkCount) {
+      const chunk = this.addChunk();
+      const customers = await this.store.read(chunk);
+      if (!customers) {
+        return false;
+      }
+      for (const customer of customers) {
+        this.copy.index.put(customer);
+        chunk.customers.set(customer.id, customer);
+      }
+      chunk.isSaved = true;
+    }
+    this.copy.revision = header.revision;
+    this.copy.isWhole = header.isWhole;
+    this.isHeaderSaved = true;
+    return true;
+  }
+
   private chunkFor(id: string): Chunk {
     return (
-      this.chunks.find(({ ids }) => ids.has(id)) ??
-      this.chunks.find(({ ids }) => ids.size < CUSTOMERS_PER_CHUNK) ??
+      this.chunks.find(({ customers }) => customers.has(id)) ??
+      this.chunks.find(
+        ({ customers }) => customers.size < CUSTOMERS_PER_CHUNK,
+      ) ??
       this.addChunk()
     );
   }
 
   private addChunk(): Chunk {
-    const key = `book/${this.chunks.length}`;
-    const chunk: Chunk = { key, ids: new Set(), isSaved: false };
+    const chunk: Chunk = {
+      key: String(this.chunks.length),
+      schema: chunkSchema,
+      customers: new Map(),
+      isSaved: false,
+    };
     this.chunks.push(chunk);
     return chunk;
   }
 
-  private read<Value>(key: string): Promise<Value | undefined> {
-    return this.shelf.read<Value>(key).catch(() => undefined);
-  }
-
-  private async write(key: string, value: unknown): Promise<void> {
+  private async write<Value>(
+    item: StoredItem<Value>,
+    value: Value,
+  ): Promise<void> {
     if (!this.isClosed) {
-      await this.shelf.write(key, value);
+      await this.store.write(item, value);
     }
   }
 }

@@ -20,15 +20,15 @@ export interface CustomerBook {
 }
 
 export function customerBookOver(index: CustomerIndex): CustomerBook {
-  const everyone = index.customers();
   return {
     size: index.size,
     byId: id => index.get(id),
     byNationalId: nationalId =>
-      everyone.find(customer => customer.nationalId === nationalId),
-    byPhone: phone => everyone.filter(customer => customer.phone === phone),
-    byPlate: plate => motorcycleAmong(everyone, { plate }),
-    byTag: nfcTagId => motorcycleAmong(everyone, { nfcTagId }),
+      index.customers().find(customer => customer.nationalId === nationalId),
+    byPhone: phone =>
+      index.customers().filter(customer => customer.phone === phone),
+    byPlate: plate => motorcycleAmong(index.customers(), { plate }),
+    byTag: nfcTagId => motorcycleAmong(index.customers(), { nfcTagId }),
     all: (limit = Infinity) => index.alphabetical(limit),
     recent: limit => index.recent(limit),
     search: (query, limit) =>

@@ -1,10 +1,11 @@
 import {
   FactLine,
   LoadedPage,
-  TitledPage,
   Panel,
   ScrollBody,
   StaleNotice,
+  TitledPage,
+  UnsentTag,
 } from '@components';
 import { awaitsFiling } from '@guaya/domain';
 import { useAppointment } from '@hooks/appointments';
@@ -16,7 +17,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentHero } from './detail/AppointmentHero';
 import { CustomerContact, WorkshopContact } from './detail/contacts';
-import { nextStepOf, NextStepButton } from './detail/NextStep';
+import { NextStepButton, nextStepOf } from './detail/NextStep';
 import { OwnerActions, WorkshopActions } from './detail/otherActions';
 import { SamePersonQuestion } from './detail/SamePersonQuestion';
 import { WhereItStands } from './detail/WhereItStands';
@@ -46,6 +47,7 @@ export function AppointmentScreen({
             <ScrollBody onRefresh={read.refetch}>
               <StaleNotice read={read} />
               <AppointmentHero appointment={appointment} />
+              <UnsentTag id={appointment.id} />
               <WhereItStands appointment={appointment} now={now} />
               {mine === 'workshop' && awaitsFiling(appointment) && (
                 <SamePersonQuestion appointment={appointment} />

@@ -8,9 +8,10 @@ import {
 import { inquiryBookingSchema, type InquiryBooking } from '@guaya/domain';
 import { useBookFromInquiry } from '@hooks/appointments';
 import { useShowBooked } from '@hooks/bookingOutcome';
-import { useConversation, useSendMessage } from '@hooks/inquiries';
+import { useConversation } from '@hooks/inquiries';
 import { useNewId } from '@hooks/runtime';
 import { useDateWords } from '@hooks/words';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
 import { SlotPicker } from '@screens/directory/SlotPicker';
 import { InquiryMotorcycle } from '@screens/inquiries/InquirySubject';
@@ -27,15 +28,18 @@ export function InquiryBookingScreen({
   const { inquiryId } = route.params;
   const read = useConversation(inquiryId);
   const bookFromInquiry = useBookFromInquiry(inquiryId);
-  const sendMessage = useSendMessage(inquiryId);
+  const sendMessage = useCommand('sendMessage');
   const id = useNewId();
   const title = t('appointments.counter.title');
 
   async function book(booking: InquiryBooking): Promise<void> {
     const appointment = await bookFromInquiry(booking);
-    const when = dates.dayAndTime(appointment.start);
+    const text = t('inquiries.booked', {
+      when: dates.dayAndTime(appointment.start),
+    });
+    const ownerName = appointment.person?.name ?? '';
     // The booking stands, and its owner is notified, even if this is refused.
-    await sendMessage(t('inquiries.booked', { when })).catch(() => {});
+    await sendMessage({ id, inquiryId, text }, ownerName).catch(() => {});
     showBooked(appointment, booking.start);
   }
 

@@ -1,16 +1,18 @@
 import { FormPage, Panel } from '@components';
-import {
-  newCustomerMotorcycleSchema,
-  type NewCustomerMotorcycle,
-} from '@guaya/domain';
 import { useCustomer } from '@hooks/customers';
-import { useAddToFleet } from '@hooks/fleet';
+import { useDuplicateGuard } from '@hooks/duplicateGuard';
+import { useRefusedPayload } from '@hooks/pending';
 import { useContinueWith } from '@hooks/picking';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
-import type { Draft } from '@store/outbox.slice';
+import {
+  addedMotorcycleSchema,
+  idOnceAdded,
+  type AddedMotorcycle,
+} from '@outbox/commands/customerMotorcycles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MotorcycleFields } from './forms/MotorcycleFields';
+import { MotorcycleInputs } from './forms/MotorcycleInputs';
 import { newMotorcycleValues } from './forms/values';
 
 export function AddCustomerMotorcycleScreen({
@@ -20,17 +22,19 @@ export function AddCustomerMotorcycleScreen({
   const { t } = useTranslation();
   const { customerId, typed, next } = route.params;
   const customer = useCustomer(customerId).data;
-  const addToFleet = useAddToFleet(customerId);
+  const add = useCommand('addCustomerMotorcycle');
+  const refused = useRefusedPayload('addCustomerMotorcycle');
+  const guard = useDuplicateGuard();
   const continueWith = useContinueWith(next);
-  const [start] = useState(() => typed ?? newMotorcycleValues());
+  const [start] = useState(
+    () => typed ?? newMotorcycleValues(refused?.motorcycle),
+  );
 
-  async function submit(
-    motorcycle: NewCustomerMotorcycle,
-    draft: Draft,
-  ): Promise<void> {
-    const added = await addToFleet(motorcycle, draft);
-    if (typed && !draft.corrects) {
-      continueWith({ customerId, motorcycleId: added.id });
+  async function submit(motorcycle: AddedMotorcycle): Promise<void> {
+    guard.checkPlate(motorcycle);
+    await add({ customerId, motorcycle }, customer?.name ?? motorcycle.plate);
+    if (typed) {
+      continueWith({ customerId, motorcycleId: idOnceAdded(motorcycle) });
     } else {
       navigation.goBack();
     }
@@ -40,12 +44,12 @@ export function AddCustomerMotorcycleScreen({
     <FormPage
       title={t('customers.fleet.add')}
       subtitle={customer?.name}
-      schema={newCustomerMotorcycleSchema}
+      schema={addedMotorcycleSchema}
       initialValues={start}
       onSubmit={submit}
     >
       <Panel>
-        <MotorcycleFields customerId={customerId} />
+        <MotorcycleInputs customerId={customerId} />
       </Panel>
     </FormPage>
   );

@@ -3,12 +3,13 @@ import {
   Hero,
   ItemRow,
   LoadedPage,
-  TitledPage,
   PlateBadge,
   RowGroup,
   ScrollBody,
   StaleNotice,
   StatusTag,
+  TitledPage,
+  UnsentTag,
 } from '@components';
 import { formatNumber, type CustomerMotorcycle } from '@guaya/domain';
 import { useHeldMotorcycle } from '@hooks/fleet';
@@ -25,7 +26,7 @@ import { PartingRows } from './parts/PartingRows';
 const UNKNOWN = '—';
 
 function MotorcycleHero({
-  motorcycle: { plate, brand, model, year, color, currentKm, linked },
+  motorcycle: { id, plate, brand, model, year, color, currentKm, linked },
 }: {
   motorcycle: CustomerMotorcycle;
 }): ReactNode {
@@ -45,6 +46,7 @@ function MotorcycleHero({
       </AppText>
       {color ? <AppText color="onBrandMuted">{color}</AppText> : null}
       {linked && <StatusTag tone="success" label={t('customers.link.isOn')} />}
+      <UnsentTag id={id} />
     </Hero>
   );
 }

@@ -2,15 +2,16 @@ import {
   Banner,
   ContactButtons,
   LoadedPage,
-  TitledPage,
   ScrollBody,
   StaleNotice,
+  TitledPage,
+  UnsentTag,
 } from '@components';
-import type { Customer } from '@guaya/domain';
+import { AREAS, type Customer } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useCustomer } from '@hooks/customers';
+import { useIsOnlyOnPhone } from '@hooks/pending';
 import { useRuntime } from '@hooks/runtime';
-import { useIsUnsent } from '@hooks/unsentCustomers';
 import type { RouteProps } from '@navigation/types';
 import { CustomerAppointments } from '@screens/appointments/CustomerAppointments';
 import { CustomerOrders } from '@screens/orders/CustomerOrders';
@@ -32,17 +33,19 @@ function Sections({
 }): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
-  const isSent = !useIsUnsent(customer.id);
+  const isSent = !useIsOnlyOnPhone(customer.id);
   return (
     <>
       <ProfileHero customer={customer} />
-      {!isSent && (
+      {isSent ? (
+        <UnsentTag id={customer.id} />
+      ) : (
         <Banner tone="attention" message={t('customers.profile.unsent')} />
       )}
       <ContactButtons phone={customer.phone} />
       <FleetSection customer={customer} pickedId={pickedId} />
       {isSent && <CustomerAppointments customerId={customer.id} />}
-      {isSent && <CustomerOrders customerId={customer.id} />}
+      <CustomerOrders customerId={customer.id} />
       <DetailsSection customer={customer} />
       {isSent && role === 'admin' && <AdminSection customer={customer} />}
     </>
@@ -74,7 +77,7 @@ export function CustomerProfileScreen({
             <NextJobButtons customerId={customerId} motorcycleId={picked?.id} />
           }
         >
-          <ScrollBody key={customerId} onRefresh={() => runtime.refreshReads()}>
+          <ScrollBody key={customerId} onRefresh={() => runtime.refresh(AREAS)}>
             <StaleNotice read={read} />
             <Sections customer={customer} pickedId={picked?.id} />
           </ScrollBody>

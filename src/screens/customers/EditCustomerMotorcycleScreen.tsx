@@ -1,15 +1,24 @@
-import { Banner, FormPage, LoadedPage, Panel, useFormField } from '@components';
 import {
-  customerMotorcycleEditSchema,
+  Banner,
+  EditFormPage,
+  LoadedPage,
+  Panel,
+  useFormField,
+} from '@components';
+import {
+  customerMotorcycleFieldsSchema,
+  fleetPlaceOf,
   tidyPlate,
   type CustomerMotorcycle,
 } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useEditInFleet, useHeldMotorcycle } from '@hooks/fleet';
+import { useDuplicateGuard } from '@hooks/duplicateGuard';
+import { useHeldMotorcycle } from '@hooks/fleet';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MotorcycleFields } from './forms/MotorcycleFields';
+import { MotorcycleInputs } from './forms/MotorcycleInputs';
 import { motorcycleValues } from './forms/values';
 
 function UnlinkWarning({ saved }: { saved: CustomerMotorcycle }): ReactNode {
@@ -25,30 +34,37 @@ export function EditCustomerMotorcycleScreen({
 }: RouteProps<'EditCustomerMotorcycle'>): ReactNode {
   const { t } = useTranslation();
   const read = useHeldMotorcycle(route.params);
-  const saveEdit = useEditInFleet(route.params);
+  const save = useCommand('editCustomerMotorcycle');
+  const guard = useDuplicateGuard();
   const closeForm = useCloseForm();
   const title = t('customers.fleet.edit');
   return (
     <LoadedPage title={title} read={read}>
       {({ customer, motorcycle }) => (
-        <FormPage
+        <EditFormPage
           title={title}
           subtitle={customer.name}
-          schema={customerMotorcycleEditSchema}
-          initialValues={{
-            ...motorcycleValues(motorcycle),
-            version: motorcycle.version,
+          schema={customerMotorcycleFieldsSchema}
+          record={motorcycle}
+          valuesOf={motorcycleValues}
+          onSubmit={async (change, { plate }) => {
+            guard.checkPlate({ plate, id: motorcycle.id });
+            closeForm(
+              await save(
+                { ...change, target: fleetPlaceOf(customer, motorcycle) },
+                plate,
+              ),
+            );
           }}
-          onSubmit={(edit, draft) => saveEdit(edit, draft).then(closeForm)}
         >
           <UnlinkWarning saved={motorcycle} />
           <Panel>
-            <MotorcycleFields
+            <MotorcycleInputs
               customerId={customer.id}
               motorcycleId={motorcycle.id}
             />
           </Panel>
-        </FormPage>
+        </EditFormPage>
       )}
     </LoadedPage>
   );

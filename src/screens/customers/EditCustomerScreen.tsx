@@ -1,7 +1,9 @@
-import { FormPage, LoadedPage } from '@components';
-import { customerEditSchema } from '@guaya/domain';
+import { EditFormPage, LoadedPage } from '@components';
+import { customerFormSchema } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useCustomer, useEditCustomer } from '@hooks/customers';
+import { useCustomer } from '@hooks/customers';
+import { useDuplicateGuard } from '@hooks/duplicateGuard';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,23 +16,27 @@ export function EditCustomerScreen({
   const { t } = useTranslation();
   const { customerId } = route.params;
   const read = useCustomer(customerId);
-  const saveEdit = useEditCustomer(customerId);
+  const save = useCommand('editCustomer');
+  const guard = useDuplicateGuard();
   const closeForm = useCloseForm();
   const title = t('customers.profile.edit');
   return (
     <LoadedPage title={title} read={read}>
       {customer => (
-        <FormPage
+        <EditFormPage
           title={title}
-          schema={customerEditSchema}
-          initialValues={{
-            ...customerValues(customer),
-            version: customer.version,
+          schema={customerFormSchema}
+          record={customer}
+          valuesOf={customerValues}
+          onSubmit={async (change, fields) => {
+            guard.checkDocument({ ...fields, id: customerId });
+            closeForm(
+              await save({ ...change, target: customerId }, fields.name),
+            );
           }}
-          onSubmit={(edit, draft) => saveEdit(edit, draft).then(closeForm)}
         >
           <PersonFields customerId={customerId} />
-        </FormPage>
+        </EditFormPage>
       )}
     </LoadedPage>
   );

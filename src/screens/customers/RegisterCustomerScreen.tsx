@@ -6,12 +6,13 @@ import {
   Row,
   SectionHeading,
 } from '@components';
-import type { CustomerRegistration } from '@guaya/domain';
-import { useRegisterCustomer } from '@hooks/customers';
-import { useDrafts } from '@hooks/drafts';
+import { useDuplicateGuard } from '@hooks/duplicateGuard';
+import { useRefusedPayload } from '@hooks/pending';
 import { useContinueWith } from '@hooks/picking';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
-import type { Draft } from '@store/outbox.slice';
+import { idOnceAdded } from '@outbox/commands/customerMotorcycles';
+import type { QueuedRegistration } from '@outbox/commands/customers';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ import { InlineAction } from './forms/InlineAction';
 import { PersonFields } from './forms/PersonFields';
 import {
   registrationFormSchema,
+  registrationValues,
   startRegistration,
 } from './forms/registration';
 import { SamePersonButton } from './forms/SamePersonButton';
@@ -42,27 +44,30 @@ export function RegisterCustomerScreen({
 }: RouteProps<'RegisterCustomer'>): ReactNode {
   const { t } = useTranslation();
   const { query, claim, next } = route.params;
-  const register = useRegisterCustomer();
+  const register = useCommand('registerCustomer');
+  const guard = useDuplicateGuard();
   const continueWith = useContinueWith(next);
-  const { resumed } = useDrafts({ isEdit: false });
-  const isCorrection = resumed !== undefined;
-  const [start] = useState(() => ({
-    ...startRegistration(query, claim),
-    ...resumed?.draft?.values,
-  }));
+  const refused = useRefusedPayload('registerCustomer');
+  const isCorrection = refused !== undefined;
+  const [start] = useState(() =>
+    refused ? registrationValues(refused) : startRegistration(query, claim),
+  );
   const isFilledIn = isCorrection || claim !== undefined;
   const firstBlank = (['name', 'phone'] as const).find(field => !start[field]);
   const plate = start.motorcycles[0]?.plate;
 
-  async function submit(
-    registration: CustomerRegistration,
-    draft: Draft,
-  ): Promise<void> {
-    const { id, motorcycles } = await register(registration, draft);
+  async function submit(registration: QueuedRegistration): Promise<void> {
+    const { id, name, motorcycles } = registration;
+    guard.checkDocument(registration);
+    motorcycles.forEach(guard.checkPlate);
+    await register(registration, name);
     if (isCorrection) {
       navigation.goBack();
     } else {
-      continueWith({ customerId: id, motorcycleId: motorcycles[0]?.id });
+      continueWith({
+        customerId: id,
+        motorcycleId: motorcycles.map(idOnceAdded)[0],
+      });
     }
   }
 

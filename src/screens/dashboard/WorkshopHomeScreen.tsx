@@ -1,5 +1,5 @@
 import { Banner, Loaded, ScrollBody, TitledPage } from '@components';
-import { bogotaDay, inBogota } from '@guaya/domain';
+import { AREAS, bogotaDay, inBogota } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useCurrentTime } from '@hooks/currentTime';
 import { useDashboard } from '@hooks/dashboard';
@@ -37,7 +37,7 @@ export function WorkshopHomeScreen(): ReactNode {
   const figuresDay = dashboard.data?.day;
 
   const body = (
-    <ScrollBody onRefresh={() => runtime.refreshReads()}>
+    <ScrollBody onRefresh={() => runtime.refresh(AREAS)}>
       {figuresDay && figuresDay < bogotaDay(now) && (
         <Banner
           tone="attention"

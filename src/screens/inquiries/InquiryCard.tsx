@@ -6,6 +6,7 @@ import {
   PlateBadge,
   Row,
   StatusTag,
+  UnsentTag,
 } from '@components';
 import type { Inquiry } from '@guaya/domain';
 import { useSides } from '@hooks/sides';
@@ -44,6 +45,7 @@ export function InquiryCard({ inquiry }: { inquiry: Inquiry }): ReactNode {
           tone={status === 'open' ? 'attention' : 'success'}
           label={t(`inquiries.statuses.${status}`)}
         />
+        <UnsentTag id={id} />
         {motorcycle && <PlateBadge plate={motorcycle.plate} />}
       </Row>
     </Panel>

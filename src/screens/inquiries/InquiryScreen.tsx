@@ -5,72 +5,65 @@ import {
   LoadedPage,
   MessageBubble,
   MessageList,
-  TitledPage,
   StaleNotice,
+  TitledPage,
 } from '@components';
 import {
   MAX_INQUIRY_TEXT,
   type Conversation,
   type Inquiry,
 } from '@guaya/domain';
-import { useDrafts } from '@hooks/drafts';
-import {
-  useConversation,
-  useSendMessage,
-  useUnsentMessages,
-} from '@hooks/inquiries';
+import { useConversation } from '@hooks/inquiries';
 import { isMissing } from '@hooks/missing';
+import { useIsOnlyOnPhone, useRefusedPayload } from '@hooks/pending';
 import { useSides } from '@hooks/sides';
 import { useDateWords } from '@hooks/words';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
 import { InquirySubject } from './InquirySubject';
 
-function Messages({ conversation }: { conversation: Conversation }): ReactNode {
+function Message({
+  id,
+  text,
+  author,
+  createdAt,
+}: Conversation['messages'][number]): ReactNode {
   const { t } = useTranslation();
   const dates = useDateWords();
   const { mine } = useSides();
-  const unsent = useUnsentMessages(conversation.id);
+  const caption = useIsOnlyOnPhone(id)
+    ? t('outbox.isWaiting')
+    : dates.dayAndTime(createdAt, 'brief');
   return (
-    <>
-      {conversation.messages.map(({ id, text, author, createdAt }) => (
-        <MessageBubble
-          key={id}
-          text={text}
-          isMine={author === mine}
-          caption={dates.dayAndTime(createdAt, 'brief')}
-        />
-      ))}
-      {unsent.map(({ id, title }) => (
-        <MessageBubble
-          key={id}
-          text={title}
-          isMine
-          caption={t('outbox.isWaiting')}
-        />
-      ))}
-    </>
+    <MessageBubble text={text} isMine={author === mine} caption={caption} />
   );
 }
 
-function ReplyBox({ inquiryId }: { inquiryId: string }): ReactNode {
+function ReplyBox({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { t } = useTranslation();
-  const { mine } = useSides();
-  const sendMessage = useSendMessage(inquiryId);
-  const { resumed, draftOf } = useDrafts({ isEdit: false });
+  const { mine, theirs } = useSides();
+  const sendMessage = useCommand('sendMessage');
+  const refused = useRefusedPayload('sendMessage');
   return (
     <Composer
       placeholder={t('inquiries.write')}
       maxLength={MAX_INQUIRY_TEXT}
-      initialText={resumed?.title}
+      initialText={refused?.text}
       quickReplies={t(`inquiries.quickReplies.${mine}`, {
         returnObjects: true,
       })}
-      onSend={text => sendMessage(text, draftOf({ text }))}
+      onSend={text =>
+        sendMessage(
+          { id: uuid(), inquiryId: inquiry.id, text },
+          inquiry[theirs].name,
+        )
+      }
     />
   );
 }
@@ -131,11 +124,13 @@ export function InquiryScreen({ route }: RouteProps<'Inquiry'>): ReactNode {
         <TitledPage
           title={conversation[theirs].name}
           subtitle={t(`inquiries.statuses.${conversation.status}`)}
-          footer={<ReplyBox inquiryId={conversation.id} />}
+          footer={<ReplyBox inquiry={conversation} />}
         >
           <MessageList>
             <InquirySubject inquiry={conversation} />
-            <Messages conversation={conversation} />
+            {conversation.messages.map(message => (
+              <Message key={message.id} {...message} />
+            ))}
             <StaleNotice read={read} />
             <BookButton inquiry={conversation} />
           </MessageList>

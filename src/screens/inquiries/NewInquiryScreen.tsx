@@ -1,11 +1,14 @@
 import { Banner, FormPage, FormText, Panel } from '@components';
-import { MAX_INQUIRY_TEXT, newInquirySchema } from '@guaya/domain';
+import { MAX_INQUIRY_TEXT, type NewInquiry } from '@guaya/domain';
 import { useListing } from '@hooks/directory';
-import { useSendInquiry } from '@hooks/inquiries';
-import { useAskToNotify } from '@hooks/notices';
 import { isMissing } from '@hooks/missing';
+import { useMotorcycles } from '@hooks/motorcycles';
+import { useAskToNotify } from '@hooks/notices';
+import { useRefusedPayload } from '@hooks/pending';
 import { useNewId } from '@hooks/runtime';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
+import { queuedInquirySchema } from '@outbox/commands/inquiries';
 import { UnlistedState } from '@screens/directory/UnlistedState';
 import { MotorcycleChoice } from '@screens/motorcycles/MotorcycleChoice';
 import Eye from 'lucide-react-native/icons/eye';
@@ -20,24 +23,36 @@ export function NewInquiryScreen({
   const { workshopId } = route.params;
   const id = useNewId();
   const listing = useListing(workshopId);
-  const sendInquiry = useSendInquiry();
+  const garage = useMotorcycles().data;
+  const sendInquiry = useCommand('sendInquiry');
+  const refused = useRefusedPayload('sendInquiry')?.inquiry;
   const askToNotify = useAskToNotify();
+
+  async function submit(inquiry: NewInquiry & { id: string }): Promise<void> {
+    const { name = '', phone = '' } = listing.data ?? {};
+    const motorcycle =
+      garage?.find(owned => owned.id === inquiry.motorcycleId) ?? null;
+    await sendInquiry(
+      { inquiry, motorcycle, workshop: { name, phone, listed: true } },
+      name,
+    );
+    navigation.replace('Inquiry', { inquiryId: inquiry.id });
+    askToNotify();
+  }
   return (
     <FormPage
       title={t('inquiries.send')}
       subtitle={listing.data?.name}
-      schema={newInquirySchema}
-      initialValues={{ id, workshopId, motorcycleId: '', message: '' }}
-      submit={{ label: t('inquiries.send') }}
-      onSubmit={async (inquiry, draft) => {
-        const sent = await sendInquiry(inquiry, draft);
-        if (sent) {
-          navigation.replace('Inquiry', { inquiryId: sent.id });
-        } else {
-          navigation.goBack();
-        }
-        askToNotify();
+      schema={queuedInquirySchema}
+      initialValues={{
+        id,
+        workshopId,
+        message: '',
+        ...refused,
+        motorcycleId: refused?.motorcycleId ?? '',
       }}
+      submit={{ label: t('inquiries.send') }}
+      onSubmit={submit}
     >
       {isMissing(listing) && <UnlistedState />}
       <Panel>

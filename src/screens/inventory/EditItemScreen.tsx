@@ -1,26 +1,13 @@
-import { FormDelete, FormPage, LoadedPage } from '@components';
-import {
-  formatNumber,
-  itemEditSchema,
-  type InventoryItem,
-} from '@guaya/domain';
+import { EditFormPage, FormDelete, LoadedPage } from '@components';
+import { itemFieldsSchema } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useDeleteItem, useEditItem, useItem } from '@hooks/inventory';
+import { useItem } from '@hooks/inventory';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemInputs } from './ItemInputs';
-
-function asTyped(item: InventoryItem): object {
-  return {
-    ...item,
-    sku: item.sku ?? '',
-    qty: formatNumber(item.qty),
-    minQty: formatNumber(item.minQty),
-    cost: item.cost === undefined ? '' : formatNumber(item.cost),
-    price: formatNumber(item.price),
-  };
-}
+import { itemValues } from './values';
 
 export function EditItemScreen({
   route,
@@ -29,27 +16,30 @@ export function EditItemScreen({
   const { t } = useTranslation();
   const { itemId } = route.params;
   const read = useItem(itemId);
-  const editItem = useEditItem(itemId);
+  const editItem = useCommand('editItem');
   const close = useCloseForm();
-  const deleteItem = useDeleteItem(itemId);
+  const deleteItem = useCommand('deleteItem');
   const title = t('inventory.editItem');
   return (
     <LoadedPage title={title} read={read}>
       {item => (
-        <FormPage
+        <EditFormPage
           title={title}
-          schema={itemEditSchema}
-          initialValues={asTyped(item)}
-          onSubmit={(edit, draft) => editItem(edit, draft).then(close)}
+          schema={itemFieldsSchema}
+          record={item}
+          valuesOf={itemValues}
+          onSubmit={(change, { name }) =>
+            editItem({ ...change, target: itemId }, name).then(close)
+          }
         >
           <ItemInputs savedQty={item.qty} />
           <FormDelete
             label={t('inventory.delete')}
             consequence={t('inventory.deleteBody')}
-            onDelete={() => deleteItem(item.name)}
+            onDelete={() => deleteItem({ id: itemId }, item.name)}
             onDeleted={navigation.goBack}
           />
-        </FormPage>
+        </EditFormPage>
       )}
     </LoadedPage>
   );

@@ -1,15 +1,13 @@
-import { FormDelete, FormPage, LoadedPage } from '@components';
-import { formatPhone, supplierEditSchema } from '@guaya/domain';
+import { EditFormPage, FormDelete, LoadedPage } from '@components';
+import { supplierFieldsSchema } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import {
-  useDeleteSupplier,
-  useEditSupplier,
-  useSupplier,
-} from '@hooks/suppliers';
+import { useSupplier } from '@hooks/suppliers';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplierInputs } from './SupplierInputs';
+import { supplierValues } from './values';
 
 export function EditSupplierScreen({
   route,
@@ -18,32 +16,30 @@ export function EditSupplierScreen({
   const { t } = useTranslation();
   const { supplierId } = route.params;
   const read = useSupplier(supplierId);
-  const editSupplier = useEditSupplier(supplierId);
+  const editSupplier = useCommand('editSupplier');
   const close = useCloseForm();
-  const deleteSupplier = useDeleteSupplier(supplierId);
+  const deleteSupplier = useCommand('deleteSupplier');
   const title = t('inventory.suppliers.edit');
   return (
     <LoadedPage title={title} read={read}>
-      {({ name, contact, phone, version }) => (
-        <FormPage
+      {supplier => (
+        <EditFormPage
           title={title}
-          schema={supplierEditSchema}
-          initialValues={{
-            name,
-            contact: contact ?? '',
-            phone: formatPhone(phone ?? ''),
-            version,
-          }}
-          onSubmit={(edit, draft) => editSupplier(edit, draft).then(close)}
+          schema={supplierFieldsSchema}
+          record={supplier}
+          valuesOf={supplierValues}
+          onSubmit={(change, { name }) =>
+            editSupplier({ ...change, target: supplierId }, name).then(close)
+          }
         >
           <SupplierInputs />
           <FormDelete
             label={t('inventory.suppliers.delete')}
             consequence={t('inventory.suppliers.deleteBody')}
-            onDelete={() => deleteSupplier(name)}
+            onDelete={() => deleteSupplier({ id: supplierId }, supplier.name)}
             onDeleted={navigation.goBack}
           />
-        </FormPage>
+        </EditFormPage>
       )}
     </LoadedPage>
   );

@@ -2,19 +2,15 @@ import {
   ActionButton,
   Band,
   ChoiceChips,
-  TitledPage,
   PagedList,
   Panel,
   Row,
   ServerSearchBox,
+  TitledPage,
 } from '@components';
 import type { InventoryItem } from '@guaya/domain';
 import { useUser } from '@hooks/account';
-import {
-  useItems,
-  useMayEditInventory,
-  useRememberItem,
-} from '@hooks/inventory';
+import { useItems, useMayEditInventory } from '@hooks/inventory';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -55,10 +51,8 @@ function Shortcuts(): ReactNode {
 function ItemPanel({ item }: { item: InventoryItem }): ReactNode {
   const navigation = useNavigation();
   const mayEdit = useMayEditInventory();
-  const remember = useRememberItem();
 
   function open(): void {
-    remember(item);
     navigation.navigate('EditItem', { itemId: item.id });
   }
 

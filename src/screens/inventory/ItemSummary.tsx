@@ -1,4 +1,4 @@
-import { AppText, Column, Row, StatusTag } from '@components';
+import { AppText, Column, Row, StatusTag, UnsentTag } from '@components';
 import { formatNumber, formatPesos, type InventoryItem } from '@guaya/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +22,7 @@ export function ItemSummary({ item }: { item: InventoryItem }): ReactNode {
         </Row>
         <AppText variant="title">{formatPesos(item.price)}</AppText>
       </Row>
+      <UnsentTag id={item.id} />
     </Column>
   );
 }

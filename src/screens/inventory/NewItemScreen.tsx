@@ -1,34 +1,26 @@
 import { FormPage } from '@components';
-import { newItemSchema } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useAddItem } from '@hooks/inventory';
+import { useRefusedPayload } from '@hooks/pending';
 import { useNewId } from '@hooks/runtime';
+import { useCommand } from '@hooks/writes';
+import { queuedItemSchema } from '@outbox/commands/items';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemInputs } from './ItemInputs';
-
-const BLANK_ITEM = {
-  name: '',
-  sku: '',
-  qty: '',
-  minQty: '0',
-  cost: '0',
-  price: '',
-  supplierId: null,
-  supplierName: null,
-};
+import { itemValues } from './values';
 
 export function NewItemScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useNewId();
-  const addItem = useAddItem();
+  const addItem = useCommand('addItem');
+  const refused = useRefusedPayload('addItem');
   const close = useCloseForm();
   return (
     <FormPage
       title={t('inventory.newItem')}
-      schema={newItemSchema}
-      initialValues={{ ...BLANK_ITEM, id }}
-      onSubmit={(item, draft) => addItem(item, draft).then(close)}
+      schema={queuedItemSchema}
+      initialValues={itemValues(refused ?? { id })}
+      onSubmit={item => addItem(item, item.name).then(close)}
     >
       <ItemInputs />
     </FormPage>

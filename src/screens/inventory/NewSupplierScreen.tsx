@@ -1,23 +1,26 @@
 import { FormPage } from '@components';
-import { newSupplierSchema } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
+import { useRefusedPayload } from '@hooks/pending';
 import { useNewId } from '@hooks/runtime';
-import { useAddSupplier } from '@hooks/suppliers';
+import { useCommand } from '@hooks/writes';
+import { queuedSupplierSchema } from '@outbox/commands/suppliers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SupplierInputs } from './SupplierInputs';
+import { supplierValues } from './values';
 
 export function NewSupplierScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useNewId();
-  const addSupplier = useAddSupplier();
+  const addSupplier = useCommand('addSupplier');
+  const refused = useRefusedPayload('addSupplier');
   const close = useCloseForm();
   return (
     <FormPage
       title={t('inventory.suppliers.new')}
-      schema={newSupplierSchema}
-      initialValues={{ id, name: '', contact: '', phone: '' }}
-      onSubmit={(supplier, draft) => addSupplier(supplier, draft).then(close)}
+      schema={queuedSupplierSchema}
+      initialValues={supplierValues(refused ?? { id })}
+      onSubmit={supplier => addSupplier(supplier, supplier.name).then(close)}
     >
       <SupplierInputs />
     </FormPage>

@@ -9,7 +9,8 @@ import {
 } from '@components';
 import { foldText, type Supplier } from '@guaya/domain';
 import { useNewId } from '@hooks/runtime';
-import { useAddSupplier, useSuppliers } from '@hooks/suppliers';
+import { useSuppliers } from '@hooks/suppliers';
+import { useCommand } from '@hooks/writes';
 import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
@@ -28,14 +29,14 @@ function SupplierSearch({
   const { t } = useTranslation();
   const [name, setName] = useState('');
   const matches = useSuppliers(name);
-  const addSupplier = useAddSupplier();
+  const addSupplier = useCommand('addSupplier');
   const id = useNewId();
   const isNew =
     name !== '' &&
     matches.data?.every(match => foldText(match.name) !== foldText(name));
 
   async function add(): Promise<void> {
-    await addSupplier({ id, name, phone: null, contact: null });
+    await addSupplier({ id, name, phone: null, contact: null }, name);
     onChoose({ id, name });
   }
 
@@ -106,7 +107,10 @@ export function SupplierChoice(): ReactNode {
     <Labelled label={label} optional error={id.error}>
       <ItemRow
         icon={Truck}
-        title={name.value ?? t('inventory.suppliers.choose')}
+        title={
+          name.value ??
+          t(id.value ? 'outbox.chosen' : 'inventory.suppliers.choose')
+        }
         onPress={open}
       />
       {isChoosing && (

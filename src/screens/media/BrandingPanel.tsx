@@ -5,9 +5,10 @@ import {
   Loaded,
   Panel,
   SectionHeading,
+  UnsentTag,
 } from '@components';
 import type { BrandingKind } from '@guaya/domain';
-import { usePicture, useRemoveBranding } from '@hooks/media';
+import { usePicture, useRemoveBranding, useUnsentPicture } from '@hooks/media';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
@@ -19,7 +20,18 @@ interface BrandingPanelProps {
   children: ReactNode;
 }
 
-function Preview({
+function Picture({ uri, name }: { uri: string; name: string }): ReactNode {
+  return (
+    <Image
+      alt={name}
+      source={{ uri }}
+      resizeMode="contain"
+      style={styles.preview}
+    />
+  );
+}
+
+function StoredPicture({
   mediaKey,
   name,
 }: {
@@ -28,14 +40,7 @@ function Preview({
 }): ReactNode {
   return (
     <Loaded read={usePicture(mediaKey)}>
-      {uri => (
-        <Image
-          alt={name}
-          source={{ uri }}
-          resizeMode="contain"
-          style={styles.preview}
-        />
-      )}
+      {uri => <Picture uri={uri} name={name} />}
     </Loaded>
   );
 }
@@ -76,11 +81,17 @@ export function BrandingPanel({
 }: BrandingPanelProps): ReactNode {
   const { t } = useTranslation();
   const title = t(`media.${kind}.title`);
+  const unsentUri = useUnsentPicture(kind);
   return (
     <>
       <SectionHeading title={title} />
       <Panel>
-        {mediaKey && <Preview mediaKey={mediaKey} name={title} />}
+        {unsentUri ? (
+          <Picture uri={unsentUri} name={title} />
+        ) : (
+          mediaKey && <StoredPicture mediaKey={mediaKey} name={title} />
+        )}
+        <UnsentTag id={kind} />
         <AppText color="secondaryText">{t(`media.${kind}.use`)}</AppText>
         {children}
         {mediaKey && <RemoveButton kind={kind} />}

@@ -1,6 +1,6 @@
 import {
   Banner,
-  FormPage,
+  EditFormPage,
   FormText,
   LoadedPage,
   Panel,
@@ -13,7 +13,8 @@ import {
   type Motorcycle,
 } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useMotorcycle, useMotorcycleChanges } from '@hooks/motorcycles';
+import { useMotorcycle } from '@hooks/motorcycles';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,19 +22,24 @@ import { useTranslation } from 'react-i18next';
 function IntervalsForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
   const { t } = useTranslation();
   const close = useCloseForm();
-  const { setIntervals } = useMotorcycleChanges(motorcycle);
+  const save = useCommand('editIntervals');
   return (
-    <FormPage
+    <EditFormPage
       title={t('motorcycles.intervals.title')}
       subtitle={motorcycle.plate}
       schema={careIntervalsSchema}
-      initialValues={{
-        oilIntervalKm: String(motorcycle.oilIntervalKm),
-        oilIntervalDays: String(motorcycle.oilIntervalDays),
-        inspectionIntervalDays: String(motorcycle.inspectionIntervalDays),
-      }}
-      onSubmit={(intervals, draft) =>
-        setIntervals(intervals, draft).then(close)
+      record={motorcycle}
+      valuesOf={saved => ({
+        oilIntervalKm: String(saved.oilIntervalKm),
+        oilIntervalDays: String(saved.oilIntervalDays),
+        inspectionIntervalDays: String(saved.inspectionIntervalDays),
+      })}
+      // Intervals have no version, so they are always merged first.
+      onSubmit={({ edit }) =>
+        save(
+          { edit, version: null, target: motorcycle.id },
+          motorcycle.plate,
+        ).then(close)
       }
     >
       <SectionHeading title={t('motorcycles.types.oil')} />
@@ -66,7 +72,7 @@ function IntervalsForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
           days: SOON_DAYS,
         })}
       />
-    </FormPage>
+    </EditFormPage>
   );
 }
 

@@ -6,6 +6,7 @@ import {
   PlateBadge,
   Row,
   Tappable,
+  UnsentTag,
 } from '@components';
 import {
   formatMileage,
@@ -49,6 +50,7 @@ export function GarageCard({
             <AppText variant="heading">{`${brand} ${model}`}</AppText>
             <AppText variant="caption">{`${year} · ${formatMileage(currentKm)}`}</AppText>
           </Column>
+          <UnsentTag id={motorcycleId} />
           <ReminderRow
             reminder={nextDue}
             trailing={<ChevronRight size={sizes.icon} color={colors.outline} />}

@@ -1,4 +1,4 @@
-import { AppText, Column, Panel, RailStep, Row } from '@components';
+import { AppText, Column, Panel, RailStep, Row, UnsentTag } from '@components';
 import {
   formatMileage,
   formatPesos,
@@ -52,6 +52,7 @@ export function HistoryEntry({ record, isLast }: HistoryEntryProps): ReactNode {
                 {t('motorcycles.history.byWorkshop', { workshopName })}
               </AppText>
             )}
+            <UnsentTag id={id} />
           </Column>
           {isManual && (
             <ChevronRight size={sizes.icon} color={colors.outline} />

@@ -5,9 +5,9 @@ import {
   type Motorcycle,
 } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useMileageChanges, useOdometer } from '@hooks/mileage';
 import { useMotorcycle } from '@hooks/motorcycles';
 import { useDateWords } from '@hooks/words';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +24,8 @@ function CorrectionForm({
   const { t } = useTranslation();
   const dates = useDateWords();
   const close = useCloseForm();
-  const mistypedKm = useOdometer(motorcycle).currentKm;
-  const { correct } = useMileageChanges(motorcycle);
+  const mistypedKm = motorcycle.currentKm;
+  const correct = useCommand('correctMileage');
   const { lastOilKm, lastOilDate } = motorcycle.stated;
   return (
     <FormPage
@@ -37,9 +37,15 @@ function CorrectionForm({
         currentKm: typedKm,
         lastOilKm: String(lastOilKm),
       }}
-      // It replaces the reading that the banner names, even from an older draft.
-      onSubmit={(correction, draft) =>
-        correct({ ...correction, mistypedKm }, draft).then(close)
+      // It replaces the reading that the banner names, even one that arrived after the form opened.
+      onSubmit={correction =>
+        correct(
+          {
+            motorcycleId: motorcycle.id,
+            correction: { ...correction, mistypedKm },
+          },
+          motorcycle.plate,
+        ).then(close)
       }
     >
       <Banner

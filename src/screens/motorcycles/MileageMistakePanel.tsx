@@ -1,7 +1,7 @@
 import { ActionButton, AppText, Panel } from '@components';
 import { formatMileage, type Motorcycle } from '@guaya/domain';
 import { useAnnounce } from '@hooks/announcements';
-import { useMileageChanges, useOdometer } from '@hooks/mileage';
+import { useCommand } from '@hooks/writes';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -19,11 +19,15 @@ export function MileageMistakePanel({
   const navigation = useNavigation();
   const announce = useAnnounce();
   const { values, resetForm } = useFormikContext<{ km: string }>();
-  const { currentKm, previousKm } = useOdometer(motorcycle);
-  const changes = useMileageChanges(motorcycle);
+  const { currentKm, previousKm } = motorcycle;
+  const undoMileage = useCommand('undoMileage');
 
   async function undo(): Promise<void> {
-    if (await changes.undo({ km: currentKm })) {
+    const { outcome } = await undoMileage(
+      { motorcycleId: motorcycle.id, km: currentKm },
+      motorcycle.plate,
+    );
+    if (outcome === 'saved') {
       announce(t('motorcycles.mileage.undone'));
     }
   }

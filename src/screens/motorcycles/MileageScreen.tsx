@@ -13,10 +13,10 @@ import {
   type Motorcycle,
 } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useMileageChanges, useOdometer } from '@hooks/mileage';
 import { useMotorcycle } from '@hooks/motorcycles';
+import { useRefusedPayload } from '@hooks/pending';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
-import type { Draft } from '@store/outbox.slice';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MileageMistakePanel } from './MileageMistakePanel';
@@ -25,13 +25,16 @@ import { useJumpCheck } from './useJumpCheck';
 function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
   const { t } = useTranslation();
   const close = useCloseForm();
-  const { currentKm } = useOdometer(motorcycle);
-  const { update } = useMileageChanges(motorcycle);
+  const { id: motorcycleId, plate, currentKm } = motorcycle;
+  const update = useCommand('updateMileage');
+  const refused = useRefusedPayload('updateMileage');
   const jump = useJumpCheck(motorcycle);
 
-  async function submit(mileage: Mileage, draft: Draft): Promise<void> {
-    if (jump.letsThrough(mileage.km)) {
-      close(await update(mileage, draft));
+  async function submit({ km }: Mileage): Promise<void> {
+    if (jump.letsThrough(km)) {
+      close(
+        await update({ motorcycleId, km }, `${plate} · ${formatMileage(km)}`),
+      );
     }
   }
 
@@ -39,7 +42,7 @@ function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
     <FormPage
       title={t('motorcycles.mileage.update')}
       schema={mileageSchemaFrom(currentKm)}
-      initialValues={{ km: '' }}
+      initialValues={{ km: String(refused?.km ?? '') }}
       onSubmit={submit}
     >
       <Panel>

@@ -1,4 +1,5 @@
 import {
+  EditFormPage,
   FormDelete,
   FormPage,
   FormText,
@@ -8,18 +9,18 @@ import {
 } from '@components';
 import {
   formatMileage,
-  motorcycleEditSchema,
-  newMotorcycleSchema,
+  motorcycleFieldsOf,
+  motorcycleFieldsSchema,
   type Motorcycle,
+  type NewMotorcycle,
 } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import {
-  useAddMotorcycle,
-  useMotorcycle,
-  useMotorcycleChanges,
-} from '@hooks/motorcycles';
+import { useMotorcycle } from '@hooks/motorcycles';
+import { useRefusedPayload } from '@hooks/pending';
 import { useNewId } from '@hooks/runtime';
+import { useCommand } from '@hooks/writes';
 import type { RouteProps } from '@navigation/types';
+import { queuedMotorcycleSchema } from '@outbox/commands/motorcycles';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { MotorcycleIdentityFields } from '@screens/customers/MotorcycleIdentityFields';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -27,48 +28,33 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LastCareFields } from './LastCareFields';
 
-const BLANK_MOTORCYCLE = {
-  plate: '',
-  brand: '',
-  model: '',
-  year: '',
-  currentKm: '',
-  lastOilKm: '',
-  lastOilDate: '',
-  lastInspectionDate: '',
-};
-
-function formValuesOf({
-  plate,
-  brand,
-  model,
-  year,
-  stated,
-  version,
-}: Motorcycle): object {
+/** What is not known is blank. */
+function formValuesOf(motorcycle: Partial<NewMotorcycle>): object {
   return {
-    plate,
-    brand,
-    model,
-    year: String(year),
-    lastOilKm: String(stated.lastOilKm),
-    lastOilDate: stated.lastOilDate,
-    lastInspectionDate: stated.lastInspectionDate ?? '',
-    version,
+    id: motorcycle.id,
+    plate: motorcycle.plate ?? '',
+    brand: motorcycle.brand ?? '',
+    model: motorcycle.model ?? '',
+    year: String(motorcycle.year ?? ''),
+    currentKm: String(motorcycle.currentKm ?? ''),
+    lastOilKm: String(motorcycle.lastOilKm ?? ''),
+    lastOilDate: motorcycle.lastOilDate ?? '',
+    lastInspectionDate: motorcycle.lastInspectionDate ?? '',
   };
 }
 
 function NewMotorcycleForm(): ReactNode {
   const { t } = useTranslation();
   const id = useNewId();
-  const add = useAddMotorcycle();
+  const add = useCommand('addMotorcycle');
+  const refused = useRefusedPayload('addMotorcycle');
   const close = useCloseForm();
   return (
     <FormPage
       title={t('motorcycles.add')}
-      schema={newMotorcycleSchema}
-      initialValues={{ ...BLANK_MOTORCYCLE, id }}
-      onSubmit={(motorcycle, draft) => add(motorcycle, draft).then(close)}
+      schema={queuedMotorcycleSchema}
+      initialValues={formValuesOf(refused ?? { id })}
+      onSubmit={motorcycle => add(motorcycle, motorcycle.plate).then(close)}
     >
       <Panel>
         <MotorcycleIdentityFields next="year" />
@@ -98,14 +84,18 @@ function MotorcycleEditForm({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { edit, remove } = useMotorcycleChanges(motorcycle);
+  const edit = useCommand('editMotorcycle');
+  const remove = useCommand('deleteMotorcycle');
   const close = useCloseForm();
   return (
-    <FormPage
+    <EditFormPage
       title={t('motorcycles.edit')}
-      schema={motorcycleEditSchema}
-      initialValues={formValuesOf(motorcycle)}
-      onSubmit={(fields, draft) => edit(fields, draft).then(close)}
+      schema={motorcycleFieldsSchema}
+      record={motorcycleFieldsOf(motorcycle)}
+      valuesOf={formValuesOf}
+      onSubmit={(change, { plate }) =>
+        edit({ ...change, target: motorcycle.id }, plate).then(close)
+      }
     >
       <Panel>
         <MotorcycleIdentityFields next="year" />
@@ -125,10 +115,10 @@ function MotorcycleEditForm({
         consequence={t('motorcycles.form.deleteBody', {
           plate: motorcycle.plate,
         })}
-        onDelete={remove}
+        onDelete={() => remove({ id: motorcycle.id }, motorcycle.plate)}
         onDeleted={() => navigation.dispatch(StackActions.popToTop())}
       />
-    </FormPage>
+    </EditFormPage>
   );
 }
 

@@ -2,16 +2,17 @@ import {
   ActionButton,
   AppText,
   Column,
+  DiscButton,
   Hero,
   ItemRow,
   LoadedPage,
-  TitledPage,
   PagedList,
   PlateBadge,
-  DiscButton,
   Row,
   RowGroup,
   SectionHeading,
+  TitledPage,
+  UnsentTag,
 } from '@components';
 import { formatMileage, type Motorcycle } from '@guaya/domain';
 import { useMotorcycle } from '@hooks/motorcycles';
@@ -55,6 +56,7 @@ function MotorcycleHero({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
           }
         />
       </Row>
+      <UnsentTag id={motorcycle.id} />
     </Hero>
   );
 }

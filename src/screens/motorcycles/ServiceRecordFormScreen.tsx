@@ -1,51 +1,77 @@
-import { FormDelete, LoadedPage } from '@components';
+import { EditFormPage, FormDelete, FormPage, LoadedPage } from '@components';
 import {
   bogotaDay,
-  newServiceRecordSchema,
-  serviceRecordEditSchema,
-  type CareType,
+  serviceRecordFieldsSchema,
   type Motorcycle,
+  type NewServiceRecord,
 } from '@guaya/domain';
-import { useOdometer } from '@hooks/mileage';
+import { useCloseForm } from '@hooks/closeForm';
 import { useMotorcycle } from '@hooks/motorcycles';
+import { useRefusedPayload } from '@hooks/pending';
 import { useNewId } from '@hooks/runtime';
-import {
-  useAddServiceRecord,
-  useServiceRecord,
-  useServiceRecordChanges,
-} from '@hooks/serviceRecords';
+import { useServiceRecord } from '@hooks/serviceRecords';
+import { useCommand } from '@hooks/writes';
+import { recordTypeWords } from '@i18n/care';
 import type { RouteProps } from '@navigation/types';
+import { queuedRecordSchema } from '@outbox/commands/serviceRecords';
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ServiceRecordForm } from './ServiceRecordForm';
+import { ServiceRecordInputs } from './ServiceRecordInputs';
+import { useJumpCheck } from './useJumpCheck';
 
+function formValuesOf({ km, cost, ...record }: NewServiceRecord): object {
+  return { ...record, km: String(km), cost: cost > 0 ? String(cost) : '' };
+}
+
+function trayTitle(t: TFunction, { plate }: Motorcycle, type: string): string {
+  return `${plate} · ${recordTypeWords(t, type)}`;
+}
+
+// A record's km can raise the mileage, so both forms confirm a jump.
 function NewRecord({
   motorcycle,
-  type,
+  type = '',
 }: {
   motorcycle: Motorcycle;
-  type: CareType | undefined;
+  type?: string;
 }): ReactNode {
   const { t } = useTranslation();
   const id = useNewId();
-  const { currentKm } = useOdometer(motorcycle);
-  const add = useAddServiceRecord(motorcycle);
+  const add = useCommand('addServiceRecord');
+  const refused = useRefusedPayload('addServiceRecord');
+  const close = useCloseForm();
+  const jump = useJumpCheck(motorcycle);
+  const blank = {
+    id,
+    type,
+    date: bogotaDay(new Date()),
+    km: motorcycle.currentKm,
+    cost: 0,
+    notes: '',
+  };
+
   return (
-    <ServiceRecordForm
+    <FormPage
       title={t('motorcycles.history.add')}
-      motorcycle={motorcycle}
-      schema={newServiceRecordSchema}
-      initialValues={{
-        id,
-        type: type ?? '',
-        date: bogotaDay(new Date()),
-        km: String(currentKm),
-        cost: '',
-        notes: '',
+      subtitle={motorcycle.plate}
+      schema={queuedRecordSchema}
+      initialValues={formValuesOf(refused?.record ?? blank)}
+      onSubmit={async record => {
+        if (jump.letsThrough(record.km)) {
+          close(
+            await add(
+              { motorcycleId: motorcycle.id, record },
+              trayTitle(t, motorcycle, record.type),
+            ),
+          );
+        }
       }}
-      save={add}
-    />
+    >
+      <ServiceRecordInputs />
+      {jump.question}
+    </FormPage>
   );
 }
 
@@ -59,32 +85,43 @@ function SavedRecord({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const read = useServiceRecord(motorcycle.id, recordId);
-  const { edit, remove } = useServiceRecordChanges(motorcycle, recordId);
+  const edit = useCommand('editServiceRecord');
+  const remove = useCommand('deleteServiceRecord');
+  const close = useCloseForm();
+  const jump = useJumpCheck(motorcycle);
+  const ids = { motorcycleId: motorcycle.id, recordId };
   const title = t('motorcycles.record.edit');
+
   return (
     <LoadedPage title={title} read={read}>
-      {({ type, date, km, cost, notes, version }) => (
-        <ServiceRecordForm
+      {record => (
+        <EditFormPage
           title={title}
-          motorcycle={motorcycle}
-          schema={serviceRecordEditSchema}
-          initialValues={{
-            type,
-            date,
-            km: String(km),
-            cost: cost > 0 ? String(cost) : '',
-            notes,
-            version,
+          subtitle={motorcycle.plate}
+          schema={serviceRecordFieldsSchema}
+          record={record}
+          valuesOf={formValuesOf}
+          onSubmit={async (change, { km, type }) => {
+            if (jump.letsThrough(km)) {
+              const target = { ...ids, known: record };
+              close(
+                await edit(
+                  { ...change, target },
+                  trayTitle(t, motorcycle, type),
+                ),
+              );
+            }
           }}
-          save={edit}
         >
+          <ServiceRecordInputs />
           <FormDelete
             label={t('motorcycles.record.delete')}
             consequence={t('motorcycles.record.deleteBody')}
-            onDelete={() => remove(type)}
+            onDelete={() => remove(ids, trayTitle(t, motorcycle, record.type))}
             onDeleted={navigation.goBack}
           />
-        </ServiceRecordForm>
+          {jump.question}
+        </EditFormPage>
       )}
     </LoadedPage>
   );

@@ -1,6 +1,5 @@
 import { Confirmation } from '@components';
 import { formatMileage, isMileageJump, type Motorcycle } from '@guaya/domain';
-import { useOdometer } from '@hooks/mileage';
 import { useFormikContext } from 'formik';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useRef, useState, type ReactNode } from 'react';
@@ -54,8 +53,7 @@ interface JumpCheck {
 }
 
 /** Asks before saving a mileage that may have a digit too many. */
-export function useJumpCheck(motorcycle: Motorcycle): JumpCheck {
-  const { currentKm } = useOdometer(motorcycle);
+export function useJumpCheck({ currentKm }: Motorcycle): JumpCheck {
   const [doubtedKm, setDoubtedKm] = useState<number | null>(null);
   const confirmedKm = useRef<number | null>(null);
 

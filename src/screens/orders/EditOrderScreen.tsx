@@ -1,35 +1,34 @@
-import { FormPage, LoadedPage } from '@components';
-import { formatNumber, orderEditSchema, type Order } from '@guaya/domain';
+import { EditFormPage, LoadedPage } from '@components';
+import { orderFieldsOf, orderFieldsSchema, type Order } from '@guaya/domain';
 import { useCloseForm } from '@hooks/closeForm';
-import { useEditOrder, useOrder } from '@hooks/orders';
+import { useOrder, useOrderCommand } from '@hooks/orders';
+import { orderTitle } from '@i18n/orders';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { valuesOfLine } from './lineValues';
+import { orderValues } from './orderValues';
 import { WorkFields } from './WorkFields';
 
 function EditOrderForm({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const close = useCloseForm();
-  const editOrder = useEditOrder(order);
+  const editOrder = useOrderCommand('editOrder');
   return (
-    <FormPage
+    <EditFormPage
       title={t('orders.edit')}
-      subtitle={t('orders.numbered', { number: order.number })}
-      schema={orderEditSchema}
-      initialValues={{
-        version: order.version,
-        kmIn: formatNumber(order.kmIn),
-        complaint: order.complaint,
-        isOilChange: order.isOilChange,
-        lines: order.lines.map(valuesOfLine),
-        deposit: order.deposit > 0 ? formatNumber(order.deposit) : '',
-        promisedOn: order.promisedOn ?? '',
-      }}
-      onSubmit={(edit, draft) => editOrder(edit, draft).then(close)}
+      subtitle={orderTitle(t, order)}
+      schema={orderFieldsSchema}
+      record={orderFieldsOf(order)}
+      valuesOf={fields => orderValues(fields, order.lines)}
+      onSubmit={change =>
+        editOrder(
+          { ...change, target: order.id },
+          `${orderTitle(t, order)} · ${order.plate}`,
+        ).then(close)
+      }
     >
       <WorkFields />
-    </FormPage>
+    </EditFormPage>
   );
 }
 

@@ -30,19 +30,21 @@ function InventoryPart({
 }): ReactNode {
   const { t } = useTranslation();
   const { error } = useFormField(`${path}.itemId`);
-  const inStock = line.inStock ?? 0;
-  const isShort = (parseQuantity(line.qty) ?? 0) > inStock;
+  const { inStock } = line;
+  const isShort = inStock !== null && (parseQuantity(line.qty) ?? 0) > inStock;
   return (
     <>
       <AppText variant="title">{line.description}</AppText>
-      <AppText
-        variant="caption"
-        color={isShort ? 'dangerText' : 'secondaryText'}
-      >
-        {t(isShort ? 'orders.shortOfStock' : 'orders.inStock', {
-          qty: formatNumber(inStock),
-        })}
-      </AppText>
+      {inStock !== null && (
+        <AppText
+          variant="caption"
+          color={isShort ? 'dangerText' : 'secondaryText'}
+        >
+          {t(isShort ? 'orders.shortOfStock' : 'orders.inStock', {
+            qty: formatNumber(inStock),
+          })}
+        </AppText>
+      )}
       <ErrorLine error={error} />
     </>
   );

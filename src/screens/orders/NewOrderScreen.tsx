@@ -7,17 +7,20 @@ import {
   Panel,
   useFormField,
 } from '@components';
-import { newOrderSchema, type Customer } from '@guaya/domain';
+import type { Customer, Member } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useCustomer } from '@hooks/customers';
-import { useOpenOrder } from '@hooks/orders';
+import { useOrderCommand } from '@hooks/orders';
+import { useRefusedPayload } from '@hooks/pending';
 import { useNewId } from '@hooks/runtime';
 import { useActiveMechanics } from '@hooks/team';
 import type { RouteProps } from '@navigation/types';
+import { queuedOrderSchema } from '@outbox/commands/orders';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { orderValues } from './orderValues';
 import { WorkFields } from './WorkFields';
 
 interface MotorcyclePanelProps {
@@ -54,9 +57,8 @@ function MotorcyclePanel({
   );
 }
 
-function MechanicPanel(): ReactNode {
+function MechanicPanel({ mechanics }: { mechanics: Member[] }): ReactNode {
   const { t } = useTranslation();
-  const mechanics = useActiveMechanics().data ?? [];
   const { value: chosenId } = useFormField<string>('mechanicId');
   if (mechanics.length === 0 && !chosenId) {
     return null;
@@ -83,40 +85,37 @@ function NewOrderForm({
   const { t } = useTranslation();
   const id = useNewId();
   const isAdmin = useUser().role === 'admin';
-  const openOrder = useOpenOrder(customer);
+  const openOrder = useOrderCommand('openOrder');
+  const refused = useRefusedPayload('openOrder');
+  const mechanics = useActiveMechanics().data ?? [];
   const { motorcycleId, appointmentId, complaint } = route.params;
 
   return (
     <FormPage
       title={t('orders.new')}
       subtitle={customer.name}
-      schema={newOrderSchema}
+      schema={queuedOrderSchema}
       initialValues={{
         id,
         customerId: customer.id,
         motorcycleId: motorcycleId ?? '',
         appointmentId,
-        mechanicId: '',
-        kmIn: '',
-        complaint: complaint ?? '',
-        isOilChange: false,
-        lines: [],
-        deposit: '',
-        promisedOn: '',
+        ...refused,
+        mechanicId: refused?.mechanicId ?? '',
+        ...orderValues(refused ?? { complaint }),
       }}
       submit={{ label: t('orders.create') }}
-      onSubmit={async (input, draft) => {
-        const order = await openOrder(input, draft);
-        if (order) {
-          navigation.replace('Order', { orderId: order.id });
-        } else {
-          navigation.goBack();
-        }
+      onSubmit={async order => {
+        const mechanicName =
+          mechanics.find(mechanic => mechanic.id === order.mechanicId)?.name ??
+          null;
+        await openOrder({ ...order, mechanicName }, customer.name);
+        navigation.replace('Order', { orderId: order.id });
       }}
     >
       <MotorcyclePanel customer={customer} namedId={motorcycleId} />
       <WorkFields motorcycles={customer.motorcycles} />
-      {isAdmin && <MechanicPanel />}
+      {isAdmin && <MechanicPanel mechanics={mechanics} />}
     </FormPage>
   );
 }

@@ -1,7 +1,15 @@
-import { AppText, Column, Panel, PlateBadge, Row } from '@components';
+import {
+  AppText,
+  Column,
+  Panel,
+  PlateBadge,
+  Row,
+  UnsentTag,
+} from '@components';
 import { formatPesos, type Order } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useDateWords } from '@hooks/words';
+import { orderTitle } from '@i18n/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +20,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation();
   const dates = useDateWords();
   const isAdmin = useUser().role === 'admin';
-  const number = t('orders.numbered', { number: order.number });
+  const number = orderTitle(t, order);
   const day = dates.day(order.deliveredAt ?? order.createdAt, 'short');
 
   return (
@@ -42,6 +50,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
         </Column>
         <AppText variant="title">{formatPesos(order.total)}</AppText>
       </Row>
+      <UnsentTag id={order.id} />
     </Panel>
   );
 }

@@ -2,15 +2,17 @@ import {
   ActionButton,
   Banner,
   LoadedPage,
-  TitledPage,
   ScrollBody,
   StaleNotice,
+  TitledPage,
 } from '@components';
 import { isOpenStatus, type Order } from '@guaya/domain';
 import { useUser } from '@hooks/account';
-import { useHasUnsentEdit, useOrder } from '@hooks/orders';
+import { useOrder } from '@hooks/orders';
+import { useIsOnlyOnPhone, useIsUnsent } from '@hooks/pending';
 import type { Read } from '@hooks/reads';
 import { useReceipts } from '@hooks/receipts';
+import { orderTitle } from '@i18n/orders';
 import type { RouteProps } from '@navigation/types';
 import FileText from 'lucide-react-native/icons/file-text';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -32,7 +34,8 @@ function OrderPage({
 }): ReactNode {
   const { t } = useTranslation();
   const isAdmin = useUser().role === 'admin';
-  const hasUnsentEdit = useHasUnsentEdit(order.id);
+  const hasUnsentEdit = useIsUnsent(order.id);
+  const isOnServer = !useIsOnlyOnPhone(order.id);
   const receipts = useReceipts(order);
   const { status, receiptKey } = order;
   const isOpen = isOpenStatus(status);
@@ -45,7 +48,7 @@ function OrderPage({
 
   return (
     <TitledPage
-      title={t('orders.numbered', { number: order.number })}
+      title={orderTitle(t, order)}
       subtitle={order.customerName ?? undefined}
       footer={
         isOpen ? (
@@ -63,7 +66,7 @@ function OrderPage({
         <OrderHero order={order} />
         <OrderWork order={order} />
         <OrderCustomer order={order} />
-        {isAdmin && <OrderMechanic order={order} />}
+        {isAdmin && isOnServer && <OrderMechanic order={order} />}
         {isOpen && <ActionButton look="brand" {...receiptButton} />}
         {receiptKey && (
           <ActionButton
@@ -74,7 +77,7 @@ function OrderPage({
             onPress={() => receipts.shareStored(receiptKey)}
           />
         )}
-        {isOpen && <CancelOrderButton order={order} />}
+        {isOpen && isOnServer && <CancelOrderButton order={order} />}
       </ScrollBody>
     </TitledPage>
   );

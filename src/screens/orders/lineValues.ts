@@ -7,6 +7,7 @@ import {
   type LineKind,
   type OrderLine,
 } from '@guaya/domain';
+import { v4 as uuid } from 'uuid';
 
 /** A line as the form holds it, with its numbers as typed. */
 export interface LineValues extends Omit<OrderLine, 'qty' | 'unitPrice'> {
@@ -24,6 +25,7 @@ export function valuesOfLine(line: OrderLine): LineValues {
 
 export function blankLine(kind: LineKind): LineValues {
   return {
+    id: uuid(),
     kind,
     itemId: null,
     description: '',
@@ -35,6 +37,7 @@ export function blankLine(kind: LineKind): LineValues {
 
 export function lineForItem(item: InventoryItem): LineValues {
   return valuesOfLine({
+    id: uuid(),
     kind: 'part',
     itemId: item.id,
     description: item.name,

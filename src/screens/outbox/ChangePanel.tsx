@@ -4,31 +4,29 @@ import {
   Confirmation,
   ItemRow,
   Panel,
-  Row,
   StatusTag,
 } from '@components';
 import { useRuntime } from '@hooks/runtime';
 import { useFaultWords } from '@hooks/words';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Change, Draft } from '@store/outbox.slice';
+import type { Change } from '@outbox/change';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChangeDetails } from './ChangeDetails';
+import { RefusalActions } from './RefusalActions';
 
 export function ChangePanel({ change }: { change: Change }): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
-  const navigation = useNavigation();
+
   const wordsFor = useFaultWords();
   const [isDiscarding, setDiscarding] = useState(false);
-  const { id, kind, title, draft, refusal } = change;
-
-  function reopen({ screen, params }: Draft): void {
-    navigation.dispatch(StackActions.push(screen, { ...params, changeId: id }));
-  }
+  const { type, error: refusal } = change;
+  const action = t(`outbox.commands.${type}`);
+  const title = change.title || action;
 
   async function discard(): Promise<void> {
-    await outbox.discard(id);
-    // Changes that it held back get their own verdict now.
+    await outbox.discard(change);
+    // Changes that it held back are sent now.
     outbox.flush();
   }
 
@@ -36,7 +34,7 @@ export function ChangePanel({ change }: { change: Change }): ReactNode {
     <Panel>
       <ItemRow
         title={title}
-        caption={t(`outbox.kinds.${kind}`)}
+        caption={change.title && action}
         trailing={
           <StatusTag
             tone={refusal ? 'danger' : 'attention'}
@@ -44,29 +42,14 @@ export function ChangePanel({ change }: { change: Change }): ReactNode {
           />
         }
       />
+      <ChangeDetails change={change} />
       {refusal && <Banner tone="danger" message={wordsFor(refusal)} />}
-      <Row gap="cards">
-        <ActionButton
-          fill
-          look="outline"
-          label={t('common.discard')}
-          onPress={() => setDiscarding(true)}
-        />
-        {refusal && draft && (
-          <ActionButton
-            fill
-            label={t('outbox.correct')}
-            onPress={() => reopen(draft)}
-          />
-        )}
-        {refusal && !draft && (
-          <ActionButton
-            fill
-            label={t('common.retry')}
-            onPress={() => outbox.retry(id)}
-          />
-        )}
-      </Row>
+      {refusal && type !== 'unreadable' && <RefusalActions change={change} />}
+      <ActionButton
+        look="dangerOutline"
+        label={t('common.discard')}
+        onPress={() => setDiscarding(true)}
+      />
       {isDiscarding && (
         <Confirmation
           title={t('outbox.discardTitle')}

@@ -1,5 +1,6 @@
 import { ActionButton, Confirmation } from '@components';
 import { useIsOnline, useRuntime, useStoreState } from '@hooks/runtime';
+import { DAYS_UNSENT_CHANGES_WAIT } from '@outbox/storage/expiry';
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +12,10 @@ function useSignOutWarning(): string | null {
   const isOnline = useIsOnline();
   const unsent = useStoreState(state => state.outbox.length);
   if (unsent > 0) {
-    return t('profile.signOutLoses', { count: unsent });
+    return t('profile.signOutUnsent', {
+      count: unsent,
+      days: DAYS_UNSENT_CHANGES_WAIT,
+    });
   }
   return isOnline ? null : t('profile.signOutOffline');
 }

@@ -4,14 +4,16 @@ import {
   Hero,
   InitialsDisc,
   ItemRow,
-  TitledPage,
   Row,
   RowGroup,
   ScrollBody,
   SectionHeading,
   StatusTag,
+  TitledPage,
+  UnsentTag,
 } from '@components';
 import { useUser } from '@hooks/account';
+import { OWN_PROFILE } from '@outbox/commands/settings';
 import { useNavigation } from '@react-navigation/native';
 import { RoadRows } from '@screens/safety/RoadRows';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -39,6 +41,7 @@ function UserHero(): ReactNode {
             {email}
           </AppText>
           <StatusTag tone="attention" label={t(`profile.roles.${role}`)} />
+          <UnsentTag id={OWN_PROFILE} />
         </Column>
       </Row>
     </Hero>

@@ -1,27 +1,35 @@
-import { FormPage, Panel } from '@components';
-import { formatPhone, profileEditSchema } from '@guaya/domain';
+import { EditFormPage, Panel } from '@components';
+import { formatPhone, profileFieldsSchema } from '@guaya/domain';
 import { useUser } from '@hooks/account';
 import { useCloseForm } from '@hooks/closeForm';
-import { useEditProfile } from '@hooks/profile';
+import { useCommand } from '@hooks/writes';
+import { OWN_PROFILE } from '@outbox/commands/settings';
 import { PersonFields } from '@screens/accounts/PersonFields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export function OwnProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  const { name, email, phone, version } = useUser();
-  const editProfile = useEditProfile();
+  const user = useUser();
+  const editProfile = useCommand('editProfile');
   const close = useCloseForm();
   return (
-    <FormPage
+    <EditFormPage
       title={t('profile.title')}
-      schema={profileEditSchema}
-      initialValues={{ name, email, phone: formatPhone(phone), version }}
-      onSubmit={(edit, draft) => editProfile(edit, draft).then(close)}
+      schema={profileFieldsSchema}
+      record={user}
+      valuesOf={({ name, email, phone }) => ({
+        name,
+        email,
+        phone: formatPhone(phone),
+      })}
+      onSubmit={(change, { name }) =>
+        editProfile({ ...change, target: OWN_PROFILE }, name).then(close)
+      }
     >
       <Panel>
         <PersonFields />
       </Panel>
-    </FormPage>
+    </EditFormPage>
   );
 }

@@ -5,6 +5,7 @@ import {
   Panel,
   PlateBadge,
   Row,
+  UnsentTag,
 } from '@components';
 import {
   marksFor,
@@ -114,6 +115,7 @@ export function CustomerMatch({
             markedIds={motorcycleIds}
           />
         )}
+        <UnsentTag id={customer.id} />
       </Column>
     </Panel>
   );

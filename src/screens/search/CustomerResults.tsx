@@ -6,11 +6,7 @@ import {
   type EmptyStateProps,
 } from '@components';
 import type { Customer } from '@guaya/domain';
-import {
-  useCustomerMatches,
-  useRecentCustomers,
-  useUnsentMatches,
-} from '@hooks/customerSearch';
+import { useCustomerMatches, useRecentCustomers } from '@hooks/customerSearch';
 import { useContinueWith } from '@hooks/picking';
 import type { AfterPicking, PickedCustomer } from '@navigation/picking';
 import { useNavigation } from '@react-navigation/native';
@@ -39,23 +35,19 @@ function section(customers: Customer[], heading?: string): ListedCustomer[] {
   }));
 }
 
-/** Undefined while there is neither an answer nor anyone unsent to show. */
 function useRows(
   query: string,
   matches: Customer[] | undefined,
 ): ListedCustomer[] | undefined {
   const { t } = useTranslation();
-  const unsent = useUnsentMatches(query);
   const recent = useRecentCustomers();
-  const above = [
-    ...section(unsent, t('search.unsent')),
-    ...section(query ? [] : recent, t('search.recent')),
-  ];
-  if (above.length === 0) {
+  if (!matches || query || recent.length === 0) {
     return matches && section(matches);
   }
-  const heading = t(query ? 'search.registered' : 'search.everyone');
-  return [...above, ...section(matches ?? [], heading)];
+  return [
+    ...section(recent, t('search.recent')),
+    ...section(matches, t('search.everyone')),
+  ];
 }
 
 interface CustomerResultsProps {

@@ -6,10 +6,10 @@ import {
   Form,
   FormSubmit,
   FormText,
-  TitledPage,
   Panel,
   PlateBadge,
   ScrollBody,
+  TitledPage,
   useFormField,
 } from '@components';
 import {
@@ -18,9 +18,9 @@ import {
   plateSchema,
   tidyPlate,
 } from '@guaya/domain';
+import { useKnownCustomers } from '@hooks/customerBook';
 import { useLocateMotorcycle } from '@hooks/customerSearch';
 import { useContinueWith } from '@hooks/picking';
-import { useHolders } from '@hooks/unsentCustomers';
 import type { AfterPicking } from '@navigation/picking';
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -38,7 +38,7 @@ function useTypedPlate(): string {
 /** The plate drawn large, and whose it is: the quickest check that it was read right. */
 function Likeness(): ReactNode {
   const plate = useTypedPlate();
-  const holders = useHolders();
+  const holders = useKnownCustomers();
   if (!PLATE_PATTERN.test(plate)) {
     return null;
   }

@@ -1,16 +1,15 @@
 import {
-  FormPage,
+  EditFormPage,
   FormSwitch,
   LoadedPage,
   Panel,
   SectionHeading,
+  UnsentTag,
 } from '@components';
-import { bogotaDay, workshopClosuresSchema } from '@guaya/domain';
-import {
-  useLeaveTimetableForm,
-  useOwnWorkshop,
-  useSaveClosures,
-} from '@hooks/workshops';
+import { bogotaDay, closuresOf, workshopClosuresSchema } from '@guaya/domain';
+import { useLeaveTimetableForm, useOwnWorkshop } from '@hooks/workshops';
+import { useCommand } from '@hooks/writes';
+import { OWN_WORKSHOP } from '@outbox/commands/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClosedDatesField } from './ClosedDatesField';
@@ -19,25 +18,28 @@ import { StrandedBanner } from './StrandedBanner';
 export function ClosedDatesScreen(): ReactNode {
   const { t } = useTranslation();
   const read = useOwnWorkshop();
-  const save = useSaveClosures();
+  const save = useCommand('editClosures');
   const leave = useLeaveTimetableForm();
   const title = t('workshops.closed.title');
   const today = bogotaDay(new Date());
   return (
     <LoadedPage title={title} read={read}>
-      {({ opensOnHolidays, closedDates, closuresVersion }) => (
-        <FormPage
+      {workshop => (
+        <EditFormPage
           title={title}
           schema={workshopClosuresSchema}
-          initialValues={{
+          record={closuresOf(workshop)}
+          valuesOf={({ opensOnHolidays, closedDates }) => ({
             opensOnHolidays,
             closedDates: closedDates
               .filter(({ to }) => to >= today)
               .map(dates => ({ ...dates, note: dates.note ?? '' })),
-            version: closuresVersion,
-          }}
-          onSubmit={(closures, draft) => save(closures, draft).then(leave)}
+          })}
+          onSubmit={change =>
+            save({ ...change, target: OWN_WORKSHOP }, workshop.name).then(leave)
+          }
         >
+          <UnsentTag id={OWN_WORKSHOP} />
           <StrandedBanner />
           <Panel>
             <FormSwitch
@@ -48,7 +50,7 @@ export function ClosedDatesScreen(): ReactNode {
           </Panel>
           <SectionHeading title={t('workshops.closed.dates')} />
           <ClosedDatesField today={today} />
-        </FormPage>
+        </EditFormPage>
       )}
     </LoadedPage>
   );

@@ -1,10 +1,8 @@
-import { FormPage, LoadedPage } from '@components';
+import { EditFormPage, LoadedPage, UnsentTag } from '@components';
 import { formatPhone, workshopProfileSchema } from '@guaya/domain';
-import {
-  useLeaveTimetableForm,
-  useOwnWorkshop,
-  useSaveWorkshopProfile,
-} from '@hooks/workshops';
+import { useLeaveTimetableForm, useOwnWorkshop } from '@hooks/workshops';
+import { useCommand } from '@hooks/writes';
+import { OWN_WORKSHOP } from '@outbox/commands/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StrandedBanner } from './StrandedBanner';
@@ -13,21 +11,25 @@ import { WorkshopFields } from './WorkshopFields';
 export function WorkshopProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const read = useOwnWorkshop();
-  const save = useSaveWorkshopProfile();
+  const save = useCommand('editWorkshop');
   const leave = useLeaveTimetableForm();
   const title = t('workshops.profileTitle');
   return (
     <LoadedPage title={title} read={read}>
       {workshop => (
-        <FormPage
+        <EditFormPage
           title={title}
           schema={workshopProfileSchema}
-          initialValues={{ ...workshop, phone: formatPhone(workshop.phone) }}
-          onSubmit={(profile, draft) => save(profile, draft).then(leave)}
+          record={workshop}
+          valuesOf={saved => ({ ...saved, phone: formatPhone(saved.phone) })}
+          onSubmit={(change, { name }) =>
+            save({ ...change, target: OWN_WORKSHOP }, name).then(leave)
+          }
         >
+          <UnsentTag id={OWN_WORKSHOP} />
           <StrandedBanner />
           <WorkshopFields />
-        </FormPage>
+        </EditFormPage>
       )}
     </LoadedPage>
   );

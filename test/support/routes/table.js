@@ -169,6 +169,7 @@ const ROWS = [
   ['PUT /motorcycles/<motorcycle>/intervals', OWNER, { oilIntervalKm: 2_000, oilIntervalDays: 60, inspectionIntervalDays: 365 }],
   ['GET /motorcycles/<motorcycle>/records', OWNER],
   ['POST /motorcycles/<motorcycle>/records', OWNER, service],
+  ['GET /motorcycles/<motorcycle>/records/<record>', OWNER],
   ['PUT /motorcycles/<motorcycle>/records/<record>', OWNER, { ...service, version }],
   ['DELETE /motorcycles/<motorcycle>/records/<record>', OWNER],
   ['POST /motorcycles/<motorcycle>/link-code', OWNER],

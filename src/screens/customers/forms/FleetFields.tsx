@@ -11,7 +11,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MotorcycleFields } from './MotorcycleFields';
+import { MotorcycleInputs } from './MotorcycleInputs';
 import { newMotorcycleValues, type NewMotorcycleValues } from './values';
 
 interface MotorcycleSectionProps {
@@ -46,7 +46,7 @@ function MotorcycleSection({
         </Row>
       )}
       <Panel>
-        <MotorcycleFields
+        <MotorcycleInputs
           prefix={`motorcycles.${index}.`}
           customerId={customerId}
         />

@@ -6,7 +6,7 @@ import {
   type DocumentType,
   type IdentityDocument,
 } from '@guaya/domain';
-import { useHolders } from '@hooks/unsentCustomers';
+import { useKnownCustomers } from '@hooks/customerBook';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OpenRecordButton } from './OpenRecordButton';
@@ -33,7 +33,7 @@ export function SharedPhoneNotice({
   Offer,
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
-  const holders = useHolders();
+  const holders = useKnownCustomers();
   const typed = useFormField<string>('phone').value;
   const sharers = useMemo(() => {
     const phone = parsePhone(typed);
@@ -60,7 +60,7 @@ export function DocumentTakenNotice({
   Offer,
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
-  const holders = useHolders();
+  const holders = useKnownCustomers();
   const { nationalId } = useTypedDocument();
   const holder = useMemo(
     () => (nationalId ? holders.byNationalId(nationalId) : undefined),

@@ -6,8 +6,7 @@ import {
   type FleetPlace,
   type HeldMotorcycle,
 } from '@guaya/domain';
-import { useCustomerBook } from '@hooks/customerBook';
-import { useHolders } from '@hooks/unsentCustomers';
+import { useCustomerBook, useKnownCustomers } from '@hooks/customerBook';
 import { getIn, setIn, useFormikContext } from 'formik';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -92,7 +91,7 @@ export function PlateNotice({
   motorcycleId,
 }: PlateNoticeProps): ReactNode {
   const hasBook = useCustomerBook() !== null;
-  const holders = useHolders();
+  const holders = useKnownCustomers();
   const plate = tidyPlate(useFormField<string>(`${prefix}plate`).value);
   const newId = useFormField<string | undefined>(`${prefix}id`).value;
   const held = useMemo(

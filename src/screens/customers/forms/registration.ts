@@ -1,8 +1,8 @@
+import { fieldsForQuery, type LinkClaim } from '@guaya/domain';
 import {
-  fieldsForQuery,
-  newCustomerSchema,
-  type LinkClaim,
-} from '@guaya/domain';
+  queuedRegistrationSchema,
+  type QueuedRegistration,
+} from '@outbox/commands/customers';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import {
@@ -32,7 +32,7 @@ function withoutTrailingBlanks(values: RegistrationValues): RegistrationValues {
 /** A motorcycle left blank is no motorcycle. */
 export const registrationFormSchema = z.preprocess(
   withoutTrailingBlanks,
-  newCustomerSchema,
+  queuedRegistrationSchema,
 );
 
 /** Filled from an owner's code, or from the search that found nobody. */
@@ -47,7 +47,26 @@ export function startRegistration(
     id: uuid(),
     consent: false,
     motorcycles: [
-      newMotorcycleValues(claim?.motorcycle ?? { plate }, claim?.id),
+      newMotorcycleValues(
+        claim ? { ...claim.motorcycle, claimId: claim.id } : { plate },
+      ),
     ],
+  };
+}
+
+export function registrationValues({
+  id,
+  consent,
+  motorcycles,
+  ...person
+}: QueuedRegistration): RegistrationValues {
+  return {
+    ...customerValues(person),
+    id,
+    consent,
+    motorcycles:
+      motorcycles.length > 0
+        ? motorcycles.map(newMotorcycleValues)
+        : [newMotorcycleValues()],
   };
 }

@@ -6,6 +6,7 @@ import {
   type CustomerFields,
   type CustomerMotorcycleFields,
   type FleetPlace,
+  type NewCustomerMotorcycle,
 } from '@guaya/domain';
 import { v4 as uuid } from 'uuid';
 
@@ -48,11 +49,13 @@ export function motorcycleValues({
   };
 }
 
-export function newMotorcycleValues(
-  known: Partial<CustomerMotorcycleFields> = {},
-  claimId: string | null = null,
-): NewMotorcycleValues {
-  return { ...motorcycleValues(known), id: uuid(), takesOver: null, claimId };
+export function newMotorcycleValues({
+  id = uuid(),
+  takesOver = null,
+  claimId = null,
+  ...known
+}: Partial<NewCustomerMotorcycle> = {}): NewMotorcycleValues {
+  return { ...motorcycleValues(known), id, takesOver, claimId };
 }
 
 export function isBlankMotorcycle(values: NewMotorcycleValues): boolean {

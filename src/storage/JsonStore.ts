@@ -1,29 +1,31 @@
 import type { KeyValueStorage } from '@device/types';
+import { deserialize, serialize, type Format } from './formats';
 
-/** The format of everything the phone stores. Raising it needs a migration. */
-const STORAGE_FORMAT = 1;
-
-export function pack(value: unknown): string {
-  return JSON.stringify({ format: STORAGE_FORMAT, value });
-}
-
-export function unpack<Value>(stored: string | null): Value | undefined {
-  return stored === null ? undefined : JSON.parse(stored).value;
+export interface StoredItem<Value> extends Format<Value> {
+  key: string;
 }
 
 /** The part of the phone's storage under one prefix. Keep each value under 1 MB. */
-export class Shelf {
+export class JsonStore {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly prefix: string,
   ) {}
 
-  async read<Value>(key: string): Promise<Value | undefined> {
-    return unpack(await this.storage.getItem(this.prefix + key));
+  under(prefix: string): JsonStore {
+    return new JsonStore(this.storage, this.prefix + prefix);
   }
 
-  write(key: string, value: unknown): Promise<void> {
-    return this.storage.setItem(this.prefix + key, pack(value));
+  async read<Value>(item: StoredItem<Value>): Promise<Value | undefined> {
+    return deserialize(item, await this.readText(item.key));
+  }
+
+  readText(key: string): Promise<string | null> {
+    return this.storage.getItem(this.prefix + key).catch(() => null);
+  }
+
+  write<Value>(item: StoredItem<Value>, value: Value): Promise<void> {
+    return this.storage.setItem(this.prefix + item.key, serialize(item, value));
   }
 
   remove(key: string): Promise<void> {

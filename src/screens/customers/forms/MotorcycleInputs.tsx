@@ -24,7 +24,7 @@ function LinkNotice({ prefix }: { prefix: string }): ReactNode {
   ) : null;
 }
 
-export function MotorcycleFields({
+export function MotorcycleInputs({
   prefix = '',
   ...whose
 }: PlateNoticeProps): ReactNode {

@@ -1,0 +1,11 @@
+import { UNNUMBERED, type Order } from '@guaya/domain';
+import type { TFunction } from 'i18next';
+
+export function orderTitle(
+  t: TFunction,
+  { number }: Pick<Order, 'number'>,
+): string {
+  return number === UNNUMBERED
+    ? t('orders.unnumbered')
+    : t('orders.numbered', { number });
+}

@@ -1,0 +1,31 @@
+import isEqual from 'fast-deep-equal';
+import { v4 as uuid } from 'uuid';
+import type { WriteCall } from './calls';
+import { ServerClient } from './client';
+import { asFailure } from './failure';
+
+/** Sends one screen's writes, so that trying again after a lost answer ends as the first try did. */
+export class RetrySafeWriter {
+  private unanswered: { call: WriteCall; key: string } | null = null;
+
+  constructor(private readonly client: ServerClient) {}
+
+  async send<Answer>(call: WriteCall<Answer>): Promise<Answer> {
+    const { whenRepeated } = call;
+    const last = this.unanswered;
+    const key = last && isEqual(last.call, call) ? last.key : uuid();
+    this.unanswered = null;
+    try {
+      return await this.client.send(call, whenRepeated && key);
+    } catch (error) {
+      const failure = asFailure(error);
+      if (whenRepeated && failure.code === 'alreadyApplied') {
+        return whenRepeated === 'succeed'
+          ? (undefined as Answer)
+          : this.client.send(whenRepeated);
+      }
+      this.unanswered = failure.isRefusal ? null : { call, key };
+      throw failure;
+    }
+  }
+}
