@@ -28,7 +28,7 @@ const screens = {
 const hooks = { ...screens, group: ['@hooks/*', '@components'] };
 const services = {
   ...screens,
-  group: ['@services/*', '!@services/failure', 'axios'],
+  group: ['@services/*', '!@services/ApiError', 'axios'],
 };
 const platforms = {
   group: ['react', 'react-*', 'node:*', '**/server/**', '**/src/**'],
@@ -71,7 +71,7 @@ module.exports = {
     mayNotImport(['src/components/**'], deviceLibraries, services, screens),
     mayNotImport(['src/hooks/**'], deviceLibraries, screens),
     mayNotImport(
-      ['src/{outbox,runtime,services,storage,store}/**'],
+      ['src/{outbox,receipts,runtime,services,spreadsheets,storage,store}/**'],
       deviceLibraries,
       screens,
       hooks,

@@ -1,7 +1,8 @@
-import { Announcer, CrashGuard } from '@components';
+import { AppErrorBoundary, ToastProvider } from '@components';
 import type { Device } from '@device/types';
-import { RuntimeContext, useRuntime } from '@hooks/runtime';
+import { RuntimeContext, useRuntime } from '@hooks/common/useRuntime';
 import { AppNavigator } from '@navigation/AppNavigator';
+import type { InitialState } from '@react-navigation/native';
 import type { BuildSettings } from '@runtime/buildSettings';
 import { Runtime } from '@runtime/Runtime';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -19,10 +20,12 @@ import { Provider as StoreProvider } from 'react-redux';
 interface AppProps {
   device: Device;
   settings: BuildSettings;
+  /** The screen to open on, in place of the user's first. */
+  initialState?: InitialState;
 }
 
 /** Shows the screens once what the phone stored has been read. */
-function OnceStarted(): ReactNode {
+function OnceStarted({ children }: { children: ReactNode }): ReactNode {
   const runtime = useRuntime();
   const [outcome, setOutcome] = useState<'starting' | 'started' | Error>(
     'starting',
@@ -42,10 +45,10 @@ function OnceStarted(): ReactNode {
   if (typeof outcome === 'object') {
     throw outcome;
   }
-  return outcome === 'started' && <AppNavigator />;
+  return outcome === 'started' && children;
 }
 
-export function App({ device, settings }: AppProps): ReactNode {
+export function App({ device, settings, initialState }: AppProps): ReactNode {
   const [runtime] = useState(() => new Runtime(device, settings));
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -55,11 +58,13 @@ export function App({ device, settings }: AppProps): ReactNode {
           <StoreProvider store={runtime.store}>
             <QueryClientProvider client={runtime.queryClient}>
               <I18nextProvider i18n={runtime.translator}>
-                <CrashGuard>
-                  <Announcer>
-                    <OnceStarted />
-                  </Announcer>
-                </CrashGuard>
+                <AppErrorBoundary>
+                  <ToastProvider>
+                    <OnceStarted>
+                      <AppNavigator initialState={initialState} />
+                    </OnceStarted>
+                  </ToastProvider>
+                </AppErrorBoundary>
               </I18nextProvider>
             </QueryClientProvider>
           </StoreProvider>

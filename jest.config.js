@@ -15,9 +15,26 @@ const shippedAsModules = [
   'uuid',
 ];
 
+// Looking a global up in Jest's sandbox is slow, and React does so for every element.
+const sandboxInjectedGlobals = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Symbol',
+];
+
 function phone(platform, folders) {
   return {
     displayName: platform,
+    sandboxInjectedGlobals,
     preset: '@react-native/jest-preset',
     testMatch: folders.map(folder => `<rootDir>/test/${folder}/**/*.test.js`),
     haste: { ...preset.haste, defaultPlatform: platform },
@@ -44,6 +61,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      sandboxInjectedGlobals,
       testMatch: ['<rootDir>/test/{domain,server}/**/*.test.js'],
     },
     phone('android', ['app', 'acceptance', 'device']),

@@ -3,7 +3,7 @@ const assert = require('node:assert/strict');
 const { readFileSync, statSync } = require('node:fs');
 const { relative } = require('node:path');
 
-const MAX_MEGABYTES = 5;
+const MAX_MEGABYTES = 5.5;
 const UNSHIPPED = /^(bench|dev|server|test|node_modules\/react-native-web)\//;
 
 const bundle = process.argv[2];

@@ -27,19 +27,19 @@ export async function freeSlots(
 
 /** A week of customers booked at the counter. Those whose time has passed came. */
 export async function addAgenda(scene: Scene): Promise<void> {
-  const { admin, customers, dice, today } = scene;
+  const { admin, customers, random, today } = scene;
   scene.travelTo(bogotaInstant(plusDays(today, -DAYS_AROUND)));
   const starts = await freeSlots(scene, -DAYS_AROUND, DAYS_AROUND);
 
   const booked: Appointment[] = [];
-  for (const start of starts.filter(() => dice.chance(0.3))) {
-    const { id, motorcycles } = dice.pick(customers);
+  for (const start of starts.filter(() => random.chance(0.3))) {
+    const { id, motorcycles } = random.pick(customers);
     booked.push(
       await admin.post('/agenda', {
         customerId: id,
-        motorcycleId: dice.pick(motorcycles).id,
+        motorcycleId: random.pick(motorcycles).id,
         start,
-        reason: dice.pickCommon(JOBS).complaint,
+        reason: random.pickCommon(JOBS).complaint,
       }),
     );
   }

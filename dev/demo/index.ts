@@ -1,14 +1,15 @@
 import { bogotaDay, type Customer } from '@guaya/domain';
+import { hashPassword } from '../../server/src/accounts/passwords';
 import { buildApp } from '../../server/src/app';
 import { createPool } from '../../server/src/database/pool';
 import type { Settings } from '../../server/src/settings';
 import { errorsOnly } from '../server/errorLog';
 import { addAgenda } from './agenda';
-import { Dice } from './dice';
 import { addOrders } from './orders';
 import { addOwners } from './owners';
 import { inventCustomers } from './people';
 import type { Scene } from './scene';
+import { SeededRandom } from './SeededRandom';
 import { addWorkshops } from './workshops';
 
 const SEED = 2027;
@@ -17,8 +18,8 @@ async function addEverything(
   url: string,
   travelTo: Scene['travelTo'],
 ): Promise<void> {
-  const dice = new Dice(SEED);
-  const { id, admin } = await addWorkshops(url, dice);
+  const random = new SeededRandom(SEED);
+  const { id, admin } = await addWorkshops(url, random);
   const book: Customer[] = [];
   for (const customer of inventCustomers(300, SEED)) {
     const phone = `${customer.phone.slice(0, 6)}555${customer.phone.slice(-4)}`;
@@ -28,7 +29,7 @@ async function addEverything(
     workshopId: id,
     admin,
     customers: book.filter(({ motorcycles }) => motorcycles.length > 0),
-    dice,
+    random,
     today: bogotaDay(new Date()),
     travelTo,
   };
@@ -48,6 +49,7 @@ export async function addDemoDataOnce(settings: Settings): Promise<void> {
     settings,
     pool,
     clock: () => new Date(pastInstant ?? Date.now()),
+    hashPassword,
     advisorModel: null,
     logStream: errorsOnly,
   });

@@ -47,18 +47,18 @@ function linesOf(job: Job, stock: InventoryItem[]): object[] {
 
 /** Stock, a mechanic, a month of delivered orders and today's work. */
 export async function addOrders(scene: Scene): Promise<void> {
-  const { admin, customers, dice, today } = scene;
+  const { admin, customers, random, today } = scene;
   const stock = await addStock(admin);
   const mechanicId = await hireMechanic(scene);
 
   async function addOrder(status: string): Promise<void> {
-    const { id: customerId, motorcycles } = dice.pick(customers);
-    const motorcycle = dice.pick(motorcycles);
-    const job = dice.pickCommon(JOBS);
+    const { id: customerId, motorcycles } = random.pick(customers);
+    const motorcycle = random.pick(motorcycles);
+    const job = random.pickCommon(JOBS);
     const { id } = await admin.post<{ id: string }>('/orders', {
       customerId,
       motorcycleId: motorcycle.id,
-      mechanicId: dice.chance(0.7) ? mechanicId : null,
+      mechanicId: random.chance(0.7) ? mechanicId : null,
       kmIn: motorcycle.currentKm,
       complaint: job.complaint,
       isOilChange: job === OIL_CHANGE,

@@ -5,8 +5,8 @@ import {
   type CustomerFields,
   type CustomerMotorcycleFields,
 } from '@guaya/domain';
-import { Dice } from './dice';
 import { MEN, NAME_HEADS, NAME_TAILS, SURNAMES, WOMEN } from './names';
+import { SeededRandom } from './SeededRandom';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const MOBILE_PREFIXES = [
@@ -31,28 +31,28 @@ export interface InventedCustomer extends CustomerFields {
 }
 
 /** One or two given names and one or two surnames. */
-export function inventName(dice: Dice): string {
-  const givenNames = dice.chance(0.7) ? MEN : WOMEN;
-  const first = dice.chance(0.08)
-    ? dice.pick(NAME_HEADS) + dice.pick(NAME_TAILS)
-    : dice.pickCommon(givenNames);
-  const middle = dice.pickCommon(givenNames);
+export function inventName(random: SeededRandom): string {
+  const givenNames = random.chance(0.7) ? MEN : WOMEN;
+  const first = random.chance(0.08)
+    ? random.pick(NAME_HEADS) + random.pick(NAME_TAILS)
+    : random.pickCommon(givenNames);
+  const middle = random.pickCommon(givenNames);
   return [
     first,
-    dice.chance(0.6) && middle !== first && middle,
-    dice.pickCommon(SURNAMES),
-    dice.chance(0.75) && dice.pickCommon(SURNAMES),
+    random.chance(0.6) && middle !== first && middle,
+    random.pickCommon(SURNAMES),
+    random.chance(0.75) && random.pickCommon(SURNAMES),
   ]
     .filter(Boolean)
     .join(' ');
 }
 
 /** Names are not always typed with care at a counter. */
-function asTypedIn(dice: Dice, name: string): string {
-  if (dice.chance(0.85)) {
+function asTypedIn(random: SeededRandom, name: string): string {
+  if (random.chance(0.85)) {
     return name;
   }
-  return dice.chance(0.3)
+  return random.chance(0.3)
     ? name.toUpperCase()
     : name
         .normalize('NFD')
@@ -60,68 +60,70 @@ function asTypedIn(dice: Dice, name: string): string {
         .normalize();
 }
 
-function inventCedula(dice: Dice): string {
+function inventCedula(random: SeededRandom): string {
   return String(
-    dice.chance(0.65)
-      ? dice.between(1_000_000_000, 1_152_999_999)
-      : dice.between(5_000_000, 98_999_999),
+    random.chance(0.65)
+      ? random.between(1_000_000_000, 1_152_999_999)
+      : random.between(5_000_000, 98_999_999),
   );
 }
 
-function inventPlate(dice: Dice): string {
-  return dice.text(LETTERS, 3) + dice.digits(2) + dice.pickCommon('FGEHDCBA');
+function inventPlate(random: SeededRandom): string {
+  return (
+    random.text(LETTERS, 3) + random.digits(2) + random.pickCommon('FGEHDCBA')
+  );
 }
 
-function inventMotorcycle(dice: Dice): CustomerMotorcycleFields {
-  const brand = dice.pickCommon(suggestBrands(''));
-  const age = dice.between(0, 12);
+function inventMotorcycle(random: SeededRandom): CustomerMotorcycleFields {
+  const brand = random.pickCommon(suggestBrands(''));
+  const age = random.between(0, 12);
   return {
-    plate: inventPlate(dice),
+    plate: inventPlate(random),
     brand,
-    model: dice.pickCommon(suggestLines(brand, '')),
+    model: random.pickCommon(suggestLines(brand, '')),
     year: 2026 - age,
-    color: dice.chance(0.6) ? dice.pickCommon(COLORS) : null,
-    currentKm: (age + 1) * dice.between(4_000, 11_000),
+    color: random.chance(0.6) ? random.pickCommon(COLORS) : null,
+    currentKm: (age + 1) * random.between(4_000, 11_000),
   };
 }
 
-function inventAddress(dice: Dice): string {
-  const number = (): number => dice.between(1, 99);
-  return `${dice.pickCommon(STREETS)} ${number()} # ${number()}-${number()}`;
+function inventAddress(random: SeededRandom): string {
+  const number = (): number => random.between(1, 99);
+  return `${random.pickCommon(STREETS)} ${number()} # ${number()}-${number()}`;
 }
 
-function inventPerson(dice: Dice): InventedCustomer {
-  const name = inventName(dice);
-  const hasDocument = dice.chance(0.8);
-  const mailbox = foldText(name).split(' ', 2).join('.') + dice.digits(2);
-  const fleetSize = dice.chance(0.85) ? 1 : dice.pick([0, 2, 2, 2, 3]);
+function inventPerson(random: SeededRandom): InventedCustomer {
+  const name = inventName(random);
+  const hasDocument = random.chance(0.8);
+  const mailbox = foldText(name).split(' ', 2).join('.') + random.digits(2);
+  const fleetSize = random.chance(0.85) ? 1 : random.pick([0, 2, 2, 2, 3]);
   return {
-    name: asTypedIn(dice, name),
-    phone: `+57${dice.pickCommon(MOBILE_PREFIXES)}${dice.digits(7)}`,
+    name: asTypedIn(random, name),
+    phone: `+57${random.pickCommon(MOBILE_PREFIXES)}${random.digits(7)}`,
     documentType: hasDocument ? 'CC' : null,
-    nationalId: hasDocument ? inventCedula(dice) : null,
-    email: dice.chance(0.25) ? `${mailbox}@example.com` : null,
-    address: dice.chance(0.3) ? inventAddress(dice) : null,
+    nationalId: hasDocument ? inventCedula(random) : null,
+    email: random.chance(0.25) ? `${mailbox}@example.com` : null,
+    address: random.chance(0.3) ? inventAddress(random) : null,
     notes: null,
     consent: true,
     motorcycles: Array.from({ length: fleetSize }, () =>
-      inventMotorcycle(dice),
+      inventMotorcycle(random),
     ),
   };
 }
 
-function inventCompany(dice: Dice): InventedCustomer {
+function inventCompany(random: SeededRandom): InventedCustomer {
   return {
-    name: `${dice.pick(TRADES)} ${dice.pick(SURNAMES)} S.A.S.`,
-    phone: `+57604${dice.between(2_000_000, 6_999_999)}`,
+    name: `${random.pick(TRADES)} ${random.pick(SURNAMES)} S.A.S.`,
+    phone: `+57604${random.between(2_000_000, 6_999_999)}`,
     documentType: 'NIT',
-    nationalId: `90${dice.digits(7)}`,
+    nationalId: `90${random.digits(7)}`,
     email: null,
-    address: inventAddress(dice),
+    address: inventAddress(random),
     notes: null,
     consent: true,
-    motorcycles: Array.from({ length: dice.between(3, 12) }, () =>
-      inventMotorcycle(dice),
+    motorcycles: Array.from({ length: random.between(3, 12) }, () =>
+      inventMotorcycle(random),
     ),
   };
 }
@@ -134,13 +136,13 @@ export function inventCustomers(
   count: number,
   seed: number,
 ): InventedCustomer[] {
-  const dice = new Dice(seed);
+  const random = new SeededRandom(seed);
   const customers: InventedCustomer[] = [];
   const taken = new Set<string | null>();
   while (customers.length < count) {
-    const customer = dice.chance(0.01)
-      ? inventCompany(dice)
-      : inventPerson(dice);
+    const customer = random.chance(0.01)
+      ? inventCompany(random)
+      : inventPerson(random);
     const keys = [
       customer.nationalId,
       ...customer.motorcycles.map(({ plate }) => plate),

@@ -1,8 +1,8 @@
 import { COMMON_SERVICES } from '@guaya/domain';
 import type { Actor } from '../server/Actor';
-import type { Dice } from './dice';
 import { DEMO_LOGINS, openAccount } from './logins';
 import { inventName } from './people';
+import type { SeededRandom } from './SeededRandom';
 
 type Place = [
   name: string,
@@ -64,19 +64,19 @@ export interface DemoWorkshop {
 
 async function openWorkshop(
   url: string,
-  dice: Dice,
+  random: SeededRandom,
   email: string,
   [name, address, city, lat, lon]: Place,
 ): Promise<DemoWorkshop> {
-  const phone = `310555${dice.digits(4)}`;
+  const phone = `310555${random.digits(4)}`;
   const admin = await openAccount(url, {
     role: 'admin',
-    name: inventName(dice),
+    name: inventName(random),
     email,
     phone,
   });
   const services = COMMON_SERVICES.filter(
-    (_, index) => index < 2 || dice.chance(0.35),
+    (_, index) => index < 2 || random.chance(0.35),
   );
   const { id } = await admin.put<{ id: string }>('/workshop', {
     name,
@@ -95,10 +95,10 @@ async function openWorkshop(
 /** Lists eight workshops, and returns the one that the test logins use. */
 export async function addWorkshops(
   url: string,
-  dice: Dice,
+  random: SeededRandom,
 ): Promise<DemoWorkshop> {
   for (const [index, place] of OTHER_WORKSHOPS.entries()) {
-    await openWorkshop(url, dice, `taller${index + 2}@example.com`, place);
+    await openWorkshop(url, random, `taller${index + 2}@example.com`, place);
   }
-  return openWorkshop(url, dice, DEMO_LOGINS.admin, MAIN_WORKSHOP);
+  return openWorkshop(url, random, DEMO_LOGINS.admin, MAIN_WORKSHOP);
 }

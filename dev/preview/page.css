@@ -25,3 +25,9 @@ body {
   margin: auto;
   overflow: hidden;
 }
+
+/* The app draws its own outline around the box. */
+input,
+textarea {
+  outline: none;
+}

@@ -1,3 +1,4 @@
+import { hashPassword } from '../../server/src/accounts/passwords';
 import { exitWith, serve } from '../../server/src/serve';
 import { addDemoDataOnce } from '../demo';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
@@ -11,6 +12,7 @@ async function main(): Promise<void> {
   await createDevDatabaseIfMissing();
   const app = await serve({
     settings,
+    hashPassword,
     advisorModel: cannedAdvisor,
     logStream: errorsOnly,
   });

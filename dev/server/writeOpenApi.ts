@@ -2,6 +2,7 @@ import { customerSchema } from '@guaya/domain';
 import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { z } from 'zod';
+import { hashPassword } from '../../server/src/accounts/passwords';
 import { buildApp } from '../../server/src/app';
 import { systemClock } from '../../server/src/clock';
 import { createPool } from '../../server/src/database/pool';
@@ -36,6 +37,7 @@ async function main(): Promise<void> {
     settings,
     pool: createPool(settings.DATABASE_URL),
     clock: systemClock,
+    hashPassword,
     advisorModel: null,
   });
   await app.ready();

@@ -6,10 +6,11 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
+import type { PasswordHasher } from './accounts/passwords';
 import type { AdvisorModel } from './advisor/model';
 import type { Clock } from './clock';
 import { databaseOn } from './database/db';
-import { keepHouseHourly } from './housekeeping';
+import { scheduleHousekeeping } from './housekeeping';
 import { guardRoutes } from './http/access';
 import { requireAppVersion } from './http/appVersion';
 import { answerErrors } from './http/errors';
@@ -25,6 +26,7 @@ export interface AppParts {
   settings: Settings;
   pool: Pool;
   clock: Clock;
+  hashPassword: PasswordHasher;
   /** Null when no model is configured. */
   advisorModel: AdvisorModel | null;
   /** Where JSON log lines go. Nothing is logged without it. */
@@ -42,6 +44,7 @@ export async function buildApp(parts: AppParts): Promise<App> {
 
   app.decorate('db', databaseOn(parts.pool));
   app.decorate('clock', parts.clock);
+  app.decorate('hashPassword', parts.hashPassword);
   app.setValidatorCompiler(validateWithZod);
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
@@ -61,6 +64,6 @@ export async function buildApp(parts: AppParts): Promise<App> {
   await describeRoutes(app);
 
   addRoutes(app, parts.advisorModel);
-  keepHouseHourly(app);
+  scheduleHousekeeping(app);
   return app;
 }

@@ -2,18 +2,26 @@ import { MINUTE } from './clock';
 import type { Db } from './database/db';
 import type { App } from './http/types';
 
-/** A row of any table is dropped once its `expires_at` has passed. */
+/** A row of these is dropped once its `expires_at` has passed. */
+const EXPIRING_TABLES = [
+  'applied_changes',
+  'attempts',
+  'chat_messages',
+  'deleted_account_sessions',
+  'invites',
+  'link_codes',
+  'media',
+  'notices',
+  'sessions',
+];
+
 export async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
-  const tables = await db.all<{ name: string }>(
-    `SELECT quote_ident(table_name) AS name FROM information_schema.columns
-     WHERE table_schema = current_schema() AND column_name = 'expires_at'`,
-  );
-  for (const { name } of tables) {
-    await db.run(`DELETE FROM ${name} WHERE expires_at < $1`, [now]);
+  for (const table of EXPIRING_TABLES) {
+    await db.run(`DELETE FROM ${table} WHERE expires_at < $1`, [now]);
   }
 }
 
-export function keepHouseHourly(app: App): void {
+export function scheduleHousekeeping(app: App): void {
   const timer = setInterval(() => {
     deleteExpiredRows(app.db, app.clock()).catch((error: Error) =>
       app.log.warn({ stack: error.stack }, 'housekeeping failed'),

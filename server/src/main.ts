@@ -1,3 +1,4 @@
+import { hashPassword } from './accounts/passwords';
 import { configuredModel } from './advisor/chatCompletions';
 import { exitWith, serve } from './serve';
 import { readSettings } from './settings';
@@ -6,6 +7,7 @@ async function main(): Promise<void> {
   const settings = readSettings(process.env);
   await serve({
     settings,
+    hashPassword,
     advisorModel: configuredModel(settings),
     logStream: process.stdout,
   });

@@ -36,10 +36,10 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(env).filter(([, value]) => value !== '');
   const result = settingsSchema.safeParse(Object.fromEntries(given));
   if (!result.success) {
-    const faults = result.error.issues.map(
+    const errors = result.error.issues.map(
       issue => `${issue.path.join('.')}: ${issue.message}`,
     );
-    throw new Error(`Check the server's settings. ${faults.join('; ')}.`);
+    throw new Error(`Check the server's settings. ${errors.join('; ')}.`);
   }
   return result.data;
 }

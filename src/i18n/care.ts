@@ -2,7 +2,7 @@ import { formatMileage, RECORD_TYPES, type CareReminder } from '@guaya/domain';
 import type { TFunction } from 'i18next';
 
 /** How far off a reminder is, or by how much it has been passed. */
-export function careDueWords(
+export function careDueLabel(
   t: TFunction,
   { daysToGo, kmToGo }: CareReminder,
 ): string {
@@ -24,7 +24,7 @@ export function careDueWords(
 }
 
 /** A type that the app does not offer shows as it was written. */
-export function recordTypeWords(t: TFunction, type: string): string {
+export function recordTypeLabel(t: TFunction, type: string): string {
   const known = RECORD_TYPES.find(offered => offered === type);
   return known ? t(`motorcycles.types.${known}`) : type;
 }

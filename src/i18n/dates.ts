@@ -25,7 +25,7 @@ const PATTERNS = {
 export type DayStyle = keyof typeof PATTERNS.es;
 
 /** Days and times in words. Instants always read as on Bogotá's clock. */
-export interface DateWords {
+export interface DateFormat {
   day(dayOrInstant: Day | string, style?: DayStyle): string;
   /** `1:30 p. m.`, from an instant or from `13:30`. */
   time(instantOrTime: string): string;
@@ -38,7 +38,7 @@ function read(value: string): Moment {
     : moment.utc(value, ['YYYY-MM-DD', 'HH:mm'], true);
 }
 
-export function dateWords(language: Language): DateWords {
+export function dateFormat(language: Language): DateFormat {
   const day = (value: string, style: DayStyle = 'long'): string =>
     read(value).locale(language).format(PATTERNS[language][style]);
 

@@ -1,6 +1,6 @@
 import { isCommonService, type OpenStretch } from '@guaya/domain';
 import type { TFunction } from 'i18next';
-import type { DateWords } from './dates';
+import type { DateFormat } from './dates';
 
 export function serviceLabel(t: TFunction, service: string): string {
   return isCommonService(service)
@@ -11,7 +11,7 @@ export function serviceLabel(t: TFunction, service: string): string {
 /** A line for each stretch, or `Closed`. */
 export function stretchesLabel(
   t: TFunction,
-  dates: DateWords,
+  dates: DateFormat,
   stretches: OpenStretch[],
 ): string {
   const lines = stretches.map(

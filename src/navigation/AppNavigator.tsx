@@ -1,9 +1,10 @@
-import { UserContext } from '@hooks/account';
-import { useWithPending } from '@hooks/pending';
-import { useStoreState } from '@hooks/runtime';
+import { UserContext } from '@hooks/account/useUser';
+import { useStoreState } from '@hooks/common/useRuntime';
+import { useWithPending } from '@hooks/outbox/usePending';
 import {
   DefaultTheme,
   NavigationContainer,
+  type InitialState,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -33,14 +34,22 @@ const theme: Theme = {
 };
 
 /** The first screen listed is where each kind of user starts. */
-export function AppNavigator(): ReactNode {
+export function AppNavigator({
+  initialState,
+}: {
+  initialState?: InitialState;
+}): ReactNode {
   const saved = useStoreState(state => state.account.user);
   const user =
     useWithPending({ kind: 'users' }, saved ? [saved] : [])?.[0] ?? null;
   const needsSetUp = user?.role === 'admin' && !user.workshopId;
   return (
     <UserContext value={user}>
-      <NavigationContainer key={user?.id} theme={theme}>
+      <NavigationContainer
+        key={user?.id}
+        theme={theme}
+        initialState={initialState}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {needsSetUp && (
             <Stack.Screen

@@ -1,7 +1,7 @@
 import { BottomTabs } from '@components';
 import type { Role, User } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useWaiting } from '@hooks/notices';
+import { useUser } from '@hooks/account/useUser';
+import { useWaiting } from '@hooks/notices/useNotices';
 import {
   createBottomTabNavigator,
   type BottomTabBarProps,

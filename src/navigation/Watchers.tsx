@@ -1,8 +1,9 @@
-import { useAccountPolling, useUser } from '@hooks/account';
-import { useAppointmentReminders } from '@hooks/appointmentReminders';
-import { useCareReminders } from '@hooks/careReminders';
-import { useBookSync } from '@hooks/customerBook';
-import { useNoticePolling } from '@hooks/notices';
+import { useAccountPolling } from '@hooks/account/useAccountPolling';
+import { useUser } from '@hooks/account/useUser';
+import { useAppointmentReminders } from '@hooks/appointments/useAppointmentReminders';
+import { useBookSync } from '@hooks/customers/useCustomerBook';
+import { useCareReminders } from '@hooks/motorcycles/useCareReminders';
+import { useNoticePolling } from '@hooks/notices/useNotices';
 import type { ReactNode } from 'react';
 import { useNotificationTaps } from './notificationTaps';
 

@@ -1,4 +1,4 @@
-import { useDevice } from '@hooks/runtime';
+import { useDevice } from '@hooks/common/useRuntime';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Routes } from './types';

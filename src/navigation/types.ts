@@ -1,22 +1,156 @@
-import type { Access } from '@guaya/domain';
+import type { RuleTopic } from '@content/rules';
+import type {
+  Access,
+  CareType,
+  CustomerMotorcycleRef,
+  LinkClaim,
+} from '@guaya/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NewMotorcycleValues } from '@screens/customers/forms/values';
+import type { OrderView } from '@screens/orders/orderViews';
 import type { ReactNode } from 'react';
-import type { AccountsRoutes } from './areas/accounts';
-import type { AppointmentsRoutes, AgendaParams } from './areas/appointments';
-import type { CustomersRoutes } from './areas/customers';
-import type { DirectoryRoutes } from './areas/directory';
-import type { InquiriesRoutes } from './areas/inquiries';
-import type { InventoryRoutes } from './areas/inventory';
-import type { MediaRoutes } from './areas/media';
-import type { MotorcyclesRoutes } from './areas/motorcycles';
-import type { OrdersRoutes, OrdersParams } from './areas/orders';
-import type { OutboxRoutes } from './areas/outbox';
-import type { ProfileRoutes } from './areas/profile';
-import type { SafetyRoutes } from './areas/safety';
-import type { SearchRoutes } from './areas/search';
-import type { TeamRoutes } from './areas/team';
-import type { WorkshopsRoutes } from './areas/workshops';
+
+export type PickedCustomer = { customerId: string; motorcycleId?: string };
+
+/**
+ * Where to go once a customer has been found, scanned or registered. That
+ * screen gets the `PickedCustomer` on top of these params.
+ */
+export interface NextScreen {
+  screen: keyof Routes;
+  params?: object;
+}
+
+type AccountsRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  CreateAccount: undefined;
+};
+
+export type AgendaParams = { view: 'inbox' | 'day' | 'week' };
+
+type OneAppointment = { appointmentId: string };
+
+type AppointmentsRoutes = {
+  Appointment: OneAppointment;
+  BookAppointment: {
+    workshopId: string;
+    motorcycleId?: string;
+    start?: string;
+  };
+  CounterBooking: PickedCustomer & { start?: string };
+  InquiryBooking: { inquiryId: string };
+  Reschedule: OneAppointment;
+  DeclineRequest: OneAppointment;
+  CancelAppointment: OneAppointment;
+};
+
+/** The search that found nobody, and where it was leading. */
+type Registering = { query?: string; next?: NextScreen };
+
+type CustomersRoutes = {
+  CustomerProfile: PickedCustomer;
+  RegisterCustomer: Registering & { claim?: LinkClaim };
+  EditCustomer: { customerId: string };
+  /** The picked customer is the duplicate. */
+  MergeCustomers: PickedCustomer & { keptId: string };
+  CustomerMotorcycle: CustomerMotorcycleRef;
+  /** `typed` and `next` come from a registration whose customer was known. */
+  AddCustomerMotorcycle: {
+    customerId: string;
+    typed?: NewMotorcycleValues;
+    next?: NextScreen;
+  };
+  EditCustomerMotorcycle: CustomerMotorcycleRef;
+  /** The picked customer is the buyer. */
+  TransferMotorcycle: PickedCustomer & { sold: CustomerMotorcycleRef };
+  EnterLinkCode: Registering & Partial<PickedCustomer>;
+  ShowLinkCode: { motorcycleId: string };
+};
+
+type DirectoryRoutes = {
+  WorkshopListing: { workshopId: string; distance?: string };
+};
+
+type InquiriesRoutes = {
+  Inquiry: { inquiryId: string };
+  NewInquiry: { workshopId: string };
+};
+
+type InventoryRoutes = {
+  Inventory: { onlyLow?: boolean } | undefined;
+  NewItem: undefined;
+  EditItem: { itemId: string };
+  Suppliers: undefined;
+  NewSupplier: undefined;
+  EditSupplier: { supplierId: string };
+  Import: undefined;
+};
+
+type MediaRoutes = {
+  Branding: undefined;
+  Signature: undefined;
+};
+
+type MotorcyclesRoutes = {
+  Motorcycle: { motorcycleId: string };
+  MotorcycleForm: { motorcycleId?: string };
+  Mileage: { motorcycleId: string };
+  MileageCorrection: { motorcycleId: string; typedKm: string };
+  CareIntervals: { motorcycleId: string };
+  ServiceRecordForm: {
+    motorcycleId: string;
+    recordId?: string;
+    type?: CareType;
+  };
+};
+
+export type OrdersParams = { view: OrderView };
+
+type OrdersRoutes = {
+  Order: { orderId: string };
+  EditOrder: { orderId: string };
+  NewOrder: PickedCustomer & { appointmentId?: string; complaint?: string };
+};
+
+type OutboxRoutes = {
+  Outbox: undefined;
+};
+
+type ProfileRoutes = {
+  PrivacyNotice: undefined;
+  OwnProfile: undefined;
+  NewPassword: undefined;
+  CloseAccount: undefined;
+};
+
+type SafetyRoutes = {
+  Emergency: undefined;
+  Guides: undefined;
+  RuleGuide: { topic: RuleTopic };
+  AccidentGuide: undefined;
+};
+
+type SearchRoutes = {
+  FindCustomer: { next: NextScreen; title?: string };
+  ScanPlate: { next?: NextScreen };
+  ScanTag: { next?: NextScreen };
+  AssignTag: PickedCustomer & { nfcTagId: string; next?: NextScreen };
+  MotorcycleTag: Required<PickedCustomer>;
+};
+
+type TeamRoutes = {
+  JoinWorkshop: undefined;
+  Team: undefined;
+  Mechanic: { mechanicId: string };
+};
+
+type WorkshopsRoutes = {
+  WorkshopProfile: undefined;
+  ClosedDates: undefined;
+  StrandedAppointments: undefined;
+};
 
 export type TabRoutes = {
   Garage: undefined;

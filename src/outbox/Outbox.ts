@@ -1,8 +1,9 @@
 import type { Device } from '@device/types';
 import { isEmptyEdit, type Area, type Customer } from '@guaya/domain';
+import { ApiError, toApiError } from '@services/ApiError';
 import { ServerClient } from '@services/client';
-import { asFailure, Failure } from '@services/failure';
 import moment from 'moment';
+import { shallowEqual } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import {
   idsOf,
@@ -63,7 +64,8 @@ function changesNothing({ payload }: Command): boolean {
 export class Outbox {
   private queue: ChangeQueue | null = null;
   /** What has become of each change whose form is still waiting. */
-  private readonly awaited = new Map<string, SaveResult | Failure>();
+  private readonly awaited = new Map<string, SaveResult | ApiError>();
+  private published: Change[] = [];
   private sending: Promise<void> | null = null;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private retryDelay = FIRST_RETRY_MS;
@@ -95,7 +97,7 @@ export class Outbox {
   ): Promise<SaveResult> {
     const { queue } = this;
     if (!queue) {
-      throw new Failure({ code: 'notSignedIn' });
+      throw new ApiError({ code: 'notSignedIn' });
     }
     const id = corrects ?? uuid();
     if (changesNothing(command)) {
@@ -109,8 +111,8 @@ export class Outbox {
         overUnsent({ ...newChange(command, title), id }, queue.changes),
       );
       await this.flushForAWhile();
-      const result = this.awaited.get(id) as SaveResult | Failure;
-      if (!(result instanceof Failure)) {
+      const result = this.awaited.get(id) as SaveResult | ApiError;
+      if (!(result instanceof ApiError)) {
         return result;
       }
       if (isFormOpen?.() && !corrects) {
@@ -205,7 +207,7 @@ export class Outbox {
       } catch (error) {
         failedIds.push(change.id);
         // A fault of the server's may be this change's alone. Anything else stops them all.
-        if (asFailure(error).status !== 500) {
+        if (toApiError(error).status !== 500) {
           break;
         }
       }
@@ -232,20 +234,20 @@ export class Outbox {
         answer,
       });
     } catch (error) {
-      const failure = asFailure(error);
+      const apiError = toApiError(error);
       // A bug of the app's would fail on every try, and hold up the changes behind it.
-      const isBug = failure.code === 'unexpected' && !failure.status;
-      if (!failure.isRefusal && !isBug) {
-        throw failure;
+      const isBug = apiError.code === 'unexpected' && !apiError.status;
+      if (!apiError.isRefusal && !isBug) {
+        throw apiError;
       }
-      this.report(change, failure);
-      const { code, fields, details } = failure;
+      this.report(change, apiError);
+      const { code, fields, details } = apiError;
       return queue.refuse(change.id, { code, fields, details });
     }
     await queue.remove(change.id);
   }
 
-  private report({ id }: Change, result: SaveResult | Failure): void {
+  private report({ id }: Change, result: SaveResult | ApiError): void {
     if (this.awaited.has(id)) {
       this.awaited.set(id, result);
     }
@@ -262,7 +264,12 @@ export class Outbox {
 
   /** A change stays out of sight while its own form shows it saving. */
   private publish(): void {
-    const changes = this.queue?.changes ?? [];
-    this.parts.onChanges(changes.filter(({ id }) => !this.awaited.has(id)));
+    const changes = (this.queue?.changes ?? []).filter(
+      ({ id }) => !this.awaited.has(id),
+    );
+    if (!shallowEqual(changes, this.published)) {
+      this.published = changes;
+      this.parts.onChanges(changes);
+    }
   }
 }

@@ -1,5 +1,5 @@
 import type { Area } from '@guaya/domain';
-import type { Fault } from '@services/failure';
+import type { ErrorInfo } from '@services/ApiError';
 import { v4 as uuid } from 'uuid';
 import { definitionOf, type Command } from './commands';
 import type { CommandIds } from './defineCommand';
@@ -12,7 +12,7 @@ export type Change = Command & {
   title: string;
   savedAt: string;
   /** Set once the server has refused it. It then waits for the user. */
-  error?: Fault;
+  error?: ErrorInfo;
 };
 
 export function newChange(command: Command, title: string): Change {

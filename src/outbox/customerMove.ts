@@ -2,7 +2,7 @@ import {
   editBetween,
   mergedCustomer,
   type Customer,
-  type FleetPlace,
+  type CustomerMotorcycleRef,
 } from '@guaya/domain';
 import type { Change } from './change';
 import type { Command } from './commands';
@@ -115,7 +115,9 @@ export class CustomerMove {
     };
   }
 
-  private moved({ motorcycleId }: FleetPlace): FleetPlace {
+  private moved({
+    motorcycleId,
+  }: CustomerMotorcycleRef): CustomerMotorcycleRef {
     return {
       customerId: this.customer.id,
       motorcycleId: this.motorcycleIds.get(motorcycleId) ?? motorcycleId,

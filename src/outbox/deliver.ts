@@ -1,5 +1,5 @@
+import { ApiError, toApiError } from '@services/ApiError';
 import { ServerClient } from '@services/client';
-import { asFailure, Failure } from '@services/failure';
 import { v4 as uuid } from 'uuid';
 import { isConflict, isPending, withPayload, type Change } from './change';
 import { definitionOf } from './commands';
@@ -76,7 +76,7 @@ export async function deliver(
       );
       return { applied: change, answer, hasConflict };
     } catch (error) {
-      const { code } = asFailure(error);
+      const { code } = toApiError(error);
       if (code === 'alreadyApplied') {
         return { applied: change, hasConflict };
       }
@@ -86,5 +86,5 @@ export async function deliver(
       isStale = true;
     }
   }
-  throw new Failure({ code: 'unavailable' });
+  throw new ApiError({ code: 'unavailable' });
 }

@@ -1,4 +1,4 @@
-import type { DateWords } from '@i18n/dates';
+import type { DateFormat } from '@i18n/dates';
 import type { TFunction } from 'i18next';
 
 /** A line of the tray: one thing that was typed, and what it replaces. */
@@ -10,7 +10,7 @@ export interface Detail {
 
 export interface Formatters {
   t: TFunction;
-  dates: DateWords;
+  dates: DateFormat;
 }
 
 type FieldDetails<Value> = (value: Value, before?: Value) => Detail[];

@@ -8,10 +8,13 @@ import { Outbox } from '@outbox/Outbox';
 import { withChanges } from '@outbox/pending';
 import { ServerClient } from '@services/client';
 import { JsonStore, type StoredItem } from '@storage/JsonStore';
-import { updateRequired } from '@store/appVersion.slice';
 import { createAppStore } from '@store/index';
-import { outboxChanged } from '@store/outbox.slice';
-import { preferencesChanged, type Preferences } from '@store/preferences.slice';
+import { updateRequired } from '@store/slices/appVersion.slice';
+import { outboxChanged } from '@store/slices/outbox.slice';
+import {
+  preferencesChanged,
+  type Preferences,
+} from '@store/slices/preferences.slice';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { z } from 'zod';
@@ -54,7 +57,7 @@ export class Runtime {
 
     const client = new ServerClient(settings.apiUrl, device, {
       onRenewed: tokens => this.account.keepTokens(tokens),
-      onSignInRefused: failure => this.account.end(failure.code),
+      onSignInRefused: apiError => this.account.end(apiError.code),
       onNotPermitted: () => this.account.refresh(),
       onUpdateRequired: () => store.dispatch(updateRequired()),
     });

@@ -1,10 +1,10 @@
 import type { Appointment } from '@guaya/domain';
-import { dateWords } from '@i18n/dates';
+import { dateFormat } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
 import { appointmentCalls } from '@services/appointments.service';
 import { z } from 'zod';
 import type { NotificationParts } from './notificationParts';
-import { oneAtATime } from './oneAtATime';
+import { withMutex } from './withMutex';
 
 const SCHEDULED = { key: 'appointmentReminders', schema: z.array(z.string()) };
 const AN_HOUR_MS = 60 * 60_000;
@@ -26,7 +26,7 @@ async function remindOf(
       reminderIdOf(appointment),
       at,
       translator.t('appointments.reminder', {
-        time: dateWords(languageFor(translator.language)).time(start),
+        time: dateFormat(languageFor(translator.language)).time(start),
       }),
       `${workshop.name}, ${workshop.address}`,
     );
@@ -62,4 +62,4 @@ async function replaceReminders(parts: NotificationParts): Promise<void> {
  * Leaves the owner with one reminder, an hour ahead, for each confirmed
  * appointment. Refreshes take turns, or an old answer could undo a newer one.
  */
-export const refreshAppointmentReminders = oneAtATime(replaceReminders);
+export const refreshAppointmentReminders = withMutex(replaceReminders);

@@ -7,14 +7,14 @@ import {
   type CareAlert,
   type Motorcycle,
 } from '@guaya/domain';
-import { careDueWords } from '@i18n/care';
+import { careDueLabel } from '@i18n/care';
 import { isPending } from '@outbox/change';
 import { withChanges } from '@outbox/pending';
 import { motorcycleCalls } from '@services/motorcycles.service';
 import type { StoredItem } from '@storage/JsonStore';
 import { z } from 'zod';
 import type { NotificationParts } from './notificationParts';
-import { oneAtATime } from './oneAtATime';
+import { withMutex } from './withMutex';
 
 // A phone holds some 50 scheduled notifications, and appointments need a share.
 const MAX_PLANNED = 24;
@@ -51,7 +51,7 @@ function schedule(
   const state = due.length > 0 ? mostPressingCare(due).state : 'ok';
   const lines = due.map(
     reminder =>
-      `${t(`motorcycles.types.${reminder.type}`)} · ${careDueWords(t, reminder)}`,
+      `${t(`motorcycles.types.${reminder.type}`)} · ${careDueLabel(t, reminder)}`,
   );
   return device.notifier.schedule(
     idOf(alert),
@@ -154,4 +154,4 @@ async function replaceAlerts(
  * stored, which is how a later run knows what has been shown meanwhile. Two
  * runs at once could announce the same change.
  */
-export const refreshCareAlerts = oneAtATime(replaceAlerts);
+export const refreshCareAlerts = withMutex(replaceAlerts);

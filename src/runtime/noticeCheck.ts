@@ -1,12 +1,12 @@
 import type { Activity, Notice } from '@guaya/domain';
-import { dateWords } from '@i18n/dates';
+import { dateFormat } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
 import { noticeCalls } from '@services/notices.service';
 import { z } from 'zod';
 import { refreshAppointmentReminders } from './appointmentReminders';
 import { refreshCareAlerts } from './careAlerts';
 import type { NotificationParts } from './notificationParts';
-import { oneAtATime } from './oneAtATime';
+import { withMutex } from './withMutex';
 
 const CURSOR = { key: 'noticeCursor', schema: z.number() };
 
@@ -20,7 +20,7 @@ function notify(
   const from = notice.from ?? translator.t('notices.someone');
   const when =
     notice.start &&
-    dateWords(languageFor(translator.language)).dayAndTime(notice.start);
+    dateFormat(languageFor(translator.language)).dayAndTime(notice.start);
   return device.notifier.schedule(
     `${subject}:${notice.id}`,
     new Date(),
@@ -47,7 +47,7 @@ async function notifyOfNews(parts: NotificationParts): Promise<Activity> {
  * Asks the server what is new, and raises one notification for each thing.
  * Checks take turns: two that started from one cursor would both notify.
  */
-export const checkNotices = oneAtATime(notifyOfNews);
+export const checkNotices = withMutex(notifyOfNews);
 
 /** The same check, when the system wakes the app in the background. */
 export async function checkInBackground(

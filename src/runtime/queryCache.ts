@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@device/types';
 import type { Area } from '@guaya/domain';
-import { asFailure } from '@services/failure';
+import { toApiError } from '@services/ApiError';
 import { JsonStore } from '@storage/JsonStore';
 import {
   dehydrate,
@@ -38,7 +38,7 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({
       // What the server now refuses to show must not live on in the cache.
       onError(error, query) {
-        if (asFailure(error).isRefusal) {
+        if (toApiError(error).isRefusal) {
           query.setState({ data: undefined });
         }
       },

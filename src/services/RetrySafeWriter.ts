@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { v4 as uuid } from 'uuid';
+import { toApiError } from './ApiError';
 import type { WriteCall } from './calls';
 import { ServerClient } from './client';
-import { asFailure } from './failure';
 
 /** Sends one screen's writes, so that trying again after a lost answer ends as the first try did. */
 export class RetrySafeWriter {
@@ -18,14 +18,14 @@ export class RetrySafeWriter {
     try {
       return await this.client.send(call, whenRepeated && key);
     } catch (error) {
-      const failure = asFailure(error);
-      if (whenRepeated && failure.code === 'alreadyApplied') {
+      const apiError = toApiError(error);
+      if (whenRepeated && apiError.code === 'alreadyApplied') {
         return whenRepeated === 'succeed'
           ? (undefined as Answer)
           : this.client.send(whenRepeated);
       }
-      this.unanswered = failure.isRefusal ? null : { call, key };
-      throw failure;
+      this.unanswered = apiError.isRefusal ? null : { call, key };
+      throw apiError;
     }
   }
 }

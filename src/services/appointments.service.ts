@@ -9,7 +9,7 @@ import type {
   Day,
   InquiryBooking,
   ItemsPage,
-  OwnerFiling,
+  CustomerChoice,
   Reschedule,
 } from '@guaya/domain';
 import { get, post, type ReadCall, type WriteCall } from './calls';
@@ -65,6 +65,6 @@ export const appointmentCalls = {
     decide(id, 'cancel', { reason }),
   finish: (id: string): AppointmentCall => decide(id, 'done'),
   noShow: (id: string): AppointmentCall => decide(id, 'no-show'),
-  file: (id: string, filing: OwnerFiling): AppointmentCall =>
-    decide(id, 'file', filing),
+  file: (id: string, choice: CustomerChoice): AppointmentCall =>
+    decide(id, 'file', choice),
 };

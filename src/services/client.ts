@@ -1,11 +1,10 @@
 import type { Device } from '@device/types';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import { accountCalls } from './accounts.service';
-import type { Call } from './calls';
-import { asFailure, type Failure } from './failure';
-
 import { version } from '../../package.json';
+import { accountCalls } from './accounts.service';
+import { toApiError, type ApiError } from './ApiError';
+import type { Call } from './calls';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 90_000;
@@ -27,7 +26,7 @@ export interface Tokens {
 export interface ClientEvents {
   onRenewed(tokens: Tokens): Promise<void>;
   /** The server refused the refresh token. Nothing else ends a sign-in. */
-  onSignInRefused(failure: Failure): Promise<void>;
+  onSignInRefused(apiError: ApiError): Promise<void>;
   onNotPermitted(): void;
   onUpdateRequired(): void;
 }
@@ -52,7 +51,7 @@ export class ServerClient {
     });
   }
 
-  /** Rejects with a `Failure`. An expired access token is renewed on the way. */
+  /** Rejects with a `ApiError`. An expired access token is renewed on the way. */
   async send<Answer>(
     call: Call<Answer>,
     idempotencyKey?: string,
@@ -61,7 +60,7 @@ export class ServerClient {
     try {
       return await this.attempt(call, idempotencyKey);
     } catch (error) {
-      const { status, code } = asFailure(error);
+      const { status, code } = toApiError(error);
       if (!tokens || status !== 401 || code === 'wrongPassword') {
         throw error;
       }
@@ -89,11 +88,11 @@ export class ServerClient {
       );
       await this.events.onRenewed({ accessToken, refreshToken });
     } catch (error) {
-      const failure = asFailure(error);
-      if (failure.status === 401) {
-        await this.events.onSignInRefused(failure);
+      const apiError = toApiError(error);
+      if (apiError.status === 401) {
+        await this.events.onSignInRefused(apiError);
       }
-      throw failure;
+      throw apiError;
     }
   }
 
@@ -121,14 +120,14 @@ export class ServerClient {
       });
       return data;
     } catch (error) {
-      const failure = asFailure(error);
-      if (failure.status === 403) {
+      const apiError = toApiError(error);
+      if (apiError.status === 403) {
         this.events.onNotPermitted();
       }
-      if (failure.code === 'updateRequired') {
+      if (apiError.code === 'updateRequired') {
         this.events.onUpdateRequired();
       }
-      throw failure;
+      throw apiError;
     }
   }
 

@@ -7,7 +7,7 @@ import type {
   CustomerMotorcycle,
   CustomerMotorcycleEdit,
   CustomerRegistration,
-  FleetPlace,
+  CustomerMotorcycleRef,
   ItemsPage,
   LinkCode,
   LinkedWorkshop,
@@ -37,7 +37,7 @@ function fleetPath(customerId: string): string {
   return `/customers/${customerId}/motorcycles`;
 }
 
-function pathTo({ customerId, motorcycleId }: FleetPlace): string {
+function pathTo({ customerId, motorcycleId }: CustomerMotorcycleRef): string {
   return `${fleetPath(customerId)}/${motorcycleId}`;
 }
 
@@ -55,20 +55,26 @@ export const customerCalls = {
     remove(AFTER_ERASING, `/customers/${id}`),
 };
 
-export const fleetCalls = {
+export const customerMotorcycleCalls = {
   add: (
     customerId: string,
     motorcycle: NewCustomerMotorcycle,
   ): WriteCall<CustomerMotorcycle> =>
     post(['customers', 'orders'], fleetPath(customerId), motorcycle),
   edit: (
-    place: FleetPlace,
+    motorcycleRef: CustomerMotorcycleRef,
     edit: CustomerMotorcycleEdit,
-  ): WriteCall<CustomerMotorcycle> => put(WHEREVER_NAMED, pathTo(place), edit),
-  transfer: (place: FleetPlace, toCustomerId: string): WriteCall<void> =>
-    postOnce(WHEREVER_NAMED, `${pathTo(place)}/transfer`, { toCustomerId }),
-  remove: (place: FleetPlace): WriteCall<void> =>
-    remove(WHEREVER_NAMED, pathTo(place)),
+  ): WriteCall<CustomerMotorcycle> =>
+    put(WHEREVER_NAMED, pathTo(motorcycleRef), edit),
+  transfer: (
+    motorcycleRef: CustomerMotorcycleRef,
+    toCustomerId: string,
+  ): WriteCall<void> =>
+    postOnce(WHEREVER_NAMED, `${pathTo(motorcycleRef)}/transfer`, {
+      toCustomerId,
+    }),
+  remove: (motorcycleRef: CustomerMotorcycleRef): WriteCall<void> =>
+    remove(WHEREVER_NAMED, pathTo(motorcycleRef)),
 };
 
 export const linkCalls = {
@@ -88,8 +94,11 @@ export const linkCalls = {
     ),
   redeem: (code: string): WriteCall<RedeemedLinkCode> =>
     post([], '/link-codes/redeem', { code }),
-  link: (place: FleetPlace, claimId: string): WriteCall<void> =>
-    postOnce(WHEREVER_NAMED, `${pathTo(place)}/link`, { claimId }),
-  unlink: (place: FleetPlace): WriteCall<void> =>
-    remove(WHEREVER_NAMED, `${pathTo(place)}/link`),
+  link: (
+    motorcycleRef: CustomerMotorcycleRef,
+    claimId: string,
+  ): WriteCall<void> =>
+    postOnce(WHEREVER_NAMED, `${pathTo(motorcycleRef)}/link`, { claimId }),
+  unlink: (motorcycleRef: CustomerMotorcycleRef): WriteCall<void> =>
+    remove(WHEREVER_NAMED, `${pathTo(motorcycleRef)}/link`),
 };

@@ -2,9 +2,9 @@ import type {
   BookChanges,
   Customer,
   CustomerMotorcycle,
-  FleetPlace,
+  CustomerMotorcycleRef,
   ItemsPage,
-  MotorcycleSign,
+  PlateOrTag,
   TagLink,
 } from '@guaya/domain';
 import { get, put, remove, type ReadCall, type WriteCall } from './calls';
@@ -12,23 +12,26 @@ import { get, put, remove, type ReadCall, type WriteCall } from './calls';
 export const searchCalls = {
   list: (query: string): ReadCall<ItemsPage<Customer>> =>
     get('customers', '/customers', { q: query }),
-  bySign: (sign: MotorcycleSign): ReadCall<ItemsPage<Customer>> =>
+  byPlateOrTag: (scanned: PlateOrTag): ReadCall<ItemsPage<Customer>> =>
     get(
       'customers',
       '/customers',
-      'plate' in sign ? { q: sign.plate } : { tag: sign.nfcTagId },
+      'plate' in scanned ? { q: scanned.plate } : { tag: scanned.nfcTagId },
     ),
   changesSince: (revision: string | null): ReadCall<BookChanges> =>
     get('customers', '/customers/changes', { since: revision ?? undefined }),
 };
 
-function tagPath({ customerId, motorcycleId }: FleetPlace): string {
+function tagPath({ customerId, motorcycleId }: CustomerMotorcycleRef): string {
   return `/customers/${customerId}/motorcycles/${motorcycleId}/tag`;
 }
 
 export const tagCalls = {
-  link: (place: FleetPlace, link: TagLink): WriteCall<CustomerMotorcycle> =>
-    put(['customers'], tagPath(place), link),
-  unlink: (place: FleetPlace): WriteCall<void> =>
-    remove(['customers'], tagPath(place)),
+  link: (
+    motorcycleRef: CustomerMotorcycleRef,
+    link: TagLink,
+  ): WriteCall<CustomerMotorcycle> =>
+    put(['customers'], tagPath(motorcycleRef), link),
+  unlink: (motorcycleRef: CustomerMotorcycleRef): WriteCall<void> =>
+    remove(['customers'], tagPath(motorcycleRef)),
 };

@@ -1,8 +1,8 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
-import { accountSlice } from './account.slice';
-import { appVersionSlice } from './appVersion.slice';
-import { outboxSlice } from './outbox.slice';
-import { preferencesSlice } from './preferences.slice';
+import { accountSlice } from './slices/account.slice';
+import { appVersionSlice } from './slices/appVersion.slice';
+import { outboxSlice } from './slices/outbox.slice';
+import { preferencesSlice } from './slices/preferences.slice';
 
 const reducer = combineSlices(
   accountSlice,

@@ -26,8 +26,7 @@ beforeEach(async () => {
 });
 
 async function openAgendaOnThatDay() {
-  await openApp({ as: admin });
-  await tap('Agenda');
+  await openApp({ as: admin, tab: 'Agenda' });
   await pickDay('Choose a date', bogotaDay(NINE));
 }
 

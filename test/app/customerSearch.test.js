@@ -1,5 +1,5 @@
+import { POLL_MS } from '@hooks/data/useRead';
 import { act, screen } from '@testing-library/react-native';
-import { POLL_MS } from '../../src/hooks/reads';
 import { fakePhone } from '../fakes/phone';
 import {
   fill,
@@ -37,8 +37,7 @@ async function openWithoutCopy() {
   const phone = fakePhone();
   phone.network.fault = request =>
     request === 'GET /customers/changes' && 'timeOut';
-  await openApp({ as: admin, phone });
-  await tap('Customers');
+  await openApp({ as: admin, phone, tab: 'CustomerBook' });
   return phone;
 }
 
@@ -106,8 +105,7 @@ test('typing makes no request', async () => {
 });
 
 test('an empty book asks for its first customer', async () => {
-  await openApp({ as: await newAdmin(server) });
-  await tap('Customers');
+  await openApp({ as: await newAdmin(server), tab: 'CustomerBook' });
 
   expect(await see('Register your first customer')).toBeVisible();
 });
@@ -121,8 +119,7 @@ test('the workshop’s home searches too', async () => {
 });
 
 test('going back from what a customer was picked for skips the search', async () => {
-  await openApp({ as: admin });
-  await tap('Orders');
+  await openApp({ as: admin, tab: 'Orders' });
   await tap('New order');
   await tap(/José Andrés/);
   await waitUntilGone('Choose the customer');
@@ -140,12 +137,15 @@ test('a customer registered on another phone is there on returning to the app', 
 });
 
 test('a customer registered on another phone is there after the next poll', async () => {
-  const setInterval = jest.spyOn(globalThis, 'setInterval');
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
+  });
   await openCustomers(admin);
   await newLuz(admin);
 
-  const polls = setInterval.mock.calls.filter(([, delay]) => delay === POLL_MS);
-  await act(async () => polls.forEach(([poll]) => poll()));
+  await act(async () => jest.advanceTimersByTime(POLL_MS));
+  jest.useRealTimers();
 
   expect(await see('Luz Peña')).toBeVisible();
 });

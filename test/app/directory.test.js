@@ -1,6 +1,6 @@
 import { bogotaDay, plusDays } from '@guaya/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { dateWords } from '../../src/i18n/dates';
+import { dateFormat } from '../../src/i18n/dates';
 import { fakePhone } from '../fakes/phone';
 import { fill, openApp, see, server, tap, waitUntilGone } from '../support/app';
 import {
@@ -58,8 +58,7 @@ beforeAll(async () => {
 async function openDirectory(
   phone = fakePhone({ lastFix: IN_PASTO, currentFix: IN_PASTO }),
 ) {
-  await openApp({ as: owner, phone });
-  await tap('Workshops');
+  await openApp({ as: owner, phone, tab: 'Directory' });
   return phone;
 }
 
@@ -225,7 +224,7 @@ describe("a workshop's page", () => {
     await tap('Book appointment');
 
     await tap(
-      `${dateWords('en').day(CLOSED_DAY, 'withWeekday')}, no free times`,
+      `${dateFormat('en').day(CLOSED_DAY, 'withWeekday')}, no free times`,
     );
 
     expect(

@@ -7,8 +7,7 @@ let admin, item, phone;
 beforeEach(async () => {
   admin = await newAdmin(server);
   item = await newItem(admin);
-  phone = await openApp({ as: admin });
-  await tap('Menu');
+  phone = await openApp({ as: admin, tab: 'More' });
   await tap(/^Inventory/);
   await tap(/Aceite 20W50/);
   await fill('Name', 'Aceite mineral');

@@ -55,8 +55,7 @@ async function openAnsweredInquiry() {
 }
 
 test('an inquiry that arrives while the admin is in Orders shows 1 on the Agenda tab', async () => {
-  await openApp({ as: admin });
-  await tap('Orders');
+  await openApp({ as: admin, tab: 'Orders' });
   await ask();
   // Nothing is touched from here on: the poll has to notice by itself.
   expect(

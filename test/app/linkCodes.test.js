@@ -25,8 +25,7 @@ async function enterOwnersCode() {
 
 describe('on the registration form', () => {
   beforeEach(async () => {
-    await openApp({ as: admin });
-    await tap('Customers', 'tab');
+    await openApp({ as: admin, tab: 'CustomerBook' });
     await tap('Register customer');
     await tap('Has a Guaya code');
   });

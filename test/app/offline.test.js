@@ -29,8 +29,7 @@ const untilForgotten = (phone, text) =>
 
 test('the app starts offline, signed in, with its last lists under a banner', async () => {
   await newOrder(admin, await newCustomer(admin));
-  const phone = await openApp({ as: admin });
-  await tap('Orders');
+  const phone = await openApp({ as: admin, tab: 'Orders' });
   await untilStored(phone, 'Le suena la cadena');
   await phone.network.setOnline(false);
 

@@ -21,8 +21,7 @@ beforeEach(async () => {
 });
 
 async function openOrder({ number }, as = admin) {
-  const phone = await openApp({ as });
-  await tap('Orders', 'tab');
+  const phone = await openApp({ as, tab: 'Orders' });
   await tap(new RegExp(`Order #${number}`));
   await see('Complaint');
   return phone;
@@ -49,8 +48,7 @@ test('the status cannot be changed offline', async () => {
 describe('offline, an order', () => {
   test('that was only ever listed opens with its lines', async () => {
     await newOrder(admin, customer);
-    const phone = await openApp({ as: admin });
-    await tap('Orders', 'tab');
+    const phone = await openApp({ as: admin, tab: 'Orders' });
     await see(/Order #1/);
     await phone.network.setOnline(false);
     await tap(/Order #1/);

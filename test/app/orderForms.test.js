@@ -114,8 +114,7 @@ describe('editing an order', () => {
   async function openEditor() {
     const lines = [labor(40_000), part(await newItem(admin), 1)];
     await newOrder(admin, await newCustomer(admin), { lines });
-    const phone = await openApp({ as: admin });
-    await tap('Orders', 'tab');
+    const phone = await openApp({ as: admin, tab: 'Orders' });
     await tap(/Order #1/);
     await tap('Edit order');
     return phone;

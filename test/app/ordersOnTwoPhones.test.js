@@ -21,8 +21,7 @@ beforeEach(async () => {
 });
 
 async function openOrderForm(staff) {
-  const phone = await openApp({ as: staff });
-  await tap('Orders', 'tab');
+  const phone = await openApp({ as: staff, tab: 'Orders' });
   await tap(/Order #1/);
   await tap('Edit order');
   return phone;

@@ -160,6 +160,7 @@ test('a form waits 15 s at most, however long the queue takes', async () => {
 
 describe('an upload whose file cannot be read', () => {
   beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     const file = dataFile('logo.png', 'image/png', ONE_PIXEL_PNG);
     phone.device.files.appendToForm = () =>
       Promise.reject(new Error('Unreadable'));
@@ -249,11 +250,19 @@ describe('after the sign-in has expired', () => {
     expect(await namesInTheBook()).toEqual(['Luz Peña']);
   });
 
-  test('another user neither sees nor sends them', async () => {
+  test('another user does not see them', async () => {
+    await restart(await newAdmin(server));
+
+    expect(tray()).toEqual([]);
+  });
+
+  test('another user does not send them', async () => {
     admin = await newAdmin(server);
     await restart(admin);
+
     await reconnect();
-    expect([await namesInTheBook(), tray()]).toEqual([[], []]);
+
+    expect(await namesInTheBook()).toEqual([]);
   });
 });
 

@@ -77,12 +77,23 @@ test("a proxy's size limit counts as a refusal, so that it blocks no other chang
   expect((await whoAmI(runtime)).isRefusal).toBe(true);
 });
 
-test('a revoked refresh token signs out and empties the keychain', async () => {
-  const phone = fakePhone();
-  const runtime = await startRuntime(phone, owner);
-  await owner.post('/auth/logout', owner.signedIn);
-  await whoAmI(runtime);
-  expect([runtime.account.user, phone.keychain]).toEqual([null, null]);
+describe('a revoked refresh token', () => {
+  let phone, runtime;
+
+  beforeEach(async () => {
+    phone = fakePhone();
+    runtime = await startRuntime(phone, owner);
+    await owner.post('/auth/logout', owner.signedIn);
+    await whoAmI(runtime);
+  });
+
+  test('signs the user out', () => {
+    expect(runtime.account.user).toBeNull();
+  });
+
+  test('empties the keychain', () => {
+    expect(phone.keychain).toBeNull();
+  });
 });
 
 test("signing in cancels the last user's reminders, even if they never signed out", async () => {

@@ -4,8 +4,10 @@ import { newAdmin, newCustomer, newOwner, PASSWORD } from '../support/builders';
 import { newRider } from '../support/garage';
 
 async function openMenu(as) {
-  const phone = await openApp({ as: as ?? (await newOwner(server)) });
-  await tap('Menu');
+  const phone = await openApp({
+    as: as ?? (await newOwner(server)),
+    tab: 'More',
+  });
   return phone;
 }
 
@@ -108,12 +110,21 @@ describe('deleting the account', () => {
     expect(phone.keychain).not.toBeNull();
   });
 
-  test('wipes the phone, scheduled notifications included', async () => {
+  test('empties the keychain', async () => {
+    const phone = await openMenu();
+
+    await deleteAccount(PASSWORD);
+
+    await see('Your account has been deleted');
+    expect(phone.keychain).toBeNull();
+  });
+
+  test('withdraws scheduled notifications', async () => {
     const phone = await openMenu(await newRider());
     await waitFor(() => expect(phone.notifier.pending.size).toBeGreaterThan(0));
     await deleteAccount(PASSWORD);
     await see('Your account has been deleted');
-    expect([phone.keychain, phone.notifier.pending.size]).toEqual([null, 0]);
+    expect(phone.notifier.pending.size).toBe(0);
   });
 
   test('offers an admin the customer export first', async () => {

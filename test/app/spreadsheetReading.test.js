@@ -5,8 +5,8 @@ import {
   notationOf,
   readSheet,
 } from '@guaya/domain';
+import { readSpreadsheet } from '@spreadsheets/reading';
 import { zipSync } from 'fflate';
-import { readSpreadsheet } from '../../src/services/spreadsheetReading';
 import { csvBytes, excelBytes } from '../support/spreadsheets';
 
 function read(bytes) {

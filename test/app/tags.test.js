@@ -119,14 +119,22 @@ test('a motorcycle’s tag is replaced from its screen', async () => {
   expect(await tagOf(jose)).toBe(NEW_TAG);
 });
 
-test('another motorcycle’s tag moves only after a question', async () => {
-  await openTagOf(luz, { tagId: JOSES_TAG });
-  await tap('Link tag');
-  await see('This tag is already linked to KDT40F.');
-  await tap('Move it to this motorcycle');
+describe('another motorcycle’s tag, after a question,', () => {
+  beforeEach(async () => {
+    await openTagOf(luz, { tagId: JOSES_TAG });
+    await tap('Link tag');
+    await see('This tag is already linked to KDT40F.');
+    await tap('Move it to this motorcycle');
+    await see('Tag linked to HJK21E');
+  });
 
-  await see('Tag linked to HJK21E');
-  expect([await tagOf(jose), await tagOf(luz)]).toEqual([null, JOSES_TAG]);
+  test('moves to this one', async () => {
+    expect(await tagOf(luz)).toBe(JOSES_TAG);
+  });
+
+  test('leaves the other', async () => {
+    expect(await tagOf(jose)).toBeNull();
+  });
 });
 
 test('a tag is unlinked after a question', async () => {

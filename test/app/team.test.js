@@ -12,8 +12,7 @@ const deactivate = mechanic =>
   admin.put(`/team/${mechanic.user.id}/active`, { active: false });
 
 async function openTeam() {
-  const phone = await openApp({ as: admin });
-  await tap('Menu');
+  const phone = await openApp({ as: admin, tab: 'More' });
   await tap(/^Team/);
   return phone;
 }

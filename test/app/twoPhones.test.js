@@ -40,15 +40,15 @@ const WRITES = {
   },
 };
 
-const setFault = fault => counter => {
+const setError = fault => counter => {
   counter.phone.network.fault = fault;
 };
 
 const EVENTS = {
-  cut: setFault(() => 'dropRequest'),
-  loseAnswers: setFault(request => !request.startsWith('GET') && 'loseReply'),
-  loseReads: setFault(request => request.startsWith('GET') && 'dropRequest'),
-  reconnect: setFault(() => undefined),
+  cut: setError(() => 'dropRequest'),
+  loseAnswers: setError(request => !request.startsWith('GET') && 'loseReply'),
+  loseReads: setError(request => request.startsWith('GET') && 'dropRequest'),
+  reconnect: setError(() => undefined),
   sync: counter => counter.sync(),
   restart: counter => counter.start(),
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { newAdmin, newCustomer, newOrder } from '../support/builders';
 import { save, withId } from '../support/commands';
 import { CounterPhone } from '../support/CounterPhone';
-import { placeOf } from '../support/customers';
+import { motorcycleRefOf } from '../support/customers';
 import { labor } from '../support/orders';
 import { server } from '../support/runtime';
 
@@ -38,7 +38,7 @@ test('a colour edited after a transfer is applied with it', async () => {
   const motorcycle = {
     ...jose.motorcycles[0],
     id: randomUUID(),
-    takesOver: placeOf(jose),
+    takesOver: motorcycleRefOf(jose),
   };
   const luz = withId({
     name: 'Luz',

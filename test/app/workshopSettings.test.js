@@ -116,8 +116,7 @@ describe('settings', () => {
 
   beforeEach(async () => {
     admin = await newAdmin(server);
-    phone = await openApp({ as: admin });
-    await tap('Menu');
+    phone = await openApp({ as: admin, tab: 'More' });
   });
 
   async function save() {

@@ -1,8 +1,8 @@
 import { orderTotal } from '@guaya/domain';
 import { expect, test } from '@playwright/test';
+import { receiptPage } from '@receipts/receiptPage';
 import { createTranslator } from '../../src/i18n';
-import { dateWords } from '../../src/i18n/dates';
-import { receiptPage } from '../../src/services/receiptPage';
+import { dateFormat } from '../../src/i18n/dates';
 
 const PICTURE = `data:image/svg+xml;base64,${btoa(
   '<svg xmlns="http://www.w3.org/2000/svg" width="900" height="500"><rect width="900" height="500"/></svg>',
@@ -47,7 +47,7 @@ function receiptWith(lineCount, changes) {
     logo: PICTURE,
     signature: PICTURE,
     t: createTranslator().t,
-    dates: dateWords('es'),
+    dates: dateFormat('es'),
   });
 }
 

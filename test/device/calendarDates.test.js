@@ -17,7 +17,8 @@ test('a day picked late in the evening is still that day', () => {
 test('the one day between equal limits can be picked', () => {
   const day = '2027-03-01';
   const { value, minimumDate, maximumDate } = calendarDates(day, day, day);
-  expect([minimumDate < value, value < maximumDate]).toEqual([true, true]);
+  expect(value.getTime()).toBeGreaterThan(minimumDate.getTime());
+  expect(value.getTime()).toBeLessThan(maximumDate.getTime());
 });
 
 test.each([

@@ -60,11 +60,24 @@ test('a read begun right after another is still listening seconds later', async 
   expect(nfcReader.isListening()).toBe(true);
 });
 
-test('a new read takes over from one that is still waiting', async () => {
-  const first = nfc.readTagId('');
-  await settle();
-  const second = nfc.readTagId('');
-  await settle();
-  nfcReader.touch('04A2');
-  expect([await first, await second]).toEqual([null, '04A2']);
+describe('a new read while one is still waiting', () => {
+  let first, second;
+
+  beforeEach(async () => {
+    first = nfc.readTagId('');
+    await settle();
+    second = nfc.readTagId('');
+    await settle();
+    nfcReader.touch('04A2');
+  });
+
+  afterEach(settle);
+
+  test('ends the first', async () => {
+    expect(await first).toBeNull();
+  });
+
+  test('gets the tag', async () => {
+    expect(await second).toBe('04A2');
+  });
 });

@@ -22,11 +22,18 @@ describe('scheduling', () => {
     expect(shade.channels.get(channelId).name).toBe('Avisos y recordatorios');
   });
 
-  test('a later one is set with no alarm, which would need a permission', async () => {
+  test('a later one is set for its time', async () => {
     const at = tomorrow();
+
     await notifier.schedule('appointment:1', at, 'Cita', 'Mañana');
-    const { timestamp, alarmManager } = shade.scheduled.get('appointment:1');
-    expect([timestamp, alarmManager]).toEqual([at.getTime(), undefined]);
+
+    expect(shade.scheduled.get('appointment:1').timestamp).toBe(at.getTime());
+  });
+
+  test('a later one is set with no alarm, which would need a permission', async () => {
+    await notifier.schedule('appointment:1', tomorrow(), 'Cita', 'Mañana');
+
+    expect(shade.scheduled.get('appointment:1').alarmManager).toBeUndefined();
   });
 
   test('showing one now withdraws the later one with its id', async () => {

@@ -3,7 +3,7 @@ import {
   formatPesos,
   guessLayout,
   importSchema,
-  layoutFault,
+  layoutError,
   notationOf,
   readSheet,
   withColumn,
@@ -25,7 +25,7 @@ function read(...lines) {
 }
 
 const itemsOf = (...lines) => read(...lines).accepted.map(row => row.item);
-const faultOf = sheet => layoutFault(sheet, guessLayout(sheet));
+const faultOf = sheet => layoutError(sheet, guessLayout(sheet));
 
 describe('headings', () => {
   test.each([
@@ -180,11 +180,11 @@ describe('a row is listed and skipped', () => {
       { field: 'sku', cause: 'shortenedByExcel' },
     ],
     ['with the totals', ';TOTAL;45;900', { cause: 'total' }],
-  ])('%s', (_, line, fault) => {
+  ])('%s', (_, line, error) => {
     expect(
       read('Código;Nombre;Cantidad;Precio', line, 'B;Total Hi-Perf;1;900'),
     ).toMatchObject({
-      skipped: [{ number: 2, ...fault }],
+      skipped: [{ number: 2, ...error }],
       accepted: [{ number: 3 }],
     });
   });

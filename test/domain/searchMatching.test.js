@@ -86,10 +86,8 @@ test.each([
 ])('%s and %s find each other', (one, other) => {
   const both = indexOf(one, other);
 
-  expect([namesFound(both, one), namesFound(both, other)]).toEqual([
-    [one, other],
-    [other, one],
-  ]);
+  expect(namesFound(both, one)).toEqual([one, other]);
+  expect(namesFound(both, other)).toEqual([other, one]);
 });
 
 test.each(['K0I10F', 'ko110f', 'KOIIOF'])(

@@ -1,5 +1,5 @@
-import { Dice } from '../../dev/demo/dice';
 import { inventCustomers } from '../../dev/demo/people';
+import { SeededRandom } from '../../dev/demo/SeededRandom';
 import { customerRecord, indexOf, JOSE, namesFound } from '../support/book';
 
 function namesOf(customers) {
@@ -119,13 +119,15 @@ test('recent customers are those who last visited or were last registered', () =
 });
 
 test('an index changed a thousand times answers as one built afresh', () => {
-  const dice = new Dice(1);
+  const random = new SeededRandom(1);
   const invented = inventCustomers(1_000, 1);
   const changed = indexOf();
   changed.alphabetical(1);
   for (const fields of invented) {
-    changed.put(customerRecord(fields.name, { ...fields, id: dice.digits(2) }));
-    changed.remove(dice.digits(2));
+    changed.put(
+      customerRecord(fields.name, { ...fields, id: random.digits(2) }),
+    );
+    changed.remove(random.digits(2));
   }
   const queries = invented
     .slice(-200)

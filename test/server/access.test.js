@@ -1,17 +1,20 @@
 import { cannedAdvisor } from '../../dev/server/cannedAdvisor';
 import { newAdmin, newCustomer } from '../support/builders';
-import { placeOf } from '../support/customers';
-import { EVERYONE, RECIPES, SECRETS } from '../support/routes/records';
+import { motorcycleRefOf } from '../support/customers';
+import { EVERYONE } from '../support/routes/actors';
 import { operationsOf, ROUTE_TABLE } from '../support/routes/table';
-import { placeholdersIn, World } from '../support/routes/World';
+import { SECRETS } from '../support/routes/values';
+import { World } from '../support/routes/World';
 import { setUpServer } from '../support/testServer';
+
+import * as the from '../support/routes/records';
 
 const server = setUpServer({ advisorModel: cannedAdvisor });
 /** Reads and refused writes change nothing, so they share these. */
 const ours = new World(server);
 const theirs = new World(server);
 
-beforeAll(() => ours.getAll(Object.keys(RECIPES)));
+beforeAll(() => ours.makeEverything());
 
 function outcomeOf({ status, body }) {
   if (status < 300) {
@@ -33,7 +36,9 @@ test.each(ROUTE_TABLE)('$method $path admits only those listed', async row => {
   for (const name of EVERYONE) {
     const isAdmitted = row.admitted.includes(name);
     const world = isAdmitted && row.method !== 'GET' ? new World(server) : ours;
-    outcomes[name] = outcomeOf(await world.send(name, await world.fillIn(row)));
+    outcomes[name] = outcomeOf(
+      await world.send(name, await row.request(world.id)),
+    );
     expected[name] = isAdmitted ? 'admitted' : 'refused';
   }
   expect(outcomes).toEqual(expected);
@@ -42,36 +47,49 @@ test.each(ROUTE_TABLE)('$method $path admits only those listed', async row => {
 describe("someone else's id", () => {
   // Anyone may name a listed workshop, and whoever holds a code or a token may use it.
   const FOR_ANYONE = [
-    'workshop',
-    'invite',
-    'linkCode',
-    'refreshToken',
-    'loginEmail',
-    'newEmail',
+    the.workshop,
+    the.invite,
+    the.linkCode,
+    the.refreshToken,
+    the.loginEmail,
+    the.newEmail,
   ];
-  const swaps = ROUTE_TABLE.filter(({ method }) => method !== 'GET').flatMap(
-    row =>
-      placeholdersIn(row)
-        .filter(name => !FOR_ANYONE.includes(name))
-        .map(name => ({ ...row, name })),
-  );
 
-  test.each(swaps)('is refused as the $name of $method $path', async row => {
-    const world = new World(server);
-    const request = await world.fillIn(row, {
-      [row.name]: await theirs.get(row.name),
-    });
-    expect(outcomeOf(await world.send(row.admitted[0], request))).toBe(
-      'refused',
-    );
-  });
+  async function privateRecordsIn(row) {
+    const named = [];
+    await row.request(make => named.push(make));
+    return named.filter(make => !FOR_ANYONE.includes(make));
+  }
+
+  test.each(ROUTE_TABLE.filter(({ method }) => method !== 'GET'))(
+    'is refused wherever $method $path takes one',
+    async row => {
+      const admitted = [];
+      for (const swapped of await privateRecordsIn(row)) {
+        const world = new World(server);
+        const request = await row.request(make =>
+          (make === swapped ? theirs : world).id(make),
+        );
+        if (
+          outcomeOf(await world.send(row.admitted[0], request)) !== 'refused'
+        ) {
+          admitted.push(swapped.name);
+        }
+      }
+
+      expect(admitted).toEqual([]);
+    },
+  );
 });
 
 test("naming another workshop's motorcycle as taken over does not move it", async () => {
-  const [admin, customer] = await theirs.getAll(['admin', 'customer']);
+  const admin = await theirs.actor('admin');
+  const customer = await theirs.get(the.customer);
   const { plate, brand, model } = customer.motorcycles[0];
   await newCustomer(await newAdmin(server), {
-    motorcycles: [{ plate, brand, model, takesOver: placeOf(customer) }],
+    motorcycles: [
+      { plate, brand, model, takesOver: motorcycleRefOf(customer) },
+    ],
   });
   expect(
     (await admin.get(`/customers/${customer.id}`)).motorcycles,
@@ -83,7 +101,7 @@ describe('no read shows', () => {
     let everything = '';
     for (const row of ROUTE_TABLE.filter(({ method }) => method === 'GET')) {
       everything += JSON.stringify(
-        await ours.send(name, await ours.fillIn(row)),
+        await ours.send(name, await row.request(ours.id)),
       );
     }
     return Object.keys(SECRETS).filter(whose =>

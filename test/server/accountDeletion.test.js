@@ -1,7 +1,7 @@
 import { cannedAdvisor } from '../../dev/server/cannedAdvisor';
 import { PASSWORD } from '../support/builders';
 import { moveTo } from '../support/orders';
-import { RECIPES, SECRETS } from '../support/routes/records';
+import { SECRETS } from '../support/routes/values';
 import { World } from '../support/routes/World';
 import { setUpServer } from '../support/testServer';
 
@@ -10,9 +10,7 @@ let made;
 
 /** Makes one of every record, delivers the order, then deletes an account. */
 async function deleteAccountOf(name) {
-  const world = new World(server);
-  await world.getAll(Object.keys(RECIPES));
-  made = world.made;
+  made = await new World(server).makeEverything();
   await moveTo(made.admin, made.order, 'delivered');
   await made[name].delete('/me', { password: PASSWORD });
 }

@@ -118,8 +118,10 @@ describe('a confirmed slot', () => {
 
   test('is not booked again at the counter', async () => {
     const booking = counterFields(await newCustomer(admin), NINE);
-    const { status, body } = await admin.try('POST', '/agenda', booking);
-    expect([status, body.code]).toEqual(TAKEN);
+    expect(await admin.try('POST', '/agenda', booking)).toMatchObject({
+      status: 409,
+      body: { code: 'slotTaken' },
+    });
   });
 
   test('is not taken by a move agreed by phone', async () => {

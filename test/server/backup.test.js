@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { cannedAdvisor } from '../../dev/server/cannedAdvisor';
-import { RECIPES } from '../support/routes/records';
 import { ROUTE_TABLE } from '../support/routes/table';
 import { World } from '../support/routes/World';
 import { setUpServer } from '../support/testServer';
@@ -10,14 +9,16 @@ const server = setUpServer({ advisorModel: cannedAdvisor });
 async function everyRead(world) {
   const answers = [];
   for (const row of ROUTE_TABLE.filter(({ method }) => method === 'GET')) {
-    answers.push(await world.send(row.admitted[0], await world.fillIn(row)));
+    answers.push(
+      await world.send(row.admitted[0], await row.request(world.id)),
+    );
   }
   return answers;
 }
 
 test('the documented dump and restore bring back every answer, media included', async () => {
   const world = new World(server);
-  await world.getAll(Object.keys(RECIPES));
+  await world.makeEverything();
   const before = await everyRead(world);
 
   const dump = execFileSync('pg_dump', ['--format=custom', server.databaseUrl]);

@@ -89,7 +89,7 @@ test.each(ROUTE_TABLE)(
       rows.includes(row),
     );
     const world = new World(server);
-    const valid = await world.fillIn(row);
+    const valid = await row.request(world.id);
     const requests = [
       operation.requestBody && withOddBodyField(valid, operation),
       operation.parameters && withOddParameter(valid, operation),

@@ -82,15 +82,25 @@ describe('the changes since a revision', () => {
   });
 });
 
-test('a long book comes in pages that hold everyone once', async () => {
-  const admin = await newBook(250);
+describe('a long book', () => {
+  let pages;
 
-  const first = await changesSince(admin);
-  const second = await changesSince(admin, first.revision);
+  beforeAll(async () => {
+    const admin = await newBook(250);
+    const first = await changesSince(admin);
+    pages = [first, await changesSince(admin, first.revision)];
+  });
 
-  const ids = [...first.customers, ...second.customers].map(({ id }) => id);
-  expect([first.hasMore, second.hasMore]).toEqual([true, false]);
-  expect([ids.length, new Set(ids).size]).toEqual([250, 250]);
+  test('comes in pages that say whether more follow', () => {
+    expect(pages).toMatchObject([{ hasMore: true }, { hasMore: false }]);
+  });
+
+  test('holds everyone once', () => {
+    const ids = pages.flatMap(({ customers }) => customers).map(({ id }) => id);
+
+    expect(ids).toHaveLength(250);
+    expect(new Set(ids).size).toBe(250);
+  });
 });
 
 describe('after a backup is restored', () => {

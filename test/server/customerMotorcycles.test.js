@@ -1,7 +1,7 @@
 import { MAX_FLEET_SIZE } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
 import { newAdmin, newCustomer } from '../support/builders';
-import { motorcyclePath, newLuz, placeOf } from '../support/customers';
+import { motorcyclePath, newLuz, motorcycleRefOf } from '../support/customers';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -88,12 +88,16 @@ describe('removing a motorcycle', () => {
 });
 
 describe('a transfer', () => {
-  test('moves the motorcycle from the seller to the buyer', async () => {
+  test('takes the motorcycle from the seller', async () => {
     await sellTo(luz);
-    expect([await platesOf(jose), await platesOf(luz)]).toEqual([
-      [],
-      ['KDT40F'],
-    ]);
+
+    expect(await platesOf(jose)).toEqual([]);
+  });
+
+  test('gives it to the buyer', async () => {
+    await sellTo(luz);
+
+    expect(await platesOf(luz)).toEqual(['KDT40F']);
   });
 
   test('to the seller is refused', async () => {
@@ -113,7 +117,11 @@ describe('a transfer', () => {
 });
 
 describe('taking a motorcycle over from its seller', () => {
-  const bought = fields => ({ ...BOXER, takesOver: placeOf(jose), ...fields });
+  const bought = fields => ({
+    ...BOXER,
+    takesOver: motorcycleRefOf(jose),
+    ...fields,
+  });
 
   test('while registering the buyer keeps its record', async () => {
     const buyer = await newLuz(admin, { motorcycles: [bought()] });

@@ -54,7 +54,10 @@ test('open and cancelled orders are no income', async () => {
   expect((await admin.get('/dashboard')).incomeThisMonth).toBe(0);
 });
 
-test('open orders are counted by status', async () => {
+test.each([
+  ['in all', 'openOrders', 3],
+  ['by status', 'openByStatus', { received: 1, ready: 2 }],
+])('open orders are counted %s', async (_, figure, count) => {
   for (const status of [
     'received',
     'ready',
@@ -64,8 +67,7 @@ test('open orders are counted by status', async () => {
   ]) {
     await moveTo(admin, await newOrder(admin, customer), status);
   }
-  const { openOrders, openByStatus } = await admin.get('/dashboard');
-  expect([openOrders, openByStatus]).toEqual([3, { received: 1, ready: 2 }]);
+  expect((await admin.get('/dashboard'))[figure]).toEqual(count);
 });
 
 test('stock is critical from its minimum down', async () => {

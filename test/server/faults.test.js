@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { administer, databaseName } from '../../dev/server/databases';
-import { DatabaseOutage } from '../../server/src/database/failures';
+import { DatabaseOutage } from '../../server/src/database/errors';
 import { deleteExpiredRows } from '../../server/src/housekeeping';
 import {
   newAdmin,
   newCustomer,
+  newMotorcycle,
   newOwner,
   PASSWORD,
   stranger,
@@ -74,19 +75,27 @@ describe('limits', () => {
     });
   });
 
-  test('a user past the rate gets 429, and another user does not', async () => {
-    const { url } = await server.another({
-      env: { RATE_LIMIT_PER_MINUTE: '1' },
+  describe('once a user is past the rate', () => {
+    let url, hasty;
+
+    beforeAll(async () => {
+      ({ url } = await server.another({ env: { RATE_LIMIT_PER_MINUTE: '1' } }));
+      hasty = (await newOwner(server)).at(url);
+      await hasty.get('/me');
     });
-    const [hasty, calm] = [await newOwner(server), await newOwner(server)];
-    await hasty.at(url).get('/me');
-    expect([
-      await hasty.at(url).try('GET', '/me'),
-      await calm.at(url).try('GET', '/me'),
-    ]).toMatchObject([
-      { status: 429, body: { code: 'tooManyRequests' } },
-      { status: 200 },
-    ]);
+
+    test('they get 429', async () => {
+      expect(await hasty.try('GET', '/me')).toMatchObject({
+        status: 429,
+        body: { code: 'tooManyRequests' },
+      });
+    });
+
+    test('another user does not', async () => {
+      const calm = (await newOwner(server)).at(url);
+
+      expect((await calm.try('GET', '/me')).status).toBe(200);
+    });
   });
 
   test('an address past the rate of sign-ups gets 429', async () => {
@@ -134,4 +143,16 @@ test('the log names routes, and holds no secret or personal data', async () => {
 test('no answer may be kept in an HTTP cache', async () => {
   const { headers } = await server.app.inject('/health');
   expect(headers['cache-control']).toBe('no-store');
+});
+
+test('housekeeping leaves alone a table that it was not told of', async () => {
+  const owner = await newOwner(server);
+  await newMotorcycle(owner);
+  await server.db.run(
+    "ALTER TABLE motorcycles ADD COLUMN expires_at timestamptz DEFAULT '2020-01-01'",
+  );
+
+  await deleteExpiredRows(server.db, server.now);
+
+  expect((await owner.get('/motorcycles')).items).toHaveLength(1);
 });

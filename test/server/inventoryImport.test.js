@@ -145,7 +145,8 @@ test.each([
   ['a row that is null', [null], { 'rows.0': 'invalid' }],
 ])('it refuses %s', async (_, rows, fields) => {
   const { status, body } = await save(rows);
-  expect([status, body.fields]).toEqual([400, fields]);
+  expect(status).toBe(400);
+  expect(body.fields).toEqual(fields);
 });
 
 test('a mechanic needs permission to import', async () => {

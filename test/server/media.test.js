@@ -92,15 +92,18 @@ describe('an upload', () => {
     expect(reply.status).toBe(400);
   });
 
-  test('that was given no use goes after 20 more like it', async () => {
+  test.each([
+    ['that is the logo stays', 0, 200],
+    ['that was given no use goes', 1, 404],
+    ['that is among the newest 20 stays', 2, 200],
+  ])('%s after 21 loose files', async (_, index, status) => {
     const keys = [await keyOf(PNG, { kind: 'logo' })];
     for (let count = 0; count < 21; count++) {
       keys.push(await keyOf(PDF));
     }
-    const [logo, oldest, next] = await Promise.all(
-      keys.slice(0, 3).map(key => admin.try('GET', `/media/${key}`)),
+    expect((await admin.try('GET', `/media/${keys[index]}`)).status).toBe(
+      status,
     );
-    expect([logo.status, oldest.status, next.status]).toEqual([200, 404, 200]);
   });
 
   test('that is retried late does not undo a newer one', async () => {

@@ -54,21 +54,28 @@ describe('changing the password', () => {
     expect((await changePassword('a guess')).body.code).toBe('wrongPassword');
   });
 
-  test('lets only the new one sign in', async () => {
+  test('lets the new one sign in', async () => {
     await changePassword(PASSWORD);
-    expect([
-      await signIn(PASSWORD),
-      await signIn('otra clave larga'),
-    ]).toMatchObject([{ status: 401 }, { status: 200 }]);
+
+    expect((await signIn('otra clave larga')).status).toBe(200);
   });
 
-  test('signs out the other phones and not this one', async () => {
+  test('refuses the old one', async () => {
+    await changePassword(PASSWORD);
+
+    expect((await signIn(PASSWORD)).status).toBe(401);
+  });
+
+  test('keeps this phone signed in', async () => {
+    await changePassword(PASSWORD);
+
+    expect((await owner.try('GET', '/me')).status).toBe(200);
+  });
+
+  test('signs out the other phones', async () => {
     const otherPhone = new Actor(server.url, (await signIn(PASSWORD)).body);
     await changePassword(PASSWORD);
-    expect([
-      await otherPhone.try('GET', '/me'),
-      await owner.try('GET', '/me'),
-    ]).toMatchObject([{ status: 401 }, { status: 200 }]);
+    expect((await otherPhone.try('GET', '/me')).status).toBe(401);
   });
 
   test('is throttled like signing in', async () => {

@@ -5,7 +5,7 @@ import { persistCache } from '@runtime/queryCache';
 import { orderCalls } from '@services/orders.service';
 import { fakePhone } from '../fakes/phone';
 import { save, saveEdit, trayOf, withId } from './commands';
-import { placeOf } from './customers';
+import { motorcycleRefOf } from './customers';
 import { startRuntime } from './runtime';
 
 /** A workshop's phone without its screens, which edits one customer and one order as its forms would. */
@@ -78,7 +78,7 @@ export class CounterPhone {
       'editCustomerMotorcycle',
       customer.motorcycles[0],
       changes,
-      placeOf(customer),
+      motorcycleRefOf(customer),
     );
   }
 
@@ -98,7 +98,7 @@ export class CounterPhone {
       this.runtime,
       'openOrder',
       withId({
-        ...placeOf(this.customer),
+        ...motorcycleRefOf(this.customer),
         lines: [],
         mechanicName: null,
         ...fields,

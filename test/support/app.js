@@ -19,23 +19,34 @@ const METRICS = {
   insets: { top: 24, bottom: 16, left: 0, right: 0 },
 };
 
+/** `tab` is the route of the tab to open on, which saves drawing Home first. */
+export function appOn(phone, { settings, tab } = {}) {
+  const initialState = tab && {
+    routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }],
+  };
+  return (
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <App
+        device={phone.device}
+        settings={{ apiUrl: server.url, ...settings }}
+        initialState={initialState}
+      />
+    </SafeAreaProvider>
+  );
+}
+
 /**
  * Opens the app, closing it first if it was open. Pass `as` to be signed in
  * already, or the `phone` of an earlier opening to restart on it.
  */
-export async function openApp({ as, phone = fakePhone(), settings } = {}) {
-  const buildSettings = { apiUrl: server.url, ...settings };
+export async function openApp({ as, phone = fakePhone(), ...options } = {}) {
   if (!screen.isDetached) {
     await screen.unmountAsync();
   }
   if (as) {
     await startRuntime(phone, as);
   }
-  render(
-    <SafeAreaProvider initialMetrics={METRICS}>
-      <App device={phone.device} settings={buildSettings} />
-    </SafeAreaProvider>,
-  );
+  render(appOn(phone, options));
   await screen.findAllByRole('heading');
   return phone;
 }

@@ -1,10 +1,10 @@
-import { dateWords } from '../../src/i18n/dates';
+import { dateFormat } from '../../src/i18n/dates';
 import { fakePhone } from '../fakes/phone';
 import { openApp, server, tap } from './app';
 import { inTwoDays, newAlwaysOpen } from './appointments';
 
 /** How the screens name the day of `inTwoDays`. */
-export const THAT_DAY = dateWords('en').day(inTwoDays('09:00'), 'withWeekday');
+export const THAT_DAY = dateFormat('en').day(inTwoDays('09:00'), 'withWeekday');
 
 /** Screen tests share one directory, so this workshop gets a name and a place of its own. */
 export function newFindableWorkshop() {
@@ -23,8 +23,7 @@ export async function openWorkshopPage(
 ) {
   const fix = { lat, lon, at: new Date().toISOString() };
   const phone = fakePhone({ lastFix: fix, currentFix: fix });
-  await openApp({ as: rider, phone });
-  await tap('Workshops');
+  await openApp({ as: rider, phone, tab: 'Directory' });
   await tap(new RegExp(name));
   return phone;
 }

@@ -11,7 +11,7 @@ export function newLuz(staff, fields) {
 }
 
 /** Names a customer's first motorcycle. */
-export function placeOf(customer) {
+export function motorcycleRefOf(customer) {
   return { customerId: customer.id, motorcycleId: customer.motorcycles[0].id };
 }
 

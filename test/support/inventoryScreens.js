@@ -2,11 +2,14 @@ import { openApp, tap } from './app';
 import { chosenFile } from './spreadsheets';
 
 export async function openInventory(staff) {
-  const phone = await openApp({ as: staff });
-  if (staff.user.role === 'admin') {
-    await tap('Menu');
+  const isAdmin = staff.user.role === 'admin';
+  const phone = await openApp({
+    as: staff,
+    tab: isAdmin ? 'More' : 'Inventory',
+  });
+  if (isAdmin) {
+    await tap(/^Inventory/);
   }
-  await tap(/^Inventory/);
   return phone;
 }
 

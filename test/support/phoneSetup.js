@@ -10,3 +10,9 @@ console.error = (message, ...rest) => {
     printError(message, ...rest);
   }
 };
+
+// React's development build captures a stack for every element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 6;
+
+// The preset's clock is a mock function, which would record React's millions of calls.
+performance.now = () => Date.now();

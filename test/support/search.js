@@ -1,19 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { fakePhone } from '../fakes/phone';
-import { fill, openApp, see, tap } from './app';
+import { fill, openApp, see } from './app';
 
 /** Opens the Customers tab, and waits until the phone has its copy of the book. */
 export async function openCustomers(staff, phoneState) {
-  const phone = await openApp({ as: staff, phone: fakePhone(phoneState) });
-  await tap('Customers');
+  const phone = await openApp({
+    as: staff,
+    phone: fakePhone(phoneState),
+    tab: 'CustomerBook',
+  });
   await see(/\d+ registered/);
   return phone;
 }
 
 export async function restartOffline(phone) {
   await phone.network.setOnline(false);
-  await openApp({ phone });
-  await tap('Customers');
+  await openApp({ phone, tab: 'CustomerBook' });
 }
 
 export function searchFor(query) {

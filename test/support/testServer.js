@@ -3,6 +3,7 @@ import {
   dropDatabase,
 } from '../../dev/server/databases';
 import { errorsOnly } from '../../dev/server/errorLog';
+import { quickHash } from '../../dev/server/quickHash';
 import { devSettings } from '../../dev/server/settings';
 import { buildApp } from '../../server/src/app';
 import { createPool } from '../../server/src/database/pool';
@@ -24,6 +25,7 @@ export function setUpServer(parts = {}) {
       settings: devSettings(env),
       pool,
       clock: () => server.now,
+      hashPassword: quickHash,
       advisorModel: null,
       logStream: errorsOnly,
       ...otherParts,

@@ -52,13 +52,13 @@ export type Reschedule = z.output<typeof rescheduleSchema>;
 /** Names the time, so that nobody answers a proposal that they have not seen. */
 export const proposalAnswerSchema = z.object({ start: instantSchema });
 
-export const ownerFilingSchema = z.object({
+export const customerChoiceSchema = z.object({
   /** The lookalike who is the same person, or null for none of them. */
   customerId: orNull(idSchema),
   /** Passes the motorcycle on if another customer has it; otherwise it stays theirs. */
   changedHands: z.boolean().default(false),
 });
-export type OwnerFiling = z.output<typeof ownerFilingSchema>;
+export type CustomerChoice = z.output<typeof customerChoiceSchema>;
 
 export const appointmentQuerySchema = pageQuerySchema.extend({
   view: z

@@ -57,7 +57,7 @@ export function appointmentStage(
 }
 
 /** Why an action cannot be taken now, or null when it can. */
-export function appointmentObstacle(
+export function appointmentActionError(
   action: AppointmentAction,
   { status, start }: AppointmentState,
   now: Date,
@@ -90,7 +90,7 @@ export function isStillToCome(
 }
 
 /** Confirmed, but the admin has yet to say who the owner is in the book. */
-export function awaitsFiling(appointment: Appointment): boolean {
+export function needsCustomerChoice(appointment: Appointment): boolean {
   const { person, customerId } = appointment;
   return holdsSlot(appointment) && person !== null && customerId === null;
 }

@@ -12,7 +12,7 @@ export type IdentityDocument = Pick<Customer, 'documentType' | 'nationalId'>;
 interface NumberReading {
   /** As it is stored and compared. */
   nationalId: string;
-  fault?: 'documentInvalid' | 'nitInvalid' | 'nitCheckDigitWrong';
+  error?: 'documentInvalid' | 'nitInvalid' | 'nitCheckDigitWrong';
 }
 
 function nitCheckDigit(nit: string): string {
@@ -31,18 +31,18 @@ function readNit(bare: string): NumberReading {
   if (!nationalId) {
     return /^\d+$/.test(bare)
       ? { nationalId: bare }
-      : { nationalId: bare, fault: 'nitInvalid' };
+      : { nationalId: bare, error: 'nitInvalid' };
   }
   return checkDigit === nitCheckDigit(nationalId)
     ? { nationalId }
-    : { nationalId, fault: 'nitCheckDigitWrong' };
+    : { nationalId, error: 'nitCheckDigitWrong' };
 }
 
 function readOtherNumber(bare: string): NumberReading {
   const nationalId = bare.replace(/-/g, '');
   return /^[A-Z\d]+$/.test(nationalId)
     ? { nationalId }
-    : { nationalId, fault: 'documentInvalid' };
+    : { nationalId, error: 'documentInvalid' };
 }
 
 /**
@@ -51,7 +51,7 @@ function readOtherNumber(bare: string): NumberReading {
  */
 export function readDocument(
   written: IdentityDocument,
-): IdentityDocument & Pick<NumberReading, 'fault'> {
+): IdentityDocument & Pick<NumberReading, 'error'> {
   if (!written.nationalId) {
     return { documentType: null, nationalId: null };
   }

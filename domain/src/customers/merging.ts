@@ -1,18 +1,28 @@
 import type { Customer } from './records';
 
-/** The kept record wins, the duplicate fills its blanks, and both notes stay. */
-export function mergedCustomer(kept: Customer, duplicate: Customer): Customer {
-  const { documentType, nationalId } = kept.nationalId ? kept : duplicate;
+/**
+ * The kept record wins, the duplicate fills its blanks, and both notes stay.
+ * Every field is named, so that a new one does not compile until it has a rule.
+ */
+export function mergedCustomer(
+  kept: Customer,
+  duplicate: Customer,
+): Required<Customer> {
+  const documented = kept.nationalId ? kept : duplicate;
   const notes = new Set([kept.notes, duplicate.notes].filter(Boolean));
   const visits = [kept.lastVisitAt, duplicate.lastVisitAt].filter(Boolean);
   return {
-    ...kept,
-    documentType,
-    nationalId,
+    id: kept.id,
+    name: kept.name,
+    phone: kept.phone,
+    documentType: documented.documentType,
+    nationalId: documented.nationalId,
     email: kept.email ?? duplicate.email,
     address: kept.address ?? duplicate.address,
     notes: [...notes].join('\n') || null,
     motorcycles: [...kept.motorcycles, ...duplicate.motorcycles],
     lastVisitAt: visits.sort().pop() ?? null,
+    createdAt: kept.createdAt,
+    version: kept.version,
   };
 }

@@ -40,16 +40,18 @@ export type CustomerMotorcycleFields = z.output<
 >;
 
 /** Names one of a customer's motorcycles. */
-export const fleetPlaceSchema = z.object({
+export const customerMotorcycleRefSchema = z.object({
   customerId: idSchema,
   motorcycleId: idSchema,
 });
-export type FleetPlace = z.output<typeof fleetPlaceSchema>;
+export type CustomerMotorcycleRef = z.output<
+  typeof customerMotorcycleRefSchema
+>;
 
-export function fleetPlaceOf(
+export function customerMotorcycleRef(
   customer: Customer,
   motorcycle: CustomerMotorcycle,
-): FleetPlace {
+): CustomerMotorcycleRef {
   return { customerId: customer.id, motorcycleId: motorcycle.id };
 }
 
@@ -57,7 +59,7 @@ export const newCustomerMotorcycleSchema =
   customerMotorcycleFieldsSchema.extend({
     id: idSchema.optional(),
     /** The seller's record of this plate, to transfer it instead of being refused. */
-    takesOver: orNull(fleetPlaceSchema),
+    takesOver: orNull(customerMotorcycleRefSchema),
     /** From redeeming an owner's code: links the motorcycle to theirs. */
     claimId: orNull(idSchema),
   });
@@ -102,10 +104,10 @@ export const customerFieldsSchema = documentSchema
   })
   .superRefine(
     (fields, context) => {
-      const { fault } = readDocument(fields);
-      if (fault) {
+      const { error } = readDocument(fields);
+      if (error) {
         const path = ['nationalId'];
-        context.addIssue({ code: 'custom', message: fault, path });
+        context.addIssue({ code: 'custom', message: error, path });
       }
     },
     // A wrong document is marked at once, without waiting for the other fields.
@@ -146,7 +148,7 @@ export const customerMergeSchema = z.object({
 });
 export type CustomerMerge = z.output<typeof customerMergeSchema>;
 
-export const fleetParamsSchema = z.object({
+export const customerMotorcycleParamsSchema = z.object({
   id: idSchema,
   motorcycleId: idSchema,
 });

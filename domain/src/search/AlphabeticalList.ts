@@ -1,10 +1,10 @@
 import { foldText } from '../common';
 import type { Customer } from '../customers';
 import { compareText, countBefore } from './ordering';
-import type { NamePlace } from './schemas';
+import type { NameCursor } from './schemas';
 
 /** Sorts as Spanish does, with Ñ between N and O. Hermes cannot be trusted to collate. */
-function sortKeyOf({ name, id }: NamePlace): string {
+function sortKeyOf({ name, id }: NameCursor): string {
   return `${foldText(name.normalize().replace(/ñ/gi, 'n~'))}\n${id}`;
 }
 
@@ -27,12 +27,12 @@ export class AlphabeticalList {
     this.customers.splice(this.countThrough(customer) - 1, 1);
   }
 
-  page(limit: number, after?: NamePlace): Customer[] {
+  page(limit: number, after?: NameCursor): Customer[] {
     const start = after ? this.countThrough(after) : 0;
     return this.customers.slice(start, start + limit);
   }
 
-  private countThrough(place: NamePlace): number {
+  private countThrough(place: NameCursor): number {
     const key = sortKeyOf(place);
     return countBefore(this.customers, customer => sortKeyOf(customer) <= key);
   }

@@ -11,7 +11,7 @@ import {
   type RankedCustomer,
 } from './matching';
 import { bestOf, compareRanks } from './ordering';
-import type { NamePlace, SearchRank } from './schemas';
+import type { NameCursor, SearchRank } from './schemas';
 import { readingsOf, respacedReadingsOf, type Term } from './terms';
 import { Vocabulary } from './Vocabulary';
 import { wordsOf } from './words';
@@ -66,7 +66,7 @@ export class CustomerIndex {
     return Array.from(this.entries.values(), ({ customer }) => customer);
   }
 
-  alphabetical(limit: number, after?: NamePlace): Customer[] {
+  alphabetical(limit: number, after?: NameCursor): Customer[] {
     this.byName ??= new AlphabeticalList(this.customers());
     return this.byName.page(limit, after);
   }

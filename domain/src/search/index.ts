@@ -2,7 +2,7 @@ export * from './BookCopy';
 export * from './CustomerIndex';
 export * from './fields';
 export * from './holders';
-export * from './inTurns';
+export * from './coalesced';
 export * from './marks';
 export * from './plateReading';
 export * from './schemas';

@@ -25,8 +25,8 @@ export const searchRankSchema = z.object({
 export type SearchRank = z.output<typeof searchRankSchema>;
 
 /** Where a customer stands in the alphabetical list. */
-export const namePlaceSchema = z.object({ name: z.string(), id: z.string() });
-export type NamePlace = z.output<typeof namePlaceSchema>;
+export const nameCursorSchema = z.object({ name: z.string(), id: z.string() });
+export type NameCursor = z.output<typeof nameCursorSchema>;
 
 export const bookChangesQuerySchema = z.object({
   /** The `revision` of the last answer. Without it, the whole book. */

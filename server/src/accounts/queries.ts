@@ -1,7 +1,7 @@
 import type { NewAccount, Role, User } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { onViolation } from '../database/failures';
-import { Refusal } from '../http/refusal';
+import { onViolation } from '../database/errors';
+import { HttpError } from '../http/HttpError';
 
 export interface Caller extends User {
   sessionId: string;
@@ -39,7 +39,7 @@ export function insertUser(db: Db, user: NewUser): Promise<User> {
     )
     .catch(
       onViolation('one_account_an_email', () =>
-        Refusal.ofField(409, 'email', 'emailTaken'),
+        HttpError.ofField(409, 'email', 'emailTaken'),
       ),
     );
 }

@@ -6,10 +6,10 @@ import {
   signedInSchema,
   userSchema,
 } from '@guaya/domain';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import { fingerprint } from '../secrets';
-import { hashPassword, userWithPassword } from './passwords';
+import { userWithPassword } from './passwords';
 import { deleteSession, insertUser } from './queries';
 import { openSession, renewSession } from './sessions';
 
@@ -25,7 +25,7 @@ export function accountsRoutes(app: App): void {
       },
     },
     async ({ body }, reply) => {
-      const passwordHash = await hashPassword(body.password);
+      const passwordHash = await app.hashPassword(body.password);
       const user = await insertUser(app.db, { ...body, passwordHash });
       return reply.code(201).send(await openSession(app, user));
     },
@@ -45,10 +45,10 @@ export function accountsRoutes(app: App): void {
       const user = await userWithPassword(
         app,
         body,
-        new Refusal(401, 'wrongCredentials'),
+        new HttpError(401, 'wrongCredentials'),
       );
       if (!user.active) {
-        throw new Refusal(401, 'deactivated');
+        throw new HttpError(401, 'deactivated');
       }
       return openSession(app, user);
     },

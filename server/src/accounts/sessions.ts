@@ -2,7 +2,7 @@ import type { SignedIn, User } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import { randomBytes } from 'node:crypto';
 import { DAY, later } from '../clock';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import { fingerprint } from '../secrets';
 import {
@@ -24,16 +24,16 @@ function sessionIdIn(request: FastifyRequest): string {
   try {
     return jwt.verify<{ sid: string }>(jwt.lookupToken(request)).sid;
   } catch {
-    throw new Refusal(401, 'notSignedIn');
+    throw new HttpError(401, 'notSignedIn');
   }
 }
 
 function admit(caller: Caller | undefined): Caller {
   if (!caller) {
-    throw new Refusal(401, 'notSignedIn');
+    throw new HttpError(401, 'notSignedIn');
   }
   if (!caller.active) {
-    throw new Refusal(401, 'deactivated');
+    throw new HttpError(401, 'deactivated');
   }
   return caller;
 }
@@ -68,7 +68,7 @@ export async function renewSession(
     later(now, IDLE_SESSION_LIFETIME),
   );
   if (!caller && (await isOfDeletedAccount(app.db, hash))) {
-    throw new Refusal(401, 'accountDeleted');
+    throw new HttpError(401, 'accountDeleted');
   }
   const user = admit(caller);
   return {

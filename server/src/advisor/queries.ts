@@ -6,8 +6,8 @@ import {
 } from '@guaya/domain';
 import { later, MINUTE } from '../clock';
 import type { Db } from '../database/db';
-import { onViolation } from '../database/failures';
-import { Refusal } from '../http/refusal';
+import { onViolation } from '../database/errors';
+import { HttpError } from '../http/HttpError';
 
 const LATEST_MESSAGES = 100;
 
@@ -73,7 +73,7 @@ export async function insertQuestion(
     .catch(
       onViolation(
         'chat_messages_pkey',
-        () => new Refusal(409, 'advisorStillAnswering'),
+        () => new HttpError(409, 'advisorStillAnswering'),
       ),
     );
 }

@@ -5,7 +5,7 @@ import {
   chatMessageSchema,
 } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import type { AdvisorModel } from './model';
 import { countQuestionsToday, listLatestMessages } from './queries';
@@ -43,7 +43,7 @@ export function advisorRoutes(app: App, model: AdvisorModel | null): void {
     },
     async ({ caller, body }) => {
       if (!model) {
-        throw new Refusal(503, 'advisorNotConfigured');
+        throw new HttpError(503, 'advisorNotConfigured');
       }
       const id = body.id ?? randomUUID();
       return askAdvisor(app, model, caller.id, { ...body, id });

@@ -5,9 +5,9 @@ import {
   type ChatMessage,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
-import { takeTurn } from '../http/writes';
+import { takeAdvisoryLock } from '../http/writes';
 import { lockMotorcycle } from '../motorcycles/queries';
 import { listRecords } from '../motorcycles/recordQueries';
 import { ModelTimeout, type AdvisorModel, type ModelMessage } from './model';
@@ -31,9 +31,9 @@ async function admitQuestion(
   question: Required<AdvisorQuestion>,
   now: Date,
 ): Promise<void> {
-  await takeTurn(db, `advisor ${userId}`);
+  await takeAdvisoryLock(db, `advisor ${userId}`);
   if ((await countQuestionsToday(db, userId, now)) >= ADVISOR_MESSAGES_A_DAY) {
-    throw new Refusal(429, 'advisorLimitReached', {
+    throw new HttpError(429, 'advisorLimitReached', {
       details: { limit: ADVISOR_MESSAGES_A_DAY },
     });
   }
@@ -83,8 +83,8 @@ export async function askAdvisor(
     log.warn({ reason: error.message }, 'the advisor model failed');
     await withdrawQuestion(db, question.id);
     throw error instanceof ModelTimeout
-      ? new Refusal(504, 'advisorTimedOut')
-      : new Refusal(502, 'advisorFailed');
+      ? new HttpError(504, 'advisorTimedOut')
+      : new HttpError(502, 'advisorFailed');
   });
   return insertAnswer(db, question.id, answer, clock());
 }

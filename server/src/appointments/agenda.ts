@@ -1,21 +1,21 @@
 import {
-  WEEK,
   atCounter,
   bogotaInstant,
   plusDays,
+  WEEK,
   type AgendaEntry,
   type AgendaWeek,
   type Day,
 } from '@guaya/domain';
-import type { Book } from '../customers/book';
+import type { WorkshopContext } from '../customers/context';
 import { workshopDays } from '../workshops/calendar';
-import { ofMotorcycle, ofPerson } from './sides';
+import { ofMotorcycle, ofPerson } from './sqlFragments';
 
 // Parsing a full week's timestamps in Node takes a fifth of the query's time.
 const ISO_START = `to_char(start AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export async function readAgenda(
-  { db, workshopId, now }: Book,
+  { db, workshopId, now }: WorkshopContext,
   from: Day,
 ): Promise<AgendaWeek> {
   const count = WEEK.length;

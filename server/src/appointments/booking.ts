@@ -1,21 +1,26 @@
 import {
-  MAX_PENDING_REQUESTS,
   atCounter,
+  MAX_PENDING_REQUESTS,
   type AppointmentDetail,
   type AppointmentRequest,
   type CounterBooking,
   type InquiryBooking,
 } from '@guaya/domain';
-import { customerIn, motorcycleIn, type Book } from '../customers/book';
+import {
+  getCustomer,
+  getCustomerMotorcycle,
+  type WorkshopContext,
+} from '../customers/context';
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
 import { createOnce } from '../http/writes';
 import { getInquirer } from '../inquiries/queries';
 import { checkBookable } from '../workshops/calendar';
-import { fileUnlessInDoubt } from './filing';
-import { findLinkedOwner } from './filingQueries';
+import { addOwnerToBookUnlessKnown } from './customerMatching';
+import { findLinkedOwner } from './customerMatchingQueries';
+import { notifyAdmin, notifyOwner } from './notifications';
 import { offerOtherTimes } from './offers';
 import {
   checkRequestable,
@@ -25,7 +30,6 @@ import {
   type Visitor,
 } from './queries';
 import { findAppointment } from './reading';
-import { tellAdmin, tellOwner } from './telling';
 
 export async function requestAppointment(
   db: Db,
@@ -49,7 +53,7 @@ export async function requestAppointment(
       await checkBookable(db, workshopId, start, owner.now);
       await checkUnheld(db, workshopId, start);
       if (pending.length >= MAX_PENDING_REQUESTS) {
-        throw new Refusal(422, 'tooManyPending', {
+        throw new HttpError(422, 'tooManyPending', {
           details: { limit: MAX_PENDING_REQUESTS },
         });
       }
@@ -59,14 +63,14 @@ export async function requestAppointment(
         ownerUserId: owner.id,
         status: 'requested',
       });
-      await tellAdmin(db, appointment, 'appointmentRequested');
+      await notifyAdmin(db, appointment, 'appointmentRequested');
     },
   });
 }
 
 /** What the workshop books itself is confirmed at once. */
 function bookConfirmed(
-  { db, workshopId, now }: Book,
+  { db, workshopId, now }: WorkshopContext,
   booking: Pick<CounterBooking, 'id' | 'start' | 'reason'>,
   findVisitor: () => Promise<Visitor>,
 ): Promise<AppointmentDetail> {
@@ -85,8 +89,8 @@ function bookConfirmed(
         workshopId,
         status: 'confirmed',
       });
-      await fileUnlessInDoubt(db, appointment);
-      await tellOwner(db, appointment, 'appointmentConfirmed');
+      await addOwnerToBookUnlessKnown(db, appointment);
+      await notifyOwner(db, appointment, 'appointmentConfirmed');
       await offerOtherTimes(db, appointment, now);
     },
   });
@@ -94,15 +98,15 @@ function bookConfirmed(
 
 /** The owner of a linked motorcycle follows it in their app. */
 export function bookAtCounter(
-  book: Book,
+  context: WorkshopContext,
   { customerId, motorcycleId, ...booking }: CounterBooking,
 ): Promise<AppointmentDetail> {
-  return bookConfirmed(book, booking, async () => {
+  return bookConfirmed(context, booking, async () => {
     await (motorcycleId
-      ? motorcycleIn(book, { id: customerId, motorcycleId })
-      : customerIn(book, customerId));
+      ? getCustomerMotorcycle(context, { id: customerId, motorcycleId })
+      : getCustomer(context, customerId));
     return {
-      ...(await findLinkedOwner(book.db, motorcycleId)),
+      ...(await findLinkedOwner(context.db, motorcycleId)),
       customerId,
       customerMotorcycleId: motorcycleId,
     };
@@ -111,11 +115,11 @@ export function bookAtCounter(
 
 /** Whoever sent the inquiry is filed as if their own request had been confirmed. */
 export function bookFromInquiry(
-  book: Book,
+  context: WorkshopContext,
   inquiryId: string,
   booking: InquiryBooking,
 ): Promise<AppointmentDetail> {
-  return bookConfirmed(book, booking, () =>
-    getInquirer(book.db, book.workshopId, inquiryId),
+  return bookConfirmed(context, booking, () =>
+    getInquirer(context.db, context.workshopId, inquiryId),
   );
 }

@@ -2,8 +2,8 @@ import {
   appointmentCancelSchema,
   appointmentDeclineSchema,
   appointmentDetailSchema,
+  customerChoiceSchema,
   idParamsSchema,
-  ownerFilingSchema,
   proposalAnswerSchema,
   rescheduleSchema,
   type Access,
@@ -12,6 +12,7 @@ import type { z } from 'zod';
 import type { App } from '../http/types';
 import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
+import { addOwnerToBookAs } from './customerMatching';
 import {
   acceptProposal,
   cancel,
@@ -23,15 +24,14 @@ import {
   reschedule,
   turnDownProposal,
   withdrawProposal,
-  type Deciding,
+  type DecisionContext,
 } from './decisions';
-import { fileAsAnswered } from './filing';
 
 interface Decision<Body> {
   summary: string;
   access: Access | Access[];
   body?: z.ZodType<Body>;
-  decide(deciding: Deciding, body: Body): Promise<void>;
+  decide(context: DecisionContext, body: Body): Promise<void>;
 }
 
 /** Each is a `POST /appointments/:id/<name>` that answers with the appointment. */
@@ -52,8 +52,8 @@ export function decisionRoutes(app: App): void {
       },
       request =>
         write(request, db =>
-          decideOn(db, viewerOf(request), request.params.id, deciding =>
-            decide(deciding, request.body as Body),
+          decideOn(db, viewerOf(request), request.params.id, context =>
+            decide(context, request.body as Body),
           ),
         ),
     );
@@ -113,8 +113,8 @@ export function decisionRoutes(app: App): void {
   add('file', {
     summary: 'Say whether the owner is a customer with their plate or phone',
     access: 'admin',
-    body: ownerFilingSchema,
-    decide: ({ db, appointment }, filing) =>
-      fileAsAnswered(db, appointment, filing),
+    body: customerChoiceSchema,
+    decide: ({ db, appointment }, choice) =>
+      addOwnerToBookAs(db, appointment, choice),
   });
 }

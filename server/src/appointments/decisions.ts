@@ -1,5 +1,5 @@
 import {
-  appointmentObstacle,
+  appointmentActionError,
   openProposal,
   type AppointmentAction,
   type AppointmentDetail,
@@ -7,10 +7,11 @@ import {
 } from '@guaya/domain';
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
-import { found, Refusal } from '../http/refusal';
+import { HttpError, orNotFound } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
 import { checkBookable } from '../workshops/calendar';
-import { fileUnlessInDoubt } from './filing';
+import { addOwnerToBookUnlessKnown } from './customerMatching';
+import { notifyAdmin, notifyOwner } from './notifications';
 import { offerOtherTimes } from './offers';
 import {
   checkUnheld,
@@ -22,10 +23,9 @@ import {
   type AppointmentRow,
 } from './queries';
 import { findAppointment } from './reading';
-import { tellAdmin, tellOwner } from './telling';
 
 /** An appointment that one side is deciding on, locked for the transaction. */
-export interface Deciding {
+export interface DecisionContext {
   db: Db;
   side: Viewer['side'];
   now: Date;
@@ -40,90 +40,96 @@ export async function decideOn(
   db: Db,
   viewer: Viewer,
   id: string,
-  decide: (deciding: Deciding) => Promise<void>,
+  decide: (context: DecisionContext) => Promise<void>,
 ): Promise<AppointmentDetail> {
   const { workshopId } = await getRow(db, viewer, id);
   await lockBook(db, workshopId);
   const appointment = await lockRow(db, id);
   await decide({ db, side: viewer.side, now: viewer.now, appointment });
-  return found(await findAppointment(db, viewer, id));
+  return orNotFound(await findAppointment(db, viewer, id));
 }
 
 function checkAllowed(
   action: AppointmentAction,
-  { appointment, now }: Deciding,
+  { appointment, now }: DecisionContext,
 ): void {
-  const obstacle = appointmentObstacle(action, appointment, now);
-  if (obstacle) {
-    throw new Refusal(obstacle === 'appointmentChanged' ? 409 : 422, obstacle);
+  const errorCode = appointmentActionError(action, appointment, now);
+  if (errorCode) {
+    throw new HttpError(
+      errorCode === 'appointmentChanged' ? 409 : 422,
+      errorCode,
+    );
   }
 }
 
-function checkOnOffer({ appointment, now }: Deciding, start: string): void {
+function checkOnOffer(
+  { appointment, now }: DecisionContext,
+  start: string,
+): void {
   if (openProposal(appointment, now) !== start) {
-    throw new Refusal(409, 'proposalGone');
+    throw new HttpError(409, 'proposalGone');
   }
 }
 
 /** The hours are checked again, since they may have changed while it waited. */
 async function takeSlot(
-  { db, now, appointment }: Deciding,
+  { db, now, appointment }: DecisionContext,
   start: string,
 ): Promise<void> {
   await checkBookable(db, appointment.workshopId, start, now);
   const confirmed = await setConfirmed(db, appointment.id, start);
-  await fileUnlessInDoubt(db, confirmed);
+  await addOwnerToBookUnlessKnown(db, confirmed);
   await offerOtherTimes(db, confirmed, now);
 }
 
 async function propose(
-  { db, now, appointment }: Deciding,
+  { db, now, appointment }: DecisionContext,
   start: string,
 ): Promise<void> {
   if (!appointment.ownerUserId) {
-    throw new Refusal(422, 'nobodyToAsk');
+    throw new HttpError(422, 'nobodyToAsk');
   }
   await checkBookable(db, appointment.workshopId, start, now);
   await checkUnheld(db, appointment.workshopId, start);
   await setProposal(db, appointment.id, start);
-  await tellOwner(db, appointment, 'timeProposed');
+  await notifyOwner(db, appointment, 'timeProposed');
 }
 
-export async function confirm(deciding: Deciding): Promise<void> {
-  const { db, appointment } = deciding;
-  checkAllowed('confirm', deciding);
-  await takeSlot(deciding, appointment.start);
-  await tellOwner(db, appointment, 'appointmentConfirmed');
+export async function confirm(context: DecisionContext): Promise<void> {
+  const { db, appointment } = context;
+  checkAllowed('confirm', context);
+  await takeSlot(context, appointment.start);
+  await notifyOwner(db, appointment, 'appointmentConfirmed');
 }
 
 export async function decline(
-  deciding: Deciding,
+  context: DecisionContext,
   { reason }: { reason: string },
 ): Promise<void> {
-  const { db, appointment } = deciding;
-  checkAllowed('decline', deciding);
+  const { db, appointment } = context;
+  checkAllowed('decline', context);
   await setEnded(db, appointment.id, {
     status: 'declined',
     closingReason: reason,
   });
-  await tellOwner(db, appointment, 'appointmentDeclined');
+  await notifyOwner(db, appointment, 'appointmentDeclined');
 }
 
 export async function reschedule(
-  deciding: Deciding,
+  context: DecisionContext,
   { start, agreed }: Reschedule,
 ): Promise<void> {
-  const { db, appointment } = deciding;
-  checkAllowed('reschedule', deciding);
+  const { db, appointment } = context;
+  checkAllowed('reschedule', context);
   if (start === appointment.start) {
-    throw Refusal.ofField(422, 'start', 'sameTime');
+    throw HttpError.ofField(422, 'start', 'sameTime');
   }
   if (!agreed) {
-    return propose(deciding, start);
+    return propose(context, start);
   }
-  await takeSlot(deciding, start);
+  await takeSlot(context, start);
   const wasConfirmed = appointment.status === 'confirmed';
-  await tellOwner(
+  await notifyOwner(
     db,
     appointment,
     wasConfirmed ? 'appointmentMoved' : 'appointmentConfirmed',
@@ -131,57 +137,57 @@ export async function reschedule(
 }
 
 export async function acceptProposal(
-  deciding: Deciding,
+  context: DecisionContext,
   { start }: { start: string },
 ): Promise<void> {
-  checkOnOffer(deciding, start);
-  await takeSlot(deciding, start);
-  await tellAdmin(deciding.db, deciding.appointment, 'proposalAccepted');
+  checkOnOffer(context, start);
+  await takeSlot(context, start);
+  await notifyAdmin(context.db, context.appointment, 'proposalAccepted');
 }
 
 /** A confirmed time stands, and a request goes back to the inbox. */
 export async function withdrawProposal(
-  deciding: Deciding,
+  context: DecisionContext,
   { start }: { start: string },
 ): Promise<void> {
-  checkOnOffer(deciding, start);
-  await setProposal(deciding.db, deciding.appointment.id, null);
+  checkOnOffer(context, start);
+  await setProposal(context.db, context.appointment.id, null);
 }
 
 export async function turnDownProposal(
-  deciding: Deciding,
+  context: DecisionContext,
   proposal: { start: string },
 ): Promise<void> {
-  await withdrawProposal(deciding, proposal);
-  await tellAdmin(deciding.db, deciding.appointment, 'proposalRejected');
+  await withdrawProposal(context, proposal);
+  await notifyAdmin(context.db, context.appointment, 'proposalRejected');
 }
 
 export async function cancel(
-  deciding: Deciding,
+  context: DecisionContext,
   { reason }: { reason: string | null },
 ): Promise<void> {
-  const { db, side, appointment } = deciding;
-  checkAllowed('cancel', deciding);
+  const { db, side, appointment } = context;
+  checkAllowed('cancel', context);
   await setEnded(db, appointment.id, {
     status: 'cancelled',
     cancellation: side === 'owner' ? 'byOwner' : 'byWorkshop',
     closingReason: reason,
   });
-  const tellOtherSide = side === 'owner' ? tellAdmin : tellOwner;
-  await tellOtherSide(db, appointment, 'appointmentCancelled');
+  const notifyOtherSide = side === 'owner' ? notifyAdmin : notifyOwner;
+  await notifyOtherSide(db, appointment, 'appointmentCancelled');
 }
 
-export async function finish(deciding: Deciding): Promise<void> {
-  checkAllowed('finish', deciding);
-  await setEnded(deciding.db, deciding.appointment.id, { status: 'done' });
+export async function finish(context: DecisionContext): Promise<void> {
+  checkAllowed('finish', context);
+  await setEnded(context.db, context.appointment.id, { status: 'done' });
 }
 
-export async function markNoShow(deciding: Deciding): Promise<void> {
-  const { db, appointment } = deciding;
-  checkAllowed('noShow', deciding);
+export async function markNoShow(context: DecisionContext): Promise<void> {
+  const { db, appointment } = context;
+  checkAllowed('noShow', context);
   await setEnded(db, appointment.id, {
     status: 'cancelled',
     cancellation: 'noShow',
   });
-  await tellOwner(db, appointment, 'appointmentCancelled');
+  await notifyOwner(db, appointment, 'appointmentCancelled');
 }

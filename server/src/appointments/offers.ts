@@ -1,8 +1,8 @@
 import { bogotaDay, bogotaInstant } from '@guaya/domain';
 import type { Db } from '../database/db';
 import { workshopDays } from '../workshops/calendar';
+import { notifyOwner } from './notifications';
 import { listPending, setProposal, type AppointmentRow } from './queries';
-import { tellOwner } from './telling';
 
 const DAYS_SEARCHED = 7;
 
@@ -48,7 +48,7 @@ export async function offerOtherTimes(
     const offer = offers.shift() ?? null;
     await setProposal(db, appointment.id, offer);
     if (offer) {
-      await tellOwner(db, appointment, 'timeProposed');
+      await notifyOwner(db, appointment, 'timeProposed');
     }
   }
 }

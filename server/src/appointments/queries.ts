@@ -6,10 +6,10 @@ import {
   type Day,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { onViolation } from '../database/failures';
-import { Refusal } from '../http/refusal';
+import { onViolation } from '../database/errors';
+import { HttpError } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
-import { BELONGS_TO, WANTED_START } from './sides';
+import { BELONGS_TO, hasOpenProposal, WANTED_START } from './sqlFragments';
 
 /** An appointment as it is stored. */
 export type AppointmentRow = Pick<
@@ -42,8 +42,8 @@ type NewRow = Visitor &
 type Ending = Pick<Appointment, 'status'> &
   Partial<Pick<Appointment, 'cancellation' | 'closingReason'>>;
 
-function slotTaken(): Refusal {
-  return Refusal.ofField(409, 'start', 'slotTaken');
+function slotTaken(): HttpError {
+  return HttpError.ofField(409, 'start', 'slotTaken');
 }
 
 const refuseTakenSlot = onViolation(
@@ -165,7 +165,7 @@ export function listPending(
   return db.all(
     `SELECT ${ROW_COLUMNS}, ${WANTED_START} AS wanted_start FROM appointments a
      WHERE ${BELONGS_TO[viewer.side]}
-       AND (proposed_start > $2 OR (status = 'requested' AND start > $2))
+       AND (${hasOpenProposal('a')} OR (status = 'requested' AND start > $2))
      ORDER BY created_at`,
     [viewer.id, viewer.now],
   );

@@ -1,9 +1,9 @@
 import {
-  awaitsFiling,
   bogotaDay,
   bogotaInstant,
   idSchema,
   instantSchema,
+  needsCustomerChoice,
   type Appointment,
   type AppointmentDetail,
   type AppointmentQuery,
@@ -14,11 +14,11 @@ import { z } from 'zod';
 import { DAY, later } from '../clock';
 import { bindInto, type Bind } from '../database/binding';
 import type { Db } from '../database/db';
+import { HttpError } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
-import { Refusal } from '../http/refusal';
 import type { Viewer } from '../http/viewer';
-import { lookalikesOf } from './filing';
-import { APPOINTMENTS_OF, unanswered } from './sides';
+import { lookalikesOf } from './customerMatching';
+import { APPOINTMENTS_OF, hasOpenProposal, unanswered } from './sqlFragments';
 
 const EXPIRED_SHOWN_FOR = 7 * DAY;
 
@@ -28,14 +28,14 @@ function inView(view: AppointmentView, now: Date, bind: Bind): string {
   switch (view) {
     // A refusal stays here until its day is over, so that it is not overlooked.
     case 'upcoming':
-      return `(a.start >= ${bind(bogotaInstant(bogotaDay(now)))} OR a.proposed_start > $2)
+      return `(a.start >= ${bind(bogotaInstant(bogotaDay(now)))} OR ${hasOpenProposal('a')})
         AND a.status <> 'done' AND (a.cancellation IS NULL OR a.cancellation = 'byWorkshop')`;
     case 'past':
       return `(${inView('upcoming', now, bind)}) IS NOT TRUE`;
     case 'waiting':
       return `${unanswered('a')} AND a.start > $2`;
     case 'proposed':
-      return 'a.proposed_start > $2';
+      return hasOpenProposal('a');
     case 'expired':
       return `${unanswered('a')}
         AND a.start BETWEEN ${bind(later(now, -EXPIRED_SHOWN_FOR))} AND $2`;
@@ -54,7 +54,7 @@ export async function listAppointments(
 ): Promise<ItemsPage<Appointment>> {
   const { view, customerId, cursor, limit } = query;
   if (customerId && viewer.side === 'owner') {
-    throw new Refusal(403, 'notPermitted');
+    throw new HttpError(403, 'notPermitted');
   }
   const values: unknown[] = [viewer.id, viewer.now];
   const bind = bindInto(values);
@@ -112,7 +112,7 @@ export async function findAppointment(
   return {
     ...appointment,
     ...(await readBookLinks(db, id)),
-    lookalikes: awaitsFiling(appointment)
+    lookalikes: needsCustomerChoice(appointment)
       ? await lookalikesOf(db, appointment)
       : [],
   };

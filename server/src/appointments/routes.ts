@@ -10,8 +10,8 @@ import {
   inquiryBookingSchema,
   itemsPageOf,
 } from '@guaya/domain';
-import { bookOf, writeBook } from '../customers/book';
-import { found } from '../http/refusal';
+import { workshopContextOf, writeInWorkshop } from '../customers/context';
+import { orNotFound } from '../http/HttpError';
 import type { App } from '../http/types';
 import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
@@ -45,7 +45,7 @@ export function appointmentsRoutes(app: App): void {
       },
     },
     async request =>
-      found(
+      orNotFound(
         await findAppointment(app.db, viewerOf(request), request.params.id),
       ),
   );
@@ -78,7 +78,7 @@ export function appointmentsRoutes(app: App): void {
         response: { 200: agendaWeekSchema },
       },
     },
-    request => readAgenda(bookOf(request), request.query.from),
+    request => readAgenda(workshopContextOf(request), request.query.from),
   );
 
   app.post(
@@ -92,8 +92,8 @@ export function appointmentsRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      const appointment = await writeBook(request, book =>
-        bookAtCounter(book, request.body),
+      const appointment = await writeInWorkshop(request, context =>
+        bookAtCounter(context, request.body),
       );
       return reply.code(201).send(appointment);
     },
@@ -111,8 +111,8 @@ export function appointmentsRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      const appointment = await writeBook(request, book =>
-        bookFromInquiry(book, request.params.id, request.body),
+      const appointment = await writeInWorkshop(request, context =>
+        bookFromInquiry(context, request.params.id, request.body),
       );
       return reply.code(201).send(appointment);
     },

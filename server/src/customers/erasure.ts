@@ -1,9 +1,47 @@
-import { cancelUpcomingOfCustomer } from '../appointments/leaving';
+import type { Customer, CustomerMotorcycle } from '@guaya/domain';
+import { cancelUpcomingOfCustomer } from '../appointments/bulkCancellation';
 import type { Db } from '../database/db';
-import { customerIn, type Book } from './book';
+import { getCustomer, type WorkshopContext } from './context';
 
 /** Drawn as a plate with its characters struck out. */
 const ERASED_PLATE = '------';
+
+/** The SQL that erases each field, or null where it says nothing of the person. */
+type Erasure<Erased> = Record<keyof Erased, string | null>;
+
+const CUSTOMER_ERASURE: Erasure<Customer> = {
+  id: null,
+  name: `name = ''`,
+  phone: `phone = ''`,
+  documentType: 'document_type = NULL',
+  nationalId: 'national_id = NULL',
+  email: 'email = NULL',
+  address: 'address = NULL',
+  notes: 'notes = NULL',
+  // They have rows of their own.
+  motorcycles: null,
+  lastVisitAt: 'last_visit_at = NULL',
+  createdAt: null,
+  version: null,
+};
+
+const MOTORCYCLE_ERASURE: Erasure<CustomerMotorcycle> = {
+  id: null,
+  // `blankMotorcycles` decides whether it can go.
+  plate: null,
+  brand: null,
+  model: null,
+  year: 'year = NULL',
+  color: 'color = NULL',
+  currentKm: 'current_km = NULL',
+  nfcTagId: 'nfc_tag_id = NULL',
+  linked: 'linked_motorcycle_id = NULL',
+  version: null,
+};
+
+function assignmentsOf(erasure: Record<string, string | null>): string {
+  return Object.values(erasure).filter(Boolean).join(', ');
+}
 
 export async function blankCustomers(
   db: Db,
@@ -11,8 +49,7 @@ export async function blankCustomers(
   ids: string[],
 ): Promise<void> {
   await db.run(
-    `UPDATE customers SET name = '', phone = '', document_type = NULL, national_id = NULL,
-       email = NULL, address = NULL, notes = NULL, last_visit_at = NULL, removed_at = now()
+    `UPDATE customers SET ${assignmentsOf(CUSTOMER_ERASURE)}, removed_at = now()
      WHERE workshop_id = $1 AND id = ANY($2)`,
     [workshopId, ids],
   );
@@ -51,8 +88,7 @@ async function blankMotorcycles(
   ids: string[],
 ): Promise<void> {
   await db.run(
-    `UPDATE customer_motorcycles SET removed_at = now(), year = NULL, color = NULL,
-       current_km = NULL, nfc_tag_id = NULL, linked_motorcycle_id = NULL
+    `UPDATE customer_motorcycles SET ${assignmentsOf(MOTORCYCLE_ERASURE)}, removed_at = now()
      WHERE workshop_id = $1 AND customer_id = ANY($2)`,
     [workshopId, ids],
   );
@@ -77,10 +113,13 @@ async function eraseCustomers(
   await blankMotorcycles(db, workshopId, ids);
 }
 
-export async function eraseCustomer(book: Book, id: string): Promise<void> {
-  await customerIn(book, id);
-  await cancelUpcomingOfCustomer(book.db, id, book.now);
-  await eraseCustomers(book.db, book.workshopId, [id]);
+export async function eraseCustomer(
+  context: WorkshopContext,
+  id: string,
+): Promise<void> {
+  await getCustomer(context, id);
+  await cancelUpcomingOfCustomer(context.db, id, context.now);
+  await eraseCustomers(context.db, context.workshopId, [id]);
 }
 
 export async function eraseAllCustomers(

@@ -1,26 +1,26 @@
 import {
+  customerMotorcycleParamsSchema,
   customerMotorcycleSchema,
-  fleetParamsSchema,
   idParamsSchema,
   idSchema,
+  itemsPageOf,
   linkCodeEntrySchema,
   linkCodeSchema,
   linkedWorkshopSchema,
-  itemsPageOf,
   newLinkSchema,
   noContentSchema,
   pageQuerySchema,
   redeemedLinkCodeSchema,
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
+import { HttpError } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
-import { Refusal } from '../http/refusal';
 import { throttled } from '../http/throttle';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
 import { dropMotorcycleFromInquiries } from '../inquiries/queries';
 import { lockMotorcycle, readMotorcycle } from '../motorcycles/queries';
-import { motorcycleIn, writeBook } from './book';
+import { getCustomerMotorcycle, writeInWorkshop } from './context';
 import { issueLinkCode, linkByClaim, redeemLinkCode } from './linking';
 import { deleteClaims, listLinkedWorkshops } from './linkQueries';
 import { linkMotorcycle, lockBook, unlinkOwnerMotorcycle } from './queries';
@@ -86,7 +86,7 @@ export function ownerLinkRoutes(app: App): void {
         await readMotorcycle(db, request.caller.id, id);
         await lockBook(db, workshopId);
         if (!(await unlinkOwnerMotorcycle(db, workshopId, id))) {
-          throw new Refusal(404, 'notFound');
+          throw new HttpError(404, 'notFound');
         }
         await deleteClaims(db, workshopId, id);
         await dropMotorcycleFromInquiries(db, workshopId, id);
@@ -110,7 +110,9 @@ export function workshopLinkRoutes(app: App): void {
     },
     request =>
       throttled(app, `link code ${workshopIdOf(request)}`, () =>
-        writeBook(request, book => redeemLinkCode(book, request.body.code)),
+        writeInWorkshop(request, context =>
+          redeemLinkCode(context, request.body.code),
+        ),
       ),
   );
 
@@ -120,16 +122,16 @@ export function workshopLinkRoutes(app: App): void {
       config: { access: 'canCreateOrders' },
       schema: {
         summary: 'Link a customer’s motorcycle to its owner’s app',
-        params: fleetParamsSchema,
+        params: customerMotorcycleParamsSchema,
         body: newLinkSchema,
         response: { 200: customerMotorcycleSchema },
       },
     },
     request =>
-      writeBook(request, async book => {
-        const motorcycle = await motorcycleIn(book, request.params);
-        await linkByClaim(book, motorcycle, request.body.claimId);
-        return motorcycleIn(book, request.params);
+      writeInWorkshop(request, async context => {
+        const motorcycle = await getCustomerMotorcycle(context, request.params);
+        await linkByClaim(context, motorcycle, request.body.claimId);
+        return getCustomerMotorcycle(context, request.params);
       }),
   );
 
@@ -139,14 +141,14 @@ export function workshopLinkRoutes(app: App): void {
       config: { access: 'canCreateOrders' },
       schema: {
         summary: 'Unlink a customer’s motorcycle from its owner’s app',
-        params: fleetParamsSchema,
+        params: customerMotorcycleParamsSchema,
         response: { 204: noContentSchema },
       },
     },
     async (request, reply) => {
-      await writeBook(request, async book => {
-        const { id } = await motorcycleIn(book, request.params);
-        await linkMotorcycle(book.db, book.workshopId, id, null);
+      await writeInWorkshop(request, async context => {
+        const { id } = await getCustomerMotorcycle(context, request.params);
+        await linkMotorcycle(context.db, context.workshopId, id, null);
       });
       return reply.code(204).send();
     },

@@ -6,9 +6,9 @@ import {
 } from '@guaya/domain';
 import { DAY, later, MINUTE } from '../clock';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import { fingerprint, randomCode } from '../secrets';
-import type { Book } from './book';
+import type { WorkshopContext } from './context';
 import {
   claimLinkCode,
   listCandidates,
@@ -34,7 +34,7 @@ export async function issueLinkCode(
 }
 
 export async function redeemLinkCode(
-  { db, workshopId, now }: Book,
+  { db, workshopId, now }: WorkshopContext,
   code: string,
 ): Promise<RedeemedLinkCode> {
   const expiresAt = later(now, CLAIM_LIFETIME);
@@ -46,22 +46,22 @@ export async function redeemLinkCode(
     expiresAt,
   );
   if (!claim) {
-    throw Refusal.ofField(422, 'code', 'linkCodeWrong');
+    throw HttpError.ofField(422, 'code', 'linkCodeWrong');
   }
   return { claim, candidates: await listCandidates(db, workshopId, claim) };
 }
 
 export async function linkByClaim(
-  { db, workshopId, now }: Book,
+  { db, workshopId, now }: WorkshopContext,
   motorcycle: Pick<CustomerMotorcycle, 'id' | 'plate'>,
   claimId: string,
 ): Promise<void> {
   const owners = await spendClaim(db, workshopId, claimId, now);
   if (!owners) {
-    throw new Refusal(404, 'linkLapsed');
+    throw new HttpError(404, 'linkLapsed');
   }
   if (owners.plate !== motorcycle.plate) {
-    throw new Refusal(422, 'linkPlateDiffers', {
+    throw new HttpError(422, 'linkPlateDiffers', {
       details: { plate: owners.plate },
     });
   }

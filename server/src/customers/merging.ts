@@ -3,9 +3,9 @@ import {
   mergedCustomer,
   type CustomerMerge,
 } from '@guaya/domain';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import { checkVersion } from '../http/writes';
-import { customerIn, type Book } from './book';
+import { getCustomer, type WorkshopContext } from './context';
 import { blankCustomers } from './erasure';
 import { checkFleetSize, updateCustomer } from './queries';
 
@@ -13,21 +13,21 @@ const TABLES_THAT_FOLLOW = ['customer_motorcycles', 'orders', 'appointments'];
 
 /** Moves everything of the duplicate to the kept customer, and removes it. */
 export async function mergeCustomers(
-  book: Book,
+  context: WorkshopContext,
   keptId: string,
   merge: CustomerMerge,
 ): Promise<void> {
-  const { db, workshopId } = book;
-  const kept = await customerIn(book, keptId);
-  const duplicate = await customerIn(book, merge.duplicateId);
+  const { db, workshopId } = context;
+  const kept = await getCustomer(context, keptId);
+  const duplicate = await getCustomer(context, merge.duplicateId);
   if (kept.id === duplicate.id) {
-    throw new Refusal(422, 'mergeWithItself');
+    throw new HttpError(422, 'mergeWithItself');
   }
   checkVersion(kept, merge.version);
   checkVersion(duplicate, merge.duplicateVersion);
   const merged = mergedCustomer(kept, duplicate);
   if (merged.notes && merged.notes.length > MAX_CUSTOMER_NOTES) {
-    throw new Refusal(422, 'mergedNotesTooLong', {
+    throw new HttpError(422, 'mergedNotesTooLong', {
       details: { limit: MAX_CUSTOMER_NOTES },
     });
   }

@@ -9,7 +9,7 @@ import {
 } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 
 type CustomerToInsert = Pick<CustomerFields, 'name' | 'phone'> &
   Partial<CustomerFields & { id: string }>;
@@ -161,7 +161,7 @@ export async function checkFleetSize(
     [customerId],
   );
   if (count > MAX_FLEET_SIZE) {
-    throw new Refusal(422, 'fleetTooLarge', {
+    throw new HttpError(422, 'fleetTooLarge', {
       details: { limit: MAX_FLEET_SIZE },
     });
   }

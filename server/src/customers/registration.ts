@@ -4,14 +4,18 @@ import {
   type Customer,
   type CustomerEdit,
   type CustomerMotorcycle,
+  type CustomerMotorcycleRef,
   type CustomerRegistration,
-  type FleetPlace,
   type IdentityDocument,
   type NewCustomerMotorcycle,
 } from '@guaya/domain';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import { checkVersion, createOnce } from '../http/writes';
-import { customerIn, motorcycleIn, type Book } from './book';
+import {
+  getCustomer,
+  getCustomerMotorcycle,
+  type WorkshopContext,
+} from './context';
 import { linkByClaim } from './linking';
 import {
   findDocumentHolder,
@@ -25,42 +29,45 @@ import {
 
 /** Refuses a document that a customer other than `customerId` has. */
 export async function checkDocument(
-  { db, workshopId }: Book,
+  { db, workshopId }: WorkshopContext,
   nationalId: string | null,
   customerId: string,
 ): Promise<void> {
   const holder = await findDocumentHolder(db, workshopId, nationalId);
   if (holder && holder.customerId !== customerId) {
-    throw Refusal.ofField(409, 'nationalId', 'documentTaken', holder);
+    throw HttpError.ofField(409, 'nationalId', 'documentTaken', holder);
   }
 }
 
 /** Refuses a plate that is in the book anywhere but at `allowed`, and says where it is. */
 export async function checkPlate(
-  { db, workshopId }: Book,
+  { db, workshopId }: WorkshopContext,
   plate: string,
-  allowed: FleetPlace | null,
+  allowed: CustomerMotorcycleRef | null,
   field: string = 'plate',
-): Promise<FleetPlace | undefined> {
+): Promise<CustomerMotorcycleRef | undefined> {
   const holder = await findPlateHolder(db, workshopId, plate);
   const isAllowed =
     holder?.motorcycleId === allowed?.motorcycleId &&
     holder?.customerId === allowed?.customerId;
   if (holder && !isAllowed) {
-    throw Refusal.ofField(409, field, 'plateInBook', holder);
+    throw HttpError.ofField(409, field, 'plateInBook', holder);
   }
   return holder;
 }
 
 async function takeOver(
-  book: Book,
+  context: WorkshopContext,
   buyerId: string,
   motorcycleId: string,
   typed: NewCustomerMotorcycle,
 ): Promise<string> {
-  const { db, workshopId } = book;
+  const { db, workshopId } = context;
   await transferMotorcycle(db, workshopId, motorcycleId, buyerId);
-  const known = await motorcycleIn(book, { id: buyerId, motorcycleId });
+  const known = await getCustomerMotorcycle(context, {
+    id: buyerId,
+    motorcycleId,
+  });
   await updateCustomerMotorcycle(
     db,
     workshopId,
@@ -71,52 +78,52 @@ async function takeOver(
 }
 
 async function addMotorcycle(
-  book: Book,
+  context: WorkshopContext,
   customerId: string,
   motorcycle: NewCustomerMotorcycle,
   plateField?: string,
 ): Promise<void> {
-  const { db, workshopId } = book;
+  const { db, workshopId } = context;
   const { plate, takesOver, claimId } = motorcycle;
-  const sold = await checkPlate(book, plate, takesOver, plateField);
+  const sold = await checkPlate(context, plate, takesOver, plateField);
   const id = sold
-    ? await takeOver(book, customerId, sold.motorcycleId, motorcycle)
+    ? await takeOver(context, customerId, sold.motorcycleId, motorcycle)
     : await insertCustomerMotorcycle(db, workshopId, customerId, motorcycle);
   if (claimId) {
-    await linkByClaim(book, { id, plate }, claimId);
+    await linkByClaim(context, { id, plate }, claimId);
   }
 }
 
 export function addMotorcycleOnce(
-  book: Book,
+  context: WorkshopContext,
   customerId: string,
   added: NewCustomerMotorcycle,
 ): Promise<CustomerMotorcycle> {
   // A motorcycle that is taken over keeps the id it had.
   const isTakenOver = ({ id, plate }: CustomerMotorcycle): boolean =>
     id === added.takesOver?.motorcycleId && plate === added.plate;
-  return createOnce(book.db, {
+  return createOnce(context.db, {
     id: added.id,
     async find(id) {
-      const { motorcycles } = await customerIn(book, customerId);
+      const { motorcycles } = await getCustomer(context, customerId);
       return motorcycles.find(
         theirs => theirs.id === id || isTakenOver(theirs),
       );
     },
-    insert: id => addMotorcycle(book, customerId, { ...added, id }),
+    insert: id => addMotorcycle(context, customerId, { ...added, id }),
   });
 }
 
 export async function registerCustomer(
-  book: Book,
+  context: WorkshopContext,
   recordedBy: string,
   customer: CustomerRegistration & { id: string },
 ): Promise<void> {
-  await checkDocument(book, customer.nationalId, customer.id);
-  await insertCustomer(book.db, book.workshopId, recordedBy, customer);
+  await checkDocument(context, customer.nationalId, customer.id);
+  await insertCustomer(context.db, context.workshopId, recordedBy, customer);
   for (const [index, motorcycle] of customer.motorcycles.entries()) {
     await addMotorcycle(
-      book,
+      context,
       customer.id,
       motorcycle,
       `motorcycles.${index}.plate`,
@@ -135,21 +142,21 @@ function editedDocument(
   ) {
     return { documentType, nationalId };
   }
-  const { fault, ...document } = readDocument({ documentType, nationalId });
-  if (fault) {
-    throw new Refusal(400, 'malformed', { fields: { nationalId: fault } });
+  const { error, ...document } = readDocument({ documentType, nationalId });
+  if (error) {
+    throw new HttpError(400, 'malformed', { fields: { nationalId: error } });
   }
   return document;
 }
 
 export async function editCustomer(
-  book: Book,
+  context: WorkshopContext,
   id: string,
   edit: CustomerEdit,
 ): Promise<void> {
-  const customer = await customerIn(book, id);
+  const customer = await getCustomer(context, id);
   checkVersion(customer, edit.version);
   const fields = { ...customer, ...edit, ...editedDocument(customer, edit) };
-  await checkDocument(book, fields.nationalId, id);
-  await updateCustomer(book.db, book.workshopId, id, fields);
+  await checkDocument(context, fields.nationalId, id);
+  await updateCustomer(context.db, context.workshopId, id, fields);
 }

@@ -10,16 +10,16 @@ import {
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { createOnce } from '../http/writes';
-import { bookOf, customerIn, writeBook } from './book';
+import { getCustomer, workshopContextOf, writeInWorkshop } from './context';
 import { eraseCustomer } from './erasure';
-import { fleetRoutes } from './fleetRoutes';
 import { ownerLinkRoutes, workshopLinkRoutes } from './linkRoutes';
 import { mergeCustomers } from './merging';
+import { customerMotorcycleRoutes } from './motorcycleRoutes';
 import { findCustomer, getConsent } from './queries';
 import { editCustomer, registerCustomer } from './registration';
 
 export function customersRoutes(app: App): void {
-  fleetRoutes(app);
+  customerMotorcycleRoutes(app);
   ownerLinkRoutes(app);
   workshopLinkRoutes(app);
 
@@ -35,11 +35,11 @@ export function customersRoutes(app: App): void {
     },
     async (request, reply) => {
       const { caller, body } = request;
-      const customer = await writeBook(request, book =>
-        createOnce(book.db, {
+      const customer = await writeInWorkshop(request, context =>
+        createOnce(context.db, {
           id: body.id,
-          find: id => findCustomer(book.db, book.workshopId, id),
-          insert: id => registerCustomer(book, caller.id, { ...body, id }),
+          find: id => findCustomer(context.db, context.workshopId, id),
+          insert: id => registerCustomer(context, caller.id, { ...body, id }),
         }),
       );
       return reply.code(201).send(customer);
@@ -56,7 +56,7 @@ export function customersRoutes(app: App): void {
         response: { 200: customerAnswerSchema },
       },
     },
-    request => customerIn(bookOf(request), request.params.id),
+    request => getCustomer(workshopContextOf(request), request.params.id),
   );
 
   app.get(
@@ -84,10 +84,10 @@ export function customersRoutes(app: App): void {
       },
     },
     request =>
-      writeBook(request, async book => {
+      writeInWorkshop(request, async context => {
         const { params, body } = request;
-        await editCustomer(book, params.id, body);
-        return customerIn(book, params.id);
+        await editCustomer(context, params.id, body);
+        return getCustomer(context, params.id);
       }),
   );
 
@@ -103,9 +103,9 @@ export function customersRoutes(app: App): void {
       },
     },
     request =>
-      writeBook(request, async book => {
-        await mergeCustomers(book, request.params.id, request.body);
-        return customerIn(book, request.params.id);
+      writeInWorkshop(request, async context => {
+        await mergeCustomers(context, request.params.id, request.body);
+        return getCustomer(context, request.params.id);
       }),
   );
 
@@ -120,7 +120,9 @@ export function customersRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      await writeBook(request, book => eraseCustomer(book, request.params.id));
+      await writeInWorkshop(request, context =>
+        eraseCustomer(context, request.params.id),
+      );
       return reply.code(204).send();
     },
   );

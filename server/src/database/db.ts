@@ -1,6 +1,6 @@
 import type { Pool, PoolClient } from 'pg';
-import { found } from '../http/refusal';
-import { asOutage } from './failures';
+import { orNotFound } from '../http/HttpError';
+import { asOutage } from './errors';
 
 /**
  * Runs SQL on the pool or inside a transaction. `sql` is fixed text, prepared
@@ -55,7 +55,7 @@ function dbOn(connection: Pool | PoolClient): Db {
   }
 
   async function one<Row>(sql: string, values?: unknown[]): Promise<Row> {
-    return found(await first<Row>(sql, values));
+    return orNotFound(await first<Row>(sql, values));
   }
 
   async function run(sql: string, values?: unknown[]): Promise<number> {

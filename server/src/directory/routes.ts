@@ -10,7 +10,7 @@ import {
   slotsQuerySchema,
   workshopDaySchema,
 } from '@guaya/domain';
-import { found } from '../http/refusal';
+import { orNotFound } from '../http/HttpError';
 import type { App } from '../http/types';
 import { bookableDays, workshopDays } from '../workshops/calendar';
 import { findPlaces } from './geocode';
@@ -90,7 +90,7 @@ export function directoryRoutes(app: App): void {
       await checkVisible(app.db, caller, params.id);
       const run = { from: query.date, count: 1 };
       const days = await workshopDays(app.db, params.id, run, app.clock());
-      const { day, closure, freeTimes } = found(days[0]);
+      const { day, closure, freeTimes } = orNotFound(days[0]);
       return {
         items: freeTimes.map(time => ({ start: bogotaInstant(day, time) })),
         nextCursor: null,

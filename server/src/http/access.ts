@@ -1,7 +1,7 @@
 import { isAdmitted } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import { identifyCaller } from '../accounts/sessions';
-import { Refusal } from './refusal';
+import { HttpError } from './HttpError';
 import type { App } from './types';
 
 export function isPublic(request: FastifyRequest): boolean {
@@ -18,7 +18,7 @@ export function guardRoutes(app: App): void {
     request.caller = await identifyCaller(request);
     const { access = 'signedIn' } = request.routeOptions.config;
     if (!isAdmitted(request.caller, access)) {
-      throw new Refusal(403, 'notPermitted');
+      throw new HttpError(403, 'notPermitted');
     }
   });
 }
@@ -26,7 +26,7 @@ export function guardRoutes(app: App): void {
 /** The caller's workshop, by which every workshop query filters. */
 export function workshopIdOf(request: FastifyRequest): string {
   if (!request.caller.workshopId) {
-    throw new Refusal(403, 'workshopNotSetUp');
+    throw new HttpError(403, 'workshopNotSetUp');
   }
   return request.caller.workshopId;
 }

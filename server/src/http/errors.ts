@@ -1,28 +1,28 @@
 import type { FastifyError } from 'fastify';
-import { DatabaseOutage } from '../database/failures';
-import { Refusal } from './refusal';
+import { DatabaseOutage } from '../database/errors';
+import { HttpError } from './HttpError';
 import type { App } from './types';
 
-function asRefusal(error: FastifyError | Refusal): Refusal {
-  if (error instanceof Refusal) {
+function toHttpError(error: FastifyError | HttpError): HttpError {
+  if (error instanceof HttpError) {
     return error;
   }
   if (error.statusCode === 413) {
-    return new Refusal(413, 'bodyTooLarge');
+    return new HttpError(413, 'bodyTooLarge');
   }
   if (error.statusCode && error.statusCode < 500) {
-    return new Refusal(400, 'malformed');
+    return new HttpError(400, 'malformed');
   }
   if (error.statusCode === 503 || error instanceof DatabaseOutage) {
-    return new Refusal(503, 'unavailable');
+    return new HttpError(503, 'unavailable');
   }
-  return new Refusal(500, 'unexpected');
+  return new HttpError(500, 'unexpected');
 }
 
 /** Gives every error the shape `{ code, message, fields?, details? }`. */
 export function answerErrors(app: App): void {
   app.setErrorHandler((error: FastifyError, request, reply) => {
-    const { statusCode, body } = asRefusal(error);
+    const { statusCode, body } = toHttpError(error);
     if (statusCode >= 500) {
       // The stack alone: PostgreSQL's other fields can quote a whole row.
       request.log.error(
@@ -34,6 +34,6 @@ export function answerErrors(app: App): void {
   });
 
   app.setNotFoundHandler(() => {
-    throw new Refusal(404, 'notFound');
+    throw new HttpError(404, 'notFound');
   });
 }

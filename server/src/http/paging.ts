@@ -1,6 +1,6 @@
 import type { ItemsPage } from '@guaya/domain';
 import type { z } from 'zod';
-import { Refusal } from './refusal';
+import { HttpError } from './HttpError';
 
 /**
  * One page from up to `limit + 1` rows. The cursor holds the last item's sort
@@ -32,6 +32,6 @@ export function readCursor<Key>(
       JSON.parse(Buffer.from(cursor, 'base64url').toString()),
     );
   } catch {
-    throw new Refusal(400, 'malformed', { fields: { cursor: 'invalid' } });
+    throw new HttpError(400, 'malformed', { fields: { cursor: 'invalid' } });
   }
 }

@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { Settings } from '../settings';
 import { isPublic } from './access';
-import { Refusal } from './refusal';
+import { HttpError } from './HttpError';
 import type { App } from './types';
 
 /** Limits each user, and each address on routes that have no user yet. */
@@ -14,6 +14,6 @@ export async function limitRates(app: App, settings: Settings): Promise<void> {
       isPublic(request)
         ? settings.AUTH_RATE_LIMIT_PER_MINUTE
         : settings.RATE_LIMIT_PER_MINUTE,
-    errorResponseBuilder: () => new Refusal(429, 'tooManyRequests'),
+    errorResponseBuilder: () => new HttpError(429, 'tooManyRequests'),
   });
 }

@@ -1,7 +1,7 @@
 import { later, MINUTE } from '../clock';
 import type { Db } from '../database/db';
 import { fingerprint } from '../secrets';
-import { Refusal } from './refusal';
+import { HttpError } from './HttpError';
 import type { App } from './types';
 
 const MAX_FAILURES = 10;
@@ -34,13 +34,13 @@ export async function throttled<Result>(
 
   if (count > MAX_FAILURES) {
     await uncount();
-    throw new Refusal(429, 'tooManyAttempts');
+    throw new HttpError(429, 'tooManyAttempts');
   }
   const result = await guess();
   await uncount();
   return result;
 }
 
-export async function forgetGuesses(db: Db, key: string): Promise<void> {
+export async function resetAttempts(db: Db, key: string): Promise<void> {
   await db.run('DELETE FROM attempts WHERE key_hash = $1', [fingerprint(key)]);
 }

@@ -23,6 +23,7 @@ declare module 'fastify' {
   interface FastifyInstance {
     db: Database;
     clock: Clock;
+    hashPassword(password: string): Promise<string>;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */

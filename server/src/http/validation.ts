@@ -1,7 +1,7 @@
 import { fieldCodesOf } from '@guaya/domain';
 import type { FastifySchemaCompiler } from 'fastify';
 import { z } from 'zod';
-import { Refusal } from './refusal';
+import { HttpError } from './HttpError';
 
 /** Refuses bad input with the same field codes that the app's forms show. */
 export function parseOrRefuse<Output>(
@@ -10,7 +10,9 @@ export function parseOrRefuse<Output>(
 ): Output {
   const result = schema.safeParse(input);
   if (!result.success) {
-    throw new Refusal(400, 'malformed', { fields: fieldCodesOf(result.error) });
+    throw new HttpError(400, 'malformed', {
+      fields: fieldCodesOf(result.error),
+    });
   }
   return result.data;
 }

@@ -5,7 +5,7 @@ import { DatabaseError } from 'pg';
 import { z } from 'zod';
 import { DAY, later } from '../clock';
 import type { Db } from '../database/db';
-import { Refusal } from './refusal';
+import { HttpError } from './HttpError';
 import { parseOrRefuse } from './validation';
 
 const KEY_LIFETIME = 180 * DAY;
@@ -24,7 +24,7 @@ export async function refuseIfApplied(request: FastifyRequest): Promise<void> {
     [request.caller.id, idempotencyKeyOf(request)],
   );
   if (applied) {
-    throw new Refusal(409, 'alreadyApplied');
+    throw new HttpError(409, 'alreadyApplied');
   }
 }
 
@@ -41,7 +41,7 @@ async function claimIdempotencyKey(
     [request.caller.id, key, later(request.server.clock(), KEY_LIFETIME)],
   );
   if (!claimed) {
-    throw new Refusal(409, 'alreadyApplied');
+    throw new HttpError(409, 'alreadyApplied');
   }
 }
 
@@ -60,7 +60,7 @@ export function write<Result>(
 }
 
 /** Makes other transactions that name the same thing wait for this one. */
-export async function takeTurn(db: Db, name: string): Promise<void> {
+export async function takeAdvisoryLock(db: Db, name: string): Promise<void> {
   await db.run('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
 }
 
@@ -77,7 +77,7 @@ export async function createOnce<Created>(
   db: Db,
   { id = randomUUID(), find, insert }: Creation<Created>,
 ): Promise<Created> {
-  await takeTurn(db, id);
+  await takeAdvisoryLock(db, id);
   const existing = await find(id);
   if (existing) {
     return existing;
@@ -85,7 +85,7 @@ export async function createOnce<Created>(
   await insert(id).catch((error: unknown) => {
     const isTaken =
       error instanceof DatabaseError && error.constraint?.endsWith('_pkey');
-    throw isTaken ? new Refusal(409, 'idTaken') : error;
+    throw isTaken ? new HttpError(409, 'idTaken') : error;
   });
   return (await find(id)) as Created;
 }
@@ -96,6 +96,6 @@ export function checkVersion(
   startedFrom: number | undefined,
 ): void {
   if (startedFrom !== undefined && startedFrom !== row.version) {
-    throw new Refusal(409, 'staleVersion');
+    throw new HttpError(409, 'staleVersion');
   }
 }

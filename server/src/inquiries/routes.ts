@@ -9,7 +9,7 @@ import {
   newInquirySchema,
   noContentSchema,
 } from '@guaya/domain';
-import { found } from '../http/refusal';
+import { orNotFound } from '../http/HttpError';
 import type { App } from '../http/types';
 import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
@@ -41,7 +41,7 @@ export function inquiriesRoutes(app: App): void {
       },
     },
     async request =>
-      found(
+      orNotFound(
         await findConversation(app.db, viewerOf(request), request.params.id),
       ),
   );

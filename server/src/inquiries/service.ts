@@ -6,10 +6,10 @@ import {
   type NewInquiryMessage,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
-import { createOnce, takeTurn } from '../http/writes';
-import { tellUser, tellWorkshop, type NewNotice } from '../notices/queries';
+import { createOnce, takeAdvisoryLock } from '../http/writes';
+import { notifyUser, notifyWorkshop, type NewNotice } from '../notices/queries';
 import {
   appendMessage,
   countOpenInquiries,
@@ -27,7 +27,7 @@ async function deliverMessage(
   // The last message is kept for the workshop, or a full inquiry could stay open for ever.
   const reserved = author.side === 'owner' ? 1 : 0;
   if (thread.messageCount + reserved > MAX_INQUIRY_MESSAGES) {
-    throw new Refusal(422, 'inquiryFull', {
+    throw new HttpError(422, 'inquiryFull', {
       details: { limit: MAX_INQUIRY_MESSAGES },
     });
   }
@@ -36,9 +36,9 @@ async function deliverMessage(
     messageId: message.id,
   };
   if (author.side === 'owner') {
-    await tellWorkshop(db, thread.workshopId, notice);
+    await notifyWorkshop(db, thread.workshopId, notice);
   } else {
-    await tellUser(db, thread.ownerUserId, notice);
+    await notifyUser(db, thread.ownerUserId, notice);
   }
 }
 
@@ -51,12 +51,12 @@ export function openInquiry(
     id: inquiry.id,
     find: id => findConversation(db, owner, id),
     async insert(id) {
-      await takeTurn(db, `inquiries of ${owner.id}`);
+      await takeAdvisoryLock(db, `inquiries of ${owner.id}`);
       if (
         (await countOpenInquiries(db, owner.id, inquiry.workshopId)) >=
         MAX_OPEN_INQUIRIES
       ) {
-        throw new Refusal(422, 'tooManyOpenInquiries', {
+        throw new HttpError(422, 'tooManyOpenInquiries', {
           details: { limit: MAX_OPEN_INQUIRIES },
         });
       }

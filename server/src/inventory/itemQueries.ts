@@ -10,9 +10,9 @@ import {
 import { z } from 'zod';
 import { bindInto } from '../database/binding';
 import type { Db } from '../database/db';
-import { violates } from '../database/failures';
+import { violates } from '../database/errors';
+import { HttpError } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
-import { Refusal } from '../http/refusal';
 import { checkVersion } from '../http/writes';
 
 const ITEM_COLUMNS = `
@@ -83,10 +83,10 @@ function valuesOf(item: ItemFields): unknown[] {
 
 function refuseOnField(error: unknown): never {
   if (violates(error, 'one_sku_a_workshop')) {
-    throw Refusal.ofField(409, 'sku', 'skuTaken');
+    throw HttpError.ofField(409, 'sku', 'skuTaken');
   }
   if (violates(error, 'own_supplier')) {
-    throw Refusal.ofField(404, 'supplierId', 'notFound');
+    throw HttpError.ofField(404, 'supplierId', 'notFound');
   }
   throw error;
 }

@@ -7,9 +7,9 @@ import {
   type SupplierQuery,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { onViolation } from '../database/failures';
+import { onViolation } from '../database/errors';
+import { HttpError } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
-import { Refusal } from '../http/refusal';
 import { checkVersion } from '../http/writes';
 
 const SUPPLIER_COLUMNS = 'id, workshop_id, name, phone, contact, version';
@@ -17,7 +17,7 @@ const SUPPLIER_COLUMNS = 'id, workshop_id, name, phone, contact, version';
 const ONE_SUPPLIER = `SELECT ${SUPPLIER_COLUMNS} FROM suppliers WHERE workshop_id = $1 AND id = $2`;
 
 const refuseTakenName = onViolation('one_supplier_a_name', () =>
-  Refusal.ofField(409, 'name', 'supplierNameTaken'),
+  HttpError.ofField(409, 'name', 'supplierNameTaken'),
 );
 
 export async function listSuppliers(

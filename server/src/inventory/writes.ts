@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../database/db';
 import { workshopIdOf } from '../http/access';
-import { takeTurn, write } from '../http/writes';
+import { takeAdvisoryLock, write } from '../http/writes';
 
 /**
  * A workshop's inventory writes run one at a time, so the items and suppliers
@@ -14,7 +14,7 @@ export function writeInventory<Result>(
 ): Promise<Result> {
   const workshopId = workshopIdOf(request);
   return write(request, async db => {
-    await takeTurn(db, `inventory ${workshopId}`);
+    await takeAdvisoryLock(db, `inventory ${workshopId}`);
     return work(db, workshopId);
   });
 }

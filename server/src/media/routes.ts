@@ -6,7 +6,7 @@ import {
   uploadFieldsSchema,
 } from '@guaya/domain';
 import { z } from 'zod';
-import { writeBook } from '../customers/book';
+import { writeInWorkshop } from '../customers/context';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
@@ -37,8 +37,8 @@ export function mediaRoutes(app: App): void {
         },
       },
       async (request, reply) => {
-        const stored = await writeBook(request, book =>
-          storeUpload(book, orderScopeOf(request), request.body),
+        const stored = await writeInWorkshop(request, context =>
+          storeUpload(context, orderScopeOf(request), request.body),
         );
         return reply.code(201).send(stored);
       },

@@ -1,6 +1,6 @@
 import { MAX_MEDIA_BYTES, type MediaKind } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 
 const LIMITS = {
   files: 1,
@@ -32,8 +32,8 @@ export async function readForm(request: FastifyRequest): Promise<void> {
   } catch (error) {
     const { RequestFileTooLargeError } = request.server.multipartErrors;
     throw error instanceof RequestFileTooLargeError
-      ? new Refusal(413, 'mediaTooLarge')
-      : new Refusal(400, 'malformed');
+      ? new HttpError(413, 'mediaTooLarge')
+      : new HttpError(400, 'malformed');
   }
   request.body = Object.fromEntries(form);
 }
@@ -43,7 +43,7 @@ export function contentTypeOf(content: Buffer, kind?: MediaKind): string {
   const head = content.toString('latin1', 0, 8);
   const format = FORMATS.find(({ start }) => head.startsWith(start));
   if (!format || (kind && !format.suits.includes(kind))) {
-    throw new Refusal(422, 'mediaTypeRefused');
+    throw new HttpError(422, 'mediaTypeRefused');
   }
   return format.type;
 }

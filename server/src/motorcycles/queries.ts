@@ -7,8 +7,8 @@ import {
   type StoredMotorcycle,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { onViolation } from '../database/failures';
-import { Refusal } from '../http/refusal';
+import { onViolation } from '../database/errors';
+import { HttpError } from '../http/HttpError';
 
 // Ten of each let a phone work out the reminders after some are deleted offline.
 const CARE_RECORDS = `
@@ -33,7 +33,7 @@ const OWNERS_MOTORCYCLES = `
 const ONE_MOTORCYCLE = `${OWNERS_MOTORCYCLES} AND m.id = $2`;
 
 const refuseRepeatedPlate = onViolation('one_plate_an_owner', () =>
-  Refusal.ofField(409, 'plate', 'plateInGarage'),
+  HttpError.ofField(409, 'plate', 'plateInGarage'),
 );
 
 export function listMotorcycles(

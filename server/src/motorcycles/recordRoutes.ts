@@ -12,8 +12,8 @@ import {
 } from '@guaya/domain';
 import type { z } from 'zod';
 import type { Db } from '../database/db';
+import { HttpError } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
-import { Refusal } from '../http/refusal';
 import type { App } from '../http/types';
 import { checkVersion, createOnce, write } from '../http/writes';
 import {
@@ -42,7 +42,7 @@ async function lockManualRecord(
   await lockMotorcycle(db, ownerId, id);
   const record = await readRecord(db, id, recordId);
   if (record.source === 'workshop') {
-    throw new Refusal(403, 'notPermitted');
+    throw new HttpError(403, 'notPermitted');
   }
   return record;
 }

@@ -15,8 +15,8 @@ import {
 } from '@guaya/domain';
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
-import { checkVersion, createOnce, takeTurn } from '../http/writes';
+import { HttpError } from '../http/HttpError';
+import { checkVersion, createOnce, takeAdvisoryLock } from '../http/writes';
 import {
   countMotorcycles,
   deleteMotorcycle,
@@ -37,7 +37,7 @@ export function refuseFutureDays(
 ): void {
   for (const [field, day] of Object.entries(days)) {
     if (day && day > plusDays(today, 1)) {
-      throw Refusal.ofField(422, field, 'serviceDayAhead');
+      throw HttpError.ofField(422, field, 'serviceDayAhead');
     }
   }
 }
@@ -54,9 +54,9 @@ export function addMotorcycle(
     id: fields.id,
     find: id => findMotorcycle(db, ownerId, id),
     async insert(id) {
-      await takeTurn(db, `garage ${ownerId}`);
+      await takeAdvisoryLock(db, `garage ${ownerId}`);
       if ((await countMotorcycles(db, ownerId)) >= MAX_GARAGE_SIZE) {
-        throw new Refusal(422, 'garageFull', {
+        throw new HttpError(422, 'garageFull', {
           details: { limit: MAX_GARAGE_SIZE },
         });
       }
@@ -71,14 +71,14 @@ export async function updateMileage(
   km: number,
 ): Promise<void> {
   if (isMileageLower(motorcycle.currentKm, km)) {
-    throw Refusal.ofField(422, 'km', 'mileageLower');
+    throw HttpError.ofField(422, 'km', 'mileageLower');
   }
   await raiseMileageIfHigher(db, motorcycle.id, km);
 }
 
 function unlessChanged(odometer: Odometer | null): Odometer {
   if (!odometer) {
-    throw new Refusal(409, 'mileageChangedSince');
+    throw new HttpError(409, 'mileageChangedSince');
   }
   return odometer;
 }
@@ -121,7 +121,7 @@ export async function editMotorcycle(
   checkVersion(motorcycle, edit.version);
   refuseFutureDays({ lastOilDate, lastInspectionDate }, today);
   if (!isOilKmPlausible({ lastOilKm, currentKm })) {
-    throw Refusal.ofField(422, 'lastOilKm', 'oilKmAhead');
+    throw HttpError.ofField(422, 'lastOilKm', 'oilKmAhead');
   }
   await updateMotorcycle(db, motorcycle.id, fields);
 }

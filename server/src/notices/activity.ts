@@ -1,5 +1,9 @@
 import type { Activity, Notice, User, Waiting } from '@guaya/domain';
-import { ofPerson, unanswered } from '../appointments/sides';
+import {
+  hasOpenProposal,
+  ofPerson,
+  unanswered,
+} from '../appointments/sqlFragments';
 import type { Db } from '../database/db';
 
 const LATEST_NOTICE =
@@ -14,7 +18,7 @@ function countWaiting(
     return db.one(
       `SELECT ${LATEST_NOTICE},
          (SELECT count(*) FROM appointments
-          WHERE owner_user_id = $1 AND proposed_start > $2) AS appointments,
+          WHERE owner_user_id = $1 AND ${hasOpenProposal('appointments')}) AS appointments,
          (SELECT count(*) FROM inquiries
           WHERE owner_user_id = $1 AND read_by_owner < message_count) AS inquiries`,
       [user.id, now],

@@ -1,6 +1,6 @@
 import type { NoticeKind } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { takeTurn } from '../http/writes';
+import { takeAdvisoryLock } from '../http/writes';
 
 export interface NewNotice {
   kind: NoticeKind;
@@ -8,20 +8,20 @@ export interface NewNotice {
   messageId?: string;
 }
 
-export async function tellUser(
+export async function notifyUser(
   db: Db,
   userId: string,
   notice: NewNotice,
 ): Promise<void> {
   // One user's notices commit in the order of their ids, so a poll skips none.
-  await takeTurn(db, `notices of ${userId}`);
+  await takeAdvisoryLock(db, `notices of ${userId}`);
   await db.run(
     'INSERT INTO notices (user_id, kind, appointment_id, message_id) VALUES ($1, $2, $3, $4)',
     [userId, notice.kind, notice.appointmentId, notice.messageId],
   );
 }
 
-export async function tellWorkshop(
+export async function notifyWorkshop(
   db: Db,
   workshopId: string,
   notice: NewNotice,
@@ -31,6 +31,6 @@ export async function tellWorkshop(
     [workshopId],
   );
   if (admin) {
-    await tellUser(db, admin.id, notice);
+    await notifyUser(db, admin.id, notice);
   }
 }

@@ -1,6 +1,6 @@
 import { bogotaDay, formatNumber, type Day, type Order } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import { addWorkshopRecord } from '../motorcycles/workshopRecords';
 
 /** One row an item, however many of order `$1`'s lines name it. */
@@ -21,7 +21,7 @@ async function deductParts(db: Db, orderId: string): Promise<void> {
   );
   const short = parts.find(part => part.needed > part.available);
   if (short) {
-    throw new Refusal(422, 'stockShort', {
+    throw new HttpError(422, 'stockShort', {
       details: {
         name: short.name,
         needed: formatNumber(short.needed),

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { bindInto } from '../database/binding';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
-import { ORDER_COLUMNS, WITH_PARTIES } from './queries';
+import { ORDER_COLUMNS, ORDER_JOINS } from './queries';
 import { IS_OPEN, type OrderScope } from './scope';
 
 const sortKeySchema = z.object({
@@ -58,7 +58,7 @@ export async function listOrders(
     ? 'o.delivered_at DESC, o.number DESC'
     : 'o.number DESC';
   const rows = await db.all<Order>(
-    `SELECT ${ORDER_COLUMNS} FROM orders o ${WITH_PARTIES}
+    `SELECT ${ORDER_COLUMNS} FROM orders o ${ORDER_JOINS}
      WHERE ${conditions.join(' AND ')} ORDER BY ${sorting} LIMIT ${bind(limit + 1)}`,
     values,
   );

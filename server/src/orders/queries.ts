@@ -8,13 +8,13 @@ import {
   type OrderStatus,
 } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
-import type { Book } from '../customers/book';
+import type { WorkshopContext } from '../customers/context';
 import type { Db } from '../database/db';
-import { onViolation } from '../database/failures';
-import { found, Refusal } from '../http/refusal';
+import { onViolation } from '../database/errors';
+import { HttpError, orNotFound } from '../http/HttpError';
 import { IN_SCOPE, type OrderScope } from './scope';
 
-/** An `Order`, from `orders o` and `WITH_PARTIES`. Erasure blanks a name and a phone. */
+/** An `Order`, from `orders o` and `ORDER_JOINS`. Erasure blanks a name and a phone. */
 export const ORDER_COLUMNS = `
   o.id, o.workshop_id, o.number, o.status, o.customer_id, o.motorcycle_id, o.mechanic_id,
   o.km_in, o.complaint, o.is_oil_change, o.total, o.deposit, o.promised_on, o.created_at,
@@ -35,7 +35,7 @@ export const ORDER_COLUMNS = `
      FROM order_lines WHERE order_id = o.id ORDER BY position
    ) line) AS lines`;
 
-export const WITH_PARTIES = `
+export const ORDER_JOINS = `
   JOIN customers c ON c.id = o.customer_id
   JOIN customer_motorcycles m ON m.id = o.motorcycle_id`;
 
@@ -45,7 +45,7 @@ export function findOrder(
   id: string,
 ): Promise<Order | undefined> {
   return db.first(
-    `SELECT ${ORDER_COLUMNS} FROM orders o ${WITH_PARTIES} WHERE ${IN_SCOPE} AND o.id = $3`,
+    `SELECT ${ORDER_COLUMNS} FROM orders o ${ORDER_JOINS} WHERE ${IN_SCOPE} AND o.id = $3`,
     [workshopId, mechanicId, id],
   );
 }
@@ -55,7 +55,7 @@ export async function getOrder(
   scope: OrderScope,
   id: string,
 ): Promise<Order> {
-  return found(await findOrder(db, scope, id));
+  return orNotFound(await findOrder(db, scope, id));
 }
 
 /** Reads after the lock is won, so the lines are those of the last edit. */
@@ -94,7 +94,7 @@ async function insertLines(
 
 /** The book's lock keeps two orders from taking the same number. */
 export async function insertOrder(
-  { db, workshopId, now }: Book,
+  { db, workshopId, now }: WorkshopContext,
   id: string,
   order: NewOrder,
 ): Promise<void> {
@@ -123,7 +123,7 @@ export async function insertOrder(
     .catch(
       onViolation(
         'one_order_an_appointment',
-        () => new Refusal(409, 'appointmentHasOrder'),
+        () => new HttpError(409, 'appointmentHasOrder'),
       ),
     );
   await insertLines(db, id, order.lines);
@@ -168,7 +168,7 @@ export async function setMechanic(
 }
 
 export async function noteVisit(
-  { db, workshopId, now }: Book,
+  { db, workshopId, now }: WorkshopContext,
   customerId: string,
 ): Promise<void> {
   await db.run(
@@ -178,7 +178,7 @@ export async function noteVisit(
 }
 
 export async function noteMileage(
-  { db, workshopId }: Book,
+  { db, workshopId }: WorkshopContext,
   motorcycleId: string,
   km: number,
   mistyped?: number,

@@ -1,20 +1,20 @@
 import type { LineFields, NewOrder } from '@guaya/domain';
-import { customerIn, type Book } from '../customers/book';
+import { getCustomer, type WorkshopContext } from '../customers/context';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 
 export async function checkMotorcycle(
-  book: Book,
+  context: WorkshopContext,
   { customerId, motorcycleId }: NewOrder,
 ): Promise<void> {
-  await customerIn(book, customerId);
-  const motorcycle = await book.db.one<{ customerId: string }>(
+  await getCustomer(context, customerId);
+  const motorcycle = await context.db.one<{ customerId: string }>(
     `SELECT customer_id FROM customer_motorcycles
      WHERE workshop_id = $1 AND id = $2 AND removed_at IS NULL`,
-    [book.workshopId, motorcycleId],
+    [context.workshopId, motorcycleId],
   );
   if (motorcycle.customerId !== customerId) {
-    throw new Refusal(422, 'motorcycleChangedHands');
+    throw new HttpError(422, 'motorcycleChangedHands');
   }
 }
 
@@ -33,16 +33,16 @@ export async function checkMechanic(
     [workshopId, mechanicId],
   );
   if (!mechanic) {
-    throw Refusal.ofField(404, 'mechanicId', 'notFound');
+    throw HttpError.ofField(404, 'mechanicId', 'notFound');
   }
   if (!mechanic.active) {
-    throw Refusal.ofField(422, 'mechanicId', 'mechanicInactive');
+    throw HttpError.ofField(422, 'mechanicId', 'mechanicInactive');
   }
 }
 
 /** Also keeps the items from being deleted before the transaction ends. */
 export async function checkItems(
-  { db, workshopId }: Book,
+  { db, workshopId }: WorkshopContext,
   lines: LineFields[],
 ): Promise<void> {
   const items = await db.all<{ id: string }>(
@@ -53,6 +53,6 @@ export async function checkItems(
   const ownIds = new Set(items.map(item => item.id));
   const stray = lines.findIndex(({ itemId }) => itemId && !ownIds.has(itemId));
   if (stray >= 0) {
-    throw Refusal.ofField(404, `lines.${stray}.itemId`, 'itemGone');
+    throw HttpError.ofField(404, `lines.${stray}.itemId`, 'itemGone');
   }
 }

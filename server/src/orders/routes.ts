@@ -8,7 +8,7 @@ import {
   orderSchema,
   statusChangeSchema,
 } from '@guaya/domain';
-import { writeBook } from '../customers/book';
+import { writeInWorkshop } from '../customers/context';
 import type { App } from '../http/types';
 import { createOnce, write } from '../http/writes';
 import { listOrders } from './listing';
@@ -56,11 +56,11 @@ export function ordersRoutes(app: App): void {
     async (request, reply) => {
       const scope = orderScopeOf(request);
       const mechanicId = scope.mechanicId ?? request.body.mechanicId;
-      const order = await writeBook(request, book =>
-        createOnce(book.db, {
+      const order = await writeInWorkshop(request, context =>
+        createOnce(context.db, {
           id: request.body.id,
-          find: id => findOrder(book.db, scope, id),
-          insert: id => openOrder(book, id, { ...request.body, mechanicId }),
+          find: id => findOrder(context.db, scope, id),
+          insert: id => openOrder(context, id, { ...request.body, mechanicId }),
         }),
       );
       return reply.code(201).send(order);
@@ -79,8 +79,13 @@ export function ordersRoutes(app: App): void {
       },
     },
     request =>
-      writeBook(request, book =>
-        editOrder(book, orderScopeOf(request), request.params.id, request.body),
+      writeInWorkshop(request, context =>
+        editOrder(
+          context,
+          orderScopeOf(request),
+          request.params.id,
+          request.body,
+        ),
       ),
   );
 

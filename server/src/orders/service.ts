@@ -7,9 +7,9 @@ import {
   type StatusChange,
 } from '@guaya/domain';
 import { markArrived } from '../appointments/queries';
-import type { Book } from '../customers/book';
+import type { WorkshopContext } from '../customers/context';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import { checkVersion } from '../http/writes';
 import { settleDelivery } from './delivery';
 import {
@@ -27,43 +27,43 @@ import type { OrderScope } from './scope';
 
 function checkOpen(order: Order): void {
   if (!isOpenStatus(order.status)) {
-    throw new Refusal(409, 'orderClosed');
+    throw new HttpError(409, 'orderClosed');
   }
 }
 
 export async function openOrder(
-  book: Book,
+  context: WorkshopContext,
   id: string,
   order: NewOrder,
 ): Promise<void> {
-  const { db, workshopId } = book;
-  await checkMotorcycle(book, order);
+  const { db, workshopId } = context;
+  await checkMotorcycle(context, order);
   await checkMechanic(db, workshopId, order.mechanicId);
-  await checkItems(book, order.lines);
+  await checkItems(context, order.lines);
   if (order.appointmentId) {
     await markArrived(db, workshopId, order.appointmentId);
   }
-  await insertOrder(book, id, order);
-  await noteVisit(book, order.customerId);
-  await noteMileage(book, order.motorcycleId, order.kmIn);
+  await insertOrder(context, id, order);
+  await noteVisit(context, order.customerId);
+  await noteMileage(context, order.motorcycleId, order.kmIn);
 }
 
 export async function editOrder(
-  book: Book,
+  context: WorkshopContext,
   scope: OrderScope,
   id: string,
   edit: OrderEdit,
 ): Promise<Order> {
-  const order = await lockOrder(book.db, scope, id);
+  const order = await lockOrder(context.db, scope, id);
   checkOpen(order);
   checkVersion(order, edit.version);
   const fields = { ...order, ...edit };
-  await checkItems(book, fields.lines);
-  await updateOrder(book.db, id, fields);
+  await checkItems(context, fields.lines);
+  await updateOrder(context.db, id, fields);
   if (fields.kmIn !== order.kmIn) {
-    await noteMileage(book, order.motorcycleId, fields.kmIn, order.kmIn);
+    await noteMileage(context, order.motorcycleId, fields.kmIn, order.kmIn);
   }
-  return getOrder(book.db, scope, id);
+  return getOrder(context.db, scope, id);
 }
 
 export async function moveOrder(
@@ -80,7 +80,7 @@ export async function moveOrder(
   checkOpen(order);
   checkVersion(order, version);
   if (!statusesAfter(order.status).includes(status)) {
-    throw new Refusal(422, 'statusMovesForward');
+    throw new HttpError(422, 'statusMovesForward');
   }
   await setStatus(db, id, status, now);
   if (status === 'delivered') {

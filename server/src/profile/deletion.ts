@@ -2,8 +2,8 @@ import type { User } from '@guaya/domain';
 import {
   cancelUpcomingOfOwner,
   cancelUpcomingOfWorkshop,
-  eraseUnfiledReasons,
-} from '../appointments/leaving';
+  eraseReasonsOutsideBooks,
+} from '../appointments/bulkCancellation';
 import { eraseAllCustomers } from '../customers/erasure';
 import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
@@ -42,7 +42,7 @@ export async function deleteAccount(
   if (user.role === 'owner') {
     await lockLinkedBooks(db, user.id);
     await cancelUpcomingOfOwner(db, user.id, now);
-    await eraseUnfiledReasons(db, user.id);
+    await eraseReasonsOutsideBooks(db, user.id);
   }
   await db.run(
     `INSERT INTO deleted_account_sessions

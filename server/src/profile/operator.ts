@@ -1,5 +1,5 @@
 import { emailSchema, type User } from '@guaya/domain';
-import { forgiveWrongPasswords, hashPassword } from '../accounts/passwords';
+import { resetPasswordAttempts, hashPassword } from '../accounts/passwords';
 import { findUserByEmail } from '../accounts/queries';
 import type { Database, Db } from '../database/db';
 import { randomCode } from '../secrets';
@@ -12,7 +12,7 @@ const COMMANDS: Record<string, Command> = {
   async 'reset-password'(db, user) {
     const password = randomCode(12).toLowerCase();
     await replacePassword(db, user.id, await hashPassword(password));
-    await forgiveWrongPasswords(db, user.id);
+    await resetPasswordAttempts(db, user.id);
     return `Give it only to ${user.name}, on ${user.phone}. New password: ${password}`;
   },
 

@@ -1,8 +1,8 @@
 import type { ProfileEdit, User } from '@guaya/domain';
 import { USER_COLUMNS } from '../accounts/queries';
 import type { Db } from '../database/db';
-import { onViolation } from '../database/failures';
-import { Refusal } from '../http/refusal';
+import { onViolation } from '../database/errors';
+import { HttpError } from '../http/HttpError';
 import { checkVersion } from '../http/writes';
 
 export async function saveOwnProfile(
@@ -24,7 +24,7 @@ export async function saveOwnProfile(
     )
     .catch(
       onViolation('one_account_an_email', () =>
-        Refusal.ofField(409, 'email', 'emailOfAnother'),
+        HttpError.ofField(409, 'email', 'emailOfAnother'),
       ),
     );
 }

@@ -6,8 +6,8 @@ import {
   userSchema,
   type User,
 } from '@guaya/domain';
-import { hashPassword, userWithPassword } from '../accounts/passwords';
-import { Refusal } from '../http/refusal';
+import { userWithPassword } from '../accounts/passwords';
+import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import { refuseIfApplied, write } from '../http/writes';
 import { deleteAccount } from './deletion';
@@ -18,7 +18,7 @@ export function profileRoutes(app: App): void {
     return userWithPassword(
       app,
       { email, password },
-      Refusal.ofField(401, 'password', 'wrongPassword'),
+      HttpError.ofField(401, 'password', 'wrongPassword'),
     );
   }
 
@@ -49,7 +49,7 @@ export function profileRoutes(app: App): void {
       // After a lost answer, the password that the retry holds is no longer theirs.
       await refuseIfApplied(request);
       await checkPassword(caller, body.password);
-      const passwordHash = await hashPassword(body.newPassword);
+      const passwordHash = await app.hashPassword(body.newPassword);
       await write(request, db =>
         replacePassword(db, caller.id, passwordHash, caller.sessionId),
       );

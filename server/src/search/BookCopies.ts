@@ -1,6 +1,6 @@
 import {
   BookCopy,
-  inTurns,
+  coalesced,
   type BookChanges,
   type CustomerIndex,
 } from '@guaya/domain';
@@ -44,7 +44,7 @@ export class BookCopies {
 
   private hold(workshopId: string): HeldBook {
     const copy = new BookCopy();
-    const catchUp = inTurns(async () => {
+    const catchUp = coalesced(async () => {
       let changes: BookChanges;
       do {
         changes = await listBookChanges(

@@ -4,7 +4,7 @@ import {
   customerAnswerSchema,
   customerQuerySchema,
   itemsPageOf,
-  namePlaceSchema,
+  nameCursorSchema,
   searchRankSchema,
   type Customer,
   type CustomerIndex,
@@ -29,7 +29,7 @@ function byName(
 ): ItemsPage<Customer> {
   const customers = book.alphabetical(
     limit + 1,
-    readCursor(cursor, namePlaceSchema),
+    readCursor(cursor, nameCursorSchema),
   );
   return toItemsPage(customers, limit, ({ name, id }) => ({ name, id }));
 }

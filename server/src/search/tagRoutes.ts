@@ -1,18 +1,22 @@
 import {
+  customerMotorcycleParamsSchema,
   customerMotorcycleSchema,
-  fleetParamsSchema,
   motorcycleAmong,
   noContentSchema,
   tagLinkSchema,
   type TagLink,
 } from '@guaya/domain';
-import { motorcycleIn, writeBook, type Book } from '../customers/book';
-import { Refusal } from '../http/refusal';
+import {
+  getCustomerMotorcycle,
+  writeInWorkshop,
+  type WorkshopContext,
+} from '../customers/context';
+import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import { listCustomersWithTag, setTag } from './queries';
 
 async function linkTag(
-  { db, workshopId }: Book,
+  { db, workshopId }: WorkshopContext,
   motorcycleId: string,
   { nfcTagId, takesOver }: TagLink,
 ): Promise<void> {
@@ -20,7 +24,7 @@ async function linkTag(
   const tagged = motorcycleAmong(customers, { nfcTagId })?.motorcycle;
   if (tagged && tagged.id !== motorcycleId) {
     if (!takesOver) {
-      throw Refusal.ofField(409, 'nfcTagId', 'tagTaken', {
+      throw HttpError.ofField(409, 'nfcTagId', 'tagTaken', {
         plate: tagged.plate,
       });
     }
@@ -36,16 +40,16 @@ export function tagRoutes(app: App): void {
       config: { access: 'canCreateOrders' },
       schema: {
         summary: 'Link an NFC tag to a motorcycle, replacing any that it had',
-        params: fleetParamsSchema,
+        params: customerMotorcycleParamsSchema,
         body: tagLinkSchema,
         response: { 200: customerMotorcycleSchema },
       },
     },
     request =>
-      writeBook(request, async book => {
-        const { id } = await motorcycleIn(book, request.params);
-        await linkTag(book, id, request.body);
-        return motorcycleIn(book, request.params);
+      writeInWorkshop(request, async context => {
+        const { id } = await getCustomerMotorcycle(context, request.params);
+        await linkTag(context, id, request.body);
+        return getCustomerMotorcycle(context, request.params);
       }),
   );
 
@@ -55,14 +59,14 @@ export function tagRoutes(app: App): void {
       config: { access: 'canCreateOrders' },
       schema: {
         summary: 'Unlink a motorcycle’s NFC tag',
-        params: fleetParamsSchema,
+        params: customerMotorcycleParamsSchema,
         response: { 204: noContentSchema },
       },
     },
     async (request, reply) => {
-      await writeBook(request, async book => {
-        const { id } = await motorcycleIn(book, request.params);
-        await setTag(book.db, book.workshopId, id, null);
+      await writeInWorkshop(request, async context => {
+        const { id } = await getCustomerMotorcycle(context, request.params);
+        await setTag(context.db, context.workshopId, id, null);
       });
       return reply.code(204).send();
     },

@@ -1,9 +1,8 @@
 import type { Invite, InviteAcceptance, User } from '@guaya/domain';
-import { hashPassword } from '../accounts/passwords';
 import { insertUser } from '../accounts/queries';
 import { DAY, later } from '../clock';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import { throttled } from '../http/throttle';
 import type { App } from '../http/types';
 import { fingerprint, randomCode } from '../secrets';
@@ -16,8 +15,8 @@ interface OpenInvite {
   workshopId: string;
 }
 
-function invalidInvite(): Refusal {
-  return Refusal.ofField(422, 'code', 'inviteInvalid');
+function invalidInvite(): HttpError {
+  return HttpError.ofField(422, 'code', 'inviteInvalid');
 }
 
 export async function createInvite(
@@ -59,7 +58,7 @@ export async function acceptInvite(
   const { id, workshopId } = await throttled(app, `invite ${address}`, () =>
     getOpenInvite(app.db, acceptance.code, app.clock()),
   );
-  const passwordHash = await hashPassword(acceptance.password);
+  const passwordHash = await app.hashPassword(acceptance.password);
   return app.db.transaction(async db => {
     const spent = await db.run('DELETE FROM invites WHERE id = $1', [id]);
     if (!spent) {

@@ -1,8 +1,8 @@
 import {
-  BOOKING_DAYS_AHEAD,
   bogotaDay,
   bogotaInstant,
   bogotaTime,
+  BOOKING_DAYS_AHEAD,
   closureOn,
   plusDays,
   slotTimesIn,
@@ -13,7 +13,7 @@ import {
   type WorkshopDay,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/HttpError';
 import { holidayOn } from './holidays';
 import { getWorkshop } from './queries';
 
@@ -113,14 +113,14 @@ export async function checkBookable(
   const day = bogotaDay(start);
   const { times } = planOfDay(await getWorkshop(db, workshopId), day);
   if (new Date(start) <= now) {
-    throw Refusal.ofField(422, 'start', 'slotPassed');
+    throw HttpError.ofField(422, 'start', 'slotPassed');
   }
   if (day > lastBookableDay(now)) {
-    throw Refusal.ofField(422, 'start', 'slotTooFarAhead', {
+    throw HttpError.ofField(422, 'start', 'slotTooFarAhead', {
       days: BOOKING_DAYS_AHEAD,
     });
   }
   if (!times.some(time => bogotaInstant(day, time) === start)) {
-    throw Refusal.ofField(422, 'start', 'slotOutsideHours');
+    throw HttpError.ofField(422, 'start', 'slotOutsideHours');
   }
 }

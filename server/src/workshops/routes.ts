@@ -8,7 +8,7 @@ import {
   workshopSchema,
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
-import { found } from '../http/refusal';
+import { orNotFound } from '../http/HttpError';
 import type { App } from '../http/types';
 import { parseOrRefuse } from '../http/validation';
 import { checkVersion, write } from '../http/writes';
@@ -75,7 +75,7 @@ export function workshopsRoutes(app: App): void {
       write(request, async db => {
         const { body, caller } = request;
         const id = workshopIdOf(request);
-        const current = found(await lockWorkshopOfAdmin(db, caller.id));
+        const current = orNotFound(await lockWorkshopOfAdmin(db, caller.id));
         checkVersion({ version: current.closuresVersion }, body.version);
         return updateClosures(db, id, { ...current, ...body });
       }),

@@ -4,7 +4,7 @@ import {
   type ItemsPage,
   type PageQuery,
 } from '@guaya/domain';
-import { APPOINTMENTS_OF } from '../appointments/sides';
+import { APPOINTMENTS_OF } from '../appointments/sqlFragments';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
 import { heldOutsideHours } from './calendar';

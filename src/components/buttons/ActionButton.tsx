@@ -1,5 +1,5 @@
-import { useIsOnline } from '@hooks/runtime';
-import { useTask } from '@hooks/tasks';
+import { useAsyncAction } from '@hooks/common/useAsyncAction';
+import { useIsOnline } from '@hooks/common/useIsOnline';
 import { colors, corners, gaps, sizes } from '@theme';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
@@ -42,7 +42,7 @@ export function ActionButton({
   fill,
 }: ActionButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { run, isRunning } = useTask(onPress);
+  const { run, isRunning } = useAsyncAction(onPress);
   const lacksConnection = !useIsOnline() && needsConnection;
   const isBusy = busy || isRunning;
   const paint = LOOKS[look];

@@ -1,4 +1,4 @@
-import { useContact } from '@hooks/contact';
+import { useContact } from '@hooks/device/useContact';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';

@@ -13,7 +13,7 @@ interface ItemRowProps {
   caption?: ReactNode;
   icon?: LucideIcon;
   tone?: ToneName;
-  /** Stands where the icon would: an `InitialsDisc`, a `PlateBadge`. */
+  /** Stands where the icon would: an `InitialsAvatar`, a `PlateBadge`. */
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?(): void;

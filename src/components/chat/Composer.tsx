@@ -1,13 +1,13 @@
-import { useTask } from '@hooks/tasks';
-import { useFaultWords } from '@hooks/words';
-import { asFailure, type Failure } from '@services/failure';
+import { useAsyncAction } from '@hooks/common/useAsyncAction';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
+import { toApiError, type ApiError } from '@services/ApiError';
 import { colors, gaps } from '@theme';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../buttons/ActionButton';
-import { DiscButton } from '../buttons/DiscButton';
+import { IconButton } from '../buttons/IconButton';
 import { Banner } from '../common/Banner';
 import { Row } from '../common/layout';
 import { LeaveGuard } from '../forms/LeaveGuard';
@@ -37,27 +37,27 @@ export function Composer({
   disabled,
 }: ComposerProps): ReactNode {
   const { t } = useTranslation();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const [text, setText] = useState(initialText);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const [apiError, setApiError] = useState<ApiError | null>(null);
   const isEmpty = text.trim() === '';
 
-  const sending = useTask(async () => {
-    setFailure(null);
+  const sending = useAsyncAction(async () => {
+    setApiError(null);
     try {
       await onSend(text.trim());
       // Whatever was typed meanwhile is the start of the next message.
       setText(typed => typed.replace(text, ''));
     } catch (error) {
-      setFailure(asFailure(error));
+      setApiError(toApiError(error));
     }
   });
 
   return (
     <>
-      {failure && !isEmpty && (
-        <Banner tone="danger" message={wordsFor(failure)}>
-          {!failure.isRefusal && failure.status !== 429 && (
+      {apiError && !isEmpty && (
+        <Banner tone="danger" message={messageFor(apiError)}>
+          {!apiError.isRefusal && apiError.status !== 429 && (
             <ActionButton
               look="outline"
               label={t('common.retry')}
@@ -89,7 +89,7 @@ export function Composer({
             style={styles.input}
           />
         </View>
-        <DiscButton
+        <IconButton
           look="main"
           icon={SendHorizontal}
           label={t('common.send')}

@@ -1,4 +1,4 @@
-import { useBarInsets } from '@hooks/insets';
+import { useBarInsets } from '@hooks/common/useBarInsets';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { colors, corners, gaps } from '@theme';
 import type { ReactNode } from 'react';
@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from './AppText';
-import { CountBubble } from './CountBubble';
+import { CountBadge } from './CountBadge';
 
 function ActiveDot({ isActive }: { isActive: boolean }): ReactNode {
   const fade = useAnimatedStyle(
@@ -52,7 +52,7 @@ export function BottomTabs({
             <ActiveDot isActive={focused} />
             <View>
               {tabBarIcon?.({ focused, color: colors[ink], size: 22 })}
-              <CountBubble count={count} style={styles.count} />
+              <CountBadge count={count} style={styles.count} />
             </View>
             <AppText
               variant="caption"

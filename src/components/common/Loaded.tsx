@@ -1,5 +1,5 @@
-import type { Read } from '@hooks/reads';
-import { useIsOnline } from '@hooks/runtime';
+import { useIsOnline } from '@hooks/common/useIsOnline';
+import type { Read } from '@hooks/data/useRead';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
-import type { PagedRead } from '@hooks/reads';
-import { useIsOnline } from '@hooks/runtime';
-import { useTask } from '@hooks/tasks';
+import { useAsyncAction } from '@hooks/common/useAsyncAction';
+import { useIsOnline } from '@hooks/common/useIsOnline';
+import type { PagedRead } from '@hooks/data/useRead';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { gaps } from '@theme';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -31,7 +31,7 @@ export function PagedList<Item extends { id: string }>({
   subject,
 }: PagedListProps<Item>): ReactNode {
   const isOnline = useIsOnline();
-  const refresh = useTask(() => isOnline && read.refetch());
+  const refresh = useAsyncAction(() => isOnline && read.refetch());
   const list = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useIsUnsent } from '@hooks/pending';
+import { useIsUnsent } from '@hooks/outbox/usePending';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusTag } from './StatusTag';

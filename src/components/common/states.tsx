@@ -1,6 +1,6 @@
-import { useFaultWords } from '@hooks/words';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import { useNavigation } from '@react-navigation/native';
-import { asFailure } from '@services/failure';
+import { toApiError } from '@services/ApiError';
 import { colors, gaps, type ToneName } from '@theme';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -67,10 +67,10 @@ export function FailedState({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const wordsFor = useFaultWords();
-  const failure = asFailure(error);
+  const messageFor = useErrorMessage();
+  const apiError = toApiError(error);
   const way =
-    failure.isRefusal && navigation.canGoBack()
+    apiError.isRefusal && navigation.canGoBack()
       ? { label: t('common.back'), onPress: navigation.goBack }
       : { label: t('common.retry'), onPress: onRetry };
   return (
@@ -78,7 +78,7 @@ export function FailedState({
       icon={CircleAlert}
       tone="danger"
       title={t('common.loadFailed')}
-      body={wordsFor(failure)}
+      body={messageFor(apiError)}
       action={{ ...way, look: 'brand' }}
     />
   );

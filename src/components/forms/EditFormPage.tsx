@@ -1,5 +1,5 @@
 import { applyEdit, editBetween } from '@guaya/domain';
-import { useRefusedChange } from '@hooks/pending';
+import { useRefusedChange } from '@hooks/outbox/useRefusedChange';
 import type { VersionedEdit } from '@outbox/defineEdit';
 import isEqual from 'fast-deep-equal';
 import { useFormikContext } from 'formik';

@@ -1,6 +1,6 @@
 import { fieldCodesOf, type FieldCodes } from '@guaya/domain';
-import { useRefusedChange } from '@hooks/pending';
-import { asFailure, type Fault } from '@services/failure';
+import { useRefusedChange } from '@hooks/outbox/useRefusedChange';
+import { toApiError, type ErrorInfo } from '@services/ApiError';
 import { FormikProvider, setIn, useFormik, type FormikErrors } from 'formik';
 import { createContext, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
@@ -11,7 +11,7 @@ export const InputsContext = createContext(new Map<string, TextInput>());
 
 /** Formik's `status` after a save has failed. */
 export interface FailedSave {
-  fault: Fault;
+  error: ErrorInfo;
   /** A field keeps the server's error until its value differs from these. */
   values: object;
 }
@@ -44,7 +44,7 @@ export function Form<Values extends object, Input>({
 
   const formik = useFormik<Values>({
     initialValues,
-    initialStatus: refusal && { fault: refusal, values: initialValues },
+    initialStatus: refusal && { error: refusal, values: initialValues },
     validate(values) {
       const { error } = schema.safeParse(values);
       return error && nested<Values>(fieldCodesOf(error));
@@ -55,7 +55,7 @@ export function Form<Values extends object, Input>({
         await onSubmit(schema.parse(values));
         resetForm({ values });
       } catch (error) {
-        setStatus({ fault: asFailure(error), values } satisfies FailedSave);
+        setStatus({ error: toApiError(error), values } satisfies FailedSave);
       }
     },
   });

@@ -1,13 +1,14 @@
 import { bogotaDay, type Day } from '@guaya/domain';
-import { useDevice } from '@hooks/runtime';
-import { useDateWords, useLanguage } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useLanguage } from '@hooks/common/useLanguage';
+import { useDevice } from '@hooks/common/useRuntime';
 import { colors, gaps, sizes } from '@theme';
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { DiscButton } from '../buttons/DiscButton';
+import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../common/AppText';
 import { Labelled, outlineStyles, type LabelProps } from '../inputs/Labelled';
@@ -29,7 +30,7 @@ export function FormDay({
   const { t } = useTranslation();
   const { DayPicker } = useDevice();
   const language = useLanguage();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const { value, setValue, error } = useFormField<Day>(name);
   const [isPicking, setPicking] = useState(false);
   const shown = value ? dates.day(value) : t('common.chooseDay');
@@ -59,7 +60,7 @@ export function FormDay({
           </AppText>
         </Tappable>
         {labels.optional && value !== '' && (
-          <DiscButton
+          <IconButton
             look="bare"
             icon={X}
             label={t('common.clear')}

@@ -1,5 +1,5 @@
 import { isErrorCode } from '@guaya/domain';
-import { useFaultWords } from '@hooks/words';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import { getIn, useFormikContext } from 'formik';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ export type FormSubmitProps = Omit<ActionButtonProps, 'onPress' | 'busy'>;
 /** The form's main button, under the reason why the last try failed. */
 export function FormSubmit(button: FormSubmitProps): ReactNode {
   const { t } = useTranslation();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const inputs = useContext(InputsContext);
   const {
     submitForm,
@@ -26,29 +26,29 @@ export function FormSubmit(button: FormSubmitProps): ReactNode {
   } = useFormikContext();
   const failed: FailedSave | undefined = status;
 
-  function firstInputAtFault(faults: object): TextInput | undefined {
-    return [...inputs].find(([name]) => getIn(faults, name))?.[1];
+  function firstInvalidInput(byField: object): TextInput | undefined {
+    return [...inputs].find(([name]) => getIn(byField, name))?.[1];
   }
 
   async function submit(): Promise<void> {
-    firstInputAtFault(await validateForm())?.focus();
+    firstInvalidInput(await validateForm())?.focus();
     await submitForm();
   }
 
   /** Focus brings a text input into sight. A tick or a choice has to be named here. */
   function whatIsInvalid(): string {
     const [code = ''] = Object.values(errors).map(String);
-    return !firstInputAtFault(errors) &&
+    return !firstInvalidInput(errors) &&
       isErrorCode(code) &&
       code !== 'required'
-      ? wordsFor({ code })
+      ? messageFor({ code })
       : t('common.checkFields');
   }
 
   const problem =
     submitCount > 0 && !isValid
       ? whatIsInvalid()
-      : failed && wordsFor(failed.fault);
+      : failed && messageFor(failed.error);
 
   return (
     <>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { OnOffRow } from '../inputs/OnOffRow';
+import { SwitchRow } from '../inputs/SwitchRow';
 import { useFormField } from './useFormField';
 
 interface FormSwitchProps {
@@ -10,5 +10,5 @@ interface FormSwitchProps {
 
 export function FormSwitch({ name, ...words }: FormSwitchProps): ReactNode {
   const { value, setValue } = useFormField<boolean>(name);
-  return <OnOffRow {...words} value={value} onChange={setValue} />;
+  return <SwitchRow {...words} value={value} onChange={setValue} />;
 }

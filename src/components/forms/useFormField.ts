@@ -1,5 +1,5 @@
 import { isErrorCode } from '@guaya/domain';
-import { useFaultWords } from '@hooks/words';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import { getIn, useFormikContext } from 'formik';
 import { useCallback } from 'react';
 import type { FailedSave } from './Form';
@@ -16,13 +16,13 @@ interface FormField<Value> {
 export function useFormField<Value>(name: string): FormField<Value> {
   const { getFieldMeta, setFieldValue, setFieldTouched, submitCount, status } =
     useFormikContext();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const { value, error: ownCode, touched } = getFieldMeta<Value>(name);
 
   const failed: FailedSave | undefined = status;
   const serverCode =
     getIn(failed?.values, name) === value
-      ? failed?.fault.fields?.[name]
+      ? failed?.error.fields?.[name]
       : undefined;
   const code = serverCode ?? (touched || submitCount > 0 ? ownCode : undefined);
 
@@ -30,7 +30,7 @@ export function useFormField<Value>(name: string): FormField<Value> {
     value,
     error:
       typeof code === 'string' && isErrorCode(code)
-        ? wordsFor({ code, details: failed?.fault.details })
+        ? messageFor({ code, details: failed?.error.details })
         : undefined,
     setValue: useCallback(
       next => {

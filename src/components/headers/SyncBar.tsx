@@ -1,4 +1,5 @@
-import { useIsOnline, useStoreState } from '@hooks/runtime';
+import { useIsOnline } from '@hooks/common/useIsOnline';
+import { useStoreState } from '@hooks/common/useRuntime';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { colors, gaps, sizes, tones } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

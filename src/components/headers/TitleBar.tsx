@@ -1,11 +1,11 @@
-import { useBarInsets } from '@hooks/insets';
+import { useBarInsets } from '@hooks/common/useBarInsets';
 import { useNavigation } from '@react-navigation/native';
 import { colors, gaps, sizes } from '@theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DiscButton, type IconAction } from '../buttons/DiscButton';
+import { IconButton, type IconAction } from '../buttons/IconButton';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/layout';
 
@@ -27,7 +27,7 @@ export function TitleBar({
   return (
     <Row gap="cards" style={[styles.bar, { paddingTop: top + gaps.small }]}>
       {!isTab && navigation.canGoBack() && (
-        <DiscButton
+        <IconButton
           look="onBrand"
           icon={ChevronLeft}
           label={t('common.back')}
@@ -49,7 +49,7 @@ export function TitleBar({
           </AppText>
         ) : null}
       </View>
-      {action && <DiscButton look="onBrand" {...action} />}
+      {action && <IconButton look="onBrand" {...action} />}
     </Row>
   );
 }

@@ -28,7 +28,5 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingRight: gaps.cards,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DiscButton } from '../buttons/DiscButton';
+import { IconButton } from '../buttons/IconButton';
 import { BareInput } from './BareInput';
 import { outlineStyles } from './Labelled';
 
@@ -40,7 +40,7 @@ export function SearchBox({
         enterKeyHint="search"
       />
       {value !== '' && (
-        <DiscButton
+        <IconButton
           look="bare"
           icon={X}
           label={t('common.clear')}

@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
-import { DiscButton } from '../buttons/DiscButton';
+import { IconButton } from '../buttons/IconButton';
 import { BareInput, type BareInputProps } from './BareInput';
 import { Labelled, outlineStyles, type LabelProps } from './Labelled';
 
@@ -64,7 +64,7 @@ export function TextBox({
           {...input}
         />
         {kind === 'password' && (
-          <DiscButton
+          <IconButton
             look="bare"
             icon={isRevealed ? EyeOff : Eye}
             label={t(

@@ -1,4 +1,4 @@
-import { useBarInsets } from '@hooks/insets';
+import { useBarInsets } from '@hooks/common/useBarInsets';
 import { colors, gaps } from '@theme';
 import type { ReactNode } from 'react';
 import {
@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Announcer } from './Announcer';
+import { ToastProvider } from './ToastProvider';
 
 interface OverlayProps {
   position: 'center' | 'flex-end';
@@ -33,7 +33,7 @@ export function Overlay({
       onRequestClose={onClose}
     >
       <SafeAreaProvider>
-        <Announcer>
+        <ToastProvider>
           <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
             <View
               style={[
@@ -49,7 +49,7 @@ export function Overlay({
               {children}
             </View>
           </KeyboardAvoidingView>
-        </Announcer>
+        </ToastProvider>
       </SafeAreaProvider>
     </Modal>
   );

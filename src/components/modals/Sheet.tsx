@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { DiscButton } from '../buttons/DiscButton';
+import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/layout';
 import { ScrollBody } from '../pages/ScrollBody';
@@ -30,7 +30,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
-          <DiscButton icon={X} label={t('common.close')} onPress={onClose} />
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </Row>
         <ScrollBody>{children}</ScrollBody>
       </SafeAreaView>

@@ -1,4 +1,4 @@
-import type { Read } from '@hooks/reads';
+import type { Read } from '@hooks/data/useRead';
 import type { ReactNode } from 'react';
 import { NotLoaded } from '../common/Loaded';
 import { TitledPage } from './TitledPage';

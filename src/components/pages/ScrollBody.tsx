@@ -1,5 +1,5 @@
-import { useIsOnline } from '@hooks/runtime';
-import { useTask } from '@hooks/tasks';
+import { useAsyncAction } from '@hooks/common/useAsyncAction';
+import { useIsOnline } from '@hooks/common/useIsOnline';
 import { gaps } from '@theme';
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
@@ -16,7 +16,7 @@ export function ScrollBody({
   onRefresh,
 }: ScrollBodyProps): ReactNode {
   const isOnline = useIsOnline();
-  const refresh = useTask(() => isOnline && onRefresh?.());
+  const refresh = useAsyncAction(() => isOnline && onRefresh?.());
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,10 @@
-import { useBarInsets } from '@hooks/insets';
+import { useBarInsets } from '@hooks/common/useBarInsets';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { colors, depths, gaps } from '@theme';
 import Plus from 'lucide-react-native/icons/plus';
 import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { DiscButton } from '../buttons/DiscButton';
+import { IconButton } from '../buttons/IconButton';
 import { Column } from '../common/layout';
 import { SyncBar } from '../headers/SyncBar';
 import { TitleBar, type TitleBarProps } from '../headers/TitleBar';
@@ -44,7 +44,7 @@ export function TitledPage({
         <Column fill>
           {children}
           {add && (
-            <DiscButton look="main" icon={Plus} style={styles.add} {...add} />
+            <IconButton look="main" icon={Plus} style={styles.add} {...add} />
           )}
         </Column>
         {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -1,5 +1,5 @@
 import { ActionButton, Sheet } from '@components';
-import { dateWords } from '@i18n/dates';
+import { dateFormat } from '@i18n/dates';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -45,7 +45,7 @@ function CalendarSheet({
 }: DayPickerProps): ReactNode {
   const [day, setDay] = useState(dayWithin(value, min, max));
   return (
-    <Sheet title={dateWords(language).day(day)} onClose={() => onClose(null)}>
+    <Sheet title={dateFormat(language).day(day)} onClose={() => onClose(null)}>
       <DateTimePicker
         {...calendarDates(day, min, max)}
         mode="date"

@@ -127,7 +127,7 @@ export const appointments = {
     turnedDown: 'We have told the workshop',
     withdraw: 'Withdraw proposal',
   },
-  filing: {
+  samePerson: {
     question: 'Is this the same person?',
     samePlate:
       'You already have a customer with this plate. Nothing is linked until you answer.',

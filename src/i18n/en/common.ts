@@ -33,6 +33,7 @@ export const common = {
   discardBody: 'What you typed will be lost.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  shareCrash: 'Share the error details',
   crashTitle: 'Something went wrong',
   crashBody: 'What you had already saved is safe.',
 };

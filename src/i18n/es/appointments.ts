@@ -122,7 +122,7 @@ export const appointments = {
     turnedDown: 'Le avisamos al taller',
     withdraw: 'Retirar propuesta',
   },
-  filing: {
+  samePerson: {
     question: '¿Es la misma persona?',
     samePlate:
       'Ya tienes un cliente con esta placa. No vinculamos nada hasta que respondas.',

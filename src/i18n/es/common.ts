@@ -33,6 +33,7 @@ export const common = {
   discardBody: 'Se perderá lo que escribiste.',
   discard: 'Descartar',
   keepEditing: 'Seguir editando',
+  shareCrash: 'Compartir detalles del error',
   crashTitle: 'Algo salió mal',
   crashBody: 'Lo que ya habías guardado está a salvo.',
 };

@@ -3,12 +3,6 @@ import { SignInScreen } from '@screens/accounts/SignInScreen';
 import { WelcomeScreen } from '@screens/accounts/WelcomeScreen';
 import type { ScreenEntry } from '../types';
 
-export type AccountsRoutes = {
-  Welcome: undefined;
-  SignIn: undefined;
-  CreateAccount: undefined;
-};
-
 export const accountsScreens: ScreenEntry[] = [
   { name: 'Welcome', component: WelcomeScreen, access: 'signedOut' },
   { name: 'SignIn', component: SignInScreen, access: 'signedOut' },

@@ -5,26 +5,7 @@ import { CounterBookingScreen } from '@screens/appointments/CounterBookingScreen
 import { DeclineRequestScreen } from '@screens/appointments/DeclineRequestScreen';
 import { InquiryBookingScreen } from '@screens/appointments/InquiryBookingScreen';
 import { RescheduleScreen } from '@screens/appointments/RescheduleScreen';
-import type { PickedCustomer } from '../picking';
 import type { ScreenEntry } from '../types';
-
-export type AgendaParams = { view: 'inbox' | 'day' | 'week' };
-
-type OneAppointment = { appointmentId: string };
-
-export type AppointmentsRoutes = {
-  Appointment: OneAppointment;
-  BookAppointment: {
-    workshopId: string;
-    motorcycleId?: string;
-    start?: string;
-  };
-  CounterBooking: PickedCustomer & { start?: string };
-  InquiryBooking: { inquiryId: string };
-  Reschedule: OneAppointment;
-  DeclineRequest: OneAppointment;
-  CancelAppointment: OneAppointment;
-};
 
 export const appointmentsScreens: ScreenEntry[] = [
   {

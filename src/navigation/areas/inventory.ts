@@ -7,16 +7,6 @@ import { NewSupplierScreen } from '@screens/inventory/NewSupplierScreen';
 import { SuppliersScreen } from '@screens/inventory/SuppliersScreen';
 import type { ScreenEntry } from '../types';
 
-export type InventoryRoutes = {
-  Inventory: { onlyLow?: boolean } | undefined;
-  NewItem: undefined;
-  EditItem: { itemId: string };
-  Suppliers: undefined;
-  NewSupplier: undefined;
-  EditSupplier: { supplierId: string };
-  Import: undefined;
-};
-
 const editorsForm = { access: 'canEditInventory', isForm: true } as const;
 
 export const inventoryScreens: ScreenEntry[] = [

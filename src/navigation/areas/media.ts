@@ -2,11 +2,6 @@ import { BrandingScreen } from '@screens/media/BrandingScreen';
 import { SignatureScreen } from '@screens/media/SignatureScreen';
 import type { ScreenEntry } from '../types';
 
-export type MediaRoutes = {
-  Branding: undefined;
-  Signature: undefined;
-};
-
 export const mediaScreens: ScreenEntry[] = [
   { name: 'Branding', component: BrandingScreen, access: 'admin' },
   {

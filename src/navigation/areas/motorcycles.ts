@@ -1,4 +1,3 @@
-import type { CareType } from '@guaya/domain';
 import { CareIntervalsScreen } from '@screens/motorcycles/CareIntervalsScreen';
 import { MileageCorrectionScreen } from '@screens/motorcycles/MileageCorrectionScreen';
 import { MileageScreen } from '@screens/motorcycles/MileageScreen';
@@ -6,19 +5,6 @@ import { MotorcycleFormScreen } from '@screens/motorcycles/MotorcycleFormScreen'
 import { MotorcycleScreen } from '@screens/motorcycles/MotorcycleScreen';
 import { ServiceRecordFormScreen } from '@screens/motorcycles/ServiceRecordFormScreen';
 import type { ScreenEntry } from '../types';
-
-export type MotorcyclesRoutes = {
-  Motorcycle: { motorcycleId: string };
-  MotorcycleForm: { motorcycleId?: string };
-  Mileage: { motorcycleId: string };
-  MileageCorrection: { motorcycleId: string; typedKm: string };
-  CareIntervals: { motorcycleId: string };
-  ServiceRecordForm: {
-    motorcycleId: string;
-    recordId?: string;
-    type?: CareType;
-  };
-};
 
 export const motorcyclesScreens: ScreenEntry[] = [
   { name: 'Motorcycle', component: MotorcycleScreen, access: 'owner' },

@@ -1,10 +1,6 @@
 import { OutboxScreen } from '@screens/outbox/OutboxScreen';
 import type { ScreenEntry } from '../types';
 
-export type OutboxRoutes = {
-  Outbox: undefined;
-};
-
 export const outboxScreens: ScreenEntry[] = [
   { name: 'Outbox', component: OutboxScreen, access: 'signedIn' },
 ];

@@ -4,13 +4,6 @@ import { OwnProfileScreen } from '@screens/profile/OwnProfileScreen';
 import { PrivacyNoticeScreen } from '@screens/profile/PrivacyNoticeScreen';
 import type { ScreenEntry } from '../types';
 
-export type ProfileRoutes = {
-  PrivacyNotice: undefined;
-  OwnProfile: undefined;
-  NewPassword: undefined;
-  CloseAccount: undefined;
-};
-
 export const profileScreens: ScreenEntry[] = [
   { name: 'PrivacyNotice', component: PrivacyNoticeScreen, access: 'public' },
   {

@@ -1,16 +1,8 @@
-import type { RuleTopic } from '@content/rules';
 import { AccidentGuideScreen } from '@screens/safety/AccidentGuideScreen';
 import { EmergencyScreen } from '@screens/safety/EmergencyScreen';
 import { GuidesScreen } from '@screens/safety/GuidesScreen';
 import { RuleGuideScreen } from '@screens/safety/RuleGuideScreen';
 import type { ScreenEntry } from '../types';
-
-export type SafetyRoutes = {
-  Emergency: undefined;
-  Guides: undefined;
-  RuleGuide: { topic: RuleTopic };
-  AccidentGuide: undefined;
-};
 
 export const safetyScreens: ScreenEntry[] = [
   { name: 'Emergency', component: EmergencyScreen, access: 'public' },

@@ -3,16 +3,7 @@ import { FindCustomerScreen } from '@screens/search/FindCustomerScreen';
 import { MotorcycleTagScreen } from '@screens/search/MotorcycleTagScreen';
 import { ScanPlateScreen } from '@screens/search/ScanPlateScreen';
 import { ScanTagScreen } from '@screens/search/ScanTagScreen';
-import type { AfterPicking, PickedCustomer } from '../picking';
 import type { ScreenEntry } from '../types';
-
-export type SearchRoutes = {
-  FindCustomer: { next: AfterPicking; title?: string };
-  ScanPlate: { next?: AfterPicking };
-  ScanTag: { next?: AfterPicking };
-  AssignTag: PickedCustomer & { nfcTagId: string; next?: AfterPicking };
-  MotorcycleTag: Required<PickedCustomer>;
-};
 
 export const searchScreens: ScreenEntry[] = [
   {

@@ -3,12 +3,6 @@ import { MechanicScreen } from '@screens/team/MechanicScreen';
 import { TeamScreen } from '@screens/team/TeamScreen';
 import type { ScreenEntry } from '../types';
 
-export type TeamRoutes = {
-  JoinWorkshop: undefined;
-  Team: undefined;
-  Mechanic: { mechanicId: string };
-};
-
 export const teamScreens: ScreenEntry[] = [
   {
     name: 'JoinWorkshop',

@@ -3,12 +3,6 @@ import { StrandedAppointmentsScreen } from '@screens/workshops/StrandedAppointme
 import { WorkshopProfileScreen } from '@screens/workshops/WorkshopProfileScreen';
 import type { ScreenEntry } from '../types';
 
-export type WorkshopsRoutes = {
-  WorkshopProfile: undefined;
-  ClosedDates: undefined;
-  StrandedAppointments: undefined;
-};
-
 export const workshopsScreens: ScreenEntry[] = [
   {
     name: 'WorkshopProfile',

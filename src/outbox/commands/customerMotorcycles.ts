@@ -1,8 +1,8 @@
 import {
   applyEdit,
   customerMotorcycleFieldsSchema,
+  customerMotorcycleRefSchema,
   customerMotorcycleSchema,
-  fleetPlaceSchema,
   formatMileage,
   idSchema,
   newCustomerMotorcycleSchema,
@@ -10,11 +10,14 @@ import {
   type Customer,
   type CustomerMotorcycle,
   type CustomerMotorcycleFields,
-  type FleetPlace,
+  type CustomerMotorcycleRef,
   type NewCustomerMotorcycle,
 } from '@guaya/domain';
-import { customerCalls, fleetCalls } from '@services/customers.service';
-import { Failure } from '@services/failure';
+import { ApiError } from '@services/ApiError';
+import {
+  customerCalls,
+  customerMotorcycleCalls,
+} from '@services/customers.service';
 import { z } from 'zod';
 import { defineCommand } from '../defineCommand';
 import { defineEdit } from '../defineEdit';
@@ -87,7 +90,7 @@ export function withMotorcycleAdded(
 }
 
 export function updatingCustomerMotorcycle(
-  { customerId, motorcycleId }: FleetPlace,
+  { customerId, motorcycleId }: CustomerMotorcycleRef,
   update: (motorcycle: CustomerMotorcycle) => CustomerMotorcycle,
 ): (customers: Customer[]) => Customer[] {
   return updating(customerId, customer => ({
@@ -103,7 +106,7 @@ export const customerMotorcycleCommands = {
       motorcycle: addedMotorcycleSchema,
     }),
     request: ({ customerId, motorcycle }) =>
-      fleetCalls.add(customerId, motorcycle),
+      customerMotorcycleCalls.add(customerId, motorcycle),
     ids: ({ customerId, motorcycle }) => ({
       creates: [idOnceAdded(motorcycle)],
       changes: [customerId, motorcycle.takesOver?.customerId],
@@ -119,17 +122,17 @@ export const customerMotorcycleCommands = {
   }),
 
   editCustomerMotorcycle: defineEdit({
-    target: fleetPlaceSchema,
+    target: customerMotorcycleRefSchema,
     fields: customerMotorcycleFieldsSchema,
     async current({ customerId, motorcycleId }, read) {
       const { motorcycles } = await read(customerCalls.one(customerId));
       const motorcycle = motorcycles.find(({ id }) => id === motorcycleId);
       if (!motorcycle) {
-        throw new Failure({ code: 'notFound' }, 404);
+        throw new ApiError({ code: 'notFound' }, 404);
       }
       return motorcycle;
     },
-    request: fleetCalls.edit,
+    request: customerMotorcycleCalls.edit,
     ids: ({ customerId, motorcycleId }) => ({
       changes: [customerId, motorcycleId],
     }),

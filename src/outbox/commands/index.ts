@@ -1,4 +1,4 @@
-import { Failure } from '@services/failure';
+import { ApiError } from '@services/ApiError';
 import { z } from 'zod';
 import { defineCommand, type CommandDefinition } from '../defineCommand';
 import { labelled } from '../details';
@@ -18,7 +18,7 @@ import { uploadCommands } from './uploads';
 const unreadable = defineCommand({
   schema: z.object({ text: z.string() }),
   request() {
-    throw new Failure({ code: 'unreadableChange' }, 400);
+    throw new ApiError({ code: 'unreadableChange' }, 400);
   },
   ids: () => ({}),
   pending: () => ({}),

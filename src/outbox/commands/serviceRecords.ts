@@ -11,7 +11,7 @@ import {
   type ServiceRecord,
   type ServiceRecordFields,
 } from '@guaya/domain';
-import { recordTypeWords } from '@i18n/care';
+import { recordTypeLabel } from '@i18n/care';
 import { motorcycleCalls } from '@services/motorcycles.service';
 import { z } from 'zod';
 import { defineCommand } from '../defineCommand';
@@ -38,7 +38,7 @@ function recordDetails({
 }: Formatters): DetailsByField<ServiceRecordFields> {
   return {
     type: labelled(t('motorcycles.record.type'), type =>
-      recordTypeWords(t, type),
+      recordTypeLabel(t, type),
     ),
     date: labelled(t('motorcycles.record.date'), dates.day),
     km: labelled(t('motorcycles.record.km'), formatMileage),

@@ -1,5 +1,5 @@
 import type { Device } from '@device/types';
-import type { Fault } from '@services/failure';
+import type { ErrorInfo } from '@services/ApiError';
 import { JsonStore } from '@storage/JsonStore';
 import { isConflict, newChange, type Change } from '../change';
 import { definitionOf } from '../commands';
@@ -66,7 +66,7 @@ export class ChangeQueue {
     }
   }
 
-  async refuse(id: string, error: Fault): Promise<void> {
+  async refuse(id: string, error: ErrorInfo): Promise<void> {
     const entry = this.entries.get(id);
     if (entry) {
       await this.write({ ...entry, change: { ...entry.change, error } });

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@device/types';
-import { CustomerIndex, inTurns } from '@guaya/domain';
+import { CustomerIndex, coalesced } from '@guaya/domain';
 import { idsOf, isPending, staleAfter, type Change } from '@outbox/change';
 import { withChanges } from '@outbox/pending';
 import { changeSchema } from '@outbox/storage/entry';
@@ -27,7 +27,7 @@ export class LocalBook {
   /** The same, but null until the phone has all of it. */
   current: CustomerBook | null = null;
   /** Resolves once the opened copy has every change made before the call. */
-  readonly catchUp = inTurns(() => this.pull());
+  readonly catchUp = coalesced(() => this.pull());
 
   private stored: StoredBook | null = null;
   private loading = Promise.resolve();
@@ -70,6 +70,7 @@ export class LocalBook {
     ) {
       await this.open();
       await this.storeApplied([...this.applied, change]);
+      this.showPending();
     }
   }
 

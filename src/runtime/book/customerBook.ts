@@ -2,7 +2,7 @@ import {
   motorcycleAmong,
   type Customer,
   type CustomerIndex,
-  type HeldMotorcycle,
+  type MotorcycleWithCustomer,
 } from '@guaya/domain';
 
 /** The workshop's whole book, read without the network. Each change makes a new one. */
@@ -11,8 +11,8 @@ export interface CustomerBook {
   byId(id: string): Customer | undefined;
   byNationalId(nationalId: string): Customer | undefined;
   byPhone(phone: string): Customer[];
-  byPlate(plate: string): HeldMotorcycle | undefined;
-  byTag(nfcTagId: string): HeldMotorcycle | undefined;
+  byPlate(plate: string): MotorcycleWithCustomer | undefined;
+  byTag(nfcTagId: string): MotorcycleWithCustomer | undefined;
   /** In alphabetical order. */
   all(limit?: number): Customer[];
   recent(limit: number): Customer[];

@@ -3,9 +3,9 @@ import {
   BrandBackdrop,
   Column,
   GuayaMark,
-  DiscButton,
+  IconButton,
 } from '@components';
-import { useBarInsets } from '@hooks/insets';
+import { useBarInsets } from '@hooks/common/useBarInsets';
 import { gaps } from '@theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
@@ -56,7 +56,7 @@ export function BrandPage({
           </View>
           {children}
           {onBack && (
-            <DiscButton
+            <IconButton
               look="onBrand"
               icon={ChevronLeft}
               label={t('common.back')}

@@ -1,6 +1,6 @@
 import { FormChoice, FormPage, Panel } from '@components';
 import { registrationSchema } from '@guaya/domain';
-import { useRegister } from '@hooks/account';
+import { useRegister } from '@hooks/account/useSignIn';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BLANK_ACCOUNT, NewAccountFields } from './NewAccountFields';

@@ -1,4 +1,4 @@
-import { FormText, FormTick, ItemRow, Panel } from '@components';
+import { FormText, FormCheckbox, ItemRow, Panel } from '@components';
 import type { NewAccount } from '@guaya/domain';
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -30,7 +30,10 @@ export function NewAccountFields(): ReactNode {
         />
       </Panel>
       <Panel>
-        <FormTick name="acceptsPrivacyPolicy" label={t('accounts.consent')} />
+        <FormCheckbox
+          name="acceptsPrivacyPolicy"
+          label={t('accounts.consent')}
+        />
         <ItemRow
           icon={ShieldCheck}
           title={t('accounts.readPrivacy')}

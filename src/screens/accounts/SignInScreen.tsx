@@ -1,7 +1,7 @@
 import { AppText, Form, FormSubmit, FormText, Panel } from '@components';
 import { credentialsSchema } from '@guaya/domain';
-import { useSignIn } from '@hooks/account';
-import { useSupportContact } from '@hooks/words';
+import { useSignIn } from '@hooks/account/useSignIn';
+import { useSupportContact } from '@hooks/account/useSupportContact';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

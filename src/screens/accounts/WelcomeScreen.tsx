@@ -1,6 +1,6 @@
 import { ActionButton, Banner, ItemRow, Panel } from '@components';
-import { useStoreState } from '@hooks/runtime';
-import { useFaultWords } from '@hooks/words';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
+import { useStoreState } from '@hooks/common/useRuntime';
 import type { RouteProps } from '@navigation/types';
 import { RoadRows } from '@screens/safety/RoadRows';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -12,13 +12,16 @@ export function WelcomeScreen({
   navigation,
 }: RouteProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const endedBecause = useStoreState(state => state.account.endedBecause);
   return (
     <BrandPage subtitle={t('accounts.tagline')}>
       <Panel>
         {endedBecause && (
-          <Banner tone="attention" message={wordsFor({ code: endedBecause })} />
+          <Banner
+            tone="attention"
+            message={messageFor({ code: endedBecause })}
+          />
         )}
         <ActionButton
           label={t('accounts.signIn')}

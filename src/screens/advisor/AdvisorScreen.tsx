@@ -1,16 +1,16 @@
 import {
-  Band,
   ChoiceChips,
   EmptyState,
   MessageBubble,
   MessageList,
   NotLoaded,
   TitledPage,
+  Toolbar,
 } from '@components';
 import type { ChatMessage, Motorcycle } from '@guaya/domain';
-import { useAdvisor } from '@hooks/advisor';
-import { useMotorcycles } from '@hooks/motorcycles';
-import { useDateWords } from '@hooks/words';
+import { useAdvisor } from '@hooks/advisor/useAdvisor';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useMotorcycles } from '@hooks/motorcycles/useMotorcycles';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ function ChatLine({
   message: ChatMessage;
   garage: Motorcycle[];
 }): ReactNode {
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const { role, text, motorcycleId, createdAt } = message;
   if (role === 'assistant') {
     return <MessageBubble text={text} isMine={false} />;
@@ -80,7 +80,7 @@ export function AdvisorScreen(): ReactNode {
       footer={<QuestionBox chat={chat.data} onAsk={ask} />}
     >
       {garage.length > 1 && (
-        <Band>
+        <Toolbar>
           <ChoiceChips
             choices={garage.map(({ id, plate, model }) => ({
               value: id,
@@ -89,7 +89,7 @@ export function AdvisorScreen(): ReactNode {
             selected={subject?.id}
             onPress={setPickedId}
           />
-        </Band>
+        </Toolbar>
       )}
       <MessageList>
         {!messages && <NotLoaded read={chat} />}

@@ -1,7 +1,7 @@
 import { ActionButton } from '@components';
-import { awaitsFiling } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useDecisions } from '@hooks/appointments';
+import { needsCustomerChoice } from '@guaya/domain';
+import { useDecisions } from '@hooks/appointments/useDecisions';
+import { useToast } from '@hooks/common/useToast';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +19,7 @@ export function AcceptButton({
 }: AcceptButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const { confirm } = useDecisions(appointmentId);
   // On a slow connection its card stays in the inbox for a moment longer.
   const [isAccepted, setAccepted] = useState(false);
@@ -27,8 +27,8 @@ export function AcceptButton({
   async function accept(): Promise<void> {
     const confirmed = await confirm();
     setAccepted(true);
-    announce(t('appointments.confirmed'));
-    if (awaitsFiling(confirmed)) {
+    showToast(t('appointments.confirmed'));
+    if (needsCustomerChoice(confirmed)) {
       navigation.navigate('Appointment', { appointmentId });
     }
   }

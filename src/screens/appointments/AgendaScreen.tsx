@@ -1,9 +1,8 @@
-import { Band, ChoiceChips, TitledPage } from '@components';
+import { ChoiceChips, TitledPage, Toolbar } from '@components';
 import { bogotaDay, type Day } from '@guaya/domain';
-import { useCurrentTime } from '@hooks/currentTime';
-import { useWaiting } from '@hooks/notices';
-import type { AgendaParams } from '@navigation/areas/appointments';
-import type { TabRoutes } from '@navigation/types';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
+import { useWaiting } from '@hooks/notices/useNotices';
+import type { AgendaParams, TabRoutes } from '@navigation/types';
 import {
   useNavigation,
   useRoute,
@@ -53,7 +52,7 @@ export function AgendaScreen(): ReactNode {
           }),
       }}
     >
-      <Band>
+      <Toolbar>
         <ChoiceChips<AgendaView>
           choices={[
             {
@@ -76,7 +75,7 @@ export function AgendaScreen(): ReactNode {
             onChange={next => setChosenDay(next === today ? undefined : next)}
           />
         )}
-      </Band>
+      </Toolbar>
       {view === 'inbox' && <InboxList />}
       {view === 'inquiries' && <InquiryList />}
       {view === 'day' && <DayAgenda key={day} day={day} />}

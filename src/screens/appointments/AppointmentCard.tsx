@@ -1,8 +1,8 @@
 import { ItemRow, Panel } from '@components';
 import { openProposal, type Appointment } from '@guaya/domain';
-import { useCurrentTime } from '@hooks/currentTime';
-import { useSides } from '@hooks/sides';
-import { useDateWords } from '@hooks/words';
+import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
@@ -16,8 +16,8 @@ export function AppointmentCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
-  const { mine } = useSides();
+  const dates = useDateFormat();
+  const { mine } = useViewerSide();
   const proposal = openProposal(appointment, useCurrentTime());
   return (
     <Panel

@@ -1,5 +1,5 @@
 import {
-  FactLine,
+  LabelledValue,
   LoadedPage,
   Panel,
   ScrollBody,
@@ -7,11 +7,11 @@ import {
   TitledPage,
   UnsentTag,
 } from '@components';
-import { awaitsFiling } from '@guaya/domain';
-import { useAppointment } from '@hooks/appointments';
-import { useOtherSideName } from '@hooks/appointmentWords';
-import { useCurrentTime } from '@hooks/currentTime';
-import { useSides } from '@hooks/sides';
+import { needsCustomerChoice } from '@guaya/domain';
+import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useOtherSideName } from '@hooks/appointments/useAppointmentLabels';
+import { useAppointment } from '@hooks/appointments/useAppointments';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,13 +20,13 @@ import { CustomerContact, WorkshopContact } from './detail/contacts';
 import { NextStepButton, nextStepOf } from './detail/NextStep';
 import { OwnerActions, WorkshopActions } from './detail/otherActions';
 import { SamePersonQuestion } from './detail/SamePersonQuestion';
-import { WhereItStands } from './detail/WhereItStands';
+import { StatusBanner } from './detail/StatusBanner';
 
 export function AppointmentScreen({
   route,
 }: RouteProps<'Appointment'>): ReactNode {
   const { t } = useTranslation();
-  const { mine } = useSides();
+  const { mine } = useViewerSide();
   const otherSideOf = useOtherSideName();
   const now = useCurrentTime();
   const read = useAppointment(route.params.appointmentId);
@@ -48,13 +48,13 @@ export function AppointmentScreen({
               <StaleNotice read={read} />
               <AppointmentHero appointment={appointment} />
               <UnsentTag id={appointment.id} />
-              <WhereItStands appointment={appointment} now={now} />
-              {mine === 'workshop' && awaitsFiling(appointment) && (
+              <StatusBanner appointment={appointment} now={now} />
+              {mine === 'workshop' && needsCustomerChoice(appointment) && (
                 <SamePersonQuestion appointment={appointment} />
               )}
               {appointment.reason !== '' && (
                 <Panel>
-                  <FactLine
+                  <LabelledValue
                     label={t('appointments.reason')}
                     value={appointment.reason}
                   />

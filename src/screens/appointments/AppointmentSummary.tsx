@@ -1,7 +1,10 @@
 import { AppText, Column, PlateBadge, Row } from '@components';
 import { bogotaDay, type Appointment } from '@guaya/domain';
-import { useDayTitle, useOtherSideName } from '@hooks/appointmentWords';
-import { useDateWords } from '@hooks/words';
+import {
+  useDayTitle,
+  useOtherSideName,
+} from '@hooks/appointments/useAppointmentLabels';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import type { ReactNode } from 'react';
 import { StageTag } from './StageTag';
 
@@ -11,7 +14,7 @@ export function AppointmentSummary({
 }: {
   appointment: Appointment;
 }): ReactNode {
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const dayTitle = useDayTitle();
   const otherSideOf = useOtherSideName();
   const { start, motorcycle, reason } = appointment;

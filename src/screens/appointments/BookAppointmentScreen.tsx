@@ -9,12 +9,12 @@ import {
   appointmentRequestSchema,
   type AppointmentRequest,
 } from '@guaya/domain';
-import { useRequestAppointment } from '@hooks/appointments';
-import { useShowBooked } from '@hooks/bookingOutcome';
-import { useListing } from '@hooks/directory';
-import { useAskToNotify } from '@hooks/notices';
-import { isMissing } from '@hooks/missing';
-import { useNewId } from '@hooks/runtime';
+import { useRequestAppointment } from '@hooks/appointments/useDecisions';
+import { useShowBooked } from '@hooks/appointments/useShowBooked';
+import { useNewId } from '@hooks/common/useNewId';
+import { isMissing } from '@hooks/data/isMissing';
+import { useListing } from '@hooks/directory/useDirectory';
+import { useAskToNotify } from '@hooks/notices/useNotices';
 import type { RouteProps } from '@navigation/types';
 import { SlotPicker } from '@screens/directory/SlotPicker';
 import { UnlistedState } from '@screens/directory/UnlistedState';

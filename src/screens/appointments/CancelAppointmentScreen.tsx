@@ -1,6 +1,6 @@
 import { appointmentCancelSchema } from '@guaya/domain';
-import { useDecisions } from '@hooks/appointments';
-import { useSides } from '@hooks/sides';
+import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useDecisions } from '@hooks/appointments/useDecisions';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ export function CancelAppointmentScreen({
   route,
 }: RouteProps<'CancelAppointment'>): ReactNode {
   const { t } = useTranslation();
-  const { mine } = useSides();
+  const { mine } = useViewerSide();
   const { appointmentId } = route.params;
   const { cancel } = useDecisions(appointmentId);
   return (

@@ -13,13 +13,13 @@ import {
   counterBookingSchema,
   type CounterBooking,
 } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useBookAtCounter } from '@hooks/appointments';
-import { useDayTitle } from '@hooks/appointmentWords';
-import { useShowBooked } from '@hooks/bookingOutcome';
-import { useCustomer } from '@hooks/customers';
-import { useNewId } from '@hooks/runtime';
-import { useDateWords } from '@hooks/words';
+import { useUser } from '@hooks/account/useUser';
+import { useDayTitle } from '@hooks/appointments/useAppointmentLabels';
+import { useBookAtCounter } from '@hooks/appointments/useDecisions';
+import { useShowBooked } from '@hooks/appointments/useShowBooked';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useNewId } from '@hooks/common/useNewId';
+import { useCustomer } from '@hooks/customers/useCustomer';
 import type { RouteProps } from '@navigation/types';
 import { SlotPicker } from '@screens/directory/SlotPicker';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -30,7 +30,7 @@ import { ReasonField } from './forms/ReasonField';
 /** The slot that was tapped in the agenda stands until it is changed or refused. */
 function SlotField({ tapped }: { tapped: string | undefined }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const dayTitle = useDayTitle();
   const { workshopId } = useUser();
   const { value, error } = useFormField<string>('start');

@@ -5,8 +5,8 @@ import {
   Panel,
   SectionHeading,
 } from '@components';
-import { useUser } from '@hooks/account';
-import { useAppointments } from '@hooks/appointments';
+import { useUser } from '@hooks/account/useUser';
+import { useAppointments } from '@hooks/appointments/useAppointments';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentCard } from './AppointmentCard';

@@ -1,5 +1,5 @@
 import { appointmentDeclineSchema } from '@guaya/domain';
-import { useDecisions } from '@hooks/appointments';
+import { useDecisions } from '@hooks/appointments/useDecisions';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

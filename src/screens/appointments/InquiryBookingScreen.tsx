@@ -6,12 +6,12 @@ import {
   SectionHeading,
 } from '@components';
 import { inquiryBookingSchema, type InquiryBooking } from '@guaya/domain';
-import { useBookFromInquiry } from '@hooks/appointments';
-import { useShowBooked } from '@hooks/bookingOutcome';
-import { useConversation } from '@hooks/inquiries';
-import { useNewId } from '@hooks/runtime';
-import { useDateWords } from '@hooks/words';
-import { useCommand } from '@hooks/writes';
+import { useBookFromInquiry } from '@hooks/appointments/useDecisions';
+import { useShowBooked } from '@hooks/appointments/useShowBooked';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useNewId } from '@hooks/common/useNewId';
+import { useConversation } from '@hooks/inquiries/useInquiries';
+import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import { SlotPicker } from '@screens/directory/SlotPicker';
 import { InquiryMotorcycle } from '@screens/inquiries/InquirySubject';
@@ -23,7 +23,7 @@ export function InquiryBookingScreen({
   route,
 }: RouteProps<'InquiryBooking'>): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const showBooked = useShowBooked();
   const { inquiryId } = route.params;
   const read = useConversation(inquiryId);

@@ -1,6 +1,6 @@
 import { PagedList, type EmptyStateProps } from '@components';
-import { useInquiries } from '@hooks/inquiries';
-import { useSides } from '@hooks/sides';
+import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useInquiries } from '@hooks/inquiries/useInquiries';
 import { InquiryCard } from '@screens/inquiries/InquiryCard';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
@@ -11,7 +11,7 @@ export function InquiryList({
   action,
 }: Pick<EmptyStateProps, 'action'>): ReactNode {
   const { t } = useTranslation();
-  const { mine } = useSides();
+  const { mine } = useViewerSide();
   const read = useInquiries();
   return (
     <PagedList

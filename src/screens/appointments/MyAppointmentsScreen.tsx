@@ -1,13 +1,13 @@
 import {
-  Band,
   ChoiceChips,
-  TitledPage,
   PagedList,
+  TitledPage,
+  Toolbar,
   type ActionButtonProps,
 } from '@components';
-import { useAppointments } from '@hooks/appointments';
-import { useOpenDirectory } from '@hooks/directory';
-import { useWaiting } from '@hooks/notices';
+import { useAppointments } from '@hooks/appointments/useAppointments';
+import { useOpenDirectory } from '@hooks/directory/useDirectory';
+import { useWaiting } from '@hooks/notices/useNotices';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
@@ -55,7 +55,7 @@ export function MyAppointmentsScreen(): ReactNode {
       title={t('appointments.mine.title')}
       action={{ icon: CalendarPlus, ...findWorkshop }}
     >
-      <Band>
+      <Toolbar>
         <ChoiceChips<ListName>
           choices={[
             {
@@ -73,7 +73,7 @@ export function MyAppointmentsScreen(): ReactNode {
           selected={list}
           onPress={setList}
         />
-      </Band>
+      </Toolbar>
       {list === 'inquiries' ? (
         <InquiryList action={findWorkshop} />
       ) : (

@@ -1,14 +1,14 @@
 import {
   Banner,
   Form,
+  FormCheckbox,
   FormSubmit,
-  FormTick,
   LeaveGuard,
   LoadedPage,
-  TitledPage,
   Panel,
   ScrollBody,
   SectionHeading,
+  TitledPage,
   useFormField,
 } from '@components';
 import {
@@ -16,8 +16,9 @@ import {
   type Appointment,
   type Reschedule,
 } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useAppointment, useDecisions } from '@hooks/appointments';
+import { useAppointment } from '@hooks/appointments/useAppointments';
+import { useDecisions } from '@hooks/appointments/useDecisions';
+import { useToast } from '@hooks/common/useToast';
 import type { RouteProps } from '@navigation/types';
 import { SlotPicker } from '@screens/directory/SlotPicker';
 import { useFormikContext } from 'formik';
@@ -33,7 +34,10 @@ function HowToMove({ appointment }: { appointment: Appointment }): ReactNode {
   return (
     <>
       {appointment.ownerUserId && (
-        <FormTick name="agreed" label={t('appointments.reschedule.agreed')} />
+        <FormCheckbox
+          name="agreed"
+          label={t('appointments.reschedule.agreed')}
+        />
       )}
       <FormSubmit needsConnection label={t(`appointments.reschedule.${way}`)} />
       <LeaveGuard isUnsaved={false} isSaving={isSubmitting} />
@@ -46,14 +50,14 @@ export function RescheduleScreen({
   navigation,
 }: RouteProps<'Reschedule'>): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const read = useAppointment(route.params.appointmentId);
   const { reschedule } = useDecisions(route.params.appointmentId);
   const title = t('appointments.reschedule.title');
 
   async function submit(input: Reschedule): Promise<void> {
     await reschedule(input);
-    announce(
+    showToast(
       t(`appointments.reschedule.${input.agreed ? 'wasSet' : 'wasProposed'}`),
     );
     navigation.goBack();

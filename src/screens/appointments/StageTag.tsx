@@ -4,7 +4,7 @@ import {
   type AppointmentStage,
   type AppointmentState,
 } from '@guaya/domain';
-import { useCurrentTime } from '@hooks/currentTime';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import type { ToneName } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

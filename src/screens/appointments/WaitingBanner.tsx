@@ -1,5 +1,5 @@
 import { AppText, Column, IconSquare, Tappable } from '@components';
-import { useWaiting } from '@hooks/notices';
+import { useWaiting } from '@hooks/notices/useNotices';
 import { useNavigation } from '@react-navigation/native';
 import { colors, corners, gaps, sizes } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

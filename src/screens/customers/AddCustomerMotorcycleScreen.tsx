@@ -1,9 +1,9 @@
 import { FormPage, Panel } from '@components';
-import { useCustomer } from '@hooks/customers';
-import { useDuplicateGuard } from '@hooks/duplicateGuard';
-import { useRefusedPayload } from '@hooks/pending';
-import { useContinueWith } from '@hooks/picking';
-import { useCommand } from '@hooks/writes';
+import { useCustomer } from '@hooks/customers/useCustomer';
+import { useDuplicateGuard } from '@hooks/customers/useDuplicateGuard';
+import { useCommand } from '@hooks/outbox/useCommand';
+import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
+import { useContinueWith } from '@hooks/search/useContinueWith';
 import type { RouteProps } from '@navigation/types';
 import {
   addedMotorcycleSchema,

@@ -12,8 +12,8 @@ import {
   UnsentTag,
 } from '@components';
 import { formatNumber, type CustomerMotorcycle } from '@guaya/domain';
-import { useHeldMotorcycle } from '@hooks/fleet';
-import { useHasNfc } from '@hooks/tags';
+import { useCustomerMotorcycle } from '@hooks/customers/useCustomerMotorcycle';
+import { useHasNfc } from '@hooks/search/useTags';
 import type { RouteProps } from '@navigation/types';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,7 +21,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextJobButtons } from './parts/NextJobButtons';
 import { OwnerLinkRow } from './parts/OwnerLinkRow';
-import { PartingRows } from './parts/PartingRows';
+import { TransferAndRemoveRows } from './parts/TransferAndRemoveRows';
 
 const UNKNOWN = '—';
 
@@ -52,11 +52,11 @@ function MotorcycleHero({
 }
 
 export function CustomerMotorcycleScreen({
-  route: { params: place },
+  route: { params: motorcycleRef },
   navigation,
 }: RouteProps<'CustomerMotorcycle'>): ReactNode {
   const { t } = useTranslation();
-  const read = useHeldMotorcycle(place);
+  const read = useCustomerMotorcycle(motorcycleRef);
   const hasNfc = useHasNfc();
   const title = t('customers.motorcycle');
 
@@ -69,9 +69,10 @@ export function CustomerMotorcycleScreen({
           action={{
             icon: Pencil,
             label: t('customers.fleet.edit'),
-            onPress: () => navigation.navigate('EditCustomerMotorcycle', place),
+            onPress: () =>
+              navigation.navigate('EditCustomerMotorcycle', motorcycleRef),
           }}
-          footer={<NextJobButtons {...place} />}
+          footer={<NextJobButtons {...motorcycleRef} />}
         >
           <ScrollBody onRefresh={read.refetch}>
             <StaleNotice read={read} />
@@ -87,11 +88,13 @@ export function CustomerMotorcycleScreen({
                       ? 'customers.fleet.hasTag'
                       : 'customers.fleet.hasNoTag',
                   )}
-                  onPress={() => navigation.navigate('MotorcycleTag', place)}
+                  onPress={() =>
+                    navigation.navigate('MotorcycleTag', motorcycleRef)
+                  }
                 />
               )}
             </RowGroup>
-            <PartingRows {...held} />
+            <TransferAndRemoveRows {...held} />
           </ScrollBody>
         </TitledPage>
       )}

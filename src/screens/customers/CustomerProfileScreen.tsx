@@ -8,10 +8,10 @@ import {
   UnsentTag,
 } from '@components';
 import { AREAS, type Customer } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useCustomer } from '@hooks/customers';
-import { useIsOnlyOnPhone } from '@hooks/pending';
-import { useRuntime } from '@hooks/runtime';
+import { useUser } from '@hooks/account/useUser';
+import { useRuntime } from '@hooks/common/useRuntime';
+import { useCustomer } from '@hooks/customers/useCustomer';
+import { useIsOnlyOnPhone } from '@hooks/outbox/usePending';
 import type { RouteProps } from '@navigation/types';
 import { CustomerAppointments } from '@screens/appointments/CustomerAppointments';
 import { CustomerOrders } from '@screens/orders/CustomerOrders';

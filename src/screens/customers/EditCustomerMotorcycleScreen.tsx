@@ -7,14 +7,14 @@ import {
 } from '@components';
 import {
   customerMotorcycleFieldsSchema,
-  fleetPlaceOf,
+  customerMotorcycleRef,
   tidyPlate,
   type CustomerMotorcycle,
 } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useDuplicateGuard } from '@hooks/duplicateGuard';
-import { useHeldMotorcycle } from '@hooks/fleet';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useCustomerMotorcycle } from '@hooks/customers/useCustomerMotorcycle';
+import { useDuplicateGuard } from '@hooks/customers/useDuplicateGuard';
+import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +33,7 @@ export function EditCustomerMotorcycleScreen({
   route,
 }: RouteProps<'EditCustomerMotorcycle'>): ReactNode {
   const { t } = useTranslation();
-  const read = useHeldMotorcycle(route.params);
+  const read = useCustomerMotorcycle(route.params);
   const save = useCommand('editCustomerMotorcycle');
   const guard = useDuplicateGuard();
   const closeForm = useCloseForm();
@@ -51,7 +51,10 @@ export function EditCustomerMotorcycleScreen({
             guard.checkPlate({ plate, id: motorcycle.id });
             closeForm(
               await save(
-                { ...change, target: fleetPlaceOf(customer, motorcycle) },
+                {
+                  ...change,
+                  target: customerMotorcycleRef(customer, motorcycle),
+                },
                 plate,
               ),
             );

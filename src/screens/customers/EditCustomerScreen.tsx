@@ -1,9 +1,9 @@
 import { EditFormPage, LoadedPage } from '@components';
 import { customerFormSchema } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useCustomer } from '@hooks/customers';
-import { useDuplicateGuard } from '@hooks/duplicateGuard';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useCustomer } from '@hooks/customers/useCustomer';
+import { useDuplicateGuard } from '@hooks/customers/useDuplicateGuard';
+import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

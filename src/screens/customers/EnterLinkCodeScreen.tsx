@@ -4,8 +4,8 @@ import {
   type LinkClaim,
   type RedeemedLinkCode,
 } from '@guaya/domain';
-import { useRedeemCode } from '@hooks/links';
-import { useContinueWith } from '@hooks/picking';
+import { useRedeemCode } from '@hooks/customers/useLinks';
+import { useContinueWith } from '@hooks/search/useContinueWith';
 import type { RouteProps } from '@navigation/types';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,11 +1,11 @@
-import { ActionButton, LoadedPage, TitledPage, ScrollBody } from '@components';
+import { ActionButton, LoadedPage, ScrollBody, TitledPage } from '@components';
 import type { Customer } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useCustomer, useMergeCustomers } from '@hooks/customers';
+import { useToast } from '@hooks/common/useToast';
+import { useCustomer, useMergeCustomers } from '@hooks/customers/useCustomer';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { bothReads } from './parts/bothReads';
+import { combineReads } from './parts/combineReads';
 import { MergePreview } from './parts/MergePreview';
 import { SameRecordPage } from './parts/SameRecordPage';
 
@@ -14,15 +14,15 @@ export function MergeCustomersScreen({
   navigation,
 }: RouteProps<'MergeCustomers'>): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const { keptId, customerId: duplicateId } = route.params;
-  const read = bothReads(useCustomer(keptId), useCustomer(duplicateId));
+  const read = combineReads(useCustomer(keptId), useCustomer(duplicateId));
   const mergeCustomers = useMergeCustomers();
   const title = t('customers.merge.title');
 
   async function merge(kept: Customer, duplicate: Customer): Promise<void> {
     await mergeCustomers(kept, duplicate);
-    announce(t('customers.merge.done'));
+    showToast(t('customers.merge.done'));
     if (navigation.isFocused()) {
       navigation.popTo('CustomerProfile', { customerId: kept.id });
     }

@@ -1,15 +1,15 @@
 import {
   AppText,
+  FormCheckbox,
   FormPage,
-  FormTick,
   Panel,
   Row,
   SectionHeading,
 } from '@components';
-import { useDuplicateGuard } from '@hooks/duplicateGuard';
-import { useRefusedPayload } from '@hooks/pending';
-import { useContinueWith } from '@hooks/picking';
-import { useCommand } from '@hooks/writes';
+import { useDuplicateGuard } from '@hooks/customers/useDuplicateGuard';
+import { useCommand } from '@hooks/outbox/useCommand';
+import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
+import { useContinueWith } from '@hooks/search/useContinueWith';
 import type { RouteProps } from '@navigation/types';
 import { idOnceAdded } from '@outbox/commands/customerMotorcycles';
 import type { QueuedRegistration } from '@outbox/commands/customers';
@@ -30,7 +30,7 @@ function ConsentPanel(): ReactNode {
   const { t } = useTranslation();
   return (
     <Panel>
-      <FormTick name="consent" label={t('customers.register.consent')} />
+      <FormCheckbox name="consent" label={t('customers.register.consent')} />
       <AppText variant="caption">
         {t('customers.register.consentScript')}
       </AppText>

@@ -3,10 +3,10 @@ import {
   AppText,
   Hero,
   Loaded,
-  TitledPage,
   ScrollBody,
+  TitledPage,
 } from '@components';
-import { useLinkCode, type ShownCode } from '@hooks/links';
+import { useLinkCode, type ShownCode } from '@hooks/customers/useLinks';
 import type { RouteProps } from '@navigation/types';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import moment from 'moment';

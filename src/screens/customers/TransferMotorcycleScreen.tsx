@@ -2,18 +2,21 @@ import {
   ActionButton,
   Banner,
   LoadedPage,
-  TitledPage,
   Panel,
   ScrollBody,
   SectionHeading,
+  TitledPage,
 } from '@components';
-import { useAnnounce } from '@hooks/announcements';
-import { useCustomer } from '@hooks/customers';
-import { useHeldMotorcycle, useTransfer } from '@hooks/fleet';
+import { useToast } from '@hooks/common/useToast';
+import { useCustomer } from '@hooks/customers/useCustomer';
+import {
+  useCustomerMotorcycle,
+  useTransfer,
+} from '@hooks/customers/useCustomerMotorcycle';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { bothReads } from './parts/bothReads';
+import { combineReads } from './parts/combineReads';
 import { MotorcycleRow, PersonRow } from './parts/rows';
 import { SameRecordPage } from './parts/SameRecordPage';
 
@@ -22,15 +25,15 @@ export function TransferMotorcycleScreen({
   navigation,
 }: RouteProps<'TransferMotorcycle'>): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const { sold, customerId: buyerId } = route.params;
-  const read = bothReads(useHeldMotorcycle(sold), useCustomer(buyerId));
+  const read = combineReads(useCustomerMotorcycle(sold), useCustomer(buyerId));
   const transferTo = useTransfer(sold);
   const title = t('customers.transfer.title');
 
   async function transfer(): Promise<void> {
     await transferTo(buyerId);
-    announce(t('customers.transfer.done'));
+    showToast(t('customers.transfer.done'));
     if (navigation.isFocused()) {
       navigation.popTo('CustomerProfile', { ...sold, customerId: buyerId });
     }

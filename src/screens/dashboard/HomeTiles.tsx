@@ -1,5 +1,5 @@
 import { formatNumber, formatPesos, type Dashboard } from '@guaya/domain';
-import { useCustomerBook } from '@hooks/customerBook';
+import { useCustomerBook } from '@hooks/customers/useCustomerBook';
 import type { TabRoutes } from '@navigation/types';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';

@@ -1,7 +1,7 @@
 import { ItemRow, Panel, SectionHeading } from '@components';
 import { bogotaDay, dayProgress, type DayProgress } from '@guaya/domain';
-import { useAgendaDay } from '@hooks/appointments';
-import { useCurrentTime } from '@hooks/currentTime';
+import { useAgendaDay } from '@hooks/appointments/useAgenda';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import type { TabRoutes } from '@navigation/types';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { EntryRow } from '@screens/appointments/agenda/rows';

@@ -5,7 +5,7 @@ import {
   type OpenStatus,
   type Workshop,
 } from '@guaya/domain';
-import { useUser } from '@hooks/account';
+import { useUser } from '@hooks/account/useUser';
 import { WorkshopLogo } from '@screens/media/WorkshopLogo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

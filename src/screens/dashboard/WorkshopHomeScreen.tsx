@@ -1,11 +1,11 @@
 import { Banner, Loaded, ScrollBody, TitledPage } from '@components';
 import { AREAS, bogotaDay, inBogota } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useCurrentTime } from '@hooks/currentTime';
-import { useDashboard } from '@hooks/dashboard';
-import { useRuntime } from '@hooks/runtime';
-import { useDateWords } from '@hooks/words';
-import { useOwnWorkshop } from '@hooks/workshops';
+import { useUser } from '@hooks/account/useUser';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useRuntime } from '@hooks/common/useRuntime';
+import { useDashboard } from '@hooks/dashboard/useDashboard';
+import { useOwnWorkshop } from '@hooks/workshops/useWorkshop';
 import { WaitingBanner } from '@screens/appointments/WaitingBanner';
 import { OrderSection } from '@screens/orders/OrderSection';
 import { CustomerFinder } from '@screens/search/CustomerFinder';
@@ -27,7 +27,7 @@ function partOfDay(now: Date): 'morning' | 'afternoon' | 'evening' {
 
 export function WorkshopHomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const runtime = useRuntime();
   const { name, role, permissions } = useUser();
   const dashboard = useDashboard();

@@ -1,6 +1,6 @@
 import { AppText, Tappable } from '@components';
 import type { Day, WorkshopDay } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { colors, corners, gaps } from '@theme';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ function DayButton({
   onPress,
 }: DayButtonProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const [weekday, number, month] = dates.day(day, 'brief').split(' ');
   const name = dates.day(day, 'withWeekday');
   const restingInk = hasRoom ? 'text' : 'placeholder';

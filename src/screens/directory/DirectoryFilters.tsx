@@ -4,7 +4,7 @@ import {
   type CommonService,
   type DirectorySearch,
 } from '@guaya/domain';
-import { useServiceWords } from '@hooks/workshopWords';
+import { useServiceLabel } from '@hooks/workshops/useWorkshopLabels';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ export function DirectoryFilters({
   onFilter,
 }: FilterProps): ReactNode {
   const { t } = useTranslation();
-  const serviceWords = useServiceWords();
+  const serviceLabel = useServiceLabel();
   const { service, openNow } = filters;
 
   function toggle(choice: CommonService | 'openNow'): void {
@@ -33,7 +33,7 @@ export function DirectoryFilters({
 
   const choices = [
     { value: 'openNow' as const, label: t('directory.openNow') },
-    ...COMMON_SERVICES.map(value => ({ value, label: serviceWords(value) })),
+    ...COMMON_SERVICES.map(value => ({ value, label: serviceLabel(value) })),
   ];
   return (
     <ChoiceChips

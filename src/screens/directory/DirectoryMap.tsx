@@ -6,8 +6,8 @@ import {
   type EmptyStateProps,
 } from '@components';
 import type { Listing } from '@guaya/domain';
-import type { PagedRead } from '@hooks/reads';
-import { useDevice } from '@hooks/runtime';
+import { useDevice } from '@hooks/common/useRuntime';
+import type { PagedRead } from '@hooks/data/useRead';
 import { gaps } from '@theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,30 +1,30 @@
 import {
-  Band,
-  TitledPage,
   PagedList,
   ServerSearchBox,
+  TitledPage,
+  Toolbar,
   type EmptyStateProps,
 } from '@components';
 import { formatPlace, type Place } from '@guaya/domain';
-import { useDirectory, usePlaces } from '@hooks/directory';
+import { useDevice } from '@hooks/common/useRuntime';
+import { useDirectory, usePlaces } from '@hooks/directory/useDirectory';
 import {
   isPlace,
   useDirectoryOrigin,
   type Origin,
-} from '@hooks/directoryOrigin';
-import { useDevice } from '@hooks/runtime';
+} from '@hooks/directory/useDirectoryOrigin';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { DirectoryMap } from './DirectoryMap';
 import { DirectoryFilters, type Filters } from './DirectoryFilters';
+import { DirectoryMap } from './DirectoryMap';
 import { ListingCard } from './ListingCard';
 import { OriginNotice, PlaceChoices } from './OriginChoices';
 
-function useOriginWords(origin: Origin | null | undefined): string {
+function useOriginLabel(origin: Origin | null | undefined): string {
   const { t } = useTranslation();
   if (isPlace(origin)) {
     return t('directory.near', { place: formatPlace(origin) });
@@ -94,17 +94,17 @@ export function DirectoryScreen(): ReactNode {
   return (
     <TitledPage
       title={t('directory.title')}
-      subtitle={useOriginWords(origin)}
+      subtitle={useOriginLabel(origin)}
       action={PinMap ? viewSwitch : undefined}
     >
-      <Band>
+      <Toolbar>
         <ServerSearchBox
           key={searchCount}
           placeholder={t('directory.search')}
           onSearch={search}
         />
         <DirectoryFilters filters={filters} onFilter={setFilters} />
-      </Band>
+      </Toolbar>
       {prefersMap ? (
         <DirectoryMap read={read} empty={empty} />
       ) : (

@@ -1,6 +1,6 @@
 import { AppText, Labelled, Tappable } from '@components';
 import { bogotaInstant, type WorkshopDay } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { colors, corners, gaps } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ function TimeButton({
   value,
   onChange,
 }: SlotChoice & { start: string }): ReactNode {
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const isChosen = start === value;
   return (
     <View style={styles.cell}>

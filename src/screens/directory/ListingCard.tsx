@@ -9,8 +9,11 @@ import {
   weekdayOf,
   type Listing,
 } from '@guaya/domain';
-import { useCurrentTime } from '@hooks/currentTime';
-import { useHoursWords, useServiceWords } from '@hooks/workshopWords';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
+import {
+  useHoursLabels,
+  useServiceLabel,
+} from '@hooks/workshops/useWorkshopLabels';
 import { useNavigation } from '@react-navigation/native';
 import { WorkshopLogo } from '@screens/media/WorkshopLogo';
 import { colors } from '@theme';
@@ -43,18 +46,18 @@ function Detail({
 }
 
 function Details({ listing }: { listing: Listing }): ReactNode {
-  const serviceWords = useServiceWords();
-  const hoursWords = useHoursWords();
+  const serviceLabel = useServiceLabel();
+  const hoursLabels = useHoursLabels();
   const now = useCurrentTime();
   const { services, hours, phone } = listing;
   const stretches = hours[weekdayOf(bogotaDay(now))];
   return (
     <Column gap="tiny">
       {openingAt(listing, now).state !== 'closedAllDay' && (
-        <Detail icon={Clock} text={hoursWords.stretches(stretches)} />
+        <Detail icon={Clock} text={hoursLabels.stretches(stretches)} />
       )}
       {services.length > 0 && (
-        <Detail icon={Wrench} text={services.map(serviceWords).join(' · ')} />
+        <Detail icon={Wrench} text={services.map(serviceLabel).join(' · ')} />
       )}
       <Detail icon={Phone} text={formatPhone(phone)} />
     </Column>

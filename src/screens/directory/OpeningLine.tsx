@@ -1,8 +1,8 @@
 import { AppText, Row, StatusTag } from '@components';
 import { openingAt, type Listing } from '@guaya/domain';
-import { useCurrentTime } from '@hooks/currentTime';
-import { useDateWords } from '@hooks/words';
-import { useClosureWords } from '@hooks/workshopWords';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useClosureLabel } from '@hooks/workshops/useWorkshopLabels';
 import type { ColorName } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +16,8 @@ export function OpeningLine({
   color?: ColorName;
 }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
-  const closureWords = useClosureWords();
+  const dates = useDateFormat();
+  const closureLabel = useClosureLabel();
   const opening = openingAt(listing, useCurrentTime());
   const isOpen = opening.state === 'open';
 
@@ -30,7 +30,7 @@ export function OpeningLine({
       case 'opensLater':
         return t('directory.opening.opens', { time: dates.time(opening.at) });
       case 'closedAllDay':
-        return closureWords(opening.closure);
+        return closureLabel(opening.closure);
       case 'closedForToday':
         return null;
     }

@@ -1,6 +1,6 @@
 import { ActionButton, Banner, ItemRow, RowGroup } from '@components';
 import { formatPlace, type Place } from '@guaya/domain';
-import type { LocationProblem } from '@hooks/locating';
+import type { LocationProblem } from '@hooks/device/useLocation';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';

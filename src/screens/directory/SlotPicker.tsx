@@ -14,9 +14,9 @@ import {
   type Day,
   type WorkshopDay,
 } from '@guaya/domain';
-import { useBookableDays } from '@hooks/directory';
-import { useDateWords } from '@hooks/words';
-import { useClosureWords } from '@hooks/workshopWords';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useBookableDays } from '@hooks/directory/useDirectory';
+import { useClosureLabel } from '@hooks/workshops/useWorkshopLabels';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,13 +32,13 @@ interface NoFreeTimesProps {
 
 function NoFreeTimes({ shown, next, onShow }: NoFreeTimesProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
-  const closureWords = useClosureWords();
+  const dates = useDateFormat();
+  const closureLabel = useClosureLabel();
   return (
     <Banner
       icon={CalendarOff}
       message={
-        shown.closure ? closureWords(shown.closure) : t('directory.slots.none')
+        shown.closure ? closureLabel(shown.closure) : t('directory.slots.none')
       }
     >
       {next && (
@@ -59,7 +59,7 @@ interface DaysProps extends SlotChoice {
 /** Draws nothing while the chosen slot is still free. */
 function GoneNotice({ days, value, onChange }: DaysProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const chosenDay = bogotaDay(value);
   const isFree = days
     .find(({ day }) => day === chosenDay)

@@ -1,5 +1,5 @@
 import { EmptyState } from '@components';
-import { useOpenDirectory } from '@hooks/directory';
+import { useOpenDirectory } from '@hooks/directory/useDirectory';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,10 @@
 import { AppText, Row, RowGroup } from '@components';
 import { hoursRuns, type Timetable } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
-import { useClosureWords, useHoursWords } from '@hooks/workshopWords';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import {
+  useClosureLabel,
+  useHoursLabels,
+} from '@hooks/workshops/useWorkshopLabels';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,9 +29,9 @@ function HoursLine({
 /** The week's hours, then holidays and the closures to come. */
 export function WeekHours({ timetable }: { timetable: Timetable }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
-  const words = useHoursWords();
-  const closureWords = useClosureWords();
+  const dates = useDateFormat();
+  const words = useHoursLabels();
+  const closureLabel = useClosureLabel();
   const { hours, opensOnHolidays, closedDates } = timetable;
   return (
     <RowGroup>
@@ -53,7 +56,7 @@ export function WeekHours({ timetable }: { timetable: Timetable }): ReactNode {
           when={[...new Set([from, to])]
             .map(day => dates.day(day, 'brief'))
             .join(' –\n')}
-          hours={closureWords({ kind: 'closedDates', note })}
+          hours={closureLabel({ kind: 'closedDates', note })}
         />
       ))}
     </RowGroup>

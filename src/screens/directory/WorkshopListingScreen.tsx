@@ -4,15 +4,15 @@ import {
   Banner,
   Column,
   ContactButtons,
-  FactLine,
   Hero,
   ItemRow,
+  LabelledValue,
   Loaded,
-  TitledPage,
   Panel,
   Row,
   ScrollBody,
   SectionHeading,
+  TitledPage,
 } from '@components';
 import {
   bogotaInstant,
@@ -22,10 +22,10 @@ import {
   type Listing,
   type WorkshopDay,
 } from '@guaya/domain';
-import { useBookableDays, useListing } from '@hooks/directory';
-import { isMissing } from '@hooks/missing';
-import { useDateWords } from '@hooks/words';
-import { useServiceWords } from '@hooks/workshopWords';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { isMissing } from '@hooks/data/isMissing';
+import { useBookableDays, useListing } from '@hooks/directory/useDirectory';
+import { useServiceLabel } from '@hooks/workshops/useWorkshopLabels';
 import type { RouteProps } from '@navigation/types';
 import { WorkshopLogo } from '@screens/media/WorkshopLogo';
 import { SpotMap } from '@screens/workshops/SpotMap';
@@ -66,7 +66,7 @@ function NextSlot({
   onBook(start: string): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const next = days.find(({ freeTimes }) => freeTimes.length > 0);
   if (!next) {
     return <Banner message={t('directory.listing.noSlots')} />;
@@ -87,7 +87,7 @@ function NextSlot({
 
 function Services({ services }: { services: string[] }): ReactNode {
   const { t } = useTranslation();
-  const serviceWords = useServiceWords();
+  const serviceLabel = useServiceLabel();
   return (
     <>
       <SectionHeading title={t('directory.listing.services')} />
@@ -97,7 +97,7 @@ function Services({ services }: { services: string[] }): ReactNode {
             <Row key={service} gap="tiny" style={styles.service}>
               <Check size={sizes.icon} color={colors.success} />
               <Column fill>
-                <AppText variant="strong">{serviceWords(service)}</AppText>
+                <AppText variant="strong">{serviceLabel(service)}</AppText>
               </Column>
             </Row>
           ))}
@@ -116,8 +116,11 @@ function Whereabouts({ listing }: { listing: Listing }): ReactNode {
       ) : (
         <SpotMap title={listing.name} spot={listing} />
       )}
-      <FactLine label={t('workshops.address')} value={formatPlace(listing)} />
-      <FactLine
+      <LabelledValue
+        label={t('workshops.address')}
+        value={formatPlace(listing)}
+      />
+      <LabelledValue
         label={t('workshops.phone')}
         value={formatPhone(listing.phone)}
       />

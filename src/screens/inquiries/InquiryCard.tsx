@@ -1,6 +1,6 @@
 import {
   AppText,
-  InitialsDisc,
+  InitialsAvatar,
   ItemRow,
   Panel,
   PlateBadge,
@@ -9,8 +9,8 @@ import {
   UnsentTag,
 } from '@components';
 import type { Inquiry } from '@guaya/domain';
-import { useSides } from '@hooks/sides';
-import { useDateWords } from '@hooks/words';
+import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +18,8 @@ import { useTranslation } from 'react-i18next';
 export function InquiryCard({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
-  const { mine, theirs } = useSides();
+  const dates = useDateFormat();
+  const { mine, theirs } = useViewerSide();
   const { id, status, unread, motorcycle, updatedAt } = inquiry;
   const { name } = inquiry[theirs];
   const [lastAuthor, text] =
@@ -30,7 +30,7 @@ export function InquiryCard({ inquiry }: { inquiry: Inquiry }): ReactNode {
   return (
     <Panel onPress={() => navigation.navigate('Inquiry', { inquiryId: id })}>
       <ItemRow
-        leading={<InitialsDisc name={name} />}
+        leading={<InitialsAvatar name={name} />}
         title={name}
         caption={dates.dayAndTime(updatedAt, 'brief')}
         trailing={

@@ -13,12 +13,13 @@ import {
   type Conversation,
   type Inquiry,
 } from '@guaya/domain';
-import { useConversation } from '@hooks/inquiries';
-import { isMissing } from '@hooks/missing';
-import { useIsOnlyOnPhone, useRefusedPayload } from '@hooks/pending';
-import { useSides } from '@hooks/sides';
-import { useDateWords } from '@hooks/words';
-import { useCommand } from '@hooks/writes';
+import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { isMissing } from '@hooks/data/isMissing';
+import { useConversation } from '@hooks/inquiries/useInquiries';
+import { useCommand } from '@hooks/outbox/useCommand';
+import { useIsOnlyOnPhone } from '@hooks/outbox/usePending';
+import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -35,8 +36,8 @@ function Message({
   createdAt,
 }: Conversation['messages'][number]): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
-  const { mine } = useSides();
+  const dates = useDateFormat();
+  const { mine } = useViewerSide();
   const caption = useIsOnlyOnPhone(id)
     ? t('outbox.isWaiting')
     : dates.dayAndTime(createdAt, 'brief');
@@ -47,7 +48,7 @@ function Message({
 
 function ReplyBox({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { t } = useTranslation();
-  const { mine, theirs } = useSides();
+  const { mine, theirs } = useViewerSide();
   const sendMessage = useCommand('sendMessage');
   const refused = useRefusedPayload('sendMessage');
   return (
@@ -72,7 +73,7 @@ function ReplyBox({ inquiry }: { inquiry: Inquiry }): ReactNode {
 function BookButton({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { mine } = useSides();
+  const { mine } = useViewerSide();
   const { id, workshopId, workshop, motorcycle } = inquiry;
   if (mine === 'owner' && !workshop.listed) {
     return null;
@@ -98,7 +99,7 @@ function BookButton({ inquiry }: { inquiry: Inquiry }): ReactNode {
 function DeletedInquiry(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { mine } = useSides();
+  const { mine } = useViewerSide();
   return (
     <TitledPage title={t('inquiries.title')}>
       <EmptyState
@@ -113,7 +114,7 @@ function DeletedInquiry(): ReactNode {
 
 export function InquiryScreen({ route }: RouteProps<'Inquiry'>): ReactNode {
   const { t } = useTranslation();
-  const { theirs } = useSides();
+  const { theirs } = useViewerSide();
   const read = useConversation(route.params.inquiryId);
   if (isMissing(read)) {
     return <DeletedInquiry />;

@@ -6,7 +6,7 @@ import {
   PlateBadge,
 } from '@components';
 import type { Inquiry, MotorcycleIdentity } from '@guaya/domain';
-import { useSides } from '@hooks/sides';
+import { useViewerSide } from '@hooks/account/useViewerSide';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +26,7 @@ export function InquiryMotorcycle({
 /** Heads a conversation: the motorcycle, and the quicker ways to settle it. */
 export function InquirySubject({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { t } = useTranslation();
-  const { mine, theirs } = useSides();
+  const { mine, theirs } = useViewerSide();
   const { motorcycle, owner, workshop, message } = inquiry;
   return (
     <Panel>

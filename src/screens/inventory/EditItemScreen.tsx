@@ -1,8 +1,8 @@
 import { EditFormPage, FormDelete, LoadedPage } from '@components';
 import { itemFieldsSchema } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useItem } from '@hooks/inventory';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useItem } from '@hooks/inventory/useItems';
+import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

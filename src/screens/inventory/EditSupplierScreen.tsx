@@ -1,8 +1,8 @@
 import { EditFormPage, FormDelete, LoadedPage } from '@components';
 import { supplierFieldsSchema } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useSupplier } from '@hooks/suppliers';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useSupplier } from '@hooks/inventory/useSuppliers';
+import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,16 +1,16 @@
 import {
   ActionButton,
-  Band,
   ChoiceChips,
   PagedList,
   Panel,
   Row,
   ServerSearchBox,
   TitledPage,
+  Toolbar,
 } from '@components';
 import type { InventoryItem } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useItems, useMayEditInventory } from '@hooks/inventory';
+import { useUser } from '@hooks/account/useUser';
+import { useItems, useMayEditInventory } from '@hooks/inventory/useItems';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -106,7 +106,7 @@ export function InventoryScreen(): ReactNode {
 
   return (
     <TitledPage title={t('tabs.Inventory')} add={mayEdit ? add : undefined}>
-      <Band>
+      <Toolbar>
         <ServerSearchBox placeholder={t('inventory.search')} onSearch={setQ} />
         <ChoiceChips
           choices={[
@@ -118,7 +118,7 @@ export function InventoryScreen(): ReactNode {
             navigation.setParams({ onlyLow: choice === 'low' })
           }
         />
-      </Band>
+      </Toolbar>
       <ItemList key={String(onlyLow)} q={q} onlyLow={onlyLow} />
     </TitledPage>
   );

@@ -1,6 +1,6 @@
 import { AppText, Loaded, Panel, ServerSearchBox } from '@components';
 import type { InventoryItem } from '@guaya/domain';
-import { useItems } from '@hooks/inventory';
+import { useItems } from '@hooks/inventory/useItems';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemSummary } from './ItemSummary';

@@ -1,8 +1,8 @@
 import { FormPage } from '@components';
-import { useCloseForm } from '@hooks/closeForm';
-import { useRefusedPayload } from '@hooks/pending';
-import { useNewId } from '@hooks/runtime';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useNewId } from '@hooks/common/useNewId';
+import { useCommand } from '@hooks/outbox/useCommand';
+import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
 import { queuedSupplierSchema } from '@outbox/commands/suppliers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -8,9 +8,9 @@ import {
   useFormField,
 } from '@components';
 import { foldText, type Supplier } from '@guaya/domain';
-import { useNewId } from '@hooks/runtime';
-import { useSuppliers } from '@hooks/suppliers';
-import { useCommand } from '@hooks/writes';
+import { useNewId } from '@hooks/common/useNewId';
+import { useSuppliers } from '@hooks/inventory/useSuppliers';
+import { useCommand } from '@hooks/outbox/useCommand';
 import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';

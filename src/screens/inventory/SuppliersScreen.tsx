@@ -1,15 +1,15 @@
 import {
-  Band,
   ContactButtons,
   ItemRow,
-  TitledPage,
   PagedList,
   Panel,
   ServerSearchBox,
+  TitledPage,
+  Toolbar,
 } from '@components';
 import { formatPhone, type Supplier } from '@guaya/domain';
-import { useMayEditInventory } from '@hooks/inventory';
-import { useSuppliers } from '@hooks/suppliers';
+import { useMayEditInventory } from '@hooks/inventory/useItems';
+import { useSuppliers } from '@hooks/inventory/useSuppliers';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import Truck from 'lucide-react-native/icons/truck';
@@ -55,12 +55,12 @@ export function SuppliersScreen({
       title={t('inventory.suppliers.title')}
       add={mayEdit ? add : undefined}
     >
-      <Band>
+      <Toolbar>
         <ServerSearchBox
           placeholder={t('inventory.suppliers.search')}
           onSearch={setQ}
         />
-      </Band>
+      </Toolbar>
       <PagedList
         read={suppliers}
         subject={q}

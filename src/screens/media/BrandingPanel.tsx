@@ -8,7 +8,11 @@ import {
   UnsentTag,
 } from '@components';
 import type { BrandingKind } from '@guaya/domain';
-import { usePicture, useRemoveBranding, useUnsentPicture } from '@hooks/media';
+import {
+  usePicture,
+  useRemoveBranding,
+  useUnsentPicture,
+} from '@hooks/workshops/useMedia';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';

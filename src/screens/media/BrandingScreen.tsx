@@ -2,13 +2,13 @@ import {
   ActionButton,
   Banner,
   Loaded,
-  TitledPage,
   Row,
   ScrollBody,
+  TitledPage,
 } from '@components';
-import { usePickLogo } from '@hooks/media';
-import { useDevice } from '@hooks/runtime';
-import { useOwnWorkshop } from '@hooks/workshops';
+import { useDevice } from '@hooks/common/useRuntime';
+import { usePickLogo } from '@hooks/workshops/useMedia';
+import { useOwnWorkshop } from '@hooks/workshops/useWorkshop';
 import type { RouteProps } from '@navigation/types';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';

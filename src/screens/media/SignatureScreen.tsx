@@ -5,8 +5,8 @@ import {
   LeaveGuard,
   TitledPage,
 } from '@components';
-import { useSaveSignature } from '@hooks/media';
-import { useTask } from '@hooks/tasks';
+import { useAsyncAction } from '@hooks/common/useAsyncAction';
+import { useSaveSignature } from '@hooks/workshops/useMedia';
 import type { RouteProps } from '@navigation/types';
 import { gaps } from '@theme';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -25,7 +25,7 @@ export function SignatureScreen({
   const [hasInk, setHasInk] = useState(false);
   const [attempt, setAttempt] = useState(1);
 
-  const saving = useTask(async () => {
+  const saving = useAsyncAction(async () => {
     if (drawing.current) {
       await saveSignature(drawing.current);
       setHasInk(false);

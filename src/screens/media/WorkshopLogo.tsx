@@ -1,5 +1,5 @@
-import { InitialsDisc } from '@components';
-import { usePicture } from '@hooks/media';
+import { InitialsAvatar } from '@components';
+import { usePicture } from '@hooks/workshops/useMedia';
 import { colors, corners, sizes } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ function StoredLogo({
       style={[styles.logo, onBrand && styles.onBrand]}
     />
   ) : (
-    <InitialsDisc name={name} onBrand={onBrand} />
+    <InitialsAvatar name={name} onBrand={onBrand} />
   );
 }
 
@@ -40,7 +40,7 @@ export function WorkshopLogo({
   return logoKey ? (
     <StoredLogo logoKey={logoKey} {...rest} />
   ) : (
-    <InitialsDisc {...rest} />
+    <InitialsAvatar {...rest} />
   );
 }
 

@@ -12,9 +12,9 @@ import {
   SOON_KM,
   type Motorcycle,
 } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useMotorcycle } from '@hooks/motorcycles';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
+import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,12 +1,12 @@
 import {
   ActionButton,
+  IconButton,
   ItemRow,
-  DiscButton,
   RowGroup,
   SectionHeading,
 } from '@components';
 import { formatMileage, type CareType, type Motorcycle } from '@guaya/domain';
-import { useRemindersToday } from '@hooks/motorcycles';
+import { useRemindersToday } from '@hooks/motorcycles/useMotorcycles';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,7 +25,7 @@ function LogCareButton({ motorcycleId, type }: LogCareButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <DiscButton
+    <IconButton
       icon={Plus}
       label={t(`motorcycles.care.log.${type}`)}
       onPress={() =>

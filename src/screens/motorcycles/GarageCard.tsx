@@ -13,8 +13,8 @@ import {
   mostPressingCare,
   type Motorcycle,
 } from '@guaya/domain';
-import { useRemindersToday } from '@hooks/motorcycles';
-import { useServiceRecords } from '@hooks/serviceRecords';
+import { useRemindersToday } from '@hooks/motorcycles/useMotorcycles';
+import { useServiceRecords } from '@hooks/motorcycles/useServiceRecords';
 import { useNavigation } from '@react-navigation/native';
 import { colors, sizes } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -1,5 +1,5 @@
-import { ActionButton, Band, TitledPage, PagedList, Row } from '@components';
-import { useMotorcycles } from '@hooks/motorcycles';
+import { ActionButton, PagedList, Row, TitledPage, Toolbar } from '@components';
+import { useMotorcycles } from '@hooks/motorcycles/useMotorcycles';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Motorbike from 'lucide-react-native/icons/motorbike';
@@ -12,7 +12,7 @@ function RoadsideHelp(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Band>
+    <Toolbar>
       <Row gap="cards">
         <ActionButton
           fill
@@ -29,7 +29,7 @@ function RoadsideHelp(): ReactNode {
           onPress={() => navigation.navigate('Guides')}
         />
       </Row>
-    </Band>
+    </Toolbar>
   );
 }
 

@@ -1,6 +1,6 @@
 import { StatusTag } from '@components';
 import { mostPressingCare, type Motorcycle } from '@guaya/domain';
-import { useRemindersToday } from '@hooks/motorcycles';
+import { useRemindersToday } from '@hooks/motorcycles/useMotorcycles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CARE_TONES } from './looks';

@@ -1,12 +1,19 @@
-import { AppText, Column, Panel, RailStep, Row, UnsentTag } from '@components';
+import {
+  AppText,
+  Column,
+  Panel,
+  Row,
+  TimelineItem,
+  UnsentTag,
+} from '@components';
 import {
   formatMileage,
   formatPesos,
   RECORD_TYPES,
   type ServiceRecord,
 } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
-import { recordTypeWords } from '@i18n/care';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { recordTypeLabel } from '@i18n/care';
 import { useNavigation } from '@react-navigation/native';
 import { colors, sizes } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -23,7 +30,7 @@ interface HistoryEntryProps {
 export function HistoryEntry({ record, isLast }: HistoryEntryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const { id, motorcycleId, date, km, cost, notes, workshopName } = record;
   const knownType = RECORD_TYPES.find(type => type === record.type);
   const isManual = record.source === 'manual';
@@ -33,7 +40,7 @@ export function HistoryEntry({ record, isLast }: HistoryEntryProps): ReactNode {
   }
 
   return (
-    <RailStep
+    <TimelineItem
       icon={RECORD_ICONS[knownType ?? 'other']}
       tone={isManual ? 'neutral' : 'success'}
       isLast={isLast}
@@ -42,7 +49,7 @@ export function HistoryEntry({ record, isLast }: HistoryEntryProps): ReactNode {
         <Row>
           <Column fill gap="tiny">
             <AppText variant="caption">{`${dates.day(date, 'short')} · ${formatMileage(km)}`}</AppText>
-            <AppText variant="title">{recordTypeWords(t, record.type)}</AppText>
+            <AppText variant="title">{recordTypeLabel(t, record.type)}</AppText>
             {notes ? <AppText>{notes}</AppText> : null}
             {cost > 0 && (
               <AppText variant="strong">{formatPesos(cost)}</AppText>
@@ -59,6 +66,6 @@ export function HistoryEntry({ record, isLast }: HistoryEntryProps): ReactNode {
           )}
         </Row>
       </Panel>
-    </RailStep>
+    </TimelineItem>
   );
 }

@@ -1,6 +1,6 @@
 import { FormDay, FormText, ItemRow, Panel, SectionHeading } from '@components';
 import { bogotaDay, formatMileage, type Motorcycle } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ function FromHistory({ value }: { value: string }): ReactNode {
 
 function LastOilFields({ motorcycle }: LastCareProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   if (motorcycle) {
     const { lastOilDate, lastOilKm, stated } = motorcycle;
     if (lastOilDate !== stated.lastOilDate || lastOilKm !== stated.lastOilKm) {
@@ -46,7 +46,7 @@ function LastOilFields({ motorcycle }: LastCareProps): ReactNode {
 
 function LastInspectionField({ motorcycle }: LastCareProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const last = motorcycle?.lastInspectionDate;
   if (last && last !== motorcycle.stated.lastInspectionDate) {
     return <FromHistory value={dates.day(last)} />;

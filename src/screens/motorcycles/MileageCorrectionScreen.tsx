@@ -4,10 +4,10 @@ import {
   mileageCorrectionSchema,
   type Motorcycle,
 } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useMotorcycle } from '@hooks/motorcycles';
-import { useDateWords } from '@hooks/words';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
+import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ function CorrectionForm({
   typedKm,
 }: CorrectionFormProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const close = useCloseForm();
   const mistypedKm = motorcycle.currentKm;
   const correct = useCommand('correctMileage');

@@ -1,7 +1,7 @@
 import { ActionButton, AppText, Panel } from '@components';
 import { formatMileage, type Motorcycle } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useCommand } from '@hooks/writes';
+import { useToast } from '@hooks/common/useToast';
+import { useCommand } from '@hooks/outbox/useCommand';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -17,7 +17,7 @@ export function MileageMistakePanel({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const { values, resetForm } = useFormikContext<{ km: string }>();
   const { currentKm, previousKm } = motorcycle;
   const undoMileage = useCommand('undoMileage');
@@ -28,7 +28,7 @@ export function MileageMistakePanel({
       motorcycle.plate,
     );
     if (outcome === 'saved') {
-      announce(t('motorcycles.mileage.undone'));
+      showToast(t('motorcycles.mileage.undone'));
     }
   }
 

@@ -12,10 +12,10 @@ import {
   type Mileage,
   type Motorcycle,
 } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useMotorcycle } from '@hooks/motorcycles';
-import { useRefusedPayload } from '@hooks/pending';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
+import { useCommand } from '@hooks/outbox/useCommand';
+import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { ActionButton, FormMotorcycle, NotLoaded } from '@components';
-import { useMotorcycles } from '@hooks/motorcycles';
+import { useMotorcycles } from '@hooks/motorcycles/useMotorcycles';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

@@ -14,11 +14,11 @@ import {
   type Motorcycle,
   type NewMotorcycle,
 } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useMotorcycle } from '@hooks/motorcycles';
-import { useRefusedPayload } from '@hooks/pending';
-import { useNewId } from '@hooks/runtime';
-import { useCommand } from '@hooks/writes';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useNewId } from '@hooks/common/useNewId';
+import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
+import { useCommand } from '@hooks/outbox/useCommand';
+import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
 import type { RouteProps } from '@navigation/types';
 import { queuedMotorcycleSchema } from '@outbox/commands/motorcycles';
 import { StackActions, useNavigation } from '@react-navigation/native';

@@ -2,8 +2,8 @@ import {
   ActionButton,
   AppText,
   Column,
-  DiscButton,
   Hero,
+  IconButton,
   ItemRow,
   LoadedPage,
   PagedList,
@@ -15,8 +15,8 @@ import {
   UnsentTag,
 } from '@components';
 import { formatMileage, type Motorcycle } from '@guaya/domain';
-import { useMotorcycle } from '@hooks/motorcycles';
-import { useServiceRecords } from '@hooks/serviceRecords';
+import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
+import { useServiceRecords } from '@hooks/motorcycles/useServiceRecords';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -47,7 +47,7 @@ function MotorcycleHero({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
             {formatMileage(motorcycle.currentKm)}
           </AppText>
         </Column>
-        <DiscButton
+        <IconButton
           look="onBrand"
           icon={Gauge}
           label={t('motorcycles.mileage.update')}

@@ -1,6 +1,6 @@
 import { AppText, ItemRow } from '@components';
 import type { CareReminder } from '@guaya/domain';
-import { careDueWords } from '@i18n/care';
+import { careDueLabel } from '@i18n/care';
 import { tones } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function ReminderRow({
       title={t(`motorcycles.types.${reminder.type}`)}
       caption={
         <AppText variant="caption" color={tones[tone].ink}>
-          {careDueWords(t, reminder)}
+          {careDueLabel(t, reminder)}
         </AppText>
       }
       trailing={trailing}

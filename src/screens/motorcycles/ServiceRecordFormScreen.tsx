@@ -5,13 +5,13 @@ import {
   type Motorcycle,
   type NewServiceRecord,
 } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useMotorcycle } from '@hooks/motorcycles';
-import { useRefusedPayload } from '@hooks/pending';
-import { useNewId } from '@hooks/runtime';
-import { useServiceRecord } from '@hooks/serviceRecords';
-import { useCommand } from '@hooks/writes';
-import { recordTypeWords } from '@i18n/care';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useNewId } from '@hooks/common/useNewId';
+import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
+import { useServiceRecord } from '@hooks/motorcycles/useServiceRecords';
+import { useCommand } from '@hooks/outbox/useCommand';
+import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
+import { recordTypeLabel } from '@i18n/care';
 import type { RouteProps } from '@navigation/types';
 import { queuedRecordSchema } from '@outbox/commands/serviceRecords';
 import { useNavigation } from '@react-navigation/native';
@@ -26,7 +26,7 @@ function formValuesOf({ km, cost, ...record }: NewServiceRecord): object {
 }
 
 function trayTitle(t: TFunction, { plate }: Motorcycle, type: string): string {
-  return `${plate} · ${recordTypeWords(t, type)}`;
+  return `${plate} · ${recordTypeLabel(t, type)}`;
 }
 
 // A record's km can raise the mileage, so both forms confirm a jump.

@@ -1,6 +1,6 @@
 import { ActionButton, Confirmation } from '@components';
 import { formatPesos, type Order } from '@guaya/domain';
-import { useMoveOrder } from '@hooks/orders';
+import { useMoveOrder } from '@hooks/orders/useOrders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_LOOKS } from './statusLooks';

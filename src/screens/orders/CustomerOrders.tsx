@@ -1,4 +1,4 @@
-import { useUser } from '@hooks/account';
+import { useUser } from '@hooks/account/useUser';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderSection } from './OrderSection';

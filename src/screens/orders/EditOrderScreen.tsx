@@ -1,7 +1,7 @@
 import { EditFormPage, LoadedPage } from '@components';
 import { orderFieldsOf, orderFieldsSchema, type Order } from '@guaya/domain';
-import { useCloseForm } from '@hooks/closeForm';
-import { useOrder, useOrderCommand } from '@hooks/orders';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useOrder, useOrderCommand } from '@hooks/orders/useOrders';
 import { orderTitle } from '@i18n/orders';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';

@@ -4,7 +4,7 @@ import {
   ErrorLine,
   FormText,
   Panel,
-  DiscButton,
+  IconButton,
   Row,
   useFormField,
 } from '@components';
@@ -92,7 +92,7 @@ export function LineFieldsPanel({
         </Column>
       </Row>
       <Row spread>
-        <DiscButton
+        <IconButton
           icon={Trash}
           label={t('orders.removeLine', { name: line.description || kind })}
           onPress={() => onRemove(index)}

@@ -8,12 +8,12 @@ import {
   useFormField,
 } from '@components';
 import type { Customer, Member } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useCustomer } from '@hooks/customers';
-import { useOrderCommand } from '@hooks/orders';
-import { useRefusedPayload } from '@hooks/pending';
-import { useNewId } from '@hooks/runtime';
-import { useActiveMechanics } from '@hooks/team';
+import { useUser } from '@hooks/account/useUser';
+import { useNewId } from '@hooks/common/useNewId';
+import { useCustomer } from '@hooks/customers/useCustomer';
+import { useOrderCommand } from '@hooks/orders/useOrders';
+import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
+import { useActiveMechanics } from '@hooks/team/useTeam';
 import type { RouteProps } from '@navigation/types';
 import { queuedOrderSchema } from '@outbox/commands/orders';
 import { useNavigation } from '@react-navigation/native';

@@ -7,8 +7,8 @@ import {
   UnsentTag,
 } from '@components';
 import { formatPesos, type Order } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useDateWords } from '@hooks/words';
+import { useUser } from '@hooks/account/useUser';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { orderTitle } from '@i18n/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ import { OrderStatusTag } from './OrderStatusTag';
 export function OrderCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const isAdmin = useUser().role === 'admin';
   const number = orderTitle(t, order);
   const day = dates.day(order.deliveredAt ?? order.createdAt, 'short');

@@ -3,7 +3,7 @@ import {
   AppText,
   Banner,
   ContactButtons,
-  InitialsDisc,
+  InitialsAvatar,
   ItemRow,
   Panel,
   SectionHeading,
@@ -14,8 +14,8 @@ import {
   isOpenStatus,
   type Order,
 } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useOwnWorkshop } from '@hooks/workshops';
+import { useUser } from '@hooks/account/useUser';
+import { useOwnWorkshop } from '@hooks/workshops/useWorkshop';
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -94,7 +94,7 @@ function Contact({ order }: { order: Order }): ReactNode {
   return (
     <>
       <ItemRow
-        leading={<InitialsDisc name={name} />}
+        leading={<InitialsAvatar name={name} />}
         title={name}
         caption={formatPhone(phone)}
         onPress={canCreateOrders ? openProfile : undefined}

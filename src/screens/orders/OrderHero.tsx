@@ -6,7 +6,7 @@ import {
   type Order,
   type OrderStatus,
 } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { colors, corners } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +33,7 @@ function Steps({ status }: { status: OrderStatus }): ReactNode {
 
 export function OrderHero({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   return (
     <Hero
       figures={[

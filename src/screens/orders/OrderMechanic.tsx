@@ -8,8 +8,8 @@ import {
   Sheet,
 } from '@components';
 import { isOpenStatus, type Member, type Order } from '@guaya/domain';
-import { useAssignOrder } from '@hooks/orders';
-import { useActiveMechanics } from '@hooks/team';
+import { useAssignOrder } from '@hooks/orders/useOrders';
+import { useActiveMechanics } from '@hooks/team/useTeam';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import UserCog from 'lucide-react-native/icons/user-cog';

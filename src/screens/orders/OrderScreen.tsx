@@ -7,11 +7,11 @@ import {
   TitledPage,
 } from '@components';
 import { isOpenStatus, type Order } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useOrder } from '@hooks/orders';
-import { useIsOnlyOnPhone, useIsUnsent } from '@hooks/pending';
-import type { Read } from '@hooks/reads';
-import { useReceipts } from '@hooks/receipts';
+import { useUser } from '@hooks/account/useUser';
+import type { Read } from '@hooks/data/useRead';
+import { useOrder } from '@hooks/orders/useOrders';
+import { useReceipts } from '@hooks/orders/useReceipts';
+import { useIsOnlyOnPhone, useIsUnsent } from '@hooks/outbox/usePending';
 import { orderTitle } from '@i18n/orders';
 import type { RouteProps } from '@navigation/types';
 import FileText from 'lucide-react-native/icons/file-text';

@@ -6,7 +6,7 @@ import {
   SectionHeading,
 } from '@components';
 import type { OrderFilter } from '@guaya/domain';
-import { useOrders } from '@hooks/orders';
+import { useOrders } from '@hooks/orders/useOrders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderCard } from './OrderCard';

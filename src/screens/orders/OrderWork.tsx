@@ -2,7 +2,7 @@ import {
   ActionButton,
   AppText,
   Column,
-  FactLine,
+  LabelledValue,
   Panel,
   Row,
   RowGroup,
@@ -18,7 +18,7 @@ import {
   type Order,
   type OrderLine,
 } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -54,9 +54,9 @@ function LineRow({
   );
 }
 
-function Particulars({ order }: { order: Order }): ReactNode {
+function Details({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const { complaint, deliveredAt, isOilChange } = order;
   const promisedOn = isOpenStatus(order.status) ? order.promisedOn : null;
   // Erasing a customer blanks the complaint, which can leave nothing to show.
@@ -65,12 +65,12 @@ function Particulars({ order }: { order: Order }): ReactNode {
   }
   return (
     <Panel>
-      <FactLine label={t('orders.complaint')} value={complaint} />
-      <FactLine
+      <LabelledValue label={t('orders.complaint')} value={complaint} />
+      <LabelledValue
         label={t('orders.promisedOn')}
         value={promisedOn && dates.day(promisedOn, 'withWeekday')}
       />
-      <FactLine
+      <LabelledValue
         label={t('orders.wentOut')}
         value={deliveredAt && dates.dayAndTime(deliveredAt, 'long')}
       />
@@ -86,7 +86,7 @@ export function OrderWork({ order }: { order: Order }): ReactNode {
   const isOpen = isOpenStatus(order.status);
   return (
     <>
-      <Particulars order={order} />
+      <Details order={order} />
       <SectionHeading title={t('orders.lines')} />
       <RowGroup>
         {lines.map((line, index) => (

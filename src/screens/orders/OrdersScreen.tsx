@@ -1,8 +1,8 @@
-import { Banner, TitledPage, PagedList } from '@components';
+import { Banner, PagedList, TitledPage } from '@components';
 import { bogotaDay, formatPesos, type Dashboard } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useDashboard } from '@hooks/dashboard';
-import { useOrders } from '@hooks/orders';
+import { useUser } from '@hooks/account/useUser';
+import { useDashboard } from '@hooks/dashboard/useDashboard';
+import { useOrders } from '@hooks/orders/useOrders';
 import type { TabRoutes } from '@navigation/types';
 import {
   useNavigation,

@@ -1,8 +1,8 @@
 import { ActionButton, AppText, Banner, Sheet } from '@components';
 import { isOpenStatus, statusesAfter, type Order } from '@guaya/domain';
-import { useMoveOrder } from '@hooks/orders';
-import { useFaultWords } from '@hooks/words';
-import { asFailure, type Fault } from '@services/failure';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
+import { useMoveOrder } from '@hooks/orders/useOrders';
+import { toApiError, type ErrorInfo } from '@services/ApiError';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderSums } from './OrderSums';
@@ -16,19 +16,21 @@ interface StepProps {
 function DeliveryStep({ order, onClose }: StepProps): ReactNode {
   const { t } = useTranslation();
   const moveTo = useMoveOrder(order);
-  const wordsFor = useFaultWords();
-  const [fault, setFault] = useState<Fault | null>(null);
+  const messageFor = useErrorMessage();
+  const [error, setError] = useState<ErrorInfo | null>(null);
   return (
     <>
       <OrderSums total={order.total} deposit={order.deposit} />
       <AppText>{t('orders.deliveryBody')}</AppText>
-      {fault && <Banner tone="danger" message={wordsFor(fault)} />}
+      {error && <Banner tone="danger" message={messageFor(error)} />}
       <ActionButton
         needsConnection
         icon={STATUS_LOOKS.delivered.icon}
         label={t('orders.confirmDelivery')}
         onPress={() =>
-          moveTo('delivered').then(onClose, error => setFault(asFailure(error)))
+          moveTo('delivered').then(onClose, thrown =>
+            setError(toApiError(thrown)),
+          )
         }
       />
     </>

@@ -2,7 +2,7 @@ import {
   Banner,
   FormDay,
   FormText,
-  FormTick,
+  FormCheckbox,
   Panel,
   SectionHeading,
   useFormField,
@@ -62,7 +62,7 @@ export function WorkFields({ motorcycles }: WorkFieldsProps): ReactNode {
           label={t('orders.complaint')}
           placeholder={t('orders.examples.complaint')}
         />
-        <FormTick name="isOilChange" label={t('orders.oilChange')} />
+        <FormCheckbox name="isOilChange" label={t('orders.oilChange')} />
       </Panel>
       <LinesField />
       <SectionHeading title={t('orders.agreed')} />

@@ -1,5 +1,5 @@
 import type { IconAction } from '@components';
-import { useUser } from '@hooks/account';
+import { useUser } from '@hooks/account/useUser';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';

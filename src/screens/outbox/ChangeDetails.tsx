@@ -1,5 +1,5 @@
 import { AppText, Column } from '@components';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { isConflict, type Change } from '@outbox/change';
 import { definitionOf } from '@outbox/commands';
 import type { Detail } from '@outbox/details';
@@ -35,7 +35,7 @@ function DetailRow({
 /** What was typed, field by field, beside what it replaces. */
 export function ChangeDetails({ change }: { change: Change }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   return definitionOf(change)
     .details(change.payload, { t, dates })
     .map((detail, index) => (

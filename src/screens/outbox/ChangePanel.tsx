@@ -6,8 +6,8 @@ import {
   Panel,
   StatusTag,
 } from '@components';
-import { useRuntime } from '@hooks/runtime';
-import { useFaultWords } from '@hooks/words';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
+import { useRuntime } from '@hooks/common/useRuntime';
 import type { Change } from '@outbox/change';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ export function ChangePanel({ change }: { change: Change }): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
 
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const [isDiscarding, setDiscarding] = useState(false);
   const { type, error: refusal } = change;
   const action = t(`outbox.commands.${type}`);
@@ -43,7 +43,7 @@ export function ChangePanel({ change }: { change: Change }): ReactNode {
         }
       />
       <ChangeDetails change={change} />
-      {refusal && <Banner tone="danger" message={wordsFor(refusal)} />}
+      {refusal && <Banner tone="danger" message={messageFor(refusal)} />}
       {refusal && type !== 'unreadable' && <RefusalActions change={change} />}
       <ActionButton
         look="dangerOutline"

@@ -2,10 +2,10 @@ import {
   ActionButton,
   Banner,
   EmptyState,
-  TitledPage,
   ScrollBody,
+  TitledPage,
 } from '@components';
-import { useTray } from '@hooks/tray';
+import { useTray } from '@hooks/outbox/useTray';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

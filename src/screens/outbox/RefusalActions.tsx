@@ -1,6 +1,6 @@
 import { ActionButton, Row } from '@components';
-import { useKnownCustomers } from '@hooks/customerBook';
-import { useRuntime } from '@hooks/runtime';
+import { useRuntime } from '@hooks/common/useRuntime';
+import { useKnownCustomers } from '@hooks/customers/useCustomerBook';
 import { isConflict, type Change } from '@outbox/change';
 import { definitionOf } from '@outbox/commands';
 import { existingCustomerOf } from '@outbox/customerMove';

@@ -8,10 +8,10 @@ import {
   Panel,
 } from '@components';
 import { passwordProofSchema } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useAnnounce } from '@hooks/announcements';
-import { useExportBook } from '@hooks/customerExport';
-import { useCloseAccount } from '@hooks/profile';
+import { useCloseAccount } from '@hooks/account/useProfile';
+import { useUser } from '@hooks/account/useUser';
+import { useToast } from '@hooks/common/useToast';
+import { useExportBook } from '@hooks/customers/useExportBook';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function CloseAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { role, workshopId } = useUser();
   const exportBook = useExportBook();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const closeAccount = useCloseAccount();
   return (
     <FormPage
@@ -36,7 +36,7 @@ export function CloseAccountScreen(): ReactNode {
       }}
       onSubmit={async proof => {
         await closeAccount(proof);
-        announce(t('profile.close.done'));
+        showToast(t('profile.close.done'));
       }}
     >
       <Banner tone="danger" message={t('profile.close.final')} />

@@ -2,7 +2,7 @@ import {
   AppText,
   Column,
   Hero,
-  InitialsDisc,
+  InitialsAvatar,
   ItemRow,
   Row,
   RowGroup,
@@ -12,7 +12,7 @@ import {
   TitledPage,
   UnsentTag,
 } from '@components';
-import { useUser } from '@hooks/account';
+import { useUser } from '@hooks/account/useUser';
 import { OWN_PROFILE } from '@outbox/commands/settings';
 import { useNavigation } from '@react-navigation/native';
 import { RoadRows } from '@screens/safety/RoadRows';
@@ -22,8 +22,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
-import { AccountExits } from './AccountExits';
 import { PreferencesPanel } from './PreferencesPanel';
+import { SignOutButtons } from './SignOutButtons';
 import { WorkshopRows } from './WorkshopRows';
 
 function UserHero(): ReactNode {
@@ -32,7 +32,7 @@ function UserHero(): ReactNode {
   return (
     <Hero>
       <Row gap="cards">
-        <InitialsDisc onBrand name={name} />
+        <InitialsAvatar onBrand name={name} />
         <Column fill gap="tiny">
           <AppText variant="heading" color="onBrand">
             {name}
@@ -90,7 +90,7 @@ export function MoreScreen(): ReactNode {
         <SectionHeading title={t('profile.sections.settings')} />
         <AccountRows />
         <PreferencesPanel />
-        <AccountExits />
+        <SignOutButtons />
         <AppText variant="caption" centered>
           {t('profile.version', { version })}
         </AppText>

@@ -1,7 +1,7 @@
 import { Banner, FormPage, FormText, Panel } from '@components';
 import { passwordChangeSchema } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useChangePassword } from '@hooks/profile';
+import { useChangePassword } from '@hooks/account/useProfile';
+import { useToast } from '@hooks/common/useToast';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ export function NewPasswordScreen({
   navigation,
 }: RouteProps<'NewPassword'>): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const changePassword = useChangePassword();
   return (
     <FormPage
@@ -20,7 +20,7 @@ export function NewPasswordScreen({
       submit={{ label: t('common.save'), needsConnection: true }}
       onSubmit={async change => {
         await changePassword(change);
-        announce(t('profile.password.changed'));
+        showToast(t('profile.password.changed'));
         navigation.goBack();
       }}
     >

@@ -1,8 +1,8 @@
 import { EditFormPage, Panel } from '@components';
 import { formatPhone, profileFieldsSchema } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useCloseForm } from '@hooks/closeForm';
-import { useCommand } from '@hooks/writes';
+import { useUser } from '@hooks/account/useUser';
+import { useCloseForm } from '@hooks/common/useCloseForm';
+import { useCommand } from '@hooks/outbox/useCommand';
 import { OWN_PROFILE } from '@outbox/commands/settings';
 import { PersonFields } from '@screens/accounts/PersonFields';
 import type { ReactNode } from 'react';

@@ -3,10 +3,10 @@ import {
   Banner,
   ChoiceChips,
   Labelled,
-  OnOffRow,
   Panel,
+  SwitchRow,
 } from '@components';
-import { useRuntime, useStoreState } from '@hooks/runtime';
+import { useRuntime, useStoreState } from '@hooks/common/useRuntime';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,7 +51,7 @@ function NotificationSwitch(): ReactNode {
 
   return (
     <>
-      <OnOffRow
+      <SwitchRow
         label={t('profile.notifications')}
         caption={t('profile.notificationsCaption')}
         value={isOn}

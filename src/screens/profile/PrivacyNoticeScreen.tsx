@@ -1,6 +1,6 @@
-import { AppText, TitledPage, Panel, ScrollBody } from '@components';
-import { useRuntime } from '@hooks/runtime';
-import { useSupportContact } from '@hooks/words';
+import { AppText, Panel, ScrollBody, TitledPage } from '@components';
+import { useSupportContact } from '@hooks/account/useSupportContact';
+import { useRuntime } from '@hooks/common/useRuntime';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

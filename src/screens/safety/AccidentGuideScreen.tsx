@@ -2,16 +2,16 @@ import {
   ActionButton,
   AppText,
   ChoiceChips,
-  TitledPage,
   Panel,
   ScrollBody,
+  TitledPage,
 } from '@components';
 import {
   damageOnlySteps,
   firstAccidentStep,
   injurySteps,
 } from '@content/accident';
-import { useCallEmergencyLine } from '@hooks/emergency';
+import { useCallEmergencyLine } from '@hooks/safety/useEmergency';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,11 +1,11 @@
 import {
   AppText,
-  TitledPage,
   ScrollBody,
   SectionHeading,
   Tappable,
+  TitledPage,
 } from '@components';
-import { useCallEmergencyLine } from '@hooks/emergency';
+import { useCallEmergencyLine } from '@hooks/safety/useEmergency';
 import { colors, corners, depths, gaps, sizes } from '@theme';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactNode } from 'react';

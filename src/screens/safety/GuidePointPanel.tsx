@@ -1,6 +1,6 @@
 import { AppText, Column, Panel } from '@components';
 import type { GuidePoint } from '@content/guide';
-import { useLanguage } from '@hooks/words';
+import { useLanguage } from '@hooks/common/useLanguage';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,13 +1,13 @@
 import {
   Banner,
   ItemRow,
-  TitledPage,
   RowGroup,
   ScrollBody,
   SectionHeading,
+  TitledPage,
 } from '@components';
 import { RULE_GUIDES, type RuleTopic } from '@content/rules';
-import { useLanguage } from '@hooks/words';
+import { useLanguage } from '@hooks/common/useLanguage';
 import type { RouteProps } from '@navigation/types';
 import type { LucideIcon } from 'lucide-react-native';
 import IdCard from 'lucide-react-native/icons/id-card';

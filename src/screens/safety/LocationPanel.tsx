@@ -2,16 +2,17 @@ import {
   ActionButton,
   AppText,
   Column,
+  IconButton,
   Panel,
-  DiscButton,
   Row,
 } from '@components';
 import type { LocationFix } from '@device/types';
-import { useAnnounce } from '@hooks/announcements';
-import { useCurrentTime } from '@hooks/currentTime';
-import { useBestFix } from '@hooks/emergency';
-import { useDevice } from '@hooks/runtime';
-import { useDateWords, useLanguage } from '@hooks/words';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useLanguage } from '@hooks/common/useLanguage';
+import { useDevice } from '@hooks/common/useRuntime';
+import { useToast } from '@hooks/common/useToast';
+import { useBestFix } from '@hooks/safety/useEmergency';
 import Copy from 'lucide-react-native/icons/copy';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -46,7 +47,7 @@ function FixSummary({ fix }: { fix: LocationFix }): ReactNode {
 
 function useHelpText(fix: LocationFix | null): string {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   if (!fix) {
     return t('safety.location.textWithoutFix');
   }
@@ -61,13 +62,13 @@ function useHelpText(fix: LocationFix | null): string {
 export function LocationPanel(): ReactNode {
   const { t } = useTranslation();
   const { sharing, clipboard, links } = useDevice();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const { fix, status, lookAgain } = useBestFix();
   const text = useHelpText(fix);
 
   function copy(): void {
     clipboard.copy(text);
-    announce(t('safety.location.copied'));
+    showToast(t('safety.location.copied'));
   }
 
   return (
@@ -80,7 +81,7 @@ export function LocationPanel(): ReactNode {
             <AppText>{t(`safety.location.noFix.${status}`)}</AppText>
           )}
         </Column>
-        <DiscButton
+        <IconButton
           icon={LocateFixed}
           label={t('safety.location.lookAgain')}
           disabled={status === 'searching'}
@@ -101,7 +102,7 @@ export function LocationPanel(): ReactNode {
           label={t('safety.location.send')}
           onPress={() => sharing.shareText(text)}
         />
-        <DiscButton
+        <IconButton
           icon={Copy}
           label={t('safety.location.copy')}
           onPress={copy}

@@ -1,6 +1,6 @@
-import { TitledPage, ScrollBody } from '@components';
+import { ScrollBody, TitledPage } from '@components';
 import { RULE_GUIDES } from '@content/rules';
-import { useLanguage } from '@hooks/words';
+import { useLanguage } from '@hooks/common/useLanguage';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { GuidePointPanel } from './GuidePointPanel';

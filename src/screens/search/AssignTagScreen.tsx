@@ -3,13 +3,13 @@ import {
   AppText,
   EmptyState,
   LoadedPage,
-  TitledPage,
   Panel,
   ScrollBody,
+  TitledPage,
 } from '@components';
-import { useCustomer } from '@hooks/customers';
-import { useContinueWith } from '@hooks/picking';
-import { useTagActions } from '@hooks/tags';
+import { useCustomer } from '@hooks/customers/useCustomer';
+import { useContinueWith } from '@hooks/search/useContinueWith';
+import { useTagActions } from '@hooks/search/useTags';
 import type { RouteProps } from '@navigation/types';
 import { MotorcycleRow } from '@screens/customers/parts/rows';
 import Motorbike from 'lucide-react-native/icons/motorbike';

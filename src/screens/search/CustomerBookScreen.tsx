@@ -1,7 +1,7 @@
 import { formatNumber } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useCustomerBook } from '@hooks/customerBook';
-import { useExportBook } from '@hooks/customerExport';
+import { useUser } from '@hooks/account/useUser';
+import { useCustomerBook } from '@hooks/customers/useCustomerBook';
+import { useExportBook } from '@hooks/customers/useExportBook';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { Band, Column, Row, SearchBox } from '@components';
+import { Toolbar, Column, Row, SearchBox } from '@components';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerResults } from './CustomerResults';
@@ -15,7 +15,7 @@ export function CustomerFinder({
   const query = useDeferredValue(text.trim());
   return (
     <>
-      <Band>
+      <Toolbar>
         <Row>
           <Column fill>
             <SearchBox
@@ -26,7 +26,7 @@ export function CustomerFinder({
           </Column>
           {text === '' && <ScanButtons compact />}
         </Row>
-      </Band>
+      </Toolbar>
       {query ? <CustomerResults query={query} /> : children}
     </>
   );

@@ -1,7 +1,7 @@
 import {
   AppText,
   Column,
-  InitialsDisc,
+  InitialsAvatar,
   Panel,
   PlateBadge,
   Row,
@@ -13,7 +13,7 @@ import {
   type CustomerMotorcycle,
   type Marked,
 } from '@guaya/domain';
-import type { PickedCustomer } from '@navigation/picking';
+import type { PickedCustomer } from '@navigation/types';
 import { colors, gaps } from '@theme';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,7 +88,7 @@ export function CustomerMatch({
   };
   return (
     <Panel onPress={() => onPick(picked)} style={styles.card}>
-      <InitialsDisc name={customer.name} />
+      <InitialsAvatar name={customer.name} />
       <Column fill gap="tiny">
         <AppText variant="title">
           {nameWords.map((word, place) => (

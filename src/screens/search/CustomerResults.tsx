@@ -6,9 +6,12 @@ import {
   type EmptyStateProps,
 } from '@components';
 import type { Customer } from '@guaya/domain';
-import { useCustomerMatches, useRecentCustomers } from '@hooks/customerSearch';
-import { useContinueWith } from '@hooks/picking';
-import type { AfterPicking, PickedCustomer } from '@navigation/picking';
+import { useContinueWith } from '@hooks/search/useContinueWith';
+import {
+  useCustomerMatches,
+  useRecentCustomers,
+} from '@hooks/search/useCustomerSearch';
+import type { NextScreen, PickedCustomer } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -53,7 +56,7 @@ function useRows(
 interface CustomerResultsProps {
   query: string;
   /** Without it, a customer opens over this screen. */
-  next?: AfterPicking;
+  next?: NextScreen;
 }
 
 function Results({ query, next }: CustomerResultsProps): ReactNode {

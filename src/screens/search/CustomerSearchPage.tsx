@@ -1,12 +1,17 @@
-import { Band, TitledPage, SearchBox, type TitledPageProps } from '@components';
-import type { AfterPicking } from '@navigation/picking';
+import {
+  SearchBox,
+  TitledPage,
+  Toolbar,
+  type TitledPageProps,
+} from '@components';
+import type { NextScreen } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerResults } from './CustomerResults';
 
 interface BoxAndResultsProps {
-  next?: AfterPicking;
+  next?: NextScreen;
   onType(text: string): void;
 }
 
@@ -22,13 +27,13 @@ function BoxAndResults({ next, onType }: BoxAndResultsProps): ReactNode {
 
   return (
     <>
-      <Band>
+      <Toolbar>
         <SearchBox
           placeholder={t('search.box')}
           value={text}
           onChange={change}
         />
-      </Band>
+      </Toolbar>
       <CustomerResults query={query} next={next} />
     </>
   );
@@ -38,7 +43,7 @@ interface CustomerSearchPageProps extends Pick<
   TitledPageProps,
   'title' | 'subtitle' | 'action'
 > {
-  next?: AfterPicking;
+  next?: NextScreen;
 }
 
 export function CustomerSearchPage({

@@ -3,50 +3,50 @@ import {
   AppText,
   Banner,
   Confirmation,
-  FactLine,
+  LabelledValue,
   LoadedPage,
-  TitledPage,
   Panel,
   ScrollBody,
   StatusTag,
+  TitledPage,
 } from '@components';
 import {
-  fleetPlaceOf,
-  type FleetPlace,
-  type HeldMotorcycle,
+  customerMotorcycleRef,
+  type CustomerMotorcycleRef,
+  type MotorcycleWithCustomer,
 } from '@guaya/domain';
-import { useHeldMotorcycle } from '@hooks/fleet';
-import { useTagActions } from '@hooks/tags';
-import { useFaultWords } from '@hooks/words';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
+import { useCustomerMotorcycle } from '@hooks/customers/useCustomerMotorcycle';
+import { useTagActions } from '@hooks/search/useTags';
 import type { RouteProps } from '@navigation/types';
 import { MotorcycleRow } from '@screens/customers/parts/rows';
-import { asFailure } from '@services/failure';
+import { toApiError } from '@services/ApiError';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TagReader } from './TagReader';
 
 interface StepProps {
-  place: FleetPlace;
+  motorcycleRef: CustomerMotorcycleRef;
   onEnd(): void;
 }
 
-function Linking({ place, onEnd }: StepProps): ReactNode {
+function Linking({ motorcycleRef, onEnd }: StepProps): ReactNode {
   const { t } = useTranslation();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const { link } = useTagActions();
   const [taken, setTaken] = useState<{ nfcTagId: string; notice: string }>();
 
   async function linkIfFree(nfcTagId: string): Promise<void> {
     try {
-      await link(place, { nfcTagId, takesOver: false });
+      await link(motorcycleRef, { nfcTagId, takesOver: false });
       onEnd();
     } catch (error) {
-      const failure = asFailure(error);
-      if (failure.code !== 'tagTaken') {
-        throw failure;
+      const apiError = toApiError(error);
+      if (apiError.code !== 'tagTaken') {
+        throw apiError;
       }
-      setTaken({ nfcTagId, notice: wordsFor(failure) });
+      setTaken({ nfcTagId, notice: messageFor(apiError) });
     }
   }
 
@@ -59,7 +59,9 @@ function Linking({ place, onEnd }: StepProps): ReactNode {
       <ActionButton
         needsConnection
         label={t('search.tag.moveHere')}
-        onPress={() => link(place, { nfcTagId, takesOver: true }).then(onEnd)}
+        onPress={() =>
+          link(motorcycleRef, { nfcTagId, takesOver: true }).then(onEnd)
+        }
       />
       <ActionButton
         look="outline"
@@ -70,7 +72,7 @@ function Linking({ place, onEnd }: StepProps): ReactNode {
   );
 }
 
-function Unlinking({ place, onEnd }: StepProps): ReactNode {
+function Unlinking({ motorcycleRef, onEnd }: StepProps): ReactNode {
   const { t } = useTranslation();
   const { unlink } = useTagActions();
   return (
@@ -80,19 +82,19 @@ function Unlinking({ place, onEnd }: StepProps): ReactNode {
       confirm={{
         label: t('customers.unlink.confirm'),
         look: 'danger',
-        onPress: () => unlink(place).then(onEnd),
+        onPress: () => unlink(motorcycleRef).then(onEnd),
       }}
       onCancel={onEnd}
     />
   );
 }
 
-function TagPage({ customer, motorcycle }: HeldMotorcycle): ReactNode {
+function TagPage({ customer, motorcycle }: MotorcycleWithCustomer): ReactNode {
   const { t } = useTranslation();
   const [step, setStep] = useState<'linking' | 'unlinking'>();
   const hasTag = motorcycle.nfcTagId !== null;
   const stepProps: StepProps = {
-    place: fleetPlaceOf(customer, motorcycle),
+    motorcycleRef: customerMotorcycleRef(customer, motorcycle),
     onEnd: () => setStep(undefined),
   };
 
@@ -140,7 +142,7 @@ function TagPage({ customer, motorcycle }: HeldMotorcycle): ReactNode {
               tone={hasTag ? 'success' : 'neutral'}
               label={t(hasTag ? 'search.tag.has' : 'search.tag.hasNone')}
             />
-            <FactLine
+            <LabelledValue
               label={t('search.tag.serial')}
               value={motorcycle.nfcTagId}
             />
@@ -157,7 +159,7 @@ export function MotorcycleTagScreen({
   route,
 }: RouteProps<'MotorcycleTag'>): ReactNode {
   const { t } = useTranslation();
-  const read = useHeldMotorcycle(route.params);
+  const read = useCustomerMotorcycle(route.params);
   return (
     <LoadedPage title={t('search.tag.title')} read={read}>
       {held => <TagPage {...held} />}

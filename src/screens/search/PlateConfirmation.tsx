@@ -13,15 +13,15 @@ import {
   useFormField,
 } from '@components';
 import {
-  fleetPlaceOf,
+  customerMotorcycleRef,
   PLATE_PATTERN,
   plateSchema,
   tidyPlate,
 } from '@guaya/domain';
-import { useKnownCustomers } from '@hooks/customerBook';
-import { useLocateMotorcycle } from '@hooks/customerSearch';
-import { useContinueWith } from '@hooks/picking';
-import type { AfterPicking } from '@navigation/picking';
+import { useKnownCustomers } from '@hooks/customers/useCustomerBook';
+import { useContinueWith } from '@hooks/search/useContinueWith';
+import { useLocateMotorcycle } from '@hooks/search/useCustomerSearch';
+import type { NextScreen } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
@@ -36,7 +36,7 @@ function useTypedPlate(): string {
 }
 
 /** The plate drawn large, and whose it is: the quickest check that it was read right. */
-function Likeness(): ReactNode {
+function PlatePreview(): ReactNode {
   const plate = useTypedPlate();
   const holders = useKnownCustomers();
   if (!PLATE_PATTERN.test(plate)) {
@@ -62,7 +62,7 @@ function Likeness(): ReactNode {
 
 interface NextStepProps {
   unknownPlate: string | null;
-  next?: AfterPicking;
+  next?: NextScreen;
 }
 
 function NextStep({ unknownPlate, next }: NextStepProps): ReactNode {
@@ -89,7 +89,7 @@ function NextStep({ unknownPlate, next }: NextStepProps): ReactNode {
 interface PlateConfirmationProps {
   /** What the camera read. Empty when the plate is to be typed. */
   reading: string;
-  next?: AfterPicking;
+  next?: NextScreen;
   /** The way back to the camera, or why there is none. */
   children: ReactNode;
 }
@@ -107,7 +107,7 @@ export function PlateConfirmation({
   async function confirm({ plate }: { plate: string }): Promise<void> {
     const held = await locate({ plate });
     if (held) {
-      continueWith(fleetPlaceOf(held.customer, held.motorcycle));
+      continueWith(customerMotorcycleRef(held.customer, held.motorcycle));
     } else {
       setUnknownPlate(plate);
     }
@@ -133,7 +133,7 @@ export function PlateConfirmation({
               hint={reading ? t('search.plate.check') : undefined}
               autoFocus={!reading}
             />
-            <Likeness />
+            <PlatePreview />
           </Panel>
           {children}
         </ScrollBody>

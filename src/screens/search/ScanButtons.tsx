@@ -1,6 +1,6 @@
-import { ActionButton, DiscButton, Row, type IconAction } from '@components';
-import { useHasNfc } from '@hooks/tags';
-import type { AfterPicking } from '@navigation/picking';
+import { ActionButton, IconButton, Row, type IconAction } from '@components';
+import { useHasNfc } from '@hooks/search/useTags';
+import type { NextScreen } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Nfc from 'lucide-react-native/icons/nfc';
@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 interface ScanButtonsProps {
-  next?: AfterPicking;
+  next?: NextScreen;
   /** Icons alone, to stand beside a search box. */
   compact?: boolean;
 }
@@ -38,7 +38,7 @@ export function ScanButtons({ next, compact }: ScanButtonsProps): ReactNode {
     <Row>
       {scans.map(scan =>
         compact ? (
-          <DiscButton key={scan.label} {...scan} />
+          <IconButton key={scan.label} {...scan} />
         ) : (
           <ActionButton key={scan.label} fill look="outline" {...scan} />
         ),

@@ -1,12 +1,12 @@
 import { ActionButton, Banner, LoadingState, TitledPage } from '@components';
-import { useCameraPermission } from '@hooks/camera';
-import { useDevice } from '@hooks/runtime';
+import { useDevice } from '@hooks/common/useRuntime';
+import { useCameraPermission } from '@hooks/device/useCameraPermission';
 import type { RouteProps } from '@navigation/types';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlateAiming } from './PlateAiming';
+import { PlateCameraPage } from './PlateCameraPage';
 import { PlateConfirmation } from './PlateConfirmation';
 
 function NoCamera({
@@ -52,7 +52,7 @@ export function ScanPlateScreen({ route }: RouteProps<'ScanPlate'>): ReactNode {
   }
   if (camera === 'granted' && reading === null) {
     return (
-      <PlateAiming
+      <PlateCameraPage
         onRead={setReading}
         onTypeInstead={() => setReading('')}
         onUnavailable={() => setUnavailable(true)}

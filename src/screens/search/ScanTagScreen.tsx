@@ -1,7 +1,7 @@
-import { ActionButton, EmptyState, TitledPage, ScrollBody } from '@components';
-import { fleetPlaceOf } from '@guaya/domain';
-import { useLocateMotorcycle } from '@hooks/customerSearch';
-import { useContinueWith } from '@hooks/picking';
+import { ActionButton, EmptyState, ScrollBody, TitledPage } from '@components';
+import { customerMotorcycleRef } from '@guaya/domain';
+import { useContinueWith } from '@hooks/search/useContinueWith';
+import { useLocateMotorcycle } from '@hooks/search/useCustomerSearch';
 import type { RouteProps } from '@navigation/types';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState, type ReactNode } from 'react';
@@ -21,7 +21,7 @@ export function ScanTagScreen({
   async function open(nfcTagId: string): Promise<void> {
     const held = await locate({ nfcTagId });
     if (held) {
-      continueWith(fleetPlaceOf(held.customer, held.motorcycle));
+      continueWith(customerMotorcycleRef(held.customer, held.motorcycle));
     } else {
       setUnknownTagId(nfcTagId);
     }

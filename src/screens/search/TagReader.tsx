@@ -1,8 +1,8 @@
 import { EmptyState, LoadingState } from '@components';
-import { useDevice } from '@hooks/runtime';
-import { useWatchedNfcStatus } from '@hooks/tags';
-import { useFaultWords } from '@hooks/words';
-import { asFailure } from '@services/failure';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
+import { useDevice } from '@hooks/common/useRuntime';
+import { useWatchedNfcStatus } from '@hooks/search/useTags';
+import { toApiError } from '@services/ApiError';
 import Nfc from 'lucide-react-native/icons/nfc';
 import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -20,12 +20,12 @@ function Listening({
 }: TagReaderProps & { onStopped(reason: string): void }): ReactNode {
   const { t } = useTranslation();
   const { nfc } = useDevice();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const prompt = t('search.tag.hold');
 
   const finish = useEffectEvent((nfcTagId: string | null) => {
     if (nfcTagId) {
-      onRead(nfcTagId).catch(error => onStopped(wordsFor(asFailure(error))));
+      onRead(nfcTagId).catch(error => onStopped(messageFor(toApiError(error))));
     } else {
       onStopped(t('search.tag.notRead'));
     }

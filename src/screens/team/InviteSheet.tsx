@@ -1,9 +1,9 @@
 import { ActionButton, AppText, Hero, Sheet } from '@components';
 import type { Invite } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useAnnounce } from '@hooks/announcements';
-import { useDevice } from '@hooks/runtime';
-import { useDateWords } from '@hooks/words';
+import { useUser } from '@hooks/account/useUser';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useDevice } from '@hooks/common/useRuntime';
+import { useToast } from '@hooks/common/useToast';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -12,11 +12,11 @@ import { useTranslation } from 'react-i18next';
 function CopyButton({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const { clipboard } = useDevice();
-  const announce = useAnnounce();
+  const showToast = useToast();
 
   function copy(): void {
     clipboard.copy(code);
-    announce(t('team.invite.copied'));
+    showToast(t('team.invite.copied'));
   }
 
   return (
@@ -39,7 +39,7 @@ export function InviteSheet({
   const { t } = useTranslation();
   const { sharing } = useDevice();
   const { name } = useUser();
-  const day = useDateWords().day(invite.expiresAt, 'withWeekday');
+  const day = useDateFormat().day(invite.expiresAt, 'withWeekday');
   // In two halves it is easier to read aloud.
   const code = invite.code.replace(/^.{4}/, '$&-');
   const message = t('team.invite.message', {

@@ -1,6 +1,6 @@
 import { FormPage, FormText, Panel } from '@components';
 import { inviteAcceptanceSchema } from '@guaya/domain';
-import { useJoinWorkshop } from '@hooks/team';
+import { useJoinWorkshop } from '@hooks/team/useTeam';
 import {
   BLANK_ACCOUNT,
   NewAccountFields,

@@ -6,18 +6,18 @@ import {
   Confirmation,
   ContactButtons,
   Hero,
-  InitialsDisc,
+  InitialsAvatar,
   Loaded,
-  OnOffRow,
-  TitledPage,
   Row,
   RowGroup,
   ScrollBody,
   SectionHeading,
+  SwitchRow,
+  TitledPage,
 } from '@components';
 import { formatPhone, PERMISSION_NAMES, type Member } from '@guaya/domain';
-import { useIsOnline } from '@hooks/runtime';
-import { useMember, useMemberChanges } from '@hooks/team';
+import { useIsOnline } from '@hooks/common/useIsOnline';
+import { useMember, useMemberChanges } from '@hooks/team/useTeam';
 import type { RouteProps } from '@navigation/types';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
@@ -31,7 +31,7 @@ function Identity({ member }: MemberProps): ReactNode {
   return (
     <Hero>
       <Row gap="cards">
-        <InitialsDisc onBrand name={member.name} />
+        <InitialsAvatar onBrand name={member.name} />
         <Column fill>
           <AppText variant="heading" color="onBrand">
             {member.name}
@@ -60,7 +60,7 @@ function PermissionSwitches({ member }: MemberProps): ReactNode {
       </AppText>
       <RowGroup>
         {PERMISSION_NAMES.map(name => (
-          <OnOffRow
+          <SwitchRow
             key={name}
             label={t(`team.permissions.${name}.label`)}
             caption={t(`team.permissions.${name}.caption`)}

@@ -1,12 +1,12 @@
 import {
   ActionButton,
-  InitialsDisc,
+  InitialsAvatar,
   ItemRow,
-  TitledPage,
   PagedList,
   Panel,
   Row,
   StatusTag,
+  TitledPage,
 } from '@components';
 import {
   formatPhone,
@@ -14,7 +14,7 @@ import {
   type Invite,
   type Member,
 } from '@guaya/domain';
-import { useInvite, useMembers } from '@hooks/team';
+import { useInvite, useMembers } from '@hooks/team/useTeam';
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -44,7 +44,7 @@ function MechanicPanel({ member }: { member: Member }): ReactNode {
       onPress={() => navigation.navigate('Mechanic', { mechanicId: member.id })}
     >
       <ItemRow
-        leading={<InitialsDisc name={member.name} />}
+        leading={<InitialsAvatar name={member.name} />}
         title={member.name}
         caption={formatPhone(member.phone)}
       />

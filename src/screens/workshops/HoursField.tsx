@@ -1,6 +1,6 @@
 import { ItemRow, RowGroup, useFormField } from '@components';
 import { hoursRuns, type HoursRun, type WeeklyHours } from '@guaya/domain';
-import { useHoursWords } from '@hooks/workshopWords';
+import { useHoursLabels } from '@hooks/workshops/useWorkshopLabels';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import { memo, useState, type ReactNode } from 'react';
@@ -12,7 +12,7 @@ interface HoursRowsProps {
 }
 
 function HoursRows({ hours, onChange }: HoursRowsProps): ReactNode {
-  const words = useHoursWords();
+  const words = useHoursLabels();
   const [edited, setEdited] = useState<HoursRun | null>(null);
   return (
     <>

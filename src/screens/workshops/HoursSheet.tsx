@@ -2,11 +2,11 @@ import {
   ActionButton,
   AppText,
   Column,
+  IconButton,
   Labelled,
-  OnOffRow,
-  DiscButton,
   Row,
   Sheet,
+  SwitchRow,
 } from '@components';
 import {
   USUAL_HALF_DAY,
@@ -18,7 +18,7 @@ import {
   type StretchEnd,
   type WeeklyHours,
 } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactNode } from 'react';
@@ -37,7 +37,7 @@ function TimeStepper({
   onChange,
 }: DayProps & { label: string; at: StretchEnd }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const earlier = withTimeStepped(stretches, at, -1);
   const later = withTimeStepped(stretches, at, 1);
   return (
@@ -45,7 +45,7 @@ function TimeStepper({
       <Column fill>
         <AppText variant="label">{label}</AppText>
       </Column>
-      <DiscButton
+      <IconButton
         icon={Minus}
         label={t('workshops.hours.earlier', { label })}
         disabled={!earlier}
@@ -56,7 +56,7 @@ function TimeStepper({
           {dates.time(stretches[at.index]?.[at.end] ?? '')}
         </AppText>
       </Column>
-      <DiscButton
+      <IconButton
         icon={Plus}
         label={t('workshops.hours.later', { label })}
         disabled={!later}
@@ -74,7 +74,7 @@ function OpenTimes(day: DayProps): ReactNode {
   return (
     <>
       {lunchToggled && (
-        <OnOffRow
+        <SwitchRow
           label={t('workshops.hours.hasBreak')}
           value={stretches.length > 1}
           onChange={() => onChange(lunchToggled)}
@@ -129,7 +129,7 @@ export function HoursSheet({
         <WeekdayToggles days={days} onChange={setDays} />
       </Labelled>
       <Column gap="tiny">
-        <OnOffRow
+        <SwitchRow
           label={t('workshops.hours.isOpen')}
           value={stretches.length > 0}
           onChange={isOpen => setStretches(isOpen ? USUAL_HALF_DAY : [])}

@@ -8,7 +8,7 @@ import {
   useFormField,
 } from '@components';
 import { COMMON_SERVICES, workshopServiceSchema } from '@guaya/domain';
-import { useServiceWords } from '@hooks/workshopWords';
+import { useServiceLabel } from '@hooks/workshops/useWorkshopLabels';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,12 +52,12 @@ interface ServiceChipsProps {
 }
 
 function ServiceChips({ offered, onChange }: ServiceChipsProps): ReactNode {
-  const serviceWords = useServiceWords();
+  const serviceLabel = useServiceLabel();
   const services = [...new Set([...COMMON_SERVICES, ...offered])];
   return (
     <ChoiceChips
       wrap
-      choices={services.map(value => ({ value, label: serviceWords(value) }))}
+      choices={services.map(value => ({ value, label: serviceLabel(value) }))}
       selected={offered}
       onPress={service => onChange(toggled(offered, service))}
     />

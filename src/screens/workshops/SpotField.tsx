@@ -6,8 +6,8 @@ import {
   useFormField,
 } from '@components';
 import { townCentredAt, townNamed, type Coordinates } from '@guaya/domain';
-import { useLocating } from '@hooks/locating';
-import { useDevice } from '@hooks/runtime';
+import { useDevice } from '@hooks/common/useRuntime';
+import { useLocation } from '@hooks/device/useLocation';
 import { useFormikContext } from 'formik';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -61,7 +61,7 @@ function SpotStatus({ spot }: { spot: Coordinates }): ReactNode {
 export function SpotField(): ReactNode {
   const { t } = useTranslation();
   const { PinMap } = useDevice();
-  const { problem, locate } = useLocating();
+  const { problem, locate } = useLocation();
   const { error } = useFormField('lat');
   const [spot, setSpot] = useSpot();
   const [sheet, setSheet] = useState<'map' | 'town' | null>(null);

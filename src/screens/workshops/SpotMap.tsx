@@ -1,5 +1,5 @@
 import { MIDDLE_OF_COLOMBIA, type Coordinates } from '@guaya/domain';
-import { useDevice } from '@hooks/runtime';
+import { useDevice } from '@hooks/common/useRuntime';
 import { corners } from '@theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

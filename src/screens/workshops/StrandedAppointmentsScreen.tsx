@@ -1,5 +1,5 @@
-import { Banner, TitledPage, PagedList } from '@components';
-import { useStrandedAppointments } from '@hooks/workshops';
+import { Banner, PagedList, TitledPage } from '@components';
+import { useStrandedAppointments } from '@hooks/workshops/useWorkshop';
 import { AppointmentCard } from '@screens/appointments/AppointmentCard';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { ActionButton, Banner } from '@components';
-import { useStrandedAppointments } from '@hooks/workshops';
+import { useStrandedAppointments } from '@hooks/workshops/useWorkshop';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,10 @@
 import { EditFormPage, LoadedPage, UnsentTag } from '@components';
 import { formatPhone, workshopProfileSchema } from '@guaya/domain';
-import { useLeaveTimetableForm, useOwnWorkshop } from '@hooks/workshops';
-import { useCommand } from '@hooks/writes';
+import { useCommand } from '@hooks/outbox/useCommand';
+import {
+  useLeaveTimetableForm,
+  useOwnWorkshop,
+} from '@hooks/workshops/useWorkshop';
 import { OWN_WORKSHOP } from '@outbox/commands/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,13 +1,13 @@
 import { FormPage, SectionHeading } from '@components';
 import {
-  USUAL_HOURS,
   formatPhone,
+  USUAL_HOURS,
   workshopProfileSchema,
   type CommonService,
 } from '@guaya/domain';
-import { useUser } from '@hooks/account';
-import { useSetUpWorkshop } from '@hooks/workshops';
-import { AccountExits } from '@screens/profile/AccountExits';
+import { useUser } from '@hooks/account/useUser';
+import { useSetUpWorkshop } from '@hooks/workshops/useWorkshop';
+import { SignOutButtons } from '@screens/profile/SignOutButtons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WorkshopFields } from './WorkshopFields';
@@ -39,7 +39,7 @@ export function WorkshopSetUpScreen(): ReactNode {
     >
       <WorkshopFields />
       <SectionHeading title={t('workshops.setUp.account')} />
-      <AccountExits />
+      <SignOutButtons />
     </FormPage>
   );
 }

@@ -1,48 +1,48 @@
-import { formOf, RECIPES } from './records';
+import { ACTORS } from './actors';
+import { formOf } from './values';
 
-const PLACEHOLDER = /<(\w+)>/g;
-
-export function placeholdersIn({ path, body }) {
-  const matches = JSON.stringify([path, body]).matchAll(PLACEHOLDER);
-  return [...matches].map(([, name]) => name);
-}
-
+import * as records from './records';
 /** A workshop, an owner and their records, each made when first asked for. */
 export class World {
+  made = new Map();
+
   constructor(server) {
-    this.made = { server };
+    this.server = server;
   }
 
-  async get(name) {
-    if (!this.made[name]) {
-      const [needs, make] = RECIPES[name];
-      this.made[name] = await make(...(await this.getAll(needs)));
+  /** What a function of `records.js` or `actors.js` makes in this world. */
+  get(make) {
+    if (!this.made.has(make)) {
+      this.made.set(make, make(this));
     }
-    return this.made[name];
+    return this.made.get(make);
   }
 
-  async getAll(names) {
-    const things = [];
-    for (const name of names) {
-      things.push(await this.get(name));
+  actor(name) {
+    return this.get(ACTORS[name]);
+  }
+
+  /** A record's id. A code, a key or an e-mail is its own. */
+  id = async make => {
+    const record = await this.get(make);
+    return record.id ?? record;
+  };
+
+  /** Answers every actor and record by name. */
+  async makeEverything() {
+    const everything = {};
+    for (const [name, make] of Object.entries({ ...ACTORS, ...records })) {
+      everything[name] = await this.get(make);
     }
-    return things;
-  }
-
-  /** Replaces each `<name>` with that record's id, or with the one in `instead`. */
-  async fillIn(row, instead) {
-    await this.getAll(placeholdersIn(row));
-    const things = { ...this.made, ...instead };
-    return JSON.parse(
-      JSON.stringify(row).replace(
-        PLACEHOLDER,
-        (_, name) => things[name].id ?? things[name],
-      ),
-    );
+    return everything;
   }
 
   async send(actorName, { method, path, body }) {
-    const actor = await this.get(actorName);
+    const actor = await this.actor(actorName);
     return actor.try(method, path, body?.file ? formOf(body) : body);
+  }
+
+  async post(actorName, path, body) {
+    return (await this.actor(actorName)).post(path, body);
   }
 }

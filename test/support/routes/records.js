@@ -1,192 +1,141 @@
-import { toByteArray } from 'base64-js';
-import { ONE_PIXEL_PNG } from '../../fakes/pictures';
 import {
   accountFields,
-  newAdmin,
   newCustomer,
   newItem,
-  newMechanic,
   newMotorcycle,
   newOrder,
   newOwner,
-  stranger,
 } from '../builders';
 import { linkByCode, newLinkCode, newLuz } from '../customers';
+import { at, formOf, SECRETS } from './values';
 
-/** Words put into records, which only those named may ever read. */
-export const SECRETS = {
-  workshop: 'OnlyTheWorkshop',
-  owner: 'OnlyTheOwner',
-  both: 'OnlyTheTwoSides',
-};
+// Everything that a route can be tried on. A `World` calls each at most once.
 
-/** A time on the test clock's day. */
-export const at = time => `2027-02-02T${time}:00-05:00`;
+export const newEmail = () => accountFields().email;
 
-export function formOf({ file, ...fields }) {
-  const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-  const bytes = file === 'png' ? toByteArray(ONE_PIXEL_PNG) : '%PDF-1.4\n%%EOF';
-  form.append('file', new Blob([bytes]), 'file');
-  return form;
+export const loginEmail = async world =>
+  (await world.actor('otherOwner')).user.email;
+
+export const refreshToken = async world =>
+  (await newOwner(world.server)).signedIn.refreshToken;
+
+export const invite = async world =>
+  (await world.post('admin', '/team/invites')).code;
+
+export const member = async world => (await world.actor('mechanic')).user;
+
+export const workshop = async world => (await world.actor('admin')).workshop;
+
+export const motorcycle = async world =>
+  newMotorcycle(await world.actor('owner'), { plate: 'KDT40F' });
+
+export const riddenMotorcycle = async world =>
+  world.post('owner', `/motorcycles/${await world.id(motorcycle)}/mileage`, {
+    km: 11_000,
+  });
+
+export const record = async world =>
+  world.post('owner', `/motorcycles/${await world.id(motorcycle)}/records`, {
+    date: '2027-01-04',
+    km: 9_800,
+    type: 'oil',
+    notes: SECRETS.owner,
+  });
+
+export const chat = world =>
+  world.post('owner', '/advisor', { message: SECRETS.owner });
+
+export const linkCode = async world =>
+  newLinkCode(await world.actor('owner'), await world.get(motorcycle));
+
+export async function claim(world) {
+  const code = await world.get(linkCode);
+  return (await world.post('admin', '/link-codes/redeem', { code })).claim;
 }
 
-const EVERY_PERMISSION = {
-  canEditInventory: true,
-  canSeeIncome: true,
-  canCreateOrders: true,
-};
+export const customer = async world =>
+  newCustomer(await world.actor('admin'), { name: SECRETS.workshop });
 
-const actors = {
-  stranger: [['server'], stranger],
-  owner: [['server'], newOwner],
-  otherOwner: [['server'], newOwner],
-  admin: [['server'], newAdmin],
-  otherAdmin: [['server'], newAdmin],
-  /** Has no permission, and is assigned the order. */
-  mechanic: [['admin'], newMechanic],
-  stockKeeper: [
-    ['admin'],
-    admin => newMechanic(admin, { canEditInventory: true }),
-  ],
-  bookkeeper: [['admin'], admin => newMechanic(admin, { canSeeIncome: true })],
-  receptionist: [
-    ['admin'],
-    admin => newMechanic(admin, { canCreateOrders: true }),
-  ],
-  deactivated: [
-    ['admin'],
-    async admin => {
-      const mechanic = await newMechanic(admin, EVERY_PERMISSION);
-      await admin.put(`/team/${mechanic.user.id}/active`, { active: false });
-      return mechanic;
-    },
-  ],
-};
+export const secondCustomer = async world =>
+  newLuz(await world.actor('admin'), { phone: accountFields().phone });
 
-export const EVERYONE = Object.keys(actors);
+export const fleetMotorcycle = async world =>
+  (await world.get(customer)).motorcycles[0];
 
-function request(time) {
-  return [
-    ['owner', 'workshop', 'motorcycle'],
-    (owner, workshop, motorcycle) =>
-      owner.post('/appointments', {
-        workshopId: workshop.id,
-        motorcycleId: motorcycle.id,
-        start: at(time),
-        reason: SECRETS.both,
-      }),
-  ];
+export const linkedFleetMotorcycle = async world =>
+  linkByCode(
+    await world.actor('admin'),
+    await world.get(customer),
+    await world.actor('owner'),
+    await world.get(motorcycle),
+  );
+
+export async function linkedMotorcycle(world) {
+  await world.get(linkedFleetMotorcycle);
+  return world.get(motorcycle);
 }
 
-/** Everything a route can be tried on: what it needs first, and how to make it. */
-export const RECIPES = {
-  ...actors,
-  newEmail: [[], () => accountFields().email],
-  loginEmail: [['otherOwner'], ({ user }) => user.email],
-  refreshToken: [
-    ['server'],
-    async server => (await newOwner(server)).signedIn.refreshToken,
-  ],
-  invite: [['admin'], async admin => (await admin.post('/team/invites')).code],
-  member: [['mechanic'], ({ user }) => user],
-  workshop: [['admin'], admin => admin.workshop],
+async function requestAt(world, time) {
+  return world.post('owner', '/appointments', {
+    workshopId: await world.id(workshop),
+    motorcycleId: await world.id(motorcycle),
+    start: at(time),
+    reason: SECRETS.both,
+  });
+}
 
-  motorcycle: [['owner'], owner => newMotorcycle(owner, { plate: 'KDT40F' })],
-  riddenMotorcycle: [
-    ['owner', 'motorcycle'],
-    (owner, { id }) => owner.post(`/motorcycles/${id}/mileage`, { km: 11_000 }),
-  ],
-  record: [
-    ['owner', 'motorcycle'],
-    (owner, { id }) =>
-      owner.post(`/motorcycles/${id}/records`, {
-        date: '2027-01-04',
-        km: 9_800,
-        type: 'oil',
-        notes: SECRETS.owner,
-      }),
-  ],
-  chat: [
-    ['owner'],
-    owner => owner.post('/advisor', { message: SECRETS.owner }),
-  ],
-  linkCode: [['owner', 'motorcycle'], newLinkCode],
-  claim: [
-    ['admin', 'linkCode'],
-    async (admin, code) =>
-      (await admin.post('/link-codes/redeem', { code })).claim,
-  ],
+export const request = world => requestAt(world, '14:00');
 
-  customer: [
-    ['admin'],
-    admin => newCustomer(admin, { name: SECRETS.workshop }),
-  ],
-  secondCustomer: [
-    ['admin'],
-    admin => newLuz(admin, { phone: accountFields().phone }),
-  ],
-  fleetMotorcycle: [['customer'], customer => customer.motorcycles[0]],
-  linkedFleetMotorcycle: [
-    ['admin', 'customer', 'owner', 'motorcycle'],
-    linkByCode,
-  ],
-  linkedMotorcycle: [
-    ['motorcycle', 'linkedFleetMotorcycle'],
-    motorcycle => motorcycle,
-  ],
+export async function proposal(world) {
+  const { id } = await requestAt(world, '14:30');
+  return world.post('admin', `/appointments/${id}/reschedule`, {
+    start: at('16:00'),
+  });
+}
 
-  request: request('14:00'),
-  secondRequest: request('14:30'),
-  thirdRequest: request('15:00'),
-  proposal: [
-    ['admin', 'secondRequest'],
-    (admin, { id }) =>
-      admin.post(`/appointments/${id}/reschedule`, { start: at('16:00') }),
-  ],
-  /** Confirmed for an owner who shares the second customer's phone. */
-  unfiled: [
-    ['admin', 'thirdRequest', 'secondCustomer'],
-    (admin, { id }) => admin.post(`/appointments/${id}/confirm`),
-  ],
-  pastAppointment: [
-    ['server', 'admin', 'customer'],
-    async (server, admin, customer) => {
-      const present = server.now;
-      server.now = new Date(at('07:00'));
-      const booked = await admin.post('/agenda', {
-        customerId: customer.id,
-        start: at('09:00'),
-        reason: 'Frenos',
-      });
-      server.now = present;
-      return booked;
-    },
-  ],
-  inquiry: [
-    ['owner', 'workshop'],
-    (owner, { id }) =>
-      owner.post('/inquiries', { workshopId: id, message: SECRETS.both }),
-  ],
+/** Confirmed for an owner who shares the second customer's phone. */
+export async function unfiled(world) {
+  await world.get(secondCustomer);
+  const { id } = await requestAt(world, '15:00');
+  return world.post('admin', `/appointments/${id}/confirm`);
+}
 
-  supplier: [
-    ['admin'],
-    admin => admin.post('/suppliers', { name: SECRETS.workshop }),
-  ],
-  item: [['admin'], admin => newItem(admin, { name: SECRETS.workshop })],
-  order: [
-    ['admin', 'customer', 'member'],
-    (admin, customer, { id }) => newOrder(admin, customer, { mechanicId: id }),
-  ],
-  receipt: [
-    ['admin', 'order'],
-    async (admin, { id }) =>
-      (await admin.post('/media', formOf({ orderId: id, file: 'pdf' }))).key,
-  ],
-  signature: [
-    ['admin'],
-    async admin =>
-      (await admin.post('/media', formOf({ kind: 'signature', file: 'png' })))
-        .key,
-  ],
-};
+export async function pastAppointment(world) {
+  const customerId = await world.id(customer);
+  const present = world.server.now;
+  world.server.now = new Date(at('07:00'));
+  const booked = await world.post('admin', '/agenda', {
+    customerId,
+    start: at('09:00'),
+    reason: 'Frenos',
+  });
+  world.server.now = present;
+  return booked;
+}
+
+export const inquiry = async world =>
+  world.post('owner', '/inquiries', {
+    workshopId: await world.id(workshop),
+    message: SECRETS.both,
+  });
+
+export const supplier = world =>
+  world.post('admin', '/suppliers', { name: SECRETS.workshop });
+
+export const item = async world =>
+  newItem(await world.actor('admin'), { name: SECRETS.workshop });
+
+export const order = async world =>
+  newOrder(await world.actor('admin'), await world.get(customer), {
+    mechanicId: await world.id(member),
+  });
+
+export async function receipt(world) {
+  const form = formOf({ orderId: await world.id(order), file: 'pdf' });
+  return (await world.post('admin', '/media', form)).key;
+}
+
+export async function signature(world) {
+  const form = formOf({ kind: 'signature', file: 'png' });
+  return (await world.post('admin', '/media', form)).key;
+}

@@ -1,5 +1,7 @@
 import { accountFields, PASSWORD, WORKSHOP } from '../builders';
-import { at, EVERYONE } from './records';
+import { EVERYONE } from './actors';
+import { at } from './values';
+import * as the from './records';
 
 const OWNER = ['owner'];
 const OWNERS = ['owner', 'otherOwner'];
@@ -20,7 +22,7 @@ const SIGNED_IN = [...OWNERS, ...STAFF, 'otherAdmin'];
 /** For routes that name no record, where another workshop gets its own. */
 const ofAnyWorkshop = names => [...names, 'otherAdmin'];
 
-const account = accountFields({ email: '<newEmail>' });
+const account = async id => accountFields({ email: await id(the.newEmail) });
 const version = 1;
 const bike = { plate: 'ABC12D', brand: 'AKT', model: 'NKD 125', year: 2020 };
 const ownBike = {
@@ -39,160 +41,171 @@ const item = {
   cost: 8_000,
   price: 12_000,
 };
-const work = {
+const work = async id => ({
   kmIn: 12_000,
   complaint: 'No prende',
   lines: [
     {
       kind: 'part',
-      itemId: '<item>',
+      itemId: await id(the.item),
       description: 'Aceite',
       qty: 1,
       unitPrice: 32_000,
     },
   ],
-};
-const picked = { customerId: '<customer>', motorcycleId: '<fleetMotorcycle>' };
-const visit = { start: at('17:00'), reason: 'Frenos' };
-const toWorkshop = { workshopId: '<workshop>', motorcycleId: '<motorcycle>' };
-const FLEET = '/customers/<customer>/motorcycles';
-
-// prettier-ignore
-const ROWS = [
-  ['GET /health', EVERYONE],
-  ['POST /auth/register', EVERYONE, { ...account, role: 'owner' }],
-  ['POST /auth/invite/accept', EVERYONE, { ...account, code: '<invite>' }],
-  ['POST /auth/login', EVERYONE, { email: '<loginEmail>', password: PASSWORD }],
-  ['POST /auth/refresh', EVERYONE, { refreshToken: '<refreshToken>' }],
-  ['POST /auth/logout', EVERYONE, { refreshToken: '<refreshToken>' }],
-  ['GET /me', SIGNED_IN],
-  ['PUT /me', SIGNED_IN, { ...person, email: '<newEmail>' }],
-  ['POST /me/password', SIGNED_IN, { password: PASSWORD, newPassword: PASSWORD }],
-  ['DELETE /me', SIGNED_IN, { password: PASSWORD }],
-
-  ['GET /workshop', ofAnyWorkshop(STAFF)],
-  ['PUT /workshop', ADMINS, WORKSHOP],
-  ['PUT /workshop/closures', ADMINS, { opensOnHolidays: true, closedDates: [{ from: '2027-12-24', to: '2027-12-31', note: 'Vacaciones' }] }],
-  ['GET /workshop/stranded', ADMINS],
-  ['GET /workshops?lat=6.2&lon=-75.5', SIGNED_IN],
-  ['GET /geocode?q=medellin', SIGNED_IN],
-  ['GET /workshops/<workshop>', SIGNED_IN],
-  ['GET /workshops/<workshop>/days', SIGNED_IN],
-  ['GET /workshops/<workshop>/slots?date=2027-02-03', SIGNED_IN],
-
-  ['GET /customers', ofAnyWorkshop(COUNTER)],
-  ['GET /customers?q=only', ofAnyWorkshop(COUNTER)],
-  ['GET /customers/changes', ofAnyWorkshop(COUNTER)],
-  ['POST /customers', ofAnyWorkshop(COUNTER), { ...person, motorcycles: [bike] }],
-  ['POST /customers', COUNTER, { ...person, motorcycles: [{ ...bike, plate: 'KDT40F', claimId: '<claim>' }] }],
-  ['GET /customers/<customer>', COUNTER],
-  ['GET /customers/<customer>/consent', COUNTER],
-  ['PUT /customers/<customer>', COUNTER, { ...person, version }],
-  ['POST /customers/<customer>/merge', ADMIN, { duplicateId: '<secondCustomer>' }],
-  ['DELETE /customers/<customer>', ADMIN],
-  [`POST ${FLEET}`, COUNTER, bike],
-  [`PUT ${FLEET}/<fleetMotorcycle>`, COUNTER, { ...bike, version }],
-  [`DELETE ${FLEET}/<fleetMotorcycle>`, COUNTER],
-  [`POST ${FLEET}/<fleetMotorcycle>/transfer`, COUNTER, { toCustomerId: '<secondCustomer>' }],
-  [`PUT ${FLEET}/<fleetMotorcycle>/tag`, COUNTER, { nfcTagId: '04A2249B5C6180' }],
-  [`DELETE ${FLEET}/<fleetMotorcycle>/tag`, COUNTER],
-  [`POST ${FLEET}/<fleetMotorcycle>/link`, COUNTER, { claimId: '<claim>' }],
-  [`DELETE ${FLEET}/<linkedFleetMotorcycle>/link`, COUNTER],
-  ['POST /link-codes/redeem', ofAnyWorkshop(COUNTER), { code: '<linkCode>' }],
-
-  ['GET /appointments', [...OWNERS, ...ADMINS]],
-  ['GET /appointments?customerId=<customer>', ADMINS],
-  ['GET /appointments/<request>', BOTH_SIDES],
-  ['POST /appointments', OWNER, { ...toWorkshop, ...visit }],
-  ['GET /agenda?from=2027-02-01', ADMINS],
-  ['POST /agenda', ADMIN, { ...picked, ...visit }],
-  ['POST /appointments/<request>/confirm', ADMIN],
-  ['POST /appointments/<request>/decline', ADMIN, { reason: 'Sin cupo' }],
-  ['POST /appointments/<request>/reschedule', ADMIN, { start: at('17:00') }],
-  ['POST /appointments/<request>/cancel', BOTH_SIDES, { reason: 'No puedo' }],
-  ['POST /appointments/<proposal>/withdraw', ADMIN, { start: at('16:00') }],
-  ['POST /appointments/<proposal>/accept', OWNER, { start: at('16:00') }],
-  ['POST /appointments/<proposal>/turn-down', OWNER, { start: at('16:00') }],
-  ['POST /appointments/<pastAppointment>/done', ADMIN],
-  ['POST /appointments/<pastAppointment>/no-show', ADMIN],
-  ['POST /appointments/<unfiled>/file', ADMIN, { customerId: '<secondCustomer>' }],
-
-  ['GET /activity?after=0', [...OWNERS, ...ADMINS]],
-  ['GET /inquiries', [...OWNERS, ...ADMINS]],
-  ['POST /inquiries', OWNER, { ...toWorkshop, message: 'Hola' }],
-  ['GET /inquiries/<inquiry>', BOTH_SIDES],
-  ['POST /inquiries/<inquiry>/messages', BOTH_SIDES, { text: 'Hola' }],
-  ['POST /inquiries/<inquiry>/appointments', ADMIN, visit],
-  ['POST /inquiries/<inquiry>/read', BOTH_SIDES, { count: 1 }],
-
-  ['GET /dashboard', ofAnyWorkshop(STAFF)],
-  ['GET /orders', ofAnyWorkshop(STAFF)],
-  ['GET /orders?customerId=<customer>', ofAnyWorkshop(STAFF)],
-  ['POST /orders', COUNTER, { ...picked, ...work, mechanicId: '<member>', appointmentId: '<pastAppointment>' }],
-  ['GET /orders/<order>', ON_THE_ORDER],
-  ['PUT /orders/<order>', ON_THE_ORDER, { ...work, version }],
-  ['POST /orders/<order>/status', ON_THE_ORDER, { status: 'delivered' }],
-  ['PUT /orders/<order>/mechanic', ADMIN, { mechanicId: '<member>' }],
-  ['POST /media', ON_THE_ORDER, { orderId: '<order>', file: 'pdf' }],
-  ['POST /media', ADMINS, { kind: 'logo', file: 'png' }],
-  ['GET /media/<receipt>', ON_THE_ORDER],
-  ['GET /media/<signature>', STAFF],
-  ['DELETE /workshop/branding/logo', ADMINS],
-
-  ['GET /inventory', ofAnyWorkshop(STAFF)],
-  ['GET /inventory/<item>', STAFF],
-  ['POST /inventory', STOREROOM, { ...item, supplierId: '<supplier>' }],
-  ['PUT /inventory/<item>', STOREROOM, { ...item, supplierId: '<supplier>', version }],
-  ['DELETE /inventory/<item>', STOREROOM],
-  ['POST /inventory/import/preview', ofAnyWorkshop(STOREROOM), { rows: [item] }],
-  ['POST /inventory/import', ofAnyWorkshop(STOREROOM), { rows: [{ ...item, supplier: 'La Corona' }] }],
-  ['GET /suppliers', ofAnyWorkshop(STAFF)],
-  ['GET /suppliers/<supplier>', STAFF],
-  ['POST /suppliers', ofAnyWorkshop(STOREROOM), { name: 'La Corona' }],
-  ['PUT /suppliers/<supplier>', STOREROOM, { name: 'La Corona', version }],
-  ['DELETE /suppliers/<supplier>', STOREROOM],
-
-  ['GET /team', ADMINS],
-  ['POST /team/invites', ADMINS],
-  ['GET /team/<member>', ADMIN],
-  ['PUT /team/<member>/permissions', ADMIN, { canEditInventory: true, canSeeIncome: true, canCreateOrders: true }],
-  ['PUT /team/<member>/active', ADMIN, { active: false }],
-
-  ['GET /motorcycles', OWNERS],
-  ['POST /motorcycles', OWNERS, ownBike],
-  ['GET /motorcycles/<motorcycle>', OWNER],
-  ['PUT /motorcycles/<motorcycle>', OWNER, { ...ownBike, version }],
-  ['DELETE /motorcycles/<motorcycle>', OWNER],
-  ['POST /motorcycles/<motorcycle>/mileage', OWNER, { km: 12_000 }],
-  ['POST /motorcycles/<riddenMotorcycle>/mileage/undo', OWNER, { km: 11_000 }],
-  ['POST /motorcycles/<riddenMotorcycle>/mileage/correction', OWNER, { mistypedKm: 11_000, currentKm: 1_100, lastOilKm: 980 }],
-  ['PUT /motorcycles/<motorcycle>/intervals', OWNER, { oilIntervalKm: 2_000, oilIntervalDays: 60, inspectionIntervalDays: 365 }],
-  ['GET /motorcycles/<motorcycle>/records', OWNER],
-  ['POST /motorcycles/<motorcycle>/records', OWNER, service],
-  ['GET /motorcycles/<motorcycle>/records/<record>', OWNER],
-  ['PUT /motorcycles/<motorcycle>/records/<record>', OWNER, { ...service, version }],
-  ['DELETE /motorcycles/<motorcycle>/records/<record>', OWNER],
-  ['POST /motorcycles/<motorcycle>/link-code', OWNER],
-  ['GET /motorcycles/<motorcycle>/workshops', OWNER],
-  ['DELETE /motorcycles/<linkedMotorcycle>/workshops/<workshop>', OWNER],
-  ['GET /advisor', OWNERS],
-  ['POST /advisor', OWNER, { message: 'No prende', motorcycleId: '<motorcycle>' }],
-];
-
-/**
- * A valid request to every route, and exactly who gets it through. `<name>`
- * stands for one of the records in `RECIPES`.
- */
-export const ROUTE_TABLE = ROWS.map(([request, admitted, body]) => {
-  const [method, path] = request.split(' ');
-  return { method, path, admitted, body };
 });
+const picked = async id => ({
+  customerId: await id(the.customer),
+  motorcycleId: await id(the.fleetMotorcycle),
+});
+const visit = { start: at('17:00'), reason: 'Frenos' };
+const toWorkshop = async id => ({
+  workshopId: await id(the.workshop),
+  motorcycleId: await id(the.motorcycle),
+});
+
+/** `parts` is given a function that answers a record's id. Its `ids` fill the path's `:id`s in order. */
+function route(name, admitted, parts = () => ({})) {
+  const [method, path] = name.split(' ');
+  async function request(id) {
+    const { ids = [], body } = await parts(id);
+    return {
+      method,
+      path: ids.reduce((filled, value) => filled.replace(':id', value), path),
+      body,
+    };
+  }
+  return { method, path, admitted, request };
+}
+
+/** A valid request to every route, and exactly who gets it through. */
+// prettier-ignore
+export const ROUTE_TABLE = [
+  route('GET /health', EVERYONE),
+  route('POST /auth/register', EVERYONE, async id => ({ body: { ...await account(id), role: 'owner' } })),
+  route('POST /auth/invite/accept', EVERYONE, async id => ({ body: { ...await account(id), code: await id(the.invite) } })),
+  route('POST /auth/login', EVERYONE, async id => ({ body: { email: await id(the.loginEmail), password: PASSWORD } })),
+  route('POST /auth/refresh', EVERYONE, async id => ({ body: { refreshToken: await id(the.refreshToken) } })),
+  route('POST /auth/logout', EVERYONE, async id => ({ body: { refreshToken: await id(the.refreshToken) } })),
+  route('GET /me', SIGNED_IN),
+  route('PUT /me', SIGNED_IN, async id => ({ body: { ...person, email: await id(the.newEmail) } })),
+  route('POST /me/password', SIGNED_IN, () => ({ body: { password: PASSWORD, newPassword: PASSWORD } })),
+  route('DELETE /me', SIGNED_IN, () => ({ body: { password: PASSWORD } })),
+
+  route('GET /workshop', ofAnyWorkshop(STAFF)),
+  route('PUT /workshop', ADMINS, () => ({ body: WORKSHOP })),
+  route('PUT /workshop/closures', ADMINS, () => ({ body: { opensOnHolidays: true, closedDates: [{ from: '2027-12-24', to: '2027-12-31', note: 'Vacaciones' }] } })),
+  route('GET /workshop/stranded', ADMINS),
+  route('GET /workshops?lat=6.2&lon=-75.5', SIGNED_IN),
+  route('GET /geocode?q=medellin', SIGNED_IN),
+  route('GET /workshops/:id', SIGNED_IN, async id => ({ ids: [await id(the.workshop)] })),
+  route('GET /workshops/:id/days', SIGNED_IN, async id => ({ ids: [await id(the.workshop)] })),
+  route('GET /workshops/:id/slots?date=2027-02-03', SIGNED_IN, async id => ({ ids: [await id(the.workshop)] })),
+
+  route('GET /customers', ofAnyWorkshop(COUNTER)),
+  route('GET /customers?q=only', ofAnyWorkshop(COUNTER)),
+  route('GET /customers/changes', ofAnyWorkshop(COUNTER)),
+  route('POST /customers', ofAnyWorkshop(COUNTER), () => ({ body: { ...person, motorcycles: [bike] } })),
+  route('POST /customers', COUNTER, async id => ({ body: { ...person, motorcycles: [{ ...bike, plate: 'KDT40F', claimId: await id(the.claim) }] } })),
+  route('GET /customers/:id', COUNTER, async id => ({ ids: [await id(the.customer)] })),
+  route('GET /customers/:id/consent', COUNTER, async id => ({ ids: [await id(the.customer)] })),
+  route('PUT /customers/:id', COUNTER, async id => ({ ids: [await id(the.customer)], body: { ...person, version } })),
+  route('POST /customers/:id/merge', ADMIN, async id => ({ ids: [await id(the.customer)], body: { duplicateId: await id(the.secondCustomer) } })),
+  route('DELETE /customers/:id', ADMIN, async id => ({ ids: [await id(the.customer)] })),
+  route('POST /customers/:id/motorcycles', COUNTER, async id => ({ ids: [await id(the.customer)], body: bike })),
+  route('PUT /customers/:id/motorcycles/:id', COUNTER, async id => ({ ids: [await id(the.customer), await id(the.fleetMotorcycle)], body: { ...bike, version } })),
+  route('DELETE /customers/:id/motorcycles/:id', COUNTER, async id => ({ ids: [await id(the.customer), await id(the.fleetMotorcycle)] })),
+  route('POST /customers/:id/motorcycles/:id/transfer', COUNTER, async id => ({ ids: [await id(the.customer), await id(the.fleetMotorcycle)], body: { toCustomerId: await id(the.secondCustomer) } })),
+  route('PUT /customers/:id/motorcycles/:id/tag', COUNTER, async id => ({ ids: [await id(the.customer), await id(the.fleetMotorcycle)], body: { nfcTagId: '04A2249B5C6180' } })),
+  route('DELETE /customers/:id/motorcycles/:id/tag', COUNTER, async id => ({ ids: [await id(the.customer), await id(the.fleetMotorcycle)] })),
+  route('POST /customers/:id/motorcycles/:id/link', COUNTER, async id => ({ ids: [await id(the.customer), await id(the.fleetMotorcycle)], body: { claimId: await id(the.claim) } })),
+  route('DELETE /customers/:id/motorcycles/:id/link', COUNTER, async id => ({ ids: [await id(the.customer), await id(the.linkedFleetMotorcycle)] })),
+  route('POST /link-codes/redeem', ofAnyWorkshop(COUNTER), async id => ({ body: { code: await id(the.linkCode) } })),
+
+  route('GET /appointments', [...OWNERS, ...ADMINS]),
+  route('GET /appointments?customerId=:id', ADMINS, async id => ({ ids: [await id(the.customer)] })),
+  route('GET /appointments/:id', BOTH_SIDES, async id => ({ ids: [await id(the.request)] })),
+  route('POST /appointments', OWNER, async id => ({ body: { ...await toWorkshop(id), ...visit } })),
+  route('GET /agenda?from=2027-02-01', ADMINS),
+  route('POST /agenda', ADMIN, async id => ({ body: { ...await picked(id), ...visit } })),
+  route('POST /appointments/:id/confirm', ADMIN, async id => ({ ids: [await id(the.request)] })),
+  route('POST /appointments/:id/decline', ADMIN, async id => ({ ids: [await id(the.request)], body: { reason: 'Sin cupo' } })),
+  route('POST /appointments/:id/reschedule', ADMIN, async id => ({ ids: [await id(the.request)], body: { start: at('17:00') } })),
+  route('POST /appointments/:id/cancel', BOTH_SIDES, async id => ({ ids: [await id(the.request)], body: { reason: 'No puedo' } })),
+  route('POST /appointments/:id/withdraw', ADMIN, async id => ({ ids: [await id(the.proposal)], body: { start: at('16:00') } })),
+  route('POST /appointments/:id/accept', OWNER, async id => ({ ids: [await id(the.proposal)], body: { start: at('16:00') } })),
+  route('POST /appointments/:id/turn-down', OWNER, async id => ({ ids: [await id(the.proposal)], body: { start: at('16:00') } })),
+  route('POST /appointments/:id/done', ADMIN, async id => ({ ids: [await id(the.pastAppointment)] })),
+  route('POST /appointments/:id/no-show', ADMIN, async id => ({ ids: [await id(the.pastAppointment)] })),
+  route('POST /appointments/:id/file', ADMIN, async id => ({ ids: [await id(the.unfiled)], body: { customerId: await id(the.secondCustomer) } })),
+
+  route('GET /activity?after=0', [...OWNERS, ...ADMINS]),
+  route('GET /inquiries', [...OWNERS, ...ADMINS]),
+  route('POST /inquiries', OWNER, async id => ({ body: { ...await toWorkshop(id), message: 'Hola' } })),
+  route('GET /inquiries/:id', BOTH_SIDES, async id => ({ ids: [await id(the.inquiry)] })),
+  route('POST /inquiries/:id/messages', BOTH_SIDES, async id => ({ ids: [await id(the.inquiry)], body: { text: 'Hola' } })),
+  route('POST /inquiries/:id/appointments', ADMIN, async id => ({ ids: [await id(the.inquiry)], body: visit })),
+  route('POST /inquiries/:id/read', BOTH_SIDES, async id => ({ ids: [await id(the.inquiry)], body: { count: 1 } })),
+
+  route('GET /dashboard', ofAnyWorkshop(STAFF)),
+  route('GET /orders', ofAnyWorkshop(STAFF)),
+  route('GET /orders?customerId=:id', ofAnyWorkshop(STAFF), async id => ({ ids: [await id(the.customer)] })),
+  route('POST /orders', COUNTER, async id => ({ body: { ...await picked(id), ...await work(id), mechanicId: await id(the.member), appointmentId: await id(the.pastAppointment) } })),
+  route('GET /orders/:id', ON_THE_ORDER, async id => ({ ids: [await id(the.order)] })),
+  route('PUT /orders/:id', ON_THE_ORDER, async id => ({ ids: [await id(the.order)], body: { ...await work(id), version } })),
+  route('POST /orders/:id/status', ON_THE_ORDER, async id => ({ ids: [await id(the.order)], body: { status: 'delivered' } })),
+  route('PUT /orders/:id/mechanic', ADMIN, async id => ({ ids: [await id(the.order)], body: { mechanicId: await id(the.member) } })),
+  route('POST /media', ON_THE_ORDER, async id => ({ body: { orderId: await id(the.order), file: 'pdf' } })),
+  route('POST /media', ADMINS, () => ({ body: { kind: 'logo', file: 'png' } })),
+  route('GET /media/:id', ON_THE_ORDER, async id => ({ ids: [await id(the.receipt)] })),
+  route('GET /media/:id', STAFF, async id => ({ ids: [await id(the.signature)] })),
+  route('DELETE /workshop/branding/logo', ADMINS),
+
+  route('GET /inventory', ofAnyWorkshop(STAFF)),
+  route('GET /inventory/:id', STAFF, async id => ({ ids: [await id(the.item)] })),
+  route('POST /inventory', STOREROOM, async id => ({ body: { ...item, supplierId: await id(the.supplier) } })),
+  route('PUT /inventory/:id', STOREROOM, async id => ({ ids: [await id(the.item)], body: { ...item, supplierId: await id(the.supplier), version } })),
+  route('DELETE /inventory/:id', STOREROOM, async id => ({ ids: [await id(the.item)] })),
+  route('POST /inventory/import/preview', ofAnyWorkshop(STOREROOM), () => ({ body: { rows: [item] } })),
+  route('POST /inventory/import', ofAnyWorkshop(STOREROOM), () => ({ body: { rows: [{ ...item, supplier: 'La Corona' }] } })),
+  route('GET /suppliers', ofAnyWorkshop(STAFF)),
+  route('GET /suppliers/:id', STAFF, async id => ({ ids: [await id(the.supplier)] })),
+  route('POST /suppliers', ofAnyWorkshop(STOREROOM), () => ({ body: { name: 'La Corona' } })),
+  route('PUT /suppliers/:id', STOREROOM, async id => ({ ids: [await id(the.supplier)], body: { name: 'La Corona', version } })),
+  route('DELETE /suppliers/:id', STOREROOM, async id => ({ ids: [await id(the.supplier)] })),
+
+  route('GET /team', ADMINS),
+  route('POST /team/invites', ADMINS),
+  route('GET /team/:id', ADMIN, async id => ({ ids: [await id(the.member)] })),
+  route('PUT /team/:id/permissions', ADMIN, async id => ({ ids: [await id(the.member)], body: { canEditInventory: true, canSeeIncome: true, canCreateOrders: true } })),
+  route('PUT /team/:id/active', ADMIN, async id => ({ ids: [await id(the.member)], body: { active: false } })),
+
+  route('GET /motorcycles', OWNERS),
+  route('POST /motorcycles', OWNERS, () => ({ body: ownBike })),
+  route('GET /motorcycles/:id', OWNER, async id => ({ ids: [await id(the.motorcycle)] })),
+  route('PUT /motorcycles/:id', OWNER, async id => ({ ids: [await id(the.motorcycle)], body: { ...ownBike, version } })),
+  route('DELETE /motorcycles/:id', OWNER, async id => ({ ids: [await id(the.motorcycle)] })),
+  route('POST /motorcycles/:id/mileage', OWNER, async id => ({ ids: [await id(the.motorcycle)], body: { km: 12_000 } })),
+  route('POST /motorcycles/:id/mileage/undo', OWNER, async id => ({ ids: [await id(the.riddenMotorcycle)], body: { km: 11_000 } })),
+  route('POST /motorcycles/:id/mileage/correction', OWNER, async id => ({ ids: [await id(the.riddenMotorcycle)], body: { mistypedKm: 11_000, currentKm: 1_100, lastOilKm: 980 } })),
+  route('PUT /motorcycles/:id/intervals', OWNER, async id => ({ ids: [await id(the.motorcycle)], body: { oilIntervalKm: 2_000, oilIntervalDays: 60, inspectionIntervalDays: 365 } })),
+  route('GET /motorcycles/:id/records', OWNER, async id => ({ ids: [await id(the.motorcycle)] })),
+  route('POST /motorcycles/:id/records', OWNER, async id => ({ ids: [await id(the.motorcycle)], body: service })),
+  route('GET /motorcycles/:id/records/:id', OWNER, async id => ({ ids: [await id(the.motorcycle), await id(the.record)] })),
+  route('PUT /motorcycles/:id/records/:id', OWNER, async id => ({ ids: [await id(the.motorcycle), await id(the.record)], body: { ...service, version } })),
+  route('DELETE /motorcycles/:id/records/:id', OWNER, async id => ({ ids: [await id(the.motorcycle), await id(the.record)] })),
+  route('POST /motorcycles/:id/link-code', OWNER, async id => ({ ids: [await id(the.motorcycle)] })),
+  route('GET /motorcycles/:id/workshops', OWNER, async id => ({ ids: [await id(the.motorcycle)] })),
+  route('DELETE /motorcycles/:id/workshops/:id', OWNER, async id => ({ ids: [await id(the.linkedMotorcycle), await id(the.workshop)] })),
+  route('GET /advisor', OWNERS),
+  route('POST /advisor', OWNER, async id => ({ body: { message: 'No prende', motorcycleId: await id(the.motorcycle) } })),
+];
 
 /** The server's OpenAPI operations, each with the rows of the table that call it. */
 export function operationsOf(app) {
   return Object.entries(app.swagger().paths).flatMap(([pattern, byMethod]) => {
     const shape = new RegExp(
-      `^${pattern.replace(/{\w+}/g, '(<\\w+>|logo)')}(\\?|$)`,
+      `^${pattern.replace(/{\w+}/g, '(:id|logo)')}(\\?|$)`,
     );
     return Object.entries(byMethod).map(([method, operation]) => ({
       ...operation,

@@ -92,7 +92,7 @@ export function guessLayout(sheet: ImportSheet): SheetLayout {
 }
 
 /** Why the sheet cannot be imported with this layout, if it cannot. */
-export function layoutFault(
+export function layoutError(
   sheet: ImportSheet,
   { header, columns }: SheetLayout,
 ): { code: ErrorCode; details?: ErrorDetails } | null {

@@ -37,7 +37,7 @@ type SkipCause =
   | 'extraCells'
   | 'total';
 
-interface RowFault {
+interface RowError {
   cause: SkipCause;
   /** Absent when the fault is the whole row's. */
   field?: ImportField;
@@ -45,7 +45,7 @@ interface RowFault {
   text: string;
 }
 
-export interface SkippedRow extends RowFault {
+export interface SkippedRow extends RowError {
   number: number;
   excerpt: string;
 }
@@ -123,9 +123,9 @@ function readItem(
   { cells }: SheetRow,
   { columns }: SheetLayout,
   notation: Notation,
-): ImportRow | RowFault {
+): ImportRow | RowError {
   const cellOf = (field: ImportField): SheetCell => cells[columns[field] ?? -1];
-  const fault = (field: ImportField, cause: SkipCause): RowFault => ({
+  const errorIn = (field: ImportField, cause: SkipCause): RowError => ({
     field,
     cause,
     text: excerptOf(cellOf(field)),
@@ -142,14 +142,14 @@ function readItem(
   for (const field of fields) {
     const { value, cause } = readCell(field, cellOf(field), notation);
     if (cause) {
-      return fault(field, cause);
+      return errorIn(field, cause);
     }
     values[field] = value;
   }
   const { data, error } = importRowSchema.safeParse(values);
   const issue = error?.issues[0];
   return issue
-    ? fault(issue.path[0] as ImportField, causeOf(issue))
+    ? errorIn(issue.path[0] as ImportField, causeOf(issue))
     : (data as ImportRow);
 }
 
@@ -158,7 +158,7 @@ function repeatsHeader(row: SheetRow, header: SheetRow): boolean {
   return header.cells.every((cell, column) => cell === row.cells[column]);
 }
 
-function spillOf(row: SheetRow, header: SheetRow): RowFault | undefined {
+function spillOf(row: SheetRow, header: SheetRow): RowError | undefined {
   const text = excerptOf(...row.cells.slice(header.cells.length));
   return text ? { cause: 'extraCells', text } : undefined;
 }

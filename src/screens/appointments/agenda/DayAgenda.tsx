@@ -7,8 +7,8 @@ import {
   SectionHeading,
 } from '@components';
 import type { AgendaDay, Day } from '@guaya/domain';
-import { useAgendaDay } from '@hooks/appointments';
-import { useClosureWords } from '@hooks/workshopWords';
+import { useAgendaDay } from '@hooks/appointments/useAgenda';
+import { useClosureLabel } from '@hooks/workshops/useWorkshopLabels';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,14 +17,14 @@ import { EntryRow, FreeSlot } from './rows';
 
 function Slots({ agendaDay }: { agendaDay: AgendaDay }): ReactNode {
   const { t } = useTranslation();
-  const closureWords = useClosureWords();
+  const closureLabel = useClosureLabel();
   const { slots, closure } = agendaDay;
   if (slots.length === 0) {
     return (
       <EmptyState
         icon={CalendarOff}
         title={
-          closure ? closureWords(closure) : t('appointments.agenda.emptyTitle')
+          closure ? closureLabel(closure) : t('appointments.agenda.emptyTitle')
         }
         body={t('appointments.agenda.emptyBody')}
       />
@@ -32,7 +32,7 @@ function Slots({ agendaDay }: { agendaDay: AgendaDay }): ReactNode {
   }
   return (
     <>
-      {closure && <Banner tone="attention" message={closureWords(closure)} />}
+      {closure && <Banner tone="attention" message={closureLabel(closure)} />}
       <DayTally agendaDay={agendaDay} />
       <Column gap="small">
         {slots.flatMap(({ start, entries }) =>

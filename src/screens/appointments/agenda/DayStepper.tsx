@@ -1,8 +1,9 @@
-import { AppText, DiscButton, Row, Tappable } from '@components';
-import { WEEK, mondayOf, plusDays, type Day } from '@guaya/domain';
-import { useDayTitle } from '@hooks/appointmentWords';
-import { useDevice } from '@hooks/runtime';
-import { useDateWords, useLanguage } from '@hooks/words';
+import { AppText, IconButton, Row, Tappable } from '@components';
+import { mondayOf, plusDays, WEEK, type Day } from '@guaya/domain';
+import { useDayTitle } from '@hooks/appointments/useAppointmentLabels';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useLanguage } from '@hooks/common/useLanguage';
+import { useDevice } from '@hooks/common/useRuntime';
 import { colors, corners, gaps, sizes } from '@theme';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -22,7 +23,7 @@ function Period({ step, day, onChange }: DayStepperProps): ReactNode {
   const { t } = useTranslation();
   const { DayPicker } = useDevice();
   const language = useLanguage();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const dayTitle = useDayTitle();
   const [isPicking, setPicking] = useState(false);
   const title =
@@ -73,12 +74,12 @@ export function DayStepper(props: DayStepperProps): ReactNode {
           <AppText variant="strong">{t('appointments.agenda.today')}</AppText>
         </Tappable>
       )}
-      <DiscButton
+      <IconButton
         icon={ChevronLeft}
         label={t(`appointments.agenda.${step}.previous`)}
         onPress={() => onChange(plusDays(day, -days))}
       />
-      <DiscButton
+      <IconButton
         icon={ChevronRight}
         label={t(`appointments.agenda.${step}.next`)}
         onPress={() => onChange(plusDays(day, days))}

@@ -1,5 +1,5 @@
 import { Column, PagedList, SectionHeading } from '@components';
-import { useInbox, type InboxItem } from '@hooks/inbox';
+import { useInbox, type InboxItem } from '@hooks/appointments/useInbox';
 import { InquiryCard } from '@screens/inquiries/InquiryCard';
 import { StrandedBanner } from '@screens/workshops/StrandedBanner';
 import Inbox from 'lucide-react-native/icons/inbox';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AcceptButton } from '../AcceptButton';
 import { AppointmentSummary } from '../AppointmentSummary';
-import { ContestNotice } from '../ContestNotice';
+import { SameSlotNotice } from '../SameSlotNotice';
 
 /** A waiting request, which can be answered without opening it. */
 export function RequestCard({ request }: { request: Appointment }): ReactNode {
@@ -18,7 +18,7 @@ export function RequestCard({ request }: { request: Appointment }): ReactNode {
       <Tappable onPress={() => navigation.navigate('Appointment', params)}>
         <AppointmentSummary appointment={request} />
       </Tappable>
-      <ContestNotice request={request} />
+      <SameSlotNotice request={request} />
       <Row gap="cards" style={styles.answers}>
         <ActionButton
           fill

@@ -16,10 +16,10 @@ import {
   type AgendaSlot,
   type Day,
 } from '@guaya/domain';
-import { useAgendaWeek } from '@hooks/appointments';
-import { useDayTitle } from '@hooks/appointmentWords';
-import { useDateWords } from '@hooks/words';
-import { useClosureWords } from '@hooks/workshopWords';
+import { useAgendaWeek } from '@hooks/appointments/useAgenda';
+import { useDayTitle } from '@hooks/appointments/useAppointmentLabels';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useClosureLabel } from '@hooks/workshops/useWorkshopLabels';
 import { useNavigation } from '@react-navigation/native';
 import { colors, corners, gaps, sizes } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -32,7 +32,7 @@ import { FreeSlot } from './rows';
 function EntryCell({ entry }: { entry: AgendaEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const { id, start, plate, name } = entry;
   const isBooked = holdsSlot(entry);
   const ink = isBooked ? 'onBrand' : 'actionText';
@@ -82,7 +82,7 @@ function DayPanel({
   onOpen(day: Day): void;
 }): ReactNode {
   const dayTitle = useDayTitle();
-  const closureWords = useClosureWords();
+  const closureLabel = useClosureLabel();
   const { day, closure, slots } = agendaDay;
   return (
     <Panel>
@@ -90,7 +90,7 @@ function DayPanel({
         <Column fill>
           <AppText variant="title">{dayTitle(day, 'withWeekday')}</AppText>
           {closure ? (
-            <AppText variant="caption">{closureWords(closure)}</AppText>
+            <AppText variant="caption">{closureLabel(closure)}</AppText>
           ) : (
             <DayTally agendaDay={agendaDay} />
           )}

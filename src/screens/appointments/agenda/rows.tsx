@@ -1,6 +1,6 @@
 import { AppText, Column, PlateBadge, Row, Tappable } from '@components';
 import type { AgendaEntry } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useNavigation } from '@react-navigation/native';
 import { colors, corners, depths, gaps, sizes } from '@theme';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,7 +12,7 @@ import { StageTag } from '../StageTag';
 export function EntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const { id, start, name, plate, reason } = entry;
   return (
     <Tappable
@@ -49,7 +49,7 @@ export function FreeSlot({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   return (
     <Tappable
       aria-label={t('appointments.agenda.bookAt', {

@@ -1,13 +1,13 @@
 import { AppText, Column, Hero, PlateBadge, Row } from '@components';
 import { bogotaDay } from '@guaya/domain';
-import { useDayTitle } from '@hooks/appointmentWords';
-import { useDateWords } from '@hooks/words';
+import { useDayTitle } from '@hooks/appointments/useAppointmentLabels';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import type { ReactNode } from 'react';
 import { StageTag } from '../StageTag';
 import type { PartProps } from './types';
 
 export function AppointmentHero({ appointment }: PartProps): ReactNode {
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const dayTitle = useDayTitle();
   const { start, motorcycle } = appointment;
   return (

@@ -1,12 +1,12 @@
 import { ActionButton } from '@components';
 import {
-  appointmentObstacle,
+  appointmentActionError,
   appointmentStage,
   isStillToCome,
   type AppointmentDetail,
   type Side,
 } from '@guaya/domain';
-import { useOpenDirectory } from '@hooks/directory';
+import { useOpenDirectory } from '@hooks/directory/useDirectory';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ function workshopStep(
   if (stage === 'done') {
     return { name: 'openOrder', customerId };
   }
-  return appointmentObstacle('finish', appointment, now)
+  return appointmentActionError('finish', appointment, now)
     ? null
     : { name: 'arrived', customerId };
 }

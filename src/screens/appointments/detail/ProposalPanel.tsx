@@ -1,10 +1,10 @@
 import { ActionButton, AppText, Column, Panel } from '@components';
 import { bogotaDay } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useDecisions } from '@hooks/appointments';
-import { useDayTitle } from '@hooks/appointmentWords';
-import { useSides } from '@hooks/sides';
-import { useDateWords } from '@hooks/words';
+import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useDayTitle } from '@hooks/appointments/useAppointmentLabels';
+import { useDecisions } from '@hooks/appointments/useDecisions';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useToast } from '@hooks/common/useToast';
 import { colors } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ interface ProposalProps extends PartProps {
 
 function OwnerAnswers({ appointment, start }: ProposalProps): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const { accept, turnDown } = useDecisions(appointment.id);
   return (
     <>
@@ -27,7 +27,7 @@ function OwnerAnswers({ appointment, start }: ProposalProps): ReactNode {
         label={t('appointments.proposal.accept')}
         onPress={async () => {
           await accept(start);
-          announce(t('appointments.confirmed'));
+          showToast(t('appointments.confirmed'));
         }}
       />
       <ActionButton
@@ -36,7 +36,7 @@ function OwnerAnswers({ appointment, start }: ProposalProps): ReactNode {
         label={t('appointments.proposal.turnDown')}
         onPress={async () => {
           await turnDown(start);
-          announce(t('appointments.proposal.turnedDown'));
+          showToast(t('appointments.proposal.turnedDown'));
         }}
       />
     </>
@@ -48,9 +48,9 @@ export function ProposalPanel({
   start,
 }: ProposalProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const dayTitle = useDayTitle();
-  const { mine } = useSides();
+  const { mine } = useViewerSide();
   const { withdraw } = useDecisions(appointment.id);
   const meanwhile = appointment.status === 'confirmed' ? 'stands' : 'notHeld';
   return (

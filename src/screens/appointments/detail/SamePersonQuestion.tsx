@@ -11,11 +11,11 @@ import {
   formatPhone,
   type AppointmentMotorcycle,
   type AppointmentPerson,
-  type OwnerFiling,
+  type CustomerChoice,
   type OwnerLookalike,
 } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useDecisions } from '@hooks/appointments';
+import { useDecisions } from '@hooks/appointments/useDecisions';
+import { useToast } from '@hooks/common/useToast';
 import { colors, corners, gaps } from '@theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,17 +74,17 @@ function Comparison({
   const match = samePlate ? 'samePlate' : 'samePhone';
   return (
     <Panel>
-      <AppText>{t(`appointments.filing.${match}`)}</AppText>
+      <AppText>{t(`appointments.samePerson.${match}`)}</AppText>
       <View style={styles.sideBySide}>
         {person && (
           <PersonColumn
-            label={t('appointments.filing.inApp')}
+            label={t('appointments.samePerson.inApp')}
             person={person}
             motorcycle={motorcycle}
           />
         )}
         <PersonColumn
-          label={t('appointments.filing.inBook')}
+          label={t('appointments.samePerson.inBook')}
           person={lookalike}
           motorcycle={samePlate ?? lookalike.motorcycles[0]}
         />
@@ -92,7 +92,7 @@ function Comparison({
       <ActionButton
         needsConnection
         look="brand"
-        label={t('appointments.filing.same')}
+        label={t('appointments.samePerson.same')}
         onPress={onSame}
       />
     </Panel>
@@ -102,16 +102,16 @@ function Comparison({
 /** Shows the owner beside each customer with their plate or phone, and files the answer. */
 export function SamePersonQuestion({ appointment }: PartProps): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const { file } = useDecisions(appointment.id);
   const { lookalikes, motorcycle } = appointment;
   const plateHolder = lookalikes.find(one => withPlate(one, motorcycle?.plate));
   // Who the owner is, kept while the admin says whose the motorcycle is.
   const [answer, setAnswer] = useState<{ customerId: string | null }>();
 
-  async function fileAs(filing: OwnerFiling): Promise<void> {
-    await file(filing);
-    announce(t('appointments.filing.filed'));
+  async function fileAs(choice: CustomerChoice): Promise<void> {
+    await file(choice);
+    showToast(t('appointments.samePerson.filed'));
   }
 
   async function choose(customerId: string | null): Promise<void> {
@@ -125,7 +125,7 @@ export function SamePersonQuestion({ appointment }: PartProps): ReactNode {
   return (
     <>
       {lookalikes.length > 0 && (
-        <SectionHeading title={t('appointments.filing.question')} />
+        <SectionHeading title={t('appointments.samePerson.question')} />
       )}
       {lookalikes.map(lookalike => (
         <Comparison
@@ -139,28 +139,28 @@ export function SamePersonQuestion({ appointment }: PartProps): ReactNode {
         needsConnection
         look="outline"
         label={t(
-          `appointments.filing.${lookalikes.length > 0 ? 'different' : 'add'}`,
+          `appointments.samePerson.${lookalikes.length > 0 ? 'different' : 'add'}`,
         )}
         onPress={() => choose(null)}
       />
       {answer && (
         <Sheet
-          title={t('appointments.filing.soldTitle')}
+          title={t('appointments.samePerson.soldTitle')}
           onClose={() => setAnswer(undefined)}
         >
           <AppText>
-            {t('appointments.filing.soldBody', {
+            {t('appointments.samePerson.soldBody', {
               plate: motorcycle?.plate,
               name: plateHolder?.name,
             })}
           </AppText>
           <ActionButton
-            label={t('appointments.filing.sold')}
+            label={t('appointments.samePerson.sold')}
             onPress={() => fileAs({ ...answer, changedHands: true })}
           />
           <ActionButton
             look="outline"
-            label={t('appointments.filing.notSold')}
+            label={t('appointments.samePerson.notSold')}
             onPress={() => fileAs({ ...answer, changedHands: false })}
           />
         </Sheet>

@@ -2,7 +2,7 @@ import {
   AppText,
   Banner,
   ContactButtons,
-  InitialsDisc,
+  InitialsAvatar,
   ItemRow,
   Panel,
 } from '@components';
@@ -12,8 +12,8 @@ import {
   openProposal,
   type AppointmentStage,
 } from '@guaya/domain';
-import { useSides } from '@hooks/sides';
-import { useDateWords } from '@hooks/words';
+import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useNavigation } from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -33,8 +33,8 @@ const TOPICS = {
 
 function useWhatsAppMessage({ appointment, now }: TimedPartProps): string {
   const { t } = useTranslation();
-  const dates = useDateWords();
-  const { mine } = useSides();
+  const dates = useDateFormat();
+  const { mine } = useViewerSide();
   const { start, person, workshop } = appointment;
   const proposal = openProposal(appointment, now);
   const topic = proposal
@@ -96,7 +96,7 @@ export function CustomerContact(props: TimedPartProps): ReactNode {
   return (
     <Panel>
       <ItemRow
-        leading={<InitialsDisc name={person.name} />}
+        leading={<InitialsAvatar name={person.name} />}
         title={person.name}
         caption={formatPhone(person.phone)}
         onPress={

@@ -1,10 +1,10 @@
 import { ActionButton, Confirmation } from '@components';
 import {
-  appointmentObstacle,
+  appointmentActionError,
   isStillToCome,
   type AppointmentAction,
 } from '@guaya/domain';
-import { useDecisions } from '@hooks/appointments';
+import { useDecisions } from '@hooks/appointments/useDecisions';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -77,7 +77,7 @@ export function WorkshopActions({
   const params = { appointmentId: appointment.id };
   const inFooter = nextStepOf('workshop', appointment, now)?.name;
   const may = (action: AppointmentAction): boolean =>
-    action !== inFooter && !appointmentObstacle(action, appointment, now);
+    action !== inFooter && !appointmentActionError(action, appointment, now);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { FormPage, LoadedPage, Panel, type FormProps } from '@components';
-import { useAnnounce } from '@hooks/announcements';
-import { useAppointment } from '@hooks/appointments';
+import { useAppointment } from '@hooks/appointments/useAppointments';
+import { useToast } from '@hooks/common/useToast';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AppointmentSummary } from '../AppointmentSummary';
@@ -26,12 +26,12 @@ export function EndingForm<Input>({
   children,
 }: EndingFormProps<Input>): ReactNode {
   const navigation = useNavigation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const read = useAppointment(appointmentId);
 
   async function end(input: Input): Promise<void> {
     await onEnd(input);
-    announce(outcome);
+    showToast(outcome);
     navigation.goBack();
   }
 

@@ -1,7 +1,7 @@
 import {
   ActionButton,
   Panel,
-  DiscButton,
+  IconButton,
   Row,
   SectionHeading,
 } from '@components';
@@ -38,7 +38,7 @@ function MotorcycleSection({
       ) : (
         <Row spread>
           <SectionHeading title={t('customers.form.nth', { number })} />
-          <DiscButton
+          <IconButton
             icon={Trash}
             label={t('customers.form.removeNth', { number })}
             onPress={() => onRemove(index)}

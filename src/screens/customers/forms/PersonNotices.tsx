@@ -6,7 +6,7 @@ import {
   type DocumentType,
   type IdentityDocument,
 } from '@guaya/domain';
-import { useKnownCustomers } from '@hooks/customerBook';
+import { useKnownCustomers } from '@hooks/customers/useCustomerBook';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OpenRecordButton } from './OpenRecordButton';

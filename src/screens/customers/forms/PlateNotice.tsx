@@ -1,12 +1,15 @@
 import { ActionButton, Banner, useFormField } from '@components';
 import {
-  fleetPlaceOf,
+  customerMotorcycleRef,
   PLATE_PATTERN,
   tidyPlate,
-  type FleetPlace,
-  type HeldMotorcycle,
+  type CustomerMotorcycleRef,
+  type MotorcycleWithCustomer,
 } from '@guaya/domain';
-import { useCustomerBook, useKnownCustomers } from '@hooks/customerBook';
+import {
+  useCustomerBook,
+  useKnownCustomers,
+} from '@hooks/customers/useCustomerBook';
 import { getIn, setIn, useFormikContext } from 'formik';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -26,7 +29,7 @@ function PlateTaken({
   held: { customer, motorcycle },
   children,
 }: {
-  held: HeldMotorcycle;
+  held: MotorcycleWithCustomer;
   children?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
@@ -44,16 +47,18 @@ function Takeover({
   held,
 }: {
   prefix: string;
-  held: HeldMotorcycle;
+  held: MotorcycleWithCustomer;
 }): ReactNode {
   const { t } = useTranslation();
   const { values, setValues, setStatus } = useFormikContext<object>();
-  const takesOver = useFormField<FleetPlace | null>(`${prefix}takesOver`);
+  const takesOver = useFormField<CustomerMotorcycleRef | null>(
+    `${prefix}takesOver`,
+  );
   const { customer, motorcycle } = held;
-  const place = fleetPlaceOf(customer, motorcycle);
+  const motorcycleRef = customerMotorcycleRef(customer, motorcycle);
 
   function accept(): void {
-    let filled = setIn(values, `${prefix}takesOver`, place);
+    let filled = setIn(values, `${prefix}takesOver`, motorcycleRef);
     for (const field of ['brand', 'model'] as const) {
       const typed = getIn(values, prefix + field);
       filled = setIn(filled, prefix + field, typed || motorcycle[field]);
@@ -63,7 +68,7 @@ function Takeover({
     setStatus(undefined);
   }
 
-  return shallowEqual(takesOver.value, place) ? (
+  return shallowEqual(takesOver.value, motorcycleRef) ? (
     <Banner
       icon={ArrowRightLeft}
       message={t('customers.form.willTransfer', { name: customer.name })}
@@ -99,7 +104,7 @@ export function PlateNotice({
     [holders, plate],
   );
   const { value: takesOver, setValue: setTakesOver } =
-    useFormField<FleetPlace | null>(`${prefix}takesOver`);
+    useFormField<CustomerMotorcycleRef | null>(`${prefix}takesOver`);
 
   // Typing another plate withdraws the transfer that was accepted for the last.
   useEffect(() => {

@@ -5,7 +5,7 @@ import {
   type Customer,
   type CustomerFields,
   type CustomerMotorcycleFields,
-  type FleetPlace,
+  type CustomerMotorcycleRef,
   type NewCustomerMotorcycle,
 } from '@guaya/domain';
 import { v4 as uuid } from 'uuid';
@@ -14,7 +14,7 @@ type AsTyped<Fields> = Record<keyof Fields, string>;
 
 export interface NewMotorcycleValues extends AsTyped<CustomerMotorcycleFields> {
   id: string;
-  takesOver: FleetPlace | null;
+  takesOver: CustomerMotorcycleRef | null;
   claimId: string | null;
 }
 

@@ -1,7 +1,7 @@
 import { Confirmation, RowGroup, SectionHeading } from '@components';
 import type { Customer } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useEraseCustomer } from '@hooks/customers';
+import { useToast } from '@hooks/common/useToast';
+import { useEraseCustomer } from '@hooks/customers/useCustomer';
 import { useNavigation } from '@react-navigation/native';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,7 +12,7 @@ import { OnlineRow } from './OnlineRow';
 export function AdminSection({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const eraseCustomer = useEraseCustomer(customer.id);
   const [isErasing, setErasing] = useState(false);
 
@@ -26,7 +26,7 @@ export function AdminSection({ customer }: { customer: Customer }): ReactNode {
   async function erase(): Promise<void> {
     await eraseCustomer();
     setErasing(false);
-    announce(t('customers.erase.done'));
+    showToast(t('customers.erase.done'));
     if (navigation.isFocused()) {
       navigation.goBack();
     }

@@ -1,7 +1,7 @@
-import { FactLine, Panel, SectionHeading } from '@components';
+import { LabelledValue, Panel, SectionHeading } from '@components';
 import type { Customer } from '@guaya/domain';
-import { useConsent } from '@hooks/customers';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useConsent } from '@hooks/customers/useCustomer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +11,12 @@ export function DetailsSection({
   customer: Customer;
 }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const consent = useConsent(id).data;
   if (!notes && !email && !address && !consent) {
     return null;
   }
-  const consentWords =
+  const consentLabel =
     consent &&
     t('customers.profile.consentRecorded', {
       name: consent.recordedBy ?? t('customers.profile.formerMember'),
@@ -26,10 +26,13 @@ export function DetailsSection({
     <>
       <SectionHeading title={t('customers.profile.details')} />
       <Panel>
-        <FactLine label={t('customers.fields.notes')} value={notes} />
-        <FactLine label={t('customers.fields.email')} value={email} />
-        <FactLine label={t('customers.fields.address')} value={address} />
-        <FactLine label={t('customers.profile.consent')} value={consentWords} />
+        <LabelledValue label={t('customers.fields.notes')} value={notes} />
+        <LabelledValue label={t('customers.fields.email')} value={email} />
+        <LabelledValue label={t('customers.fields.address')} value={address} />
+        <LabelledValue
+          label={t('customers.profile.consent')}
+          value={consentLabel}
+        />
       </Panel>
     </>
   );

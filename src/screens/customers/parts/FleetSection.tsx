@@ -1,5 +1,5 @@
 import { ItemRow, RowGroup, SectionHeading } from '@components';
-import { fleetPlaceOf, type Customer } from '@guaya/domain';
+import { customerMotorcycleRef, type Customer } from '@guaya/domain';
 import { useNavigation } from '@react-navigation/native';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Plus from 'lucide-react-native/icons/plus';
@@ -40,7 +40,7 @@ export function FleetSection({
             onPress={() =>
               navigation.navigate(
                 'CustomerMotorcycle',
-                fleetPlaceOf(customer, motorcycle),
+                customerMotorcycleRef(customer, motorcycle),
               )
             }
           />

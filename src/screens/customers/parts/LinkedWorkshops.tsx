@@ -1,14 +1,17 @@
 import {
   AppText,
   Confirmation,
+  IconButton,
   ItemRow,
   Loaded,
-  DiscButton,
   RowGroup,
   SectionHeading,
 } from '@components';
 import type { LinkedWorkshop } from '@guaya/domain';
-import { useLinkedWorkshops, useUnlinkWorkshop } from '@hooks/links';
+import {
+  useLinkedWorkshops,
+  useUnlinkWorkshop,
+} from '@hooks/customers/useLinks';
 import Unlink from 'lucide-react-native/icons/unlink';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +36,7 @@ export function LinkedWorkshops({
       title={workshop.name}
       caption={workshop.city}
       trailing={
-        <DiscButton
+        <IconButton
           icon={Unlink}
           label={t('customers.unlink.named', { name: workshop.name })}
           onPress={() => setLeaving(workshop)}

@@ -3,7 +3,7 @@ import {
   AppText,
   Banner,
   Column,
-  FactLine,
+  LabelledValue,
   Panel,
   PlateBadge,
   Row,
@@ -13,7 +13,7 @@ import { formatPhone, mergedCustomer, type Customer } from '@guaya/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDocumentWords } from './useDocumentWords';
+import { useDocumentLabel } from './useDocumentLabel';
 
 const FIELDS = ['name', 'phone', 'nationalId', 'email', 'address'] as const;
 
@@ -24,14 +24,14 @@ interface FactsProps {
 
 function Facts({ customer, fields }: FactsProps): ReactNode {
   const { t } = useTranslation();
-  const documentWords = useDocumentWords();
+  const documentLabel = useDocumentLabel();
   const shown = {
     ...customer,
     phone: formatPhone(customer.phone),
-    nationalId: documentWords(customer),
+    nationalId: documentLabel(customer),
   };
   return fields.map(field => (
-    <FactLine
+    <LabelledValue
       key={field}
       label={t(`customers.fields.${field}`)}
       value={shown[field]}
@@ -67,7 +67,10 @@ export function MergePreview({
       <SectionHeading title={t('customers.merge.kept')} />
       <Panel>
         <Facts customer={merged} fields={FIELDS} />
-        <FactLine label={t('customers.fields.notes')} value={merged.notes} />
+        <LabelledValue
+          label={t('customers.fields.notes')}
+          value={merged.notes}
+        />
         {merged.motorcycles.length > 0 && (
           <Column gap="tiny">
             <AppText variant="label">{t('customers.motorcycles')}</AppText>

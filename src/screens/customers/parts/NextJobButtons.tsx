@@ -1,6 +1,6 @@
 import { ActionButton, Row } from '@components';
-import { useUser } from '@hooks/account';
-import type { PickedCustomer } from '@navigation/picking';
+import { useUser } from '@hooks/account/useUser';
+import type { PickedCustomer } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

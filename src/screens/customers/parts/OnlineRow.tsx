@@ -1,5 +1,5 @@
 import { ItemRow } from '@components';
-import { useIsOnline } from '@hooks/runtime';
+import { useIsOnline } from '@hooks/common/useIsOnline';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,6 +1,9 @@
 import { Confirmation } from '@components';
-import { fleetPlaceOf, type HeldMotorcycle } from '@guaya/domain';
-import { useUnlinkOwner } from '@hooks/links';
+import {
+  customerMotorcycleRef,
+  type MotorcycleWithCustomer,
+} from '@guaya/domain';
+import { useUnlinkOwner } from '@hooks/customers/useLinks';
 import { useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -12,10 +15,10 @@ import { OnlineRow } from './OnlineRow';
 export function OwnerLinkRow({
   customer,
   motorcycle,
-}: HeldMotorcycle): ReactNode {
+}: MotorcycleWithCustomer): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unlink = useUnlinkOwner(fleetPlaceOf(customer, motorcycle));
+  const unlink = useUnlinkOwner(customerMotorcycleRef(customer, motorcycle));
   const [isUnlinking, setUnlinking] = useState(false);
 
   if (!motorcycle.linked) {

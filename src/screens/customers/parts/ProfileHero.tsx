@@ -1,14 +1,14 @@
-import { AppText, Column, Hero, InitialsDisc, Row } from '@components';
+import { AppText, Column, Hero, InitialsAvatar, Row } from '@components';
 import { formatPhone, type Customer } from '@guaya/domain';
-import { useDateWords } from '@hooks/words';
+import { useDateFormat } from '@hooks/common/useDateFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDocumentWords } from './useDocumentWords';
+import { useDocumentLabel } from './useDocumentLabel';
 
 export function ProfileHero({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateWords();
-  const documentWords = useDocumentWords();
+  const dates = useDateFormat();
+  const documentLabel = useDocumentLabel();
   const { name, phone, motorcycles, lastVisitAt, createdAt } = customer;
   const figures = [
     {
@@ -33,7 +33,7 @@ export function ProfileHero({ customer }: { customer: Customer }): ReactNode {
   return (
     <Hero figures={figures}>
       <Row gap="cards">
-        <InitialsDisc onBrand name={name} />
+        <InitialsAvatar onBrand name={name} />
         <Column fill>
           <AppText role="heading" variant="heading" color="onBrand">
             {name}
@@ -43,7 +43,7 @@ export function ProfileHero({ customer }: { customer: Customer }): ReactNode {
           </AppText>
           {customer.nationalId !== null && (
             <AppText variant="caption" color="onBrandMuted" selectable>
-              {documentWords(customer)}
+              {documentLabel(customer)}
             </AppText>
           )}
         </Column>

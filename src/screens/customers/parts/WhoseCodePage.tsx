@@ -1,21 +1,21 @@
 import {
   ActionButton,
   AppText,
-  TitledPage,
   Panel,
   RowGroup,
   ScrollBody,
   SectionHeading,
+  TitledPage,
 } from '@components';
 import {
   motorcycleAmong,
   type Customer,
-  type FleetPlace,
+  type CustomerMotorcycleRef,
   type RedeemedLinkCode,
 } from '@guaya/domain';
-import { useAnnounce } from '@hooks/announcements';
-import { useCustomerBook } from '@hooks/customerBook';
-import { useLinkTo } from '@hooks/links';
+import { useToast } from '@hooks/common/useToast';
+import { useCustomerBook } from '@hooks/customers/useCustomerBook';
+import { useLinkTo } from '@hooks/customers/useLinks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MotorcycleRow, PersonRow } from './rows';
@@ -24,7 +24,7 @@ interface WhoseCodePageProps {
   redeemed: RedeemedLinkCode;
   /** The customer whose record the code was asked for from. */
   expectedId?: string;
-  onLinked(place: FleetPlace): void;
+  onLinked(place: CustomerMotorcycleRef): void;
   onNewCustomer(): void;
 }
 
@@ -36,7 +36,7 @@ export function WhoseCodePage({
   onNewCustomer,
 }: WhoseCodePageProps): ReactNode {
   const { t } = useTranslation();
-  const announce = useAnnounce();
+  const showToast = useToast();
   const book = useCustomerBook();
   const linkTo = useLinkTo(redeemed);
   const { claim, candidates } = redeemed;
@@ -61,7 +61,7 @@ export function WhoseCodePage({
 
   async function link({ id }: Customer): Promise<void> {
     const place = await linkTo(id);
-    announce(t('customers.link.done'));
+    showToast(t('customers.link.done'));
     onLinked(place);
   }
 

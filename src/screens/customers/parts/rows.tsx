@@ -1,4 +1,4 @@
-import { InitialsDisc, ItemRow, PlateBadge } from '@components';
+import { InitialsAvatar, ItemRow, PlateBadge } from '@components';
 import {
   formatMileage,
   formatPhone,
@@ -15,7 +15,7 @@ interface PersonRowProps {
 export function PersonRow({ person }: PersonRowProps): ReactNode {
   return (
     <ItemRow
-      leading={<InitialsDisc name={person.name} />}
+      leading={<InitialsAvatar name={person.name} />}
       title={person.name}
       caption={formatPhone(person.phone)}
     />

@@ -4,15 +4,15 @@ import {
   ChoiceChips,
   ItemRow,
   Labelled,
-  OnOffRow,
   Panel,
   ScrollBody,
   SectionHeading,
+  SwitchRow,
 } from '@components';
 import {
   formatNumber,
   guessLayout,
-  layoutFault,
+  layoutError,
   likeliestHeader,
   notationOf,
   readSheet,
@@ -21,18 +21,18 @@ import {
   type ImportSheet,
   type SheetLayout,
 } from '@guaya/domain';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import {
   useImportPreview,
   type ImportPlan,
   type PickedSpreadsheet,
-} from '@hooks/inventoryImport';
-import { useFaultWords } from '@hooks/words';
+} from '@hooks/inventory/useImport';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DecimalQuestion } from './DecimalQuestion';
 import { FieldColumns } from './FieldColumns';
-import { Meter } from './Meter';
+import { ProgressMeter } from './ProgressMeter';
 import { StepPage } from './StepPage';
 
 export interface Mapping {
@@ -90,7 +90,7 @@ function Source({ file, mapping, onChange }: SourceProps): ReactNode {
           />
         </Labelled>
       )}
-      <OnOffRow
+      <SwitchRow
         label={t('inventory.import.hasHeader', { number: header?.number })}
         value={layout.header !== null}
         onChange={setHasHeader}
@@ -104,11 +104,11 @@ export function ColumnsStep({
   ...source
 }: SourceProps & { onPlanned(plan: ImportPlan): void }): ReactNode {
   const { t } = useTranslation();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const preview = useImportPreview();
   const { mapping, onChange } = source;
   const { sheet, layout } = mapping;
-  const fault = layoutFault(sheet, layout);
+  const error = layoutError(sheet, layout);
   const written = useMemo(() => notationOf(sheet, layout), [sheet, layout]);
   const notation = {
     ...written,
@@ -131,11 +131,13 @@ export function ColumnsStep({
       step="columns"
       footer={
         <>
-          {fault && <Banner tone="danger" message={wordsFor(fault)} />}
-          {preview.progress !== null && <Meter share={preview.progress} />}
+          {error && <Banner tone="danger" message={messageFor(error)} />}
+          {preview.progress !== null && (
+            <ProgressMeter share={preview.progress} />
+          )}
           <ActionButton
             needsConnection
-            disabled={fault !== null}
+            disabled={error !== null}
             label={t('inventory.import.toPreview')}
             onPress={plan}
           />

@@ -6,12 +6,12 @@ import {
   ScrollBody,
 } from '@components';
 import { formatNumber, IMPORT_LIMITS } from '@guaya/domain';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import {
   usePickSpreadsheet,
   type PickedSpreadsheet,
-} from '@hooks/inventoryImport';
-import { useFaultWords } from '@hooks/words';
-import { asFailure, type Fault } from '@services/failure';
+} from '@hooks/inventory/useImport';
+import { toApiError, type ErrorInfo } from '@services/ApiError';
 import Columns from 'lucide-react-native/icons/columns-3';
 import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -33,14 +33,14 @@ export function FileStep({
   onPicked(file: PickedSpreadsheet): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const pickSpreadsheet = usePickSpreadsheet();
-  const [fault, setFault] = useState<Fault | null>(null);
+  const [error, setError] = useState<ErrorInfo | null>(null);
 
   async function pick(): Promise<void> {
-    setFault(null);
-    const file = await pickSpreadsheet().catch(error =>
-      setFault(asFailure(error)),
+    setError(null);
+    const file = await pickSpreadsheet().catch(thrown =>
+      setError(toApiError(thrown)),
     );
     if (file) {
       onPicked(file);
@@ -52,7 +52,7 @@ export function FileStep({
       step="file"
       footer={
         <>
-          {fault && <Banner tone="danger" message={wordsFor(fault)} />}
+          {error && <Banner tone="danger" message={messageFor(error)} />}
           <ActionButton
             needsConnection
             label={t('inventory.import.pick')}

@@ -3,9 +3,9 @@ import {
   useImportSave,
   type ImportPlan,
   type PickedSpreadsheet,
-} from '@hooks/inventoryImport';
+} from '@hooks/inventory/useImport';
 import { usePreventRemove } from '@react-navigation/native';
-import { asFailure, type Fault } from '@services/failure';
+import { toApiError, type ErrorInfo } from '@services/ApiError';
 import { useState, type ReactNode } from 'react';
 import { ColumnsStep, type Mapping } from './ColumnsStep';
 import { FileStep } from './FileStep';
@@ -16,7 +16,7 @@ export function ImportScreen(): ReactNode {
   const [file, setFile] = useState<PickedSpreadsheet | null>(null);
   const [mapping, setMapping] = useState<Mapping | null>(null);
   const [plan, setPlan] = useState<ImportPlan | null>(null);
-  const [fault, setFault] = useState<Fault | null>(null);
+  const [error, setError] = useState<ErrorInfo | null>(null);
   const [result, setResult] = useState<ImportResult | null>(null);
   const saving = useImportSave();
 
@@ -29,7 +29,7 @@ export function ImportScreen(): ReactNode {
   function save(confirmed: ImportPlan): Promise<void> {
     return saving
       .send(confirmed)
-      .then(setResult, error => setFault(asFailure(error)));
+      .then(setResult, thrown => setError(toApiError(thrown)));
   }
 
   function stepBack(): void {
@@ -37,7 +37,7 @@ export function ImportScreen(): ReactNode {
       setFile(null);
     } else if (saving.progress === null) {
       setPlan(null);
-      setFault(null);
+      setError(null);
     }
   }
   usePreventRemove(file !== null && result === null, stepBack);
@@ -60,7 +60,7 @@ export function ImportScreen(): ReactNode {
   }
   if (!result) {
     return (
-      <PreviewStep plan={plan} fault={fault} onConfirm={() => save(plan)} />
+      <PreviewStep plan={plan} error={error} onConfirm={() => save(plan)} />
     );
   }
   return <SavedStep result={result} skipped={plan.skipped.length} />;

@@ -1,23 +1,23 @@
 import {
   ActionButton,
-  Band,
   Banner,
   ChoiceChips,
   ItemRow,
   PagedList,
   Panel,
   StatusTag,
+  Toolbar,
 } from '@components';
 import { formatNumber } from '@guaya/domain';
-import type { ImportPlan } from '@hooks/inventoryImport';
-import { useFaultWords } from '@hooks/words';
-import type { Fault } from '@services/failure';
+import { useErrorMessage } from '@hooks/common/useErrorMessage';
+import type { ImportPlan } from '@hooks/inventory/useImport';
+import type { ErrorInfo } from '@services/ApiError';
 import type { ToneName } from '@theme';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepPage } from './StepPage';
-import { useRowWords, type PreviewRow } from './useRowWords';
+import { useRowLabels, type PreviewRow } from './useRowLabels';
 
 const OUTCOMES = ['skipped', 'replaced', 'created', 'updated'] as const;
 type Outcome = (typeof OUTCOMES)[number];
@@ -32,7 +32,7 @@ const TONES: Record<Outcome, ToneName> = {
 interface PreviewStepProps {
   plan: ImportPlan;
   /** Why the last try at saving failed. */
-  fault: Fault | null;
+  error: ErrorInfo | null;
   onConfirm(): Promise<void>;
 }
 
@@ -58,7 +58,7 @@ function RowList({
   rows: PreviewRow[];
 }): ReactNode {
   const { t } = useTranslation();
-  const wordsFor = useRowWords();
+  const messageFor = useRowLabels();
   const summary = t(`inventory.import.summaries.${outcome}`, {
     count: rows.length,
     shown: formatNumber(rows.length),
@@ -78,7 +78,7 @@ function RowList({
       renderItem={({ row }) => (
         <Panel>
           <ItemRow
-            {...wordsFor(row)}
+            {...messageFor(row)}
             trailing={
               <StatusTag
                 tone={TONES[outcome]}
@@ -99,11 +99,11 @@ function RowList({
 
 export function PreviewStep({
   plan,
-  fault,
+  error,
   onConfirm,
 }: PreviewStepProps): ReactNode {
   const { t } = useTranslation();
-  const wordsFor = useFaultWords();
+  const messageFor = useErrorMessage();
   const rows = rowsByOutcome(plan);
   const present = OUTCOMES.filter(outcome => rows[outcome].length > 0);
   const [shown, setShown] = useState<Outcome>(present[0] ?? 'created');
@@ -114,7 +114,7 @@ export function PreviewStep({
       step="preview"
       footer={
         <>
-          {fault && <Banner tone="danger" message={wordsFor(fault)} />}
+          {error && <Banner tone="danger" message={messageFor(error)} />}
           <ActionButton
             needsConnection
             disabled={count === 0}
@@ -127,7 +127,7 @@ export function PreviewStep({
         </>
       }
     >
-      <Band>
+      <Toolbar>
         <ChoiceChips<Outcome>
           wrap
           choices={present.map(outcome => ({
@@ -138,7 +138,7 @@ export function PreviewStep({
           selected={shown}
           onPress={setShown}
         />
-      </Band>
+      </Toolbar>
       <RowList key={shown} outcome={shown} rows={rows[shown]} />
     </StepPage>
   );

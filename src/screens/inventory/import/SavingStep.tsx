@@ -12,7 +12,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Meter } from './Meter';
+import { ProgressMeter } from './ProgressMeter';
 import { StepPage } from './StepPage';
 
 export function SavingStep({ progress }: { progress: number }): ReactNode {
@@ -29,7 +29,7 @@ export function SavingStep({ progress }: { progress: number }): ReactNode {
                 : 'inventory.import.saving',
             )}
           </AppText>
-          <Meter share={progress} />
+          <ProgressMeter share={progress} />
           <AppText color="secondaryText" centered>
             {t('inventory.import.allOrNone')}
           </AppText>

@@ -1,0 +1,62 @@
+import type { AppointmentPerson, MotorcycleIdentity } from '@guaya/domain';
+import type { Db } from '../database/db';
+import type { AppointmentRow } from './queries';
+
+export type OwnersMotorcycle = MotorcycleIdentity & {
+  id: string;
+  year: number;
+};
+
+/** What an owner lets a workshop have by booking, and where they are in its book. */
+export interface BookingOwner extends AppointmentPerson {
+  id: string;
+  /** Null once they have deleted it. */
+  motorcycle: OwnersMotorcycle | null;
+  /** The customer linked to this motorcycle, or else to another of theirs. */
+  linkedCustomerId: string | null;
+}
+
+export function findBookingOwner(
+  db: Db,
+  { workshopId, ownerUserId, motorcycleId }: AppointmentRow,
+): Promise<BookingOwner | undefined> {
+  return db.first(
+    `SELECT id, name, phone,
+       (SELECT json_build_object('id', id, 'plate', plate, 'brand', brand, 'model', model, 'year', year)
+        FROM motorcycles WHERE id = $3) AS motorcycle,
+       (SELECT filed.customer_id
+        FROM motorcycles m JOIN customer_motorcycles filed ON filed.linked_motorcycle_id = m.id
+        WHERE filed.workshop_id = $1 AND m.owner_user_id = $2
+        ORDER BY m.id = $3 DESC, filed.created_at LIMIT 1) AS linked_customer_id
+     FROM users WHERE id = $2`,
+    [workshopId, ownerUserId, motorcycleId],
+  );
+}
+
+/** The owner whose app follows a motorcycle of the book, and their own record of it. */
+export function findLinkedOwner(
+  db: Db,
+  customerMotorcycleId: string | null,
+): Promise<{ ownerUserId: string; motorcycleId: string } | undefined> {
+  return db.first(
+    `SELECT m.owner_user_id, m.id AS motorcycle_id
+     FROM customer_motorcycles filed JOIN motorcycles m ON m.id = filed.linked_motorcycle_id
+     WHERE filed.id = $1 FOR KEY SHARE OF m`,
+    [customerMotorcycleId],
+  );
+}
+
+/** Covers the owner's other unfiled visits with that motorcycle, so the admin is asked once. */
+export async function setAppointmentCustomer(
+  db: Db,
+  { workshopId, ownerUserId, motorcycleId }: AppointmentRow,
+  customerId: string,
+  customerMotorcycleId: string | null,
+): Promise<void> {
+  await db.run(
+    `UPDATE appointments SET customer_id = $4, customer_motorcycle_id = $5
+     WHERE workshop_id = $1 AND owner_user_id = $2 AND motorcycle_id IS NOT DISTINCT FROM $3
+       AND customer_id IS NULL AND status IN ('confirmed', 'done')`,
+    [workshopId, ownerUserId, motorcycleId, customerId, customerMotorcycleId],
+  );
+}

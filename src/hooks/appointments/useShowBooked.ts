@@ -1,0 +1,32 @@
+import type { Appointment } from '@guaya/domain';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useToast } from '@hooks/common/useToast';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+/**
+ * Replaces a booking form with its appointment. If an earlier try went through
+ * unheard, the appointment has that try's time, which must not pass unnoticed.
+ */
+export function useShowBooked(): (
+  appointment: Appointment,
+  chosenStart: string,
+) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const dates = useDateFormat();
+  return ({ id, start, status }, chosenStart) => {
+    if (start !== chosenStart) {
+      const when = dates.dayAndTime(start);
+      showToast(t('appointments.book.earlierTry', { when }), 'attention');
+    } else if (status === 'confirmed') {
+      showToast(t('appointments.confirmed'));
+    } else {
+      showToast(t('appointments.book.sent'));
+    }
+    navigation.dispatch(
+      StackActions.replace('Appointment', { appointmentId: id }),
+    );
+  };
+}

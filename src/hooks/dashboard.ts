@@ -1,8 +1,0 @@
-import type { Dashboard } from '@guaya/domain';
-import { dashboardCalls } from '@services/dashboard.service';
-import { POLL_MS, useRead, type Read } from './reads';
-
-/** Polled, so that a phone left on the counter follows the mechanics' work. */
-export function useDashboard(): Read<Dashboard> {
-  return useRead(dashboardCalls.figures(), { refetchInterval: POLL_MS });
-}

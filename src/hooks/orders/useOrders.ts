@@ -1,0 +1,84 @@
+import {
+  OPEN_STATUSES,
+  type Order,
+  type OrderQuery,
+  type OrderStatus,
+} from '@guaya/domain';
+import { useListedRecord } from '@hooks/data/useListedRecord';
+import {
+  POLL_MS,
+  usePages,
+  useSetQueryData,
+  type PagedRead,
+  type Read,
+} from '@hooks/data/useRead';
+import { useSend } from '@hooks/data/useSend';
+import { useCommand, type Save } from '@hooks/outbox/useCommand';
+import { orderCalls } from '@services/orders.service';
+
+/** Open orders are polled, since the admin and the mechanics move them for each other. */
+export function useOrders(query: Partial<OrderQuery>): PagedRead<Order> {
+  const isLive = ['open', ...OPEN_STATUSES].includes(query.status ?? '');
+  return usePages(orderCalls.list(query), {
+    shows: { kind: 'orders', status: query.status, parentId: query.customerId },
+    refetchInterval: isLive ? POLL_MS : undefined,
+  });
+}
+
+export function useOrder(id: string): Read<Order> {
+  return useListedRecord(id, {
+    kind: 'orders',
+    one: orderCalls.one(id),
+    list: orderCalls.list({}),
+  });
+}
+
+/** Shows the order that a write answered with, ahead of the next read. */
+function useShowAnswer(): <Answer extends Order | undefined>(
+  order: Answer,
+) => Answer {
+  const setQueryData = useSetQueryData();
+  return order => {
+    if (order) {
+      setQueryData(orderCalls.one(order.id), order);
+    }
+    return order;
+  };
+}
+
+/** The answer brings the order's number and version, which only the server knows. */
+export function useOrderCommand<Type extends 'openOrder' | 'editOrder'>(
+  type: Type,
+): Save<Type> {
+  const save = useCommand(type);
+  const show = useShowAnswer();
+  return async (payload, title) => {
+    const result = await save(payload, title);
+    show(result.answer);
+    return result;
+  };
+}
+
+export function useMoveOrder({
+  id,
+  version,
+}: Order): (status: OrderStatus) => Promise<Order> {
+  const send = useSend();
+  const show = useShowAnswer();
+  return status =>
+    send(
+      // A delivery charges a total, which has to be the one on the screen.
+      orderCalls.move(
+        id,
+        status === 'delivered' ? { status, version } : { status },
+      ),
+    ).then(show);
+}
+
+export function useAssignOrder(
+  id: string,
+): (mechanicId: string | null) => Promise<Order> {
+  const send = useSend();
+  const show = useShowAnswer();
+  return mechanicId => send(orderCalls.assign(id, mechanicId)).then(show);
+}
