@@ -16,8 +16,8 @@ const folders = [
   'theme',
 ];
 
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+const ownCode = {
+  exclude: filename => filename?.includes('node_modules'),
   plugins: [
     [
       'module-resolver',
@@ -36,6 +36,13 @@ module.exports = {
         quiet: true,
       },
     ],
+  ],
+};
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  overrides: [ownCode],
+  plugins: [
     // zod ships `export * as`, which the preset leaves untouched.
     '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must come last.

@@ -54,6 +54,7 @@ function phone(platform, folders) {
 module.exports = {
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   testTimeout: 90_000,
   // Each worker holds database connections, of which PostgreSQL allows 100.
   maxWorkers: Math.min(4, require('node:os').availableParallelism()),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, see, server, tap, waitUntilGone } from '../support/app';
 import {
   newAdmin,
@@ -113,6 +113,9 @@ test('the admin assigns a mechanic', async () => {
 test('WhatsApp tells the customer that a ready motorcycle is ready, and its total', async () => {
   const phone = await openOrder(
     await moveTo(admin, await newOrder(admin, customer), 'ready'),
+  );
+  await waitFor(() =>
+    expect(phone.stored.get('user/queries')).toContain('Motos La 70'),
   );
   await tap('WhatsApp');
   expect(decodeURIComponent(phone.opened[0])).toMatch(

@@ -29,6 +29,7 @@ const setActive = active =>
   admin.put(`/team/${mechanic.user.id}/active`, { active });
 
 async function restartAfter(days) {
+  runtime.outbox.close();
   jest.setSystemTime(Date.now() + days * 86_400_000);
   runtime = await startRuntime(phone);
 }
