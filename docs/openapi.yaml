@@ -141,10 +141,13 @@ paths:
                             type: boolean
                           canCreateOrders:
                             type: boolean
+                          canManageAppointments:
+                            type: boolean
                         required:
                           - canEditInventory
                           - canSeeIncome
                           - canCreateOrders
+                          - canManageAppointments
                         additionalProperties: false
                       version:
                         type: number
@@ -261,10 +264,13 @@ paths:
                             type: boolean
                           canCreateOrders:
                             type: boolean
+                          canManageAppointments:
+                            type: boolean
                         required:
                           - canEditInventory
                           - canSeeIncome
                           - canCreateOrders
+                          - canManageAppointments
                         additionalProperties: false
                       version:
                         type: number
@@ -375,10 +381,13 @@ paths:
                             type: boolean
                           canCreateOrders:
                             type: boolean
+                          canManageAppointments:
+                            type: boolean
                         required:
                           - canEditInventory
                           - canSeeIncome
                           - canCreateOrders
+                          - canManageAppointments
                         additionalProperties: false
                       version:
                         type: number
@@ -520,10 +529,13 @@ paths:
                         type: boolean
                       canCreateOrders:
                         type: boolean
+                      canManageAppointments:
+                        type: boolean
                     required:
                       - canEditInventory
                       - canSeeIncome
                       - canCreateOrders
+                      - canManageAppointments
                     additionalProperties: false
                   version:
                     type: number
@@ -633,10 +645,13 @@ paths:
                         type: boolean
                       canCreateOrders:
                         type: boolean
+                      canManageAppointments:
+                        type: boolean
                     required:
                       - canEditInventory
                       - canSeeIncome
                       - canCreateOrders
+                      - canManageAppointments
                     additionalProperties: false
                   version:
                     type: number
@@ -1529,9 +1544,13 @@ paths:
                                 plate:
                                   type: string
                                 brand:
-                                  type: string
+                                  type:
+                                    - string
+                                    - "null"
                                 model:
-                                  type: string
+                                  type:
+                                    - string
+                                    - "null"
                               required:
                                 - plate
                                 - brand
@@ -1545,7 +1564,9 @@ paths:
                                 name:
                                   type: string
                                 phone:
-                                  type: string
+                                  type:
+                                    - string
+                                    - "null"
                               required:
                                 - name
                                 - phone
@@ -2396,7 +2417,7 @@ paths:
   /customers/{id}/motorcycles:
     post:
       summary: Add a motorcycle to a customer
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       requestBody:
         required: true
         content:
@@ -2410,13 +2431,17 @@ paths:
                   maxLength: 20
                   pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
                 brand:
-                  type: string
-                  minLength: 1
-                  maxLength: 40
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 40
+                    - type: "null"
                 model:
-                  type: string
-                  minLength: 1
-                  maxLength: 60
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 60
+                    - type: "null"
                 year:
                   anyOf:
                     - anyOf:
@@ -2465,8 +2490,6 @@ paths:
                     - type: "null"
               required:
                 - plate
-                - brand
-                - model
       parameters:
         - schema:
             type: string
@@ -2490,9 +2513,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   year:
                     type:
                       - number
@@ -2557,7 +2584,7 @@ paths:
   /customers/{id}/motorcycles/{motorcycleId}:
     put:
       summary: Edit a customer’s motorcycle
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       requestBody:
         required: true
         content:
@@ -2571,13 +2598,17 @@ paths:
                   maxLength: 20
                   pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
                 brand:
-                  type: string
-                  minLength: 1
-                  maxLength: 40
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 40
+                    - type: "null"
                 model:
-                  type: string
-                  minLength: 1
-                  maxLength: 60
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 60
+                    - type: "null"
                 year:
                   anyOf:
                     - anyOf:
@@ -2634,9 +2665,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   year:
                     type:
                       - number
@@ -2700,7 +2735,7 @@ paths:
                 additionalProperties: false
     delete:
       summary: Remove a customer’s motorcycle; its orders stay
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       parameters:
         - schema:
             type: string
@@ -2753,7 +2788,7 @@ paths:
   /customers/{id}/motorcycles/{motorcycleId}/transfer:
     post:
       summary: Transfer a sold motorcycle to another customer
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       requestBody:
         required: true
         content:
@@ -2797,9 +2832,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   year:
                     type:
                       - number
@@ -3065,7 +3104,7 @@ paths:
   /link-codes/redeem:
     post:
       summary: Exchange an owner’s code for their details and a claim to link
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       requestBody:
         required: true
         content:
@@ -3140,7 +3179,13 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
+                        otherPhones:
+                          type: array
+                          items:
+                            type: string
                         documentType:
                           anyOf:
                             - type: string
@@ -3178,9 +3223,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               year:
                                 type:
                                   - number
@@ -3225,6 +3274,7 @@ paths:
                         - id
                         - name
                         - phone
+                        - otherPhones
                         - documentType
                         - nationalId
                         - email
@@ -3271,7 +3321,7 @@ paths:
   /customers/{id}/motorcycles/{motorcycleId}/link:
     post:
       summary: Link a customer’s motorcycle to its owner’s app
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       requestBody:
         required: true
         content:
@@ -3315,9 +3365,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   year:
                     type:
                       - number
@@ -3381,7 +3435,7 @@ paths:
                 additionalProperties: false
     delete:
       summary: Unlink a customer’s motorcycle from its owner’s app
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       parameters:
         - schema:
             type: string
@@ -3434,7 +3488,7 @@ paths:
   /customers:
     post:
       summary: Register a customer with their motorcycles
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       requestBody:
         required: true
         content:
@@ -3464,9 +3518,18 @@ paths:
                   minLength: 1
                   maxLength: 120
                 phone:
-                  type: string
-                  minLength: 1
-                  maxLength: 30
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 30
+                    - type: "null"
+                otherPhones:
+                  maxItems: 9
+                  type: array
+                  items:
+                    type: string
+                    minLength: 1
+                    maxLength: 30
                 email:
                   anyOf:
                     - type: string
@@ -3504,13 +3567,17 @@ paths:
                         maxLength: 20
                         pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
                       brand:
-                        type: string
-                        minLength: 1
-                        maxLength: 40
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 40
+                          - type: "null"
                       model:
-                        type: string
-                        minLength: 1
-                        maxLength: 60
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 60
+                          - type: "null"
                       year:
                         anyOf:
                           - anyOf:
@@ -3559,11 +3626,8 @@ paths:
                           - type: "null"
                     required:
                       - plate
-                      - brand
-                      - model
               required:
                 - name
-                - phone
                 - consent
       security:
         - token: []
@@ -3580,7 +3644,13 @@ paths:
                   name:
                     type: string
                   phone:
-                    type: string
+                    type:
+                      - string
+                      - "null"
+                  otherPhones:
+                    type: array
+                    items:
+                      type: string
                   documentType:
                     anyOf:
                       - type: string
@@ -3618,9 +3688,13 @@ paths:
                         plate:
                           type: string
                         brand:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         model:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         year:
                           type:
                             - number
@@ -3670,6 +3744,7 @@ paths:
                   - id
                   - name
                   - phone
+                  - otherPhones
                   - documentType
                   - nationalId
                   - email
@@ -3712,7 +3787,7 @@ paths:
                 additionalProperties: false
     get:
       summary: Find customers, best match first, or list them by name
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       parameters:
         - schema:
             default: 20
@@ -3760,7 +3835,13 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
+                        otherPhones:
+                          type: array
+                          items:
+                            type: string
                         documentType:
                           anyOf:
                             - type: string
@@ -3798,9 +3879,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               year:
                                 type:
                                   - number
@@ -3850,6 +3935,7 @@ paths:
                         - id
                         - name
                         - phone
+                        - otherPhones
                         - documentType
                         - nationalId
                         - email
@@ -3901,7 +3987,7 @@ paths:
   /customers/{id}:
     get:
       summary: A customer with their motorcycles
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       parameters:
         - schema:
             type: string
@@ -3925,7 +4011,13 @@ paths:
                   name:
                     type: string
                   phone:
-                    type: string
+                    type:
+                      - string
+                      - "null"
+                  otherPhones:
+                    type: array
+                    items:
+                      type: string
                   documentType:
                     anyOf:
                       - type: string
@@ -3963,9 +4055,13 @@ paths:
                         plate:
                           type: string
                         brand:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         model:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         year:
                           type:
                             - number
@@ -4015,6 +4111,7 @@ paths:
                   - id
                   - name
                   - phone
+                  - otherPhones
                   - documentType
                   - nationalId
                   - email
@@ -4057,7 +4154,7 @@ paths:
                 additionalProperties: false
     put:
       summary: Edit a customer
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       requestBody:
         required: true
         content:
@@ -4087,9 +4184,18 @@ paths:
                   minLength: 1
                   maxLength: 120
                 phone:
-                  type: string
-                  minLength: 1
-                  maxLength: 30
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 30
+                    - type: "null"
+                otherPhones:
+                  maxItems: 9
+                  type: array
+                  items:
+                    type: string
+                    minLength: 1
+                    maxLength: 30
                 email:
                   anyOf:
                     - type: string
@@ -4138,7 +4244,13 @@ paths:
                   name:
                     type: string
                   phone:
-                    type: string
+                    type:
+                      - string
+                      - "null"
+                  otherPhones:
+                    type: array
+                    items:
+                      type: string
                   documentType:
                     anyOf:
                       - type: string
@@ -4176,9 +4288,13 @@ paths:
                         plate:
                           type: string
                         brand:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         model:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         year:
                           type:
                             - number
@@ -4228,6 +4344,7 @@ paths:
                   - id
                   - name
                   - phone
+                  - otherPhones
                   - documentType
                   - nationalId
                   - email
@@ -4316,7 +4433,7 @@ paths:
   /customers/{id}/consent:
     get:
       summary: Who recorded a customer’s consent, and when
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       parameters:
         - schema:
             type: string
@@ -4422,7 +4539,13 @@ paths:
                   name:
                     type: string
                   phone:
-                    type: string
+                    type:
+                      - string
+                      - "null"
+                  otherPhones:
+                    type: array
+                    items:
+                      type: string
                   documentType:
                     anyOf:
                       - type: string
@@ -4460,9 +4583,13 @@ paths:
                         plate:
                           type: string
                         brand:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         model:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         year:
                           type:
                             - number
@@ -4512,6 +4639,7 @@ paths:
                   - id
                   - name
                   - phone
+                  - otherPhones
                   - documentType
                   - nationalId
                   - email
@@ -4555,7 +4683,7 @@ paths:
   /customers/{id}/motorcycles/{motorcycleId}/tag:
     put:
       summary: Link an NFC tag to a motorcycle, replacing any that it had
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       requestBody:
         required: true
         content:
@@ -4601,9 +4729,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   year:
                     type:
                       - number
@@ -4667,7 +4799,7 @@ paths:
                 additionalProperties: false
     delete:
       summary: Unlink a motorcycle’s NFC tag
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       parameters:
         - schema:
             type: string
@@ -4720,7 +4852,7 @@ paths:
   /customers/changes:
     get:
       summary: What changed in the book since a revision, removals included
-      description: "Access: canCreateOrders."
+      description: "Access: book."
       parameters:
         - schema:
             type: string
@@ -4751,7 +4883,13 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
+                        otherPhones:
+                          type: array
+                          items:
+                            type: string
                         documentType:
                           anyOf:
                             - type: string
@@ -4789,9 +4927,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               year:
                                 type:
                                   - number
@@ -4836,6 +4978,7 @@ paths:
                         - id
                         - name
                         - phone
+                        - otherPhones
                         - documentType
                         - nationalId
                         - email
@@ -4895,7 +5038,7 @@ paths:
   /appointments:
     get:
       summary: The caller's appointments
-      description: "Access: owner, admin."
+      description: "Access: owner, canManageAppointments."
       parameters:
         - schema:
             default: 20
@@ -5016,9 +5159,13 @@ paths:
                                 plate:
                                   type: string
                                 brand:
-                                  type: string
+                                  type:
+                                    - string
+                                    - "null"
                                 model:
-                                  type: string
+                                  type:
+                                    - string
+                                    - "null"
                               required:
                                 - plate
                                 - brand
@@ -5032,7 +5179,9 @@ paths:
                                 name:
                                   type: string
                                 phone:
-                                  type: string
+                                  type:
+                                    - string
+                                    - "null"
                               required:
                                 - name
                                 - phone
@@ -5214,9 +5363,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -5230,7 +5383,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -5250,7 +5405,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -5261,9 +5418,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -5336,7 +5497,7 @@ paths:
   /appointments/{id}:
     get:
       summary: One appointment
-      description: "Access: owner, admin."
+      description: "Access: owner, canManageAppointments."
       parameters:
         - schema:
             type: string
@@ -5427,9 +5588,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -5443,7 +5608,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -5463,7 +5630,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -5474,9 +5643,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -5549,7 +5722,7 @@ paths:
   /agenda:
     get:
       summary: Seven days of appointments and free slots
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       parameters:
         - schema:
             type: string
@@ -5718,7 +5891,7 @@ paths:
                 additionalProperties: false
     post:
       summary: Book a caller or walk-in from the customer book
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       requestBody:
         required: true
         content:
@@ -5833,9 +6006,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -5849,7 +6026,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -5869,7 +6048,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -5880,9 +6061,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -5955,7 +6140,7 @@ paths:
   /inquiries/{id}/appointments:
     post:
       summary: Book whoever sent an inquiry, and file them in the book
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       requestBody:
         required: true
         content:
@@ -6067,9 +6252,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -6083,7 +6272,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -6103,7 +6294,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -6114,9 +6307,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -6189,7 +6386,7 @@ paths:
   /appointments/{id}/confirm:
     post:
       summary: Confirm a request, and file its owner in the book
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       parameters:
         - schema:
             type: string
@@ -6280,9 +6477,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -6296,7 +6497,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -6316,7 +6519,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -6327,9 +6532,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -6402,7 +6611,7 @@ paths:
   /appointments/{id}/decline:
     post:
       summary: Decline a request, with a reason
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       requestBody:
         required: true
         content:
@@ -6506,9 +6715,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -6522,7 +6735,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -6542,7 +6757,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -6553,9 +6770,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -6628,7 +6849,7 @@ paths:
   /appointments/{id}/reschedule:
     post:
       summary: Propose another time, or set one that was agreed by phone
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       requestBody:
         required: true
         content:
@@ -6734,9 +6955,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -6750,7 +6975,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -6770,7 +6997,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -6781,9 +7010,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -6856,7 +7089,7 @@ paths:
   /appointments/{id}/withdraw:
     post:
       summary: Withdraw a proposed time
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       requestBody:
         required: true
         content:
@@ -6962,9 +7195,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -6978,7 +7215,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -6998,7 +7237,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -7009,9 +7250,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -7190,9 +7435,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -7206,7 +7455,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -7226,7 +7477,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -7237,9 +7490,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -7418,9 +7675,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -7434,7 +7695,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -7454,7 +7717,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -7465,9 +7730,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -7540,7 +7809,7 @@ paths:
   /appointments/{id}/cancel:
     post:
       summary: Cancel a request or an appointment
-      description: "Access: owner, admin."
+      description: "Access: owner, canManageAppointments."
       requestBody:
         required: true
         content:
@@ -7644,9 +7913,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -7660,7 +7933,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -7680,7 +7955,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -7691,9 +7968,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -7766,7 +8047,7 @@ paths:
   /appointments/{id}/done:
     post:
       summary: Mark an appointment as done
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       parameters:
         - schema:
             type: string
@@ -7857,9 +8138,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -7873,7 +8158,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -7893,7 +8180,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -7904,9 +8193,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -7979,7 +8272,7 @@ paths:
   /appointments/{id}/no-show:
     post:
       summary: Cancel an appointment because nobody came
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       parameters:
         - schema:
             type: string
@@ -8070,9 +8363,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -8086,7 +8383,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -8106,7 +8405,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -8117,9 +8418,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -8192,7 +8497,7 @@ paths:
   /appointments/{id}/file:
     post:
       summary: Say whether the owner is a customer with their plate or phone
-      description: "Access: admin."
+      description: "Access: canManageAppointments."
       requestBody:
         required: true
         content:
@@ -8299,9 +8604,13 @@ paths:
                           plate:
                             type: string
                           brand:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                           model:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -8315,7 +8624,9 @@ paths:
                           name:
                             type: string
                           phone:
-                            type: string
+                            type:
+                              - string
+                              - "null"
                         required:
                           - name
                           - phone
@@ -8335,7 +8646,9 @@ paths:
                         name:
                           type: string
                         phone:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         id:
                           type: string
                         motorcycles:
@@ -8346,9 +8659,13 @@ paths:
                               plate:
                                 type: string
                               brand:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                               model:
-                                type: string
+                                type:
+                                  - string
+                                  - "null"
                             required:
                               - plate
                               - brand
@@ -8421,7 +8738,7 @@ paths:
   /inquiries:
     get:
       summary: The caller's inquiries, latest first
-      description: "Access: owner, admin."
+      description: "Access: owner, canManageAppointments."
       parameters:
         - schema:
             default: 20
@@ -8749,7 +9066,7 @@ paths:
   /inquiries/{id}:
     get:
       summary: An inquiry with its messages
-      description: "Access: owner, admin."
+      description: "Access: owner, canManageAppointments."
       parameters:
         - schema:
             type: string
@@ -8901,7 +9218,7 @@ paths:
   /inquiries/{id}/messages:
     post:
       summary: Write in an inquiry
-      description: "Access: owner, admin."
+      description: "Access: owner, canManageAppointments."
       requestBody:
         required: true
         content:
@@ -9070,7 +9387,7 @@ paths:
   /inquiries/{id}/read:
     post:
       summary: Mark an inquiry's messages as read
-      description: "Access: owner, admin."
+      description: "Access: owner, canManageAppointments."
       requestBody:
         required: true
         content:
@@ -9129,7 +9446,7 @@ paths:
   /activity:
     get:
       summary: "The poll: what waits, and what is new since the last one"
-      description: "Access: owner, admin."
+      description: "Access: owner, canManageAppointments."
       parameters:
         - schema:
             type: integer
@@ -9342,9 +9659,13 @@ paths:
                         plate:
                           type: string
                         brand:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         model:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         mechanicId:
                           type:
                             - string
@@ -9636,9 +9957,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   mechanicId:
                     type:
                       - string
@@ -9828,9 +10153,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   mechanicId:
                     type:
                       - string
@@ -10098,9 +10427,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   mechanicId:
                     type:
                       - string
@@ -10313,9 +10646,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   mechanicId:
                     type:
                       - string
@@ -10520,9 +10857,13 @@ paths:
                   plate:
                     type: string
                   brand:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   model:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   mechanicId:
                     type:
                       - string
@@ -12060,10 +12401,13 @@ paths:
                             type: boolean
                           canCreateOrders:
                             type: boolean
+                          canManageAppointments:
+                            type: boolean
                         required:
                           - canEditInventory
                           - canSeeIncome
                           - canCreateOrders
+                          - canManageAppointments
                         additionalProperties: false
                       version:
                         type: number
@@ -12165,10 +12509,13 @@ paths:
                               type: boolean
                             canCreateOrders:
                               type: boolean
+                            canManageAppointments:
+                              type: boolean
                           required:
                             - canEditInventory
                             - canSeeIncome
                             - canCreateOrders
+                            - canManageAppointments
                           additionalProperties: false
                         active:
                           type: boolean
@@ -12256,10 +12603,13 @@ paths:
                         type: boolean
                       canCreateOrders:
                         type: boolean
+                      canManageAppointments:
+                        type: boolean
                     required:
                       - canEditInventory
                       - canSeeIncome
                       - canCreateOrders
+                      - canManageAppointments
                     additionalProperties: false
                   active:
                     type: boolean
@@ -12317,6 +12667,8 @@ paths:
                   type: boolean
                 canCreateOrders:
                   type: boolean
+                canManageAppointments:
+                  type: boolean
       parameters:
         - schema:
             type: string
@@ -12352,10 +12704,13 @@ paths:
                         type: boolean
                       canCreateOrders:
                         type: boolean
+                      canManageAppointments:
+                        type: boolean
                     required:
                       - canEditInventory
                       - canSeeIncome
                       - canCreateOrders
+                      - canManageAppointments
                     additionalProperties: false
                   active:
                     type: boolean
@@ -12446,10 +12801,13 @@ paths:
                         type: boolean
                       canCreateOrders:
                         type: boolean
+                      canManageAppointments:
+                        type: boolean
                     required:
                       - canEditInventory
                       - canSeeIncome
                       - canCreateOrders
+                      - canManageAppointments
                     additionalProperties: false
                   active:
                     type: boolean

@@ -26,6 +26,7 @@ const COLORS = ['Negra', 'Roja', 'Azul', 'Blanca', 'Gris', 'Verde'];
 
 /** A body for `POST /customers`, already in the form in which it is stored. */
 export interface InventedCustomer extends CustomerFields {
+  phone: string;
   consent: true;
   motorcycles: CustomerMotorcycleFields[];
 }
@@ -100,6 +101,7 @@ function inventPerson(random: SeededRandom): InventedCustomer {
   return {
     name: asTypedIn(random, name),
     phone: `+57${random.pickCommon(MOBILE_PREFIXES)}${random.digits(7)}`,
+    otherPhones: [],
     documentType: hasDocument ? 'CC' : null,
     nationalId: hasDocument ? inventCedula(random) : null,
     email: random.chance(0.25) ? `${mailbox}@example.com` : null,
@@ -116,6 +118,7 @@ function inventCompany(random: SeededRandom): InventedCustomer {
   return {
     name: `${random.pick(TRADES)} ${random.pick(SURNAMES)} S.A.S.`,
     phone: `+57604${random.between(2_000_000, 6_999_999)}`,
+    otherPhones: [],
     documentType: 'NIT',
     nationalId: `90${random.digits(7)}`,
     email: null,

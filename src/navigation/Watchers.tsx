@@ -1,3 +1,4 @@
+import { isAdmitted } from '@guaya/domain';
 import { useAccountPolling } from '@hooks/account/useAccountPolling';
 import { useUser } from '@hooks/account/useUser';
 import { useAppointmentReminders } from '@hooks/appointments/useAppointmentReminders';
@@ -31,15 +32,19 @@ function BookWatcher(): null {
 
 /** What keeps running for the signed-in user, whichever screen is in front. */
 export function Watchers(): ReactNode {
-  const { role, workshopId, permissions } = useUser();
+  const user = useUser();
+  const { role, workshopId } = user;
   if (role === 'admin' && !workshopId) {
     return null;
   }
   return (
     <>
       {role === 'owner' && <OwnerWatcher />}
-      {role === 'mechanic' ? <MechanicWatcher /> : <NoticeWatcher />}
-      {permissions.canCreateOrders && <BookWatcher />}
+      {role === 'mechanic' && <MechanicWatcher />}
+      {isAdmitted(user, ['owner', 'canManageAppointments']) && (
+        <NoticeWatcher />
+      )}
+      {isAdmitted(user, 'book') && <BookWatcher />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import {
   formatPesos,
   formatPhone,
   lineAmount,
+  motorcycleName,
   orderSums,
   type Order,
   type OrderSum,
@@ -105,7 +106,7 @@ function details(receipt: Receipt): string {
     <div class="wide">
       <h2>${t('orders.motorcycle')}</h2>
       <p><b class="plate">${escaped(order.plate)}</b></p>
-      ${paragraphs(`${order.brand} ${order.model}`, formatMileage(order.kmIn))}
+      ${paragraphs(motorcycleName(order), formatMileage(order.kmIn))}
     </div>
     <div class="figure">
       <h2>${t('orders.cameIn')}</h2>

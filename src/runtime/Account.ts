@@ -1,11 +1,11 @@
 import type { Device } from '@device/types';
 import {
-  PERMISSION_NAMES,
+  isAdmitted,
   signedInSchema,
   userSchema,
+  type Access,
   type Area,
   type ErrorCode,
-  type Permissions,
   type SignedIn,
   type User,
 } from '@guaya/domain';
@@ -22,15 +22,32 @@ import isEqual from 'fast-deep-equal';
 import { LocalBook } from './book/LocalBook';
 import { inAreas } from './queryCache';
 
-const STORED_USER = { key: 'user', schema: userSchema };
+function withCounterPermission(stored: unknown): unknown {
+  const user = stored as User;
+  const canManageAppointments = user.role === 'admin';
+  return {
+    ...user,
+    permissions: { ...user.permissions, canManageAppointments },
+  };
+}
+
+const STORED_USER = {
+  key: 'user',
+  schema: userSchema,
+  migrations: [withCounterPermission],
+};
 const STORED_TOKENS = { schema: signedInSchema.omit({ user: true }) };
 
-/** What the phone must forget when its user loses each permission. */
-const GUARDED_BY: Record<keyof Permissions, Area[]> = {
-  canCreateOrders: ['customers'],
-  canEditInventory: ['inventory'],
-  canSeeIncome: ['dashboard'],
-};
+/** What the phone must forget when its user loses each kind of access. */
+const GUARDED_BY: [Access, Area[]][] = [
+  ['book', ['customers']],
+  ['canEditInventory', ['inventory']],
+  [
+    'canManageAppointments',
+    ['activity', 'appointments', 'dashboard', 'inquiries'],
+  ],
+  ['canSeeIncome', ['dashboard']],
+];
 
 interface AccountParts {
   device: Device;
@@ -43,10 +60,10 @@ interface AccountParts {
   userData: JsonStore;
 }
 
-function areasLost(before: Permissions, after: Permissions): Area[] {
-  return PERMISSION_NAMES.filter(name => before[name] && !after[name]).flatMap(
-    name => GUARDED_BY[name],
-  );
+function areasLost(before: User, after: User): Area[] {
+  return GUARDED_BY.filter(
+    ([access]) => isAdmitted(before, access) && !isAdmitted(after, access),
+  ).flatMap(([, areas]) => areas);
 }
 
 /** Who is signed in on this phone, and what the phone forgets when that changes. */
@@ -95,7 +112,7 @@ export class Account {
     const before = this.user;
     if (user && before?.id === user.id && !isEqual(user, before)) {
       await this.keepUser(user);
-      await this.forgetAreas(areasLost(before.permissions, user.permissions));
+      await this.forgetAreas(areasLost(before, user));
     }
   }
 

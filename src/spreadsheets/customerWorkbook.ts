@@ -37,8 +37,10 @@ function customerColumns(t: TFunction): Columns<Customer, Customer> {
   return {
     id: null,
     name: column(t('customers.fields.name'), 32, ({ name }) => name),
-    phone: column(t('customers.fields.phone'), 14, ({ phone }) =>
-      formatPhone(phone),
+    phone: column(
+      t('customers.fields.phone'),
+      14,
+      ({ phone }) => phone && formatPhone(phone),
     ),
     documentType: column(
       t('customers.fields.documentType'),
@@ -69,6 +71,11 @@ function customerColumns(t: TFunction): Columns<Customer, Customer> {
     createdAt: column(t('customers.fields.since'), 14, ({ createdAt }) =>
       bogotaDay(createdAt),
     ),
+    otherPhones: column(
+      t('customers.fields.otherPhones'),
+      28,
+      ({ otherPhones }) => otherPhones.map(formatPhone).join(' / ') || null,
+    ),
     version: null,
   };
 }
@@ -95,8 +102,10 @@ function motorcycleColumns(
     linked: null,
     version: null,
     name: column(t('customers.fields.name'), 32, row => row.customer.name),
-    phone: column(t('customers.fields.phone'), 14, row =>
-      formatPhone(row.customer.phone),
+    phone: column(
+      t('customers.fields.phone'),
+      14,
+      row => row.customer.phone && formatPhone(row.customer.phone),
     ),
   };
 }

@@ -65,6 +65,7 @@ test('the switches grant permissions', async () => {
     canEditInventory: false,
     canSeeIncome: true,
     canCreateOrders: false,
+    canManageAppointments: false,
   });
 });
 

@@ -55,8 +55,8 @@ describe('a document', () => {
   });
 
   test('is marked while other fields are still missing', () => {
-    expect(faultsOf({ phone: '', nationalId: '800.197.268-5' })).toEqual({
-      phone: 'required',
+    expect(faultsOf({ name: '', nationalId: '800.197.268-5' })).toEqual({
+      name: 'required',
       nationalId: 'nitCheckDigitWrong',
     });
   });

@@ -13,6 +13,7 @@ export function inMemoryAccounts(users = []) {
       canEditInventory: isAdmin,
       canSeeIncome: isAdmin,
       canCreateOrders: isAdmin,
+      canManageAppointments: isAdmin,
     };
     const user = {
       id: email,

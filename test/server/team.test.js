@@ -29,6 +29,7 @@ describe('an invite', () => {
         canEditInventory: false,
         canSeeIncome: false,
         canCreateOrders: false,
+        canManageAppointments: false,
       },
     });
   });
@@ -128,6 +129,7 @@ describe('a mechanic', () => {
       canEditInventory: true,
       canSeeIncome: true,
       canCreateOrders: false,
+      canManageAppointments: false,
     });
   });
 

@@ -47,7 +47,8 @@ export async function openApp({ as, phone = fakePhone(), ...options } = {}) {
     await startRuntime(phone, as);
   }
   render(appOn(phone, options));
-  await screen.findAllByRole('heading');
+  // With an empty cache, a file's first screen waits for the app to be compiled.
+  await screen.findAllByRole('heading', {}, { timeout: 120_000 });
   return phone;
 }
 

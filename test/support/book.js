@@ -7,6 +7,7 @@ export function customerRecord(name, { plates = [], ...fields } = {}) {
     id: randomUUID(),
     name,
     phone: '+573208887766',
+    otherPhones: [],
     documentType: fields.nationalId ? 'CC' : null,
     nationalId: null,
     motorcycles: plates.map(plate => ({ id: `id of ${plate}`, plate })),

@@ -1,8 +1,14 @@
 import type { Permissions, User } from './schemas';
 
-/** Who may use a route or a screen. `staff` is an admin or a mechanic. */
+/** Who may use a route or a screen. `staff` is an admin or a mechanic, and `book` whoever works with customers. */
 export type Access =
-  'public' | 'signedIn' | 'owner' | 'admin' | 'staff' | keyof Permissions;
+  | 'public'
+  | 'signedIn'
+  | 'owner'
+  | 'admin'
+  | 'staff'
+  | 'book'
+  | keyof Permissions;
 
 function fits(user: User, access: Access): boolean {
   switch (access) {
@@ -14,6 +20,11 @@ function fits(user: User, access: Access): boolean {
       return user.role === access;
     case 'staff':
       return user.role !== 'owner';
+    case 'book':
+      return (
+        user.permissions.canCreateOrders ||
+        user.permissions.canManageAppointments
+      );
     default:
       return user.permissions[access];
   }

@@ -10,6 +10,7 @@ export const permissionsSchema = z.object({
   canEditInventory: z.boolean(),
   canSeeIncome: z.boolean(),
   canCreateOrders: z.boolean(),
+  canManageAppointments: z.boolean(),
 });
 export type Permissions = z.output<typeof permissionsSchema>;
 
@@ -20,7 +21,7 @@ export const userSchema = z.object({
   phone: z.string(),
   role: z.enum(['owner', 'admin', 'mechanic']),
   workshopId: z.string().nullable(),
-  /** An admin holds all three, and an owner none. */
+  /** An admin holds them all, and an owner none. */
   permissions: permissionsSchema,
   version: z.number(),
   createdAt: z.string(),

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
-const personSchema = z.object({ name: z.string(), phone: z.string() });
+const personSchema = z.object({
+  name: z.string(),
+  phone: z.string().nullable(),
+});
 export type AppointmentPerson = z.output<typeof personSchema>;
 
 const motorcycleSchema = z.object({
   plate: z.string(),
-  brand: z.string(),
-  model: z.string(),
+  brand: z.string().nullable(),
+  model: z.string().nullable(),
 });
 export type AppointmentMotorcycle = z.output<typeof motorcycleSchema>;
 

@@ -19,9 +19,9 @@ export const phoneSchema = requiredText(30).transform((written, context) => {
   return phone;
 });
 
-/** `+573105550142` as `310 555 0142`. */
-export function formatPhone(phone: string): string {
-  return phone.replace(/^\+57(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3');
+/** `+573105550142` as `310 555 0142`, and no phone as no text. */
+export function formatPhone(phone: string | null | undefined): string {
+  return (phone ?? '').replace(/^\+57(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3');
 }
 
 export function whatsAppLink(phone: string, message?: string): string {

@@ -1,4 +1,4 @@
-import type { Customer } from './records';
+import { phonesOf, type Customer } from './records';
 
 /**
  * The kept record wins, the duplicate fills its blanks, and both notes stay.
@@ -9,12 +9,16 @@ export function mergedCustomer(
   duplicate: Customer,
 ): Required<Customer> {
   const documented = kept.nationalId ? kept : duplicate;
+  const [phone = null, ...otherPhones] = new Set(
+    [kept, duplicate].flatMap(phonesOf),
+  );
   const notes = new Set([kept.notes, duplicate.notes].filter(Boolean));
   const visits = [kept.lastVisitAt, duplicate.lastVisitAt].filter(Boolean);
   return {
     id: kept.id,
     name: kept.name,
-    phone: kept.phone,
+    phone,
+    otherPhones,
     documentType: documented.documentType,
     nationalId: documented.nationalId,
     email: kept.email ?? duplicate.email,

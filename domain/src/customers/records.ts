@@ -14,8 +14,8 @@ export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 export const customerMotorcycleSchema = z.object({
   id: z.string(),
   plate: z.string(),
-  brand: z.string(),
-  model: z.string(),
+  brand: z.string().nullable(),
+  model: z.string().nullable(),
   year: z.number().nullable(),
   color: z.string().nullable(),
   currentKm: z.number().nullable(),
@@ -29,7 +29,8 @@ export type CustomerMotorcycle = z.output<typeof customerMotorcycleSchema>;
 export const customerSchema = z.object({
   id: z.string(),
   name: z.string(),
-  phone: z.string(),
+  phone: z.string().nullable(),
+  otherPhones: z.array(z.string()),
   documentType: z.enum(DOCUMENT_TYPES).nullable(),
   /** Letters and digits only; a NIT is held without its check digit. */
   nationalId: z.string().nullable(),
@@ -60,3 +61,23 @@ export const customerConsentSchema = z.object({
   recordedAt: z.string(),
 });
 export type CustomerConsent = z.output<typeof customerConsentSchema>;
+
+export type NamedMotorcycle = Pick<
+  CustomerMotorcycle,
+  'plate' | 'brand' | 'model'
+>;
+
+/** `Bajaj Boxer CT 100`, or as much of that as is known. */
+export function motorcycleName({
+  brand,
+  model,
+}: Pick<CustomerMotorcycle, 'brand' | 'model'>): string {
+  return [brand, model].filter(Boolean).join(' ');
+}
+
+export function phonesOf({
+  phone,
+  otherPhones,
+}: Pick<Customer, 'phone' | 'otherPhones'>): string[] {
+  return phone ? [phone, ...otherPhones] : otherPhones;
+}

@@ -21,6 +21,7 @@ import {
 } from './records';
 
 export const MAX_FLEET_SIZE = 200;
+export const MAX_OTHER_PHONES = 9;
 export const MAX_CUSTOMER_NOTES = 2000;
 
 export const motorcycleIdentitySchema = z.object({
@@ -31,6 +32,8 @@ export const motorcycleIdentitySchema = z.object({
 export type MotorcycleIdentity = z.output<typeof motorcycleIdentitySchema>;
 
 export const customerMotorcycleFieldsSchema = motorcycleIdentitySchema.extend({
+  brand: orNull(motorcycleIdentitySchema.shape.brand),
+  model: orNull(motorcycleIdentitySchema.shape.model),
   year: orNull(yearSchema),
   color: orNull(requiredText(40)),
   currentKm: orNull(kmSchema),
@@ -97,7 +100,8 @@ const documentSchema = z.object({
 export const customerFieldsSchema = documentSchema
   .extend({
     name: personNameSchema,
-    phone: phoneSchema,
+    phone: orNull(phoneSchema),
+    otherPhones: z.array(phoneSchema).max(MAX_OTHER_PHONES).default([]),
     email: orNull(emailSchema),
     address: orNull(requiredText(200)),
     notes: orNull(requiredText(MAX_CUSTOMER_NOTES)),

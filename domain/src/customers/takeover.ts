@@ -8,8 +8,8 @@ export function takenOver(
 ): CustomerMotorcycle {
   return {
     ...known,
-    brand: typed.brand,
-    model: typed.model,
+    brand: typed.brand ?? known.brand,
+    model: typed.model ?? known.model,
     year: typed.year ?? known.year,
     color: typed.color ?? known.color,
     currentKm: typed.currentKm ?? known.currentKm,

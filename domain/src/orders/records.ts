@@ -33,8 +33,8 @@ export const orderSchema = z.object({
   /** The workshop's record of the motorcycle. */
   motorcycleId: z.string(),
   plate: z.string(),
-  brand: z.string(),
-  model: z.string(),
+  brand: z.string().nullable(),
+  model: z.string().nullable(),
   mechanicId: z.string().nullable(),
   mechanicName: z.string().nullable(),
   kmIn: z.number(),

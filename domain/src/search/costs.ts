@@ -144,6 +144,9 @@ export function plateCost({ text, kind }: Code, plate: string): number {
 export function codeCost(code: Code, customer: Customer): number {
   return customer.motorcycles.reduce(
     (lowest, { plate }) => Math.min(lowest, plateCost(code, plate)),
-    Math.min(phoneCost(code, customer.phone), documentCost(code, customer)),
+    Math.min(
+      phoneCost(code, customer.phone ?? ''),
+      documentCost(code, customer),
+    ),
   );
 }

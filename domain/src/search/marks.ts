@@ -72,7 +72,7 @@ function cutAround({ spelling }: Term, shown: string): Marked {
 export function marksFor(customer: Customer, query: string): CustomerMarks {
   const nameWords = customer.name.normalize().split(' ').map(namePart);
   const phone = codePart(formatPhone(customer.phone), code =>
-    phoneCost(code, customer.phone),
+    phoneCost(code, customer.phone ?? ''),
   );
   const document = codePart(formatNationalId(customer), code =>
     documentCost(code, customer),

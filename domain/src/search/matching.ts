@@ -1,4 +1,5 @@
 import type { Customer } from '../customers';
+import { phonesOf } from '../customers/records';
 import { codeCost, COST, documentOf } from './costs';
 import { withDigitsForLetters } from './plateReading';
 import type { SearchRank } from './schemas';
@@ -34,7 +35,7 @@ export interface JudgedTerm extends Term {
 export function codesOf(customer: Customer): string {
   const plates = customer.motorcycles.map(({ plate }) => plate);
   return [
-    customer.phone,
+    ...phonesOf(customer),
     ...[documentOf(customer), ...plates].map(withDigitsForLetters),
     ...plates.map(plate => plate.slice(0, 3).toLowerCase()),
   ].join(' ');

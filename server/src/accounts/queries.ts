@@ -20,7 +20,8 @@ export const USER_COLUMNS = `
   json_build_object(
     'canEditInventory', u.role = 'admin' OR u.can_edit_inventory,
     'canSeeIncome', u.role = 'admin' OR u.can_see_income,
-    'canCreateOrders', u.role = 'admin' OR u.can_create_orders
+    'canCreateOrders', u.role = 'admin' OR u.can_create_orders,
+    'canManageAppointments', u.role = 'admin' OR u.can_manage_appointments
   ) AS permissions`;
 
 export function insertUser(db: Db, user: NewUser): Promise<User> {

@@ -1,4 +1,4 @@
-import type { AppointmentPerson, MotorcycleIdentity } from '@guaya/domain';
+import type { MotorcycleIdentity, User } from '@guaya/domain';
 import type { Db } from '../database/db';
 import type { AppointmentRow } from './queries';
 
@@ -8,8 +8,7 @@ export type OwnersMotorcycle = MotorcycleIdentity & {
 };
 
 /** What an owner lets a workshop have by booking, and where they are in its book. */
-export interface BookingOwner extends AppointmentPerson {
-  id: string;
+export interface BookingOwner extends Pick<User, 'id' | 'name' | 'phone'> {
   /** Null once they have deleted it. */
   motorcycle: OwnersMotorcycle | null;
   /** The customer linked to this motorcycle, or else to another of theirs. */

@@ -61,24 +61,24 @@ export function decisionRoutes(app: App): void {
 
   add('confirm', {
     summary: 'Confirm a request, and file its owner in the book',
-    access: 'admin',
+    access: 'canManageAppointments',
     decide: confirm,
   });
   add('decline', {
     summary: 'Decline a request, with a reason',
-    access: 'admin',
+    access: 'canManageAppointments',
     body: appointmentDeclineSchema,
     decide: decline,
   });
   add('reschedule', {
     summary: 'Propose another time, or set one that was agreed by phone',
-    access: 'admin',
+    access: 'canManageAppointments',
     body: rescheduleSchema,
     decide: reschedule,
   });
   add('withdraw', {
     summary: 'Withdraw a proposed time',
-    access: 'admin',
+    access: 'canManageAppointments',
     body: proposalAnswerSchema,
     decide: withdrawProposal,
   });
@@ -96,23 +96,23 @@ export function decisionRoutes(app: App): void {
   });
   add('cancel', {
     summary: 'Cancel a request or an appointment',
-    access: ['owner', 'admin'],
+    access: ['owner', 'canManageAppointments'],
     body: appointmentCancelSchema,
     decide: cancel,
   });
   add('done', {
     summary: 'Mark an appointment as done',
-    access: 'admin',
+    access: 'canManageAppointments',
     decide: finish,
   });
   add('no-show', {
     summary: 'Cancel an appointment because nobody came',
-    access: 'admin',
+    access: 'canManageAppointments',
     decide: markNoShow,
   });
   add('file', {
     summary: 'Say whether the owner is a customer with their plate or phone',
-    access: 'admin',
+    access: 'canManageAppointments',
     body: customerChoiceSchema,
     decide: ({ db, appointment }, choice) =>
       addOwnerToBookAs(db, appointment, choice),

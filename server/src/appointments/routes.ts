@@ -24,7 +24,7 @@ export function appointmentsRoutes(app: App): void {
   app.get(
     '/appointments',
     {
-      config: { access: ['owner', 'admin'] },
+      config: { access: ['owner', 'canManageAppointments'] },
       schema: {
         summary: "The caller's appointments",
         querystring: appointmentQuerySchema,
@@ -37,7 +37,7 @@ export function appointmentsRoutes(app: App): void {
   app.get(
     '/appointments/:id',
     {
-      config: { access: ['owner', 'admin'] },
+      config: { access: ['owner', 'canManageAppointments'] },
       schema: {
         summary: 'One appointment',
         params: idParamsSchema,
@@ -71,7 +71,7 @@ export function appointmentsRoutes(app: App): void {
   app.get(
     '/agenda',
     {
-      config: { access: 'admin' },
+      config: { access: 'canManageAppointments' },
       schema: {
         summary: 'Seven days of appointments and free slots',
         querystring: agendaQuerySchema,
@@ -84,7 +84,7 @@ export function appointmentsRoutes(app: App): void {
   app.post(
     '/agenda',
     {
-      config: { access: 'admin' },
+      config: { access: 'canManageAppointments' },
       schema: {
         summary: 'Book a caller or walk-in from the customer book',
         body: counterBookingSchema,
@@ -102,7 +102,7 @@ export function appointmentsRoutes(app: App): void {
   app.post(
     '/inquiries/:id/appointments',
     {
-      config: { access: 'admin' },
+      config: { access: 'canManageAppointments' },
       schema: {
         summary: 'Book whoever sent an inquiry, and file them in the book',
         params: idParamsSchema,

@@ -13,6 +13,7 @@ const CUSTOMER_ERASURE: Erasure<Customer> = {
   id: null,
   name: `name = ''`,
   phone: `phone = ''`,
+  otherPhones: `other_phones = '{}'`,
   documentType: 'document_type = NULL',
   nationalId: 'national_id = NULL',
   email: 'email = NULL',

@@ -100,7 +100,7 @@ export function workshopLinkRoutes(app: App): void {
   app.post(
     '/link-codes/redeem',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary:
           'Exchange an owner’s code for their details and a claim to link',
@@ -119,7 +119,7 @@ export function workshopLinkRoutes(app: App): void {
   app.post(
     '/customers/:id/motorcycles/:motorcycleId/link',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Link a customer’s motorcycle to its owner’s app',
         params: customerMotorcycleParamsSchema,
@@ -138,7 +138,7 @@ export function workshopLinkRoutes(app: App): void {
   app.delete(
     '/customers/:id/motorcycles/:motorcycleId/link',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Unlink a customer’s motorcycle from its owner’s app',
         params: customerMotorcycleParamsSchema,

@@ -23,7 +23,7 @@ export function customerMotorcycleRoutes(app: App): void {
   app.post(
     '/customers/:id/motorcycles',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Add a motorcycle to a customer',
         params: idParamsSchema,
@@ -42,7 +42,7 @@ export function customerMotorcycleRoutes(app: App): void {
   app.put(
     '/customers/:id/motorcycles/:motorcycleId',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Edit a customer’s motorcycle',
         params: customerMotorcycleParamsSchema,
@@ -73,7 +73,7 @@ export function customerMotorcycleRoutes(app: App): void {
   app.post(
     '/customers/:id/motorcycles/:motorcycleId/transfer',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Transfer a sold motorcycle to another customer',
         params: customerMotorcycleParamsSchema,
@@ -102,7 +102,7 @@ export function customerMotorcycleRoutes(app: App): void {
   app.delete(
     '/customers/:id/motorcycles/:motorcycleId',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Remove a customer’s motorcycle; its orders stay',
         params: customerMotorcycleParamsSchema,

@@ -5,7 +5,7 @@ import {
   type CustomerConsent,
   type CustomerFields,
   type CustomerMotorcycleFields,
-  type MotorcycleIdentity,
+  type NamedMotorcycle,
 } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/db';
@@ -14,7 +14,7 @@ import { HttpError } from '../http/HttpError';
 type CustomerToInsert = Pick<CustomerFields, 'name' | 'phone'> &
   Partial<CustomerFields & { id: string }>;
 
-type MotorcycleToInsert = MotorcycleIdentity &
+type MotorcycleToInsert = NamedMotorcycle &
   Partial<CustomerMotorcycleFields & { id: string }>;
 
 /** Who has a document or a plate already. The app offers to open their record. */
@@ -23,7 +23,7 @@ type PlateHolder = Holder & { motorcycleId: string; plate: string };
 
 /** A `Customer`, from `customers c`. */
 export const CUSTOMER_COLUMNS = `
-  c.id, c.name, c.phone, c.document_type, c.national_id, c.email, c.address, c.notes,
+  c.id, c.name, c.phone, c.other_phones, c.document_type, c.national_id, c.email, c.address, c.notes,
   c.last_visit_at, c.created_at, c.version,
   (SELECT coalesce(json_agg(json_build_object(
       'id', m.id, 'plate', m.plate, 'brand', m.brand, 'model', m.model, 'year', m.year,
@@ -118,7 +118,16 @@ export function findPlateHolder(
 function customerValues(fields: CustomerToInsert): unknown[] {
   const { name, phone, documentType, nationalId, email, address, notes } =
     fields;
-  return [name, phone, documentType, nationalId, email, address, notes];
+  return [
+    name,
+    phone,
+    documentType,
+    nationalId,
+    email,
+    address,
+    notes,
+    fields.otherPhones ?? [],
+  ];
 }
 
 /** `recordedBy` is the user who took the customer's consent. */
@@ -130,8 +139,8 @@ export async function insertCustomer(
 ): Promise<string> {
   await db.run(
     `INSERT INTO customers (workshop_id, id, consent_recorded_by,
-       name, phone, document_type, national_id, email, address, notes)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+       name, phone, document_type, national_id, email, address, notes, other_phones)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
     [workshopId, id, recordedBy, ...customerValues(fields)],
   );
   return id;
@@ -145,7 +154,7 @@ export async function updateCustomer(
 ): Promise<void> {
   await db.run(
     `UPDATE customers SET name = $3, phone = $4, document_type = $5, national_id = $6,
-       email = $7, address = $8, notes = $9, version = version + 1
+       email = $7, address = $8, notes = $9, other_phones = $10, version = version + 1
      WHERE workshop_id = $1 AND id = $2`,
     [workshopId, id, ...customerValues(fields)],
   );

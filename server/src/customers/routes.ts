@@ -26,7 +26,7 @@ export function customersRoutes(app: App): void {
   app.post(
     '/customers',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Register a customer with their motorcycles',
         body: newCustomerSchema,
@@ -49,7 +49,7 @@ export function customersRoutes(app: App): void {
   app.get(
     '/customers/:id',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'A customer with their motorcycles',
         params: idParamsSchema,
@@ -62,7 +62,7 @@ export function customersRoutes(app: App): void {
   app.get(
     '/customers/:id/consent',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Who recorded a customer’s consent, and when',
         params: idParamsSchema,
@@ -75,7 +75,7 @@ export function customersRoutes(app: App): void {
   app.put(
     '/customers/:id',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Edit a customer',
         params: idParamsSchema,

@@ -20,7 +20,7 @@ export function inquiriesRoutes(app: App): void {
   app.get(
     '/inquiries',
     {
-      config: { access: ['owner', 'admin'] },
+      config: { access: ['owner', 'canManageAppointments'] },
       schema: {
         summary: "The caller's inquiries, latest first",
         querystring: inquiriesQuerySchema,
@@ -33,7 +33,7 @@ export function inquiriesRoutes(app: App): void {
   app.get(
     '/inquiries/:id',
     {
-      config: { access: ['owner', 'admin'] },
+      config: { access: ['owner', 'canManageAppointments'] },
       schema: {
         summary: 'An inquiry with its messages',
         params: idParamsSchema,
@@ -67,7 +67,7 @@ export function inquiriesRoutes(app: App): void {
   app.post(
     '/inquiries/:id/messages',
     {
-      config: { access: ['owner', 'admin'] },
+      config: { access: ['owner', 'canManageAppointments'] },
       schema: {
         summary: 'Write in an inquiry',
         params: idParamsSchema,
@@ -87,7 +87,7 @@ export function inquiriesRoutes(app: App): void {
   app.post(
     '/inquiries/:id/read',
     {
-      config: { access: ['owner', 'admin'] },
+      config: { access: ['owner', 'canManageAppointments'] },
       schema: {
         summary: "Mark an inquiry's messages as read",
         params: idParamsSchema,

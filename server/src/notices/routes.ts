@@ -6,7 +6,7 @@ export function noticesRoutes(app: App): void {
   app.get(
     '/activity',
     {
-      config: { access: ['owner', 'admin'] },
+      config: { access: ['owner', 'canManageAppointments'] },
       schema: {
         summary: 'The poll: what waits, and what is new since the last one',
         querystring: activityQuerySchema,

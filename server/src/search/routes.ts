@@ -66,7 +66,7 @@ export function searchRoutes(app: App): void {
   app.get(
     '/customers',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Find customers, best match first, or list them by name',
         querystring: customerQuerySchema,
@@ -86,7 +86,7 @@ export function searchRoutes(app: App): void {
   app.get(
     '/customers/changes',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'What changed in the book since a revision, removals included',
         querystring: bookChangesQuerySchema,

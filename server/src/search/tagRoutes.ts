@@ -37,7 +37,7 @@ export function tagRoutes(app: App): void {
   app.put(
     '/customers/:id/motorcycles/:motorcycleId/tag',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Link an NFC tag to a motorcycle, replacing any that it had',
         params: customerMotorcycleParamsSchema,
@@ -56,7 +56,7 @@ export function tagRoutes(app: App): void {
   app.delete(
     '/customers/:id/motorcycles/:motorcycleId/tag',
     {
-      config: { access: 'canCreateOrders' },
+      config: { access: 'book' },
       schema: {
         summary: 'Unlink a motorcycle’s NFC tag',
         params: customerMotorcycleParamsSchema,

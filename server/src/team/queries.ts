@@ -47,14 +47,27 @@ export function setPermissions(
   db: Db,
   workshopId: string,
   id: string,
-  { canEditInventory, canSeeIncome, canCreateOrders }: PermissionChanges,
+  {
+    canEditInventory,
+    canSeeIncome,
+    canCreateOrders,
+    canManageAppointments,
+  }: PermissionChanges,
 ): Promise<Member> {
   return db.one(
     `UPDATE users u SET can_edit_inventory = coalesce($3, can_edit_inventory),
        can_see_income = coalesce($4, can_see_income),
-       can_create_orders = coalesce($5, can_create_orders)
+       can_create_orders = coalesce($5, can_create_orders),
+       can_manage_appointments = coalesce($6, can_manage_appointments)
      WHERE ${IN_TEAM} AND u.id = $2 RETURNING ${MEMBER_COLUMNS}`,
-    [workshopId, id, canEditInventory, canSeeIncome, canCreateOrders],
+    [
+      workshopId,
+      id,
+      canEditInventory,
+      canSeeIncome,
+      canCreateOrders,
+      canManageAppointments,
+    ],
   );
 }
 

@@ -7,7 +7,7 @@ import { Row } from '../common/layout';
 import { ActionButton } from './ActionButton';
 
 interface ContactButtonsProps {
-  phone: string;
+  phone: string | null;
   /** Prefilled in WhatsApp. */
   message?: string;
 }
@@ -19,21 +19,23 @@ export function ContactButtons({
   const { t } = useTranslation();
   const { dial, openWhatsApp } = useContact();
   return (
-    <Row gap="cards">
-      <ActionButton
-        fill
-        look="outline"
-        icon={Phone}
-        label={t('common.call')}
-        onPress={() => dial(phone)}
-      />
-      <ActionButton
-        fill
-        look="outline"
-        icon={MessageCircle}
-        label={t('common.whatsApp')}
-        onPress={() => openWhatsApp(phone, message)}
-      />
-    </Row>
+    phone && (
+      <Row gap="cards">
+        <ActionButton
+          fill
+          look="outline"
+          icon={Phone}
+          label={t('common.call')}
+          onPress={() => dial(phone)}
+        />
+        <ActionButton
+          fill
+          look="outline"
+          icon={MessageCircle}
+          label={t('common.whatsApp')}
+          onPress={() => openWhatsApp(phone, message)}
+        />
+      </Row>
+    )
   );
 }

@@ -1,4 +1,4 @@
-import type { MotorcycleIdentity } from '@guaya/domain';
+import { motorcycleName, type NamedMotorcycle } from '@guaya/domain';
 import { colors, gaps, sizes } from '@theme';
 import { setIn, useFormikContext } from 'formik';
 import Circle from 'lucide-react-native/icons/circle';
@@ -13,7 +13,7 @@ import { PlateBadge } from '../common/PlateBadge';
 import { Labelled, outlineStyles } from '../inputs/Labelled';
 import { useFormField } from './useFormField';
 
-type Choosable = MotorcycleIdentity & { id: string };
+type Choosable = NamedMotorcycle & { id: string };
 
 interface FormMotorcycleProps {
   /** Holds a motorcycle's id, or an empty string. */
@@ -44,7 +44,7 @@ function Option({ motorcycle, isSelected, onPress }: OptionProps): ReactNode {
         color={isSelected ? colors.brand : colors.outline}
       />
       <Column fill>
-        <AppText variant="strong">{`${motorcycle.brand} ${motorcycle.model}`}</AppText>
+        <AppText variant="strong">{motorcycleName(motorcycle)}</AppText>
       </Column>
       <PlateBadge plate={motorcycle.plate} />
     </Tappable>

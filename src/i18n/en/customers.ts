@@ -6,6 +6,7 @@ export const customers = {
   fields: {
     name: 'Name',
     phone: 'Phone',
+    otherPhones: 'Other phones',
     documentType: 'Document type',
     nationalId: 'National ID',
     email: 'E-mail',

@@ -17,6 +17,11 @@ export const team = {
       label: 'See income',
       caption: 'Sees what the workshop has taken today and this month.',
     },
+    canManageAppointments: {
+      label: 'Agenda and inquiries',
+      caption:
+        'Answers requests and inquiries, books appointments, and finds and registers customers.',
+    },
     canCreateOrders: {
       label: 'Create orders',
       caption: 'Also finds and registers customers and motorcycles.',

@@ -6,6 +6,7 @@ export const customers = {
   fields: {
     name: 'Nombre',
     phone: 'Teléfono',
+    otherPhones: 'Otros teléfonos',
     documentType: 'Tipo de documento',
     nationalId: 'Documento',
     email: 'Correo',

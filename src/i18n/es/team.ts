@@ -18,6 +18,11 @@ export const team = {
       label: 'Ver ingresos',
       caption: 'Ve lo que ha ingresado al taller hoy y este mes.',
     },
+    canManageAppointments: {
+      label: 'Agenda y consultas',
+      caption:
+        'Responde solicitudes y consultas, agenda citas, y busca y registra clientes.',
+    },
     canCreateOrders: {
       label: 'Crear órdenes',
       caption: 'También busca y registra clientes y motos.',

@@ -11,7 +11,7 @@ export const appointmentsScreens: ScreenEntry[] = [
   {
     name: 'Appointment',
     component: AppointmentScreen,
-    access: ['owner', 'admin'],
+    access: ['owner', 'canManageAppointments'],
   },
   {
     name: 'BookAppointment',
@@ -22,31 +22,31 @@ export const appointmentsScreens: ScreenEntry[] = [
   {
     name: 'CounterBooking',
     component: CounterBookingScreen,
-    access: 'admin',
+    access: 'canManageAppointments',
     isForm: true,
   },
   {
     name: 'InquiryBooking',
     component: InquiryBookingScreen,
-    access: 'admin',
+    access: 'canManageAppointments',
     isForm: true,
   },
   {
     name: 'Reschedule',
     component: RescheduleScreen,
-    access: 'admin',
+    access: 'canManageAppointments',
     isForm: true,
   },
   {
     name: 'DeclineRequest',
     component: DeclineRequestScreen,
-    access: 'admin',
+    access: 'canManageAppointments',
     isForm: true,
   },
   {
     name: 'CancelAppointment',
     component: CancelAppointmentScreen,
-    access: ['owner', 'admin'],
+    access: ['owner', 'canManageAppointments'],
     isForm: true,
   },
 ];

@@ -10,7 +10,7 @@ import { ShowLinkCodeScreen } from '@screens/customers/ShowLinkCodeScreen';
 import { TransferMotorcycleScreen } from '@screens/customers/TransferMotorcycleScreen';
 import type { ScreenEntry } from '../types';
 
-const page = { access: 'canCreateOrders' } as const;
+const page = { access: 'book' } as const;
 const form = { ...page, isForm: true };
 
 export const customersScreens: ScreenEntry[] = [

@@ -3,7 +3,11 @@ import { NewInquiryScreen } from '@screens/inquiries/NewInquiryScreen';
 import type { ScreenEntry } from '../types';
 
 export const inquiriesScreens: ScreenEntry[] = [
-  { name: 'Inquiry', component: InquiryScreen, access: ['owner', 'admin'] },
+  {
+    name: 'Inquiry',
+    component: InquiryScreen,
+    access: ['owner', 'canManageAppointments'],
+  },
   {
     name: 'NewInquiry',
     component: NewInquiryScreen,

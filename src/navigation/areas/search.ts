@@ -9,14 +9,14 @@ export const searchScreens: ScreenEntry[] = [
   {
     name: 'FindCustomer',
     component: FindCustomerScreen,
-    access: 'canCreateOrders',
+    access: 'book',
   },
-  { name: 'ScanPlate', component: ScanPlateScreen, access: 'canCreateOrders' },
-  { name: 'ScanTag', component: ScanTagScreen, access: 'canCreateOrders' },
-  { name: 'AssignTag', component: AssignTagScreen, access: 'canCreateOrders' },
+  { name: 'ScanPlate', component: ScanPlateScreen, access: 'book' },
+  { name: 'ScanTag', component: ScanTagScreen, access: 'book' },
+  { name: 'AssignTag', component: AssignTagScreen, access: 'book' },
   {
     name: 'MotorcycleTag',
     component: MotorcycleTagScreen,
-    access: 'canCreateOrders',
+    access: 'book',
   },
 ];

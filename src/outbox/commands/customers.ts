@@ -42,6 +42,9 @@ function customerDetails({ t }: Formatters): DetailsByField<CustomerFields> {
   return {
     name: labelled(t('customers.fields.name')),
     phone: labelled(t('customers.fields.phone'), formatPhone),
+    otherPhones: labelled(t('customers.fields.otherPhones'), phones =>
+      phones.map(formatPhone).join(', '),
+    ),
     documentType: labelled(t('customers.fields.documentType'), type =>
       t(`customers.documentTypes.${type}`),
     ),

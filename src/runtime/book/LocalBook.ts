@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@device/types';
-import { CustomerIndex, coalesced } from '@guaya/domain';
+import { coalesced, CustomerIndex, isAdmitted } from '@guaya/domain';
 import { idsOf, isPending, staleAfter, type Change } from '@outbox/change';
 import { withChanges } from '@outbox/pending';
 import { changeSchema } from '@outbox/storage/entry';
@@ -65,7 +65,8 @@ export class LocalBook {
   async keepApplied(change: Change): Promise<void> {
     const { user } = this.parts.store.getState().account;
     if (
-      user?.permissions.canCreateOrders &&
+      user &&
+      isAdmitted(user, 'book') &&
       staleAfter(change).includes('customers')
     ) {
       await this.open();

@@ -11,7 +11,11 @@ import {
   TitledPage,
   UnsentTag,
 } from '@components';
-import { formatNumber, type CustomerMotorcycle } from '@guaya/domain';
+import {
+  formatNumber,
+  motorcycleName,
+  type CustomerMotorcycle,
+} from '@guaya/domain';
 import { useCustomerMotorcycle } from '@hooks/customers/useCustomerMotorcycle';
 import { useHasNfc } from '@hooks/search/useTags';
 import type { RouteProps } from '@navigation/types';
@@ -42,7 +46,7 @@ function MotorcycleHero({
     <Hero figures={figures}>
       <PlateBadge large plate={plate} />
       <AppText variant="heading" color="onBrand">
-        {`${brand} ${model}`}
+        {motorcycleName({ brand, model })}
       </AppText>
       {color ? <AppText color="onBrandMuted">{color}</AppText> : null}
       {linked && <StatusTag tone="success" label={t('customers.link.isOn')} />}

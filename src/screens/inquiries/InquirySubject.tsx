@@ -5,7 +5,11 @@ import {
   Panel,
   PlateBadge,
 } from '@components';
-import type { Inquiry, MotorcycleIdentity } from '@guaya/domain';
+import {
+  motorcycleName,
+  type Inquiry,
+  type MotorcycleIdentity,
+} from '@guaya/domain';
 import { useViewerSide } from '@hooks/account/useViewerSide';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +22,7 @@ export function InquiryMotorcycle({
   return (
     <ItemRow
       leading={<PlateBadge plate={plate} />}
-      title={`${brand} ${model}`}
+      title={motorcycleName({ brand, model })}
     />
   );
 }

@@ -32,5 +32,5 @@ export function supplierValues({
   contact,
   phone,
 }: Partial<Supplier>): object {
-  return { id, name, contact: contact ?? '', phone: formatPhone(phone ?? '') };
+  return { id, name, contact: contact ?? '', phone: formatPhone(phone) };
 }

@@ -11,6 +11,7 @@ import {
 import {
   formatMileage,
   mostPressingCare,
+  motorcycleName,
   type Motorcycle,
 } from '@guaya/domain';
 import { useRemindersToday } from '@hooks/motorcycles/useMotorcycles';
@@ -47,7 +48,9 @@ export function GarageCard({
             <HealthTag motorcycle={motorcycle} />
           </Row>
           <Column>
-            <AppText variant="heading">{`${brand} ${model}`}</AppText>
+            <AppText variant="heading">
+              {motorcycleName({ brand, model })}
+            </AppText>
             <AppText variant="caption">{`${year} · ${formatMileage(currentKm)}`}</AppText>
           </Column>
           <UnsentTag id={motorcycleId} />

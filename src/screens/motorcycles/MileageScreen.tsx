@@ -9,6 +9,7 @@ import {
 import {
   formatMileage,
   mileageSchemaFrom,
+  motorcycleName,
   type Mileage,
   type Motorcycle,
 } from '@guaya/domain';
@@ -48,7 +49,7 @@ function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
       <Panel>
         <ItemRow
           leading={<PlateBadge plate={motorcycle.plate} />}
-          title={`${motorcycle.brand} ${motorcycle.model}`}
+          title={motorcycleName(motorcycle)}
           caption={t('motorcycles.mileage.last', {
             reading: formatMileage(currentKm),
           })}

@@ -14,7 +14,7 @@ import {
   TitledPage,
   UnsentTag,
 } from '@components';
-import { formatMileage, type Motorcycle } from '@guaya/domain';
+import { formatMileage, motorcycleName, type Motorcycle } from '@guaya/domain';
 import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
 import { useServiceRecords } from '@hooks/motorcycles/useServiceRecords';
 import type { RouteProps } from '@navigation/types';
@@ -95,7 +95,7 @@ export function MotorcycleScreen({
     <LoadedPage title={t('motorcycles.motorcycle')} read={read}>
       {motorcycle => (
         <TitledPage
-          title={`${motorcycle.brand} ${motorcycle.model}`}
+          title={motorcycleName(motorcycle)}
           subtitle={String(motorcycle.year)}
           action={{
             icon: Pencil,

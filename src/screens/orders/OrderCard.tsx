@@ -6,7 +6,7 @@ import {
   Row,
   UnsentTag,
 } from '@components';
-import { formatPesos, type Order } from '@guaya/domain';
+import { formatPesos, motorcycleName, type Order } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import { orderTitle } from '@i18n/orders';
@@ -34,9 +34,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
           {order.customerName ?? t('orders.erasedCustomer')}
         </AppText>
         <AppText color="secondaryText" numberOfLines={2}>
-          {[`${order.brand} ${order.model}`, order.complaint]
-            .filter(Boolean)
-            .join(' · ')}
+          {[motorcycleName(order), order.complaint].filter(Boolean).join(' · ')}
         </AppText>
       </Column>
       <Row>

@@ -2,6 +2,7 @@ import { AppText, Hero, PlateBadge, Row } from '@components';
 import {
   formatNumber,
   formatPesos,
+  motorcycleName,
   ORDER_STATUSES,
   type Order,
   type OrderStatus,
@@ -50,7 +51,7 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
         <OrderStatusTag status={order.status} />
       </Row>
       <AppText variant="heading" color="onBrand">
-        {`${order.brand} ${order.model}`}
+        {motorcycleName(order)}
       </AppText>
       <Steps status={order.status} />
     </Hero>

@@ -9,6 +9,7 @@ import {
 } from '@components';
 import {
   marksFor,
+  motorcycleName,
   type Customer,
   type CustomerMotorcycle,
   type Marked,
@@ -57,7 +58,7 @@ function Plates({ motorcycles, markedIds }: PlatesProps): ReactNode {
       ))}
       {only && (
         <AppText variant="caption" numberOfLines={1}>
-          {only.brand} {only.model}
+          {motorcycleName(only)}
         </AppText>
       )}
       {hiddenCount > 0 && <AppText variant="strong">+{hiddenCount}</AppText>}

@@ -14,6 +14,7 @@ import {
 } from '@components';
 import {
   customerMotorcycleRef,
+  motorcycleName,
   PLATE_PATTERN,
   plateSchema,
   tidyPlate,
@@ -52,7 +53,7 @@ function PlatePreview(): ReactNode {
             {held.customer.name}
           </AppText>
           <AppText variant="caption" centered>
-            {held.motorcycle.brand} {held.motorcycle.model}
+            {motorcycleName(held.motorcycle)}
           </AppText>
         </>
       )}

@@ -19,6 +19,7 @@ export const ACTORS = {
   stockKeeper: mechanicWith({ canEditInventory: true }),
   bookkeeper: mechanicWith({ canSeeIncome: true }),
   receptionist: mechanicWith({ canCreateOrders: true }),
+  scheduler: mechanicWith({ canManageAppointments: true }),
   async deactivated(world) {
     const admin = await world.actor('admin');
     const mechanic = await newMechanic(admin, EVERY_PERMISSION);

@@ -1,5 +1,5 @@
 import { AppText, Column, Hero, PlateBadge, Row } from '@components';
-import { bogotaDay } from '@guaya/domain';
+import { bogotaDay, motorcycleName } from '@guaya/domain';
 import { useDayTitle } from '@hooks/appointments/useAppointmentLabels';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import type { ReactNode } from 'react';
@@ -27,7 +27,7 @@ export function AppointmentHero({ appointment }: PartProps): ReactNode {
         <Row>
           <PlateBadge plate={motorcycle.plate} />
           <AppText variant="strong" color="onBrandMuted">
-            {`${motorcycle.brand} ${motorcycle.model}`}
+            {motorcycleName(motorcycle)}
           </AppText>
         </Row>
       )}

@@ -9,6 +9,7 @@ import {
 } from '@components';
 import {
   formatPhone,
+  motorcycleName,
   type AppointmentMotorcycle,
   type AppointmentPerson,
   type CustomerChoice,
@@ -56,7 +57,7 @@ function PersonColumn({
         <>
           <PlateBadge plate={motorcycle.plate} />
           <AppText variant="caption" numberOfLines={1}>
-            {`${motorcycle.brand} ${motorcycle.model}`}
+            {motorcycleName(motorcycle)}
           </AppText>
         </>
       )}

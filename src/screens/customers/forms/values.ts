@@ -23,10 +23,13 @@ export function customerValues({
   documentType = null,
   nationalId = null,
   ...customer
-}: Partial<Customer>): AsTyped<CustomerFields> {
+}: Partial<Customer>): AsTyped<Omit<CustomerFields, 'otherPhones'>> & {
+  otherPhones: string[];
+} {
   return {
     name: customer.name ?? '',
-    phone: formatPhone(customer.phone ?? ''),
+    phone: formatPhone(customer.phone),
+    otherPhones: customer.otherPhones?.map(formatPhone) ?? [],
     documentType: documentType ?? '',
     nationalId: formatNationalId({ documentType, nationalId }),
     email: customer.email ?? '',

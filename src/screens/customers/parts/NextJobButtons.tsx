@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 export function NextJobButtons(picked: PickedCustomer): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useUser();
+  const { permissions } = useUser();
   return (
     <Row gap="cards">
-      {role === 'admin' && (
+      {permissions.canManageAppointments && (
         <ActionButton
           fill
           look="outline"
@@ -19,11 +19,13 @@ export function NextJobButtons(picked: PickedCustomer): ReactNode {
           onPress={() => navigation.navigate('CounterBooking', picked)}
         />
       )}
-      <ActionButton
-        fill
-        label={t('customers.profile.newOrder')}
-        onPress={() => navigation.navigate('NewOrder', picked)}
-      />
+      {permissions.canCreateOrders && (
+        <ActionButton
+          fill
+          label={t('customers.profile.newOrder')}
+          onPress={() => navigation.navigate('NewOrder', picked)}
+        />
+      )}
     </Row>
   );
 }

@@ -2,9 +2,10 @@ import { InitialsAvatar, ItemRow, PlateBadge } from '@components';
 import {
   formatMileage,
   formatPhone,
+  motorcycleName,
   type Customer,
   type CustomerMotorcycle,
-  type MotorcycleIdentity,
+  type NamedMotorcycle,
 } from '@guaya/domain';
 import type { ReactNode } from 'react';
 
@@ -23,7 +24,7 @@ export function PersonRow({ person }: PersonRowProps): ReactNode {
 }
 
 interface MotorcycleRowProps {
-  motorcycle: MotorcycleIdentity & Partial<CustomerMotorcycle>;
+  motorcycle: NamedMotorcycle & Partial<CustomerMotorcycle>;
   marked?: boolean;
   onPress?(): void;
 }
@@ -37,7 +38,7 @@ export function MotorcycleRow({
   return (
     <ItemRow
       leading={<PlateBadge plate={plate} marked={marked} />}
-      title={`${brand} ${model}`}
+      title={motorcycleName({ brand, model })}
       caption={facts.filter(Boolean).join(' · ')}
       onPress={onPress}
     />
