@@ -74,6 +74,39 @@ test('an edit of the profile neither conflicts with the closures nor undoes them
   expect(workshop.opensOnHolidays).toBe(true);
 });
 
+test('a new workshop takes one motorcycle at a time, confirms by hand and asks for no notice', async () => {
+  const admin = await newAdmin(server);
+
+  expect(await admin.get('/workshop')).toMatchObject({
+    capacity: 1,
+    autoConfirm: false,
+    minNoticeMinutes: 0,
+  });
+});
+
+test('an edit of the profile keeps the rules for booking', async () => {
+  const admin = await newAdmin(server);
+  const rules = { capacity: 3, autoConfirm: true, minNoticeMinutes: 120 };
+  await admin.put('/workshop', rules);
+
+  await admin.put('/workshop', WORKSHOP);
+
+  expect(await admin.get('/workshop')).toMatchObject(rules);
+});
+
+test.each([
+  ['capacity', 0],
+  ['capacity', 21],
+  ['capacity', 1.5],
+  ['minNoticeMinutes', -1],
+])('a %s of %s is refused', async (field, value) => {
+  const admin = await newAdmin(server);
+
+  const { body } = await admin.try('PUT', '/workshop', { [field]: value });
+
+  expect(Object.keys(body.fields)).toEqual([field]);
+});
+
 test('closed dates that end before they start are refused', async () => {
   const admin = await newAdmin(server);
 

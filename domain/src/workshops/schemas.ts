@@ -13,6 +13,8 @@ import { weeklyHoursSchema } from './hours';
 
 const MAX_SERVICES = 30;
 const MAX_CLOSED_DATES = 50;
+const MAX_NOTICE_MINUTES = 7 * 24 * 60;
+export const MAX_CAPACITY = 20;
 
 export const workshopServiceSchema = requiredText(60);
 
@@ -31,8 +33,25 @@ export const workshopProfileSchema = coordinatesSchema.extend({
 });
 export type WorkshopProfile = z.output<typeof workshopProfileSchema>;
 
+/** How a workshop takes appointments. */
+export const bookingRulesSchema = z.object({
+  /** How many motorcycles it receives in one slot. */
+  capacity: z.int().min(1).max(MAX_CAPACITY).default(1),
+  /** Whether an owner's request for a free slot is confirmed at once. */
+  autoConfirm: z.boolean().default(false),
+  /** How long before a slot an owner must ask for it. */
+  minNoticeMinutes: z.int().min(0).max(MAX_NOTICE_MINUTES).default(0),
+});
+export type BookingRules = z.output<typeof bookingRulesSchema>;
+
+/** Everything that `PUT /workshop` sets. */
+export const workshopSettingsSchema = workshopProfileSchema.extend(
+  bookingRulesSchema.shape,
+);
+export type WorkshopSettings = z.output<typeof workshopSettingsSchema>;
+
 /** Creating the workshop takes the whole profile. */
-export const workshopEditSchema = changesOf(workshopProfileSchema).extend({
+export const workshopEditSchema = changesOf(workshopSettingsSchema).extend({
   version: versionSchema.optional(),
 });
 export type WorkshopEdit = z.output<typeof workshopEditSchema>;
@@ -83,6 +102,9 @@ export const workshopSchema = z.object({
   closedDates: z.array(
     z.object({ from: z.string(), to: z.string(), note: z.string().nullable() }),
   ),
+  capacity: z.number(),
+  autoConfirm: z.boolean(),
+  minNoticeMinutes: z.number(),
   version: z.number(),
   /** Counted apart, so that edits of profile and closures never conflict. */
   closuresVersion: z.number(),

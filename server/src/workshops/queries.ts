@@ -1,7 +1,7 @@
 import type {
   Workshop,
   WorkshopClosures,
-  WorkshopProfile,
+  WorkshopSettings,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
 import { tagsOf } from './tags';
@@ -9,9 +9,10 @@ import { addressIndexWords } from './words';
 
 const WORKSHOP_COLUMNS = `
   id, name, address, city, lat, lon, phone, services, hours, listed,
-  opens_on_holidays, closed_dates, logo_key, signature_key, version, closures_version`;
+  opens_on_holidays, closed_dates, logo_key, signature_key,
+  capacity, auto_confirm, min_notice_minutes, version, closures_version`;
 
-function profileValues(profile: WorkshopProfile): unknown[] {
+function profileValues(profile: WorkshopSettings): unknown[] {
   return [
     profile.name,
     profile.address,
@@ -25,6 +26,9 @@ function profileValues(profile: WorkshopProfile): unknown[] {
     tagsOf(profile),
     addressIndexWords(profile.city),
     addressIndexWords(`${profile.address} ${profile.city}`),
+    profile.capacity,
+    profile.autoConfirm,
+    profile.minNoticeMinutes,
   ];
 }
 
@@ -53,13 +57,14 @@ export async function lockWorkshopOfAdmin(
 export async function insertWorkshop(
   db: Db,
   adminId: string,
-  profile: WorkshopProfile,
+  profile: WorkshopSettings,
 ): Promise<Workshop> {
   const workshop = await db.one<Workshop>(
     `INSERT INTO workshops (name, address, city, lat, lon, phone, services, hours, listed,
-       tags, city_words, address_words)
+       tags, city_words, address_words, capacity, auto_confirm, min_notice_minutes)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9,
-       array_to_tsvector($10), array_to_tsvector($11), array_to_tsvector($12))
+       array_to_tsvector($10), array_to_tsvector($11), array_to_tsvector($12),
+       $13, $14, $15)
      RETURNING ${WORKSHOP_COLUMNS}`,
     profileValues(profile),
   );
@@ -73,14 +78,15 @@ export async function insertWorkshop(
 export function updateWorkshop(
   db: Db,
   id: string,
-  profile: WorkshopProfile,
+  profile: WorkshopSettings,
 ): Promise<Workshop> {
   return db.one(
     `UPDATE workshops
      SET name = $2, address = $3, city = $4, lat = $5, lon = $6, phone = $7,
          services = $8, hours = $9, listed = $10, tags = array_to_tsvector($11),
          city_words = array_to_tsvector($12), address_words = array_to_tsvector($13),
-         version = version + 1
+       capacity = $14, auto_confirm = $15, min_notice_minutes = $16,
+       version = version + 1
      WHERE id = $1 RETURNING ${WORKSHOP_COLUMNS}`,
     [id, ...profileValues(profile)],
   );

@@ -4,8 +4,8 @@ import {
   itemsPageOf,
   pageQuerySchema,
   workshopEditSchema,
-  workshopProfileSchema,
   workshopSchema,
+  workshopSettingsSchema,
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
 import { orNotFound } from '../http/HttpError';
@@ -52,7 +52,7 @@ export function workshopsRoutes(app: App): void {
           return insertWorkshop(
             db,
             caller.id,
-            parseOrRefuse(workshopProfileSchema, body),
+            parseOrRefuse(workshopSettingsSchema, body),
           );
         }
         checkVersion(current, body.version);
