@@ -4,6 +4,7 @@ import { advisorErrors } from './advisor/errors';
 import { appointmentsErrors } from './appointments/errors';
 import { commonErrors } from './common/errors';
 import { customersErrors } from './customers/errors';
+import { importsErrors } from './imports/errors';
 import { inquiriesErrors } from './inquiries/errors';
 import { inventoryErrors } from './inventory/errors';
 import { mediaErrors } from './media/errors';
@@ -20,6 +21,7 @@ export const errorMessages = {
   ...appointmentsErrors,
   ...commonErrors,
   ...customersErrors,
+  ...importsErrors,
   ...inquiriesErrors,
   ...inventoryErrors,
   ...mediaErrors,

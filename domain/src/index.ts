@@ -5,6 +5,7 @@ export * from './common';
 export * from './customers';
 export * from './dashboard';
 export * from './errors';
+export * from './imports';
 export * from './inquiries';
 export * from './inventory';
 export * from './media';

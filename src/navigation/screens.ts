@@ -3,6 +3,7 @@ import { accountsScreens } from './areas/accounts';
 import { appointmentsScreens } from './areas/appointments';
 import { customersScreens } from './areas/customers';
 import { directoryScreens } from './areas/directory';
+import { importsScreens } from './areas/imports';
 import { inquiriesScreens } from './areas/inquiries';
 import { inventoryScreens } from './areas/inventory';
 import { mediaScreens } from './areas/media';
@@ -21,6 +22,7 @@ const ALL_SCREENS = [
   ...appointmentsScreens,
   ...customersScreens,
   ...directoryScreens,
+  ...importsScreens,
   ...inquiriesScreens,
   ...inventoryScreens,
   ...mediaScreens,

@@ -73,6 +73,11 @@ type DirectoryRoutes = {
   WorkshopListing: { workshopId: string; distance?: string };
 };
 
+type ImportsRoutes = {
+  Import: undefined;
+  ImportCustomers: undefined;
+};
+
 type InquiriesRoutes = {
   Inquiry: { inquiryId: string };
   NewInquiry: { workshopId: string };
@@ -85,7 +90,6 @@ type InventoryRoutes = {
   Suppliers: undefined;
   NewSupplier: undefined;
   EditSupplier: { supplierId: string };
-  Import: undefined;
 };
 
 type MediaRoutes = {
@@ -172,6 +176,7 @@ export type Routes = {
   AppointmentsRoutes &
   CustomersRoutes &
   DirectoryRoutes &
+  ImportsRoutes &
   InquiriesRoutes &
   InventoryRoutes &
   MediaRoutes &

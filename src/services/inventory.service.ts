@@ -1,8 +1,5 @@
 import type {
   Area,
-  ImportPreview,
-  ImportResult,
-  ImportRow,
   InventoryItem,
   InventoryQuery,
   ItemEdit,
@@ -24,8 +21,4 @@ export const inventoryCalls = {
   edit: (id: string, edit: ItemEdit): WriteCall<InventoryItem> =>
     put(STALE, `/inventory/${id}`, edit),
   remove: (id: string): WriteCall<void> => remove(STALE, `/inventory/${id}`),
-  previewImport: (rows: ImportRow[]): WriteCall<ImportPreview> =>
-    post([], '/inventory/import/preview', { rows }),
-  saveImport: (rows: ImportRow[]): WriteCall<ImportResult> =>
-    post(STALE, '/inventory/import', { rows }),
 };

@@ -7,6 +7,7 @@ import { common, tabs } from './common';
 import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { directory } from './directory';
+import { imports } from './imports';
 import { inquiries } from './inquiries';
 import { inventory } from './inventory';
 import { media } from './media';
@@ -29,6 +30,7 @@ export const en: typeof es = {
   customers,
   dashboard,
   directory,
+  imports,
   inquiries,
   inventory,
   media,

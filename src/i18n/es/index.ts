@@ -6,6 +6,7 @@ import { common, commonErrors, tabs } from './common';
 import { customers, customersErrors } from './customers';
 import { dashboard } from './dashboard';
 import { directory } from './directory';
+import { imports, importsErrors } from './imports';
 import { inquiries, inquiriesErrors } from './inquiries';
 import { inventory, inventoryErrors } from './inventory';
 import { media, mediaErrors } from './media';
@@ -26,6 +27,7 @@ const errors: Record<ErrorCode, string> = {
   ...appointmentsErrors,
   ...commonErrors,
   ...customersErrors,
+  ...importsErrors,
   ...inquiriesErrors,
   ...inventoryErrors,
   ...mediaErrors,
@@ -44,6 +46,7 @@ export const es = {
   customers,
   dashboard,
   directory,
+  imports,
   inquiries,
   inventory,
   media,

@@ -1,6 +1,5 @@
 import { EditItemScreen } from '@screens/inventory/EditItemScreen';
 import { EditSupplierScreen } from '@screens/inventory/EditSupplierScreen';
-import { ImportScreen } from '@screens/inventory/import/ImportScreen';
 import { InventoryScreen } from '@screens/inventory/InventoryScreen';
 import { NewItemScreen } from '@screens/inventory/NewItemScreen';
 import { NewSupplierScreen } from '@screens/inventory/NewSupplierScreen';
@@ -17,5 +16,4 @@ export const inventoryScreens: ScreenEntry[] = [
   { name: 'Suppliers', component: SuppliersScreen, access: 'staff' },
   { name: 'NewSupplier', component: NewSupplierScreen, ...editorsForm },
   { name: 'EditSupplier', component: EditSupplierScreen, ...editorsForm },
-  { name: 'Import', component: ImportScreen, ...editorsForm },
 ];

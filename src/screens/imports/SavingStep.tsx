@@ -23,15 +23,11 @@ export function SavingStep({ progress }: { progress: number }): ReactNode {
         <Panel>
           <LoadingState />
           <AppText variant="heading" centered aria-live="polite">
-            {t(
-              progress < 1
-                ? 'inventory.import.sending'
-                : 'inventory.import.saving',
-            )}
+            {t(progress < 1 ? 'imports.sending' : 'imports.saving')}
           </AppText>
           <ProgressMeter share={progress} />
           <AppText color="secondaryText" centered>
-            {t('inventory.import.allOrNone')}
+            {t('imports.allOrNone')}
           </AppText>
         </Panel>
       </ScrollBody>
@@ -51,29 +47,26 @@ export function SavedStep({
   const count = result.created + result.updated;
   const counts = { ...result, skipped };
   const figures = (['created', 'updated', 'skipped'] as const).map(outcome => ({
-    label: t(`inventory.import.outcomes.${outcome}`),
+    label: t(`imports.outcomes.${outcome}`),
     value: formatNumber(counts[outcome]),
   }));
   return (
     <StepPage
       step="saving"
       footer={
-        <ActionButton
-          label={t('inventory.import.finish')}
-          onPress={navigation.goBack}
-        />
+        <ActionButton label={t('imports.finish')} onPress={navigation.goBack} />
       }
     >
       <ScrollBody>
         <Hero figures={figures}>
           <IconSquare icon={CircleCheck} tone="success" />
           <AppText role="alert" variant="headline" color="onBrand">
-            {t('inventory.import.saved', { count, shown: formatNumber(count) })}
+            {t('imports.saved', { count, shown: formatNumber(count) })}
           </AppText>
         </Hero>
         {skipped > 0 && (
           <AppText color="secondaryText" centered>
-            {t('inventory.import.afterErrors')}
+            {t('imports.afterErrors')}
           </AppText>
         )}
       </ScrollBody>

@@ -38,7 +38,7 @@ function useColumnLabels(
   return Array.from({ length: columnCount(sheet.rows) }, (_, column) => ({
     heading:
       excerptOf(header?.cells[column]) ||
-      t('inventory.import.column', { number: column + 1 }),
+      t('imports.column', { number: column + 1 }),
     example: excerptOf(sample.map(row => row.cells[column]).find(cellText)),
   }));
 }
@@ -72,7 +72,7 @@ export function FieldColumns({
               caption={
                 label
                   ? [label.heading, label.example].filter(Boolean).join(': ')
-                  : t('inventory.import.notImported')
+                  : t('imports.notImported')
               }
               onPress={() => setChanging(field)}
             />
@@ -81,14 +81,14 @@ export function FieldColumns({
       </RowGroup>
       {changing && (
         <Sheet
-          title={t('inventory.import.columnFor', {
+          title={t('imports.columnFor', {
             field: t(`inventory.fields.${changing}`),
           })}
           onClose={() => setChanging(null)}
         >
           <RowGroup>
             <ItemRow
-              title={t('inventory.import.noColumn')}
+              title={t('imports.noColumn')}
               onPress={() => choose(changing)}
             />
             {labels.map(({ heading, example }, column) => (

@@ -10,7 +10,7 @@ import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import {
   usePickSpreadsheet,
   type PickedSpreadsheet,
-} from '@hooks/inventory/useImport';
+} from '@hooks/imports/useImport';
 import { toApiError, type ErrorInfo } from '@services/ApiError';
 import Columns from 'lucide-react-native/icons/columns-3';
 import Eye from 'lucide-react-native/icons/eye';
@@ -55,7 +55,7 @@ export function FileStep({
           {error && <Banner tone="danger" message={messageFor(error)} />}
           <ActionButton
             needsConnection
-            label={t('inventory.import.pick')}
+            label={t('imports.pick')}
             onPress={pick}
           />
         </>
@@ -67,8 +67,8 @@ export function FileStep({
             <ItemRow
               key={name}
               icon={icon}
-              title={t(`inventory.import.tips.${name}.title`)}
-              caption={t(`inventory.import.tips.${name}.body`, {
+              title={t(`imports.tips.${name}.title`)}
+              caption={t(`imports.tips.${name}.body`, {
                 rows: formatNumber(IMPORT_LIMITS.rows),
                 megabytes: IMPORT_LIMITS.megabytes,
               })}

@@ -26,7 +26,7 @@ import {
   useImportPreview,
   type ImportPlan,
   type PickedSpreadsheet,
-} from '@hooks/inventory/useImport';
+} from '@hooks/imports/useImport';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -72,13 +72,13 @@ function Source({ file, mapping, onChange }: SourceProps): ReactNode {
         icon={FileSpreadsheet}
         tone="success"
         title={file.name}
-        caption={t('inventory.import.rowCount', {
+        caption={t('imports.rowCount', {
           count,
           shown: formatNumber(count),
         })}
       />
       {file.sheets.length > 1 && (
-        <Labelled label={t('inventory.import.sheet')}>
+        <Labelled label={t('imports.sheet')}>
           <ChoiceChips
             wrap
             choices={file.sheets.map(({ name }) => ({
@@ -91,7 +91,7 @@ function Source({ file, mapping, onChange }: SourceProps): ReactNode {
         </Labelled>
       )}
       <SwitchRow
-        label={t('inventory.import.hasHeader', { number: header?.number })}
+        label={t('imports.hasHeader', { number: header?.number })}
         value={layout.header !== null}
         onChange={setHasHeader}
       />
@@ -138,7 +138,7 @@ export function ColumnsStep({
           <ActionButton
             needsConnection
             disabled={error !== null}
-            label={t('inventory.import.toPreview')}
+            label={t('imports.toPreview')}
             onPress={plan}
           />
         </>
@@ -150,7 +150,7 @@ export function ColumnsStep({
           notation={notation}
           onAnswer={decimalMark => onChange({ ...mapping, decimalMark })}
         />
-        <SectionHeading title={t('inventory.import.checkColumns')} />
+        <SectionHeading title={t('imports.checkColumns')} />
         <FieldColumns
           sheet={sheet}
           layout={layout}

@@ -11,7 +11,7 @@ export function ProgressMeter({ share }: { share: number }): ReactNode {
     <View
       accessible
       role="progressbar"
-      aria-label={t('inventory.import.sending')}
+      aria-label={t('imports.sending')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

@@ -24,7 +24,7 @@ export function DecimalQuestion({
   return (
     <Panel>
       <AppText variant="title">
-        {t('inventory.import.howMuchIs', { text: doubtful })}
+        {t('imports.howMuchIs', { text: doubtful })}
       </AppText>
       <ChoiceChips
         wrap

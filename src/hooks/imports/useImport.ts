@@ -8,7 +8,7 @@ import type {
 import { useDevice } from '@hooks/common/useRuntime';
 import { useSend } from '@hooks/data/useSend';
 import type { WriteCall } from '@services/calls';
-import { inventoryCalls } from '@services/inventory.service';
+import { itemImportCalls } from '@services/imports.service';
 import { loadSpreadsheetLibrary } from '@spreadsheets/library';
 import { checkFileSize, readSpreadsheet } from '@spreadsheets/reading';
 import { toByteArray } from 'base64-js';
@@ -62,9 +62,9 @@ function useUpload<Answer>(
 }
 
 export function useImportPreview(): Upload<ImportPreview> {
-  return useUpload(inventoryCalls.previewImport);
+  return useUpload(itemImportCalls.preview);
 }
 
 export function useImportSave(): Upload<ImportResult> {
-  return useUpload(inventoryCalls.saveImport);
+  return useUpload(itemImportCalls.save);
 }

@@ -14,11 +14,11 @@ export function StepPage({ step, footer, children }: StepPageProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TitledPage
-      title={t('inventory.import.title')}
-      subtitle={t('inventory.import.step', {
+      title={t('imports.title')}
+      subtitle={t('imports.step', {
         number: STEPS.indexOf(step) + 1,
         total: STEPS.length,
-        name: t(`inventory.import.steps.${step}`),
+        name: t(`imports.steps.${step}`),
       })}
       footer={footer}
     >

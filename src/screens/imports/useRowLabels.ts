@@ -42,7 +42,7 @@ export function useRowLabels(): (row: PreviewRow) => RowLabels {
   return row => {
     if ('cause' in row) {
       return {
-        title: t(`inventory.import.causes.${row.cause}`, {
+        title: t(`imports.causes.${row.cause}`, {
           field: row.field && t(`inventory.fields.${row.field}`),
           text: row.text,
         }),
@@ -54,7 +54,7 @@ export function useRowLabels(): (row: PreviewRow) => RowLabels {
       title: row.item.name,
       caption:
         'by' in row
-          ? t('inventory.import.replacedBy', { number: row.by, values })
+          ? t('imports.replacedBy', { number: row.by, values })
           : values,
     };
   };

@@ -10,7 +10,7 @@ import {
 } from '@components';
 import { formatNumber } from '@guaya/domain';
 import { useErrorMessage } from '@hooks/common/useErrorMessage';
-import type { ImportPlan } from '@hooks/inventory/useImport';
+import type { ImportPlan } from '@hooks/imports/useImport';
 import type { ErrorInfo } from '@services/ApiError';
 import type { ToneName } from '@theme';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -59,7 +59,7 @@ function RowList({
 }): ReactNode {
   const { t } = useTranslation();
   const messageFor = useRowLabels();
-  const summary = t(`inventory.import.summaries.${outcome}`, {
+  const summary = t(`imports.summaries.${outcome}`, {
     count: rows.length,
     shown: formatNumber(rows.length),
   });
@@ -82,7 +82,7 @@ function RowList({
             trailing={
               <StatusTag
                 tone={TONES[outcome]}
-                label={t('inventory.import.row', { number: row.number })}
+                label={t('imports.row', { number: row.number })}
               />
             }
           />
@@ -90,7 +90,7 @@ function RowList({
       )}
       empty={{
         icon: ListChecks,
-        title: t('inventory.import.nothing'),
+        title: t('imports.nothing'),
         body: t('errors.importNoRows'),
       }}
     />
@@ -118,7 +118,7 @@ export function PreviewStep({
           <ActionButton
             needsConnection
             disabled={count === 0}
-            label={t('inventory.import.confirm', {
+            label={t('imports.confirm', {
               count,
               shown: formatNumber(count),
             })}
@@ -132,7 +132,7 @@ export function PreviewStep({
           wrap
           choices={present.map(outcome => ({
             value: outcome,
-            label: t(`inventory.import.outcomes.${outcome}`),
+            label: t(`imports.outcomes.${outcome}`),
             count: rows[outcome].length,
           }))}
           selected={shown}

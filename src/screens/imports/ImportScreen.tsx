@@ -3,7 +3,7 @@ import {
   useImportSave,
   type ImportPlan,
   type PickedSpreadsheet,
-} from '@hooks/inventory/useImport';
+} from '@hooks/imports/useImport';
 import { usePreventRemove } from '@react-navigation/native';
 import { toApiError, type ErrorInfo } from '@services/ApiError';
 import { useState, type ReactNode } from 'react';
