@@ -68,6 +68,7 @@ function customerColumns(t: TFunction): Columns<Customer, Customer> {
       14,
       ({ lastVisitAt }) => lastVisitAt && bogotaDay(lastVisitAt),
     ),
+    appointmentTimes: null,
     createdAt: column(t('customers.fields.since'), 14, ({ createdAt }) =>
       bogotaDay(createdAt),
     ),
@@ -100,6 +101,7 @@ function motorcycleColumns(
     ),
     nfcTagId: null,
     linked: null,
+    orderStatus: null,
     version: null,
     name: column(t('customers.fields.name'), 32, row => row.customer.name),
     phone: column(

@@ -110,6 +110,7 @@ describe('merging', () => {
     email: null,
     notes: null,
     lastVisitAt: null,
+    appointmentTimes: [],
     motorcycles: [],
     ...fields,
   });

@@ -86,7 +86,7 @@ describe('a long book', () => {
   let pages;
 
   beforeAll(async () => {
-    const admin = await newBook(250);
+    const admin = await newBook(1_050);
     const first = await changesSince(admin);
     pages = [first, await changesSince(admin, first.revision)];
   });
@@ -98,8 +98,8 @@ describe('a long book', () => {
   test('holds everyone once', () => {
     const ids = pages.flatMap(({ customers }) => customers).map(({ id }) => id);
 
-    expect(ids).toHaveLength(250);
-    expect(new Set(ids).size).toBe(250);
+    expect(ids).toHaveLength(1_050);
+    expect(new Set(ids).size).toBe(1_050);
   });
 });
 

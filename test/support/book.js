@@ -12,6 +12,7 @@ export function customerRecord(name, { plates = [], ...fields } = {}) {
     nationalId: null,
     motorcycles: plates.map(plate => ({ id: `id of ${plate}`, plate })),
     lastVisitAt: null,
+    appointmentTimes: [],
     createdAt: '2026-01-01T12:00:00.000Z',
     ...fields,
   };

@@ -26,6 +26,10 @@ export function mergedCustomer(
     notes: [...notes].join('\n') || null,
     motorcycles: [...kept.motorcycles, ...duplicate.motorcycles],
     lastVisitAt: visits.sort().pop() ?? null,
+    appointmentTimes: [
+      ...kept.appointmentTimes,
+      ...duplicate.appointmentTimes,
+    ].sort(),
     createdAt: kept.createdAt,
     version: kept.version,
   };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { OPEN_STATUSES } from '../orders/status';
 
 export const DOCUMENT_TYPES = [
   'CC',
@@ -22,6 +23,8 @@ export const customerMotorcycleSchema = z.object({
   nfcTagId: z.string().nullable(),
   /** Whether deliveries reach an owner's history in the app. */
   linked: z.boolean(),
+  /** That of its latest open order. Null while it is not in the workshop. */
+  orderStatus: z.enum(OPEN_STATUSES).nullable(),
   version: z.number(),
 });
 export type CustomerMotorcycle = z.output<typeof customerMotorcycleSchema>;
@@ -40,6 +43,8 @@ export const customerSchema = z.object({
   motorcycles: z.array(customerMotorcycleSchema),
   /** When their latest order was opened. */
   lastVisitAt: z.string().nullable(),
+  /** When their confirmed appointments start, earliest first. Some may be past. */
+  appointmentTimes: z.array(z.string()),
   createdAt: z.string(),
   version: z.number(),
 });

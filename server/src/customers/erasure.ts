@@ -21,6 +21,7 @@ const CUSTOMER_ERASURE: Erasure<Customer> = {
   notes: 'notes = NULL',
   // They have rows of their own.
   motorcycles: null,
+  appointmentTimes: null,
   lastVisitAt: 'last_visit_at = NULL',
   createdAt: null,
   version: null,
@@ -28,6 +29,7 @@ const CUSTOMER_ERASURE: Erasure<Customer> = {
 
 const MOTORCYCLE_ERASURE: Erasure<CustomerMotorcycle> = {
   id: null,
+  orderStatus: null,
   // `blankMotorcycles` decides whether it can go.
   plate: null,
   brand: null,

@@ -24,11 +24,17 @@ type PlateHolder = Holder & { motorcycleId: string; plate: string };
 /** A `Customer`, from `customers c`. */
 export const CUSTOMER_COLUMNS = `
   c.id, c.name, c.phone, c.other_phones, c.document_type, c.national_id, c.email, c.address, c.notes,
-  c.last_visit_at, c.created_at, c.version,
+    c.last_visit_at, c.created_at, c.version,
+  ARRAY(SELECT to_char(a.start AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+        FROM appointments a WHERE a.customer_id = c.id AND a.status = 'confirmed'
+        ORDER BY a.start) AS appointment_times,
   (SELECT coalesce(json_agg(json_build_object(
       'id', m.id, 'plate', m.plate, 'brand', m.brand, 'model', m.model, 'year', m.year,
       'color', m.color, 'currentKm', m.current_km, 'nfcTagId', m.nfc_tag_id,
-      'linked', m.linked_motorcycle_id IS NOT NULL, 'version', m.version
+      'linked', m.linked_motorcycle_id IS NOT NULL, 'version', m.version,
+      'orderStatus', (SELECT o.status FROM orders o
+                      WHERE o.motorcycle_id = m.id AND o.status NOT IN ('delivered', 'cancelled')
+                      ORDER BY o.number DESC LIMIT 1)
     ) ORDER BY m.created_at), '[]')
    FROM customer_motorcycles m
    WHERE m.customer_id = c.id AND m.removed_at IS NULL) AS motorcycles`;

@@ -103,8 +103,8 @@ export function ordersRoutes(app: App): void {
     },
     request => {
       const { params, body } = request;
-      return write(request, db =>
-        moveOrder(db, orderScopeOf(request), params.id, body, app.clock()),
+      return writeInWorkshop(request, ({ db, now }) =>
+        moveOrder(db, orderScopeOf(request), params.id, body, now),
       );
     },
   );

@@ -20,8 +20,8 @@ import { BookCopies } from './BookCopies';
 import { listBookChanges, listCustomersWithTag } from './queries';
 import { tagRoutes } from './tagRoutes';
 
-/** About 100 KB, which a weak signal carries within the app's time-out. */
-const CHANGES_PER_ANSWER = 200;
+/** About 100 KB once compressed, which a weak signal carries within the app's time-out. */
+const CHANGES_PER_ANSWER = 1_000;
 
 function byName(
   book: CustomerIndex,

@@ -60,7 +60,7 @@ function expectedMotorcycle(
   return customerMotorcycleSchema.parse({
     ...(known
       ? takenOver(known, added)
-      : { ...added, nfcTagId: null, version: 1 }),
+      : { ...added, nfcTagId: null, orderStatus: null, version: 1 }),
     id: idOnceAdded(added),
     linked: added.claimId !== null,
   });

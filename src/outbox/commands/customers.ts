@@ -64,6 +64,7 @@ export function expectedCustomer(
     ...registration,
     motorcycles: [],
     lastVisitAt: null,
+    appointmentTimes: [],
     createdAt,
     version: 1,
   });

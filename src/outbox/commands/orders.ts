@@ -115,11 +115,12 @@ function withVisit(
     ...customer,
     lastVisitAt,
   }));
-  const noteMileage = updatingCustomerMotorcycle(opening, motorcycle => ({
+  const noteArrival = updatingCustomerMotorcycle(opening, motorcycle => ({
     ...motorcycle,
+    orderStatus: 'received',
     currentKm: bookMileageAfter(motorcycle.currentKm, opening.kmIn),
   }));
-  return noteMileage(noteVisit(customers));
+  return noteArrival(noteVisit(customers));
 }
 
 export const orderCommands = {
