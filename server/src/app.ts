@@ -19,6 +19,9 @@ import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rateLimits';
 import type { App } from './http/types';
 import { validateWithZod } from './http/validation';
+import { AccountQueues } from './http/AccountQueues';
+import { limitHeavyRoutes } from './http/heavyRoutes';
+import { WRITES } from './http/writes';
 import { addRoutes } from './routes';
 import type { Settings } from './settings';
 
@@ -42,7 +45,9 @@ export async function buildApp(parts: AppParts): Promise<App> {
     requestTimeout: 120_000,
   }).withTypeProvider<ZodTypeProvider>();
 
+  app.decorate('settings', settings);
   app.decorate('db', databaseOn(parts.pool));
+  app.decorate('writeQueues', new AccountQueues(WRITES));
   app.decorate('clock', parts.clock);
   app.decorate('hashPassword', parts.hashPassword);
   app.setValidatorCompiler(validateWithZod);
@@ -61,6 +66,7 @@ export async function buildApp(parts: AppParts): Promise<App> {
   requireAppVersion(app, settings.MIN_APP_VERSION);
   guardRoutes(app);
   await limitRates(app, settings);
+  limitHeavyRoutes(app);
   await describeRoutes(app);
 
   addRoutes(app, parts.advisorModel);

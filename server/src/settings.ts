@@ -16,6 +16,7 @@ const settingsSchema = z
     TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
     RATE_LIMIT_PER_MINUTE: perMinute.default(600),
     AUTH_RATE_LIMIT_PER_MINUTE: perMinute.default(120),
+    MEDIA_QUOTA_MB: z.coerce.number().int().positive().default(5000),
     MIN_APP_VERSION: z
       .string()
       .regex(/^\d+\.\d+\.\d+$/, 'must look like 1.2.0')

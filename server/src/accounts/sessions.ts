@@ -2,6 +2,7 @@ import type { SignedIn, User } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import { randomBytes } from 'node:crypto';
 import { DAY, later } from '../clock';
+import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import { fingerprint } from '../secrets';
@@ -19,7 +20,7 @@ function signAccessToken(app: App, sessionId: string): string {
   return app.jwt.sign({ sid: sessionId });
 }
 
-function sessionIdIn(request: FastifyRequest): string {
+export function sessionIdIn(request: FastifyRequest): string {
   const { jwt } = request.server;
   try {
     return jwt.verify<{ sid: string }>(jwt.lookupToken(request)).sid;
@@ -39,8 +40,11 @@ function admit(caller: Caller | undefined): Caller {
 }
 
 /** Reads role and permissions from the database, so a change applies at once. */
-export async function identifyCaller(request: FastifyRequest): Promise<Caller> {
-  return admit(await findCaller(request.server.db, sessionIdIn(request)));
+export async function identifyCaller(
+  db: Db,
+  sessionId: string,
+): Promise<Caller> {
+  return admit(await findCaller(db, sessionId));
 }
 
 export async function openSession(app: App, user: User): Promise<SignedIn> {

@@ -10,6 +10,8 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Caller } from '../accounts/queries';
 import type { Clock } from '../clock';
 import type { Database } from '../database/db';
+import type { Settings } from '../settings';
+import type { AccountQueues } from './AccountQueues';
 
 export type App = FastifyInstance<
   RawServerDefault,
@@ -21,7 +23,9 @@ export type App = FastifyInstance<
 
 declare module 'fastify' {
   interface FastifyInstance {
+    settings: Settings;
     db: Database;
+    writeQueues: AccountQueues;
     clock: Clock;
     hashPassword(password: string): Promise<string>;
   }
@@ -32,5 +36,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. The default is `signedIn`. */
     access?: Access | Access[];
+    /** Takes or gives megabytes, so an account gets few at a time. Needs its `bodyLimit`. */
+    heavy?: boolean;
   }
 }

@@ -5,10 +5,15 @@ import { DatabaseError } from 'pg';
 import { z } from 'zod';
 import { DAY, later } from '../clock';
 import type { Db } from '../database/db';
+import { lockedTransaction, type Parties } from '../database/locks';
+import { admitCaller } from './access';
 import { HttpError } from './HttpError';
 import { parseOrRefuse } from './validation';
 
 const KEY_LIFETIME = 180 * DAY;
+
+/** An account's writes would wait for its lock anyway. Here they hold no connection. */
+export const WRITES = { running: 1, waiting: 200 };
 
 const keySchema = z.object({ 'Idempotency-Key': idSchema.optional() });
 
@@ -46,17 +51,48 @@ async function claimIdempotencyKey(
 }
 
 /**
+ * A transaction with the caller and all their workshops locked, and the caller
+ * checked again: they may have been deleted or deactivated while it waited.
+ */
+export function asCaller<Result>(
+  request: FastifyRequest,
+  work: (db: Db) => Promise<Result>,
+  { userIds = [], workshopIds }: Parties = {},
+): Promise<Result> {
+  const { caller, server } = request;
+  const parties = { userIds: [caller.id, ...userIds], workshopIds };
+  return server.writeQueues.run(caller, () =>
+    lockedTransaction(server.db, parties, async db => {
+      await admitCaller(db, request, caller.sessionId);
+      return work(db);
+    }),
+  );
+}
+
+/** The workshop that an owner books or writes to, perhaps for the first time. */
+function workshopInBody({ body }: FastifyRequest): Parties {
+  const { workshopId } = (body ?? {}) as { workshopId?: string };
+  return { workshopIds: workshopId ? [workshopId] : [] };
+}
+
+/**
  * The transaction of a signed-in write. A request that repeats the
- * Idempotency-Key of one that succeeded changes nothing.
+ * Idempotency-Key of one that succeeded changes nothing. `strangers` are those
+ * whom the write may tie to the caller for the first time.
  */
 export function write<Result>(
   request: FastifyRequest,
   work: (db: Db) => Promise<Result>,
+  strangers: Parties = workshopInBody(request),
 ): Promise<Result> {
-  return request.server.db.transaction(async db => {
-    await claimIdempotencyKey(db, request);
-    return work(db);
-  });
+  return asCaller(
+    request,
+    async db => {
+      await claimIdempotencyKey(db, request);
+      return work(db);
+    },
+    strangers,
+  );
 }
 
 /** Makes other transactions that name the same thing wait for this one. */
@@ -77,7 +113,6 @@ export async function createOnce<Created>(
   db: Db,
   { id = randomUUID(), find, insert }: Creation<Created>,
 ): Promise<Created> {
-  await takeAdvisoryLock(db, id);
   const existing = await find(id);
   if (existing) {
     return existing;

@@ -1,0 +1,65 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { finished } from 'node:stream/promises';
+import { AccountQueues } from './AccountQueues';
+import { HttpError } from './HttpError';
+import type { App } from './types';
+
+/** A page of the directory asks for all its logos at once. */
+export const HEAVY_REQUESTS = { running: 2, waiting: 30 };
+/** For all accounts together. A parsed body takes several times its size. */
+const MAX_BODY_BYTES_HELD = 32 * 1024 * 1024;
+
+/** A body that does not say its size counts as the largest that is allowed. */
+function bodyBytesOf({ headers, routeOptions }: FastifyRequest): number {
+  const unstated = headers['transfer-encoding'] ? Infinity : 0;
+  return Math.min(
+    Number(headers['content-length'] ?? unstated),
+    routeOptions.bodyLimit,
+  );
+}
+
+/** Makes routes with `config.heavy` wait their turn before the body is read. */
+export function limitHeavyRoutes(app: App): void {
+  const queues = new AccountQueues(HEAVY_REQUESTS);
+  const handling = new WeakMap<FastifyRequest, unknown>();
+  let bytesHeld = 0;
+
+  async function takeTurn(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    proceed: () => void,
+  ): Promise<void> {
+    const bytes = bodyBytesOf(request);
+    if (bytesHeld + bytes > MAX_BODY_BYTES_HELD) {
+      throw new HttpError(429, 'tooManyRequests');
+    }
+    if (reply.raw.destroyed) {
+      return;
+    }
+    bytesHeld += bytes;
+    proceed();
+    await Promise.allSettled([finished(reply.raw)]);
+    // The work goes on when the client hangs up, and so does its turn.
+    await Promise.allSettled([handling.get(request)]);
+    bytesHeld -= bytes;
+  }
+
+  app.addHook('onRoute', route => {
+    const { handler } = route;
+    if (route.config?.heavy) {
+      route.handler = function (request, reply) {
+        handling.set(request, handler.call(this, request, reply));
+        return handling.get(request);
+      };
+    }
+  });
+
+  app.addHook('preParsing', (request, reply, _payload, done) => {
+    if (!request.routeOptions.config.heavy) {
+      return done();
+    }
+    queues
+      .run(request.caller, () => takeTurn(request, reply, done))
+      .catch(done);
+  });
+}
