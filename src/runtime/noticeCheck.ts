@@ -1,4 +1,4 @@
-import type { Activity, Notice } from '@guaya/domain';
+import { isAdmitted, type Activity, type Notice } from '@guaya/domain';
 import { dateFormat } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
 import { noticeCalls } from '@services/notices.service';
@@ -10,19 +10,26 @@ import { withMutex } from './withMutex';
 
 const CURSOR = { key: 'noticeCursor', schema: z.number() };
 
+/** What a tap on the notification opens. */
+function subjectOf({ inquiryId, motorcycleId, appointmentId }: Notice): string {
+  if (inquiryId) {
+    return `inquiry:${inquiryId}`;
+  }
+  return motorcycleId
+    ? `motorcycle:${motorcycleId}`
+    : `appointment:${appointmentId}`;
+}
+
 function notify(
   { device, translator }: NotificationParts,
   notice: Notice,
 ): Promise<void> {
-  const subject = notice.inquiryId
-    ? `inquiry:${notice.inquiryId}`
-    : `appointment:${notice.appointmentId}`;
   const from = notice.from ?? translator.t('notices.someone');
   const when =
     notice.start &&
     dateFormat(languageFor(translator.language)).dayAndTime(notice.start);
   return device.notifier.schedule(
-    `${subject}:${notice.id}`,
+    `${subjectOf(notice)}:${notice.id}`,
     new Date(),
     translator.t(`notices.titles.${notice.kind}`),
     `${from}: ${notice.text ?? when}`,
@@ -53,12 +60,12 @@ export const checkNotices = withMutex(notifyOfNews);
 export async function checkInBackground(
   parts: NotificationParts,
 ): Promise<void> {
-  const role = parts.store.getState().account.user?.role;
+  const { user } = parts.store.getState().account;
   try {
-    if (role === 'owner' || role === 'admin') {
+    if (user && isAdmitted(user, ['owner', 'canManageAppointments'])) {
       await checkNotices(parts);
     }
-    if (role === 'owner') {
+    if (user?.role === 'owner') {
       await refreshAppointmentReminders(parts);
       await refreshCareAlerts(parts);
     }

@@ -11,11 +11,13 @@ const noticeSchema = z.object({
   kind: z.enum(NOTICE_KINDS),
   appointmentId: z.string().nullable(),
   inquiryId: z.string().nullable(),
+  /** The owner's motorcycle, in a notice about its order. */
+  motorcycleId: z.string().nullable(),
   /** The other side's name. Null once their data has been erased. */
   from: z.string().nullable(),
-  /** The appointment's time, or the time proposed for it. */
+  /** The time that was booked, proposed or turned down. */
   start: z.string().nullable(),
-  /** What they wrote in the inquiry. */
+  /** What they wrote in the inquiry, or the plate of the order's motorcycle. */
   text: z.string().nullable(),
 });
 export type Notice = z.output<typeof noticeSchema>;

@@ -8,6 +8,10 @@ export const NOTICE_KINDS = [
   'timeProposed',
   'proposalAccepted',
   'proposalRejected',
+  'proposalWithdrawn',
+  'appointmentChangeRequested',
+  'workshopClosed',
   'inquiryMessage',
+  'orderReady',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];

@@ -35,16 +35,17 @@ function countWaiting(
 
 function listNotices(db: Db, user: User, after: number): Promise<Notice[]> {
   return db.all(
-    `SELECT n.id, n.kind, n.appointment_id, m.inquiry_id, m.text,
-       CASE WHEN n.kind = 'timeProposed' THEN coalesce(a.proposed_start, a.start) ELSE a.start END AS start,
+    `SELECT n.id, n.kind, n.appointment_id, m.inquiry_id, n.motorcycle_id, n.start,
+       coalesce(m.text, (SELECT plate FROM motorcycles WHERE id = n.motorcycle_id)) AS text,
        CASE WHEN $3 = 'owner'
-         THEN (SELECT name FROM workshops WHERE id = coalesce(a.workshop_id, i.workshop_id))
+         THEN (SELECT name FROM workshops WHERE id = coalesce(a.workshop_id, i.workshop_id, o.workshop_id))
          ELSE coalesce((SELECT name FROM users WHERE id = i.owner_user_id), ${ofPerson('name')})
        END AS "from"
      FROM notices n
      LEFT JOIN appointments a ON a.id = n.appointment_id
      LEFT JOIN inquiry_messages m ON m.id = n.message_id
      LEFT JOIN inquiries i ON i.id = m.inquiry_id
+     LEFT JOIN orders o ON o.id = n.order_id
      WHERE n.user_id = $1 AND n.id > $2 ORDER BY n.id LIMIT 50`,
     [user.id, after, user.role],
   );

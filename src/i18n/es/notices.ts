@@ -9,6 +9,10 @@ export const notices = {
     timeProposed: 'El taller te propone otra hora',
     proposalAccepted: 'Aceptaron la nueva hora',
     proposalRejected: 'No aceptaron la nueva hora',
+    proposalWithdrawn: 'Retiraron la hora propuesta',
+    appointmentChangeRequested: 'Piden cambiar la hora de una cita',
+    workshopClosed: 'El taller estará cerrado a la hora de tu cita',
     inquiryMessage: 'Nuevo mensaje',
+    orderReady: 'Tu moto está lista',
   },
 };
