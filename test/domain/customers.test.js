@@ -1,8 +1,10 @@
 import {
   fieldCodesOf,
   formatNationalId,
+  isSameDocument,
   mergedCustomer,
   newCustomerSchema,
+  readBrandAndLine,
   readDocument,
   suggestBrands,
   suggestLines,
@@ -46,6 +48,7 @@ describe('a document', () => {
   test.each([
     ['NIT', '800.197.268-5', 'nitCheckDigitWrong'],
     ['NIT', '800A', 'nitInvalid'],
+    ['NIT', '90012345678', 'nitInvalid'],
     ['CC', '10/20', 'documentInvalid'],
     ['CC', '...', 'documentInvalid'],
   ])('of type %s typed as %s is refused', (documentType, nationalId, code) => {
@@ -59,6 +62,27 @@ describe('a document', () => {
       name: 'required',
       nationalId: 'nitCheckDigitWrong',
     });
+  });
+
+  test.each([
+    ['TI', true],
+    ['NIT', true],
+    ['CE', false],
+    ['PPT', false],
+    ['passport', false],
+  ])(
+    'of type %s with the number of a CC is that person’s: %s',
+    (documentType, isSame) => {
+      const cedula = { documentType: 'CC', nationalId: '1020304050' };
+
+      expect(isSameDocument(cedula, { ...cedula, documentType })).toBe(isSame);
+    },
+  );
+
+  test('that is missing is not the same as another missing one', () => {
+    const none = { documentType: null, nationalId: null };
+
+    expect(isSameDocument(none, none)).toBe(false);
   });
 
   test('loses its type when it has no number', () => {
@@ -84,6 +108,26 @@ describe('a document', () => {
 describe('a registration', () => {
   test('needs the customer’s consent', () => {
     expect(faultsOf({ consent: false })).toEqual({ consent: 'consentMissing' });
+  });
+
+  test('needs a phone or a plate', () => {
+    expect(faultsOf({ phone: '' })).toEqual({ phone: 'phoneOrPlateMissing' });
+  });
+
+  test('says all that is missing at once', () => {
+    expect(faultsOf({ name: '', phone: '', consent: false })).toEqual({
+      name: 'required',
+      phone: 'phoneOrPlateMissing',
+      consent: 'consentMissing',
+    });
+  });
+
+  test('holds each phone once, the first as the main one', () => {
+    const otherPhones = ['311 555 0143', '604 444 1234', '3115550143'];
+
+    expect(
+      newCustomerSchema.parse({ ...LUZ, phone: '', otherPhones }),
+    ).toMatchObject({ phone: '+573115550143', otherPhones: ['+576044441234'] });
   });
 
   test('marks the second of two equal plates', () => {
@@ -154,5 +198,21 @@ describe('suggestions', () => {
 
   test('hold no lines for a brand that is not known', () => {
     expect(suggestLines('Benelli', '')).toEqual([]);
+  });
+});
+
+describe('a motorcycle in free text', () => {
+  test.each([
+    ['Yamaha FZ 2.0', 'Yamaha', 'FZ 2.0'],
+    ['boxer ct100', 'Bajaj', 'Boxer CT 100'],
+    ['PULSAR 180 GT', 'Bajaj', 'Pulsar 180 GT'],
+    ['nkd', 'AKT', 'NKD'],
+    ['nmax - yamaha', 'Yamaha', 'NMAX'],
+    ['royal enfield hunter 350', 'Royal Enfield', 'Hunter 350'],
+    ['HONDA', 'Honda', null],
+    ['zontes 310r', null, 'Zontes 310R'],
+    [' - ', null, null],
+  ])('%s is a %s %s', (text, brand, model) => {
+    expect(readBrandAndLine(text)).toEqual({ brand, model });
   });
 });

@@ -45,6 +45,23 @@ describe('phones', () => {
     expect(phoneSchema.parse(typed)).toBe(stored);
   });
 
+  test.each([
+    ['03 310 555 0142', '+573105550142'],
+    ['(4) 444 1234', '+576044441234'],
+    ['+57 1 745 1234', '+576017451234'],
+    ['034 444 1234', '+576044441234'],
+    ['091 7451234', '+576017451234'],
+  ])('%s, as written before 2021, is stored as %s', (typed, stored) => {
+    expect(phoneSchema.parse(typed)).toBe(stored);
+  });
+
+  test.each(['43555111', '79.456.123', '79 456 123'])(
+    'the cédula %s is no phone',
+    typed => {
+      expect(faultOf(phoneSchema, typed)).toBe('phoneInvalid');
+    },
+  );
+
   test('a seven-digit landline is asked for its area code', () => {
     expect(faultOf(phoneSchema, '555 0170')).toBe('phoneNeedsAreaCode');
   });

@@ -62,6 +62,46 @@ describe('registering', () => {
     });
   });
 
+  test('needs only a name and a plate', async () => {
+    const reply = await registerLuz({
+      phone: undefined,
+      motorcycles: [{ plate: 'QWE45G' }],
+    });
+
+    expect(reply).toMatchObject({
+      status: 201,
+      body: {
+        phone: null,
+        motorcycles: [{ plate: 'QWE45G', brand: null, model: null }],
+      },
+    });
+  });
+
+  test('refuses a name alone', async () => {
+    expect(await registerLuz({ phone: undefined })).toMatchObject({
+      status: 400,
+      body: { fields: { phone: 'phoneOrPlateMissing' } },
+    });
+  });
+
+  test('allows a CE with the number of someone’s CC', async () => {
+    const reply = await registerLuz({
+      documentType: 'CE',
+      nationalId: jose.nationalId,
+    });
+
+    expect(reply.status).toBe(201);
+  });
+
+  test('refuses a NIT with the number of someone’s CC', async () => {
+    const reply = await registerLuz({
+      documentType: 'NIT',
+      nationalId: jose.nationalId,
+    });
+
+    expect(reply.body.code).toBe('documentTaken');
+  });
+
   test('records who took the consent, and when', async () => {
     const mechanic = await newMechanic(admin, { canCreateOrders: true });
     const { body: luz } = await registerLuz({}, mechanic);
@@ -137,6 +177,19 @@ describe('editing a customer', () => {
   test('changes their details and raises the version', async () => {
     const { body } = await edit(jose, { phone: '320 555 0100' });
     expect(body).toMatchObject({ phone: '+573205550100', version: 2 });
+  });
+
+  test('may clear the phone of someone with a motorcycle', async () => {
+    expect((await edit(jose, { phone: null })).body.phone).toBeNull();
+  });
+
+  test('cannot clear the only phone of someone without one', async () => {
+    const { body: luz } = await registerLuz();
+
+    expect(await edit(luz, { phone: null })).toMatchObject({
+      status: 422,
+      body: { fields: { phone: 'phoneOrPlateMissing' } },
+    });
   });
 
   test('from an old version is refused', async () => {

@@ -30,9 +30,32 @@ const LINES_BY_BRAND: Record<string, string[]> = {
   KTM: ['Duke 200', 'Duke 390'],
   'Royal Enfield': ['Himalayan', 'Classic 350', 'Meteor 350'],
   Kawasaki: ['KLX 150', 'Z400', 'Versys 650'],
+  Benelli: [],
+  SYM: [],
+  Ayco: [],
+  CFMoto: [],
+  Starker: [],
+  Voge: [],
+  Keeway: [],
+  Jialing: [],
+  Husqvarna: [],
+  Piaggio: [],
+  BMW: [],
+  Ducati: [],
+  Triumph: [],
+  Aprilia: [],
+  'Harley-Davidson': [],
 };
 
-function squeezed(text: string): string {
+export const BRANDS = Object.keys(LINES_BY_BRAND);
+
+const BRANDS_BY_SPELLING = new Map(
+  BRANDS.map(brand => [squeezed(brand), brand]),
+);
+const MOST_SUGGESTIONS = 12;
+
+/** So that `ct100` and `CT-100` compare equal. */
+export function squeezed(text: string): string {
   return foldText(text).replace(/[\s-]/g, '');
 }
 
@@ -46,17 +69,21 @@ function completions(names: string[], typed: string): string[] {
   return [
     ...names.filter(name => placeIn(name) === 0),
     ...names.filter(name => placeIn(name) > 0),
-  ];
+  ].slice(0, MOST_SUGGESTIONS);
+}
+
+export function knownBrand(written: string): string | undefined {
+  return BRANDS_BY_SPELLING.get(squeezed(written));
+}
+
+export function knownLinesOf(brand: string): string[] {
+  return LINES_BY_BRAND[knownBrand(brand) ?? ''] ?? [];
 }
 
 export function suggestBrands(typed: string): string[] {
-  return completions(Object.keys(LINES_BY_BRAND), typed);
+  return completions(BRANDS, typed);
 }
 
 export function suggestLines(brand: string, typed: string): string[] {
-  const [, lines = []] =
-    Object.entries(LINES_BY_BRAND).find(
-      ([name]) => squeezed(name) === squeezed(brand),
-    ) ?? [];
-  return completions(lines, typed);
+  return completions(knownLinesOf(brand), typed);
 }

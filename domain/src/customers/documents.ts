@@ -1,11 +1,21 @@
 import type { Customer, DocumentType } from './records';
 
 const NIT_WEIGHTS = [3, 7, 13, 17, 19, 23, 29, 37, 41, 43];
-const NIT_WITH_HYPHEN = /^(\d{1,9}|[1-7]\d{9})-(\d)$/;
+const NIT_AS_PRINTED = /^(\d{1,9}|[1-7]\d{9})(?:-(\d))?$/;
 // A company's NIT has nine digits and a person's up to ten, so one digit more
 // than that is the check digit, even without its hyphen.
 const NIT_RUN_TOGETHER = /^([89]\d{8}|1\d{9})(\d)$/;
 const TYPE_BEFORE_NUMBER = /^(CC|CE|TI|PPT|NIT)(?=\d)/;
+
+// A Colombian keeps one number from their TI to their cédula, and it is their NIT too.
+const NUMBERING: Record<DocumentType, DocumentType> = {
+  CC: 'CC',
+  TI: 'CC',
+  NIT: 'CC',
+  CE: 'CE',
+  PPT: 'PPT',
+  passport: 'passport',
+};
 
 export type IdentityDocument = Pick<Customer, 'documentType' | 'nationalId'>;
 
@@ -27,13 +37,11 @@ function nitCheckDigit(nit: string): string {
 
 function readNit(bare: string): NumberReading {
   const [, nationalId, checkDigit] =
-    NIT_WITH_HYPHEN.exec(bare) ?? NIT_RUN_TOGETHER.exec(bare) ?? [];
+    NIT_AS_PRINTED.exec(bare) ?? NIT_RUN_TOGETHER.exec(bare) ?? [];
   if (!nationalId) {
-    return /^\d+$/.test(bare)
-      ? { nationalId: bare }
-      : { nationalId: bare, error: 'nitInvalid' };
+    return { nationalId: bare, error: 'nitInvalid' };
   }
-  return checkDigit === nitCheckDigit(nationalId)
+  return !checkDigit || checkDigit === nitCheckDigit(nationalId)
     ? { nationalId }
     : { nationalId, error: 'nitCheckDigitWrong' };
 }
@@ -79,4 +87,26 @@ export function formatNationalId({
     return `${grouped}-${nitCheckDigit(number)}`;
   }
   return documentType === 'CC' || documentType === 'TI' ? grouped : number;
+}
+
+/**
+ * Equal for two documents of one person, and null without a number.
+ * Foreigners' documents are numbered apart, so a CE may repeat someone's CC.
+ */
+export function documentKey({
+  documentType,
+  nationalId,
+}: IdentityDocument): string | null {
+  return nationalId ? `${NUMBERING[documentType ?? 'CC']} ${nationalId}` : null;
+}
+
+export function isSameDocument(
+  one: IdentityDocument,
+  other: IdentityDocument,
+): boolean {
+  return (
+    one.nationalId !== null &&
+    one.nationalId === other.nationalId &&
+    documentKey(one) === documentKey(other)
+  );
 }

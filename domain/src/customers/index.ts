@@ -1,4 +1,6 @@
+export * from './brandAndLine';
 export * from './brands';
+export * from './completeness';
 export * from './documents';
 export * from './errors';
 export * from './links';

@@ -80,9 +80,27 @@ export function motorcycleName({
   return [brand, model].filter(Boolean).join(' ');
 }
 
-export function phonesOf({
-  phone,
-  otherPhones,
-}: Pick<Customer, 'phone' | 'otherPhones'>): string[] {
+export type CustomerPhones = Pick<Customer, 'phone' | 'otherPhones'>;
+
+export function phonesOf({ phone, otherPhones }: CustomerPhones): string[] {
   return phone ? [phone, ...otherPhones] : otherPhones;
+}
+
+/** The first is the main one, and none is repeated. */
+export function asCustomerPhones(phones: string[]): CustomerPhones {
+  const [phone = null, ...otherPhones] = new Set(phones);
+  return { phone, otherPhones };
+}
+
+export function withTidyPhones<Fields extends CustomerPhones>(
+  fields: Fields,
+): Fields {
+  return { ...fields, ...asCustomerPhones(phonesOf(fields)) };
+}
+
+/** A name alone does not tell one customer from another. */
+export function hasPhoneOrPlate(
+  customer: CustomerPhones & { motorcycles: unknown[] },
+): boolean {
+  return phonesOf(customer).length > 0 || customer.motorcycles.length > 0;
 }

@@ -16,6 +16,8 @@ import { changesOf } from '../common/records';
 import { readDocument } from './documents';
 import {
   DOCUMENT_TYPES,
+  hasPhoneOrPlate,
+  withTidyPhones,
   type Customer,
   type CustomerMotorcycle,
 } from './records';
@@ -119,11 +121,9 @@ export const customerFieldsSchema = documentSchema
   );
 export type CustomerFields = z.output<typeof customerFieldsSchema>;
 
-function withTidyDocument<Fields extends CustomerFields>(
-  fields: Fields,
-): Fields {
+function tidied<Fields extends CustomerFields>(fields: Fields): Fields {
   const { documentType, nationalId } = readDocument(fields);
-  return { ...fields, documentType, nationalId };
+  return withTidyPhones({ ...fields, documentType, nationalId });
 }
 
 export const newCustomerSchema = customerFieldsSchema
@@ -132,11 +132,11 @@ export const newCustomerSchema = customerFieldsSchema
     consent: z.boolean('consentMissing').refine(Boolean, 'consentMissing'),
     motorcycles: fleetSchema.default([]),
   })
-  .transform(withTidyDocument);
+  .refine(hasPhoneOrPlate, { path: ['phone'], error: 'phoneOrPlateMissing' })
+  .transform(tidied);
 export type CustomerRegistration = z.output<typeof newCustomerSchema>;
 
-export const customerFormSchema =
-  customerFieldsSchema.transform(withTidyDocument);
+export const customerFormSchema = customerFieldsSchema.transform(tidied);
 
 /** The document is read once the type or the number that is left out is known. */
 export const customerEditSchema = changesOf(customerFieldsSchema).extend({

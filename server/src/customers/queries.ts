@@ -1,10 +1,12 @@
 import {
+  isSameDocument,
   MAX_FLEET_SIZE,
   type Customer,
   type CustomerAnswer,
   type CustomerConsent,
   type CustomerFields,
   type CustomerMotorcycleFields,
+  type IdentityDocument,
   type NamedMotorcycle,
 } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
@@ -84,15 +86,18 @@ export function getConsent(
   );
 }
 
-export function findDocumentHolder(
+export async function findDocumentHolder(
   db: Db,
   workshopId: string,
-  nationalId: string | null,
+  document: IdentityDocument,
 ): Promise<Holder | undefined> {
-  return db.first(
-    'SELECT id AS customer_id, name FROM customers WHERE workshop_id = $1 AND national_id = $2',
-    [workshopId, nationalId],
+  const sameNumber = await db.all<Holder & IdentityDocument>(
+    `SELECT id AS customer_id, name, document_type, national_id
+     FROM customers WHERE workshop_id = $1 AND national_id = $2`,
+    [workshopId, document.nationalId],
   );
+  const holder = sameNumber.find(theirs => isSameDocument(theirs, document));
+  return holder && { customerId: holder.customerId, name: holder.name };
 }
 
 export function findMergedInto(

@@ -1,6 +1,8 @@
 import {
+  hasPhoneOrPlate,
   readDocument,
   takenOver,
+  withTidyPhones,
   type Customer,
   type CustomerEdit,
   type CustomerMotorcycle,
@@ -30,10 +32,10 @@ import {
 /** Refuses a document that a customer other than `customerId` has. */
 export async function checkDocument(
   { db, workshopId }: WorkshopContext,
-  nationalId: string | null,
+  document: IdentityDocument,
   customerId: string,
 ): Promise<void> {
-  const holder = await findDocumentHolder(db, workshopId, nationalId);
+  const holder = await findDocumentHolder(db, workshopId, document);
   if (holder && holder.customerId !== customerId) {
     throw HttpError.ofField(409, 'nationalId', 'documentTaken', holder);
   }
@@ -119,7 +121,7 @@ export async function registerCustomer(
   recordedBy: string,
   customer: CustomerRegistration & { id: string },
 ): Promise<void> {
-  await checkDocument(context, customer.nationalId, customer.id);
+  await checkDocument(context, customer, customer.id);
   await insertCustomer(context.db, context.workshopId, recordedBy, customer);
   for (const [index, motorcycle] of customer.motorcycles.entries()) {
     await addMotorcycle(
@@ -156,7 +158,15 @@ export async function editCustomer(
 ): Promise<void> {
   const customer = await getCustomer(context, id);
   checkVersion(customer, edit.version);
-  const fields = { ...customer, ...edit, ...editedDocument(customer, edit) };
-  await checkDocument(context, fields.nationalId, id);
+  const fields = withTidyPhones({
+    ...customer,
+    ...edit,
+    ...editedDocument(customer, edit),
+  });
+  // Selling their only motorcycle may have left them with neither already.
+  if (hasPhoneOrPlate(customer) && !hasPhoneOrPlate(fields)) {
+    throw HttpError.ofField(422, 'phone', 'phoneOrPlateMissing');
+  }
+  await checkDocument(context, fields, id);
   await updateCustomer(context.db, context.workshopId, id, fields);
 }

@@ -1,10 +1,10 @@
-import type { CustomerMotorcycleRef } from '@guaya/domain';
+import type { CustomerMotorcycleRef, IdentityDocument } from '@guaya/domain';
 import { ApiError } from '@services/ApiError';
 import { useKnownCustomers } from './useCustomerBook';
 
 /** Each check throws when a record other than `id` has the document or plate. */
 interface DuplicateGuard {
-  checkDocument(customer: { id?: string; nationalId?: string | null }): void;
+  checkDocument(customer: IdentityDocument & { id: string }): void;
   checkPlate(motorcycle: {
     id?: string;
     plate: string;
@@ -19,9 +19,9 @@ interface DuplicateGuard {
 export function useDuplicateGuard(): DuplicateGuard {
   const holders = useKnownCustomers();
   return {
-    checkDocument({ id, nationalId }) {
-      const holder = nationalId ? holders.byNationalId(nationalId) : undefined;
-      if (holder && holder.id !== id) {
+    checkDocument(customer) {
+      const holder = holders.byDocument(customer);
+      if (holder && holder.id !== customer.id) {
         const details = { name: holder.name };
         throw new ApiError({ code: 'documentTaken', details });
       }

@@ -70,6 +70,16 @@ export const customers = {
     unsent:
       'This customer is only on your phone so far. You can open an order now; your team will see them once they are sent.',
   },
+  contact: {
+    addPhone: 'Add a phone',
+    addMobile: 'Add a mobile',
+    mobile: 'Mobile',
+    staysInRecord: 'It is kept in the record of {{name}}.',
+    onlyLandline: '{{name}} has only a landline, and WhatsApp needs a mobile.',
+    saveAndWrite: 'Save and open WhatsApp',
+    callWhich: 'Call which number?',
+    writeToWhich: 'Write to which number?',
+  },
   fleet: {
     add: 'Add motorcycle',
     edit: 'Edit motorcycle',

@@ -71,6 +71,16 @@ export const customers = {
     unsent:
       'Este cliente aún está solo en tu teléfono. Ya puedes abrirle una orden; tu equipo lo verá cuando se envíe.',
   },
+  contact: {
+    addPhone: 'Agregar teléfono',
+    addMobile: 'Agregar celular',
+    mobile: 'Celular',
+    staysInRecord: 'Queda en la ficha de {{name}}.',
+    onlyLandline: '{{name}} solo tiene fijo, y WhatsApp necesita un celular.',
+    saveAndWrite: 'Guardar y abrir WhatsApp',
+    callWhich: '¿A cuál número llamas?',
+    writeToWhich: '¿A cuál número escribes?',
+  },
   fleet: {
     add: 'Agregar moto',
     edit: 'Editar moto',
@@ -169,6 +179,8 @@ export const customers = {
 
 export const customersErrors = {
   consentMissing: 'Pídele la autorización al cliente antes de guardar.',
+  phoneOrPlateMissing: 'Falta un teléfono o una placa.',
+  mobileNeeded: 'Escribe un celular, que empieza por 3.',
   documentInvalid: 'Escribe el documento solo con letras y números.',
   nitInvalid: 'Escribe un NIT como 800.197.268-4.',
   nitCheckDigitWrong: 'El dígito de verificación no coincide. Revisa el NIT.',

@@ -1,7 +1,10 @@
 import {
+  isSameDocument,
   motorcycleAmong,
+  phonesOf,
   type Customer,
   type CustomerIndex,
+  type IdentityDocument,
   type MotorcycleWithCustomer,
 } from '@guaya/domain';
 
@@ -9,7 +12,7 @@ import {
 export interface CustomerBook {
   size: number;
   byId(id: string): Customer | undefined;
-  byNationalId(nationalId: string): Customer | undefined;
+  byDocument(document: IdentityDocument): Customer | undefined;
   byPhone(phone: string): Customer[];
   byPlate(plate: string): MotorcycleWithCustomer | undefined;
   byTag(nfcTagId: string): MotorcycleWithCustomer | undefined;
@@ -23,10 +26,10 @@ export function customerBookOver(index: CustomerIndex): CustomerBook {
   return {
     size: index.size,
     byId: id => index.get(id),
-    byNationalId: nationalId =>
-      index.customers().find(customer => customer.nationalId === nationalId),
+    byDocument: document =>
+      index.customers().find(customer => isSameDocument(customer, document)),
     byPhone: phone =>
-      index.customers().filter(customer => customer.phone === phone),
+      index.customers().filter(customer => phonesOf(customer).includes(phone)),
     byPlate: plate => motorcycleAmong(index.customers(), { plate }),
     byTag: nfcTagId => motorcycleAmong(index.customers(), { nfcTagId }),
     all: (limit = Infinity) => index.alphabetical(limit),

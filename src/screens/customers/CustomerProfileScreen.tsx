@@ -1,6 +1,5 @@
 import {
   Banner,
-  ContactButtons,
   LoadedPage,
   ScrollBody,
   StaleNotice,
@@ -18,6 +17,7 @@ import { CustomerOrders } from '@screens/orders/CustomerOrders';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CustomerContactButtons } from './contact/CustomerContactButtons';
 import { AdminSection } from './parts/AdminSection';
 import { DetailsSection } from './parts/DetailsSection';
 import { FleetSection } from './parts/FleetSection';
@@ -42,7 +42,7 @@ function Sections({
       ) : (
         <Banner tone="attention" message={t('customers.profile.unsent')} />
       )}
-      <ContactButtons phone={customer.phone} />
+      <CustomerContactButtons customerId={customer.id} />
       <FleetSection customer={customer} pickedId={pickedId} />
       {isSent && <CustomerAppointments customerId={customer.id} />}
       <CustomerOrders customerId={customer.id} />

@@ -61,10 +61,10 @@ export function DocumentTakenNotice({
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const holders = useKnownCustomers();
-  const { nationalId } = useTypedDocument();
+  const { documentType, nationalId } = useTypedDocument();
   const holder = useMemo(
-    () => (nationalId ? holders.byNationalId(nationalId) : undefined),
-    [holders, nationalId],
+    () => holders.byDocument({ documentType, nationalId }),
+    [holders, documentType, nationalId],
   );
 
   if (!holder || holder.id === customerId) {
