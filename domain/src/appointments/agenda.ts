@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import {
-  WEEK,
   bogotaInstant,
   daySchema,
   plusDays,
+  WEEK,
   weekdayOf,
   type Day,
 } from '../common';
-import { MINUTES_A_SLOT, workshopDaySchema, type Closure } from '../workshops';
+import { workshopDaySchema, type Closure } from '../workshops';
 import { appointmentSchema } from './records';
 import { appointmentStage, holdsSlot } from './rules';
+import { atCounter } from './slots';
 
 export const agendaQuerySchema = z.object({ from: daySchema });
 
@@ -49,11 +50,6 @@ export interface AgendaDay {
 
 export function mondayOf(day: Day): Day {
   return plusDays(day, -WEEK.indexOf(weekdayOf(day)));
-}
-
-/** A walk-in may take the slot under way, so the counter's clock runs a slot behind. */
-export function atCounter(now: Date): Date {
-  return new Date(now.getTime() - MINUTES_A_SLOT * 60_000);
 }
 
 /** Lays a week out by day. An appointment shows even outside the present hours. */

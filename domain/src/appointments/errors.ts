@@ -12,4 +12,9 @@ export const appointmentsErrors = {
   nobodyToAsk:
     'This customer does not use the app. Agree the time with them first.',
   appointmentStillAhead: 'It is not yet time for this appointment.',
+  placeGivenAway:
+    'Its time has since gone to someone else. Book a new appointment.',
+  blockNotOnSlots: 'Choose a time on the hour or the half hour.',
+  blockBackwards: 'The end must come after the start.',
+  alreadyBlocked: 'Some of these hours are blocked already.',
 };

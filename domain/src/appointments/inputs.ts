@@ -6,8 +6,9 @@ import {
   pageQuerySchema,
   requiredText,
 } from '../common';
+import { MAX_REASON_LENGTH } from './reasons';
 
-const reasonSchema = requiredText(500);
+const reasonSchema = requiredText(MAX_REASON_LENGTH);
 const chosenTimeSchema = z.string().min(1, 'timeNotChosen').pipe(instantSchema);
 
 export const appointmentRequestSchema = z.object({

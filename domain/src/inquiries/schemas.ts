@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, orNull, pageQuerySchema, requiredText } from '../common';
+import { sideSchema } from '../common/sides';
 
 export const MAX_INQUIRY_TEXT = 1_000;
 export const MAX_INQUIRY_MESSAGES = 200;
@@ -7,10 +8,6 @@ export const MAX_OPEN_INQUIRIES = 5;
 
 /** Open when the owner wrote last, answered when the workshop did. */
 const inquiryStatusSchema = z.enum(['open', 'answered']);
-
-const sideSchema = z.enum(['owner', 'workshop']);
-/** Either party to an inquiry or an appointment. */
-export type Side = z.output<typeof sideSchema>;
 
 export const newInquirySchema = z.object({
   id: idSchema.optional(),

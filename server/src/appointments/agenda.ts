@@ -1,5 +1,4 @@
 import {
-  atCounter,
   bogotaInstant,
   plusDays,
   WEEK,
@@ -9,6 +8,7 @@ import {
 } from '@guaya/domain';
 import type { WorkshopContext } from '../customers/context';
 import { workshopDays } from '../workshops/calendar';
+import { readCalendar } from '../workshops/calendarQueries';
 import { ofMotorcycle, ofPerson } from './sqlFragments';
 
 // Parsing a full week's timestamps in Node takes a fifth of the query's time.
@@ -19,7 +19,7 @@ export async function readAgenda(
   from: Day,
 ): Promise<AgendaWeek> {
   const count = WEEK.length;
-  const [entries, days] = await Promise.all([
+  const [entries, calendar] = await Promise.all([
     db.all<AgendaEntry>(
       `SELECT id, ${ISO_START} AS start, reason, status, proposed_start, cancellation,
          ${ofPerson('name')} AS name, ${ofMotorcycle('plate')} AS plate
@@ -28,7 +28,10 @@ export async function readAgenda(
        ORDER BY a.start`,
       [workshopId, bogotaInstant(from), bogotaInstant(plusDays(from, count))],
     ),
-    workshopDays(db, workshopId, { from, count }, atCounter(now)),
+    readCalendar(db, workshopId, { from, count }),
   ]);
-  return { days, entries };
+  return {
+    days: workshopDays(calendar, { from, count }, 'workshop', now),
+    entries,
+  };
 }

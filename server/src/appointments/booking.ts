@@ -24,7 +24,6 @@ import { notifyAdmin, notifyOwner } from './notifications';
 import { offerOtherTimes } from './offers';
 import {
   checkRequestable,
-  checkUnheld,
   insertRow,
   listPending,
   type Visitor,
@@ -50,8 +49,7 @@ export async function requestAppointment(
     find: id => findAppointment(db, owner, id),
     async insert(id) {
       await checkRequestable(db, owner.id, request);
-      await checkBookable(db, workshopId, start, owner.now);
-      await checkUnheld(db, workshopId, start);
+      await checkBookable({ db, workshopId, now: owner.now }, start);
       if (pending.length >= MAX_PENDING_REQUESTS) {
         throw new HttpError(422, 'tooManyPending', {
           details: { limit: MAX_PENDING_REQUESTS },
@@ -81,7 +79,11 @@ function bookConfirmed(
     find: id => findAppointment(db, workshop, id),
     async insert(id) {
       const visitor = await findVisitor();
-      await checkBookable(db, workshopId, booking.start, atCounter(now));
+      await checkBookable(
+        { db, workshopId, now },
+        booking.start,
+        atCounter(now),
+      );
       const appointment = await insertRow(db, {
         ...booking,
         ...visitor,
@@ -119,7 +121,8 @@ export function bookFromInquiry(
   inquiryId: string,
   booking: InquiryBooking,
 ): Promise<AppointmentDetail> {
-  return bookConfirmed(context, booking, () =>
-    getInquirer(context.db, context.workshopId, inquiryId),
-  );
+  return bookConfirmed(context, booking, async () => ({
+    ...(await getInquirer(context.db, context.workshopId, inquiryId)),
+    inquiryId,
+  }));
 }

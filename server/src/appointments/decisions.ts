@@ -14,7 +14,6 @@ import { addOwnerToBookUnlessKnown } from './customerMatching';
 import { notifyAdmin, notifyOwner } from './notifications';
 import { offerOtherTimes } from './offers';
 import {
-  checkUnheld,
   getRow,
   lockRow,
   setConfirmed,
@@ -76,7 +75,7 @@ async function takeSlot(
   { db, now, appointment }: DecisionContext,
   start: string,
 ): Promise<void> {
-  await checkBookable(db, appointment.workshopId, start, now);
+  await checkBookable({ db, workshopId: appointment.workshopId, now }, start);
   const confirmed = await setConfirmed(db, appointment.id, start);
   await addOwnerToBookUnlessKnown(db, confirmed);
   await offerOtherTimes(db, confirmed, now);
@@ -89,8 +88,8 @@ async function propose(
   if (!appointment.ownerUserId) {
     throw new HttpError(422, 'nobodyToAsk');
   }
-  await checkBookable(db, appointment.workshopId, start, now);
-  await checkUnheld(db, appointment.workshopId, start);
+  await checkBookable({ db, workshopId: appointment.workshopId, now }, start);
+
   await setProposal(db, appointment.id, start);
   await notifyOwner(db, appointment, 'timeProposed');
 }

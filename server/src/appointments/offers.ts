@@ -1,6 +1,7 @@
 import { bogotaDay, bogotaInstant } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { workshopDays } from '../workshops/calendar';
+import { dayOf, isFull, workshopDays } from '../workshops/calendar';
+import { readCalendar } from '../workshops/calendarQueries';
 import { notifyOwner } from './notifications';
 import { listPending, setProposal, type AppointmentRow } from './queries';
 
@@ -12,7 +13,12 @@ async function freeStartsAfter(
   now: Date,
 ): Promise<string[]> {
   const run = { from: bogotaDay(start), count: DAYS_SEARCHED };
-  const days = await workshopDays(db, workshopId, run, now);
+  const days = workshopDays(
+    await readCalendar(db, workshopId, run),
+    run,
+    'workshop',
+    now,
+  );
   return days
     .flatMap(({ day, freeTimes }) =>
       freeTimes.map(time => bogotaInstant(day, time)),
@@ -37,7 +43,13 @@ export async function offerOtherTimes(
   const displaced = pending.filter(
     ({ wantedStart }) => wantedStart === holder.start,
   );
-  if (displaced.length === 0) {
+  if (
+    displaced.length === 0 ||
+    !isFull(
+      await readCalendar(db, holder.workshopId, dayOf(holder.start)),
+      holder.start,
+    )
+  ) {
     return;
   }
   const wanted = new Set(pending.map(({ wantedStart }) => wantedStart));

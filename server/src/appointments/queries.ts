@@ -6,9 +6,9 @@ import {
   type Day,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { onViolation } from '../database/errors';
-import { HttpError } from '../http/HttpError';
+import { violates } from '../database/errors';
 import type { Viewer } from '../http/viewer';
+import { slotTaken } from '../workshops/calendar';
 import { BELONGS_TO, hasOpenProposal, WANTED_START } from './sqlFragments';
 
 /** An appointment as it is stored. */
@@ -34,6 +34,8 @@ export interface Visitor {
   motorcycleId?: string | null;
   customerId?: string;
   customerMotorcycleId?: string | null;
+  /** The conversation in which they asked. */
+  inquiryId?: string;
 }
 
 type NewRow = Visitor &
@@ -42,14 +44,12 @@ type NewRow = Visitor &
 type Ending = Pick<Appointment, 'status'> &
   Partial<Pick<Appointment, 'cancellation' | 'closingReason'>>;
 
-function slotTaken(): HttpError {
-  return HttpError.ofField(409, 'start', 'slotTaken');
+function refuseTakenSlot(error: unknown): never {
+  const isTaken =
+    violates(error, 'confirmed_has_a_place') ||
+    violates(error, 'one_appointment_a_place');
+  throw isTaken ? slotTaken() : error;
 }
-
-const refuseTakenSlot = onViolation(
-  'one_confirmed_appointment_a_slot',
-  slotTaken,
-);
 
 /** Answers 404 unless the appointment is the viewer's. */
 export function getRow(
@@ -74,8 +74,9 @@ export function insertRow(db: Db, row: NewRow): Promise<AppointmentRow> {
   return db
     .one<AppointmentRow>(
       `INSERT INTO appointments (id, workshop_id, start, reason, status,
-         owner_user_id, motorcycle_id, customer_id, customer_motorcycle_id)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING ${ROW_COLUMNS}`,
+         owner_user_id, motorcycle_id, customer_id, customer_motorcycle_id, inquiry_id, place)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10,
+         CASE WHEN $5 = 'confirmed' THEN free_place($2, $3) END) RETURNING ${ROW_COLUMNS}`,
       [
         row.id,
         row.workshopId,
@@ -86,6 +87,7 @@ export function insertRow(db: Db, row: NewRow): Promise<AppointmentRow> {
         row.motorcycleId,
         row.customerId,
         row.customerMotorcycleId,
+        row.inquiryId,
       ],
     )
     .catch(refuseTakenSlot);
@@ -98,7 +100,8 @@ export function setConfirmed(
 ): Promise<AppointmentRow> {
   return db
     .one<AppointmentRow>(
-      `UPDATE appointments SET status = 'confirmed', start = $2, proposed_start = NULL
+      `UPDATE appointments SET status = 'confirmed', start = $2, proposed_start = NULL,
+         place = free_place(workshop_id, $2)
        WHERE id = $1 RETURNING ${ROW_COLUMNS}`,
       [id, start],
     )
@@ -139,22 +142,6 @@ export async function checkRequestable(
      WHERE w.id = $1 AND w.listed AND m.id = $2 AND m.owner_user_id = $3 FOR KEY SHARE OF m`,
     [workshopId, motorcycleId, ownerId],
   );
-}
-
-/** For requests and proposals. They hold no slot, so the index does not guard them. */
-export async function checkUnheld(
-  db: Db,
-  workshopId: string,
-  start: string,
-): Promise<void> {
-  const holder = await db.first(
-    `SELECT FROM appointments
-     WHERE workshop_id = $1 AND start = $2 AND status IN ('confirmed', 'done')`,
-    [workshopId, start],
-  );
-  if (holder) {
-    throw slotTaken();
-  }
 }
 
 /** Those that are after a time that they do not hold yet, oldest first. */

@@ -19,6 +19,7 @@ import { readAgenda } from './agenda';
 import { bookAtCounter, bookFromInquiry, requestAppointment } from './booking';
 import { decisionRoutes } from './decisionRoutes';
 import { findAppointment, listAppointments } from './reading';
+import { slotRoutes } from './slotRoutes';
 
 export function appointmentsRoutes(app: App): void {
   app.get(
@@ -119,4 +120,5 @@ export function appointmentsRoutes(app: App): void {
   );
 
   decisionRoutes(app);
+  slotRoutes(app);
 }

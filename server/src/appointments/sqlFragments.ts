@@ -16,6 +16,13 @@ export function unanswered(alias: string): string {
     AND (${hasOpenProposal(alias)}) IS NOT TRUE`;
 }
 
+/** Whether it is a side's turn to answer `a`. */
+export const WAITS_FOR = {
+  owner: `${hasOpenProposal('a')} AND a.proposed_by = 'workshop'`,
+  workshop: `(${unanswered('a')} AND a.start > $2
+    OR ${hasOpenProposal('a')} AND a.proposed_by = 'owner')`,
+};
+
 /** The time that `a` is after and does not hold yet. */
 export const WANTED_START = `
   CASE WHEN ${hasOpenProposal('a')} THEN a.proposed_start
@@ -46,7 +53,7 @@ const SHARED_COLUMNS = `
   (SELECT json_build_object('name', name, 'address', address, 'city', city, 'phone', phone,
      'listed', listed, 'hasLeft', closed_at IS NOT NULL)
    FROM workshops WHERE id = a.workshop_id) AS workshop,
-  (SELECT count(*) > 0 FROM appointments holder
+  (SELECT count(place) >= (SELECT capacity FROM workshops WHERE id = a.workshop_id) FROM appointments holder
    WHERE holder.workshop_id = a.workshop_id AND holder.start = ${WANTED_START}
      AND holder.status IN ('confirmed', 'done')) AS is_time_taken`;
 

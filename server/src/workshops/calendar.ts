@@ -2,125 +2,172 @@ import {
   bogotaDay,
   bogotaInstant,
   bogotaTime,
+  bookableAfter,
   BOOKING_DAYS_AHEAD,
   closureOn,
+  freeAfter,
+  isBlocked,
   plusDays,
   slotTimesIn,
   weekdayOf,
-  type Closure,
   type Day,
-  type Timetable,
+  type Side,
   type WorkshopDay,
 } from '@guaya/domain';
+import type { WorkshopContext } from '../customers/context';
 import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
+import {
+  readCalendar,
+  readCalendarsOf,
+  type BookingSettings,
+  type Calendar,
+  type RunOfDays,
+  type Schedule,
+} from './calendarQueries';
 import { holidayOn } from './holidays';
-import { getWorkshop } from './queries';
-
-interface RunOfDays {
-  from: Day;
-  count: number;
-}
-
-type Diary = Timetable & {
-  /** The times (`HH:mm`) of the slots that are held, by day. */
-  held: Record<Day, string[]>;
-};
 
 export function bookableDays(now: Date): RunOfDays {
   return { from: bogotaDay(now), count: BOOKING_DAYS_AHEAD + 1 };
+}
+
+export function dayOf(instant: string): RunOfDays {
+  return { from: bogotaDay(instant), count: 1 };
 }
 
 function lastBookableDay(now: Date): Day {
   return plusDays(bogotaDay(now), BOOKING_DAYS_AHEAD);
 }
 
-/** A day's closure, and when each of its slots starts (`HH:mm`), free or not. */
-function planOfDay(
-  timetable: Timetable,
-  day: Day,
-): { closure: Closure | null; times: string[] } {
-  const closure = closureOn(timetable, day, holidayOn(day));
-  const times = closure ? [] : slotTimesIn(timetable.hours[weekdayOf(day)]);
-  return { closure, times };
+function daysOf({ from, count }: RunOfDays): Day[] {
+  return Array.from({ length: count }, (_, index) => plusDays(from, index));
 }
 
-function readDiary(
-  db: Db,
-  workshopId: string,
-  { from, count }: RunOfDays,
-): Promise<Diary> {
-  return db.one(
-    `SELECT hours, opens_on_holidays, closed_dates, (
-       SELECT coalesce(json_object_agg(day, times), '{}') FROM (
-         SELECT clock::date AS day, array_agg(left(clock::time::text, 5)) AS times
-         FROM appointments, LATERAL (SELECT start AT TIME ZONE INTERVAL '-05:00' AS clock) bogota
-         WHERE workshop_id = $1 AND status IN ('confirmed', 'done') AND start >= $2 AND start < $3
-         GROUP BY day) days
-     ) AS held
-     FROM workshops WHERE id = $1`,
-    [workshopId, bogotaInstant(from), bogotaInstant(plusDays(from, count))],
+/** When each of a day's slots starts (`HH:mm`), free or not. */
+export function slotTimesOn(schedule: Schedule, day: Day): string[] {
+  if (closureOn(schedule, day, holidayOn(day))) {
+    return [];
+  }
+  return slotTimesIn(schedule.hours[weekdayOf(day)]).filter(
+    time => !isBlocked(schedule.blocks, day, time),
   );
 }
 
-/** Each day's free slots, or the reason why the workshop is shut. */
-export async function workshopDays(
-  db: Db,
-  workshopId: string,
-  run: RunOfDays,
-  now: Date,
-): Promise<WorkshopDay[]> {
-  const diary = await readDiary(db, workshopId, run);
-  const today = bogotaDay(now);
-  const timeNow = bogotaTime(now);
-  const lastDay = lastBookableDay(now);
-
-  return Array.from({ length: run.count }, (_, index) => {
-    const day = plusDays(run.from, index);
-    const { closure, times } = planOfDay(diary, day);
-    const isFree = (time: string): boolean =>
-      (day > today || time > timeNow) && !diary.held[day]?.includes(time);
-    const isBookable = today <= day && day <= lastDay;
-    return { day, closure, freeTimes: isBookable ? times.filter(isFree) : [] };
-  });
-}
-
-/** The held slots, from today on, that the timetable no longer has. */
-export async function heldOutsideHours(
-  db: Db,
-  workshopId: string,
-  now: Date,
-): Promise<string[]> {
-  const diary = await readDiary(db, workshopId, bookableDays(now));
-  return Object.entries(diary.held).flatMap(([day, held]) => {
-    const { times } = planOfDay(diary, day);
-    return held
-      .filter(time => !times.includes(time))
-      .map(time => bogotaInstant(day, time));
-  });
-}
-
-/**
- * Answers 422 unless `start` is one of the workshop's slots, still ahead and
- * near enough to book. Whether someone holds it is the appointments' business.
- */
-export async function checkBookable(
-  db: Db,
-  workshopId: string,
-  start: string,
-  now: Date,
-): Promise<void> {
+export function hasSlotAt(schedule: Schedule, start: string): boolean {
   const day = bogotaDay(start);
-  const { times } = planOfDay(await getWorkshop(db, workshopId), day);
-  if (new Date(start) <= now) {
-    throw HttpError.ofField(422, 'start', 'slotPassed');
+  const time = bogotaTime(start);
+  return (
+    bogotaInstant(day, time) === start &&
+    slotTimesOn(schedule, day).includes(time)
+  );
+}
+
+export function placesLeft(
+  { capacity, held }: Calendar,
+  day: Day,
+  time: string,
+): number {
+  return capacity - (held[`${day} ${time}`] ?? 0);
+}
+
+export function isFull(calendar: Calendar, start: string): boolean {
+  return placesLeft(calendar, bogotaDay(start), bogotaTime(start)) <= 0;
+}
+
+function timesWithRoom(calendar: Calendar, day: Day): string[] {
+  return slotTimesOn(calendar, day).filter(
+    time => placesLeft(calendar, day, time) > 0,
+  );
+}
+
+/** Each day's slots that a side may still book, or the reason why the workshop is shut. */
+export function workshopDays(
+  calendar: Calendar,
+  run: RunOfDays,
+  side: Side,
+  now: Date,
+): WorkshopDay[] {
+  const lastDay = lastBookableDay(now);
+  const days = daysOf(run).map(day => ({
+    day,
+    closure: closureOn(calendar, day, holidayOn(day)),
+    freeTimes: day <= lastDay ? timesWithRoom(calendar, day) : [],
+  }));
+  return freeAfter(days, bookableAfter(side, calendar.minNoticeMinutes, now));
+}
+
+function firstFreeStart(
+  calendar: Calendar,
+  days: Day[],
+  now: Date,
+): string | undefined {
+  const after = bookableAfter('owner', calendar.minNoticeMinutes, now);
+  const earliest = `${bogotaDay(after)} ${bogotaTime(after)}`;
+  for (const day of days) {
+    const first = timesWithRoom(calendar, day).find(
+      time => `${day} ${time}` > earliest,
+    );
+    if (first) {
+      return bogotaInstant(day, first);
+    }
   }
+  return undefined;
+}
+
+// Enough to see past a weekend with a holiday, so one read answers for nearly every workshop.
+const NEAR_DAYS = 4;
+
+/** The first time that an owner could ask each workshop for, by id. One with none is left out. */
+export async function nextFreeTimes(
+  db: Db,
+  workshops: BookingSettings[],
+  now: Date,
+): Promise<Map<string, string>> {
+  const found = new Map<string, string>();
+  const all = bookableDays(now);
+  for (const run of [{ ...all, count: NEAR_DAYS }, all]) {
+    const unanswered = workshops.filter(({ id }) => !found.has(id));
+    if (unanswered.length === 0) {
+      break;
+    }
+    const days = daysOf(run);
+    for (const calendar of await readCalendarsOf(db, unanswered, run)) {
+      const start = firstFreeStart(calendar, days, now);
+      if (start) {
+        found.set(calendar.id, start);
+      }
+    }
+  }
+  return found;
+}
+
+export function checkNotTooFarAhead(field: string, day: Day, now: Date): void {
   if (day > lastBookableDay(now)) {
-    throw HttpError.ofField(422, 'start', 'slotTooFarAhead', {
+    throw HttpError.ofField(422, field, 'slotTooFarAhead', {
       days: BOOKING_DAYS_AHEAD,
     });
   }
-  if (!times.some(time => bogotaInstant(day, time) === start)) {
+}
+
+/** Refuses a `start` unless it is one of the workshop's slots, later than `after`, with a place left. */
+export async function checkBookable(
+  { db, workshopId, now }: WorkshopContext,
+  start: string,
+  after: Date = now,
+): Promise<void> {
+  const calendar = await readCalendar(db, workshopId, dayOf(start));
+  if (new Date(start) <= after) {
+    throw HttpError.ofField(422, 'start', 'slotPassed');
+  }
+  checkNotTooFarAhead('start', bogotaDay(start), now);
+  if (!hasSlotAt(calendar, start)) {
     throw HttpError.ofField(422, 'start', 'slotOutsideHours');
   }
+  if (isFull(calendar, start)) {
+    throw slotTaken();
+  }
+}
+
+export function slotTaken(): HttpError {
+  return HttpError.ofField(409, 'start', 'slotTaken');
 }

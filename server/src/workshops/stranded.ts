@@ -1,4 +1,5 @@
 import {
+  bogotaInstant,
   instantSchema,
   type Appointment,
   type ItemsPage,
@@ -7,7 +8,8 @@ import {
 import { APPOINTMENTS_OF } from '../appointments/sqlFragments';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
-import { heldOutsideHours } from './calendar';
+import { bookableDays, hasSlotAt } from './calendar';
+import { readCalendar } from './calendarQueries';
 
 /**
  * Worked out on each read, so an appointment stays here until it is moved or
@@ -20,7 +22,10 @@ export async function listStranded(
   now: Date,
 ): Promise<ItemsPage<Appointment>> {
   const after = readCursor(cursor, instantSchema) ?? now;
-  const starts = await heldOutsideHours(db, workshopId, now);
+  const calendar = await readCalendar(db, workshopId, bookableDays(now));
+  const starts = Object.keys(calendar.held)
+    .map(slot => bogotaInstant(slot.slice(0, 10), slot.slice(11)))
+    .filter(start => !hasSlotAt(calendar, start));
   if (starts.length === 0) {
     return { items: [], nextCursor: null };
   }

@@ -239,4 +239,8 @@ export const appointmentsErrors = {
   sameTime: 'La cita ya está a esa hora. Elige otra.',
   nobodyToAsk: 'Este cliente no usa la app. Acuerda primero la hora.',
   appointmentStillAhead: 'Aún no es la hora de esta cita.',
+  placeGivenAway: 'Su hora ya es de otra persona. Agenda una cita nueva.',
+  blockNotOnSlots: 'Elige una hora en punto o y media.',
+  blockBackwards: 'El final debe ir después del inicio.',
+  alreadyBlocked: 'Algunas de esas horas ya están bloqueadas.',
 };
