@@ -81,6 +81,7 @@ export const browserDevice: Device = {
   },
   notifier: {
     requestPermission: granted,
+    isAllowed: async () => true,
     schedule: async (...notification) =>
       console.info('Notification', ...notification),
     cancel: nothing,

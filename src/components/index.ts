@@ -9,6 +9,7 @@ export * from './cards/Panel';
 export * from './chat/Composer';
 export * from './chat/MessageBubble';
 export * from './chat/MessageList';
+export * from './common/AboveKeyboard';
 export * from './common/AppText';
 export * from './common/Banner';
 export * from './common/BottomTabs';

@@ -102,6 +102,8 @@ export interface Nfc {
 
 export interface Notifier {
   requestPermission(): Promise<PermissionAnswer>;
+  /** Whether the system would show one now. Asks the user nothing. */
+  isAllowed(): Promise<boolean>;
   /** Replaces any with the same id. One whose time has come shows at once. */
   schedule(id: string, at: Date, title: string, body: string): Promise<void>;
   /** Withdraws a notification that has not shown yet. */

@@ -4,6 +4,8 @@ import {
   notifier,
 } from '../../src/device/native/notifier';
 
+import { AlarmType } from '@notifee/react-native';
+
 const now = () => new Date();
 const tomorrow = () => new Date(Date.now() + 86_400_000);
 
@@ -30,10 +32,12 @@ describe('scheduling', () => {
     expect(shade.scheduled.get('appointment:1').timestamp).toBe(at.getTime());
   });
 
-  test('a later one is set with no alarm, which would need a permission', async () => {
+  test('a later one is an alarm that Doze lets through and that needs no permission', async () => {
     await notifier.schedule('appointment:1', tomorrow(), 'Cita', 'Mañana');
 
-    expect(shade.scheduled.get('appointment:1').alarmManager).toBeUndefined();
+    expect(shade.scheduled.get('appointment:1').alarmManager).toEqual({
+      type: AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    });
   });
 
   test('showing one now withdraws the later one with its id', async () => {
@@ -48,14 +52,41 @@ describe('scheduling', () => {
   });
 });
 
+test.each([
+  [{ isAppBlocked: false, isChannelBlocked: false }, true],
+  [{ isAppBlocked: true, isChannelBlocked: false }, false],
+  [{ isAppBlocked: false, isChannelBlocked: true }, false],
+])(
+  'with the settings %j, notifications are allowed: %s',
+  async (settings, isAllowed) => {
+    Object.assign(shade, settings);
+
+    expect(await notifier.isAllowed()).toBe(isAllowed);
+  },
+);
+
 describe('taps', () => {
-  beforeAll(async () => {
+  beforeAll(() => listenForNotificationTaps());
+
+  async function tapsHeardOnOpening() {
+    const ids = [];
+    const stop = notifier.onTap(id => ids.push(id));
+    await new Promise(setImmediate);
+    stop();
+    return ids;
+  }
+
+  test('a tap that came before React was ready reaches the screens', async () => {
     shade.launchedBy = 'inquiry:launch';
-    listenForNotificationTaps();
+
+    expect(await tapsHeardOnOpening()).toEqual(['inquiry:launch']);
   });
 
-  test('the tap that launched the app waits for the screens', () => {
-    expect(tapsHeardDuring(() => {})).toEqual(['inquiry:launch']);
+  test('the tap that launched the app is not heard again at the next sign-in', async () => {
+    shade.launchedBy = 'inquiry:earlier';
+    await tapsHeardOnOpening();
+
+    expect(await tapsHeardOnOpening()).toEqual([]);
   });
 
   test('a tap that Android reports twice is heard once', () => {

@@ -12,6 +12,7 @@ export function fakeNotifier() {
 
     requestPermission: async () => notifier.permission,
 
+    isAllowed: async () => notifier.permission === 'granted',
     async schedule(id, at, title, body) {
       notifier.pending.delete(id);
       if (at <= new Date()) {

@@ -18,7 +18,12 @@ const KINDS = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
   whole: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
-  paragraph: { multiline: true, textAlignVertical: 'top' },
+  // iOS brings a multiline field above the keyboard only if it grows instead of scrolling.
+  paragraph: {
+    multiline: true,
+    scrollEnabled: false,
+    textAlignVertical: 'top',
+  },
 } satisfies Record<string, TextInputProps>;
 
 export interface TextBoxProps
@@ -56,6 +61,10 @@ export function TextBox({
       >
         <BareInput
           aria-label={label}
+          // iOS's number pads have no return key, and get this button above them.
+          inputAccessoryViewButtonLabel={t(
+            input.enterKeyHint === 'next' ? 'common.next' : 'common.done',
+          )}
           secureTextEntry={kind === 'password' && !isRevealed}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
@@ -81,7 +90,7 @@ export function TextBox({
 const styles = StyleSheet.create({
   paragraph: {
     minHeight: 88,
-    maxHeight: 176,
+
     paddingTop: gaps.cards,
     paddingBottom: gaps.cards,
   },

@@ -1,14 +1,9 @@
 import { useBarInsets } from '@hooks/common/useBarInsets';
 import { colors, gaps } from '@theme';
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../common/AboveKeyboard';
 import { ToastProvider } from './ToastProvider';
 
 interface OverlayProps {
@@ -34,7 +29,7 @@ export function Overlay({
     >
       <SafeAreaProvider>
         <ToastProvider>
-          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <AboveKeyboard style={styles.scrim}>
             <View
               style={[
                 styles.stage,
@@ -48,7 +43,7 @@ export function Overlay({
               />
               {children}
             </View>
-          </KeyboardAvoidingView>
+          </AboveKeyboard>
         </ToastProvider>
       </SafeAreaProvider>
     </Modal>

@@ -37,9 +37,11 @@ function ToastCard({ message, tone }: ToastMessage): ReactNode {
     FOOTER_ROOM;
   return (
     <Row style={[styles.card, { bottom }]}>
-      <Glyph size={sizes.icon} color={colors[tones[tone].ink]} />
+      <Glyph size={sizes.icon} color={colors[tones[tone].fill]} />
       <Column fill>
-        <AppText variant="strong">{message}</AppText>
+        <AppText variant="strong" color="onBrand">
+          {message}
+        </AppText>
       </Column>
     </Row>
   );
@@ -82,8 +84,8 @@ const styles = StyleSheet.create({
     padding: gaps.gutter,
     borderRadius: corners.card,
     borderWidth: 1,
-    borderColor: colors.brandWash,
-    backgroundColor: colors.surface,
+    borderColor: colors.onBrandMuted,
+    backgroundColor: colors.brand,
     pointerEvents: 'none',
   },
 });

@@ -1,11 +1,12 @@
 import { useAsyncAction } from '@hooks/common/useAsyncAction';
 import { useIsOnline } from '@hooks/common/useIsOnline';
 import { gaps } from '@theme';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 interface ScrollBodyProps {
   children: ReactNode;
+  ref?: Ref<ScrollView>;
   /** Pull to refresh. */
   onRefresh?(): Promise<unknown>;
 }
@@ -13,12 +14,14 @@ interface ScrollBodyProps {
 /** A page's scrolling body: the gutter all round, and a gap between cards. */
 export function ScrollBody({
   children,
+  ref,
   onRefresh,
 }: ScrollBodyProps): ReactNode {
   const isOnline = useIsOnline();
   const refresh = useAsyncAction(() => isOnline && onRefresh?.());
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={

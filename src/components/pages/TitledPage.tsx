@@ -3,8 +3,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { colors, depths, gaps } from '@theme';
 import Plus from 'lucide-react-native/icons/plus';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../buttons/IconButton';
+import { AboveKeyboard } from '../common/AboveKeyboard';
 import { Column } from '../common/layout';
 import { SyncBar } from '../headers/SyncBar';
 import { TitleBar, type TitleBarProps } from '../headers/TitleBar';
@@ -37,8 +38,7 @@ export function TitledPage({
         { paddingBottom: bottomInset },
       ]}
     >
-      {/* Android 15 no longer resizes the window, so both platforms pad. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <AboveKeyboard style={styles.page}>
         <TitleBar {...titleBar} isTab={isTab} />
         <SyncBar />
         <Column fill>
@@ -48,7 +48,7 @@ export function TitledPage({
           )}
         </Column>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

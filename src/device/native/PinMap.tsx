@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { colors } from '@theme';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ interface MapPress {
   nativeEvent: { coordinate: LatLng; action?: string };
 }
 
-export function PinMap({
+function FocusedMap({
   pins,
   center,
   selectedId,
@@ -72,4 +73,9 @@ export function PinMap({
       ))}
     </MapView>
   );
+}
+
+/** On Android, a map that is covered before it has loaded comes back without its pins. */
+export function PinMap(props: PinMapProps): ReactNode {
+  return useIsFocused() && <FocusedMap {...props} />;
 }

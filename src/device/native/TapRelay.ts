@@ -6,6 +6,7 @@ const ECHO_MS = 5_000;
 export class TapRelay {
   private listener: ((id: string) => void) | null = null;
   private heldId: string | null = null;
+  private readonly heardIds = new Set<string>();
   private last = { id: '', at: 0 };
 
   /** Android can report the tap that launched the app twice. */
@@ -14,8 +15,16 @@ export class TapRelay {
       return;
     }
     this.last = { id, at };
+    this.heardIds.add(id);
     this.heldId = id;
     this.deliver();
+  }
+
+  /** Android goes on naming the notification that launched the app, long after its tap was heard. */
+  reportLaunch(id: string, at: number): void {
+    if (!this.heardIds.has(id)) {
+      this.report(id, at);
+    }
   }
 
   listen(listener: (id: string) => void): Unsubscribe {

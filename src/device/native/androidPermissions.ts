@@ -5,6 +5,13 @@ import type { PermissionAnswer } from '../types';
 export async function askAndroidForAny(
   ...permissions: Permission[]
 ): Promise<PermissionAnswer> {
+  // Requesting would offer precise location again to someone who chose approximate.
+  const held = await Promise.all(
+    permissions.map(permission => PermissionsAndroid.check(permission)),
+  );
+  if (held.includes(true)) {
+    return 'granted';
+  }
   const answers = Object.values(
     await PermissionsAndroid.requestMultiple(permissions),
   );

@@ -1,5 +1,6 @@
 import { languageFor } from '@i18n/languages';
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
@@ -16,6 +17,7 @@ import { locale } from './locale';
 import { TapRelay } from './TapRelay';
 
 const ANDROID_13 = 33;
+const CHANNEL_ID = 'notices';
 // Notifee refuses a trigger whose time passes while it is being set.
 const AS_GOOD_AS_NOW_MS = 2_000;
 // Only the system's Settings show it, so it follows the phone's language.
@@ -42,9 +44,14 @@ async function onEvent({ type, detail }: Event): Promise<void> {
 export function listenForNotificationTaps(): void {
   notifee.onBackgroundEvent(onEvent);
   notifee.onForegroundEvent(onEvent);
-  notifee
-    .getInitialNotification()
-    .then(launch => reportTap(launch?.notification));
+}
+
+/** Notifee drops the event of a tap that comes before React is ready, but keeps it as the launch. */
+async function reportLaunch(): Promise<void> {
+  const id = (await notifee.getInitialNotification())?.notification.id;
+  if (id) {
+    taps.reportLaunch(id, Date.now());
+  }
 }
 
 /** Notifee reads text as HTML on Android, and a stranger may have written it. */
@@ -64,7 +71,7 @@ async function compose(
     return { id, title, body, ios: { sound: 'default' } };
   }
   const channelId = await notifee.createChannel({
-    id: 'notices',
+    id: CHANNEL_ID,
     name: CHANNEL_NAMES[languageFor(locale.languageCode())],
     importance: AndroidImportance.HIGH,
     sound: 'default',
@@ -96,21 +103,33 @@ export const notifier: Notifier = {
       : 'granted';
   },
 
+  async isAllowed() {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    return (
+      authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+      !(await notifee.isChannelBlocked(CHANNEL_ID))
+    );
+  },
+
   async schedule(id, at, title, body) {
     const notification = await compose(id, title, body);
     if (at.getTime() - Date.now() < AS_GOOD_AS_NOW_MS) {
       await notifee.cancelTriggerNotification(id);
       await notifee.displayNotification(notification);
     } else {
-      // On Android this is WorkManager, which needs no exact-alarm permission.
       await notifee.createTriggerNotification(notification, {
         type: TriggerType.TIMESTAMP,
         timestamp: at.getTime(),
+        // Doze lets this kind through, and it needs no exact-alarm permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       });
     }
   },
 
   cancel: id => notifee.cancelTriggerNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
-  onTap: listener => taps.listen(listener),
+  onTap(listener) {
+    reportLaunch();
+    return taps.listen(listener);
+  },
 };

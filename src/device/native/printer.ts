@@ -7,13 +7,27 @@ import { moveIntoCache } from './files';
 const IOS_PAPER = {
   bgColor: colors.surface,
   padding: 28,
-  shouldPrintBackgrounds: true,
 };
+
+const PRINT_TIMEOUT_MS = 30_000;
+
+/** The library never answers for a page that fails to load. */
+function printToPath(html: string): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('Printing timed out.')),
+      PRINT_TIMEOUT_MS,
+    );
+    // Android would add random digits to a name given here.
+    generatePDF({ html, ...IOS_PAPER })
+      .then(({ filePath }) => resolve(filePath), reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
 
 export const printer: Printer = {
   async htmlToPdf(html, name) {
-    // Android would add random digits to a name given here.
-    const { filePath } = await generatePDF({ html, ...IOS_PAPER });
+    const filePath = await printToPath(html);
     return moveIntoCache({
       uri: `file://${filePath}`,
       name: `${name}.pdf`,

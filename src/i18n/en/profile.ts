@@ -20,8 +20,7 @@ export const profile = {
   languages: { phone: 'Automatic', es: 'Español', en: 'English' },
   notifications: 'Notifications',
   notificationsCaption: 'Appointments, messages and reminders',
-  notificationsRefused:
-    'The phone does not let Guaya show notifications. Turn them on in its settings.',
+
   version: 'Guaya, version {{version}}',
   signOut: 'Sign out',
   signOutTitle: 'Sign out now?',

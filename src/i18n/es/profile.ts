@@ -23,8 +23,7 @@ export const profile = {
   languages: { phone: 'Automático', es: 'Español', en: 'English' },
   notifications: 'Notificaciones',
   notificationsCaption: 'Citas, mensajes y recordatorios',
-  notificationsRefused:
-    'El teléfono no deja que Guaya muestre notificaciones. Actívalas en sus ajustes.',
+
   version: 'Guaya, versión {{version}}',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión ahora?',

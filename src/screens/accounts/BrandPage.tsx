@@ -1,4 +1,5 @@
 import {
+  AboveKeyboard,
   AppText,
   BrandBackdrop,
   Column,
@@ -10,12 +11,7 @@ import { gaps } from '@theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 interface BrandPageProps {
   subtitle: string;
@@ -34,10 +30,7 @@ export function BrandPage({
   return (
     <Column fill>
       <BrandBackdrop />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.page, { paddingTop: top }]}
-      >
+      <AboveKeyboard style={[styles.page, { paddingTop: top }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -65,7 +58,7 @@ export function BrandPage({
             />
           )}
         </ScrollView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Column>
   );
 }

@@ -1,14 +1,9 @@
-import {
-  ActionButton,
-  Banner,
-  ChoiceChips,
-  Labelled,
-  Panel,
-  SwitchRow,
-} from '@components';
+import { ChoiceChips, Labelled, Panel, SwitchRow } from '@components';
 import { useRuntime, useStoreState } from '@hooks/common/useRuntime';
-import { useState, type ReactNode } from 'react';
+import { useNotificationsAllowed } from '@hooks/device/useNotificationsAllowed';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationsBlockedBanner } from './NotificationsBlockedBanner';
 
 const LANGUAGE_CHOICES = ['phone', 'es', 'en'] as const;
 
@@ -38,15 +33,14 @@ function LanguageChoice(): ReactNode {
 function NotificationSwitch(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { notifier, links } = runtime.device;
+  const { isAllowed, ask } = useNotificationsAllowed();
   const isOn = useStoreState(state => state.preferences.notifications);
-  const [isRefused, setRefused] = useState(false);
 
   async function change(notifications: boolean): Promise<void> {
-    setRefused(
-      notifications && (await notifier.requestPermission()) !== 'granted',
-    );
     await runtime.changePreferences({ notifications });
+    if (notifications) {
+      await ask();
+    }
   }
 
   return (
@@ -54,18 +48,10 @@ function NotificationSwitch(): ReactNode {
       <SwitchRow
         label={t('profile.notifications')}
         caption={t('profile.notificationsCaption')}
-        value={isOn}
+        value={isOn && isAllowed}
         onChange={change}
       />
-      {isRefused && (
-        <Banner tone="attention" message={t('profile.notificationsRefused')}>
-          <ActionButton
-            look="outline"
-            label={t('common.openSettings')}
-            onPress={links.openAppSettings}
-          />
-        </Banner>
-      )}
+      <NotificationsBlockedBanner />
     </>
   );
 }

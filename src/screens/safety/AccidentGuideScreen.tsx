@@ -2,6 +2,7 @@ import {
   ActionButton,
   AppText,
   ChoiceChips,
+  Column,
   Panel,
   ScrollBody,
   TitledPage,
@@ -12,13 +13,18 @@ import {
   injurySteps,
 } from '@content/accident';
 import { useCallEmergencyLine } from '@hooks/safety/useEmergency';
+import { gaps, sizes } from '@theme';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { GuidePointPanel } from './GuidePointPanel';
 import { LegalNote } from './LegalNote';
 
 const BRANCHES = { injured: injurySteps, damageOnly: damageOnlySteps };
+/** Keeps the answer in sight above its steps. */
+const ANSWER_ROOM = sizes.target + 2 * gaps.gutter;
+
 type Branch = keyof typeof BRANCHES;
 
 function LaterSteps({ branch }: { branch: Branch }): ReactNode {
@@ -34,6 +40,7 @@ function LaterSteps({ branch }: { branch: Branch }): ReactNode {
 
 export function AccidentGuideScreen(): ReactNode {
   const { t } = useTranslation();
+  const body = useRef<ScrollView>(null);
   const call = useCallEmergencyLine();
   const [branch, setBranch] = useState<Branch | null>(null);
   return (
@@ -48,7 +55,7 @@ export function AccidentGuideScreen(): ReactNode {
         />
       }
     >
-      <ScrollBody>
+      <ScrollBody ref={body}>
         <GuidePointPanel point={firstAccidentStep} step={1} />
         <Panel>
           <AppText role="heading" variant="figure">
@@ -64,7 +71,17 @@ export function AccidentGuideScreen(): ReactNode {
             onPress={setBranch}
           />
         </Panel>
-        {branch && <LaterSteps branch={branch} />}
+        {branch && (
+          <Column
+            key={branch}
+            gap="cards"
+            onLayout={({ nativeEvent: { layout } }) =>
+              body.current?.scrollTo({ y: layout.y - ANSWER_ROOM })
+            }
+          >
+            <LaterSteps branch={branch} />
+          </Column>
+        )}
       </ScrollBody>
     </TitledPage>
   );

@@ -8,6 +8,8 @@ export const shade = {
   scheduled: new Map(),
   channels: new Map(),
   launchedBy: null,
+  isAppBlocked: false,
+  isChannelBlocked: false,
 
   report: (event, id) =>
     DeviceEventEmitter.emit('app.notifee.notification-event', {
@@ -28,6 +30,10 @@ installNativeModule('NotifeeApiModule', {
   createTriggerNotification: async ({ id }, trigger) =>
     shade.scheduled.set(id, trigger),
   cancelAllNotificationsWithIds: async ([id]) => shade.scheduled.delete(id),
+  getNotificationSettings: async () => ({
+    authorizationStatus: shade.isAppBlocked ? 0 : 1,
+  }),
+  isChannelBlocked: async () => shade.isChannelBlocked,
   getInitialNotification: async () =>
     shade.launchedBy && { notification: { id: shade.launchedBy } },
 });

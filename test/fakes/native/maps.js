@@ -1,0 +1,3 @@
+import { installNativeModule } from './install';
+
+installNativeModule('RNMapsAirModule', {});
