@@ -115,7 +115,11 @@ export type OrdersParams = { view: OrderView };
 type OrdersRoutes = {
   Order: { orderId: string };
   EditOrder: { orderId: string };
-  NewOrder: PickedCustomer & { appointmentId?: string; complaint?: string };
+  NewOrder: PickedCustomer & {
+    appointmentId?: string;
+    complaint?: string;
+    isOilChange?: boolean;
+  };
 };
 
 type OutboxRoutes = {

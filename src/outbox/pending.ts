@@ -1,4 +1,9 @@
-import { foldText, isOpenStatus, newestFirst } from '@guaya/domain';
+import {
+  foldText,
+  isOpenStatus,
+  newestFirst,
+  orderMatches,
+} from '@guaya/domain';
 import type { Change } from './change';
 import { definitionOf } from './commands';
 import type { PendingContext } from './defineCommand';
@@ -10,7 +15,7 @@ export interface ListFilter {
   q?: string;
   low?: boolean;
   status?: string;
-  /** The customer whose orders, or the motorcycle whose history, is listed. */
+  /** The customer or the motorcycle whose orders or history are listed. */
   parentId?: string;
 }
 
@@ -51,8 +56,12 @@ const LIST_RULES: { [Kind in RecordKind]?: ListRules<Records[Kind]> } = {
   },
   motorcycles: { compare: (one, other) => (one.plate < other.plate ? -1 : 1) },
   orders: {
-    includes: (order, { status = order.status, parentId = order.customerId }) =>
-      order.customerId === parentId &&
+    includes: (
+      order,
+      { status = order.status, parentId = order.customerId, q },
+    ) =>
+      [order.customerId, order.motorcycleId].includes(parentId) &&
+      (!q || orderMatches(order, q)) &&
       (status === 'open'
         ? isOpenStatus(order.status)
         : order.status === status),
@@ -66,6 +75,17 @@ const LIST_RULES: { [Kind in RecordKind]?: ListRules<Records[Kind]> } = {
     compare: byName,
   },
 };
+
+/** Those of the records that the server would list under this view. */
+export function listedUnder<Kind extends RecordKind>(
+  view: RecordView<Kind>,
+  records: Records[Kind][],
+): Records[Kind][] {
+  const { includes, compare }: ListRules<Records[Kind]> =
+    LIST_RULES[view.kind] ?? {};
+  const listed = records.filter(record => includes?.(record, view) ?? true);
+  return compare ? listed.sort(compare) : listed;
+}
 
 /** The server's records with the changes applied over them. The same array if none applies. */
 export function withChanges<Kind extends RecordKind>(

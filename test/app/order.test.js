@@ -140,3 +140,10 @@ test('a mechanic without the book is offered neither linking nor assigning', asy
   await openOrder(await newOrder(admin, customer, { mechanicId }), mechanic);
   expect(screen.queryAllByText(/Link by code|mechanic/i)).toHaveLength(0);
 });
+
+test('the search box finds a delivered order by its plate', async () => {
+  await moveTo(admin, await newOrder(admin, customer), 'delivered');
+  await openApp({ as: admin, tab: 'Orders' });
+  await fill('Number, plate or name', 'kdt 40f');
+  expect(await see(/Order #1/)).toBeVisible();
+});

@@ -110,6 +110,38 @@ describe('a new order', () => {
   });
 });
 
+describe('the new order form', () => {
+  async function openForm() {
+    await openApp({ as: admin, tab: 'Orders' });
+    await tap('New order');
+    await tap(/José Andrés/);
+  }
+
+  test('starts with the focus on the mileage', async () => {
+    await newCustomer(admin);
+    await openForm();
+    expect(await screen.findByLabelText('Km in')).toHaveProp('autoFocus', true);
+  });
+
+  test('writes the complaint from chips', async () => {
+    await newCustomer(admin);
+    await openForm();
+    await tap('Oil change');
+    await tap('Brakes');
+    expect(screen.getByLabelText('Complaint')).toHaveDisplayValue(
+      'Oil change, Brakes',
+    );
+  });
+
+  test("offers the motorcycle's open order", async () => {
+    await newOrder(admin, await newCustomer(admin));
+    await openForm();
+    await see(/already has an open order: Received/);
+    await tap('See that order');
+    expect(await see('Order #1')).toBeVisible();
+  });
+});
+
 describe('editing an order', () => {
   async function openEditor() {
     const lines = [labor(40_000), part(await newItem(admin), 1)];
@@ -133,6 +165,31 @@ describe('editing an order', () => {
     await openEditor();
     await fill('Quantity', '6');
     expect(await see('Not enough to deliver. In stock: 5')).toBeVisible();
+  });
+
+  test('questions a mileage with a digit too many', async () => {
+    await openEditor();
+    await fill('Km in', '120000');
+    expect(await see(/Check the mileage/)).toBeVisible();
+  });
+
+  test('offline, finds a cached part beyond the first six', async () => {
+    for (const name of [
+      'Banda',
+      'Bujía',
+      'Cadena',
+      'Disco',
+      'Espejo',
+      'Válvula',
+    ]) {
+      await newItem(admin, { name, sku: null });
+    }
+    const phone = await openEditor();
+    await tap('Add part');
+    await see('Banda');
+    await phone.network.setOnline(false);
+    await fill(/^Search by name/, 'valvula');
+    expect(await see('Válvula')).toBeVisible();
   });
 
   test('holds back its delivery and receipt until the edit is sent', async () => {

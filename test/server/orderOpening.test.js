@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { newAdmin, newCustomer, newItem, newOrder } from '../support/builders';
-import { bookMileage, labor, numbersListed, part } from '../support/orders';
+import {
+  bookMileage,
+  labor,
+  moveTo,
+  numbersListed,
+  part,
+} from '../support/orders';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -119,6 +125,19 @@ describe('an order for an appointment', () => {
     await tryToOpen({ appointmentId });
     const { body } = await tryToOpen({ appointmentId });
     expect(body.code).toBe('appointmentHasOrder');
+  });
+
+  test('is opened when its earlier one was cancelled', async () => {
+    const { id: appointmentId } = await book(admin, customer);
+    await moveTo(
+      admin,
+      await newOrder(admin, customer, { appointmentId }),
+      'cancelled',
+    );
+    const { id } = await newOrder(admin, customer, { appointmentId });
+    expect((await admin.get(`/appointments/${appointmentId}`)).orderId).toBe(
+      id,
+    );
   });
 
   test("is refused when it is another workshop's", async () => {

@@ -10,7 +10,7 @@ import {
   requiredText,
   versionSchema,
 } from '../common';
-import { changesOf, orZero } from '../common/records';
+import { changesOf, orZero, searchTextSchema } from '../common/records';
 import { lineKindSchema, type Order } from './records';
 import { ORDER_STATUSES } from './status';
 import { MAX_ORDER_TOTAL, orderTotal } from './totals';
@@ -92,7 +92,11 @@ export const assignmentSchema = z.object({ mechanicId: idSchema.nullable() });
 const orderFilterSchema = z.object({
   status: z.enum([...ORDER_STATUSES, 'open']).optional(),
   customerId: idSchema.optional(),
+  /** Its orders under every owner that it has had. */
+  motorcycleId: idSchema.optional(),
   deliveredSince: daySchema.optional(),
+  /** A number, a plate or a customer's name. */
+  q: searchTextSchema.optional(),
 });
 export type OrderFilter = z.output<typeof orderFilterSchema>;
 

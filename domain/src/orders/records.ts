@@ -58,3 +58,8 @@ export const orderSchema = z.object({
   version: z.number(),
 });
 export type Order = z.output<typeof orderSchema>;
+
+/** An order in one line: its labour and parts, or what it came in for. */
+export function workDone({ lines, complaint }: Order): string {
+  return lines.map(line => line.description).join(', ') || complaint;
+}

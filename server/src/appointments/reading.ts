@@ -83,7 +83,7 @@ function readBookLinks(db: Db, id: string): Promise<BookLinks> {
        (SELECT id FROM customer_motorcycles
         WHERE id = a.customer_motorcycle_id AND customer_id = a.customer_id AND removed_at IS NULL
        ) AS customer_motorcycle_id,
-       (SELECT id FROM orders WHERE appointment_id = a.id) AS order_id
+       (SELECT id FROM orders WHERE appointment_id = a.id AND status <> 'cancelled') AS order_id
      FROM appointments a WHERE a.id = $1`,
     [id],
   );

@@ -1,4 +1,10 @@
-import { bogotaDay, formatNumber, type Day, type Order } from '@guaya/domain';
+import {
+  bogotaDay,
+  formatNumber,
+  workDone,
+  type Day,
+  type Order,
+} from '@guaya/domain';
 import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
 import { addWorkshopRecord } from '../motorcycles/workshopRecords';
@@ -51,14 +57,13 @@ async function recordForOwner(
     [order.motorcycleId, order.customerId],
   );
   if (linked) {
-    const work = order.lines.map(line => line.description).join(', ');
     await addWorkshopRecord(db, {
       motorcycleId: linked.id,
       workshopId,
       orderId: order.id,
       date,
       km: order.kmIn,
-      notes: work || order.complaint,
+      notes: workDone(order),
       cost: order.total,
       isOilChange: order.isOilChange,
     });

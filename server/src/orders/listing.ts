@@ -1,9 +1,10 @@
 import {
   bogotaInstant,
   instantSchema,
+  orderSearchTerms,
   type ItemsPage,
-  type OrderQuery,
   type Order,
+  type OrderQuery,
 } from '@guaya/domain';
 import { z } from 'zod';
 import { bindInto } from '../database/binding';
@@ -17,12 +18,20 @@ const sortKeySchema = z.object({
   deliveredAt: instantSchema.nullable(),
 });
 
+/** The words hold only letters and digits, so none can be read as an operator. */
+function tsQueryOf(q: string): string {
+  return orderSearchTerms(q)
+    .map(({ word, isPrefix }) => (isPrefix ? `${word}:*` : word))
+    .join(' & ');
+}
+
 /** Newest first. A list of delivered orders goes by when they were delivered. */
 export async function listOrders(
   db: Db,
   scope: OrderScope,
-  { status, customerId, deliveredSince, limit, cursor }: OrderQuery,
+  { limit, cursor, ...filter }: OrderQuery,
 ): Promise<ItemsPage<Order>> {
+  const { status, customerId, motorcycleId, deliveredSince, q } = filter;
   const isByDelivery = status === 'delivered' || deliveredSince !== undefined;
   const last = readCursor(cursor, sortKeySchema);
 
@@ -35,6 +44,12 @@ export async function listOrders(
   }
   if (customerId) {
     conditions.push(`o.customer_id = ${bind(customerId)}`);
+  }
+  if (motorcycleId) {
+    conditions.push(`o.motorcycle_id = ${bind(motorcycleId)}`);
+  }
+  if (q) {
+    conditions.push(`o.search_words @@ ${bind(tsQueryOf(q))}::tsquery`);
   }
   if (status === 'open') {
     conditions.push(IS_OPEN);
@@ -58,8 +73,11 @@ export async function listOrders(
     ? 'o.delivered_at DESC, o.number DESC'
     : 'o.number DESC';
   const rows = await db.all<Order>(
-    `SELECT ${ORDER_COLUMNS} FROM orders o ${ORDER_JOINS}
-     WHERE ${conditions.join(' AND ')} ORDER BY ${sorting} LIMIT ${bind(limit + 1)}`,
+    `SELECT ${ORDER_COLUMNS} FROM (
+       SELECT * FROM orders o WHERE ${conditions.join(' AND ')}
+       ORDER BY ${sorting} LIMIT ${bind(limit + 1)}
+     ) o ${ORDER_JOINS}
+     ORDER BY ${sorting}`,
     values,
   );
   return toItemsPage(rows, limit, ({ number, deliveredAt }) => ({

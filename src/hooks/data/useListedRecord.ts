@@ -4,8 +4,8 @@ import { useWithPending } from '@hooks/outbox/usePending';
 import type { RecordKind } from '@outbox/records';
 import { toApiError } from '@services/ApiError';
 import type { ReadCall } from '@services/calls';
-import type { InfiniteData } from '@tanstack/react-query';
-import { useRead, type Read } from './useRead';
+import { cachedItems } from './useCachedList';
+import { queryKeyOf, useRead, type Read } from './useRead';
 
 interface Sources<Item> {
   kind: RecordKind;
@@ -22,18 +22,12 @@ export function useListedRecord<Item extends { id: string }>(
   id: string,
   { kind, one, list }: Sources<Item>,
 ): Read<Item> {
-  const cache = useRuntime().queryClient.getQueryCache();
+  const { queryClient } = useRuntime();
   const read = useRead(one, { shows: { kind, id } });
-
-  const statesOf = ({ area, path }: ReadCall) =>
-    cache.findAll({ queryKey: [area, path] }).map(query => query.state);
-  const readAt = statesOf(one)[0]?.dataUpdatedAt ?? 0;
-  const listed = statesOf(list)
-    .filter(({ data, dataUpdatedAt }) => data && dataUpdatedAt > readAt)
-    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)
-    .flatMap(({ data }) => (data as InfiniteData<ItemsPage<Item>>).pages)
-    .flatMap(page => page.items)
-    .find(item => item.id === id);
+  const readAt = queryClient.getQueryState(queryKeyOf(one))?.dataUpdatedAt;
+  const listed = cachedItems(queryClient, list, readAt).find(
+    item => item.id === id,
+  );
   const shown = useWithPending({ kind }, listed && [listed])?.find(
     item => item.id === id,
   );

@@ -2,12 +2,8 @@ import type { InventoryItem } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useListedRecord } from '@hooks/data/useListedRecord';
-import {
-  usePages,
-  type PagedRead,
-  type Read,
-  type ReadOptions,
-} from '@hooks/data/useRead';
+import type { PagedRead, Read } from '@hooks/data/useRead';
+import { useSearchPages } from '@hooks/data/useSearchPages';
 import { inventoryCalls } from '@services/inventory.service';
 
 /** Offline, the lists are read-only for everyone. */
@@ -16,15 +12,11 @@ export function useMayEditInventory(): boolean {
   return useIsOnline() && permissions.canEditInventory;
 }
 
-/** The whole list is kept on the phone. Offline, it must not pass for a search's answer. */
-export function useSearchOptions(q: string): ReadOptions {
-  return { transient: q !== '', keepPrevious: useIsOnline() };
-}
-
 export function useItems(q: string, low: boolean): PagedRead<InventoryItem> {
-  return usePages(inventoryCalls.list({ q, low }), {
-    ...useSearchOptions(q),
-    shows: { kind: 'items', q, low },
+  return useSearchPages(inventoryCalls.list({ q, low }), {
+    kind: 'items',
+    q,
+    low,
   });
 }
 

@@ -1,18 +1,10 @@
 import type { Supplier } from '@guaya/domain';
-import {
-  usePages,
-  useRead,
-  type PagedRead,
-  type Read,
-} from '@hooks/data/useRead';
+import { useRead, type PagedRead, type Read } from '@hooks/data/useRead';
+import { useSearchPages } from '@hooks/data/useSearchPages';
 import { supplierCalls } from '@services/suppliers.service';
-import { useSearchOptions } from './useItems';
 
 export function useSuppliers(q: string): PagedRead<Supplier> {
-  return usePages(supplierCalls.list(q), {
-    ...useSearchOptions(q),
-    shows: { kind: 'suppliers', q },
-  });
+  return useSearchPages(supplierCalls.list(q), { kind: 'suppliers', q });
 }
 
 export function useSupplier(id: string): Read<Supplier> {

@@ -4,6 +4,7 @@ import {
   type OrderQuery,
   type OrderStatus,
 } from '@guaya/domain';
+import { useCachedList } from '@hooks/data/useCachedList';
 import { useListedRecord } from '@hooks/data/useListedRecord';
 import {
   POLL_MS,
@@ -12,6 +13,7 @@ import {
   type PagedRead,
   type Read,
 } from '@hooks/data/useRead';
+import { useSearchPages } from '@hooks/data/useSearchPages';
 import { useSend } from '@hooks/data/useSend';
 import { useCommand, type Save } from '@hooks/outbox/useCommand';
 import { orderCalls } from '@services/orders.service';
@@ -20,9 +22,29 @@ import { orderCalls } from '@services/orders.service';
 export function useOrders(query: Partial<OrderQuery>): PagedRead<Order> {
   const isLive = ['open', ...OPEN_STATUSES].includes(query.status ?? '');
   return usePages(orderCalls.list(query), {
-    shows: { kind: 'orders', status: query.status, parentId: query.customerId },
+    shows: {
+      kind: 'orders',
+      status: query.status,
+      parentId: query.motorcycleId ?? query.customerId,
+    },
     refetchInterval: isLive ? POLL_MS : undefined,
   });
+}
+
+export function useOrderSearch(q: string): PagedRead<Order> {
+  return useSearchPages(orderCalls.list({ q }), { kind: 'orders', q });
+}
+
+/** Undefined while it loads, and for a mechanic to whom it is not assigned. */
+export function useOpenOrderOf(motorcycleId: string): Order | undefined {
+  const filter = { motorcycleId, status: 'open' } as const;
+  const read = useOrders(filter);
+  const cached = useCachedList(orderCalls.list(filter), {
+    kind: 'orders',
+    status: 'open',
+    parentId: motorcycleId,
+  });
+  return (read.data ?? cached)?.[0];
 }
 
 export function useOrder(id: string): Read<Order> {

@@ -21,6 +21,8 @@ export const inventory = {
   onlyLow: 'Low stock',
   inStock: '{{qty}} in stock',
   low: 'Low',
+  searchedOffline:
+    'Offline: these are only the items that this phone had loaded.',
   noMatch: 'No item matches',
   moreMatch: 'There are more. Type more of the name, or the SKU.',
   empty: {

@@ -18,9 +18,11 @@ const suppliers = {
 export const inventory = {
   search: 'Buscar por nombre o código',
   all: 'Todos',
-  onlyLow: 'Stock bajo',
+  onlyLow: 'Por agotarse',
   inStock: 'Hay {{qty}}',
-  low: 'Bajo',
+  low: 'Por agotarse',
+  searchedOffline:
+    'Sin conexión: solo ves los repuestos que este teléfono ya había cargado.',
   noMatch: 'Ningún repuesto coincide',
   moreMatch: 'Hay más repuestos. Escribe más del nombre o el código.',
   empty: {
@@ -60,7 +62,7 @@ export const inventory = {
   stockAndPrice: 'Existencias y precio',
   qtyHint: 'Admite decimales.',
   savedQty: 'Ahora hay {{qty}}.',
-  minQtyHint: 'Para alertar stock bajo.',
+  minQtyHint: 'Avisa si está por agotarse.',
   delete: 'Eliminar repuesto',
   deleteBody: 'Sale del inventario. Las órdenes que lo incluyen no cambian.',
   suppliers,

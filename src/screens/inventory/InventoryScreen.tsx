@@ -1,5 +1,6 @@
 import {
   ActionButton,
+  Banner,
   ChoiceChips,
   PagedList,
   Panel,
@@ -10,6 +11,7 @@ import {
 } from '@components';
 import type { InventoryItem } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
+import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useItems, useMayEditInventory } from '@hooks/inventory/useItems';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation, useRoute } from '@react-navigation/native';
@@ -67,6 +69,9 @@ function ItemList({ q, onlyLow }: { q: string; onlyLow: boolean }): ReactNode {
   const { t } = useTranslation();
   const { permissions } = useUser();
   const items = useItems(q, onlyLow);
+  const searchNotice = !useIsOnline() && (
+    <Banner message={t('inventory.searchedOffline')} />
+  );
 
   function whyEmpty(): 'search' | 'low' | 'editor' | 'reader' {
     if (q) {
@@ -82,7 +87,7 @@ function ItemList({ q, onlyLow }: { q: string; onlyLow: boolean }): ReactNode {
     <PagedList
       read={items}
       subject={q}
-      header={q ? null : <Shortcuts />}
+      header={q ? searchNotice : <Shortcuts />}
       renderItem={item => <ItemPanel item={item} />}
       empty={{
         icon: Package,

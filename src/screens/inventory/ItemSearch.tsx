@@ -1,5 +1,6 @@
-import { AppText, Loaded, Panel, ServerSearchBox } from '@components';
+import { AppText, Banner, Loaded, Panel, ServerSearchBox } from '@components';
 import type { InventoryItem } from '@guaya/domain';
+import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useItems } from '@hooks/inventory/useItems';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +16,12 @@ export function ItemSearch({
 }): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const isOnline = useIsOnline();
   const matches = useItems(text, false);
   return (
     <>
       <ServerSearchBox placeholder={t('inventory.search')} onSearch={setText} />
+      {!isOnline && <Banner message={t('inventory.searchedOffline')} />}
       <Loaded read={matches}>
         {items =>
           items.length === 0 ? (

@@ -27,7 +27,7 @@ function EditOrderForm({ order }: { order: Order }): ReactNode {
         ).then(close)
       }
     >
-      <WorkFields />
+      <WorkFields lastKm={order.kmIn} />
     </EditFormPage>
   );
 }

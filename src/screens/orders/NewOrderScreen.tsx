@@ -17,9 +17,11 @@ import { useActiveMechanics } from '@hooks/team/useTeam';
 import type { RouteProps } from '@navigation/types';
 import { queuedOrderSchema } from '@outbox/commands/orders';
 import { useNavigation } from '@react-navigation/native';
+import { useFormikContext } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OpenOrderNotice } from './OpenOrderNotice';
 import { orderValues } from './orderValues';
 import { WorkFields } from './WorkFields';
 
@@ -57,6 +59,25 @@ function MotorcyclePanel({
   );
 }
 
+function WorkOnChosenMotorcycle({
+  customer,
+}: {
+  customer: Customer;
+}): ReactNode {
+  const { value: chosenId } = useFormField<string>('motorcycleId');
+  const chosen = customer.motorcycles.find(({ id }) => id === chosenId);
+  // While it is being saved, the order in the book is this very one.
+  const { isSubmitting } = useFormikContext();
+  return (
+    <>
+      {chosen?.orderStatus && !isSubmitting && (
+        <OpenOrderNotice motorcycleId={chosen.id} status={chosen.orderStatus} />
+      )}
+      <WorkFields lastKm={chosen?.currentKm} focusKm={Boolean(chosen)} />
+    </>
+  );
+}
+
 function MechanicPanel({ mechanics }: { mechanics: Member[] }): ReactNode {
   const { t } = useTranslation();
   const { value: chosenId } = useFormField<string>('mechanicId');
@@ -88,7 +109,7 @@ function NewOrderForm({
   const openOrder = useOrderCommand('openOrder');
   const refused = useRefusedPayload('openOrder');
   const mechanics = useActiveMechanics().data ?? [];
-  const { motorcycleId, appointmentId, complaint } = route.params;
+  const { motorcycleId, appointmentId, complaint, isOilChange } = route.params;
 
   return (
     <FormPage
@@ -102,7 +123,7 @@ function NewOrderForm({
         appointmentId,
         ...refused,
         mechanicId: refused?.mechanicId ?? '',
-        ...orderValues(refused ?? { complaint }),
+        ...orderValues(refused ?? { complaint, isOilChange }),
       }}
       submit={{ label: t('orders.create') }}
       onSubmit={async order => {
@@ -114,7 +135,7 @@ function NewOrderForm({
       }}
     >
       <MotorcyclePanel customer={customer} namedId={motorcycleId} />
-      <WorkFields motorcycles={customer.motorcycles} />
+      <WorkOnChosenMotorcycle customer={customer} />
       {isAdmin && <MechanicPanel mechanics={mechanics} />}
     </FormPage>
   );

@@ -1,4 +1,4 @@
-import { Toolbar, ChoiceChips } from '@components';
+import { ChoiceChips } from '@components';
 import type { Dashboard } from '@guaya/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function OrderFilters({
     ...figures?.openByStatus,
   };
   return (
-    <Toolbar>
+    <>
       <ChoiceChips
         choices={GROUPS.map(value => ({
           value,
@@ -52,6 +52,6 @@ export function OrderFilters({
           onPress={onChange}
         />
       )}
-    </Toolbar>
+    </>
   );
 }

@@ -5,9 +5,9 @@ import {
   Panel,
   SectionHeading,
 } from '@components';
-import type { OrderFilter } from '@guaya/domain';
+import type { Order, OrderFilter } from '@guaya/domain';
 import { useOrders } from '@hooks/orders/useOrders';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderCard } from './OrderCard';
 
@@ -17,6 +17,7 @@ interface OrderSectionProps {
   title: string;
   filter: OrderFilter;
   whenEmpty: string;
+  renderOrder?(order: Order): ReactNode;
 }
 
 /** The latest few orders under a heading, inside another screen's scroll. */
@@ -24,6 +25,7 @@ export function OrderSection({
   title,
   filter,
   whenEmpty,
+  renderOrder = order => <OrderCard order={order} />,
 }: OrderSectionProps): ReactNode {
   const { t } = useTranslation();
   const read = useOrders({ ...filter, limit: ORDERS_AT_A_TIME });
@@ -37,7 +39,9 @@ export function OrderSection({
               <AppText color="secondaryText">{whenEmpty}</AppText>
             </Panel>
           ) : (
-            orders.map(order => <OrderCard key={order.id} order={order} />)
+            orders.map(order => (
+              <Fragment key={order.id}>{renderOrder(order)}</Fragment>
+            ))
           )
         }
       </Loaded>

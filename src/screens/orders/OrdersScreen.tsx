@@ -1,7 +1,14 @@
-import { Banner, PagedList, TitledPage } from '@components';
+import {
+  Banner,
+  PagedList,
+  ServerSearchBox,
+  TitledPage,
+  Toolbar,
+} from '@components';
 import { bogotaDay, formatPesos, type Dashboard } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useDashboard } from '@hooks/dashboard/useDashboard';
+import type { Read } from '@hooks/data/useRead';
 import { useOrders } from '@hooks/orders/useOrders';
 import type { TabRoutes } from '@navigation/types';
 import {
@@ -12,8 +19,9 @@ import {
 } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FoundOrders } from './FoundOrders';
 import { OrderCard } from './OrderCard';
 import { OrderFilters } from './OrderFilters';
 import { filterOf, type OrderView } from './orderViews';
@@ -30,14 +38,15 @@ function incomeIn(view: OrderView, figures?: Dashboard): number | undefined {
   return incomes[view];
 }
 
-export function OrdersScreen(): ReactNode {
+function OrdersInView({
+  view,
+  figures,
+}: {
+  view: OrderView;
+  figures: Read<Dashboard>;
+}): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation<NavigationProp<TabRoutes, 'Orders'>>();
-  const { params } = useRoute<RouteProp<TabRoutes, 'Orders'>>();
-  const view = params?.view ?? 'open';
-  const isAdmin = useUser().role === 'admin';
   const orders = useOrders(filterOf(view));
-  const figures = useDashboard();
   const startOrder = useStartOrder();
   const income = incomeIn(view, figures.data);
 
@@ -47,6 +56,40 @@ export function OrdersScreen(): ReactNode {
     action: startOrder,
   };
   const noneHere = { title: t('orders.noneHere'), body: t('orders.tryOthers') };
+
+  return (
+    <PagedList
+      read={{
+        ...orders,
+        refetch: () => Promise.all([orders.refetch(), figures.refetch()]),
+      }}
+      header={
+        income !== undefined && (
+          <Banner
+            tone="success"
+            icon={Banknote}
+            message={t('orders.income', { pesos: formatPesos(income) })}
+          />
+        )
+      }
+      renderItem={order => <OrderCard order={order} />}
+      empty={{
+        icon: ClipboardList,
+        ...(view === 'open' ? noneOpen : noneHere),
+      }}
+    />
+  );
+}
+
+export function OrdersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Orders'>>();
+  const { params } = useRoute<RouteProp<TabRoutes, 'Orders'>>();
+  const view = params?.view ?? 'open';
+  const isAdmin = useUser().role === 'admin';
+  const figures = useDashboard();
+  const startOrder = useStartOrder();
+  const [q, setQ] = useState('');
 
   return (
     <TitledPage
@@ -59,32 +102,21 @@ export function OrdersScreen(): ReactNode {
       }
       add={startOrder}
     >
-      <OrderFilters
-        view={view}
-        figures={figures.data}
-        onChange={chosen => navigation.setParams({ view: chosen })}
-      />
-      <PagedList
-        key={view}
-        read={{
-          ...orders,
-          refetch: () => Promise.all([orders.refetch(), figures.refetch()]),
-        }}
-        header={
-          income !== undefined && (
-            <Banner
-              tone="success"
-              icon={Banknote}
-              message={t('orders.income', { pesos: formatPesos(income) })}
-            />
-          )
-        }
-        renderItem={order => <OrderCard order={order} />}
-        empty={{
-          icon: ClipboardList,
-          ...(view === 'open' ? noneOpen : noneHere),
-        }}
-      />
+      <Toolbar>
+        <ServerSearchBox placeholder={t('orders.search')} onSearch={setQ} />
+        {q === '' && (
+          <OrderFilters
+            view={view}
+            figures={figures.data}
+            onChange={chosen => navigation.setParams({ view: chosen })}
+          />
+        )}
+      </Toolbar>
+      {q === '' ? (
+        <OrdersInView key={view} view={view} figures={figures} />
+      ) : (
+        <FoundOrders q={q} />
+      )}
     </TitledPage>
   );
 }

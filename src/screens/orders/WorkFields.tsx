@@ -1,34 +1,34 @@
 import {
   Banner,
+  FormCheckbox,
   FormDay,
   FormText,
-  FormCheckbox,
   Panel,
   SectionHeading,
   useFormField,
 } from '@components';
+import { FormPhrases } from '@components/forms/FormPhrases';
 import {
   bogotaDay,
   formatMileage,
   isDoubtfulKmIn,
   parseNumber,
-  type CustomerMotorcycle,
 } from '@guaya/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinesField } from './LinesField';
 
 interface WorkFieldsProps {
-  /** Those that the form chooses among. The chosen one's mileage is the hint. */
-  motorcycles?: CustomerMotorcycle[];
+  /** The reading that the typed mileage is checked against. */
+  lastKm: number | null | undefined;
+  focusKm?: boolean;
 }
 
-function KmField({ motorcycles }: WorkFieldsProps): ReactNode {
+function KmField({ lastKm, focusKm }: WorkFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { value: chosenId } = useFormField<string>('motorcycleId');
   const km = parseNumber(useFormField<string>('kmIn').value);
   const [isTyping, setTyping] = useState(false);
-  const lastKm = motorcycles?.find(({ id }) => id === chosenId)?.currentKm;
+
   const isHalfTyped = isTyping && String(km).length < String(lastKm).length;
   return (
     <>
@@ -40,6 +40,7 @@ function KmField({ motorcycles }: WorkFieldsProps): ReactNode {
         hint={
           lastKm ? t('orders.lastKm', { km: formatMileage(lastKm) }) : undefined
         }
+        autoFocus={focusKm && km === null}
         onFocusChange={setTyping}
       />
       {!isHalfTyped && lastKm && km && isDoubtfulKmIn(lastKm, km) ? (
@@ -49,20 +50,30 @@ function KmField({ motorcycles }: WorkFieldsProps): ReactNode {
   );
 }
 
+function ComplaintFields(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormPhrases
+        name="complaint"
+        phrases={t('appointments.reasons.visit', { returnObjects: true })}
+        label={t('orders.complaint')}
+        placeholder={t('orders.examples.complaint')}
+      />
+      <FormCheckbox name="isOilChange" label={t('orders.oilChange')} />
+    </>
+  );
+}
+
 /** What a new order and an edited one both ask for. */
-export function WorkFields({ motorcycles }: WorkFieldsProps): ReactNode {
+export function WorkFields({ lastKm, focusKm }: WorkFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <Panel>
-        <KmField motorcycles={motorcycles} />
-        <FormText
-          name="complaint"
-          kind="paragraph"
-          label={t('orders.complaint')}
-          placeholder={t('orders.examples.complaint')}
-        />
-        <FormCheckbox name="isOilChange" label={t('orders.oilChange')} />
+        {/* An input takes the focus only as it mounts. */}
+        <KmField key={String(focusKm)} lastKm={lastKm} focusKm={focusKm} />
+        <ComplaintFields />
       </Panel>
       <LinesField />
       <SectionHeading title={t('orders.agreed')} />
