@@ -10,7 +10,7 @@ export const documentsGuide: Guide = {
     {
       title: { es: 'Cinco documentos', en: 'Five documents' },
       body: {
-        es: 'Te pueden pedir tu documento de identidad, la licencia de conducción, la licencia de tránsito (tarjeta de propiedad), el SOAT y el certificado de la revisión técnico-mecánica.',
+        es: 'Te pueden pedir tu documento de identidad, la licencia de conducción, la licencia de tránsito (tarjeta de propiedad), el SOAT y el certificado de la tecnomecánica.',
         en: 'You may be asked for your ID, your driving licence, the registration card (licencia de tránsito), the SOAT insurance and the inspection certificate.',
       },
       source: { law: TRAFFIC_CODE, articles: ['17', '34'] },
@@ -35,7 +35,7 @@ export const documentsGuide: Guide = {
       source: { law: TRAFFIC_CODE, articles: ['42', '131 D.2'] },
     },
     {
-      title: { es: 'Revisión técnico-mecánica', en: 'The inspection' },
+      title: { es: 'Tecnomecánica', en: 'The inspection' },
       body: {
         es: 'La primera de una moto se hace al cumplir dos años de matriculada, y después cada año. No hacerla a tiempo da multa e inmovilización.',
         en: "A motorcycle's first falls two years after it was registered, and then one every year. Missing it brings a fine and impounding.",

@@ -28,3 +28,7 @@ export function recordTypeLabel(t: TFunction, type: string): string {
   const known = RECORD_TYPES.find(offered => offered === type);
   return known ? t(`motorcycles.types.${known}`) : type;
 }
+
+export function mileageLabel(t: TFunction, km: number | null): string {
+  return km === null ? t('motorcycles.mileage.unknown') : formatMileage(km);
+}

@@ -100,6 +100,8 @@ type MediaRoutes = {
 type MotorcyclesRoutes = {
   Motorcycle: { motorcycleId: string };
   MotorcycleForm: { motorcycleId?: string };
+  QuickMotorcycle: undefined;
+  CareSetUp: { motorcycleId: string };
   Mileage: { motorcycleId: string };
   MileageCorrection: { motorcycleId: string; typedKm: string };
   CareIntervals: { motorcycleId: string };

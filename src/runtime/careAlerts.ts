@@ -48,7 +48,7 @@ function schedule(
   alert: GarageAlert,
 ): Promise<void> {
   const { plate, at, due } = alert;
-  const state = due.length > 0 ? mostPressingCare(due).state : 'ok';
+  const state = mostPressingCare(due)?.state ?? 'ok';
   const lines = due.map(
     reminder =>
       `${t(`motorcycles.types.${reminder.type}`)} · ${careDueLabel(t, reminder)}`,

@@ -50,6 +50,30 @@ describe('adding a service', () => {
     expect(await see('In 3.000 km or 90 days')).toBeVisible();
   });
 
+  test('on another day asks for the mileage of that day', async () => {
+    await openHistory(await newRider({ currentKm: 30_000 }));
+    await tap('Add an oil change');
+
+    await pickDay('Date', daysAgo(60));
+
+    await waitFor(() =>
+      expect(screen.getByLabelText('Mileage that day')).toHaveDisplayValue(''),
+    );
+  });
+
+  test('at a mileage out of order with another record asks first', async () => {
+    await openHistory(await newRiderWithRecord());
+    await see('Pastillas nuevas');
+    await tap('Add an oil change');
+    await fill('Mileage that day', '7000');
+
+    await tap('Save');
+
+    expect(
+      await see(/The service of 20 November 2026 has 8.000/),
+    ).toBeVisible();
+  });
+
   test('at a far higher mileage asks first', async () => {
     await openHistory(await newRider());
     await tap('Add an oil change');

@@ -107,7 +107,60 @@ describe('a record', () => {
   });
 });
 
+describe('an oil change typed at 127,000 km by mistake', () => {
+  let record;
+
+  beforeEach(async () => {
+    record = await addRecord({ km: 127_000 });
+  });
+
+  test('takes the mileage with it when corrected', async () => {
+    await tryEditing(record, { km: 12_700 });
+
+    expect(await motorcycle()).toMatchObject({
+      currentKm: 12_700,
+      lastOilKm: 12_700,
+    });
+  });
+
+  test('takes the mileage with it when deleted', async () => {
+    await owner.delete(`${path}/${record.id}`);
+
+    expect((await motorcycle()).currentKm).toBe(10_000);
+  });
+
+  test('leaves no undo that would hide it from the reminder', async () => {
+    await tryEditing(record, { km: 12_700 });
+
+    expect((await motorcycle()).previousKm).toBeNull();
+  });
+
+  test('is named as the cause when the mileage is corrected instead', async () => {
+    const correction = {
+      mistypedKm: 127_000,
+      currentKm: 12_700,
+      lastOilKm: 9_800,
+    };
+
+    const reply = await owner.try(
+      'POST',
+      `/motorcycles/${motorcycleId}/mileage/correction`,
+      correction,
+    );
+
+    expect(reply.body.code).toBe('mileageInHistory');
+  });
+});
+
 describe('a reminder', () => {
+  test('is reset by a higher mileage, even one dated before the form’s estimate', async () => {
+    await addRecord({ date: '2027-01-02', km: 12_500 });
+
+    expect(await motorcycle()).toMatchObject({
+      health: 'ok',
+      lastOilKm: 12_500,
+    });
+  });
   test('is reset by the newest oil change', async () => {
     await addRecord({ km: 13_000 });
     expect(await motorcycle()).toMatchObject({

@@ -17,8 +17,8 @@ const linkClaimSchema = z.object({
     plate: z.string(),
     brand: z.string(),
     model: z.string(),
-    year: z.number(),
-    currentKm: z.number(),
+    year: z.number().nullable(),
+    currentKm: z.number().nullable(),
   }),
 });
 export type LinkClaim = z.output<typeof linkClaimSchema>;

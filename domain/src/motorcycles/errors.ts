@@ -4,6 +4,8 @@ export const motorcyclesErrors = {
   mileageLower: 'The mileage cannot be lower than the one already saved.',
   mileageChangedSince:
     'The mileage has changed since, so it was left as it is.',
+  mileageInHistory:
+    'A service in the history has a higher mileage. Correct that service first.',
   oilKmAhead: 'This cannot be more than the current mileage.',
   serviceDayAhead: 'This date has not come yet.',
   intervalKmOutOfRange: 'Type a distance from 500 to 30.000 km.',

@@ -39,13 +39,13 @@ export const serviceRecordSchema = z.object({
 });
 export type ServiceRecord = z.output<typeof serviceRecordSchema>;
 
-/** As much of a record as reminders count from. */
-export const careRecordSchema = serviceRecordSchema.pick({
-  id: true,
-  type: true,
-  date: true,
-  km: true,
-});
+/** As much of a record as the mileage and the reminders count from. */
+export const careRecordSchema = serviceRecordSchema
+  .pick({ id: true, type: true, date: true, km: true })
+  .extend({
+    /** A workshop's does not: it raises the odometer once, which the owner can undo. */
+    countsAsMileage: z.boolean().default(true),
+  });
 export type CareRecord = z.output<typeof careRecordSchema>;
 
 export const serviceRecordFieldsSchema = z.object({
@@ -68,3 +68,21 @@ export const serviceRecordEditSchema = changesOf(
   version: versionSchema,
 });
 export type ServiceRecordEdit = z.output<typeof serviceRecordEditSchema>;
+
+type Reading = Pick<ServiceRecord, 'date' | 'km'>;
+
+export function newestFirst(one: Reading, other: Reading): number {
+  return other.date.localeCompare(one.date) || other.km - one.km;
+}
+
+/** A record that is older and has more km, or newer and has fewer. */
+export function recordOutOfOrderWith(
+  { date, km }: Reading,
+  others: Reading[],
+): Reading | undefined {
+  return others.find(
+    other =>
+      (other.date < date && other.km > km) ||
+      (other.date > date && other.km < km),
+  );
+}

@@ -13,9 +13,9 @@ export type CareType = (typeof CARE_TYPES)[number];
 
 /** What a motorcycle's reminders are worked out from. */
 export const careFactsSchema = z.object({
-  currentKm: z.number(),
-  lastOilKm: z.number(),
-  lastOilDate: z.string(),
+  currentKm: z.number().nullable(),
+  lastOilKm: z.number().nullable(),
+  lastOilDate: z.string().nullable(),
   lastInspectionDate: z.string().nullable(),
   oilIntervalKm: z.number(),
   oilIntervalDays: z.number(),
@@ -41,16 +41,27 @@ function stateWith(daysToGo: number, kmToGo: number = Infinity): CareState {
   return daysToGo <= SOON_DAYS || kmToGo <= SOON_KM ? 'dueSoon' : 'ok';
 }
 
-function oilReminder(facts: CareFacts, today: Day): CareReminder {
-  const dueDate = plusDays(facts.lastOilDate, facts.oilIntervalDays);
+function oilReminder(facts: CareFacts, today: Day): CareReminder | null {
+  const { currentKm, lastOilKm, lastOilDate } = facts;
+  if (currentKm === null || lastOilKm === null || !lastOilDate) {
+    return null;
+  }
+  const dueDate = plusDays(lastOilDate, facts.oilIntervalDays);
   const daysToGo = daysFrom(today, dueDate);
-  const dueKm = facts.lastOilKm + facts.oilIntervalKm;
-  const kmToGo = dueKm - facts.currentKm;
+  const dueKm = lastOilKm + facts.oilIntervalKm;
+  const kmToGo = dueKm - currentKm;
   const state = stateWith(daysToGo, kmToGo);
   return { type: 'oil', state, dueDate, daysToGo, dueKm, kmToGo };
 }
 
-function inspectionReminder(dueDate: Day, today: Day): CareReminder {
+function inspectionReminder(facts: CareFacts, today: Day): CareReminder | null {
+  if (!facts.lastInspectionDate) {
+    return null;
+  }
+  const dueDate = plusDays(
+    facts.lastInspectionDate,
+    facts.inspectionIntervalDays,
+  );
   const daysToGo = daysFrom(today, dueDate);
   const state = stateWith(daysToGo);
   return {
@@ -63,28 +74,31 @@ function inspectionReminder(dueDate: Day, today: Day): CareReminder {
   };
 }
 
-/** An inspection whose date was never given is unknown, so it has no reminder. */
+/** What was never given is unknown, and has no reminder. */
 export function careRemindersOn(facts: CareFacts, today: Day): CareReminder[] {
-  const oil = oilReminder(facts, today);
-  if (!facts.lastInspectionDate) {
-    return [oil];
-  }
-  const dueDate = plusDays(
-    facts.lastInspectionDate,
-    facts.inspectionIntervalDays,
+  return [oilReminder(facts, today), inspectionReminder(facts, today)].filter(
+    reminder => reminder !== null,
   );
-  return [oil, inspectionReminder(dueDate, today)];
 }
 
 function severityOf({ state }: CareReminder): number {
   return CARE_STATES.indexOf(state);
 }
 
-/** The next due item. Its state is the motorcycle's health. */
-export function mostPressingCare(reminders: CareReminder[]): CareReminder {
-  return reminders.reduce((first, other) => {
-    const lead =
-      severityOf(other) - severityOf(first) || first.daysToGo - other.daysToGo;
-    return lead > 0 ? other : first;
-  });
+/** The next due item. */
+export function mostPressingCare(
+  reminders: CareReminder[],
+): CareReminder | undefined {
+  return [...reminders].sort(
+    (one, other) =>
+      severityOf(other) - severityOf(one) || one.daysToGo - other.daysToGo,
+  )[0];
+}
+
+/** Null rather than "ok" while nothing is known of the oil. */
+export function healthOf(reminders: CareReminder[]): CareState | null {
+  const telling = reminders.filter(
+    ({ type, state }) => type === 'oil' || state !== 'ok',
+  );
+  return mostPressingCare(telling)?.state ?? null;
 }

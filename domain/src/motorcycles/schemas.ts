@@ -10,6 +10,7 @@ import {
 } from '../common';
 import { changesOf } from '../common/records';
 import { motorcycleIdentitySchema } from '../customers';
+import { OPEN_STATUSES } from '../orders/status';
 import { careRecordSchema } from './records';
 import { CARE_STATES, careFactsSchema, careReminderSchema } from './reminders';
 
@@ -21,28 +22,41 @@ export const motorcycleSchema = z.object({
   plate: z.string(),
   brand: z.string(),
   model: z.string(),
-  year: z.number(),
+  year: z.number().nullable(),
   ...careFactsSchema.shape,
   /** What undoing the last rise in mileage goes back to. */
   previousKm: z.number().nullable(),
+  /** The last readings given. The two fields above follow any higher service record. */
+  odometer: z.object({
+    currentKm: z.number().nullable(),
+    previousKm: z.number().nullable(),
+  }),
   /** As given on the form. The fields above follow any newer service record. */
   stated: careFactsSchema.pick({
     lastOilKm: true,
     lastOilDate: true,
     lastInspectionDate: true,
   }),
-  /** The newest oil changes and inspections of its history. */
+  /** The records that the mileage and the reminders may count from. */
   careRecords: z.array(careRecordSchema),
-  health: z.enum(CARE_STATES),
+  /** Its open order at a linked workshop. */
+  inService: z
+    .object({
+      workshopName: z.string(),
+      status: z.enum(OPEN_STATUSES),
+      promisedOn: z.string().optional(),
+    })
+    .nullable(),
+  health: z.enum(CARE_STATES).nullable(),
   reminders: z.array(careReminderSchema),
   version: z.number(),
 });
 export type Motorcycle = z.output<typeof motorcycleSchema>;
 
 export const motorcycleFieldsSchema = motorcycleIdentitySchema.extend({
-  year: yearSchema,
-  lastOilKm: kmSchema,
-  lastOilDate: daySchema,
+  year: orNull(yearSchema),
+  lastOilKm: orNull(kmSchema),
+  lastOilDate: orNull(daySchema),
   lastInspectionDate: orNull(daySchema),
 });
 export type MotorcycleFields = z.output<typeof motorcycleFieldsSchema>;
@@ -65,13 +79,13 @@ export function isOilKmPlausible({
   lastOilKm,
   currentKm,
 }: Pick<Motorcycle, 'lastOilKm' | 'currentKm'>): boolean {
-  return lastOilKm <= currentKm;
+  return lastOilKm === null || currentKm === null || lastOilKm <= currentKm;
 }
 
-const OIL_KM_AHEAD = { path: ['lastOilKm'], error: 'oilKmAhead' };
+export const OIL_KM_AHEAD = { path: ['lastOilKm'], error: 'oilKmAhead' };
 
 export const newMotorcycleSchema = motorcycleFieldsSchema
-  .extend({ id: idSchema.optional(), currentKm: kmSchema })
+  .extend({ id: idSchema.optional(), currentKm: orNull(kmSchema) })
   .refine(isOilKmPlausible, OIL_KM_AHEAD);
 export type NewMotorcycle = z.output<typeof newMotorcycleSchema>;
 
@@ -86,16 +100,22 @@ export type Mileage = z.output<typeof mileageSchema>;
 
 /** Puts right a mileage that no undo reaches, such as a motorcycle's first. */
 export const mileageCorrectionSchema = z
-  .object({ mistypedKm: kmSchema, currentKm: kmSchema, lastOilKm: kmSchema })
+  .object({
+    mistypedKm: kmSchema,
+    currentKm: kmSchema,
+    lastOilKm: orNull(kmSchema),
+  })
   .refine(isOilKmPlausible, OIL_KM_AHEAD);
 export type MileageCorrection = z.output<typeof mileageCorrectionSchema>;
 
-export function isMileageLower(fromKm: number, toKm: number): boolean {
-  return toKm < fromKm;
+export function isMileageLower(fromKm: number | null, toKm: number): boolean {
+  return fromKm !== null && toKm < fromKm;
 }
 
 /** The form's side of the rule, which then holds offline too. */
-export function mileageSchemaFrom(currentKm: number): z.ZodType<Mileage> {
+export function mileageSchemaFrom(
+  currentKm: number | null,
+): z.ZodType<Mileage> {
   return mileageSchema.refine(({ km }) => !isMileageLower(currentKm, km), {
     path: ['km'],
     error: 'mileageLower',

@@ -35,7 +35,9 @@ export function claimLinkCode(
      WHERE m.id = l.motorcycle_id AND l.code_hash = $2 AND l.expires_at > $3
      RETURNING l.id, json_build_object('name', u.name, 'phone', u.phone) AS owner,
        json_build_object('plate', m.plate, 'brand', m.brand, 'model', m.model,
-         'year', m.year, 'currentKm', m.current_km) AS motorcycle`,
+         'year', m.year, 'currentKm', greatest(m.current_km, (
+           SELECT max(km) FROM service_records WHERE motorcycle_id = m.id AND counts_as_mileage
+         ))) AS motorcycle`,
     [workshopId, codeHash, now, claimExpiresAt],
   );
 }

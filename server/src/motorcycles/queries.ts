@@ -9,17 +9,35 @@ import {
 import type { Db } from '../database/db';
 import { onViolation } from '../database/errors';
 import { HttpError } from '../http/HttpError';
+import { IS_OPEN } from '../orders/scope';
 
-// Ten of each let a phone work out the reminders after some are deleted offline.
+// Ten of each kind let a phone work out the rest after some are deleted offline.
+function topRecords(condition: string, order: string): string {
+  return `(SELECT id, type, date, km, counts_as_mileage AS "countsAsMileage" FROM service_records
+    WHERE motorcycle_id = m.id AND ${condition} ORDER BY ${order} LIMIT 10)`;
+}
+
 const CARE_RECORDS = `
-  SELECT coalesce(json_agg(newest), '[]')
-  FROM unnest(ARRAY['oil', 'inspection']) care, LATERAL (
-    SELECT id, type, date, km FROM service_records WHERE motorcycle_id = m.id AND type = care
-    ORDER BY date DESC, km DESC LIMIT 10
-  ) newest`;
+  SELECT coalesce(json_agg(record ORDER BY id), '[]') FROM (
+    ${topRecords(`type = 'oil'`, 'km DESC, date DESC')}
+    UNION ${topRecords(`type = 'inspection'`, 'date DESC')}
+    UNION ${topRecords('counts_as_mileage', 'km DESC')}
+  ) record`;
+
+// The customer has to match: after a sale, the link is the buyer's.
+const IN_SERVICE = `
+  SELECT json_strip_nulls(json_build_object(
+    'workshopName', w.name, 'status', o.status, 'promisedOn', o.promised_on))
+  FROM customer_motorcycles linked
+    JOIN orders o ON o.motorcycle_id = linked.id AND o.customer_id = linked.customer_id
+    JOIN workshops w ON w.id = o.workshop_id
+  WHERE linked.linked_motorcycle_id = m.id AND ${IS_OPEN}
+  ORDER BY o.created_at DESC, o.number DESC LIMIT 1`;
 
 const OWNERS_MOTORCYCLES = `
-  SELECT m.id, m.plate, m.brand, m.model, m.year, m.current_km, m.previous_km, m.version,
+  SELECT m.id, m.plate, m.brand, m.model, m.year, m.version,
+    json_build_object('currentKm', m.current_km, 'previousKm', m.previous_km) AS odometer,
+    (${IN_SERVICE}) AS in_service,
     m.oil_interval_km, m.oil_interval_days, m.inspection_interval_days,
     (${CARE_RECORDS}) AS care_records,
     json_build_object(
@@ -169,10 +187,10 @@ export async function raiseMileageIfHigher(
 export async function setStatedOilKm(
   db: Db,
   id: string,
-  km: number,
+  km: number | null,
 ): Promise<void> {
   await db.run(
-    'UPDATE motorcycles SET last_oil_km = $2, version = version + 1 WHERE id = $1 AND last_oil_km <> $2',
+    'UPDATE motorcycles SET last_oil_km = $2, version = version + 1 WHERE id = $1 AND last_oil_km IS DISTINCT FROM $2',
     [id, km],
   );
 }

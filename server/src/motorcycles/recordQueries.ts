@@ -63,8 +63,8 @@ export async function insertManualRecord(
   { date, km, type, notes, cost }: NewServiceRecord,
 ): Promise<void> {
   await db.run(
-    `INSERT INTO service_records (id, motorcycle_id, date, km, type, notes, cost, source)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, 'manual')`,
+    `INSERT INTO service_records (id, motorcycle_id, date, km, type, notes, cost, source, counts_as_mileage)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, 'manual', true)`,
     [id, motorcycleId, date, km, type, notes, cost],
   );
 }
@@ -76,7 +76,8 @@ export async function updateRecord(
 ): Promise<void> {
   await db.run(
     `UPDATE service_records
-     SET date = $2, km = $3, type = $4, notes = $5, cost = $6, version = version + 1
+     SET date = $2, km = $3, type = $4, notes = $5, cost = $6,
+       counts_as_mileage = counts_as_mileage OR km <> $3, version = version + 1
      WHERE id = $1`,
     [id, date, km, type, notes, cost],
   );

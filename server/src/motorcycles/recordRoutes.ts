@@ -16,11 +16,7 @@ import { HttpError } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
 import type { App } from '../http/types';
 import { checkVersion, createOnce, write } from '../http/writes';
-import {
-  lockMotorcycle,
-  raiseMileageIfHigher,
-  readMotorcycle,
-} from './queries';
+import { lockMotorcycle, readMotorcycle } from './queries';
 import {
   deleteRecord,
   findRecord,
@@ -86,10 +82,7 @@ export function recordRoutes(app: App): void {
         return createOnce(db, {
           id: body.id,
           find: id => findRecord(db, motorcycle.id, id),
-          async insert(id) {
-            await insertManualRecord(db, motorcycle.id, id, body);
-            await raiseMileageIfHigher(db, motorcycle.id, body.km);
-          },
+          insert: id => insertManualRecord(db, motorcycle.id, id, body),
         });
       });
       return reply.code(201).send(record);
@@ -131,7 +124,7 @@ export function recordRoutes(app: App): void {
         const fields = { ...record, ...body };
         refuseFutureDays({ date: fields.date }, bogotaDay(app.clock()));
         await updateRecord(db, record.id, fields);
-        await raiseMileageIfHigher(db, record.motorcycleId, fields.km);
+
         return readRecord(db, record.motorcycleId, record.id);
       }),
   );

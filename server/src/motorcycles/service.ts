@@ -1,9 +1,12 @@
 import {
+  historyKmOf,
   isMileageLower,
   isOilKmPlausible,
   MAX_GARAGE_SIZE,
+  mileageOf,
   motorcycleFieldsOf,
   odometerCorrected,
+  odometerRaised,
   odometerUndone,
   plusDays,
   type Day,
@@ -23,7 +26,6 @@ import {
   findMotorcycle,
   insertMotorcycle,
   listLinkedWorkshops,
-  raiseMileageIfHigher,
   readMotorcycle,
   setOdometer,
   setStatedOilKm,
@@ -70,10 +72,10 @@ export async function updateMileage(
   motorcycle: StoredMotorcycle,
   km: number,
 ): Promise<void> {
-  if (isMileageLower(motorcycle.currentKm, km)) {
+  if (isMileageLower(mileageOf(motorcycle).currentKm, km)) {
     throw HttpError.ofField(422, 'km', 'mileageLower');
   }
-  await raiseMileageIfHigher(db, motorcycle.id, km);
+  await setOdometer(db, motorcycle.id, odometerRaised(motorcycle.odometer, km));
 }
 
 function unlessChanged(odometer: Odometer | null): Odometer {
@@ -101,6 +103,9 @@ export async function correctMileage(
   motorcycle: StoredMotorcycle,
   correction: MileageCorrection,
 ): Promise<void> {
+  if (isMileageLower(historyKmOf(motorcycle), correction.currentKm)) {
+    throw HttpError.ofField(422, 'currentKm', 'mileageInHistory');
+  }
   await setOdometer(
     db,
     motorcycle.id,
@@ -117,7 +122,7 @@ export async function editMotorcycle(
 ): Promise<void> {
   const fields = { ...motorcycleFieldsOf(motorcycle), ...edit };
   const { lastOilKm, lastOilDate, lastInspectionDate } = fields;
-  const { currentKm } = motorcycle;
+  const { currentKm } = mileageOf(motorcycle);
   checkVersion(motorcycle, edit.version);
   refuseFutureDays({ lastOilDate, lastInspectionDate }, today);
   if (!isOilKmPlausible({ lastOilKm, currentKm })) {

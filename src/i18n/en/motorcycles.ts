@@ -34,7 +34,23 @@ export const motorcycles = {
     overdue: '{{plate}}: maintenance overdue',
     nothingDue: 'Nothing is due.',
   },
+  inService: {
+    at: 'At {{workshopName}}',
+    expected: 'Expected on {{day}}',
+    statuses: {
+      received: 'In the workshop',
+      diagnosing: 'Being checked',
+      inProgress: 'In progress',
+      waitingParts: 'Waiting for parts',
+      ready: 'Ready to pick up',
+    },
+  },
   care: {
+    setUp: 'Set up reminders',
+    needsBoth:
+      'Give its mileage and last oil change, and we will tell you when the next is due.',
+    needsOil:
+      'Without its last oil change we cannot tell you when the next is due.',
     title: 'Reminders',
     unknown: 'Date unknown. Add the last one.',
     log: { oil: 'Add an oil change', inspection: 'Add an inspection' },
@@ -57,6 +73,10 @@ export const motorcycles = {
     jumpTitle: 'Does the odometer read {{reading}}?',
     jumpBody:
       'That is {{distance}} more than the last mileage, {{reading}}. Check for an extra digit.',
+    unknown: 'No mileage yet',
+    orderTitle: 'Did it read {{reading}} that day?',
+    orderBody:
+      'The service of {{date}} has {{reading}}, so one of the two has the wrong date or mileage.',
     jumpConfirm: 'Yes, save',
     jumpCancel: 'Correct it',
     undo: 'Undo',
@@ -66,6 +86,8 @@ export const motorcycles = {
   correction: {
     title: 'Correct mileage',
     offer: 'Was {{reading}} mistyped?',
+    inHistory:
+      '{{reading}} comes from a service in the history. If it is wrong, correct that service.',
     replaces: 'What you save here replaces {{reading}}.',
     km: 'True mileage',
     oilKm: 'Mileage at the oil change',
@@ -73,6 +95,8 @@ export const motorcycles = {
   },
   form: {
     year: 'Year',
+    restLater: 'The rest can wait',
+    oilUnknown: "I don't know",
     lastOil: 'Last oil change',
     lastOilKm: 'Mileage at the change',
     lastOilDate: 'Date of the change',

@@ -6,11 +6,11 @@ export const motorcycles = {
   count_other: '{{count}} motos',
   emptyTitle: 'Agrega tu primera moto',
   emptyBody:
-    'Te avisamos cuando le toque el cambio de aceite o la revisión, y guardamos su historial.',
+    'Te avisamos cuando le toque el cambio de aceite o la tecnomecánica, y guardamos su historial.',
   states: { ok: 'Al día', dueSoon: 'Vence pronto', overdue: 'Vencido' },
   types: {
     oil: 'Cambio de aceite',
-    inspection: 'Técnico-mecánica',
+    inspection: 'Tecnomecánica',
     service: 'Mantenimiento',
     brakes: 'Frenos',
     tyres: 'Llantas',
@@ -34,10 +34,28 @@ export const motorcycles = {
     overdue: '{{plate}}: mantenimiento vencido',
     nothingDue: 'No tiene nada pendiente.',
   },
+  inService: {
+    at: 'En {{workshopName}}',
+    expected: 'Entrega prevista: {{day}}',
+    statuses: {
+      received: 'En el taller',
+      diagnosing: 'En diagnóstico',
+      inProgress: 'En proceso',
+      waitingParts: 'Esperando repuestos',
+      ready: 'Lista para recoger',
+    },
+  },
   care: {
+    setUp: 'Activar recordatorios',
+    needsBoth:
+      'Dinos su kilometraje y su último cambio de aceite, y te avisamos del próximo.',
+    needsOil: 'Sin el último cambio de aceite no podemos avisarte del próximo.',
     title: 'Recordatorios',
     unknown: 'Sin fecha. Agrega la última.',
-    log: { oil: 'Agregar cambio de aceite', inspection: 'Agregar revisión' },
+    log: {
+      oil: 'Agregar cambio de aceite',
+      inspection: 'Agregar tecnomecánica',
+    },
     findWorkshop: 'Buscar un taller',
   },
   intervals: {
@@ -47,7 +65,7 @@ export const motorcycles = {
     oilDays: 'Días entre cambios',
     oilHint:
       'Cuenta lo que se cumpla primero. Guíate por el manual de tu moto.',
-    inspectionDays: 'Días entre revisiones',
+    inspectionDays: 'Días entre tecnomecánicas',
     notice: 'Te avisamos {{km}} km o {{days}} días antes.',
   },
   mileage: {
@@ -58,6 +76,10 @@ export const motorcycles = {
     jumpTitle: '¿El tablero marca {{reading}}?',
     jumpBody:
       'Son {{distance}} más que el último kilometraje, {{reading}}. Revisa que no sobre una cifra.',
+    unknown: 'Sin kilometraje',
+    orderTitle: '¿Ese día marcaba {{reading}}?',
+    orderBody:
+      'El servicio del {{date}} tiene {{reading}}, así que uno de los dos tiene mal la fecha o el kilometraje.',
     jumpConfirm: 'Sí, guardar',
     jumpCancel: 'Corregir',
     undo: 'Deshacer',
@@ -67,20 +89,24 @@ export const motorcycles = {
   correction: {
     title: 'Corregir kilometraje',
     offer: '¿Los {{reading}} quedaron mal escritos?',
+    inHistory:
+      'Los {{reading}} vienen de un servicio del historial. Si están mal, corrige ese servicio.',
     replaces: 'Lo que guardes aquí reemplaza los {{reading}}.',
     km: 'Kilometraje correcto',
     oilKm: 'Kilometraje del cambio de aceite',
     oilHint: 'El del {{date}}. Corrígelo si también quedó mal.',
   },
   form: {
-    year: 'Año',
+    year: 'Modelo (año)',
+    restLater: 'Lo demás puede esperar',
+    oilUnknown: 'No lo sé',
     lastOil: 'Último cambio de aceite',
     lastOilKm: 'Kilometraje del cambio',
     lastOilDate: 'Fecha del cambio',
     lastOilHint:
       'Sirve un aproximado. Si la moto es nueva, pon 0 km y el día de la compra.',
-    lastInspection: 'Última técnico-mecánica',
-    lastInspectionDate: 'Fecha de la revisión',
+    lastInspection: 'Última tecnomecánica',
+    lastInspectionDate: 'Fecha de la tecnomecánica',
     lastInspectionHint: 'Sin esta fecha no podemos avisarte de la próxima.',
     fromHistory: 'Viene del historial de la moto.',
     delete: 'Eliminar moto',
@@ -114,6 +140,8 @@ export const motorcyclesErrors = {
   mileageLower: 'El kilometraje no puede ser menor que el que ya guardaste.',
   mileageChangedSince:
     'El kilometraje cambió después, así que se dejó como está.',
+  mileageInHistory:
+    'Un servicio del historial tiene más kilometraje. Corrige primero ese servicio.',
   oilKmAhead: 'No puede ser mayor que el kilometraje actual.',
   serviceDayAhead: 'Esta fecha aún no ha llegado.',
   intervalKmOutOfRange: 'Escribe una distancia entre 500 y 30.000 km.',

@@ -30,9 +30,9 @@ export const mileageCommands = {
       motorcycleCalls.updateMileage(motorcycleId, { km }),
     ids: ({ motorcycleId }) => ({ changes: [motorcycleId] }),
     pending: ({ motorcycleId, km }) => ({
-      motorcycles: updatingMotorcycle(motorcycleId, motorcycle =>
-        odometerRaised(motorcycle, km),
-      ),
+      motorcycles: updatingMotorcycle(motorcycleId, ({ odometer }) => ({
+        odometer: odometerRaised(odometer, km),
+      })),
     }),
     details: ({ km }, formatters) => mileageDetails(formatters, km),
     form: ({ motorcycleId }) => ['Mileage', { motorcycleId }],
@@ -44,9 +44,9 @@ export const mileageCommands = {
       motorcycleCalls.undoMileage(motorcycleId, { km }),
     ids: ({ motorcycleId }) => ({ changes: [motorcycleId] }),
     pending: ({ motorcycleId, km }) => ({
-      motorcycles: updatingMotorcycle(motorcycleId, motorcycle =>
-        odometerUndone(motorcycle, km),
-      ),
+      motorcycles: updatingMotorcycle(motorcycleId, motorcycle => ({
+        odometer: odometerUndone(motorcycle, km) ?? motorcycle.odometer,
+      })),
     }),
     details: ({ km }, formatters) => mileageDetails(formatters, null, km),
   }),
@@ -61,7 +61,8 @@ export const mileageCommands = {
     ids: ({ motorcycleId }) => ({ changes: [motorcycleId] }),
     pending: ({ motorcycleId, correction }) => ({
       motorcycles: updatingMotorcycle(motorcycleId, motorcycle => ({
-        ...odometerCorrected(motorcycle, correction),
+        odometer:
+          odometerCorrected(motorcycle, correction) ?? motorcycle.odometer,
         stated: { ...motorcycle.stated, lastOilKm: correction.lastOilKm },
       })),
     }),

@@ -34,7 +34,7 @@ export const queuedMotorcycleSchema = newMotorcycleSchema.safeExtend({
 /** Changes an owner's motorcycle, and works its reminders out again. */
 export function updatingMotorcycle(
   id: string,
-  changesTo: (motorcycle: Motorcycle) => Partial<StoredMotorcycle> | null,
+  changesTo: (motorcycle: Motorcycle) => Partial<StoredMotorcycle>,
 ): Effects['motorcycles'] {
   return updating(id, motorcycle =>
     withCare(
@@ -93,8 +93,8 @@ export const motorcycleCommands = {
         ...asStored(fields),
         ...USUAL_INTERVALS,
         id,
-        currentKm,
-        previousKm: null,
+        odometer: { currentKm, previousKm: null },
+        inService: null,
         careRecords: [],
         version: 1,
       };

@@ -5,7 +5,6 @@ import {
   formatPesos,
   idSchema,
   newServiceRecordSchema,
-  odometerRaised,
   serviceRecordFieldsSchema,
   type CareRecord,
   type ServiceRecord,
@@ -67,8 +66,9 @@ export const serviceRecordCommands = {
         version: 1,
       }),
       motorcycles: updatingMotorcycle(motorcycleId, motorcycle => ({
-        ...odometerRaised(motorcycle, record.km),
-        careRecords: adding<CareRecord>(record)(motorcycle.careRecords),
+        careRecords: adding<CareRecord>({ ...record, countsAsMileage: true })(
+          motorcycle.careRecords,
+        ),
       })),
     }),
     details: ({ record }, formatters) =>
@@ -92,7 +92,6 @@ export const serviceRecordCommands = {
       return {
         serviceRecords: updating(recordId, record => applyEdit(record, edit)),
         motorcycles: updatingMotorcycle(motorcycleId, motorcycle => ({
-          ...odometerRaised(motorcycle, edited.km),
           careRecords: [
             edited,
             ...removing<CareRecord>(recordId)(motorcycle.careRecords),

@@ -13,6 +13,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CareSetUpBanner } from './CareSetUpBanner';
 import { RECORD_ICONS } from './looks';
 import { ReminderRow } from './ReminderRow';
 
@@ -47,6 +48,7 @@ export function CareSection({
   return (
     <>
       <SectionHeading title={t('motorcycles.care.title')} />
+      <CareSetUpBanner motorcycle={motorcycle} />
       <RowGroup>
         {reminders.map(reminder => (
           <ReminderRow

@@ -9,20 +9,22 @@ import {
   UnsentTag,
 } from '@components';
 import {
-  formatMileage,
   mostPressingCare,
   motorcycleName,
   type Motorcycle,
 } from '@guaya/domain';
 import { useRemindersToday } from '@hooks/motorcycles/useMotorcycles';
 import { useServiceRecords } from '@hooks/motorcycles/useServiceRecords';
+import { mileageLabel } from '@i18n/care';
 import { useNavigation } from '@react-navigation/native';
 import { colors, sizes } from '@theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CareSetUpBanner } from './CareSetUpBanner';
 import { HealthTag } from './HealthTag';
+import { InServiceRow } from './InServiceRow';
 import { ReminderRow } from './ReminderRow';
 
 export function GarageCard({
@@ -51,21 +53,33 @@ export function GarageCard({
             <AppText variant="heading">
               {motorcycleName({ brand, model })}
             </AppText>
-            <AppText variant="caption">{`${year} · ${formatMileage(currentKm)}`}</AppText>
+            <AppText variant="caption">
+              {[year, mileageLabel(t, currentKm)].filter(Boolean).join(' · ')}
+            </AppText>
           </Column>
           <UnsentTag id={motorcycleId} />
-          <ReminderRow
-            reminder={nextDue}
-            trailing={<ChevronRight size={sizes.icon} color={colors.outline} />}
-          />
+          {motorcycle.inService && (
+            <InServiceRow inService={motorcycle.inService} />
+          )}
+          {nextDue && (
+            <ReminderRow
+              reminder={nextDue}
+              trailing={
+                <ChevronRight size={sizes.icon} color={colors.outline} />
+              }
+            />
+          )}
         </Column>
       </Tappable>
-      <ActionButton
-        look="outline"
-        icon={Gauge}
-        label={t('motorcycles.mileage.update')}
-        onPress={() => navigation.navigate('Mileage', { motorcycleId })}
-      />
+      <CareSetUpBanner motorcycle={motorcycle} />
+      {currentKm !== null && (
+        <ActionButton
+          look="outline"
+          icon={Gauge}
+          label={t('motorcycles.mileage.update')}
+          onPress={() => navigation.navigate('Mileage', { motorcycleId })}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,5 +1,5 @@
 import { StatusTag } from '@components';
-import { mostPressingCare, type Motorcycle } from '@guaya/domain';
+import { healthOf, type Motorcycle } from '@guaya/domain';
 import { useRemindersToday } from '@hooks/motorcycles/useMotorcycles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +11,13 @@ export function HealthTag({
   motorcycle: Motorcycle;
 }): ReactNode {
   const { t } = useTranslation();
-  const { state } = mostPressingCare(useRemindersToday(motorcycle));
+  const state = healthOf(useRemindersToday(motorcycle));
   return (
-    <StatusTag
-      tone={CARE_TONES[state]}
-      label={t(`motorcycles.states.${state}`)}
-    />
+    state && (
+      <StatusTag
+        tone={CARE_TONES[state]}
+        label={t(`motorcycles.states.${state}`)}
+      />
+    )
   );
 }

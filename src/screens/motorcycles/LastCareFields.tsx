@@ -1,6 +1,15 @@
-import { FormDay, FormText, ItemRow, Panel, SectionHeading } from '@components';
-import { bogotaDay, formatMileage, type Motorcycle } from '@guaya/domain';
+import {
+  FormCheckbox,
+  FormDay,
+  FormText,
+  ItemRow,
+  Panel,
+  SectionHeading,
+  useFormField,
+} from '@components';
+import { bogotaDay, type Motorcycle } from '@guaya/domain';
 import { useDateFormat } from '@hooks/common/useDateFormat';
+import { mileageLabel } from '@i18n/care';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,29 +26,51 @@ function FromHistory({ value }: { value: string }): ReactNode {
 function LastOilFields({ motorcycle }: LastCareProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormat();
-  if (motorcycle) {
-    const { lastOilDate, lastOilKm, stated } = motorcycle;
-    if (lastOilDate !== stated.lastOilDate || lastOilKm !== stated.lastOilKm) {
-      return (
-        <FromHistory
-          value={`${dates.day(lastOilDate)} · ${formatMileage(lastOilKm)}`}
-        />
-      );
-    }
+  const isUnknown = useFormField<boolean>('isOilUnknown').value;
+  const { lastOilDate, lastOilKm = null, stated } = motorcycle ?? {};
+  if (
+    lastOilDate &&
+    (lastOilDate !== stated?.lastOilDate || lastOilKm !== stated.lastOilKm)
+  ) {
+    return (
+      <FromHistory
+        value={`${dates.day(lastOilDate)} · ${mileageLabel(t, lastOilKm)}`}
+      />
+    );
   }
   return (
     <>
-      <FormText
-        name="lastOilKm"
-        kind="whole"
-        label={t('motorcycles.form.lastOilKm')}
+      {!isUnknown && (
+        <>
+          <FormText
+            name="lastOilKm"
+            kind="whole"
+            label={t('motorcycles.form.lastOilKm')}
+          />
+          <FormDay
+            name="lastOilDate"
+            max={bogotaDay(new Date())}
+            label={t('motorcycles.form.lastOilDate')}
+            hint={t('motorcycles.form.lastOilHint')}
+          />
+        </>
+      )}
+      <FormCheckbox
+        name="isOilUnknown"
+        label={t('motorcycles.form.oilUnknown')}
       />
-      <FormDay
-        name="lastOilDate"
-        max={bogotaDay(new Date())}
-        label={t('motorcycles.form.lastOilDate')}
-        hint={t('motorcycles.form.lastOilHint')}
-      />
+    </>
+  );
+}
+
+export function LastOilSection({ motorcycle }: LastCareProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeading title={t('motorcycles.form.lastOil')} />
+      <Panel>
+        <LastOilFields motorcycle={motorcycle} />
+      </Panel>
     </>
   );
 }
@@ -67,10 +98,7 @@ export function LastCareFields({ motorcycle }: LastCareProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <SectionHeading title={t('motorcycles.form.lastOil')} />
-      <Panel>
-        <LastOilFields motorcycle={motorcycle} />
-      </Panel>
+      <LastOilSection motorcycle={motorcycle} />
       <SectionHeading title={t('motorcycles.form.lastInspection')} />
       <Panel>
         <LastInspectionField motorcycle={motorcycle} />

@@ -24,7 +24,7 @@ function CorrectionForm({
   const { t } = useTranslation();
   const dates = useDateFormat();
   const close = useCloseForm();
-  const mistypedKm = motorcycle.currentKm;
+  const mistypedKm = motorcycle.currentKm ?? 0;
   const correct = useCommand('correctMileage');
   const { lastOilKm, lastOilDate } = motorcycle.stated;
   return (
@@ -35,7 +35,7 @@ function CorrectionForm({
       initialValues={{
         mistypedKm,
         currentKm: typedKm,
-        lastOilKm: String(lastOilKm),
+        lastOilKm: String(lastOilKm ?? ''),
       }}
       // It replaces the reading that the banner names, even one that arrived after the form opened.
       onSubmit={correction =>
@@ -62,14 +62,16 @@ function CorrectionForm({
           hint={t('motorcycles.mileage.hint')}
           next="lastOilKm"
         />
-        <FormText
-          name="lastOilKm"
-          kind="whole"
-          label={t('motorcycles.correction.oilKm')}
-          hint={t('motorcycles.correction.oilHint', {
-            date: dates.day(lastOilDate),
-          })}
-        />
+        {lastOilDate && (
+          <FormText
+            name="lastOilKm"
+            kind="whole"
+            label={t('motorcycles.correction.oilKm')}
+            hint={t('motorcycles.correction.oilHint', {
+              date: dates.day(lastOilDate),
+            })}
+          />
+        )}
       </Panel>
     </FormPage>
   );

@@ -1,5 +1,5 @@
-import { ActionButton, AppText, Panel } from '@components';
-import { formatMileage, type Motorcycle } from '@guaya/domain';
+import { ActionButton, AppText, Banner, Panel } from '@components';
+import { formatMileage, historyKmOf, type Motorcycle } from '@guaya/domain';
 import { useToast } from '@hooks/common/useToast';
 import { useCommand } from '@hooks/outbox/useCommand';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -12,14 +12,16 @@ import { useTranslation } from 'react-i18next';
 /** Inside the mileage form: undoes the last update or, with none to undo, corrects. */
 export function MileageMistakePanel({
   motorcycle,
+  currentKm,
 }: {
   motorcycle: Motorcycle;
+  currentKm: number;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
   const { values, resetForm } = useFormikContext<{ km: string }>();
-  const { currentKm, previousKm } = motorcycle;
+  const { previousKm } = motorcycle;
   const undoMileage = useCommand('undoMileage');
 
   async function undo(): Promise<void> {
@@ -43,6 +45,15 @@ export function MileageMistakePanel({
     );
   }
 
+  if (currentKm === historyKmOf(motorcycle)) {
+    return (
+      <Banner
+        message={t('motorcycles.correction.inHistory', {
+          reading: formatMileage(currentKm),
+        })}
+      />
+    );
+  }
   if (previousKm === null) {
     return (
       <Panel>

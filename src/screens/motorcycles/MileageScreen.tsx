@@ -7,6 +7,7 @@ import {
   PlateBadge,
 } from '@components';
 import {
+  bogotaDay,
   formatMileage,
   mileageSchemaFrom,
   motorcycleName,
@@ -17,11 +18,12 @@ import { useCloseForm } from '@hooks/common/useCloseForm';
 import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
 import { useCommand } from '@hooks/outbox/useCommand';
 import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
+import { mileageLabel } from '@i18n/care';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MileageMistakePanel } from './MileageMistakePanel';
-import { useJumpCheck } from './useJumpCheck';
+import { useMileageCheck } from './useMileageCheck';
 
 function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
   const { t } = useTranslation();
@@ -29,10 +31,10 @@ function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
   const { id: motorcycleId, plate, currentKm } = motorcycle;
   const update = useCommand('updateMileage');
   const refused = useRefusedPayload('updateMileage');
-  const jump = useJumpCheck(motorcycle);
+  const check = useMileageCheck(motorcycle);
 
   async function submit({ km }: Mileage): Promise<void> {
-    if (jump.letsThrough(km)) {
+    if (check.letsThrough({ km, date: bogotaDay(new Date()) })) {
       close(
         await update({ motorcycleId, km }, `${plate} · ${formatMileage(km)}`),
       );
@@ -51,7 +53,7 @@ function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
           leading={<PlateBadge plate={motorcycle.plate} />}
           title={motorcycleName(motorcycle)}
           caption={t('motorcycles.mileage.last', {
-            reading: formatMileage(currentKm),
+            reading: mileageLabel(t, currentKm),
           })}
         />
         <FormText
@@ -62,8 +64,10 @@ function MileageForm({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
           hint={t('motorcycles.mileage.hint')}
         />
       </Panel>
-      <MileageMistakePanel motorcycle={motorcycle} />
-      {jump.question}
+      {currentKm !== null && (
+        <MileageMistakePanel motorcycle={motorcycle} currentKm={currentKm} />
+      )}
+      {check.question}
     </FormPage>
   );
 }

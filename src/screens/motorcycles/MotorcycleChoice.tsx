@@ -21,7 +21,7 @@ export function MotorcycleChoice(field: {
           look="outline"
           icon={Plus}
           label={t('motorcycles.add')}
-          onPress={() => navigation.navigate('MotorcycleForm', {})}
+          onPress={() => navigation.navigate('QuickMotorcycle')}
         />
       )}
     </FormMotorcycle>

@@ -7,41 +7,25 @@ import {
   LoadedPage,
   Panel,
 } from '@components';
-import {
-  formatMileage,
-  motorcycleFieldsOf,
-  motorcycleFieldsSchema,
-  type Motorcycle,
-  type NewMotorcycle,
-} from '@guaya/domain';
+import { motorcycleFieldsOf, type Motorcycle } from '@guaya/domain';
 import { useCloseForm } from '@hooks/common/useCloseForm';
 import { useNewId } from '@hooks/common/useNewId';
 import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
 import { useCommand } from '@hooks/outbox/useCommand';
 import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
+import { mileageLabel } from '@i18n/care';
 import type { RouteProps } from '@navigation/types';
-import { queuedMotorcycleSchema } from '@outbox/commands/motorcycles';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { MotorcycleIdentityFields } from '@screens/customers/MotorcycleIdentityFields';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LastCareFields } from './LastCareFields';
-
-/** What is not known is blank. */
-function formValuesOf(motorcycle: Partial<NewMotorcycle>): object {
-  return {
-    id: motorcycle.id,
-    plate: motorcycle.plate ?? '',
-    brand: motorcycle.brand ?? '',
-    model: motorcycle.model ?? '',
-    year: String(motorcycle.year ?? ''),
-    currentKm: String(motorcycle.currentKm ?? ''),
-    lastOilKm: String(motorcycle.lastOilKm ?? ''),
-    lastOilDate: motorcycle.lastOilDate ?? '',
-    lastInspectionDate: motorcycle.lastInspectionDate ?? '',
-  };
-}
+import {
+  fullMotorcycleFormSchema,
+  motorcycleEditFormSchema,
+  ownMotorcycleValues,
+} from './motorcycleForms';
 
 function NewMotorcycleForm(): ReactNode {
   const { t } = useTranslation();
@@ -52,8 +36,8 @@ function NewMotorcycleForm(): ReactNode {
   return (
     <FormPage
       title={t('motorcycles.add')}
-      schema={queuedMotorcycleSchema}
-      initialValues={formValuesOf(refused ?? { id })}
+      schema={fullMotorcycleFormSchema}
+      initialValues={ownMotorcycleValues(refused ?? { id })}
       onSubmit={motorcycle => add(motorcycle, motorcycle.plate).then(close)}
     >
       <Panel>
@@ -90,19 +74,24 @@ function MotorcycleEditForm({
   return (
     <EditFormPage
       title={t('motorcycles.edit')}
-      schema={motorcycleFieldsSchema}
+      schema={motorcycleEditFormSchema}
       record={motorcycleFieldsOf(motorcycle)}
-      valuesOf={formValuesOf}
+      valuesOf={ownMotorcycleValues}
       onSubmit={(change, { plate }) =>
         edit({ ...change, target: motorcycle.id }, plate).then(close)
       }
     >
       <Panel>
         <MotorcycleIdentityFields next="year" />
-        <FormText name="year" kind="whole" label={t('motorcycles.form.year')} />
+        <FormText
+          name="year"
+          kind="whole"
+          optional
+          label={t('motorcycles.form.year')}
+        />
         <ItemRow
           icon={Gauge}
-          title={formatMileage(motorcycle.currentKm)}
+          title={mileageLabel(t, motorcycle.currentKm)}
           caption={t('motorcycles.mileage.update')}
           onPress={() =>
             navigation.navigate('Mileage', { motorcycleId: motorcycle.id })

@@ -7,6 +7,7 @@ import {
   ItemRow,
   LoadedPage,
   PagedList,
+  Panel,
   PlateBadge,
   Row,
   RowGroup,
@@ -14,9 +15,10 @@ import {
   TitledPage,
   UnsentTag,
 } from '@components';
-import { formatMileage, motorcycleName, type Motorcycle } from '@guaya/domain';
+import { motorcycleName, type Motorcycle } from '@guaya/domain';
 import { useMotorcycle } from '@hooks/motorcycles/useMotorcycles';
 import { useServiceRecords } from '@hooks/motorcycles/useServiceRecords';
+import { mileageLabel } from '@i18n/care';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -28,6 +30,7 @@ import { useTranslation } from 'react-i18next';
 import { CareSection } from './CareSection';
 import { HealthTag } from './HealthTag';
 import { HistoryEntry } from './HistoryEntry';
+import { InServiceRow } from './InServiceRow';
 
 function MotorcycleHero({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +47,7 @@ function MotorcycleHero({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
             {t('motorcycles.mileage.current')}
           </AppText>
           <AppText variant="headline" color="onBrand">
-            {formatMileage(motorcycle.currentKm)}
+            {mileageLabel(t, motorcycle.currentKm)}
           </AppText>
         </Column>
         <IconButton
@@ -96,7 +99,7 @@ export function MotorcycleScreen({
       {motorcycle => (
         <TitledPage
           title={motorcycleName(motorcycle)}
-          subtitle={String(motorcycle.year)}
+          subtitle={motorcycle.year?.toString()}
           action={{
             icon: Pencil,
             label: t('motorcycles.edit'),
@@ -117,6 +120,11 @@ export function MotorcycleScreen({
             header={
               <>
                 <MotorcycleHero motorcycle={motorcycle} />
+                {motorcycle.inService && (
+                  <Panel>
+                    <InServiceRow inService={motorcycle.inService} />
+                  </Panel>
+                )}
                 <CareSection motorcycle={motorcycle} />
                 <SectionHeading title={t('motorcycles.history.title')} />
                 <WorkshopLinkRow motorcycleId={motorcycleId} />

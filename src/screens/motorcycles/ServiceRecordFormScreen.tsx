@@ -1,7 +1,9 @@
 import { EditFormPage, FormDelete, FormPage, LoadedPage } from '@components';
 import {
   bogotaDay,
+  careRecordSchema,
   serviceRecordFieldsSchema,
+  type Day,
   type Motorcycle,
   type NewServiceRecord,
 } from '@guaya/domain';
@@ -15,21 +17,43 @@ import { recordTypeLabel } from '@i18n/care';
 import type { RouteProps } from '@navigation/types';
 import { queuedRecordSchema } from '@outbox/commands/serviceRecords';
 import { useNavigation } from '@react-navigation/native';
+import { useFormikContext } from 'formik';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ServiceRecordInputs } from './ServiceRecordInputs';
-import { useJumpCheck } from './useJumpCheck';
+import { useMileageCheck } from './useMileageCheck';
 
-function formValuesOf({ km, cost, ...record }: NewServiceRecord): object {
-  return { ...record, km: String(km), cost: cost > 0 ? String(cost) : '' };
+function formValuesOf({
+  km,
+  cost,
+  ...record
+}: Omit<NewServiceRecord, 'km'> & { km: number | null }): object {
+  return {
+    ...record,
+    km: String(km ?? ''),
+    cost: cost > 0 ? String(cost) : '',
+  };
 }
 
 function trayTitle(t: TFunction, { plate }: Motorcycle, type: string): string {
   return `${plate} · ${recordTypeLabel(t, type)}`;
 }
 
-// A record's km can raise the mileage, so both forms confirm a jump.
+/** The form starts with today's mileage, which does not hold for another day. */
+function AskMileageOfOtherDays(): null {
+  const { values, initialValues, setFieldValue } = useFormikContext<{
+    date: Day;
+    km: string;
+  }>();
+  const clearIfUntouched = useEffectEvent(() => {
+    if (values.date !== initialValues.date && values.km === initialValues.km) {
+      setFieldValue('km', '');
+    }
+  });
+  useEffect(() => clearIfUntouched(), [values.date]);
+  return null;
+}
 function NewRecord({
   motorcycle,
   type = '',
@@ -42,7 +66,7 @@ function NewRecord({
   const add = useCommand('addServiceRecord');
   const refused = useRefusedPayload('addServiceRecord');
   const close = useCloseForm();
-  const jump = useJumpCheck(motorcycle);
+  const check = useMileageCheck(motorcycle);
   const blank = {
     id,
     type,
@@ -59,7 +83,7 @@ function NewRecord({
       schema={queuedRecordSchema}
       initialValues={formValuesOf(refused?.record ?? blank)}
       onSubmit={async record => {
-        if (jump.letsThrough(record.km)) {
+        if (check.letsThrough(record)) {
           close(
             await add(
               { motorcycleId: motorcycle.id, record },
@@ -70,7 +94,8 @@ function NewRecord({
       }}
     >
       <ServiceRecordInputs />
-      {jump.question}
+      <AskMileageOfOtherDays />
+      {check.question}
     </FormPage>
   );
 }
@@ -88,7 +113,7 @@ function SavedRecord({
   const edit = useCommand('editServiceRecord');
   const remove = useCommand('deleteServiceRecord');
   const close = useCloseForm();
-  const jump = useJumpCheck(motorcycle);
+  const check = useMileageCheck(motorcycle);
   const ids = { motorcycleId: motorcycle.id, recordId };
   const title = t('motorcycles.record.edit');
 
@@ -101,9 +126,13 @@ function SavedRecord({
           schema={serviceRecordFieldsSchema}
           record={record}
           valuesOf={formValuesOf}
-          onSubmit={async (change, { km, type }) => {
-            if (jump.letsThrough(km)) {
-              const target = { ...ids, known: record };
+          onSubmit={async (change, { km, date, type }) => {
+            const isReadingUnchanged = km === record.km && date === record.date;
+            if (
+              isReadingUnchanged ||
+              check.letsThrough({ id: recordId, km, date })
+            ) {
+              const target = { ...ids, known: careRecordSchema.parse(record) };
               close(
                 await edit(
                   { ...change, target },
@@ -120,7 +149,7 @@ function SavedRecord({
             onDelete={() => remove(ids, trayTitle(t, motorcycle, record.type))}
             onDeleted={navigation.goBack}
           />
-          {jump.question}
+          {check.question}
         </EditFormPage>
       )}
     </LoadedPage>
