@@ -1,26 +1,26 @@
 import helmet from '@fastify/helmet';
-import jwt from '@fastify/jwt';
 import Fastify from 'fastify';
 import {
   serializerCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
+import { readAccessTokens } from './accounts/accessTokens';
 import type { PasswordHasher } from './accounts/passwords';
 import type { AdvisorModel } from './advisor/model';
 import type { Clock } from './clock';
 import { databaseOn } from './database/db';
 import { scheduleHousekeeping } from './housekeeping';
 import { guardRoutes } from './http/access';
+import { AccountQueues } from './http/AccountQueues';
 import { requireAppVersion } from './http/appVersion';
 import { answerErrors } from './http/errors';
+import { limitHeavyRoutes } from './http/heavyRoutes';
 import { loggerFor, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rateLimits';
 import type { App } from './http/types';
 import { validateWithZod } from './http/validation';
-import { AccountQueues } from './http/AccountQueues';
-import { limitHeavyRoutes } from './http/heavyRoutes';
 import { WRITES } from './http/writes';
 import { addRoutes } from './routes';
 import type { Settings } from './settings';
@@ -59,13 +59,10 @@ export async function buildApp(parts: AppParts): Promise<App> {
   app.addHook('onRequest', async (_, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  await app.register(jwt, {
-    secret: settings.TOKEN_SECRET,
-    sign: { expiresIn: '15m' },
-  });
+  await readAccessTokens(app);
+  await limitRates(app);
   requireAppVersion(app, settings.MIN_APP_VERSION);
   guardRoutes(app);
-  await limitRates(app, settings);
   limitHeavyRoutes(app);
   await describeRoutes(app);
 

@@ -17,7 +17,12 @@ const EXPIRING_TABLES = [
 
 export async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
   for (const table of EXPIRING_TABLES) {
-    await db.run(`DELETE FROM ${table} WHERE expires_at < $1`, [now]);
+    // It holds no account's lock, so it must never wait for a write's rows.
+    await db.run(
+      `DELETE FROM ${table} WHERE ctid = ANY (ARRAY(
+         SELECT ctid FROM ${table} WHERE expires_at < $1 FOR UPDATE SKIP LOCKED))`,
+      [now],
+    );
   }
 }
 

@@ -2,6 +2,27 @@ import { z } from 'zod';
 
 const perMinute = z.coerce.number().int().positive();
 
+const proxySchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+// Never `true` or a number of hops, with which any client could name its own address.
+const proxiesSchema = z
+  .string()
+  .refine(
+    list =>
+      list === 'false' ||
+      list
+        .split(',')
+        .every(proxy => proxySchema.safeParse(proxy.trim()).success),
+    "must be the proxies' addresses, such as 127.0.0.1 or 10.0.0.0/8",
+  )
+  .transform(list => list !== 'false' && list);
+
 const settingsSchema = z
   .object({
     DATABASE_URL: z
@@ -12,8 +33,7 @@ const settingsSchema = z
       .min(32, 'needs at least 32 characters'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-    // `true`, `false`, or the proxies' addresses separated by commas.
-    TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+    TRUST_PROXY: proxiesSchema.default(false),
     RATE_LIMIT_PER_MINUTE: perMinute.default(600),
     AUTH_RATE_LIMIT_PER_MINUTE: perMinute.default(120),
     MEDIA_QUOTA_MB: z.coerce.number().int().positive().default(5000),

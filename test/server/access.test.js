@@ -52,6 +52,7 @@ describe("someone else's id", () => {
     the.linkCode,
     the.refreshToken,
     the.loginEmail,
+    the.formerEmail,
     the.newEmail,
   ];
 

@@ -38,7 +38,9 @@ describe('editing the profile', () => {
 
   test("refuses another account's e-mail", async () => {
     const other = await newOwner(server);
-    expect((await edit({ email: other.user.email })).body.fields).toEqual({
+    expect(
+      (await edit({ email: other.user.email, password: PASSWORD })).body.fields,
+    ).toEqual({
       email: 'emailOfAnother',
     });
   });
@@ -49,7 +51,42 @@ describe('editing the profile', () => {
   });
 });
 
+describe('changing the e-mail', () => {
+  const changeEmail = password =>
+    edit({ email: `nuevo.${owner.user.email}`, password });
+
+  test('asks for the password', async () => {
+    expect((await changeEmail()).body.fields).toEqual({
+      password: 'passwordNeeded',
+    });
+  });
+
+  test('with a wrong password changes nothing', async () => {
+    await changeEmail('a guess');
+
+    expect((await owner.get('/me')).email).toBe(owner.user.email);
+  });
+
+  test('works with the right one', async () => {
+    expect((await changeEmail(PASSWORD)).body.email).toMatch(/^nuevo/);
+  });
+});
+
 describe('changing the password', () => {
+  test('to the current one is refused', async () => {
+    const reply = await owner.try('POST', '/me/password', {
+      password: PASSWORD,
+      newPassword: PASSWORD,
+    });
+
+    expect(reply.body.fields).toEqual({ newPassword: 'passwordUnchanged' });
+  });
+
+  test('works while someone else is guessing it', async () => {
+    await Promise.all(Array.from({ length: 10 }, () => signIn('a guess')));
+
+    expect((await changePassword(PASSWORD)).status).toBe(204);
+  });
   test('needs the current one', async () => {
     expect((await changePassword('a guess')).body.code).toBe('wrongPassword');
   });

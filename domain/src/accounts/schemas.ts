@@ -23,6 +23,8 @@ export const userSchema = z.object({
   workshopId: z.string().nullable(),
   /** An admin holds them all, and an owner none. */
   permissions: permissionsSchema,
+  /** Rises when their workshop erases someone, so that the phone drops what it has cached. */
+  erasures: z.number().default(0),
   version: z.number(),
   createdAt: z.string(),
 });

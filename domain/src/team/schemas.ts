@@ -14,10 +14,17 @@ export const PERMISSION_NAMES = permissionsSchema.keyof().options;
 export const permissionChangesSchema = permissionsSchema.partial();
 export type PermissionChanges = z.output<typeof permissionChangesSchema>;
 
-export const inviteSchema = z.object({
-  code: z.string(),
+export const MAX_OPEN_INVITES = 50;
+
+export const openInviteSchema = z.object({
+  id: z.string(),
+  createdAt: z.string(),
   expiresAt: z.string(),
 });
+export type OpenInvite = z.output<typeof openInviteSchema>;
+
+/** The code is shown once: only its hash is stored. */
+export const inviteSchema = openInviteSchema.extend({ code: z.string() });
 export type Invite = z.output<typeof inviteSchema>;
 
 export const inviteAcceptanceSchema = newAccountSchema.extend({

@@ -1,10 +1,11 @@
-import type { Credentials, User } from '@guaya/domain';
+import type { Credentials } from '@guaya/domain';
 import { hash, verify } from '@node-rs/argon2';
-import type { Db } from '../database/db';
-import type { HttpError } from '../http/HttpError';
-import { resetAttempts, throttled } from '../http/throttle';
+import type { FastifyRequest } from 'fastify';
+import { HttpError } from '../http/HttpError';
+import { addressOf } from '../http/rateLimits';
+import { throttled } from '../http/throttle';
 import type { App } from '../http/types';
-import { findUserByEmail } from './queries';
+import { findUser, findUserByEmail, type StoredUser } from './queries';
 
 export type PasswordHasher = (password: string) => Promise<string>;
 
@@ -13,19 +14,19 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password);
 }
 
-function guessesAt(account: string): string {
-  return `password ${account}`;
-}
+/** From all addresses together. One address alone cannot lock the account's owner out. */
+const MAX_FAILURES_AN_ACCOUNT = 50;
 
-/** Throws `refusal` unless they match. Every route shares one count of guesses. */
+/** Throws `refusal` unless they match. */
 export async function userWithPassword(
-  app: App,
+  request: FastifyRequest,
   { email, password }: Credentials,
-  refusal: HttpError,
-): Promise<User & { active: boolean }> {
+  refusal: HttpError = new HttpError(401, 'wrongCredentials'),
+): Promise<StoredUser> {
+  const app: App = request.server;
   const user = await findUserByEmail(app.db, email);
-  // Counted by id, or changing the e-mail would start the count again.
-  return throttled(app, guessesAt(user?.id ?? email), async () => {
+
+  async function guess(): Promise<StoredUser> {
     if (!user) {
       // Takes as long as a real check, so timing does not tell who has an account.
       await app.hashPassword(password);
@@ -35,9 +36,24 @@ export async function userWithPassword(
       throw refusal;
     }
     return user;
-  });
+  }
+
+  // Counted by hash, so that a new password starts afresh and a new e-mail does not.
+  const account = `password ${user?.passwordHash ?? email}`;
+  return throttled(app, `${account} from ${addressOf(request)}`, () =>
+    throttled(app, account, guess, MAX_FAILURES_AN_ACCOUNT),
+  );
 }
 
-export function resetPasswordAttempts(db: Db, userId: string): Promise<void> {
-  return resetAttempts(db, guessesAt(userId));
+/** Counted by session, so that nobody else's guesses can stop a signed-in user. */
+export async function checkOwnPassword(
+  { server, caller }: FastifyRequest,
+  password: string,
+): Promise<void> {
+  const user = await findUser(server.db, caller.id);
+  await throttled(server, `password in ${caller.sessionId}`, async () => {
+    if (!user || !(await verify(user.passwordHash, password))) {
+      throw HttpError.ofField(401, 'password', 'wrongPassword');
+    }
+  });
 }

@@ -8,6 +8,11 @@ export interface Caller extends User {
   active: boolean;
 }
 
+export interface StoredUser extends User {
+  passwordHash: string;
+  active: boolean;
+}
+
 export interface NewUser extends Pick<NewAccount, 'name' | 'email' | 'phone'> {
   passwordHash: string;
   role: Role;
@@ -22,7 +27,10 @@ export const USER_COLUMNS = `
     'canSeeIncome', u.role = 'admin' OR u.can_see_income,
     'canCreateOrders', u.role = 'admin' OR u.can_create_orders,
     'canManageAppointments', u.role = 'admin' OR u.can_manage_appointments
-  ) AS permissions`;
+  ) AS permissions,
+  coalesce((SELECT erasures FROM workshops WHERE id = u.workshop_id), 0) AS erasures`;
+
+const STORED_USERS = `SELECT ${USER_COLUMNS}, u.password_hash, u.active FROM users u`;
 
 export function insertUser(db: Db, user: NewUser): Promise<User> {
   return db
@@ -45,14 +53,15 @@ export function insertUser(db: Db, user: NewUser): Promise<User> {
     );
 }
 
+export function findUser(db: Db, id: string): Promise<StoredUser | undefined> {
+  return db.first(`${STORED_USERS} WHERE u.id = $1`, [id]);
+}
+
 export function findUserByEmail(
   db: Db,
   email: string,
-): Promise<(User & { passwordHash: string; active: boolean }) | undefined> {
-  return db.first(
-    `SELECT ${USER_COLUMNS}, u.password_hash, u.active FROM users u WHERE u.email = $1`,
-    [email],
-  );
+): Promise<StoredUser | undefined> {
+  return db.first(`${STORED_USERS} WHERE u.email = $1`, [email]);
 }
 
 export function findCaller(
@@ -72,11 +81,18 @@ export function insertSession(
   refreshTokenHash: string,
   expiresAt: Date,
 ): Promise<{ id: string }> {
-  return db.one(
-    `INSERT INTO sessions (user_id, refresh_token_hash, expires_at)
+  return db
+    .one<{ id: string }>(
+      `INSERT INTO sessions (user_id, refresh_token_hash, expires_at)
      VALUES ($1, $2, $3) RETURNING id`,
-    [userId, refreshTokenHash, expiresAt],
-  );
+      [userId, refreshTokenHash, expiresAt],
+    )
+    .catch(
+      onViolation(
+        'sessions_user_id_fkey',
+        () => new HttpError(401, 'accountDeleted'),
+      ),
+    );
 }
 
 export function extendSession(

@@ -41,12 +41,8 @@ export function accountsRoutes(app: App): void {
         response: { 200: signedInSchema },
       },
     },
-    async ({ body }) => {
-      const user = await userWithPassword(
-        app,
-        body,
-        new HttpError(401, 'wrongCredentials'),
-      );
+    async request => {
+      const user = await userWithPassword(request, request.body);
       if (!user.active) {
         throw new HttpError(401, 'deactivated');
       }

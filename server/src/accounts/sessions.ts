@@ -6,6 +6,7 @@ import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import { fingerprint } from '../secrets';
+import { signAccessToken } from './accessTokens';
 import {
   extendSession,
   findCaller,
@@ -15,19 +16,6 @@ import {
 } from './queries';
 
 const IDLE_SESSION_LIFETIME = 90 * DAY;
-
-function signAccessToken(app: App, sessionId: string): string {
-  return app.jwt.sign({ sid: sessionId });
-}
-
-export function sessionIdIn(request: FastifyRequest): string {
-  const { jwt } = request.server;
-  try {
-    return jwt.verify<{ sid: string }>(jwt.lookupToken(request)).sid;
-  } catch {
-    throw new HttpError(401, 'notSignedIn');
-  }
-}
 
 function admit(caller: Caller | undefined): Caller {
   if (!caller) {
@@ -42,9 +30,9 @@ function admit(caller: Caller | undefined): Caller {
 /** Reads role and permissions from the database, so a change applies at once. */
 export async function identifyCaller(
   db: Db,
-  sessionId: string,
+  { token }: FastifyRequest,
 ): Promise<Caller> {
-  return admit(await findCaller(db, sessionId));
+  return admit(token ? await findCaller(db, token.sessionId) : undefined);
 }
 
 export async function openSession(app: App, user: User): Promise<SignedIn> {
@@ -55,7 +43,11 @@ export async function openSession(app: App, user: User): Promise<SignedIn> {
     fingerprint(refreshToken),
     later(app.clock(), IDLE_SESSION_LIFETIME),
   );
-  return { accessToken: signAccessToken(app, id), refreshToken, user };
+  return {
+    accessToken: signAccessToken(app, { userId: user.id, sessionId: id }),
+    refreshToken,
+    user,
+  };
 }
 
 /** The refresh token stays the same, so a lost reply signs nobody out. */
@@ -76,7 +68,10 @@ export async function renewSession(
   }
   const user = admit(caller);
   return {
-    accessToken: signAccessToken(app, user.sessionId),
+    accessToken: signAccessToken(app, {
+      userId: user.id,
+      sessionId: user.sessionId,
+    }),
     refreshToken,
     user,
   };

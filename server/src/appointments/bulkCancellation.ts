@@ -21,8 +21,7 @@ async function cancelUpcoming(
   const open = await db.all<AppointmentRow>(
     `SELECT ${ROW_COLUMNS} FROM appointments
      WHERE ${column} = $1 AND (status = 'requested'
-       OR (status = 'confirmed' AND (start > $2 OR ${hasOpenProposal('appointments')})))
-     FOR NO KEY UPDATE`,
+       OR (status = 'confirmed' AND (start > $2 OR ${hasOpenProposal('appointments')})))`,
     [id, now],
   );
   for (const appointment of open) {

@@ -1,10 +1,11 @@
 import type { CustomerAnswer, CustomerMotorcycle } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../database/db';
+import type { Parties } from '../database/locks';
 import { workshopIdOf } from '../http/access';
 import { HttpError } from '../http/HttpError';
 import { write } from '../http/writes';
-import { findCustomer, findMergedInto, lockBook } from './queries';
+import { findCustomer, findMergedInto } from './queries';
 
 /** One workshop's customers, as one request sees them. */
 export interface WorkshopContext {
@@ -18,16 +19,13 @@ export function workshopContextOf(request: FastifyRequest): WorkshopContext {
   return { db, workshopId: workshopIdOf(request), now: clock() };
 }
 
-/** A write with the caller's book locked, so that what it reads stays true. */
 export function writeInWorkshop<Result>(
   request: FastifyRequest,
   work: (context: WorkshopContext) => Promise<Result>,
+  strangers?: Parties,
 ): Promise<Result> {
   const context = workshopContextOf(request);
-  return write(request, async db => {
-    await lockBook(db, context.workshopId);
-    return work({ ...context, db });
-  });
+  return write(request, db => work({ ...context, db }), strangers);
 }
 
 export async function getCustomer(

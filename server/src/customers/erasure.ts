@@ -12,7 +12,7 @@ type Erasure<Erased> = Record<keyof Erased, string | null>;
 const CUSTOMER_ERASURE: Erasure<Customer> = {
   id: null,
   name: `name = ''`,
-  phone: `phone = ''`,
+  phone: 'phone = NULL',
   otherPhones: `other_phones = '{}'`,
   documentType: 'document_type = NULL',
   nationalId: 'national_id = NULL',
@@ -52,7 +52,7 @@ export async function blankCustomers(
   ids: string[],
 ): Promise<void> {
   await db.run(
-    `UPDATE customers SET ${assignmentsOf(CUSTOMER_ERASURE)}, removed_at = now()
+    `UPDATE customers SET ${assignmentsOf(CUSTOMER_ERASURE)}, consent_recorded_by = NULL, removed_at = now()
      WHERE workshop_id = $1 AND id = ANY($2)`,
     [workshopId, ids],
   );
@@ -65,7 +65,7 @@ async function blankHistory(
   ids: string[],
 ): Promise<void> {
   await db.run(
-    `UPDATE appointments SET reason = '', closing_reason = NULL
+    `UPDATE appointments SET reason = '', closing_reason = NULL, customer_motorcycle_id = NULL
      WHERE workshop_id = $1 AND customer_id = ANY($2)`,
     [workshopId, ids],
   );
@@ -78,6 +78,29 @@ async function blankHistory(
     `DELETE FROM media WHERE order_id IN
        (SELECT id FROM orders WHERE workshop_id = $1 AND customer_id = ANY($2))`,
     [workshopId, ids],
+  );
+}
+
+/**
+ * A motorcycle that changed hands is on two people's orders. The erased one's
+ * get a blank of their own, so that the plate leads to none of them.
+ */
+async function detachSharedMotorcycles(
+  db: Db,
+  workshopId: string,
+  ids: string[],
+): Promise<void> {
+  await db.run(
+    `WITH shared AS (
+       SELECT o.id AS order_id, gen_random_uuid() AS id, o.customer_id, m.brand, m.model
+       FROM orders o JOIN customer_motorcycles m ON m.id = o.motorcycle_id
+       WHERE o.workshop_id = $1 AND o.customer_id = ANY($2) AND m.plate <> $3
+     ), blanks AS (
+       INSERT INTO customer_motorcycles (id, workshop_id, customer_id, brand, model, plate, removed_at)
+       SELECT id, $1, customer_id, brand, model, $3, now() FROM shared
+     )
+     UPDATE orders o SET motorcycle_id = shared.id FROM shared WHERE o.id = shared.order_id`,
+    [workshopId, ids, ERASED_PLATE],
   );
 }
 
@@ -96,7 +119,8 @@ async function blankMotorcycles(
     [workshopId, ids],
   );
   await db.run(
-    `UPDATE customer_motorcycles m SET plate = $2 FROM customers holder
+    `UPDATE customer_motorcycles m SET plate = $2
+     FROM customers holder
      WHERE holder.workshop_id = $1 AND holder.removed_at IS NOT NULL
        AND m.customer_id = holder.id AND m.plate <> $2
        AND NOT EXISTS (
@@ -106,7 +130,8 @@ async function blankMotorcycles(
   );
 }
 
-async function eraseCustomers(
+/** Takes the same few statements however many there are. */
+export async function eraseCustomers(
   db: Db,
   workshopId: string,
   ids: string[],
@@ -114,6 +139,39 @@ async function eraseCustomers(
   await blankCustomers(db, workshopId, ids);
   await blankHistory(db, workshopId, ids);
   await blankMotorcycles(db, workshopId, ids);
+  await detachSharedMotorcycles(db, workshopId, ids);
+  await db.run('UPDATE workshops SET erasures = erasures + 1 WHERE id = $1', [
+    workshopId,
+  ]);
+}
+
+/** The accounts that customer `$2` has linked or booked from. */
+const OWNERS_OF_CUSTOMER = `
+  SELECT owner_user_id FROM appointments WHERE customer_id = $2
+  UNION SELECT owned.owner_user_id FROM customer_motorcycles m
+  JOIN motorcycles owned ON owned.id = m.linked_motorcycle_id WHERE m.customer_id = $2`;
+
+/** What they sent from their app shows the name and phone of their account. */
+async function dropWhatTheySent(
+  { db, workshopId }: WorkshopContext,
+  customerId: string,
+): Promise<void> {
+  // Once filed under the customer, a request is cancelled and blanked with the rest.
+  await db.run(
+    `UPDATE appointments SET customer_id = $2
+     WHERE workshop_id = $1 AND customer_id IS NULL AND owner_user_id IN (${OWNERS_OF_CUSTOMER})`,
+    [workshopId, customerId],
+  );
+  await db.run(
+    `DELETE FROM inquiries WHERE workshop_id = $1 AND owner_user_id IN (${OWNERS_OF_CUSTOMER})`,
+    [workshopId, customerId],
+  );
+  await db.run(
+    `DELETE FROM link_codes l USING motorcycles claimed
+     WHERE l.workshop_id = $1 AND claimed.id = l.motorcycle_id
+       AND claimed.owner_user_id IN (${OWNERS_OF_CUSTOMER})`,
+    [workshopId, customerId],
+  );
 }
 
 export async function eraseCustomer(
@@ -121,6 +179,7 @@ export async function eraseCustomer(
   id: string,
 ): Promise<void> {
   await getCustomer(context, id);
+  await dropWhatTheySent(context, id);
   await cancelUpcomingOfCustomer(context.db, id, context.now);
   await eraseCustomers(context.db, context.workshopId, [id]);
 }

@@ -21,7 +21,12 @@ import { write } from '../http/writes';
 import { dropMotorcycleFromInquiries } from '../inquiries/queries';
 import { lockMotorcycle, readMotorcycle } from '../motorcycles/queries';
 import { getCustomerMotorcycle, writeInWorkshop } from './context';
-import { issueLinkCode, linkByClaim, redeemLinkCode } from './linking';
+import {
+  issueLinkCode,
+  linkByClaim,
+  ownersOfLinkCode,
+  redeemLinkCode,
+} from './linking';
 import { deleteClaims, listLinkedWorkshops } from './linkQueries';
 import { linkMotorcycle, lockBook, unlinkOwnerMotorcycle } from './queries';
 
@@ -109,11 +114,15 @@ export function workshopLinkRoutes(app: App): void {
       },
     },
     request =>
-      throttled(app, `link code ${workshopIdOf(request)}`, () =>
-        writeInWorkshop(request, context =>
-          redeemLinkCode(context, request.body.code),
-        ),
-      ),
+      throttled(app, `link code ${workshopIdOf(request)}`, async () => {
+        const { code } = request.body;
+        const userIds = await ownersOfLinkCode(app.db, code);
+        return writeInWorkshop(
+          request,
+          context => redeemLinkCode(context, code),
+          { userIds },
+        );
+      }),
   );
 
   app.post(

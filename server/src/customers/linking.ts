@@ -33,6 +33,19 @@ export async function issueLinkCode(
     : issueLinkCode(db, motorcycleId, now);
 }
 
+/** Whoever made the code: one owner, or none. */
+export async function ownersOfLinkCode(
+  db: Db,
+  code: string,
+): Promise<string[]> {
+  const owners = await db.all<{ id: string }>(
+    `SELECT m.owner_user_id AS id FROM link_codes l
+     JOIN motorcycles m ON m.id = l.motorcycle_id WHERE l.code_hash = $1`,
+    [fingerprint(code)],
+  );
+  return owners.map(({ id }) => id);
+}
+
 export async function redeemLinkCode(
   { db, workshopId, now }: WorkshopContext,
   code: string,

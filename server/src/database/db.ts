@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Pool, PoolClient } from 'pg';
 import { orNotFound } from '../http/HttpError';
 import { asOutage } from './errors';
@@ -65,7 +66,11 @@ function dbOn(connection: Pool | PoolClient): Db {
   return { all, first, one, run };
 }
 
+/** Of the pool's ten connections. The rest answer reads, however many writes wait. */
+const MAX_TRANSACTIONS = 7;
+
 export function databaseOn(pool: Pool): Database {
+  const inTurn = pLimit(MAX_TRANSACTIONS);
   async function transaction<Result>(
     work: (db: Db) => Promise<Result>,
   ): Promise<Result> {
@@ -85,5 +90,8 @@ export function databaseOn(pool: Pool): Database {
     }
   }
 
-  return { ...dbOn(pool), transaction };
+  return {
+    ...dbOn(pool),
+    transaction: work => inTurn(() => transaction(work)),
+  };
 }

@@ -1,6 +1,6 @@
 import { isAdmitted } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
-import { identifyCaller, sessionIdIn } from '../accounts/sessions';
+import { identifyCaller } from '../accounts/sessions';
 import type { Db } from '../database/db';
 import { HttpError } from './HttpError';
 import type { App } from './types';
@@ -13,9 +13,8 @@ export function isPublic(request: FastifyRequest): boolean {
 export async function admitCaller(
   db: Db,
   request: FastifyRequest,
-  sessionId: string,
 ): Promise<void> {
-  request.caller = await identifyCaller(db, sessionId);
+  request.caller = await identifyCaller(db, request);
   const { access = 'signedIn' } = request.routeOptions.config;
   if (!isAdmitted(request.caller, access)) {
     throw new HttpError(403, 'notPermitted');
@@ -27,7 +26,7 @@ export function guardRoutes(app: App): void {
   app.decorateRequest('caller');
   app.addHook('onRequest', async request => {
     if (!request.is404 && !isPublic(request)) {
-      await admitCaller(app.db, request, sessionIdIn(request));
+      await admitCaller(app.db, request);
     }
   });
 }

@@ -1,11 +1,17 @@
 import type { FastifyError } from 'fastify';
-import { DatabaseOutage } from '../database/errors';
+import { DatabaseOutage, violates } from '../database/errors';
 import { HttpError } from './HttpError';
 import type { App } from './types';
 
 function toHttpError(error: FastifyError | HttpError): HttpError {
   if (error instanceof HttpError) {
     return error;
+  }
+  if (violates(error, 'book_not_full')) {
+    return new HttpError(422, 'bookFull');
+  }
+  if (violates(error, 'listing_allowed')) {
+    return HttpError.ofField(422, 'listed', 'unlistedByOperator');
   }
   if (error.statusCode === 413) {
     return new HttpError(413, 'bodyTooLarge');

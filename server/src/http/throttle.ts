@@ -1,10 +1,8 @@
 import { later, MINUTE } from '../clock';
-import type { Db } from '../database/db';
 import { fingerprint } from '../secrets';
 import { HttpError } from './HttpError';
 import type { App } from './types';
 
-const MAX_FAILURES = 10;
 const WINDOW = 15 * MINUTE;
 
 /**
@@ -16,6 +14,7 @@ export async function throttled<Result>(
   app: App,
   key: string,
   guess: () => Promise<Result>,
+  maxFailures: number = 10,
 ): Promise<Result> {
   const now = app.clock();
   const keyHash = fingerprint(key);
@@ -32,15 +31,11 @@ export async function throttled<Result>(
       keyHash,
     ]);
 
-  if (count > MAX_FAILURES) {
+  if (count > maxFailures) {
     await uncount();
     throw new HttpError(429, 'tooManyAttempts');
   }
   const result = await guess();
   await uncount();
   return result;
-}
-
-export async function resetAttempts(db: Db, key: string): Promise<void> {
-  await db.run('DELETE FROM attempts WHERE key_hash = $1', [fingerprint(key)]);
 }

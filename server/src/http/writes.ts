@@ -63,7 +63,7 @@ export function asCaller<Result>(
   const parties = { userIds: [caller.id, ...userIds], workshopIds };
   return server.writeQueues.run(caller, () =>
     lockedTransaction(server.db, parties, async db => {
-      await admitCaller(db, request, caller.sessionId);
+      await admitCaller(db, request);
       return work(db);
     }),
   );

@@ -5,9 +5,7 @@ import {
   eraseReasonsOutsideBooks,
 } from '../appointments/bulkCancellation';
 import { eraseAllCustomers } from '../customers/erasure';
-import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
-import { lockLinkedBooks } from '../motorcycles/service';
 
 /** The workshop's row and its orders stay, because owners' records point to them. */
 async function closeWorkshop(db: Db, id: string, now: Date): Promise<void> {
@@ -27,20 +25,27 @@ async function closeWorkshop(db: Db, id: string, now: Date): Promise<void> {
   await db.run('DELETE FROM media WHERE workshop_id = $1', [id]);
 }
 
+/** Their name is in what these workshops' phones have cached. */
+async function countErasureOfOwner(db: Db, ownerId: string): Promise<void> {
+  await db.run(
+    `UPDATE workshops SET erasures = erasures + 1 WHERE id IN (
+       SELECT workshop_id FROM appointments WHERE owner_user_id = $1
+       UNION SELECT workshop_id FROM inquiries WHERE owner_user_id = $1)`,
+    [ownerId],
+  );
+}
+
 /** Foreign keys remove what is the user's, and cut the links that others hold to it. */
 export async function deleteAccount(
   db: Db,
-  user: User,
+  user: Pick<User, 'id' | 'role' | 'workshopId'>,
   now: Date,
 ): Promise<void> {
-  if (user.workshopId) {
-    await lockBook(db, user.workshopId);
-  }
   if (user.workshopId && user.role === 'admin') {
     await closeWorkshop(db, user.workshopId, now);
   }
   if (user.role === 'owner') {
-    await lockLinkedBooks(db, user.id);
+    await countErasureOfOwner(db, user.id);
     await cancelUpcomingOfOwner(db, user.id, now);
     await eraseReasonsOutsideBooks(db, user.id);
   }

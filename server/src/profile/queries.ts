@@ -7,20 +7,16 @@ import { checkVersion } from '../http/writes';
 
 export async function saveOwnProfile(
   db: Db,
-  userId: string,
+  user: User,
   edit: ProfileEdit,
 ): Promise<User> {
-  const user = await db.one<User>(
-    `SELECT ${USER_COLUMNS} FROM users u WHERE id = $1 FOR NO KEY UPDATE`,
-    [userId],
-  );
   checkVersion(user, edit.version);
   const { name, email, phone } = { ...user, ...edit };
   return db
     .one<User>(
       `UPDATE users u SET name = $2, email = $3, phone = $4, version = version + 1
        WHERE id = $1 RETURNING ${USER_COLUMNS}`,
-      [userId, name, email, phone],
+      [user.id, name, email, phone],
     )
     .catch(
       onViolation('one_account_an_email', () =>

@@ -1,38 +1,51 @@
 import {
+  credentialsSchema,
   noContentSchema,
   passwordChangeSchema,
   passwordProofSchema,
   profileEditSchema,
   userSchema,
-  type User,
+  type ProfileEdit,
 } from '@guaya/domain';
-import { userWithPassword } from '../accounts/passwords';
+import type { FastifyRequest } from 'fastify';
+import { checkOwnPassword, userWithPassword } from '../accounts/passwords';
+import { lockedTransaction } from '../database/locks';
 import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import { refuseIfApplied, write } from '../http/writes';
 import { deleteAccount } from './deletion';
 import { replacePassword, saveOwnProfile } from './queries';
 
-export function profileRoutes(app: App): void {
-  function checkPassword({ email }: User, password: string): Promise<unknown> {
-    return userWithPassword(
-      app,
-      { email, password },
-      HttpError.ofField(401, 'password', 'wrongPassword'),
-    );
+/** Whoever holds the e-mail holds the account, so an unlocked phone is not enough. */
+async function checkEmailChange(
+  request: FastifyRequest,
+  { email, password }: ProfileEdit,
+): Promise<void> {
+  if (email === undefined || email === request.caller.email) {
+    return;
   }
+  if (password === undefined) {
+    throw HttpError.ofField(400, 'password', 'passwordNeeded');
+  }
+  await checkOwnPassword(request, password);
+}
 
+export function profileRoutes(app: App): void {
   app.put(
     '/me',
     {
       schema: {
-        summary: "Edit the caller's profile",
+        summary: "Edit the caller's profile. A new e-mail needs the password",
         body: profileEditSchema,
         response: { 200: userSchema },
       },
     },
-    request =>
-      write(request, db => saveOwnProfile(db, request.caller.id, request.body)),
+    async request => {
+      await checkEmailChange(request, request.body);
+      return write(request, db =>
+        saveOwnProfile(db, request.caller, request.body),
+      );
+    },
   );
 
   app.post(
@@ -48,7 +61,7 @@ export function profileRoutes(app: App): void {
       const { caller, body } = request;
       // After a lost answer, the password that the retry holds is no longer theirs.
       await refuseIfApplied(request);
-      await checkPassword(caller, body.password);
+      await checkOwnPassword(request, body.password);
       const passwordHash = await app.hashPassword(body.newPassword);
       await write(request, db =>
         replacePassword(db, caller.id, passwordHash, caller.sessionId),
@@ -68,9 +81,32 @@ export function profileRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      await checkPassword(request.caller, request.body.password);
+      await checkOwnPassword(request, request.body.password);
       await write(request, db =>
         deleteAccount(db, request.caller, app.clock()),
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/delete-account',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary:
+          'Delete an account without signing in, as a deactivated mechanic must',
+        body: credentialsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      const user = await userWithPassword(request, request.body);
+      if (user.active) {
+        throw new HttpError(409, 'accountActive');
+      }
+      await lockedTransaction(app.db, { userIds: [user.id] }, db =>
+        deleteAccount(db, user, app.clock()),
       );
       return reply.code(204).send();
     },

@@ -4,16 +4,21 @@ import {
   inviteSchema,
   itemsPageOf,
   memberSchema,
+  noContentSchema,
+  openInviteSchema,
   pageQuerySchema,
   permissionChangesSchema,
   signedInSchema,
 } from '@guaya/domain';
 import { z } from 'zod';
 import { openSession } from '../accounts/sessions';
+import { workshopContextOf, writeInWorkshop } from '../customers/context';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
-import { acceptInvite, createInvite } from './invites';
+import { deleteAccount } from '../profile/deletion';
+import { createInvite, listOpenInvites, revokeInvite } from './invites';
+import { acceptInvite } from './joining';
 import { getMember, listMembers, setActive, setPermissions } from './queries';
 
 export function teamRoutes(app: App): void {
@@ -27,10 +32,41 @@ export function teamRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      const invite = await write(request, db =>
-        createInvite(db, workshopIdOf(request), app.clock()),
-      );
+      const invite = await writeInWorkshop(request, createInvite);
       return reply.code(201).send(invite);
+    },
+  );
+
+  app.get(
+    '/team/invites',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'The invites that can still be used, without their codes',
+        response: { 200: itemsPageOf(openInviteSchema) },
+      },
+    },
+    async request => ({
+      items: await listOpenInvites(workshopContextOf(request)),
+      nextCursor: null,
+    }),
+  );
+
+  app.delete(
+    '/team/invites/:id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Revoke an invite',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await writeInWorkshop(request, context =>
+        revokeInvite(context, request.params.id),
+      );
+      return reply.code(204).send();
     },
   );
 
@@ -44,8 +80,8 @@ export function teamRoutes(app: App): void {
         response: { 201: signedInSchema },
       },
     },
-    async ({ ip, body }, reply) => {
-      const user = await acceptInvite(app, ip, body);
+    async (request, reply) => {
+      const user = await acceptInvite(request, request.body);
       return reply.code(201).send(await openSession(app, user));
     },
   );
@@ -111,6 +147,26 @@ export function teamRoutes(app: App): void {
       return write(request, db =>
         setActive(db, workshopIdOf(request), params.id, body.active),
       );
+    },
+  );
+
+  app.delete(
+    '/team/:id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary:
+          'Remove a mechanic and their account. Their orders stay, unassigned',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await writeInWorkshop(request, async ({ db, workshopId, now }) => {
+        const { id } = await getMember(db, workshopId, request.params.id);
+        await deleteAccount(db, { id, role: 'mechanic', workshopId }, now);
+      });
+      return reply.code(204).send();
     },
   );
 }

@@ -26,5 +26,11 @@ export const accountsErrors = {
   wrongCredentials: 'El correo o la contraseña no coinciden.',
   deactivated: 'Tu taller desactivó esta cuenta.',
   accountDeleted: 'Esta cuenta fue eliminada.',
+  accountActive:
+    'Esta cuenta está activa. Inicia sesión y elimínala desde el menú.',
+  bookFull:
+    'Tu taller llegó a su límite de clientes y motos. Borra o une algunos primero.',
+  unlistedByOperator:
+    'Quien administra tu servicio de Guaya sacó este taller del directorio. Pídele que lo permita de nuevo.',
   workshopNotSetUp: 'Primero configura tu taller.',
 };

@@ -68,5 +68,7 @@ export const profile = {
 
 export const profileErrors = {
   wrongPassword: 'Esa no es tu contraseña.',
+  passwordNeeded: 'Escribe tu contraseña para cambiar el correo.',
+  passwordUnchanged: 'Elige una contraseña distinta de la actual.',
   emailOfAnother: 'Otra cuenta ya tiene este correo.',
 };

@@ -54,6 +54,10 @@ export const team = {
 };
 
 export const teamErrors = {
+  tooManyInvites:
+    'Tienes {{limit}} invitaciones sin usar. Anula alguna primero.',
+  formerPasswordNeeded:
+    'Este correo ya tuvo una cuenta de mecánico. Escribe la contraseña de esa cuenta, o usa otro correo.',
   inviteInvalid:
     'Este código no existe, ya se usó o venció. Pide otro en tu taller, o inicia sesión si ya te uniste.',
 };

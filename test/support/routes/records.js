@@ -19,8 +19,12 @@ export const loginEmail = async world =>
 export const refreshToken = async world =>
   (await newOwner(world.server)).signedIn.refreshToken;
 
-export const invite = async world =>
-  (await world.post('admin', '/team/invites')).code;
+export const formerEmail = async world =>
+  (await world.actor('deactivated')).user.email;
+
+export const openInvite = world => world.post('admin', '/team/invites');
+
+export const invite = async world => (await world.get(openInvite)).code;
 
 export const member = async world => (await world.actor('mechanic')).user;
 
