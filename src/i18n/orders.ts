@@ -9,3 +9,15 @@ export function orderTitle(
     ? t('orders.unnumbered')
     : t('orders.numbered', { number });
 }
+
+export function mechanicLabel(
+  t: TFunction,
+  { mechanicName: name, isMechanicDeactivated }: Order,
+): string {
+  if (!name) {
+    return t('orders.unassigned');
+  }
+  return isMechanicDeactivated
+    ? t('orders.deactivatedMechanic', { name })
+    : name;
+}

@@ -4,6 +4,7 @@ import type {
   InventoryQuery,
   ItemEdit,
   ItemsPage,
+  ItemUse,
   NewItem,
 } from '@guaya/domain';
 import { get, post, put, remove, type ReadCall, type WriteCall } from './calls';
@@ -16,6 +17,7 @@ export const inventoryCalls = {
     get('inventory', '/inventory', query),
   item: (id: string): ReadCall<InventoryItem> =>
     get('inventory', `/inventory/${id}`),
+  use: (id: string): ReadCall<ItemUse> => get('orders', `/inventory/${id}/use`),
   add: (item: NewItem): WriteCall<InventoryItem> =>
     post(STALE, '/inventory', item),
   edit: (id: string, edit: ItemEdit): WriteCall<InventoryItem> =>

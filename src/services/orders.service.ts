@@ -21,7 +21,11 @@ export const orderCalls = {
   edit: (id: string, edit: OrderEdit): WriteCall<Order> =>
     put(STALE, `/orders/${id}`, edit),
   move: (id: string, change: StatusChange): WriteCall<Order> =>
-    post([...STALE, 'inventory'], `/orders/${id}/status`, change),
+    post(
+      [...STALE, 'appointments', 'inventory'],
+      `/orders/${id}/status`,
+      change,
+    ),
   assign: (id: string, mechanicId: string | null): WriteCall<Order> =>
     put(['orders'], `/orders/${id}/mechanic`, { mechanicId }),
 };

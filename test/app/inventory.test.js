@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { fill, see, server, tap, waitUntilGone } from '../support/app';
-import { newAdmin, newItem, newMechanic } from '../support/builders';
+import {
+  newAdmin,
+  newCustomer,
+  newItem,
+  newMechanic,
+  newOrder,
+} from '../support/builders';
 import { openInventory } from '../support/inventoryScreens';
+import { part } from '../support/orders';
 
 let admin;
 let oil;
@@ -121,6 +128,14 @@ describe('the item form', () => {
     await tap('Delete item');
     await tap('Delete');
     expect(await see('Your inventory is empty')).toBeVisible();
+  });
+
+  test('names the open order that uses it before it is deleted', async () => {
+    await newOrder(admin, await newCustomer(admin), { lines: [part(oil, 1)] });
+    await openInventory(admin);
+    await tap(/Aceite/);
+    await tap('Delete item');
+    expect(await see(/Order #1 is still open/)).toBeVisible();
   });
 });
 

@@ -133,6 +133,13 @@ describe('the new order form', () => {
     );
   });
 
+  test('ticks the oil change with its chip', async () => {
+    await newCustomer(admin);
+    await openForm();
+    await tap('Oil change');
+    expect(screen.getByRole('checkbox')).toBeChecked();
+  });
+
   test("offers the motorcycle's open order", async () => {
     await newOrder(admin, await newCustomer(admin));
     await openForm();

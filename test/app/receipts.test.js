@@ -22,7 +22,7 @@ describe('a receipt', () => {
     await tap('Orders', 'tab');
     await tap(new RegExp(`Order #${order.number}`));
     await tap('Generate receipt');
-    await see('Resend last receipt');
+    await see('Resend receipt');
     return nextSharedPage(phone);
   }
 
@@ -30,7 +30,7 @@ describe('a receipt', () => {
     const page = await generateFor(
       await newOrder(admin, await newCustomer(admin)),
     );
-    await tap('Resend last receipt');
+    await tap('Resend receipt');
     expect(await nextSharedPage(phone)).toBe(page);
   });
 

@@ -86,3 +86,12 @@ test.each([
     expect(isShortOfStock(lines[0], lines)).toBe(isShort);
   },
 );
+
+test.each([
+  ['ready', ['total', 'deposit', 'balance']],
+  ['delivered', ['total', 'deposit', 'paid']],
+  ['cancelled', ['total', 'deposit']],
+])('after a deposit, a %s order sums up as %j', (status, names) => {
+  const sums = orderSums({ total: 80_000, deposit: 30_000, status });
+  expect(sums.map(({ name }) => name)).toEqual(names);
+});

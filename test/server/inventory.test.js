@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { newAdmin, newItem, newMechanic } from '../support/builders';
+import {
+  newAdmin,
+  newCustomer,
+  newItem,
+  newMechanic,
+  newOrder,
+} from '../support/builders';
+import { moveTo, part } from '../support/orders';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -186,5 +193,18 @@ describe('a supplier', () => {
     const { id } = await newItem(admin, { supplierId: supplier.id });
     await admin.delete(`/suppliers/${supplier.id}`);
     expect((await admin.get(`/inventory/${id}`)).supplierId).toBeNull();
+  });
+});
+
+test("an item's use names its open orders, also to a mechanic who has none of them", async () => {
+  const item = await newItem(admin);
+  const customer = await newCustomer(admin);
+  const lines = [part(item, 1), part(item, 1)];
+  await moveTo(admin, await newOrder(admin, customer, { lines }), 'delivered');
+  await newOrder(admin, customer, { lines });
+  await newOrder(admin, customer);
+  const keeper = await newMechanic(admin, { canEditInventory: true });
+  expect(await keeper.get(`/inventory/${item.id}/use`)).toEqual({
+    orderNumbers: [2],
   });
 });

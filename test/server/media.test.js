@@ -1,5 +1,7 @@
 import { MAX_MEDIA_BYTES } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
+import { jpegOf, pdfOf, pngOf } from '../../dev/server/files';
+import { ONE_PIXEL_PNG } from '../fakes/pictures';
 import {
   newAdmin,
   newCustomer,
@@ -7,11 +9,12 @@ import {
   newOrder,
   newOwner,
 } from '../support/builders';
+import { moveTo } from '../support/orders';
 import { setUpServer } from '../support/testServer';
 
-const PNG = Buffer.from('\x89PNG\r\n\x1a\n\0\xfe', 'latin1');
-const JPEG = Buffer.from('\xff\xd8\xff\xe0', 'latin1');
-const PDF = Buffer.from('%PDF-1.4');
+const PNG = pngOf(40);
+const JPEG = jpegOf(40);
+const PDF = pdfOf(40);
 
 const server = setUpServer();
 let admin;
@@ -41,6 +44,7 @@ describe('an upload', () => {
     ['image/png', PNG],
     ['image/jpeg', JPEG],
     ['application/pdf', PDF],
+    ['application/pdf', pdfOf(300_000)],
   ])(
     'of %s comes back byte for byte, typed by its content',
     async (type, content) => {
@@ -48,7 +52,7 @@ describe('an upload', () => {
         headers: { authorization: `Bearer ${admin.signedIn.accessToken}` },
       });
       expect(reply.headers.get('content-type')).toBe(type);
-      expect(Buffer.from(await reply.arrayBuffer())).toEqual(content);
+      expect(content.equals(Buffer.from(await reply.arrayBuffer()))).toBe(true);
     },
   );
 
@@ -61,6 +65,26 @@ describe('an upload', () => {
       status: 422,
       body: { code: 'mediaTypeRefused' },
     });
+  });
+
+  test.each([
+    ['a PNG', Buffer.from(ONE_PIXEL_PNG, 'base64').subarray(0, -5)],
+    ['a PDF', PDF.subarray(0, -5)],
+    ['a JPEG', Buffer.from('ffd8ffda00020102', 'hex')],
+    [
+      'a JPEG with a whole thumbnail',
+      Buffer.from('ffd8ffe10008ffd8ffdaffd9ffda00020102', 'hex'),
+    ],
+  ])('of %s that is cut short is refused', async (_, content) => {
+    expect(await upload(admin, content)).toMatchObject({
+      status: 422,
+      body: { code: 'mediaIncomplete' },
+    });
+  });
+
+  test('of a JPEG with a camera’s data after its end is taken', async () => {
+    const content = Buffer.from('ffd8ffe000040000ffda000201ffd90102', 'hex');
+    expect((await upload(admin, content)).status).toBe(201);
   });
 
   test.each([
@@ -115,6 +139,42 @@ describe('an upload', () => {
   });
 });
 
+describe('with 0.6 MB used of a quota of 1 MB', () => {
+  const LARGE = pngOf(600_000);
+  let url;
+
+  beforeAll(async () => {
+    ({ url } = await server.another({ env: { MEDIA_QUOTA_MB: '1' } }));
+  });
+
+  beforeEach(() => upload(admin, LARGE, { kind: 'logo' }));
+
+  test('a file that does not fit is refused', async () => {
+    expect(
+      await upload(admin.at(url), LARGE, { kind: 'signature' }),
+    ).toMatchObject({ status: 413, body: { code: 'mediaQuotaReached' } });
+  });
+
+  test('a refused file leaves the one that it would replace', async () => {
+    const key = await keyOf(PNG, { kind: 'signature' });
+    await upload(admin.at(url), LARGE, { kind: 'signature' });
+    expect(await statusesFor(key, admin)).toEqual([200]);
+  });
+
+  test('a file can be replaced by one as large', async () => {
+    expect((await upload(admin.at(url), LARGE, { kind: 'logo' })).status).toBe(
+      201,
+    );
+  });
+
+  test('another workshop has all of its own', async () => {
+    const other = await newAdmin(server);
+    expect((await upload(other.at(url), LARGE, { kind: 'logo' })).status).toBe(
+      201,
+    );
+  });
+});
+
 describe('the logo', () => {
   test('is readable by an owner', async () => {
     const key = await keyOf(PNG, { kind: 'logo' });
@@ -163,6 +223,50 @@ describe('a receipt', () => {
   test('is attached to its order by the same request', async () => {
     const { body } = await upload(mechanic, PDF, { orderId });
     expect((await admin.get(`/orders/${orderId}`)).receiptKey).toBe(body.key);
+  });
+
+  describe('printed at intake', () => {
+    const printedAt = orderStatus => ({
+      orderId,
+      orderVersion: 1,
+      orderStatus,
+    });
+    const order = () => admin.get(`/orders/${orderId}`);
+
+    test.each([
+      ['ready', true],
+      ['delivered', false],
+      ['cancelled', false],
+    ])(
+      'is current on an order that is then %s: %s',
+      async (status, isCurrent) => {
+        await upload(admin, PDF, printedAt('received'));
+        const moved = await moveTo(admin, { id: orderId }, status);
+        expect(moved.receiptIsCurrent).toBe(isCurrent);
+      },
+    );
+
+    test('is out of date after an edit', async () => {
+      await upload(admin, PDF, printedAt('received'));
+      await admin.put(`/orders/${orderId}`, { deposit: 10_000, version: 1 });
+      expect((await order()).receiptIsCurrent).toBe(false);
+    });
+
+    test('is out of date if it arrives after an edit', async () => {
+      await admin.put(`/orders/${orderId}`, { deposit: 10_000, version: 1 });
+      await upload(admin, PDF, printedAt('received'));
+      expect((await order()).receiptIsCurrent).toBe(false);
+    });
+
+    test('does not replace the final one by arriving late', async () => {
+      await moveTo(admin, { id: orderId }, 'delivered');
+      const final = await keyOf(PDF, printedAt('delivered'));
+      await upload(admin, PDF, printedAt('received'));
+      expect(await order()).toMatchObject({
+        receiptKey: final,
+        receiptIsCurrent: true,
+      });
+    });
   });
 
   test('is readable only by those who see its order', async () => {

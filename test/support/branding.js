@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { jpegOf } from '../../dev/server/files';
 import { base64Of, dataFile } from '../../dev/standIns/files';
 import { tap } from './app';
 
-/** The first bytes of a JPEG, as the image picker would hand them over. */
+/** A JPEG, as the image picker would hand it over. */
 export const LOGO = {
-  ...dataFile('logo.jpg', 'image/jpeg', '/9j/4AAQSkZJRgAB'),
+  ...dataFile('logo.jpg', 'image/jpeg', jpegOf(12).toString('base64')),
   bytes: 12,
 };
 

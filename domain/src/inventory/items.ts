@@ -56,3 +56,9 @@ export const inventoryQuerySchema = pageQuerySchema.extend({
   low: z.stringbool().default(false),
 });
 export type InventoryQuery = z.output<typeof inventoryQuerySchema>;
+
+export const itemUseSchema = z.object({
+  /** The open orders that have a line of the item. */
+  orderNumbers: z.array(z.number()),
+});
+export type ItemUse = z.output<typeof itemUseSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../common';
+import { ORDER_STATUSES } from '../orders/status';
 
 export const MAX_MEDIA_BYTES = 5 * 1024 * 1024;
 
@@ -8,6 +9,9 @@ export const uploadFieldsSchema = z.object({
   kind: z.enum(['logo', 'signature', 'receipt']).optional(),
   /** The order whose receipt it is. */
   orderId: idSchema.optional(),
+  /** That order as it was printed. A receipt without these counts as out of date. */
+  orderVersion: z.coerce.number().int().min(1).optional(),
+  orderStatus: z.enum(ORDER_STATUSES).optional(),
 });
 export type UploadFields = z.output<typeof uploadFieldsSchema>;
 export type MediaKind = NonNullable<UploadFields['kind']>;

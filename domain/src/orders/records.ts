@@ -26,9 +26,10 @@ export const orderSchema = z.object({
   number: z.number(),
   status: z.enum(ORDER_STATUSES),
   customerId: z.string(),
-  /** Name and phone are null once the customer's data has been erased. */
+  /** Null once the customer's data has been erased. */
   customerName: z.string().nullable(),
   customerPhone: z.string().nullable(),
+  customerOtherPhones: z.array(z.string()),
   customerAddress: z.string().nullable(),
   /** The workshop's record of the motorcycle. */
   motorcycleId: z.string(),
@@ -37,6 +38,7 @@ export const orderSchema = z.object({
   model: z.string().nullable(),
   mechanicId: z.string().nullable(),
   mechanicName: z.string().nullable(),
+  isMechanicDeactivated: z.boolean(),
   kmIn: z.number(),
   complaint: z.string(),
   isOilChange: z.boolean(),
@@ -54,6 +56,8 @@ export const orderSchema = z.object({
    */
   link: z.enum(['linked', 'unlinked', 'gone']),
   receiptKey: z.string().nullable(),
+  /** False once the order has been edited or closed since that receipt was printed. */
+  receiptIsCurrent: z.boolean(),
   /** Raised by edits only, so a new status or mechanic conflicts with none. */
   version: z.number(),
 });

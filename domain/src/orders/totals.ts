@@ -1,3 +1,5 @@
+import type { OrderStatus } from './status';
+
 /** Below this, a total in thousandths of a peso is still an exact number. */
 export const MAX_ORDER_TOTAL = 1_000_000_000_000;
 
@@ -17,26 +19,34 @@ export function orderTotal(lines: Priced[]): number {
 }
 
 export interface OrderSum {
-  name: 'total' | 'deposit' | 'balance' | 'credit';
+  name: 'total' | 'deposit' | 'balance' | 'paid' | 'credit';
   pesos: number;
 }
 
-/** The total and, after a deposit, what the customer still owes or has in credit. */
-export function orderSums({
-  total,
-  deposit,
-}: {
+export interface OrderAmounts {
   total: number;
   deposit: number;
-}): OrderSum[] {
-  if (deposit === 0) {
-    return [{ name: 'total', pesos: total }];
+  /** Left out for an order that is being typed. */
+  status?: OrderStatus;
+}
+
+function remainder({ total, deposit, status }: OrderAmounts): OrderSum {
+  return deposit > total
+    ? { name: 'credit', pesos: deposit - total }
+    : {
+        name: status === 'delivered' ? 'paid' : 'balance',
+        pesos: total - deposit,
+      };
+}
+
+/** The total and, after a deposit, what is left of it. Nothing is due on a cancelled order. */
+export function orderSums(order: OrderAmounts): OrderSum[] {
+  const total: OrderSum = { name: 'total', pesos: order.total };
+  const deposit: OrderSum = { name: 'deposit', pesos: order.deposit };
+  if (order.deposit === 0) {
+    return [total];
   }
-  return [
-    { name: 'total', pesos: total },
-    { name: 'deposit', pesos: deposit },
-    deposit > total
-      ? { name: 'credit', pesos: deposit - total }
-      : { name: 'balance', pesos: total - deposit },
-  ];
+  return order.status === 'cancelled'
+    ? [total, deposit]
+    : [total, deposit, remainder(order)];
 }

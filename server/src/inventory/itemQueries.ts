@@ -6,6 +6,7 @@ import {
   type ItemEdit,
   type ItemFields,
   type ItemsPage,
+  type ItemUse,
 } from '@guaya/domain';
 import { z } from 'zod';
 import { bindInto } from '../database/binding';
@@ -14,6 +15,7 @@ import { violates } from '../database/errors';
 import { HttpError } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
 import { checkVersion } from '../http/writes';
+import { IS_OPEN } from '../orders/scope';
 
 const ITEM_COLUMNS = `
   i.id, i.workshop_id, i.sku, i.name, i.qty, i.min_qty, i.cost, i.price, i.supplier_id, i.version,
@@ -74,6 +76,23 @@ export function getItem(
   id: string,
 ): Promise<InventoryItem> {
   return db.one(ONE_ITEM, [workshopId, id]);
+}
+
+export function getItemUse(
+  db: Db,
+  workshopId: string,
+  id: string,
+): Promise<ItemUse> {
+  return db.one(
+    `SELECT ARRAY(
+       SELECT number FROM orders o
+       WHERE o.workshop_id = $1 AND ${IS_OPEN}
+         AND o.id IN (SELECT order_id FROM order_lines WHERE item_id = $2)
+       ORDER BY number
+     ) AS order_numbers
+     FROM inventory_items WHERE workshop_id = $1 AND id = $2`,
+    [workshopId, id],
+  );
 }
 
 function valuesOf(item: ItemFields): unknown[] {

@@ -4,6 +4,7 @@ import {
   inventoryQuerySchema,
   itemEditSchema,
   itemsPageOf,
+  itemUseSchema,
   newItemSchema,
   noContentSchema,
   type InventoryItem,
@@ -16,6 +17,7 @@ import {
   deleteItem,
   findItem,
   getItem,
+  getItemUse,
   insertItem,
   listItems,
   updateItem,
@@ -60,6 +62,19 @@ export function itemRoutes(app: App): void {
       const item = await getItem(app.db, workshopIdOf(request), params.id);
       return asSeenBy(caller, item);
     },
+  );
+
+  app.get(
+    '/inventory/:id/use',
+    {
+      config: { access: 'canEditInventory' },
+      schema: {
+        summary: 'The open orders that use an item',
+        params: idParamsSchema,
+        response: { 200: itemUseSchema },
+      },
+    },
+    request => getItemUse(app.db, workshopIdOf(request), request.params.id),
   );
 
   app.post(

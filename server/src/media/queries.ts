@@ -1,12 +1,11 @@
 import type { BrandingKind, MediaKey } from '@guaya/domain';
 import { DAY, later } from '../clock';
 import type { Db } from '../database/db';
-import { IN_SCOPE, type OrderScope } from '../orders/scope';
 
 const LOOSE_FILE_LIFETIME = 7 * DAY;
 const MAX_LOOSE_FILES = 20;
 
-interface MediaFile {
+export interface MediaFile {
   contentType: string;
   content: Buffer;
 }
@@ -61,13 +60,14 @@ export async function replaceReceipt(
   workshopId: string,
   orderId: string,
   file: MediaFile,
+  isCurrent: boolean,
 ): Promise<MediaKey> {
   await db.run('DELETE FROM media WHERE order_id = $1', [orderId]);
   const stored = await insertMedia(db, workshopId, file, { orderId });
-  await db.run('UPDATE orders SET receipt_key = $2 WHERE id = $1', [
-    orderId,
-    stored.key,
-  ]);
+  await db.run(
+    'UPDATE orders SET receipt_key = $2, receipt_is_current = $3 WHERE id = $1',
+    [orderId, stored.key, isCurrent],
+  );
   return stored;
 }
 
@@ -89,22 +89,10 @@ export async function addLooseFile(
   return insertMedia(db, workshopId, file, { expiresAt });
 }
 
-/**
- * Anyone reads a logo, and an admin all that their workshop holds. A mechanic
- * reads their own orders' receipts, and the signature that goes on them.
- */
-export function getMedia(
-  db: Db,
-  scope: OrderScope | null,
-  key: string,
-): Promise<MediaFile> {
-  return db.one(
-    `SELECT m.content_type, m.content FROM media m JOIN workshops w ON w.id = m.workshop_id
-     WHERE m.key = $3 AND (
-       m.key = w.logo_key
-       OR (w.id = $1 AND ($2::uuid IS NULL OR m.key = w.signature_key))
-       OR EXISTS (SELECT FROM orders o WHERE ${IN_SCOPE} AND o.id = m.order_id)
-     )`,
-    [scope?.workshopId, scope?.mechanicId, key],
+export async function storedBytes(db: Db, workshopId: string): Promise<number> {
+  const { bytes } = await db.one<{ bytes: number }>(
+    'SELECT coalesce(sum(octet_length(content)), 0) AS bytes FROM media WHERE workshop_id = $1',
+    [workshopId],
   );
+  return bytes;
 }

@@ -5,19 +5,20 @@ import {
   noContentSchema,
   uploadFieldsSchema,
 } from '@guaya/domain';
+import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import { writeInWorkshop } from '../customers/context';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
 import { orderScopeOf } from '../orders/scope';
-import { deleteBranding, getMedia } from './queries';
-import { storeUpload } from './service';
-import { readForm } from './uploads';
+import { openDownload } from './downloads';
+import { deleteBranding } from './queries';
+import { checkQuota, storeUpload } from './service';
+import { MAX_FORM_BYTES, readForm } from './uploads';
 
-const bytesSchema = z
-  .custom<Buffer>(Buffer.isBuffer)
-  .meta({ type: 'string', format: 'binary' });
+const BINARY = { type: 'string', format: 'binary' };
+const bytesSchema = z.custom<Buffer>(Buffer.isBuffer).meta(BINARY);
 
 export function mediaRoutes(app: App): void {
   // In a scope of its own, so that no other route takes a multipart body.
@@ -26,7 +27,8 @@ export function mediaRoutes(app: App): void {
     uploads.post(
       '/media',
       {
-        config: { access: 'staff' },
+        config: { access: 'staff', heavy: true },
+        bodyLimit: MAX_FORM_BYTES,
         preValidation: readForm,
         schema: {
           summary:
@@ -37,9 +39,15 @@ export function mediaRoutes(app: App): void {
         },
       },
       async (request, reply) => {
-        const stored = await writeInWorkshop(request, context =>
-          storeUpload(context, orderScopeOf(request), request.body),
-        );
+        const stored = await writeInWorkshop(request, async context => {
+          const key = await storeUpload(
+            context,
+            orderScopeOf(request),
+            request.body,
+          );
+          await checkQuota(context, app.settings.MEDIA_QUOTA_MB);
+          return key;
+        });
         return reply.code(201).send(stored);
       },
     );
@@ -48,17 +56,21 @@ export function mediaRoutes(app: App): void {
   app.get(
     '/media/:key',
     {
+      config: { heavy: true },
       schema: {
         summary: 'A stored file, for those who may see it',
         params: mediaKeySchema,
         produces: ['image/png', 'image/jpeg', 'application/pdf'],
-        response: { 200: bytesSchema },
+        response: { 200: z.custom<Buffer | Readable>().meta(BINARY) },
       },
     },
     async (request, reply) => {
       const scope = request.caller.workshopId ? orderScopeOf(request) : null;
-      const file = await getMedia(app.db, scope, request.params.key);
-      return reply.type(file.contentType).send(file.content);
+      const file = await openDownload(app.db, scope, request.params.key);
+      return reply
+        .type(file.contentType)
+        .header('content-length', file.bytes)
+        .send(file.content);
     },
   );
 

@@ -1,4 +1,4 @@
-import { MAX_MEDIA_BYTES, type MediaKind } from '@guaya/domain';
+import { MAX_MEDIA_BYTES } from '@guaya/domain';
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from '../http/HttpError';
 
@@ -9,15 +9,8 @@ const LIMITS = {
   fieldSize: 200,
 };
 
-const FORMATS = [
-  {
-    type: 'image/png',
-    start: '\x89PNG\r\n\x1a\n',
-    suits: ['logo', 'signature'],
-  },
-  { type: 'image/jpeg', start: '\xff\xd8\xff', suits: ['logo', 'signature'] },
-  { type: 'application/pdf', start: '%PDF-', suits: ['receipt'] },
-];
+/** The largest file, and room for the fields around it. */
+export const MAX_FORM_BYTES = MAX_MEDIA_BYTES + 8 * 1024;
 
 /** Makes a multipart form the request's body, so that its schema checks it. */
 export async function readForm(request: FastifyRequest): Promise<void> {
@@ -36,14 +29,4 @@ export async function readForm(request: FastifyRequest): Promise<void> {
       : new HttpError(400, 'malformed');
   }
   request.body = Object.fromEntries(form);
-}
-
-/** Goes by the first bytes: a file's name and declared type prove nothing. */
-export function contentTypeOf(content: Buffer, kind?: MediaKind): string {
-  const head = content.toString('latin1', 0, 8);
-  const format = FORMATS.find(({ start }) => head.startsWith(start));
-  if (!format || (kind && !format.suits.includes(kind))) {
-    throw new HttpError(422, 'mediaTypeRefused');
-  }
-  return format.type;
 }

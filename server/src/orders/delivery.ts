@@ -1,13 +1,7 @@
-import {
-  bogotaDay,
-  formatNumber,
-  workDone,
-  type Day,
-  type Order,
-} from '@guaya/domain';
+import { bogotaDay, formatNumber, type Order } from '@guaya/domain';
 import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
-import { addWorkshopRecord } from '../motorcycles/workshopRecords';
+import { recordForOwner } from './linkedOwner';
 
 /** One row an item, however many of order `$1`'s lines name it. */
 const PARTS_USED = `
@@ -43,33 +37,6 @@ async function deductParts(db: Db, orderId: string): Promise<void> {
   );
 }
 
-async function recordForOwner(
-  db: Db,
-  workshopId: string,
-  order: Order,
-  date: Day,
-): Promise<void> {
-  // The customer has to match: after a sale, the link is the buyer's.
-  const linked = await db.first<{ id: string }>(
-    `SELECT owned.id FROM customer_motorcycles m
-     JOIN motorcycles owned ON owned.id = m.linked_motorcycle_id
-     WHERE m.id = $1 AND m.customer_id = $2 FOR NO KEY UPDATE OF owned`,
-    [order.motorcycleId, order.customerId],
-  );
-  if (linked) {
-    await addWorkshopRecord(db, {
-      motorcycleId: linked.id,
-      workshopId,
-      orderId: order.id,
-      date,
-      km: order.kmIn,
-      notes: workDone(order),
-      cost: order.total,
-      isOilChange: order.isOilChange,
-    });
-  }
-}
-
 /** What follows from delivering a locked order: stock, history and income. */
 export async function settleDelivery(
   db: Db,
@@ -79,7 +46,7 @@ export async function settleDelivery(
 ): Promise<void> {
   const today = bogotaDay(now);
   await deductParts(db, order.id);
-  await recordForOwner(db, workshopId, order, today);
+  await recordForOwner(db, order, today);
   await db.run(
     `INSERT INTO daily_income AS d VALUES ($1, $2, $3)
      ON CONFLICT (workshop_id, day) DO UPDATE SET total = d.total + excluded.total`,

@@ -1,5 +1,6 @@
 import {
   bookMileageAfter,
+  isOpenStatus,
   orderTotal,
   type LineFields,
   type NewOrder,
@@ -18,10 +19,12 @@ import { IN_SCOPE, type OrderScope } from './scope';
 export const ORDER_COLUMNS = `
   o.id, o.workshop_id, o.number, o.status, o.customer_id, o.motorcycle_id, o.mechanic_id,
   o.km_in, o.complaint, o.is_oil_change, o.total, o.deposit, o.promised_on, o.created_at,
-  o.delivered_at, o.receipt_key, o.version, m.plate, m.brand, m.model,
+  o.delivered_at, o.receipt_key, o.version,
+  o.receipt_is_current, c.other_phones AS customer_other_phones, m.plate, m.brand, m.model,
   nullif(c.name, '') AS customer_name, nullif(c.phone, '') AS customer_phone,
   c.address AS customer_address,
   (SELECT name FROM users WHERE id = o.mechanic_id) AS mechanic_name,
+  (SELECT active FROM users WHERE id = o.mechanic_id) IS FALSE AS is_mechanic_deactivated,
   CASE
     -- Not EXISTS, for which a list's plan reads every workshop's records.
     WHEN (SELECT true FROM service_records WHERE order_id = o.id) THEN 'linked'
@@ -136,7 +139,7 @@ export async function updateOrder(
 ): Promise<void> {
   await db.run(
     `UPDATE orders SET km_in = $2, complaint = $3, is_oil_change = $4, total = $5,
-       deposit = $6, promised_on = $7, version = version + 1
+       deposit = $6, promised_on = $7, receipt_is_current = false, version = version + 1
      WHERE id = $1`,
     [id, kmIn, complaint, isOilChange, orderTotal(lines), deposit, promisedOn],
   );
@@ -151,8 +154,10 @@ export async function setStatus(
   now: Date,
 ): Promise<void> {
   await db.run(
-    'UPDATE orders SET status = $2, delivered_at = $3 WHERE id = $1',
-    [id, status, status === 'delivered' ? now : null],
+    `UPDATE orders SET status = $2, delivered_at = $3,
+       receipt_is_current = receipt_is_current AND $4
+     WHERE id = $1`,
+    [id, status, status === 'delivered' ? now : null, isOpenStatus(status)],
   );
 }
 

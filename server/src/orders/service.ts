@@ -12,6 +12,7 @@ import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
 import { checkVersion } from '../http/writes';
 import { settleDelivery } from './delivery';
+import { tellOwnerItIsReady } from './linkedOwner';
 import {
   getOrder,
   insertOrder,
@@ -83,6 +84,9 @@ export async function moveOrder(
     throw new HttpError(422, 'statusMovesForward');
   }
   await setStatus(db, id, status, now);
+  if (status === 'ready') {
+    await tellOwnerItIsReady(db, order);
+  }
   if (status === 'delivered') {
     await settleDelivery(db, scope.workshopId, order, now);
   }

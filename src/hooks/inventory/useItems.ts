@@ -2,8 +2,9 @@ import type { InventoryItem } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useListedRecord } from '@hooks/data/useListedRecord';
-import type { PagedRead, Read } from '@hooks/data/useRead';
+import { useRead, type PagedRead, type Read } from '@hooks/data/useRead';
 import { useSearchPages } from '@hooks/data/useSearchPages';
+import { useIsOnlyOnPhone } from '@hooks/outbox/usePending';
 import { inventoryCalls } from '@services/inventory.service';
 
 /** Offline, the lists are read-only for everyone. */
@@ -28,4 +29,14 @@ export function useItem(id: string): Read<InventoryItem> {
   });
   // A list read before the permission to edit was granted has no costs.
   return read.data?.cost === undefined ? { ...read, data: undefined } : read;
+}
+
+/** The numbers of the open orders that use an item, whoever they are assigned to. */
+export function useOrdersUsing(id: string): number[] {
+  const read = useRead(inventoryCalls.use(id), {
+    enabled: !useIsOnlyOnPhone(id),
+    transient: true,
+    staleTime: 0,
+  });
+  return read.data?.orderNumbers ?? [];
 }

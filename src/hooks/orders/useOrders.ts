@@ -4,6 +4,8 @@ import {
   type OrderQuery,
   type OrderStatus,
 } from '@guaya/domain';
+import { useIsOnline } from '@hooks/common/useIsOnline';
+import { useRuntime } from '@hooks/common/useRuntime';
 import { useCachedList } from '@hooks/data/useCachedList';
 import { useListedRecord } from '@hooks/data/useListedRecord';
 import {
@@ -16,6 +18,7 @@ import {
 import { useSearchPages } from '@hooks/data/useSearchPages';
 import { useSend } from '@hooks/data/useSend';
 import { useCommand, type Save } from '@hooks/outbox/useCommand';
+import { toApiError } from '@services/ApiError';
 import { orderCalls } from '@services/orders.service';
 
 /** Open orders are polled, since the admin and the mechanics move them for each other. */
@@ -65,6 +68,25 @@ function useShowAnswer(): <Answer extends Order | undefined>(
       setQueryData(orderCalls.one(order.id), order);
     }
     return order;
+  };
+}
+
+/** Reads the order again, since a colleague may have changed it. With no answer, `shown` stands. */
+export function useLatestOrder(shown: Order): () => Promise<Order> {
+  const { client } = useRuntime();
+  const isOnline = useIsOnline();
+  const show = useShowAnswer();
+  return async () => {
+    try {
+      return isOnline
+        ? show(await client.send(orderCalls.one(shown.id)))
+        : shown;
+    } catch (error) {
+      if (toApiError(error).isRefusal) {
+        throw error;
+      }
+      return shown;
+    }
   };
 }
 

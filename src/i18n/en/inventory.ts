@@ -64,6 +64,10 @@ export const inventory = {
   savedQty: 'Now {{qty}} in stock.',
   minQtyHint: 'Flagged low from here.',
   delete: 'Delete item',
+  deleteInUse_one:
+    'Order {{numbers}} is still open and uses this item. If you delete it, the delivery will neither check nor deduct its stock.',
+  deleteInUse_other:
+    'Orders {{numbers}} are still open and use this item. If you delete it, their deliveries will neither check nor deduct its stock.',
   deleteBody: 'It leaves the inventory. Orders that include it do not change.',
   suppliers,
   import: { open: 'Import' },

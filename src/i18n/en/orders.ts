@@ -55,6 +55,7 @@ export const orders = {
   edit: 'Edit order',
   customer: 'Customer',
   erasedCustomer: 'Erased customer',
+  noPhone: 'No phone',
   motorcycle: 'Motorcycle',
   alreadyOpen: 'This motorcycle already has an open order: {{status}}.',
   seeOpen: 'See that order',
@@ -81,6 +82,7 @@ export const orders = {
     total: 'Total',
     deposit: 'Deposit',
     balance: 'Due at delivery',
+    paid: 'Paid at delivery',
     credit: 'In credit',
   },
   agreed: 'Agreed with the customer',
@@ -98,6 +100,10 @@ export const orders = {
 
   changeStatus: 'Change status',
   forwardOnly: 'You can skip steps, but the order cannot go back.',
+  tellCustomer: 'Tell the customer',
+  nowReady: 'The motorcycle is ready to be picked up.',
+  readyInApp:
+    'The motorcycle is ready, and we have told their app. A closed app may take a while to show it.',
   deliver: 'Deliver motorcycle',
   deliveryBody:
     'The parts leave the inventory and the total joins today’s income. The order can no longer be changed.',
@@ -111,6 +117,7 @@ export const orders = {
 
   mechanic: 'Mechanic',
   unassigned: 'Unassigned',
+  deactivatedMechanic: '{{name}} (deactivated)',
   assign: 'Assign mechanic',
   reassign: 'Change mechanic',
   unassign: 'Leave unassigned',
@@ -120,14 +127,17 @@ export const orders = {
 
   links: {
     linked:
-      'Linked motorcycle: on delivery, the service reaches the customer’s app.',
+      'Linked motorcycle: the customer sees its status in their app, and is told when it is ready.',
     recorded: 'This service is in the history of the customer’s app.',
-    unlinked: 'Not linked: the service will not reach the customer’s app.',
-    gone: 'This motorcycle is no longer listed as the customer’s. The service will reach no app.',
+    unlinked:
+      'This customer uses Guaya, but this motorcycle is not linked: the service will not reach their app.',
+    gone: 'This motorcycle is no longer listed as the customer’s.',
   },
-  linkByCode: 'Link by code',
+  linkByCode: 'Link to their app',
   whatsApp: {
     ready:
+      'Hello, {{name}}. Your motorcycle {{plate}} is ready at {{workshop}}.',
+    readyWithTotal:
       'Hello, {{name}}. Your motorcycle {{plate}} is ready at {{workshop}}. The total is {{total}}.',
     readyWithDeposit:
       'Hello, {{name}}. Your motorcycle {{plate}} is ready at {{workshop}}. The total is {{total}}, and you have already paid {{deposit}}.',
@@ -137,7 +147,7 @@ export const orders = {
 
   receipt: {
     issue: 'Generate receipt',
-    shareStored: 'Resend last receipt',
+    resend: 'Resend receipt',
     fileName: 'Receipt-{{number}}-{{plate}}',
     title: 'Service receipt',
     intakeTitle: 'Intake receipt',

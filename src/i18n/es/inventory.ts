@@ -65,6 +65,10 @@ export const inventory = {
   minQtyHint: 'Avisa si está por agotarse.',
   delete: 'Eliminar repuesto',
   deleteBody: 'Sale del inventario. Las órdenes que lo incluyen no cambian.',
+  deleteInUse_one:
+    'La orden {{numbers}} sigue abierta y usa este repuesto. Si lo eliminas, se entregará sin revisar ni descontar existencias.',
+  deleteInUse_other:
+    'Las órdenes {{numbers}} siguen abiertas y usan este repuesto. Si lo eliminas, se entregarán sin revisar ni descontar existencias.',
   suppliers,
   import: { open: 'Importar' },
 };

@@ -29,6 +29,9 @@ export const media = {
 
 export const mediaErrors = {
   mediaTooLarge: 'El archivo pesa más de 5 MB.',
+  mediaIncomplete: 'El archivo está incompleto o dañado. Elige otro.',
+  mediaQuotaReached:
+    'El taller ya usó sus {{limit}} MB para archivos y este no se guardó. Pide más espacio a soporte.',
   mediaTypeRefused:
     'Usa un PNG o JPEG para el logo o la firma, y un PDF para el recibo.',
 };

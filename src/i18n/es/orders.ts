@@ -59,6 +59,7 @@ export const orders = {
   edit: 'Editar orden',
   customer: 'Cliente',
   erasedCustomer: 'Cliente eliminado',
+  noPhone: 'Sin teléfono',
   motorcycle: 'Moto',
   alreadyOpen: 'Esta moto ya tiene una orden abierta: {{status}}.',
   seeOpen: 'Ver esa orden',
@@ -85,6 +86,7 @@ export const orders = {
     total: 'Total',
     deposit: 'Abono',
     balance: 'Saldo al entregar',
+    paid: 'Pagado al entregar',
     credit: 'Saldo a favor',
   },
   agreed: 'Lo acordado con el cliente',
@@ -102,6 +104,10 @@ export const orders = {
 
   changeStatus: 'Cambiar estado',
   forwardOnly: 'Puedes saltarte pasos, pero no devolver la orden.',
+  tellCustomer: 'Avísale al cliente',
+  nowReady: 'La moto quedó lista para entregar.',
+  readyInApp:
+    'La moto quedó lista y ya le enviamos el aviso a su app. Con la app cerrada puede tardar en llegarle.',
   deliver: 'Entregar moto',
   deliveryBody:
     'Los repuestos salen del inventario y el total entra a los ingresos de hoy. La orden ya no se podrá cambiar.',
@@ -115,6 +121,7 @@ export const orders = {
 
   mechanic: 'Mecánico',
   unassigned: 'Sin asignar',
+  deactivatedMechanic: '{{name}} (desactivado)',
   assign: 'Asignar mecánico',
   reassign: 'Cambiar mecánico',
   unassign: 'Dejar sin asignar',
@@ -124,14 +131,16 @@ export const orders = {
 
   links: {
     linked:
-      'Moto vinculada: al entregarla, el servicio llega a la app del cliente.',
+      'Moto vinculada: el cliente ve el estado en su app y recibe un aviso cuando esté lista.',
     recorded: 'Este servicio quedó en el historial de la app del cliente.',
-    unlinked: 'Moto sin vincular: el servicio no llegará a la app del cliente.',
-    gone: 'Esta moto ya no figura a nombre del cliente. El servicio no llegará a ninguna app.',
+    unlinked:
+      'Este cliente usa Guaya, pero esta moto no está vinculada: el servicio no llegará a su app.',
+    gone: 'Esta moto ya no figura a nombre del cliente.',
   },
-  linkByCode: 'Vincular con código',
+  linkByCode: 'Vincular con su app',
   whatsApp: {
-    ready:
+    ready: 'Hola, {{name}}. Tu moto {{plate}} ya está lista en {{workshop}}.',
+    readyWithTotal:
       'Hola, {{name}}. Tu moto {{plate}} ya está lista en {{workshop}}. El total es {{total}}.',
     readyWithDeposit:
       'Hola, {{name}}. Tu moto {{plate}} ya está lista en {{workshop}}. El total es {{total}} y ya abonaste {{deposit}}.',
@@ -141,7 +150,7 @@ export const orders = {
 
   receipt: {
     issue: 'Generar recibo',
-    shareStored: 'Reenviar último recibo',
+    resend: 'Reenviar recibo',
     fileName: 'Recibo-{{number}}-{{plate}}',
     title: 'Recibo de servicio',
     intakeTitle: 'Recibo de ingreso',

@@ -93,6 +93,7 @@ function expectedOrder(
       status: 'received',
       customerName: customer.name,
       customerPhone: customer.phone,
+      customerOtherPhones: customer.otherPhones,
       customerAddress: customer.address,
       plate: motorcycle.plate,
       brand: motorcycle.brand,
@@ -100,7 +101,9 @@ function expectedOrder(
       link: motorcycle.linked ? 'linked' : 'unlinked',
       createdAt: savedAt,
       deliveredAt: null,
+      isMechanicDeactivated: false,
       receiptKey: null,
+      receiptIsCurrent: false,
       version: 1,
     }
   );

@@ -1,7 +1,7 @@
 import { EditFormPage, FormDelete, LoadedPage } from '@components';
 import { itemFieldsSchema } from '@guaya/domain';
 import { useCloseForm } from '@hooks/common/useCloseForm';
-import { useItem } from '@hooks/inventory/useItems';
+import { useItem, useOrdersUsing } from '@hooks/inventory/useItems';
 import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
@@ -19,6 +19,14 @@ export function EditItemScreen({
   const editItem = useCommand('editItem');
   const close = useCloseForm();
   const deleteItem = useCommand('deleteItem');
+  const numbers = useOrdersUsing(itemId).map(number => `#${number}`);
+  const consequence =
+    numbers.length === 0
+      ? t('inventory.deleteBody')
+      : t('inventory.deleteInUse', {
+          count: numbers.length,
+          numbers: numbers.join(', '),
+        });
   const title = t('inventory.editItem');
   return (
     <LoadedPage title={title} read={read}>
@@ -35,7 +43,7 @@ export function EditItemScreen({
           <ItemInputs savedQty={item.qty} />
           <FormDelete
             label={t('inventory.delete')}
-            consequence={t('inventory.deleteBody')}
+            consequence={consequence}
             onDelete={() => deleteItem({ id: itemId }, item.name)}
             onDeleted={navigation.goBack}
           />

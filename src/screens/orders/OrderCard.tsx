@@ -6,10 +6,15 @@ import {
   Row,
   UnsentTag,
 } from '@components';
-import { formatPesos, motorcycleName, type Order } from '@guaya/domain';
+import {
+  formatPesos,
+  isOpenStatus,
+  motorcycleName,
+  type Order,
+} from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useDateFormat } from '@hooks/common/useDateFormat';
-import { orderTitle } from '@i18n/orders';
+import { mechanicLabel, orderTitle } from '@i18n/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +25,8 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation();
   const dates = useDateFormat();
   const isAdmin = useUser().role === 'admin';
+  const needsMechanic =
+    order.isMechanicDeactivated && isOpenStatus(order.status);
   const number = orderTitle(t, order);
   const day = dates.day(order.deliveredAt ?? order.createdAt, 'short');
 
@@ -41,8 +48,11 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
         <Column fill>
           <AppText variant="caption">{`${number} · ${day}`}</AppText>
           {isAdmin && (
-            <AppText variant="caption" numberOfLines={1}>
-              {order.mechanicName ?? t('orders.unassigned')}
+            <AppText
+              variant="caption"
+              color={needsMechanic ? 'dangerText' : 'secondaryText'}
+            >
+              {mechanicLabel(t, order)}
             </AppText>
           )}
         </Column>

@@ -2,31 +2,34 @@ import {
   ActionButton,
   AppText,
   Banner,
-  ContactButtons,
   InitialsAvatar,
   ItemRow,
   Panel,
   SectionHeading,
 } from '@components';
 import {
-  formatPesos,
   formatPhone,
+  isAdmitted,
   isOpenStatus,
   type Order,
 } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
-import { useOwnWorkshop } from '@hooks/workshops/useWorkshop';
+import { useKnownCustomers } from '@hooks/customers/useCustomerBook';
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OrderContactButtons } from './OrderContactButtons';
 
+/** Says nothing about a customer who is not known to have the app. */
 function OwnerLink({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { canCreateOrders } = useUser().permissions;
   const { link, status, customerId, motorcycleId } = order;
+  const hasApp = useKnownCustomers()
+    .byId(customerId)
+    ?.motorcycles.some(({ linked }) => linked);
 
   if (link === 'linked' && status === 'delivered') {
     return <Banner tone="success" message={t('orders.links.recorded')} />;
@@ -39,9 +42,12 @@ function OwnerLink({ order }: { order: Order }): ReactNode {
       <Banner tone="success" icon={Link} message={t('orders.links.linked')} />
     );
   }
+  if (link === 'gone') {
+    return <Banner message={t('orders.links.gone')} />;
+  }
   return (
-    <Banner icon={Unlink} message={t(`orders.links.${link}`)}>
-      {link === 'unlinked' && canCreateOrders && (
+    hasApp && (
+      <Banner icon={Unlink} message={t('orders.links.unlinked')}>
         <ActionButton
           look="outline"
           needsConnection
@@ -50,56 +56,33 @@ function OwnerLink({ order }: { order: Order }): ReactNode {
             navigation.navigate('EnterLinkCode', { customerId, motorcycleId })
           }
         />
-      )}
-    </Banner>
+      </Banner>
+    )
   );
-}
-
-function messageKind({
-  status,
-  deposit,
-}: Order): 'ready' | 'readyWithDeposit' | 'other' {
-  if (status !== 'ready') {
-    return 'other';
-  }
-  return deposit > 0 ? 'readyWithDeposit' : 'ready';
 }
 
 function Contact({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { canCreateOrders } = useUser().permissions;
-  const workshop = useOwnWorkshop().data;
-  const { customerName: name, customerPhone: phone } = order;
-  const { customerId, motorcycleId, plate, total, deposit } = order;
-
-  if (!name || !phone) {
+  const hasBook = isAdmitted(useUser(), 'book');
+  const { customerName: name, customerId, motorcycleId } = order;
+  if (!name) {
     return (
       <AppText color="secondaryText">{t('orders.erasedCustomer')}</AppText>
     );
   }
-
   const openProfile = (): void =>
     navigation.navigate('CustomerProfile', { customerId, motorcycleId });
-  const message =
-    workshop &&
-    t(`orders.whatsApp.${messageKind(order)}`, {
-      name,
-      plate,
-      workshop: workshop.name,
-      total: formatPesos(total),
-      deposit: formatPesos(deposit),
-    });
 
   return (
     <>
       <ItemRow
         leading={<InitialsAvatar name={name} />}
         title={name}
-        caption={formatPhone(phone)}
-        onPress={canCreateOrders ? openProfile : undefined}
+        caption={formatPhone(order.customerPhone) || t('orders.noPhone')}
+        onPress={hasBook ? openProfile : undefined}
       />
-      <ContactButtons phone={phone} message={message} />
+      <OrderContactButtons order={order} />
       <OwnerLink order={order} />
     </>
   );

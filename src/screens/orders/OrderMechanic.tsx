@@ -10,6 +10,7 @@ import {
 import { isOpenStatus, type Member, type Order } from '@guaya/domain';
 import { useAssignOrder } from '@hooks/orders/useOrders';
 import { useActiveMechanics } from '@hooks/team/useTeam';
+import { mechanicLabel } from '@i18n/orders';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import UserCog from 'lucide-react-native/icons/user-cog';
@@ -85,10 +86,7 @@ export function OrderMechanic({ order }: { order: Order }): ReactNode {
     <>
       <SectionHeading title={t('orders.mechanic')} />
       <Panel>
-        <ItemRow
-          icon={UserCog}
-          title={order.mechanicName ?? t('orders.unassigned')}
-        />
+        <ItemRow icon={UserCog} title={mechanicLabel(t, order)} />
         {isOpenStatus(order.status) && (
           <ActionButton
             look="outline"

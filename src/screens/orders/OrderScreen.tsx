@@ -68,13 +68,14 @@ function OrderPage({
         <OrderCustomer order={order} />
         {isAdmin && isOnServer && <OrderMechanic order={order} />}
         {isOpen && <ActionButton look="brand" {...receiptButton} />}
-        {receiptKey && (
+        {receiptKey && status !== 'cancelled' && (
           <ActionButton
             look="outline"
             needsConnection
             icon={FileText}
-            label={t('orders.receipt.shareStored')}
-            onPress={() => receipts.shareStored(receiptKey)}
+            label={t('orders.receipt.resend')}
+            disabled={hasUnsentEdit}
+            onPress={receipts.resend}
           />
         )}
         {isOpen && isOnServer && <CancelOrderButton order={order} />}

@@ -1,10 +1,10 @@
 import { AppText, Column, Row } from '@components';
-import { formatPesos, orderSums, type Order } from '@guaya/domain';
+import { formatPesos, orderSums, type OrderAmounts } from '@guaya/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /** The last sum, which is the one that changes hands, is the large one. */
-export function OrderSums(order: Pick<Order, 'total' | 'deposit'>): ReactNode {
+export function OrderSums(order: OrderAmounts): ReactNode {
   const { t } = useTranslation();
   const sums = orderSums(order);
   return (

@@ -101,7 +101,7 @@ export function OrderWork({ order }: { order: Order }): ReactNode {
             <AppText color="secondaryText">{t('orders.noLines')}</AppText>
           )}
           {(lines.length > 0 || deposit > 0) && (
-            <OrderSums total={total} deposit={deposit} />
+            <OrderSums total={total} deposit={deposit} status={order.status} />
           )}
           {isOpen && (
             <ActionButton

@@ -1,10 +1,24 @@
-import { ActionButton, AppText, Banner, Sheet } from '@components';
-import { isOpenStatus, statusesAfter, type Order } from '@guaya/domain';
+import {
+  ActionButton,
+  AppText,
+  Banner,
+  ItemRow,
+  PlateBadge,
+  Sheet,
+} from '@components';
+import {
+  formatPhone,
+  isOpenStatus,
+  statusesAfter,
+  type OpenStatus,
+  type Order,
+} from '@guaya/domain';
 import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import { useMoveOrder } from '@hooks/orders/useOrders';
 import { toApiError, type ErrorInfo } from '@services/ApiError';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OrderContactButtons } from './OrderContactButtons';
 import { OrderSums } from './OrderSums';
 import { STATUS_LOOKS } from './statusLooks';
 
@@ -37,17 +51,49 @@ function DeliveryStep({ order, onClose }: StepProps): ReactNode {
   );
 }
 
-function StatusSheet({ order, onClose }: StepProps): ReactNode {
+function TellingStep({ order, onClose }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ItemRow
+        leading={<PlateBadge plate={order.plate} />}
+        title={order.customerName ?? t('orders.erasedCustomer')}
+        caption={formatPhone(order.customerPhone) || t('orders.noPhone')}
+      />
+      <Banner
+        tone="success"
+        message={t(
+          order.link === 'linked' ? 'orders.readyInApp' : 'orders.nowReady',
+        )}
+      />
+      <OrderContactButtons order={order} />
+      <ActionButton look="brand" label={t('common.done')} onPress={onClose} />
+    </>
+  );
+}
+
+/** Each is also the key of the sheet's title. */
+type Step = 'changeStatus' | 'tellCustomer' | 'deliver';
+
+function ChoosingStep({
+  order,
+  onClose,
+  onStep,
+}: StepProps & { onStep(step: Step): void }): ReactNode {
   const { t } = useTranslation();
   const moveTo = useMoveOrder(order);
-  const [isDelivering, setDelivering] = useState(order.status === 'ready');
 
-  return isDelivering ? (
-    <Sheet title={t('orders.deliver')} onClose={onClose}>
-      <DeliveryStep order={order} onClose={onClose} />
-    </Sheet>
-  ) : (
-    <Sheet title={t('orders.changeStatus')} onClose={onClose}>
+  async function choose(status: OpenStatus): Promise<void> {
+    await moveTo(status);
+    if (status === 'ready' && order.customerName) {
+      onStep('tellCustomer');
+    } else {
+      onClose();
+    }
+  }
+
+  return (
+    <>
       <AppText color="secondaryText">{t('orders.forwardOnly')}</AppText>
       {statusesAfter(order.status)
         .filter(isOpenStatus)
@@ -57,15 +103,29 @@ function StatusSheet({ order, onClose }: StepProps): ReactNode {
             look="outline"
             icon={STATUS_LOOKS[status].icon}
             label={t(`orders.statuses.${status}`)}
-            onPress={() => moveTo(status).then(onClose)}
+            onPress={() => choose(status)}
           />
         ))}
       <ActionButton
         look="brand"
         icon={STATUS_LOOKS.delivered.icon}
         label={t('orders.deliver')}
-        onPress={() => setDelivering(true)}
+        onPress={() => onStep('deliver')}
       />
+    </>
+  );
+}
+
+function StatusSheet(props: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<Step>(
+    props.order.status === 'ready' ? 'deliver' : 'changeStatus',
+  );
+  return (
+    <Sheet title={t(`orders.${step}`)} onClose={props.onClose}>
+      {step === 'changeStatus' && <ChoosingStep {...props} onStep={setStep} />}
+      {step === 'tellCustomer' && <TellingStep {...props} />}
+      {step === 'deliver' && <DeliveryStep {...props} />}
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@components';
 import { FormPhrases } from '@components/forms/FormPhrases';
 import {
+  asksForOilChange,
   bogotaDay,
   formatMileage,
   isDoubtfulKmIn,
@@ -52,6 +53,14 @@ function KmField({ lastKm, focusKm }: WorkFieldsProps): ReactNode {
 
 function ComplaintFields(): ReactNode {
   const { t } = useTranslation();
+  const oilChange = useFormField<boolean>('isOilChange');
+
+  function followOilChip(phrase: string, isAdded: boolean): void {
+    if (asksForOilChange(phrase)) {
+      oilChange.setValue(isAdded);
+    }
+  }
+
   return (
     <>
       <FormPhrases
@@ -59,6 +68,7 @@ function ComplaintFields(): ReactNode {
         phrases={t('appointments.reasons.visit', { returnObjects: true })}
         label={t('orders.complaint')}
         placeholder={t('orders.examples.complaint')}
+        onToggle={followOilChip}
       />
       <FormCheckbox name="isOilChange" label={t('orders.oilChange')} />
     </>

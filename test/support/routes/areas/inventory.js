@@ -6,6 +6,7 @@ import { ofAnyWorkshop, route, STAFF, STOREROOM } from '../route';
 export const inventoryRows = [
   route('GET /inventory', ofAnyWorkshop(STAFF)),
   route('GET /inventory/:id', STAFF, async id => ({ ids: [await id(the.item)] })),
+  route('GET /inventory/:id/use', STOREROOM, async id => ({ ids: [await id(the.item)] })),
   route('POST /inventory', STOREROOM, async id => ({ body: { ...item, supplierId: await id(the.supplier) } })),
   route('PUT /inventory/:id', STOREROOM, async id => ({ ids: [await id(the.item)], body: { ...item, supplierId: await id(the.supplier), version: 1 } })),
   route('DELETE /inventory/:id', STOREROOM, async id => ({ ids: [await id(the.item)] })),
