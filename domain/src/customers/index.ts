@@ -1,5 +1,6 @@
 export * from './brandAndLine';
 export * from './brands';
+export * from './card';
 export * from './completeness';
 export * from './documents';
 export * from './errors';

@@ -44,7 +44,7 @@ function repaired(characters: string): string {
 }
 
 /** Every run of neighbouring words that has as many characters as a plate. */
-function plateSizedRuns(words: string[]): string[] {
+export function plateSizedRuns(words: string[]): string[] {
   return words
     .flatMap((_, start) =>
       [1, 2, 3].map(count => words.slice(start, start + count).join('')),
