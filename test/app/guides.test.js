@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { fakePhone } from '../fakes/phone';
 import { openApp, see, tap } from '../support/app';
 
@@ -36,4 +37,15 @@ test('a phone in Spanish gets the guides in Spanish', async () => {
   await tap(/^Normas y guía de accidentes/);
   await tap(/^Comparendos/);
   expect(await see('Fotomultas')).toBeVisible();
+});
+
+test('an answer brings its first step into view', async () => {
+  await openGuide(/^Accident guide/);
+  await tap('Yes, or unsure');
+
+  fireEvent(await see(/^2\. /), 'layout', {
+    nativeEvent: { layout: { y: 480 } },
+  });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 400 });
 });

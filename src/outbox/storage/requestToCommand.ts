@@ -18,7 +18,7 @@ const format1Schema = z.object({
       file: z.unknown().optional(),
     }),
     draft: z.object({ values: valuesSchema }).optional(),
-    refusal: z.unknown().optional(),
+    refusal: z.looseObject({ code: z.string() }).optional(),
   }),
 });
 
@@ -170,7 +170,8 @@ export function requestToCommand(entry: unknown): unknown {
       type,
       payload,
       savedAt: new Date().toISOString(),
-      error: refusal,
+      // An edit that lost to another can be merged now.
+      error: refusal?.code === 'staleVersion' ? undefined : refusal,
     },
   };
 }
