@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import { keepAnswersLean } from './http/leanAnswers';
 import Fastify from 'fastify';
 import {
   serializerCompiler,
@@ -54,11 +54,7 @@ export async function buildApp(parts: AppParts): Promise<App> {
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
 
-  await app.register(helmet);
-  // Android would keep answers in a disk cache that signing out does not wipe.
-  app.addHook('onRequest', async (_, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
+  await keepAnswersLean(app);
   await readAccessTokens(app);
   await limitRates(app);
   requireAppVersion(app, settings.MIN_APP_VERSION);
