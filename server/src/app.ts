@@ -62,7 +62,7 @@ export async function buildApp(parts: AppParts): Promise<App> {
   limitHeavyRoutes(app);
   await describeRoutes(app);
 
-  addRoutes(app, parts.advisorModel);
+  addRoutes(app, parts);
   scheduleHousekeeping(app);
   return app;
 }

@@ -1,3 +1,4 @@
+import { Pool } from 'pg';
 import { accountsRoutes } from './accounts/routes';
 import type { AdvisorModel } from './advisor/model';
 import { advisorRoutes } from './advisor/routes';
@@ -18,7 +19,10 @@ import { searchRoutes } from './search/routes';
 import { teamRoutes } from './team/routes';
 import { workshopsRoutes } from './workshops/routes';
 
-export function addRoutes(app: App, advisorModel: AdvisorModel | null): void {
+export function addRoutes(
+  app: App,
+  { advisorModel, pool }: { advisorModel: AdvisorModel | null; pool: Pool },
+): void {
   healthRoutes(app);
   accountsRoutes(app);
   profileRoutes(app);
@@ -28,7 +32,7 @@ export function addRoutes(app: App, advisorModel: AdvisorModel | null): void {
   searchRoutes(app);
   appointmentsRoutes(app);
   inquiriesRoutes(app);
-  noticesRoutes(app);
+  noticesRoutes(app, pool);
   ordersRoutes(app);
   mediaRoutes(app);
   inventoryRoutes(app);

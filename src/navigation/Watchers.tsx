@@ -1,10 +1,9 @@
 import { isAdmitted } from '@guaya/domain';
-import { useAccountPolling } from '@hooks/account/useAccountPolling';
 import { useUser } from '@hooks/account/useUser';
 import { useAppointmentReminders } from '@hooks/appointments/useAppointmentReminders';
 import { useBookSync } from '@hooks/customers/useCustomerBook';
 import { useCareReminders } from '@hooks/motorcycles/useCareReminders';
-import { useNoticePolling } from '@hooks/notices/useNotices';
+import { useAskCounterToNotify, useNews } from '@hooks/notices/useNotices';
 import type { ReactNode } from 'react';
 import { useNotificationTaps } from './notificationTaps';
 
@@ -14,14 +13,10 @@ function OwnerWatcher(): null {
   return null;
 }
 
-function NoticeWatcher(): null {
-  useNoticePolling();
+function NewsWatcher(): null {
+  useNews();
+  useAskCounterToNotify();
   useNotificationTaps();
-  return null;
-}
-
-function MechanicWatcher(): null {
-  useAccountPolling();
   return null;
 }
 
@@ -40,10 +35,7 @@ export function Watchers(): ReactNode {
   return (
     <>
       {role === 'owner' && <OwnerWatcher />}
-      {role === 'mechanic' && <MechanicWatcher />}
-      {isAdmitted(user, ['owner', 'canManageAppointments']) && (
-        <NoticeWatcher />
-      )}
+      <NewsWatcher />
       {isAdmitted(user, 'book') && <BookWatcher />}
     </>
   );

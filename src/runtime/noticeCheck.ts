@@ -1,11 +1,14 @@
-import { isAdmitted, type Activity, type Notice } from '@guaya/domain';
+import { AREAS, isAdmitted, type Activity, type Notice } from '@guaya/domain';
 import { dateFormat } from '@i18n/dates';
 import { languageFor } from '@i18n/languages';
+import type { Hold } from '@services/calls';
 import { noticeCalls } from '@services/notices.service';
+import { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { refreshAppointmentReminders } from './appointmentReminders';
 import { refreshCareAlerts } from './careAlerts';
 import type { NotificationParts } from './notificationParts';
+import { inAreas } from './queryCache';
 import { withMutex } from './withMutex';
 
 const CURSOR = { key: 'noticeCursor', schema: z.number() };
@@ -29,41 +32,59 @@ function notify(
     notice.start &&
     dateFormat(languageFor(translator.language)).dayAndTime(notice.start);
   return device.notifier.schedule(
-    `${subjectOf(notice)}:${notice.id}`,
+    // The latest news of a subject takes the place of the earlier.
+    `${subjectOf(notice)}:news`,
     new Date(),
     translator.t(`notices.titles.${notice.kind}`),
     `${from}: ${notice.text ?? when}`,
   );
 }
 
-async function notifyOfNews(parts: NotificationParts): Promise<Activity> {
-  const after = await parts.userData.read(CURSOR);
-  const activity = await parts.client.send(noticeCalls.activity(after));
-  if (parts.store.getState().preferences.notifications) {
-    for (const notice of activity.notices) {
-      await notify(parts, notice);
+/** Of two answers that started from one cursor, only the first notifies. */
+const notifyOnce = withMutex(
+  async (
+    parts: NotificationParts,
+    after: number | undefined,
+    { notices, cursor }: Activity,
+  ) => {
+    if (cursor === after || (await parts.userData.read(CURSOR)) !== after) {
+      return;
     }
-  }
-  if (activity.cursor !== after) {
-    await parts.userData.write(CURSOR, activity.cursor);
-  }
-  return activity;
+    if (parts.store.getState().preferences.notifications) {
+      for (const notice of notices) {
+        await notify(parts, notice);
+      }
+    }
+    await parts.userData.write(CURSOR, cursor);
+  },
+);
+
+/** Asks what is new since the phone last asked, hands that to `show`, and raises the notifications. */
+export async function checkActivity(
+  parts: NotificationParts,
+  show: (activity: Activity) => void,
+  hold?: Hold,
+): Promise<void> {
+  const after = await parts.userData.read(CURSOR);
+  const activity = await parts.client.send(noticeCalls.activity(after, hold));
+  // The first answer after signing in cannot say what changed while the screens loaded.
+  show(after === undefined ? { ...activity, areas: [...AREAS] } : activity);
+  await notifyOnce(parts, after, activity);
 }
 
-/**
- * Asks the server what is new, and raises one notification for each thing.
- * Checks take turns: two that started from one cursor would both notify.
- */
-export const checkNotices = withMutex(notifyOfNews);
-
-/** The same check, when the system wakes the app in the background. */
+/** For when the system wakes the app in the background. Screens read again once they are looked at. */
 export async function checkInBackground(
-  parts: NotificationParts,
+  parts: NotificationParts & { queryClient: QueryClient },
 ): Promise<void> {
   const { user } = parts.store.getState().account;
   try {
     if (user && isAdmitted(user, ['owner', 'canManageAppointments'])) {
-      await checkNotices(parts);
+      await checkActivity(parts, ({ areas }) =>
+        parts.queryClient.invalidateQueries({
+          ...inAreas(areas),
+          refetchType: 'none',
+        }),
+      );
     }
     if (user?.role === 'owner') {
       await refreshAppointmentReminders(parts);

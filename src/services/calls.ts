@@ -3,6 +3,14 @@ import type { Area } from '@guaya/domain';
 
 export type QueryParams = Record<string, string | number | boolean | undefined>;
 
+/** Lets the server keep a request open until it has something to say. */
+export interface Hold {
+  /** Added to the usual time-out. */
+  seconds: number;
+  /** Gives the request up. */
+  signal: AbortSignal;
+}
+
 /** A request as plain data, so that it can key the cache. */
 export interface Call<Answer = unknown> {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -15,6 +23,7 @@ export interface Call<Answer = unknown> {
   onProgress?(share: number): void;
   /** The answer is an ArrayBuffer. */
   binary?: boolean;
+  hold?: Hold;
   /** Never set: it only carries the answer's type. */
   answer?: Answer;
 }

@@ -3,7 +3,7 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { version } from '../../package.json';
 import { accountCalls } from './accounts.service';
-import { toApiError, type ApiError } from './ApiError';
+import { ApiError, toApiError } from './ApiError';
 import type { Call } from './calls';
 
 const TIMEOUT_MS = 15_000;
@@ -31,12 +31,27 @@ export interface ClientEvents {
   onUpdateRequired(): void;
 }
 
+function timeoutOf({ file, onProgress, hold }: Call): number {
+  if (file || onProgress) {
+    return UPLOAD_TIMEOUT_MS;
+  }
+  return TIMEOUT_MS + (hold?.seconds ?? 0) * 1_000;
+}
+
+/** Android reports its own time-out as a plain network error. */
+function failureOf(error: unknown, deadline: number): ApiError {
+  const apiError = toApiError(error);
+  return apiError.code === 'unreachable' && Date.now() >= deadline
+    ? new ApiError({ code: 'timedOut' }, undefined, error)
+    : apiError;
+}
+
 export class ServerClient {
   tokens: Tokens | null = null;
 
   private readonly http: AxiosInstance;
   private renewal: Promise<void> | null = null;
-  private callsUnderWay = new AbortController();
+  private readonly callsUnderWay = new Set<AbortController>();
 
   constructor(
     apiUrl: string,
@@ -77,8 +92,7 @@ export class ServerClient {
 
   /** Keeps late answers from refilling a cache that has just been wiped. */
   abortAll(): void {
-    this.callsUnderWay.abort();
-    this.callsUnderWay = new AbortController();
+    this.callsUnderWay.forEach(controller => controller.abort());
   }
 
   private async renew({ refreshToken }: Tokens): Promise<void> {
@@ -100,27 +114,13 @@ export class ServerClient {
     call: Call<Answer>,
     idempotencyKey?: string,
   ): Promise<Answer> {
-    const { onProgress } = call;
+    const deadline = Date.now() + timeoutOf(call);
     try {
-      const { data } = await this.http.request<Answer>({
-        method: call.method,
-        url: call.path,
-        params: call.params,
-        signal: this.callsUnderWay.signal,
-        headers: {
-          Authorization: this.tokens && `Bearer ${this.tokens.accessToken}`,
-          'Idempotency-Key': idempotencyKey,
-          ...(call.file && { 'Content-Type': 'multipart/form-data' }),
-        },
-        data: await this.bodyOf(call),
-        ...(call.binary && BINARY_ANSWER),
-        timeout: call.file || onProgress ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
-        onUploadProgress:
-          onProgress && (({ progress = 0 }) => onProgress(progress)),
-      });
-      return data;
+      return await this.abortable(call, signal =>
+        this.request(call, signal, idempotencyKey),
+      );
     } catch (error) {
-      const apiError = toApiError(error);
+      const apiError = failureOf(error, deadline);
       if (apiError.status === 403) {
         this.events.onNotPermitted();
       }
@@ -129,6 +129,51 @@ export class ServerClient {
       }
       throw apiError;
     }
+  }
+
+  /** Hands `work` a signal that `abortAll` and the call's own both abort. */
+  private async abortable<Answer>(
+    { hold }: Call,
+    work: (signal: AbortSignal) => Promise<Answer>,
+  ): Promise<Answer> {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    if (hold?.signal.aborted) {
+      abort();
+    }
+    hold?.signal.addEventListener('abort', abort);
+    this.callsUnderWay.add(controller);
+    try {
+      return await work(controller.signal);
+    } finally {
+      this.callsUnderWay.delete(controller);
+      hold?.signal.removeEventListener('abort', abort);
+    }
+  }
+
+  private async request<Answer>(
+    call: Call<Answer>,
+    signal: AbortSignal,
+    idempotencyKey?: string,
+  ): Promise<Answer> {
+    const { onProgress } = call;
+    const { data } = await this.http.request<Answer>({
+      method: call.method,
+      url: call.path,
+      params: call.params,
+      signal,
+      headers: {
+        Authorization: this.tokens && `Bearer ${this.tokens.accessToken}`,
+        'Idempotency-Key': idempotencyKey,
+        ...(call.file && { 'Content-Type': 'multipart/form-data' }),
+      },
+      data: await this.bodyOf(call),
+      ...(call.binary && BINARY_ANSWER),
+      timeout: timeoutOf(call),
+      onUploadProgress:
+        onProgress && (({ progress = 0 }) => onProgress(progress)),
+    });
+    return data;
   }
 
   /** A phone's FormData can be sent only once, so each try builds its own. */

@@ -8,7 +8,7 @@ import type {
 } from '@guaya/domain';
 import { get, post, type ReadCall, type WriteCall } from './calls';
 
-const STALE: Area[] = ['inquiries', 'activity'];
+const STALE: Area[] = ['inquiries'];
 
 export const inquiryCalls = {
   list: (status?: Inquiry['status']): ReadCall<ItemsPage<Inquiry>> =>

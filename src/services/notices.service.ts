@@ -1,7 +1,9 @@
 import type { Activity } from '@guaya/domain';
-import { get, type ReadCall } from './calls';
+import { get, type Hold, type ReadCall } from './calls';
 
 export const noticeCalls = {
-  activity: (after?: number): ReadCall<Activity> =>
-    get('activity', '/activity', { after }),
+  activity: (after?: number, hold?: Hold): ReadCall<Activity> => ({
+    ...get('activity', '/activity', { after, wait: hold?.seconds }),
+    hold,
+  }),
 };

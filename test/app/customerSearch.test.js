@@ -1,5 +1,4 @@
-import { POLL_MS } from '@hooks/data/useRead';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fakePhone } from '../fakes/phone';
 import {
   fill,
@@ -136,16 +135,10 @@ test('a customer registered on another phone is there on returning to the app', 
   expect(await see('Luz Peña')).toBeVisible();
 });
 
-test('a customer registered on another phone is there after the next poll', async () => {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
-  });
+test('a customer registered on another phone appears by itself', async () => {
   await openCustomers(admin);
-  await newLuz(admin);
 
-  await act(async () => jest.advanceTimersByTime(POLL_MS));
-  jest.useRealTimers();
+  await newLuz(admin);
 
   expect(await see('Luz Peña')).toBeVisible();
 });

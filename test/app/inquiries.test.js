@@ -1,14 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Runtime } from '../../src/runtime/Runtime';
 import { fakePhone } from '../fakes/phone';
-import {
-  fill,
-  openApp,
-  returnToForeground,
-  see,
-  server,
-  tap,
-} from '../support/app';
+import { fill, openApp, see, server, tap } from '../support/app';
 import { inTwoDays, newRider } from '../support/appointments';
 import {
   newFindableWorkshop,
@@ -57,13 +50,8 @@ async function openAnsweredInquiry() {
 test('an inquiry that arrives while the admin is in Orders shows 1 on the Agenda tab', async () => {
   await openApp({ as: admin, tab: 'Orders' });
   await ask();
-  // Nothing is touched from here on: the poll has to notice by itself.
   expect(
-    await screen.findByRole(
-      'tab',
-      { name: 'Agenda, 1 waiting' },
-      { timeout: 40_000, interval: 500 },
-    ),
+    await screen.findByRole('tab', { name: 'Agenda, 1 waiting' }),
   ).toBeVisible();
 });
 
@@ -120,7 +108,7 @@ test('a reply appears in the open conversation', async () => {
   await admin.post(`/inquiries/${inquiry.id}/messages`, {
     text: 'Vale $ 95.000',
   });
-  await returnToForeground();
+
   expect(await see('Vale $ 95.000')).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { backUp, restoreBackup } from '../support/backups';
 import { cannedAdvisor } from '../../dev/server/cannedAdvisor';
 import { ROUTE_TABLE } from '../support/routes/table';
 import { World } from '../support/routes/World';
@@ -21,14 +21,7 @@ test('the documented dump and restore bring back every answer, media included', 
   await world.makeEverything();
   const before = await everyRead(world);
 
-  const dump = execFileSync('pg_dump', ['--format=custom', server.databaseUrl]);
-  await server.db.run('DROP SCHEMA public CASCADE');
-  await server.db.run('CREATE SCHEMA public');
-  execFileSync(
-    'pg_restore',
-    ['--no-owner', '--single-transaction', '--dbname', server.databaseUrl],
-    { input: dump },
-  );
+  await restoreBackup(server, backUp(server));
 
   expect(await everyRead(world)).toEqual(before);
 });

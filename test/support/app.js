@@ -71,7 +71,6 @@ export function waitUntilGone(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
-/** Makes the app check for news now, as it also does every 20 s. */
 export async function returnToForeground() {
   await act(async () => focusManager.setFocused(false));
   await act(async () => focusManager.setFocused(true));

@@ -1,9 +1,14 @@
 import { z } from 'zod';
+import { AREAS } from '../common/areas';
 import { NOTICE_KINDS } from './kinds';
 
+const MAX_WAIT_SECONDS = 120;
+
 export const activityQuerySchema = z.object({
-  /** The `cursor` of the last answer. Without it there are no notices. */
+  /** The `cursor` of the last answer. Without it, only what happens from now on is news. */
   after: z.coerce.number().int().min(0).optional(),
+  /** Seconds to hold the answer while there is no news. */
+  wait: z.coerce.number().min(0).max(MAX_WAIT_SECONDS).optional(),
 });
 
 const noticeSchema = z.object({
@@ -26,7 +31,11 @@ export const activitySchema = z.object({
   /** What needs the caller's answer or, for an owner's inquiries, their reading. */
   waiting: z.object({ appointments: z.number(), inquiries: z.number() }),
   notices: z.array(noticeSchema),
+  /** What has changed for the caller, and has to be read again. */
+  areas: z.array(z.enum(AREAS)),
   cursor: z.number(),
 });
 export type Activity = z.output<typeof activitySchema>;
 export type Waiting = Activity['waiting'];
+
+export const NOTHING_WAITS: Waiting = { appointments: 0, inquiries: 0 };

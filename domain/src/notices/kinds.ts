@@ -10,6 +10,8 @@ export const NOTICE_KINDS = [
   'proposalRejected',
   'proposalWithdrawn',
   'appointmentChangeRequested',
+  'appointmentBooked',
+  'appointmentRebooked',
   'workshopClosed',
   'inquiryMessage',
   'orderReady',

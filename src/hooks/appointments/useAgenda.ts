@@ -1,6 +1,6 @@
 import { agendaDays, mondayOf, type AgendaDay, type Day } from '@guaya/domain';
 import { useCurrentTime } from '@hooks/common/useCurrentTime';
-import { POLL_MS, useRead, type Read } from '@hooks/data/useRead';
+import { useRead, type Read } from '@hooks/data/useRead';
 import { useWithPending } from '@hooks/outbox/usePending';
 import { appointmentCalls } from '@services/appointments.service';
 import { useMemo } from 'react';
@@ -8,10 +8,7 @@ import { useMemo } from 'react';
 /** Monday to Sunday around `day`. */
 export function useAgendaWeek(day: Day): Read<AgendaDay[]> {
   const now = useCurrentTime();
-  const read = useRead(appointmentCalls.week(mondayOf(day)), {
-    // A booking made on the admin's other phone raises no notice.
-    refetchInterval: POLL_MS,
-  });
+  const read = useRead(appointmentCalls.week(mondayOf(day)));
   const week = read.data;
   const entries = useWithPending({ kind: 'appointments' }, week?.entries);
   const data = useMemo(

@@ -1,5 +1,5 @@
 import { useRuntime } from '@hooks/common/useRuntime';
-import { POLL_MS, type Read } from '@hooks/data/useRead';
+import type { Read } from '@hooks/data/useRead';
 import { useIsFocused } from '@react-navigation/native';
 import type { CustomerBook } from '@runtime/book/customerBook';
 import type { LocalBook } from '@runtime/book/LocalBook';
@@ -27,7 +27,7 @@ export function useBookSync(): void {
   useEffect(() => {
     book.open();
   }, [book]);
-  useQuery({ ...catchingUp(book), refetchInterval: POLL_MS });
+  useQuery(catchingUp(book));
 }
 
 /** Catches up whenever the screen comes forward, and says how that went. */

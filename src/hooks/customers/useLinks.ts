@@ -19,9 +19,6 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-// The owner is at the counter, waiting to see the workshop appear.
-const WATCH_MS = 5_000;
-
 export interface ShownCode {
   code: string;
   /** On the phone's own clock, which may not agree with the server's. */
@@ -53,9 +50,7 @@ export function useLinkCode(motorcycleId: string): Read<ShownCode> {
 export function useLinkedWorkshops(
   motorcycleId: string,
 ): Read<ItemsPage<LinkedWorkshop>> {
-  return useRead(linkCalls.workshops(motorcycleId), {
-    refetchInterval: WATCH_MS,
-  });
+  return useRead(linkCalls.workshops(motorcycleId));
 }
 
 export function useUnlinkWorkshop(

@@ -12,9 +12,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-/** How often the open app asks the server what is new. */
-export const POLL_MS = 20_000;
-
 /** Something being read. `Loaded` and `PagedList` draw its states. */
 export interface Read<Data> {
   /** Undefined until there is an answer, fresh or cached. */
@@ -38,8 +35,6 @@ export interface ReadOptions {
   keepPrevious?: boolean;
   /** Milliseconds an answer counts as fresh; `static` never reads it again. */
   staleTime?: number | 'static';
-  /** Milliseconds between reads, for a screen that waits on someone else. */
-  refetchInterval?: number;
 }
 
 export function queryKeyOf({ area, path, params }: ReadCall): unknown[] {

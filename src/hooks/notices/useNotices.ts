@@ -1,38 +1,17 @@
-import type { Waiting } from '@guaya/domain';
+import { isAdmitted, NOTHING_WAITS, type Waiting } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
+import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useDevice, useRuntime, useStoreState } from '@hooks/common/useRuntime';
-import { POLL_MS } from '@hooks/data/useRead';
-import { checkNotices } from '@runtime/noticeCheck';
-import type { Runtime } from '@runtime/Runtime';
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
-import { shallowEqual } from 'react-redux';
-
-const POLL_KEY = 'activity';
-const NOTHING_WAITS: Waiting = { appointments: 0, inquiries: 0 };
-
-function pollOf(runtime: Runtime): UseQueryOptions<Waiting> {
-  const { queryClient } = runtime;
-  return {
-    queryKey: [POLL_KEY],
-    staleTime: 0,
-    async queryFn() {
-      const { waiting, notices } = await checkNotices(runtime);
-      const before = queryClient.getQueryData([POLL_KEY]) ?? waiting;
-      if (notices.length > 0 || !shallowEqual(before, waiting)) {
-        queryClient.invalidateQueries({
-          predicate: query => query.queryKey[0] !== POLL_KEY,
-        });
-      }
-      return waiting;
-    },
-  };
-}
+import { followNews, WAITING_KEY } from '@runtime/news';
+import { focusManager, skipToken, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 export function useWaiting(): Waiting {
-  return (
-    useQuery({ ...pollOf(useRuntime()), enabled: false }).data ?? NOTHING_WAITS
-  );
+  const { data } = useQuery<Waiting>({
+    queryKey: WAITING_KEY,
+    queryFn: skipToken,
+  });
+  return data ?? NOTHING_WAITS;
 }
 
 /** Asks for the system's permission, at a moment when its use is plain. */
@@ -46,16 +25,29 @@ export function useAskToNotify(): () => Promise<void> {
   }, [notifier, isWanted]);
 }
 
-/** Polls while the app is open, and on its return to the foreground. */
-export function useNoticePolling(): void {
-  const { role } = useUser();
+/** A request can reach a workshop before anyone there has done anything. */
+export function useAskCounterToNotify(): void {
   const askToNotify = useAskToNotify();
-  useQuery({ ...pollOf(useRuntime()), refetchInterval: POLL_MS });
-
-  // A request can reach a workshop before its admin has done anything.
+  const isAtCounter = isAdmitted(useUser(), 'canManageAppointments');
   useEffect(() => {
-    if (role === 'admin') {
+    if (isAtCounter) {
       askToNotify();
     }
-  }, [role, askToNotify]);
+  }, [isAtCounter, askToNotify]);
+}
+
+/** Follows the server's news while the app is in front and has a signal. */
+export function useNews(): void {
+  const runtime = useRuntime();
+  const isOnline = useIsOnline();
+  const isInFront = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  useEffect(() => {
+    const following = new AbortController();
+    if (isOnline && isInFront) {
+      followNews(runtime, following.signal);
+    }
+    return () => following.abort();
+  }, [runtime, isOnline, isInFront]);
 }

@@ -1,15 +1,9 @@
-import {
-  OPEN_STATUSES,
-  type Order,
-  type OrderQuery,
-  type OrderStatus,
-} from '@guaya/domain';
+import type { Order, OrderQuery, OrderStatus } from '@guaya/domain';
 import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useRuntime } from '@hooks/common/useRuntime';
 import { useCachedList } from '@hooks/data/useCachedList';
 import { useListedRecord } from '@hooks/data/useListedRecord';
 import {
-  POLL_MS,
   usePages,
   useSetQueryData,
   type PagedRead,
@@ -21,16 +15,13 @@ import { useCommand, type Save } from '@hooks/outbox/useCommand';
 import { toApiError } from '@services/ApiError';
 import { orderCalls } from '@services/orders.service';
 
-/** Open orders are polled, since the admin and the mechanics move them for each other. */
 export function useOrders(query: Partial<OrderQuery>): PagedRead<Order> {
-  const isLive = ['open', ...OPEN_STATUSES].includes(query.status ?? '');
   return usePages(orderCalls.list(query), {
     shows: {
       kind: 'orders',
       status: query.status,
       parentId: query.motorcycleId ?? query.customerId,
     },
-    refetchInterval: isLive ? POLL_MS : undefined,
   });
 }
 

@@ -11,6 +11,8 @@ export const notices = {
     proposalRejected: 'The new time was turned down',
     proposalWithdrawn: 'The proposed time was withdrawn',
     appointmentChangeRequested: 'Request to move an appointment',
+    appointmentBooked: 'New appointment',
+    appointmentRebooked: 'A customer moved their appointment',
     workshopClosed: 'The workshop will be closed at your time',
     inquiryMessage: 'New message',
     orderReady: 'Your motorcycle is ready',

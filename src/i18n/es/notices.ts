@@ -11,6 +11,8 @@ export const notices = {
     proposalRejected: 'No aceptaron la nueva hora',
     proposalWithdrawn: 'Retiraron la hora propuesta',
     appointmentChangeRequested: 'Piden cambiar la hora de una cita',
+    appointmentBooked: 'Nueva cita',
+    appointmentRebooked: 'Un cliente cambió la hora de su cita',
     workshopClosed: 'El taller estará cerrado a la hora de tu cita',
     inquiryMessage: 'Nuevo mensaje',
     orderReady: 'Tu moto está lista',

@@ -1,6 +1,6 @@
-import { ANY_SIDE, route } from '../route';
+import { SIGNED_IN, route } from '../route';
 
 // prettier-ignore
 export const activityRows = [
-  route('GET /activity?after=0', ANY_SIDE),
+  route('GET /activity?after=0', SIGNED_IN),
 ];
