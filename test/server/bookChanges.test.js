@@ -147,11 +147,20 @@ test('a change through one server process shows in the next search through anoth
   }
 });
 
-describe('a process that may hold 100 customers', () => {
+test('a search answers with the whole of a long note', async () => {
+  const admin = await newBook(0);
+  const { notes } = await newLuz(admin, { notes: 'ñ'.repeat(2_000) });
+
+  expect((await admin.get('/customers?q=luz')).items).toMatchObject([
+    { notes },
+  ]);
+});
+
+describe('a process with room for about 100 plain customers', () => {
   let read;
 
   beforeEach(() => {
-    const copies = new BookCopies(server.db, 100);
+    const copies = new BookCopies(server.db, 64_000);
     read = admin => copies.current(admin.workshop.id);
   });
 
@@ -174,10 +183,33 @@ describe('a process that may hold 100 customers', () => {
     expect((await read(admin)) === index).toBe(false);
   });
 
-  test('still holds a single book that is larger', async () => {
-    const admin = await newBook(150);
+  test('counts a customer by their size', async () => {
+    const admin = await newBook(60);
     const index = await read(admin);
+    const wordy = await newBook(30);
+    await server.db.run(
+      `UPDATE customers SET address = repeat('a', 200), notes = repeat('n', 200) WHERE workshop_id = $1`,
+      [wordy.workshop.id],
+    );
 
-    expect((await read(admin)) === index).toBe(true);
+    await read(wordy);
+
+    expect((await read(admin)) === index).toBe(false);
+  });
+
+  test('holds a book whatever the length of its notes', async () => {
+    const admin = await newBook(60);
+    await server.db.run(
+      `UPDATE customers SET notes = repeat('n', 2000) WHERE workshop_id = $1`,
+      [admin.workshop.id],
+    );
+
+    expect((await read(admin)).size).toBe(60);
+  });
+
+  test('refuses to search a book that cannot fit', async () => {
+    await expect(read(await newBook(150))).rejects.toMatchObject({
+      statusCode: 503,
+    });
   });
 });

@@ -17,6 +17,7 @@ import { workshopIdOf } from '../http/access';
 import { readCursor, toItemsPage } from '../http/paging';
 import type { App } from '../http/types';
 import { BookCopies } from './BookCopies';
+import { withLongNotes } from './longNotes';
 import { listBookChanges, listCustomersWithTag } from './queries';
 import { tagRoutes } from './tagRoutes';
 
@@ -60,7 +61,8 @@ export function searchRoutes(app: App): void {
       return { items, nextCursor: null };
     }
     const book = await copies.current(workshopId);
-    return q ? byMatch(book, q, page) : byName(book, page);
+    const found = q ? byMatch(book, q, page) : byName(book, page);
+    return { ...found, items: await withLongNotes(app.db, found.items) };
   }
 
   app.get(
@@ -86,7 +88,7 @@ export function searchRoutes(app: App): void {
   app.get(
     '/customers/changes',
     {
-      config: { access: 'book' },
+      config: { access: 'book', heavy: true },
       schema: {
         summary: 'What changed in the book since a revision, removals included',
         querystring: bookChangesQuerySchema,
