@@ -4,6 +4,7 @@ import { useAppointmentReminders } from '@hooks/appointments/useAppointmentRemin
 import { useBookSync } from '@hooks/customers/useCustomerBook';
 import { useCareReminders } from '@hooks/motorcycles/useCareReminders';
 import { useAskCounterToNotify, useNews } from '@hooks/notices/useNotices';
+import { useLetterheadSync } from '@hooks/orders/useReceipts';
 import type { ReactNode } from 'react';
 import { useNotificationTaps } from './notificationTaps';
 
@@ -25,6 +26,11 @@ function BookWatcher(): null {
   return null;
 }
 
+function StaffWatcher(): null {
+  useLetterheadSync();
+  return null;
+}
+
 /** What keeps running for the signed-in user, whichever screen is in front. */
 export function Watchers(): ReactNode {
   const user = useUser();
@@ -36,6 +42,7 @@ export function Watchers(): ReactNode {
     <>
       {role === 'owner' && <OwnerWatcher />}
       <NewsWatcher />
+      {isAdmitted(user, 'staff') && <StaffWatcher />}
       {isAdmitted(user, 'book') && <BookWatcher />}
     </>
   );

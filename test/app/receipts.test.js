@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fakePhone } from '../fakes/phone';
 import { openApp, see, server, tap, waitUntilGone } from '../support/app';
 import {
@@ -8,6 +8,7 @@ import {
   openBranding,
 } from '../support/branding';
 import { newAdmin, newCustomer, newOrder } from '../support/builders';
+import { labor, moveTo, tryToEdit } from '../support/orders';
 
 let admin;
 let phone;
@@ -34,16 +35,46 @@ describe('a receipt', () => {
     expect(await nextSharedPage(phone)).toBe(page);
   });
 
-  test('after the first needs no signal to carry the logo', async () => {
-    await openBranding();
-    await tap('Gallery');
-    await see('Remove logo');
-    await tap('Back');
-    await generateFor(await newOrder(admin, await newCustomer(admin)));
+  test('that is resent after the delivery is the final one', async () => {
+    const order = await newOrder(admin, await newCustomer(admin));
+    await generateFor(order);
+    await moveTo(admin, order, 'delivered');
+    await tap('Resend receipt');
+    expect(await nextSharedPage(phone)).toContain('Service receipt');
+  });
 
-    await phone.network.setOnline(false);
+  test('shows what a colleague did while the order was on screen', async () => {
+    phone.network.fault = request => request === 'GET /activity' && 'hang';
+    const order = await newOrder(admin, await newCustomer(admin));
+    await openApp({ phone, tab: 'Orders' });
+    await tap(/Order #1/);
+    await see('Complaint');
+    await tryToEdit(admin, order, { lines: [labor(89_000)] });
+    await moveTo(admin, order, 'delivered');
     await tap('Generate receipt');
-    expect(await nextSharedPage(phone)).toContain(LOGO.uri);
+    expect(await nextSharedPage(phone)).toMatch(/Service receipt.*89\.000/s);
+  });
+
+  describe("that is a phone's first, made offline,", () => {
+    beforeEach(async () => {
+      await newOrder(admin, await newCustomer(admin));
+      await openBranding();
+      await tap('Gallery');
+      await waitFor(() => expect(phone.stored.has('user/logo')).toBe(true));
+      await tap('Back');
+      await tap('Orders', 'tab');
+      await tap(/Order #1/);
+      await phone.network.setOnline(false);
+      await tap('Generate receipt');
+    });
+
+    test('carries the logo', async () => {
+      expect(await nextSharedPage(phone)).toContain(LOGO.uri);
+    });
+
+    test('waits in the tray', async () => {
+      expect(await see(/1 change/)).toBeVisible();
+    });
   });
 });
 
