@@ -29,7 +29,7 @@ function familyOf(line: string): string {
 
 function tidyWord(word: string): string {
   const isCode =
-    word.length <= LONGEST_ABBREVIATION || /\d|^[^aeiou]+$/i.test(word);
+    word.length <= LONGEST_ABBREVIATION || /\d|ii|^[^aeiou]+$/i.test(word);
   return (
     WORDS_BY_SPELLING.get(squeezed(word)) ??
     (isCode ? word.toUpperCase() : capitalized(word))

@@ -1,6 +1,5 @@
 import { capitalized } from '../../common';
 import {
-  isOnEveryCard,
   meantBy,
   runsBetween,
   theOnly,
@@ -40,6 +39,14 @@ const COLOR_WORDS = [
   'NEBULOSA',
 ];
 
+const BESIDE_THE_COLOR = [
+  'COLOR',
+  'SERVICIO',
+  'PARTICULAR',
+  'PUBLICO',
+  'OFICIAL',
+];
+
 function unknownAmong(words: Words): Words {
   return words.filter(word => !meantBy(word, COLOR_WORDS));
 }
@@ -52,7 +59,7 @@ export function isColor([first = '', ...rest]: Words): boolean {
 export function colorOnCard(lines: Words[], isSharp: boolean): string | null {
   const runs = runsBetween(
     lines,
-    word => isOnEveryCard(word) || /^\d+$/.test(word),
+    word => meantBy(word, BESIDE_THE_COLOR) !== undefined || /^\d+$/.test(word),
   );
   const color = theOnly(runs.filter(isColor));
   const isTrusted = (word: string): boolean =>
