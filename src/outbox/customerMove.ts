@@ -1,4 +1,5 @@
 import {
+  combinedMotorcycle,
   editBetween,
   mergedCustomer,
   type Customer,
@@ -10,7 +11,10 @@ import {
   idOnceAdded,
   type AddedMotorcycle,
 } from './commands/customerMotorcycles';
-import { expectedCustomer } from './commands/customers';
+import {
+  expectedCustomer,
+  type QueuedRegistration,
+} from './commands/customers';
 
 /** Who a refused change turns out to be about, and whom it named instead. */
 export function existingCustomerOf(
@@ -52,10 +56,7 @@ export class CustomerMove {
   rewrite({ type, payload, savedAt }: Change): Command[] {
     switch (type) {
       case 'registerCustomer':
-        return [
-          this.completed(expectedCustomer(payload, savedAt)),
-          ...payload.motorcycles.flatMap(motorcycle => this.added(motorcycle)),
-        ];
+        return this.registered(payload, savedAt);
       case 'editCustomer':
         return [
           {
@@ -83,6 +84,14 @@ export class CustomerMove {
     }
   }
 
+  /** What adds to their record all that was typed for a new one. */
+  registered(registration: QueuedRegistration, savedAt: string): Command[] {
+    return [
+      this.completed(expectedCustomer(registration, savedAt)),
+      ...registration.motorcycles.map(motorcycle => this.added(motorcycle)),
+    ];
+  }
+
   /** What was typed fills their blanks, as in a merge. */
   private completed(typed: Customer): Command {
     const { customer } = this;
@@ -103,11 +112,7 @@ export class CustomerMove {
       };
     }
     this.motorcycleIds.set(idOnceAdded(motorcycle), theirs.id);
-    const edit = editBetween(theirs, {
-      year: theirs.year ?? motorcycle.year,
-      color: theirs.color ?? motorcycle.color,
-      currentKm: theirs.currentKm ?? motorcycle.currentKm,
-    });
+    const edit = editBetween(theirs, combinedMotorcycle(theirs, motorcycle));
     const target = { customerId, motorcycleId: theirs.id };
     return {
       type: 'editCustomerMotorcycle',

@@ -6,12 +6,13 @@ import type {
   CustomerMerge,
   CustomerMotorcycle,
   CustomerMotorcycleEdit,
-  CustomerRegistration,
   CustomerMotorcycleRef,
+  CustomerRegistration,
   ItemsPage,
   LinkCode,
   LinkedWorkshop,
   NewCustomerMotorcycle,
+  NewLink,
   RedeemedLinkCode,
 } from '@guaya/domain';
 import {
@@ -96,9 +97,9 @@ export const linkCalls = {
     post([], '/link-codes/redeem', { code }),
   link: (
     motorcycleRef: CustomerMotorcycleRef,
-    claimId: string,
+    link: NewLink,
   ): WriteCall<void> =>
-    postOnce(WHEREVER_NAMED, `${pathTo(motorcycleRef)}/link`, { claimId }),
+    postOnce(WHEREVER_NAMED, `${pathTo(motorcycleRef)}/link`, link),
   unlink: (motorcycleRef: CustomerMotorcycleRef): WriteCall<void> =>
     remove(WHEREVER_NAMED, `${pathTo(motorcycleRef)}/link`),
 };

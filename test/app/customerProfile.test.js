@@ -29,6 +29,17 @@ test('the profile lists the customer’s orders', async () => {
   expect(await see(/Le suena la cadena/)).toBeVisible();
 });
 
+test('a motorcycle lists its past work', async () => {
+  await newOrder(admin, jose);
+  await openProfile(admin, jose);
+
+  await fireEvent.press(
+    screen.getAllByRole('button', { name: /Boxer CT 100/ })[0],
+  );
+
+  expect(await see('Mano de obra')).toBeVisible();
+});
+
 test('a mechanic is offered neither merging nor erasing', async () => {
   await openProfile(await newMechanic(admin, { canCreateOrders: true }), jose);
   expect(screen.queryByText(/Merge with|Erase their/)).toBeNull();
@@ -112,6 +123,19 @@ describe('a motorcycle', () => {
     expect((await bestMatch(admin, 'kdt40f')).name).toBe('Luz Peña');
   });
 
+  test('whose plate is typed for the buyer ends on the buyer’s record', async () => {
+    await tap(/Boxer CT 100/);
+    await tap(/Transfer to another customer/);
+    await typeLuz({ Plate: 'KDT40F' });
+    await tap('Transfer to this customer');
+
+    await tap('Register');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Luz Peña' }),
+    ).toBeVisible();
+  });
+
   test('cannot be transferred to its own customer', async () => {
     await tap(/Boxer CT 100/);
     await tap(/Transfer to another customer/);
@@ -138,7 +162,11 @@ describe('a merge', () => {
 
   test('first shows what would be dropped', async () => {
     await see('What is dropped');
-    expect(screen.getByText('300 555 0111')).toBeVisible();
+    expect(screen.getByText('Chepe Muñoz')).toBeVisible();
+  });
+
+  test('first shows that both phones are kept', async () => {
+    expect(await see('310 555 0142 300 555 0111')).toBeVisible();
   });
 
   test('keeps the record that it started from', async () => {
@@ -156,7 +184,7 @@ describe('a merge', () => {
   });
 
   test('can keep the other record instead', async () => {
-    await tap('Keep these instead');
+    await tap('Merge the other way');
     expect(await merge()).toMatchObject([{ id: duplicate.id }]);
   });
 });

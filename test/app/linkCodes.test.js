@@ -95,6 +95,39 @@ describe('from a customer’s motorcycle, the workshop', () => {
   });
 });
 
+describe('a code for another plate than the motorcycle’s', () => {
+  beforeEach(async () => {
+    const motorcycles = [{ plate: 'KOT40F', brand: 'Yamaha', model: 'FZ 150' }];
+    await openProfile(admin, await newCustomer(admin, { motorcycles }));
+    await tap(/FZ 150/);
+    await tap(/Link to the owner’s app/);
+    await enterOwnersCode();
+    await see(/The plates differ/);
+  });
+
+  async function fleetOnceLinked() {
+    await see('KDT40F is linked');
+    return (await bestMatch(admin, 'kdt40f')).motorcycles;
+  }
+
+  test('can correct the plate', async () => {
+    await tap('Correct to KDT40F and link');
+
+    expect(await fleetOnceLinked()).toMatchObject([
+      { plate: 'KDT40F', linked: true },
+    ]);
+  });
+
+  test('can add a second motorcycle', async () => {
+    await tap('It is another one: link KDT40F');
+
+    expect(await fleetOnceLinked()).toMatchObject([
+      { plate: 'KOT40F', linked: false },
+      { plate: 'KDT40F', linked: true },
+    ]);
+  });
+});
+
 describe('the owner', () => {
   async function openCode() {
     await openApp({ as: owner });

@@ -149,6 +149,8 @@ describe('a registration', () => {
 
 describe('merging', () => {
   const record = fields => ({
+    phone: null,
+    otherPhones: [],
     documentType: null,
     nationalId: null,
     email: null,
@@ -174,6 +176,45 @@ describe('merging', () => {
   test('keeps both notes', () => {
     const { notes } = merge({ notes: 'Paga con Nequi' }, { notes: 'Madruga' });
     expect(notes).toBe('Paga con Nequi\nMadruga');
+  });
+
+  test('keeps a second e-mail, address and document in the notes', () => {
+    const { notes } = merge(
+      {
+        email: 'a@x.co',
+        address: 'Calle 1',
+        documentType: 'CC',
+        nationalId: '43555111',
+      },
+      {
+        email: 'b@x.co',
+        address: 'Calle 2',
+        documentType: 'CE',
+        nationalId: '4512',
+      },
+    );
+
+    expect(notes).toBe('b@x.co\nCalle 2\nCE 4512');
+  });
+
+  test('repeats no note that the kept record has', () => {
+    const { notes } = merge(
+      { notes: 'Paga con Nequi\nMadruga' },
+      { notes: 'Madruga' },
+    );
+
+    expect(notes).toBe('Paga con Nequi\nMadruga');
+  });
+
+  test('keeps an eleventh phone in the notes', () => {
+    const [phone, ...otherPhones] = Array.from(
+      { length: 10 },
+      (_, last) => `+57310555014${last}`,
+    );
+
+    expect(
+      merge({ phone, otherPhones }, { phone: '+573005550111' }),
+    ).toMatchObject({ otherPhones, notes: '300 555 0111' });
   });
 
   test('keeps the later visit', () => {

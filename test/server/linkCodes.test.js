@@ -8,6 +8,7 @@ import {
 import {
   linkByCode,
   motorcyclePath,
+  motorcycleRefOf,
   newLinkCode,
   newLuz,
 } from '../support/customers';
@@ -61,6 +62,12 @@ describe('a link code', () => {
       'By phone',
       'By plate',
     ]);
+  });
+
+  test('finds a customer by a phone that is not their first', async () => {
+    const { id } = await newLuz(admin, { otherPhones: [owner.user.phone] });
+
+    expect((await redeem()).body.candidates).toMatchObject([{ id }]);
   });
 
   test('works once, even for two workshops at the same moment', async () => {
@@ -130,6 +137,49 @@ describe('a redeemed code', () => {
     });
     const reply = await link(customer, await newClaim());
     expect(reply.body.code).toBe('linkPlateDiffers');
+  });
+
+  describe('asked to correct a mistyped plate', () => {
+    async function correct() {
+      const luz = await newLuz(admin, { motorcycles: [{ plate: 'KOT40F' }] });
+      const { id: claimId } = await newClaim();
+      return admin.try('POST', `${motorcyclePath(luz)}/link`, {
+        claimId,
+        correctsPlate: true,
+      });
+    }
+
+    test('corrects and links it', async () => {
+      expect((await correct()).body).toMatchObject({
+        plate: 'KDT40F',
+        linked: true,
+      });
+    });
+
+    test('is refused when someone has the right one', async () => {
+      await newCustomer(admin);
+
+      expect((await correct()).body.code).toBe('plateInBook');
+    });
+  });
+
+  test('of a buyer keeps the higher mileage', async () => {
+    const seller = await newCustomer(admin, {
+      motorcycles: [{ plate: 'KDT40F', currentKm: 30_000 }],
+    });
+    const claim = await newClaim();
+
+    const buyer = await newLuz(admin, {
+      motorcycles: [
+        {
+          ...claim.motorcycle,
+          claimId: claim.id,
+          takesOver: motorcycleRefOf(seller),
+        },
+      ],
+    });
+
+    expect(buyer.motorcycles[0].currentKm).toBe(30_000);
   });
 
   test('is of no use to another workshop', async () => {

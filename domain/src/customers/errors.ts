@@ -8,7 +8,7 @@ export const customersErrors = {
   documentTaken: 'This document already belongs to {{name}}.',
   plateInBook: '{{plate}} is already registered to {{name}}.',
   plateRepeated: 'This plate is already on this form.',
-  tagTaken: 'This tag is already linked to {{plate}}.',
+  tagTaken: 'This tag is already assigned to {{plate}}.',
   fleetTooLarge: 'A customer can have {{limit}} motorcycles at most.',
   alreadyTheirs: 'The motorcycle already belongs to this customer.',
   customerMerged: 'This record was merged into that of {{name}}.',

@@ -1,5 +1,10 @@
+import { distance } from 'fastest-levenshtein';
 import { z } from 'zod';
-import { customerSchema } from './records';
+import {
+  customerSchema,
+  type Customer,
+  type CustomerMotorcycle,
+} from './records';
 
 export const LINK_CODE_MINUTES = 10;
 
@@ -36,3 +41,13 @@ export const linkedWorkshopSchema = z.object({
   city: z.string(),
 });
 export type LinkedWorkshop = z.output<typeof linkedWorkshopSchema>;
+
+/** A motorcycle of theirs whose plate may be this one, mistyped. */
+export function mistypedMotorcycle(
+  { motorcycles }: Customer,
+  plate: string,
+): CustomerMotorcycle | undefined {
+  return motorcycles.find(
+    theirs => !theirs.linked && distance(theirs.plate, plate) === 1,
+  );
+}

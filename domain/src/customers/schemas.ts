@@ -161,4 +161,9 @@ export const motorcycleTransferSchema = z.object({ toCustomerId: idSchema });
 
 export const linkCodeEntrySchema = z.object({ code: codeSchema });
 
-export const newLinkSchema = z.object({ claimId: idSchema });
+export const newLinkSchema = z.object({
+  claimId: idSchema,
+  /** Gives the motorcycle the plate of the owner's, instead of being refused. */
+  correctsPlate: z.boolean().default(false),
+});
+export type NewLink = z.output<typeof newLinkSchema>;

@@ -1,6 +1,7 @@
 import type { Customer, LinkClaim, LinkedWorkshop } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { CUSTOMER_COLUMNS } from './queries';
+import { HttpError } from '../http/HttpError';
+import { CUSTOMER_COLUMNS, findPlateHolder } from './queries';
 
 /** Replaces the motorcycle's last code. False if another has this very code. */
 export async function storeLinkCode(
@@ -68,6 +69,23 @@ export async function deleteClaims(
   );
 }
 
+export async function correctPlate(
+  db: Db,
+  workshopId: string,
+  motorcycleId: string,
+  plate: string,
+): Promise<void> {
+  const details = await findPlateHolder(db, workshopId, plate);
+  if (details) {
+    throw new HttpError(409, 'plateInBook', { details });
+  }
+  await db.run(
+    `UPDATE customer_motorcycles SET plate = $3, version = version + 1
+     WHERE workshop_id = $1 AND id = $2`,
+    [workshopId, motorcycleId, plate],
+  );
+}
+
 /** Whoever has the motorcycle's plate, and a few who share its owner's phone. */
 export function listCandidates(
   db: Db,
@@ -81,7 +99,8 @@ export function listCandidates(
     `SELECT ${CUSTOMER_COLUMNS} FROM customers c WHERE c.id IN (
        SELECT customer_id FROM customer_motorcycles
        WHERE workshop_id = $1 AND plate = $2 AND removed_at IS NULL
-       UNION (SELECT id FROM customers WHERE workshop_id = $1 AND phone = $3 LIMIT 5)
+       UNION (SELECT id FROM customers
+        WHERE workshop_id = $1 AND (phone = $3 OR $3 = ANY(other_phones)) LIMIT 5)
      ) ORDER BY c.name`,
     [workshopId, motorcycle.plate, owner.phone],
   );

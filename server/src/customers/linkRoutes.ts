@@ -139,7 +139,7 @@ export function workshopLinkRoutes(app: App): void {
     request =>
       writeInWorkshop(request, async context => {
         const motorcycle = await getCustomerMotorcycle(context, request.params);
-        await linkByClaim(context, motorcycle, request.body.claimId);
+        await linkByClaim(context, motorcycle, request.body);
         return getCustomerMotorcycle(context, request.params);
       }),
   );

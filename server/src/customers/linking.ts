@@ -2,6 +2,7 @@ import {
   LINK_CODE_MINUTES,
   type CustomerMotorcycle,
   type LinkCode,
+  type NewLink,
   type RedeemedLinkCode,
 } from '@guaya/domain';
 import { DAY, later, MINUTE } from '../clock';
@@ -11,6 +12,7 @@ import { fingerprint, randomCode } from '../secrets';
 import type { WorkshopContext } from './context';
 import {
   claimLinkCode,
+  correctPlate,
   listCandidates,
   spendClaim,
   storeLinkCode,
@@ -67,16 +69,19 @@ export async function redeemLinkCode(
 export async function linkByClaim(
   { db, workshopId, now }: WorkshopContext,
   motorcycle: Pick<CustomerMotorcycle, 'id' | 'plate'>,
-  claimId: string,
+  { claimId, correctsPlate }: NewLink,
 ): Promise<void> {
   const owners = await spendClaim(db, workshopId, claimId, now);
   if (!owners) {
     throw new HttpError(404, 'linkLapsed');
   }
   if (owners.plate !== motorcycle.plate) {
-    throw new HttpError(422, 'linkPlateDiffers', {
-      details: { plate: owners.plate },
-    });
+    if (!correctsPlate) {
+      throw new HttpError(422, 'linkPlateDiffers', {
+        details: { plate: owners.plate },
+      });
+    }
+    await correctPlate(db, workshopId, motorcycle.id, owners.plate);
   }
   await linkMotorcycle(db, workshopId, motorcycle.id, owners.id);
 }

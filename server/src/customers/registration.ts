@@ -92,7 +92,11 @@ async function addMotorcycle(
     ? await takeOver(context, customerId, sold.motorcycleId, motorcycle)
     : await insertCustomerMotorcycle(db, workshopId, customerId, motorcycle);
   if (claimId) {
-    await linkByClaim(context, { id, plate }, claimId);
+    await linkByClaim(
+      context,
+      { id, plate },
+      { claimId, correctsPlate: false },
+    );
   }
 }
 

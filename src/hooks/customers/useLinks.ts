@@ -4,6 +4,7 @@ import {
   motorcycleAmong,
   type CustomerMotorcycleRef,
   type ItemsPage,
+  type LinkClaim,
   type LinkedWorkshop,
   type RedeemedLinkCode,
 } from '@guaya/domain';
@@ -78,7 +79,12 @@ export function useLinkTo({
   const newId = useNewId();
   return async customerId => {
     if (motorcycleRef?.customerId === customerId) {
-      await send(linkCalls.link(motorcycleRef, claim.id));
+      await send(
+        linkCalls.link(motorcycleRef, {
+          claimId: claim.id,
+          correctsPlate: false,
+        }),
+      );
     } else {
       await send(
         customerMotorcycleCalls.add(customerId, {
@@ -92,6 +98,17 @@ export function useLinkTo({
     }
     return { customerId, motorcycleId: motorcycleRef?.motorcycleId ?? newId };
   };
+}
+
+/** Links a motorcycle whose plate was mistyped, and gives it the code's. */
+export function useCorrectAndLink(
+  claim: LinkClaim,
+): (motorcycleRef: CustomerMotorcycleRef) => Promise<void> {
+  const send = useSend();
+  return motorcycleRef =>
+    send(
+      linkCalls.link(motorcycleRef, { claimId: claim.id, correctsPlate: true }),
+    );
 }
 
 export function useUnlinkOwner(

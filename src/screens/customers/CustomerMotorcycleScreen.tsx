@@ -6,6 +6,7 @@ import {
   PlateBadge,
   RowGroup,
   ScrollBody,
+  SectionHeading,
   StaleNotice,
   StatusTag,
   TitledPage,
@@ -19,6 +20,7 @@ import {
 import { useCustomerMotorcycle } from '@hooks/customers/useCustomerMotorcycle';
 import { useHasNfc } from '@hooks/search/useTags';
 import type { RouteProps } from '@navigation/types';
+import { MotorcycleOrders } from '@screens/orders/MotorcycleOrders';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -46,7 +48,7 @@ function MotorcycleHero({
     <Hero figures={figures}>
       <PlateBadge large plate={plate} />
       <AppText variant="heading" color="onBrand">
-        {motorcycleName({ brand, model })}
+        {motorcycleName({ brand, model }) || t('customers.missing.unnamed')}
       </AppText>
       {color ? <AppText color="onBrandMuted">{color}</AppText> : null}
       {linked && <StatusTag tone="success" label={t('customers.link.isOn')} />}
@@ -81,7 +83,10 @@ export function CustomerMotorcycleScreen({
           <ScrollBody onRefresh={read.refetch}>
             <StaleNotice read={read} />
             <MotorcycleHero motorcycle={held.motorcycle} />
+            <MotorcycleOrders {...motorcycleRef} />
+            <SectionHeading title={t('customers.fleet.manage')} />
             <RowGroup>
+              {' '}
               <OwnerLinkRow {...held} />
               {hasNfc && (
                 <ItemRow

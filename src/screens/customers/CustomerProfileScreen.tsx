@@ -21,6 +21,7 @@ import { CustomerContactButtons } from './contact/CustomerContactButtons';
 import { AdminSection } from './parts/AdminSection';
 import { DetailsSection } from './parts/DetailsSection';
 import { FleetSection } from './parts/FleetSection';
+import { MissingDetails } from './parts/MissingDetails';
 import { NextJobButtons } from './parts/NextJobButtons';
 import { ProfileHero } from './parts/ProfileHero';
 
@@ -43,6 +44,7 @@ function Sections({
         <Banner tone="attention" message={t('customers.profile.unsent')} />
       )}
       <CustomerContactButtons customerId={customer.id} />
+      <MissingDetails customer={customer} />
       <FleetSection customer={customer} pickedId={pickedId} />
       {isSent && <CustomerAppointments customerId={customer.id} />}
       <CustomerOrders customerId={customer.id} />

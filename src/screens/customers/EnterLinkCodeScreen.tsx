@@ -44,7 +44,7 @@ export function EnterLinkCodeScreen({
     return (
       <WhoseCodePage
         redeemed={redeemed}
-        expectedId={customerId}
+        expected={route.params}
         onLinked={customerId ? close : continueWith}
         onNewCustomer={() => register(redeemed.claim)}
       />

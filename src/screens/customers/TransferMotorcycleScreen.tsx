@@ -2,6 +2,7 @@ import {
   ActionButton,
   Banner,
   LoadedPage,
+  LoadingState,
   Panel,
   ScrollBody,
   SectionHeading,
@@ -14,7 +15,7 @@ import {
   useTransfer,
 } from '@hooks/customers/useCustomerMotorcycle';
 import type { RouteProps } from '@navigation/types';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { combineReads } from './parts/combineReads';
 import { MotorcycleRow, PersonRow } from './parts/rows';
@@ -27,20 +28,38 @@ export function TransferMotorcycleScreen({
   const { t } = useTranslation();
   const showToast = useToast();
   const { sold, customerId: buyerId } = route.params;
-  const read = combineReads(useCustomerMotorcycle(sold), useCustomer(buyerId));
+  const buyerRead = useCustomer(buyerId);
+  const read = combineReads(useCustomerMotorcycle(sold), buyerRead);
   const transferTo = useTransfer(sold);
   const title = t('customers.transfer.title');
 
-  async function transfer(): Promise<void> {
-    await transferTo(buyerId);
-    showToast(t('customers.transfer.done'));
-    if (navigation.isFocused()) {
-      navigation.popTo('CustomerProfile', { ...sold, customerId: buyerId });
-    }
-  }
+  const [isSent, setSent] = useState(false);
+  const isSameRecord = buyerId === sold.customerId;
+  // A buyer who was registered on the way may have taken the plate over there.
+  const buyerHasIt = buyerRead.data?.motorcycles.some(
+    ({ id }) => id === sold.motorcycleId,
+  );
+  const isDone = isSent || (buyerHasIt === true && !isSameRecord);
 
-  if (buyerId === sold.customerId) {
+  const showBuyer = useEffectEvent(() => {
+    showToast(t('customers.transfer.done'));
+    navigation.popTo('CustomerProfile', { ...sold, customerId: buyerId });
+  });
+  useEffect(() => {
+    if (isDone) {
+      showBuyer();
+    }
+  }, [isDone]);
+
+  if (isSameRecord) {
     return <SameRecordPage title={title} reason={t('errors.alreadyTheirs')} />;
+  }
+  if (isDone) {
+    return (
+      <TitledPage title={title}>
+        <LoadingState />
+      </TitledPage>
+    );
   }
   return (
     <LoadedPage title={title} read={read}>
@@ -51,7 +70,7 @@ export function TransferMotorcycleScreen({
             <ActionButton
               needsConnection
               label={t('customers.transfer.confirm')}
-              onPress={transfer}
+              onPress={() => transferTo(buyerId).then(() => setSent(true))}
             />
           }
         >

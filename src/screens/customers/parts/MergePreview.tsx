@@ -9,28 +9,36 @@ import {
   Row,
   SectionHeading,
 } from '@components';
-import { formatPhone, mergedCustomer, type Customer } from '@guaya/domain';
+import {
+  formatPhone,
+  mergedCustomer,
+  phonesOf,
+  type Customer,
+} from '@guaya/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocumentLabel } from './useDocumentLabel';
 
-const FIELDS = ['name', 'phone', 'nationalId', 'email', 'address'] as const;
+const FIELDS = [
+  'name',
+  'phone',
+  'nationalId',
+  'email',
+  'address',
+  'notes',
+] as const;
 
-interface FactsProps {
-  customer: Customer;
-  fields: readonly (typeof FIELDS)[number][];
-}
-
-function Facts({ customer, fields }: FactsProps): ReactNode {
+function Facts({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const documentLabel = useDocumentLabel();
   const shown = {
     ...customer,
-    phone: formatPhone(customer.phone),
+    phone: phonesOf(customer).map(formatPhone).join('\n'),
     nationalId: documentLabel(customer),
   };
-  return fields.map(field => (
+
+  return FIELDS.map(field => (
     <LabelledValue
       key={field}
       label={t(`customers.fields.${field}`)}
@@ -52,9 +60,7 @@ export function MergePreview({
 }: MergePreviewProps): ReactNode {
   const { t } = useTranslation();
   const merged = mergedCustomer(kept, duplicate);
-  const dropped = FIELDS.filter(
-    field => duplicate[field] && duplicate[field] !== merged[field],
-  );
+
   return (
     <>
       <Banner
@@ -66,11 +72,7 @@ export function MergePreview({
       />
       <SectionHeading title={t('customers.merge.kept')} />
       <Panel>
-        <Facts customer={merged} fields={FIELDS} />
-        <LabelledValue
-          label={t('customers.fields.notes')}
-          value={merged.notes}
-        />
+        <Facts customer={merged} />
         {merged.motorcycles.length > 0 && (
           <Column gap="tiny">
             <AppText variant="label">{t('customers.motorcycles')}</AppText>
@@ -82,20 +84,23 @@ export function MergePreview({
           </Column>
         )}
       </Panel>
-      {dropped.length > 0 && (
+      {duplicate.name !== kept.name && (
         <>
           <SectionHeading title={t('customers.merge.dropped')} />
           <Panel>
-            <Facts customer={duplicate} fields={dropped} />
-            <ActionButton
-              look="outline"
-              icon={ArrowUpDown}
-              label={t('customers.merge.swap')}
-              onPress={onSwap}
+            <LabelledValue
+              label={t('customers.fields.name')}
+              value={duplicate.name}
             />
           </Panel>
         </>
       )}
+      <ActionButton
+        look="outline"
+        icon={ArrowUpDown}
+        label={t('customers.merge.swap')}
+        onPress={onSwap}
+      />
     </>
   );
 }

@@ -18,7 +18,8 @@ export function OwnerLinkRow({
 }: MotorcycleWithCustomer): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unlink = useUnlinkOwner(customerMotorcycleRef(customer, motorcycle));
+  const motorcycleRef = customerMotorcycleRef(customer, motorcycle);
+  const unlink = useUnlinkOwner(motorcycleRef);
   const [isUnlinking, setUnlinking] = useState(false);
 
   if (!motorcycle.linked) {
@@ -27,9 +28,7 @@ export function OwnerLinkRow({
         icon={Smartphone}
         title={t('customers.link.action')}
         caption={t('customers.link.caption')}
-        onPress={() =>
-          navigation.navigate('EnterLinkCode', { customerId: customer.id })
-        }
+        onPress={() => navigation.navigate('EnterLinkCode', motorcycleRef)}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { AppText, Column, Hero, InitialsAvatar, Row } from '@components';
-import { formatPhone, type Customer } from '@guaya/domain';
+import { formatPhone, phonesOf, type Customer } from '@guaya/domain';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ export function ProfileHero({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormat();
   const documentLabel = useDocumentLabel();
-  const { name, phone, motorcycles, lastVisitAt, createdAt } = customer;
+  const { name, motorcycles, lastVisitAt, createdAt } = customer;
   const figures = [
     {
       label: t(
@@ -38,9 +38,16 @@ export function ProfileHero({ customer }: { customer: Customer }): ReactNode {
           <AppText role="heading" variant="heading" color="onBrand">
             {name}
           </AppText>
-          <AppText variant="strong" color="onBrandMuted" selectable>
-            {formatPhone(phone)}
-          </AppText>
+          {phonesOf(customer).map(phone => (
+            <AppText
+              key={phone}
+              variant="strong"
+              color="onBrandMuted"
+              selectable
+            >
+              {formatPhone(phone)}
+            </AppText>
+          ))}
           {customer.nationalId !== null && (
             <AppText variant="caption" color="onBrandMuted" selectable>
               {documentLabel(customer)}

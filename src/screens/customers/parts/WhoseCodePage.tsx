@@ -1,7 +1,5 @@
 import {
   ActionButton,
-  AppText,
-  Panel,
   RowGroup,
   ScrollBody,
   SectionHeading,
@@ -9,21 +7,21 @@ import {
 } from '@components';
 import {
   motorcycleAmong,
-  type Customer,
   type CustomerMotorcycleRef,
   type RedeemedLinkCode,
 } from '@guaya/domain';
 import { useToast } from '@hooks/common/useToast';
 import { useCustomerBook } from '@hooks/customers/useCustomerBook';
-import { useLinkTo } from '@hooks/customers/useLinks';
+import type { PickedCustomer } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LinkCandidate } from './LinkCandidate';
 import { MotorcycleRow, PersonRow } from './rows';
 
 interface WhoseCodePageProps {
   redeemed: RedeemedLinkCode;
-  /** The customer whose record the code was asked for from. */
-  expectedId?: string;
+  /** The record that the code was asked for from. */
+  expected: Partial<PickedCustomer>;
   onLinked(place: CustomerMotorcycleRef): void;
   onNewCustomer(): void;
 }
@@ -31,17 +29,17 @@ interface WhoseCodePageProps {
 /** A matching plate or phone proves nothing, so staff say who the owner is. */
 export function WhoseCodePage({
   redeemed,
-  expectedId,
+  expected: { customerId, motorcycleId },
   onLinked,
   onNewCustomer,
 }: WhoseCodePageProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const book = useCustomerBook();
-  const linkTo = useLinkTo(redeemed);
+
   const { claim, candidates } = redeemed;
   const holder = motorcycleAmong(candidates, claim.motorcycle)?.customer;
-  const expected = expectedId ? book?.byId(expectedId) : undefined;
+  const expected = customerId ? book?.byId(customerId) : undefined;
   const likeliestFirst = [expected, holder, ...candidates].filter(
     customer => customer !== undefined,
   );
@@ -50,18 +48,8 @@ export function WhoseCodePage({
       place === likeliestFirst.findIndex(({ id }) => id === customer.id),
   );
 
-  function outcomeFor({ id }: Customer): string {
-    if (!holder) {
-      return t('customers.link.willAdd');
-    }
-    return holder.id === id
-      ? t('customers.link.hasIt')
-      : t('customers.form.willTransfer', { name: holder.name });
-  }
-
-  async function link({ id }: Customer): Promise<void> {
-    const place = await linkTo(id);
-    showToast(t('customers.link.done'));
+  function announce(place: CustomerMotorcycleRef): void {
+    showToast(t('customers.link.done', { plate: claim.motorcycle.plate }));
     onLinked(place);
   }
 
@@ -84,15 +72,13 @@ export function WhoseCodePage({
         </RowGroup>
         <SectionHeading title={t('customers.link.inTheBook')} />
         {offered.map(customer => (
-          <Panel key={customer.id}>
-            <PersonRow person={customer} />
-            <AppText>{outcomeFor(customer)}</AppText>
-            <ActionButton
-              needsConnection
-              label={t('customers.link.samePerson')}
-              onPress={() => link(customer)}
-            />
-          </Panel>
+          <LinkCandidate
+            key={customer.id}
+            customer={customer}
+            redeemed={redeemed}
+            expectedId={motorcycleId}
+            onLinked={announce}
+          />
         ))}
       </ScrollBody>
     </TitledPage>

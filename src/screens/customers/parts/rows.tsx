@@ -8,6 +8,7 @@ import {
   type NamedMotorcycle,
 } from '@guaya/domain';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface PersonRowProps {
   person: Pick<Customer, 'name' | 'phone'>;
@@ -34,11 +35,12 @@ export function MotorcycleRow({
   marked,
   onPress,
 }: MotorcycleRowProps): ReactNode {
+  const { t } = useTranslation();
   const facts = [year, color, currentKm && formatMileage(currentKm)];
   return (
     <ItemRow
       leading={<PlateBadge plate={plate} marked={marked} />}
-      title={motorcycleName({ brand, model })}
+      title={motorcycleName({ brand, model }) || t('customers.missing.unnamed')}
       caption={facts.filter(Boolean).join(' · ')}
       onPress={onPress}
     />
