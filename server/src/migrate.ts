@@ -1,4 +1,7 @@
 import path from 'node:path';
+import { databaseOn } from './database/db';
+import { createPool } from './database/pool';
+import { indexNewWorkshops } from './workshops/indexing';
 
 /** Safe beside other server processes: each waits its turn on a lock. */
 export async function migrate(databaseUrl: string): Promise<void> {
@@ -13,4 +16,8 @@ export async function migrate(databaseUrl: string): Promise<void> {
     advisoryLockMode: 'wait',
     log: () => {},
   });
+
+  // SQL cannot work out what the directory searches, so a migration leaves it null.
+  const pool = createPool(databaseUrl);
+  await indexNewWorkshops(databaseOn(pool)).finally(() => pool.end());
 }

@@ -158,6 +158,7 @@ type TeamRoutes = {
 
 type WorkshopsRoutes = {
   WorkshopProfile: undefined;
+  BookingRules: undefined;
   ClosedDates: undefined;
   StrandedAppointments: undefined;
 };

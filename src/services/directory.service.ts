@@ -1,5 +1,6 @@
 import type {
   DirectorySearch,
+  FoundListing,
   ItemsPage,
   Listing,
   Place,
@@ -8,7 +9,7 @@ import type {
 import { get, type ReadCall } from './calls';
 
 export const directoryCalls = {
-  search: (search: DirectorySearch): ReadCall<ItemsPage<Listing>> =>
+  search: (search: DirectorySearch): ReadCall<ItemsPage<FoundListing>> =>
     get('directory', '/workshops', search),
   geocode: (q: string): ReadCall<ItemsPage<Place>> =>
     get('directory', '/geocode', { q }),

@@ -120,7 +120,7 @@ test('the next free slot opens the form with that time chosen', async () => {
     closedDates: [{ from: plusDays(eve, -1), to: eve }],
   });
   await openWorkshopPage(rider, admin);
-  await tapEach([/Next free slot/, 'Oil change', 'Send request']);
+  await tapEach([/Next free time/, 'Oil change', 'Send request']);
   await see('Not confirmed');
   expect(await requestsReceived()).toMatchObject([
     { start: inTwoDays('00:00') },

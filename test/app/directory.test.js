@@ -10,7 +10,7 @@ import {
   newOwner,
 } from '../support/builders';
 
-const SEARCH = 'Workshop, address or city';
+const SEARCH = 'Workshop, place or service';
 
 // The server is shared, so these workshops are far from every other test's.
 const IN_PASTO = { lat: 1.2, lon: -77.27, at: new Date().toISOString() };
@@ -32,6 +32,7 @@ beforeAll(async () => {
     lon: -77.27,
     phone: '315 555 0118',
     services: ['brakes', 'Tapicería'],
+    prices: [{ service: 'brakes', price: 25_000 }],
     hours: everyDay([{ from: '00:00', to: '24:00' }]),
   });
   await alwaysOpen.put('/workshop/closures', {
@@ -65,7 +66,7 @@ async function openDirectory(
 async function openListing() {
   const phone = await openDirectory();
   await tap(/Galeras Centro/);
-  await see('Next free slot');
+  await see('Next free time');
   return phone;
 }
 
@@ -83,7 +84,7 @@ test('workshops are listed nearest first, with their distance', async () => {
     'Galeras Norte',
     'Galeras Frontera',
   ]);
-  expect(screen.getByText('1,1 km')).toBeOnTheScreen();
+  expect(screen.getByText('1,1 km from you')).toBeOnTheScreen();
 });
 
 test.each([
@@ -99,6 +100,36 @@ test.each([
   expect(await see(kept)).toBeOnTheScreen();
 });
 
+test('a filter on a slow connection shows a spinner, not the last list', async () => {
+  const phone = await openDirectory();
+  await see('Galeras Centro');
+  phone.network.fault = () => 'hang';
+
+  await tap(/^Tyres$/);
+
+  expect(await screen.findByLabelText(/^Loading/)).toBeOnTheScreen();
+  expect(screen.queryByText('Galeras Centro')).toBeNull();
+});
+
+test('a card gives the next free time, and the price of the service typed', async () => {
+  await openDirectory();
+
+  await fill(SEARCH, 'pastillas pasto');
+
+  await see('From $ 25.000');
+  expect(
+    screen.getByRole('button', { name: /Galeras Centro/ }),
+  ).toHaveTextContent(/Free time: (today|tomorrow)/);
+});
+
+test('the list says which word it had to leave out', async () => {
+  await openDirectory();
+
+  await fill(SEARCH, 'anganoy pasto');
+
+  expect(await see(/No results with “anganoy”/)).toBeOnTheScreen();
+});
+
 test('typing part of a name narrows the list', async () => {
   await openDirectory();
   await see('Galeras Centro');
@@ -111,13 +142,13 @@ test('typing part of a name narrows the list', async () => {
 
 test('coming back to the tab measures from where the rider is now', async () => {
   const phone = await openDirectory();
-  await see('1,1 km');
+  await see('1,1 km from you');
   await tap('Menu');
   phone.lastFix = phone.currentFix = { ...IN_PASTO, lat: 1.23 };
 
   await tap('Workshops');
 
-  await see('50 m');
+  await see('50 m from you');
   expect(
     screen.getByRole('button', { name: /Galeras Norte/ }),
   ).toHaveTextContent(/50 m/);
@@ -153,12 +184,12 @@ test('a slow GPS fix does not undo the area that was chosen meanwhile', async ()
 describe('with location denied', () => {
   test('searching for an area takes over', async () => {
     await openDirectory(fakePhone({ locationPermission: 'denied' }));
-    await see(/Search by city or address/);
+    await see(/search by city or address/);
 
     await fill(SEARCH, 'kr 6 ipiales');
     await tap(/See workshops in this area/);
 
-    await see('50 m');
+    await see('50 m from Carrera 6 # 12-40');
     expect((await namesShown())[0]).toBe('Galeras Frontera');
   });
 
@@ -167,7 +198,7 @@ describe('with location denied', () => {
       fakePhone({ locationPermission: 'blocked' }),
     );
 
-    await tap('Allow in settings');
+    await tap('Allow location in settings');
 
     await waitFor(() => expect(phone.opened).toEqual(['app settings']));
   });
@@ -189,6 +220,17 @@ describe('the map', () => {
     await tap('Show map');
 
     expect(await screen.findAllByLabelText(/^Pin /)).toHaveLength(2);
+  });
+
+  test('it shows the workshops of a typed city', async () => {
+    await openDirectory();
+    await fill(SEARCH, 'ipiales');
+    await see('See workshops in this area');
+
+    await tap('Show map');
+
+    await screen.findByLabelText('Pin Galeras Frontera');
+    expect(screen.getAllByLabelText(/^Pin /)).toHaveLength(1);
   });
 
   test('a build without one offers the list only', async () => {

@@ -1,11 +1,13 @@
 import {
-  USUAL_HOURS,
   formatDistance,
   hoursRuns,
+  hoursWhenOpen,
   nearestFreeSlots,
   openingAt,
+  pinFitsCity,
   townNamed,
   townsLike,
+  USUAL_HOURS,
   withLunchToggled,
   withTimeStepped,
 } from '@guaya/domain';
@@ -64,15 +66,70 @@ describe('a listing read on a holiday and shown the day after', () => {
   };
 
   test.each([
-    ['07:00', { state: 'opensLater', at: '08:00' }],
-    ['10:00', { state: 'open', until: '12:00' }],
-    ['12:00', { state: 'opensLater', at: '13:00' }],
-    ['20:00', { state: 'closedForToday' }],
+    [
+      '07:00',
+      { state: 'closed', closure: null, opensAt: '2027-01-12T13:00:00.000Z' },
+    ],
+    ['10:00', { state: 'openUntilLunch', until: '12:00' }],
+    ['12:00', { state: 'atLunch', until: '13:00' }],
+    ['13:00', { state: 'open', until: '18:00' }],
+    [
+      '20:00',
+      { state: 'closed', closure: null, opensAt: '2027-01-13T13:00:00.000Z' },
+    ],
   ])('at %s reads %j', (time, opening) => {
     expect(openingAt(listing, new Date(`2027-01-12T${time}-05:00`))).toEqual(
       opening,
     );
   });
+});
+
+test('a workshop closed on Saturday night opens after the Monday holiday', () => {
+  const listing = {
+    hours: USUAL_HOURS,
+    today: { day: '2027-01-09', closure: null, nextOpenDay: '2027-01-12' },
+  };
+
+  expect(openingAt(listing, new Date('2027-01-09T20:00-05:00')).opensAt).toBe(
+    '2027-01-12T13:00:00.000Z',
+  );
+});
+
+test('a break in the evening is not lunch', () => {
+  const listing = {
+    hours: { tue: stretches(['08:00', '17:00'], ['19:00', '22:00']) },
+    today: { day: '2027-01-12', closure: null },
+  };
+
+  expect(openingAt(listing, new Date('2027-01-12T18:00-05:00')).state).toBe(
+    'closed',
+  );
+});
+
+test.each([
+  ['wed', 'tue'],
+  ['sun', 'sat'],
+  ['mon', 'tue'],
+])('a %s that is switched on takes the hours of %s', (dayOff, model) => {
+  expect(hoursWhenOpen({ ...USUAL_HOURS, [dayOff]: [] }, dayOff)).toEqual(
+    USUAL_HOURS[model],
+  );
+});
+
+test.each([
+  ['a saved', 'medellin, Antioquia', true],
+  ['a saved', 'Envigado', false],
+  ['a saved', 'Sonsón', false],
+  ['a new', 'Envigado', true],
+  ['a new', 'Bogotá', false],
+])('whether %s pin in Medellín stands for "%s" is %s', (age, city, fits) => {
+  const pin = {
+    spot: { lat: 6.24, lon: -75.58 },
+    city: 'Medellín',
+    isJustMarked: age === 'a new',
+  };
+
+  expect(pinFitsCity(pin, city)).toBe(fits);
 });
 
 test('the free slots nearest a lost one come from both sides of it', () => {

@@ -89,3 +89,52 @@ test.each(['', 'Leticia', 'carrera', '%', "'", '\\', '& | ! :*', '🏍️'])(
     expect(await geocode(q)).toEqual([]);
   },
 );
+
+describe('one wrong pin', () => {
+  const IN_ARAUCA = { address: 'Vereda Alta', lat: 7, lon: -71 };
+
+  test('does not move a small town that had a workshop', async () => {
+    await newAdmin(server, {
+      city: 'Sonsón',
+      address: 'El Parque',
+      lat: 5.71,
+      lon: -75.31,
+    });
+    await newAdmin(server, { city: 'Sonsón', ...IN_ARAUCA });
+
+    expect(await geocode('sonson')).toMatchObject([{ lat: 5.71, lon: -75.31 }]);
+  });
+
+  test('is outvoted by two later ones', async () => {
+    const right = {
+      city: 'Jericó',
+      address: 'El Parque',
+      lat: 5.79,
+      lon: -75.79,
+    };
+    for (const place of [{ ...right, ...IN_ARAUCA }, right, right]) {
+      await newAdmin(server, place);
+    }
+
+    expect(await geocode('jerico')).toMatchObject([{ lat: 5.79, lon: -75.79 }]);
+  });
+
+  test('does not move a large town, even as its only one', async () => {
+    await newAdmin(server, { city: 'Neiva', ...IN_ARAUCA });
+
+    expect(await geocode('neiva')).toMatchObject([{ lat: 2.93, lon: -75.28 }]);
+  });
+
+  test('that was stored abroad puts no town there', async () => {
+    const { workshop } = await newAdmin(server, {
+      city: 'Urrao',
+      ...IN_ARAUCA,
+    });
+    await server.db.run(
+      'UPDATE workshops SET lat = 48.86, lon = 2.35 WHERE id = $1',
+      [workshop.id],
+    );
+
+    expect(await geocode('urrao')).toEqual([]);
+  });
+});

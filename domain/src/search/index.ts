@@ -1,3 +1,5 @@
+export { forgivingCost } from './costs';
+export { spellingOf } from './words';
 export * from './BookCopy';
 export * from './CustomerIndex';
 export * from './fields';

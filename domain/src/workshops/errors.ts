@@ -1,5 +1,6 @@
 export const workshopsErrors = {
   locationMissing: 'Mark where the workshop is, or choose the nearest city.',
+  locationAbroad: 'That spot is outside Colombia. Mark where the workshop is.',
   hoursTimeInvalid: 'Give a time such as 08:00.',
   hoursBackwards: 'Closing time must come after opening time.',
   hoursOverlap: 'These hours overlap.',

@@ -1,14 +1,15 @@
+import { WEEK, type Weekday } from '../common/dates';
 import { MINUTES_A_SLOT } from './calendar';
 import {
-  timeAtMinute,
   dayHoursSchema,
+  timeAtMinute,
   type OpenStretch,
   type WeeklyHours,
 } from './hours';
 
 const LUNCH = { from: '12:00', to: '13:00' };
 
-export const USUAL_HALF_DAY: OpenStretch[] = [{ from: '08:00', to: '14:00' }];
+const USUAL_HALF_DAY = [{ from: '08:00', to: '14:00' }];
 
 const USUAL_DAY = [
   { from: '08:00', to: LUNCH.from },
@@ -25,6 +26,19 @@ export const USUAL_HOURS: WeeklyHours = {
   sat: USUAL_HALF_DAY,
   sun: [],
 };
+
+/** A day's hours. A day off borrows those of the last open day before it, or else of the first. */
+export function hoursWhenOpen(
+  hours: WeeklyHours,
+  weekday: Weekday,
+): OpenStretch[] {
+  const backToMonday = WEEK.slice(0, WEEK.indexOf(weekday) + 1).reverse();
+  return (
+    [...backToMonday, ...WEEK]
+      .map(day => hours[day])
+      .find(stretches => stretches.length > 0) ?? USUAL_DAY
+  );
+}
 
 /** One end of one of a day's stretches. */
 export interface StretchEnd {

@@ -20,6 +20,7 @@ export const listingSchema = workshopSchema
     lon: true,
     phone: true,
     services: true,
+    prices: true,
     hours: true,
     logoKey: true,
     opensOnHolidays: true,
@@ -27,17 +28,32 @@ export const listingSchema = workshopSchema
   })
   .extend({
     /** Dated, so that a copy cached yesterday is not taken for today's. */
-    today: z.object({ day: z.string(), closure: closureSchema.nullable() }),
+    today: z.object({
+      day: z.string(),
+      closure: closureSchema.nullable(),
+      nextOpenDay: z.string().nullable(),
+    }),
     /** In a straight line. Null unless a position was given. */
     distanceKm: z.number().nullable(),
   });
 export type Listing = z.output<typeof listingSchema>;
 
+/** A listing as a search finds it, with what an owner compares. */
+export const foundListingSchema = listingSchema.extend({
+  /** The first slot that an owner can ask for. */
+  nextFreeAt: z.string().nullable(),
+  /** Which of its services was searched for. */
+  matchedService: z.string().nullable(),
+  /** What was typed, and left out because no workshop has it along with the rest. */
+  ignoredWords: z.array(z.string()),
+});
+export type FoundListing = z.output<typeof foundListingSchema>;
+
 export const directoryQuerySchema = pageQuerySchema
   .extend({
     lat: z.coerce.number().pipe(coordinatesSchema.shape.lat).optional(),
     lon: z.coerce.number().pipe(coordinatesSchema.shape.lon).optional(),
-    /** The starts of words in the workshop's name, in any order. */
+    /** A name, a place and a service, or any of them, in any order. */
     q: searchTextSchema.optional(),
     service: workshopServiceSchema.optional(),
     openNow: z.stringbool().optional(),

@@ -8,8 +8,10 @@ import {
   versionSchema,
   WEEK,
 } from '../common';
+import { pesosSchema } from '../common/numbers';
 import { changesOf } from '../common/records';
 import { weeklyHoursSchema } from './hours';
+import { servicePriceSchema, type ServicePrice } from './prices';
 
 const MAX_SERVICES = 30;
 const MAX_CLOSED_DATES = 50;
@@ -17,6 +19,16 @@ const MAX_NOTICE_MINUTES = 7 * 24 * 60;
 export const MAX_CAPACITY = 20;
 
 export const workshopServiceSchema = requiredText(60);
+
+/** A service whose price is left blank has none. */
+const pricesSchema = z
+  .array(
+    z.object({ service: workshopServiceSchema, price: orNull(pesosSchema) }),
+  )
+  .max(MAX_SERVICES)
+  .transform(rows =>
+    rows.filter((row): row is ServicePrice => row.price !== null),
+  );
 
 export const workshopProfileSchema = coordinatesSchema.extend({
   lat: z.number('locationMissing').pipe(coordinatesSchema.shape.lat),
@@ -28,6 +40,7 @@ export const workshopProfileSchema = coordinatesSchema.extend({
     .array(workshopServiceSchema)
     .max(MAX_SERVICES)
     .overwrite(services => [...new Set(services)]),
+  prices: pricesSchema.default([]),
   listed: z.boolean(),
   hours: weeklyHoursSchema,
 });
@@ -91,6 +104,7 @@ export const workshopSchema = z.object({
   lon: z.number(),
   phone: z.string(),
   services: z.array(z.string()),
+  prices: z.array(servicePriceSchema),
   hours: z.record(
     z.enum(WEEK),
     z.array(z.object({ from: z.string(), to: z.string() })),

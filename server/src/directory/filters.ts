@@ -1,15 +1,15 @@
-import {
-  bogotaDay,
-  bogotaTime,
-  weekdayOf,
-  type DirectorySearch,
-} from '@guaya/domain';
+import { bogotaDay, bogotaTime, weekdayOf } from '@guaya/domain';
 import type { Bind } from '../database/binding';
 import { holidayOn } from '../workshops/holidays';
-import { hourTag, serviceTag } from '../workshops/tags';
-import { nameWords } from '../workshops/words';
+import { hourTag } from '../workshops/tags';
+import { tagQueryOf, type Term } from './terms';
 
-/** The domain's `openingAt`, in SQL. */
+export interface Filters {
+  terms: Pick<Term, 'tags'>[];
+  openNow?: boolean;
+}
+
+/** The domain's `isOpenAt`, in SQL. */
 function openAt(now: Date, bind: Bind): string {
   const day = bogotaDay(now);
   const moment = bind({ day, time: bogotaTime(now) });
@@ -22,22 +22,18 @@ function openAt(now: Date, bind: Bind): string {
 
 /** The SQL condition on a workshop that a search asks for. */
 export function conditionOf(
-  { q = '', service, openNow }: DirectorySearch,
+  { terms, openNow }: Filters,
   now: Date,
   bind: Bind,
 ): string {
-  const words = nameWords(q);
-  if (q && words.length === 0) {
-    return 'false';
-  }
-  const tags = [
-    ...words,
-    service && serviceTag(service),
-    openNow && hourTag(weekdayOf(bogotaDay(now)), bogotaTime(now)),
-  ].filter(Boolean);
+  const openHour = {
+    tags: [hourTag(weekdayOf(bogotaDay(now)), bogotaTime(now))],
+  };
+  const tagQuery = tagQueryOf(openNow ? [...terms, openHour] : terms);
+
   return [
     'listed',
-    tags.length > 0 && `tags @@ ${bind(tags.join(' & '))}::tsquery`,
+    tagQuery && `tags @@ ${bind(tagQuery)}::tsquery`,
     openNow && openAt(now, bind),
   ]
     .filter(Boolean)

@@ -1,18 +1,20 @@
 import {
   bogotaDay,
-  closureOn,
+  listingDay,
   type Day,
   type Listing,
   type User,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
+import type { BookingSettings } from '../workshops/calendarQueries';
 import { holidayOn } from '../workshops/holidays';
 
 export const LISTING_COLUMNS = `
-  id, name, address, city, lat, lon, phone, services, hours, logo_key,
-  opens_on_holidays, closed_dates`;
+  id, name, address, city, lat, lon, phone, services, prices, hours, logo_key,
+  opens_on_holidays, closed_dates, capacity, min_notice_minutes`;
 
-export type ListingRow = Omit<Listing, 'today' | 'distanceKm'>;
+export type ListingRow = Omit<Listing, 'today' | 'distanceKm'> &
+  BookingSettings;
 
 /** An unlisted workshop exists for its own staff only. */
 const VISIBLE_WORKSHOP = 'workshops WHERE id = $1 AND (listed OR id = $2)';
@@ -25,7 +27,7 @@ export function toListing(
   return {
     ...row,
     closedDates: row.closedDates.filter(({ to }) => to >= today),
-    today: { day: today, closure: closureOn(row, today, holidayOn(today)) },
+    today: listingDay(row, today, holidayOn),
     distanceKm,
   };
 }

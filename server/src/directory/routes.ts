@@ -1,5 +1,6 @@
 import {
   directoryQuerySchema,
+  foundListingSchema,
   geocodeQuerySchema,
   idParamsSchema,
   itemsPageOf,
@@ -17,9 +18,9 @@ export function directoryRoutes(app: App): void {
     {
       schema: {
         summary:
-          'Listed workshops, nearest first to a position or else to Bogotá',
+          'Listed workshops, nearest first to a position, or else to the town in `q` or to Bogotá',
         querystring: directoryQuerySchema,
-        response: { 200: itemsPageOf(listingSchema) },
+        response: { 200: itemsPageOf(foundListingSchema) },
       },
     },
     request => searchDirectory(app.db, request.query, app.clock()),

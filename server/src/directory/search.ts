@@ -1,20 +1,23 @@
 import {
-  MIDDLE_OF_COLOMBIA,
   bogotaDay,
   idSchema,
+  kilometresBetween,
+  MIDDLE_OF_COLOMBIA,
   type Coordinates,
   type DirectoryQuery,
+  type FoundListing,
   type ItemsPage,
-  type Listing,
+  type PageQuery,
 } from '@guaya/domain';
 import { z } from 'zod';
 import { bindInto } from '../database/binding';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
-import { conditionOf } from './filters';
+import { nextFreeTimes } from '../workshops/calendar';
+import { serviceTag } from '../workshops/tags';
+import { conditionOf, type Filters } from './filters';
 import { LISTING_COLUMNS, toListing, type ListingRow } from './listings';
-
-const EARTH_RADIUS_KM = 6371;
+import { readSearchText, serviceFitting } from './terms';
 
 /** `rank` is the distance on the map. */
 type RankedRow = ListingRow & { rank: number };
@@ -27,12 +30,12 @@ function positionOf({ lat, lon }: DirectoryQuery): Coordinates | null {
 
 function readRows(
   db: Db,
-  query: DirectoryQuery,
+  query: PageQuery & Filters,
+  { lat, lon }: Coordinates,
   now: Date,
 ): Promise<RankedRow[]> {
   const values: unknown[] = [];
   const bind = bindInto(values);
-  const { lat, lon } = positionOf(query) ?? MIDDLE_OF_COLOMBIA;
   const rank = `spot <-> map_spot(${bind(lat)}, ${bind(lon)})`;
   const last = readCursor(query.cursor, sortKeySchema);
   const count = bind(query.limit + 1);
@@ -50,29 +53,33 @@ function readRows(
   );
 }
 
-function kilometresBetween(one: Coordinates, other: Coordinates): number {
-  const radians = (degrees: number): number => (degrees * Math.PI) / 180;
-  const haversine =
-    Math.sin(radians(other.lat - one.lat) / 2) ** 2 +
-    Math.sin(radians(other.lon - one.lon) / 2) ** 2 *
-      Math.cos(radians(one.lat)) *
-      Math.cos(radians(other.lat));
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
-}
-
 export async function searchDirectory(
   db: Db,
   query: DirectoryQuery,
   now: Date,
-): Promise<ItemsPage<Listing>> {
-  const rows = await readRows(db, query, now);
-  const page = toItemsPage(rows, query.limit, ({ rank, id }) => [rank, id]);
+): Promise<ItemsPage<FoundListing>> {
+  const reading = await readSearchText(db, query.q ?? '');
+  if (!reading) {
+    return { items: [], nextCursor: null };
+  }
+  const terms = query.service
+    ? [...reading.terms, { tags: [serviceTag(query.service)] }]
+    : reading.terms;
   const position = positionOf(query);
+  const centre = position ?? reading.town ?? MIDDLE_OF_COLOMBIA;
+
+  const rows = await readRows(db, { ...query, terms }, centre, now);
+  const page = toItemsPage(rows, query.limit, ({ rank, id }) => [rank, id]);
+  const nextFree = await nextFreeTimes(db, page.items, now);
   const today = bogotaDay(now);
+
   return {
     ...page,
-    items: page.items.map(row =>
-      toListing(row, today, position && kilometresBetween(position, row)),
-    ),
+    items: page.items.map(row => ({
+      ...toListing(row, today, position && kilometresBetween(position, row)),
+      nextFreeAt: nextFree.get(row.id) ?? null,
+      matchedService: serviceFitting(terms, row.services),
+      ignoredWords: reading.ignoredWords,
+    })),
   };
 }

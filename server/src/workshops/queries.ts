@@ -1,16 +1,23 @@
 import type {
+  ServicePrice,
   Workshop,
   WorkshopClosures,
   WorkshopSettings,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { tagsOf } from './tags';
-import { addressIndexWords } from './words';
+import { indexWorkshop } from './indexing';
 
 const WORKSHOP_COLUMNS = `
-  id, name, address, city, lat, lon, phone, services, hours, listed,
+  id, name, address, city, lat, lon, phone, services, prices, hours, listed,
   opens_on_holidays, closed_dates, logo_key, signature_key,
   capacity, auto_confirm, min_notice_minutes, version, closures_version`;
+
+/** One for each service that is offered and has one. */
+function offeredPrices({ services, prices }: WorkshopSettings): ServicePrice[] {
+  return services.flatMap(
+    service => prices.find(priced => priced.service === service) ?? [],
+  );
+}
 
 function profileValues(profile: WorkshopSettings): unknown[] {
   return [
@@ -23,9 +30,7 @@ function profileValues(profile: WorkshopSettings): unknown[] {
     profile.services,
     profile.hours,
     profile.listed,
-    tagsOf(profile),
-    addressIndexWords(profile.city),
-    addressIndexWords(`${profile.address} ${profile.city}`),
+    JSON.stringify(offeredPrices(profile)),
     profile.capacity,
     profile.autoConfirm,
     profile.minNoticeMinutes,
@@ -39,18 +44,15 @@ export function getWorkshop(db: Db, id: string): Promise<Workshop> {
   );
 }
 
-/** Locks the admin too, so that two first saves at once make one workshop. */
-export async function lockWorkshopOfAdmin(
+/** Read through the admin's row, since another request may just have created it. */
+export function lockWorkshopOfAdmin(
   db: Db,
   adminId: string,
 ): Promise<Workshop | undefined> {
-  const { workshopId } = await db.one<{ workshopId: string | null }>(
-    'SELECT workshop_id FROM users WHERE id = $1 FOR NO KEY UPDATE',
-    [adminId],
-  );
   return db.first(
-    `SELECT ${WORKSHOP_COLUMNS} FROM workshops WHERE id = $1 FOR NO KEY UPDATE`,
-    [workshopId],
+    `SELECT ${WORKSHOP_COLUMNS} FROM workshops
+     WHERE id = (SELECT workshop_id FROM users WHERE id = $1)`,
+    [adminId],
   );
 }
 
@@ -61,10 +63,8 @@ export async function insertWorkshop(
 ): Promise<Workshop> {
   const workshop = await db.one<Workshop>(
     `INSERT INTO workshops (name, address, city, lat, lon, phone, services, hours, listed,
-       tags, city_words, address_words, capacity, auto_confirm, min_notice_minutes)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9,
-       array_to_tsvector($10), array_to_tsvector($11), array_to_tsvector($12),
-       $13, $14, $15)
+       prices, capacity, auto_confirm, min_notice_minutes)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      RETURNING ${WORKSHOP_COLUMNS}`,
     profileValues(profile),
   );
@@ -72,24 +72,26 @@ export async function insertWorkshop(
     adminId,
     workshop.id,
   ]);
+  await indexWorkshop(db, workshop);
   return workshop;
 }
 
-export function updateWorkshop(
+export async function updateWorkshop(
   db: Db,
   id: string,
   profile: WorkshopSettings,
 ): Promise<Workshop> {
-  return db.one(
+  const workshop = await db.one<Workshop>(
     `UPDATE workshops
      SET name = $2, address = $3, city = $4, lat = $5, lon = $6, phone = $7,
-         services = $8, hours = $9, listed = $10, tags = array_to_tsvector($11),
-         city_words = array_to_tsvector($12), address_words = array_to_tsvector($13),
-       capacity = $14, auto_confirm = $15, min_notice_minutes = $16,
+         services = $8, hours = $9, listed = $10, prices = $11,
+       capacity = $12, auto_confirm = $13, min_notice_minutes = $14, spellings = NULL,
        version = version + 1
      WHERE id = $1 RETURNING ${WORKSHOP_COLUMNS}`,
     [id, ...profileValues(profile)],
   );
+  await indexWorkshop(db, workshop);
+  return workshop;
 }
 
 export function updateClosures(

@@ -26,9 +26,50 @@ const NUMBER_SIGN = /\b(numero|num|nro|no|n)[\s.°º]*(?=\d)/g;
 const NUMBER_OR_LETTER = /\d|^.$/;
 const CAPITAL_DISTRICT = /(?<=bogota)[\s,]*d\.? ?c\b/;
 
-/** Runs of letters and runs of digits, without case or accents. */
+const APOSTROPHES = /['’´`]/g;
+const INNER_CAPITAL = /(?<=\p{Ll})(?=\p{Lu})/gu;
+
+/** Every way to write the kind of a street. */
+export const STREET_SPELLINGS = [...STREET_KINDS, ...IN_FULL.keys()];
+
+/** `av calle 80 69 a 35 sur`: a street with a number, and the door's numbers after it. */
+const NUMBERED_STREET = new RegExp(
+  `\\b((${STREET_SPELLINGS.join('|')}) )+\\d+( (\\d+|[a-z]|no|nro|num|numero|bis|sur|norte|este|oeste)\\b)*`,
+  'g',
+);
+
+/** Runs of letters and runs of digits, without case, accents or apostrophes. */
 export function nameWords(text: string): string[] {
-  return foldText(text).match(/[a-z]+|\d+/g) ?? [];
+  return (
+    foldText(text)
+      .replace(APOSTROPHES, '')
+      .match(/[a-z]+|\d+/g) ?? []
+  );
+}
+
+/** `D'Luxe MotoSport` as `d`, `luxe`, `moto` and `sport`. */
+export function nameParts(name: string): string[] {
+  return nameWords(name.replace(APOSTROPHES, ' ').replace(INNER_CAPITAL, ' '));
+}
+
+/** Each word with the next, as someone who leaves out the space types them. */
+export function joinedPairs(words: string[]): string[] {
+  return words
+    .slice(1)
+    .map((word, index) => words[index] + word)
+    .filter(pair => !/\d/.test(pair));
+}
+
+/** A text's numbered streets, and its other words. */
+export function splitStreets(text: string): {
+  streets: string[];
+  words: string[];
+} {
+  const plain = nameWords(text).join(' ');
+  return {
+    streets: plain.match(NUMBERED_STREET) ?? [],
+    words: nameWords(plain.replace(NUMBERED_STREET, '')),
+  };
 }
 
 /**

@@ -5,7 +5,8 @@ import type { RecordView } from '@outbox/pending';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReadCall } from '@services/calls';
 import {
-  keepPreviousData,
+  hashKey,
+  type QueryKey,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -31,7 +32,7 @@ export interface ReadOptions {
   shows?: RecordView;
   /** Not stored on the phone: searches, free slots, pictures. */
   transient?: boolean;
-  /** Shows the last answer while the next loads, for search as you type. */
+  /** Shows the last answer while that for another `q` loads, for search as you type. */
   keepPrevious?: boolean;
   /** Milliseconds an answer counts as fresh; `static` never reads it again. */
   staleTime?: number | 'static';
@@ -39,6 +40,23 @@ export interface ReadOptions {
 
 export function queryKeyOf({ area, path, params }: ReadCall): unknown[] {
   return [area, path, params];
+}
+
+function withoutSearchText([area, path, params]: QueryKey): unknown[] {
+  return [area, path, { ...(params as object), q: null }];
+}
+
+/** Under a filter that has just been tapped, the last list would pass for its answer. */
+function previousWhileTyping(queryKey: QueryKey) {
+  return <Data>(
+    data: Data,
+    previous?: { queryKey: QueryKey },
+  ): Data | undefined =>
+    previous &&
+    hashKey(withoutSearchText(previous.queryKey)) ===
+      hashKey(withoutSearchText(queryKey))
+      ? data
+      : undefined;
 }
 
 function useQueryOptions(
@@ -51,7 +69,9 @@ function useQueryOptions(
     enabled: enabled && !isOnlyOnPhone,
     // A screen that is covered neither redraws nor refetches until it is back.
     subscribed: useIsFocused(),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious
+      ? previousWhileTyping(queryKeyOf(call))
+      : undefined,
     meta: { transient, shows },
     ...rest,
   };

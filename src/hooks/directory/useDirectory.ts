@@ -1,11 +1,14 @@
-import type {
-  DirectorySearch,
-  ItemsPage,
-  Listing,
-  Place,
-  WorkshopDay,
+import {
+  isOpenAt,
+  MINUTES_A_SLOT,
+  type DirectorySearch,
+  type FoundListing,
+  type ItemsPage,
+  type Listing,
+  type Place,
+  type WorkshopDay,
 } from '@guaya/domain';
-import { useIsOnline } from '@hooks/common/useIsOnline';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import {
   usePages,
   useRead,
@@ -14,26 +17,43 @@ import {
 } from '@hooks/data/useRead';
 import { useNavigation } from '@react-navigation/native';
 import { directoryCalls } from '@services/directory.service';
+import { useEffect, useRef } from 'react';
 
-export function useDirectory(
-  search: DirectorySearch,
-  { enabled }: { enabled: boolean },
-): PagedRead<Listing> {
-  return usePages(directoryCalls.search(search), {
-    enabled,
-    // Offline, the last answer would pass for the answer to the new search.
-    keepPrevious: useIsOnline(),
-    transient: Boolean(search.q || search.openNow),
+/** Workshops open, close and lose a free time on the hour and the half hour. */
+function useOnNewSlot(now: Date, onNewSlot: () => void): void {
+  const slot = Math.floor(now.getTime() / (MINUTES_A_SLOT * 60_000));
+  const lastSlot = useRef(slot);
+  useEffect(() => {
+    if (slot !== lastSlot.current) {
+      lastSlot.current = slot;
+      onNewSlot();
+    }
   });
 }
 
-export function usePlaces(text: string): Place[] {
+/** A search's workshops, kept in step with the clock. */
+export function useDirectory(
+  search: DirectorySearch,
+  { enabled }: { enabled: boolean },
+): PagedRead<FoundListing> {
+  const now = useCurrentTime();
+  const read = usePages(directoryCalls.search(search), {
+    enabled,
+    transient: Boolean(search.q || search.openNow),
+  });
+  useOnNewSlot(now, read.refetch);
+  return search.openNow
+    ? { ...read, data: read.data?.filter(listing => isOpenAt(listing, now)) }
+    : read;
+}
+
+/** The place that a text most likely names. */
+export function usePlace(text: string): Place | undefined {
   const { data } = useRead(directoryCalls.geocode(text), {
     enabled: text !== '',
-    keepPrevious: useIsOnline() && text !== '',
     transient: true,
   });
-  return data?.items ?? [];
+  return data?.items[0];
 }
 
 export function useListing(workshopId: string): Read<Listing> {

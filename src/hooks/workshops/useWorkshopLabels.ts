@@ -1,4 +1,10 @@
-import type { Closure, HoursRun, OpenStretch } from '@guaya/domain';
+import {
+  bogotaDay,
+  daysFrom,
+  type Closure,
+  type HoursRun,
+  type OpenStretch,
+} from '@guaya/domain';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useLanguage } from '@hooks/common/useLanguage';
 import { serviceLabel, stretchesLabel } from '@i18n/workshops';
@@ -21,6 +27,19 @@ export function useClosureLabel(): (closure: Closure) => string {
       case 'dayOff':
         return t('directory.closures.dayOff');
     }
+  };
+}
+
+/** `today 2:30 p. m.`, `tomorrow 8:00 a. m.`, `Tue 12 Jan 8:00 a. m.` */
+export function useUpcomingLabel(): (instant: string, now: Date) => string {
+  const { t } = useTranslation();
+  const dates = useDateFormat();
+  return (instant, now) => {
+    const nearDays = [t('directory.today'), t('directory.tomorrow')];
+    const day =
+      nearDays[daysFrom(bogotaDay(now), bogotaDay(instant))] ??
+      dates.day(instant, 'brief');
+    return `${day} ${dates.time(instant)}`;
   };
 }
 

@@ -24,7 +24,40 @@ export const workshops = {
   offered: 'Servicios',
   otherService: 'Otro servicio',
   addService: 'Agregar servicio',
+  prices: {
+    title: 'Precios desde',
+    hint: 'Son opcionales. Escribe en pesos lo mínimo que cobras: lo ve quien busca ese servicio.',
+    field: '{{service}}: desde',
+    none: 'Sin precio',
+  },
+  rules: {
+    title: 'Cupos y reservas',
+    capacity: 'Motos a la vez',
+    capacityHint:
+      'Cuántas motos recibes cada media hora. Si lo bajas, no se cancela ninguna cita.',
+    fewer: 'Una moto menos',
+    more: 'Una moto más',
+    requests: 'Solicitudes por la app',
+    notice: 'Anticipación mínima',
+    noticeHint: 'En el taller puedes seguir agendando cualquier hora libre.',
+    noNotice: 'Ninguna',
+    minutes: '{{count}} min',
+    hours_one: '{{count}} hora',
+    hours_other: '{{count}} horas',
+    autoConfirm: 'Confirmar automáticamente',
+    autoConfirmCaption:
+      'Quien pida una hora libre queda confirmado de inmediato.',
+  },
+  share: {
+    title: 'Compartir mi taller',
+    caption: 'Dirección, horario y horas libres',
+    hours: 'Horario:',
+    freeTimes: 'Próximas horas libres:',
+    contact: 'Para pedir tu cita, llama o escribe al {{phone}}.',
+  },
   spot: {
+    cityChanged: 'Cambiaste de ciudad. Marca de nuevo dónde queda el taller.',
+    keep: 'Sigue en el mismo punto',
     label: 'Punto en el mapa',
     exact: 'Ubicación marcada',
     approximate:
@@ -108,6 +141,8 @@ export const workshops = {
 
 export const workshopsErrors = {
   locationMissing: 'Marca dónde queda el taller o elige la ciudad más cercana.',
+  locationAbroad:
+    'Ese punto queda fuera de Colombia. Marca dónde queda el taller.',
   hoursTimeInvalid: 'Escribe una hora como 08:00.',
   hoursBackwards: 'La hora de cerrar debe ser después de la de abrir.',
   hoursOverlap: 'Estas horas se cruzan.',

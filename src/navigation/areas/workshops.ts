@@ -1,3 +1,4 @@
+import { BookingRulesScreen } from '@screens/workshops/BookingRulesScreen';
 import { ClosedDatesScreen } from '@screens/workshops/ClosedDatesScreen';
 import { StrandedAppointmentsScreen } from '@screens/workshops/StrandedAppointmentsScreen';
 import { WorkshopProfileScreen } from '@screens/workshops/WorkshopProfileScreen';
@@ -7,6 +8,12 @@ export const workshopsScreens: ScreenEntry[] = [
   {
     name: 'WorkshopProfile',
     component: WorkshopProfileScreen,
+    access: 'admin',
+    isForm: true,
+  },
+  {
+    name: 'BookingRules',
+    component: BookingRulesScreen,
     access: 'admin',
     isForm: true,
   },

@@ -1,17 +1,18 @@
 import {
   applyEdit,
   closuresOf,
+  formatPesos,
   formatPhone,
   profileFieldsSchema,
   WEEK,
   workshopClosuresSchema,
-  workshopProfileSchema,
+  workshopSettingsSchema,
   type ClosedDates,
   type OpenStretch,
   type WorkshopClosures,
-  type WorkshopProfile,
+  type WorkshopSettings,
 } from '@guaya/domain';
-import { serviceLabel, stretchesLabel } from '@i18n/workshops';
+import { noticeLabel, serviceLabel, stretchesLabel } from '@i18n/workshops';
 import { accountCalls } from '@services/accounts.service';
 import { profileCalls } from '@services/profile.service';
 import { workshopCalls } from '@services/workshops.service';
@@ -31,7 +32,7 @@ export const OWN_WORKSHOP = 'workshop';
 function workshopDetails({
   t,
   dates,
-}: Formatters): DetailsByField<WorkshopProfile> {
+}: Formatters): DetailsByField<WorkshopSettings> {
   return {
     name: labelled(t('workshops.name')),
     phone: labelled(t('workshops.phone'), formatPhone),
@@ -42,6 +43,19 @@ function workshopDetails({
     listed: labelled(t('workshops.listed'), yesOrNo(t)),
     services: labelled(t('workshops.offered'), services =>
       services.map(service => serviceLabel(t, service)).join(', '),
+    ),
+    prices: labelled(t('workshops.prices.title'), prices =>
+      prices
+        .map(
+          ({ service, price }) =>
+            `${serviceLabel(t, service)} ${formatPesos(price)}`,
+        )
+        .join('\n'),
+    ),
+    capacity: labelled(t('workshops.rules.capacity')),
+    autoConfirm: labelled(t('workshops.rules.autoConfirm'), yesOrNo(t)),
+    minNoticeMinutes: labelled(t('workshops.rules.notice'), minutes =>
+      noticeLabel(t, minutes),
     ),
     hours: (hours, before) =>
       WEEK.flatMap(day =>
@@ -86,7 +100,7 @@ export const settingsCommands = {
 
   editWorkshop: defineEdit({
     target: z.literal(OWN_WORKSHOP),
-    fields: workshopProfileSchema,
+    fields: workshopSettingsSchema,
     current: (_, read) => read(workshopCalls.own()),
     request: (_, body) => workshopCalls.saveProfile(body),
     ids: id => ({ changes: [id] }),

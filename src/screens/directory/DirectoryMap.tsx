@@ -5,38 +5,44 @@ import {
   NotLoaded,
   type EmptyStateProps,
 } from '@components';
-import type { Listing } from '@guaya/domain';
+import { areInSameArea, type FoundListing, type Place } from '@guaya/domain';
 import { useDevice } from '@hooks/common/useRuntime';
 import type { PagedRead } from '@hooks/data/useRead';
+import type { Origin } from '@hooks/directory/useDirectoryOrigin';
 import { gaps } from '@theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListingCard } from './ListingCard';
 
-/** A pin in another city would shrink this one to a dot. */
-const SAME_AREA_KM = 30;
-
 interface DirectoryMapProps {
-  read: PagedRead<Listing>;
+  read: PagedRead<FoundListing>;
   empty: EmptyStateProps;
+  origin: Origin | null | undefined;
+  /** The place that was typed, if one was. */
+  place: Place | undefined;
 }
 
-export function DirectoryMap({ read, empty }: DirectoryMapProps): ReactNode {
+export function DirectoryMap({
+  read,
+  empty,
+  origin,
+  place,
+}: DirectoryMapProps): ReactNode {
   const { t } = useTranslation();
   const { PinMap } = useDevice();
   const [pressedId, setPressedId] = useState<string>();
   if (!read.data) {
     return <NotLoaded read={read} />;
   }
-  const [nearest] = read.data;
+  const nearest =
+    read.data.find(listing => place && areInSameArea(listing, place)) ??
+    read.data[0];
   if (!nearest || !PinMap) {
     return <EmptyState {...empty} />;
   }
-  const reachKm = (nearest.distanceKm ?? 0) + SAME_AREA_KM;
-  const pinned = read.data.filter(
-    ({ distanceKm }) => (distanceKm ?? 0) <= reachKm,
-  );
+  // A pin in another city would shrink this one to a dot.
+  const pinned = read.data.filter(listing => areInSameArea(listing, nearest));
   const selected = pinned.find(({ id }) => id === pressedId) ?? nearest;
 
   return (
@@ -53,7 +59,7 @@ export function DirectoryMap({ read, empty }: DirectoryMapProps): ReactNode {
           selectedId={selected.id}
           onPressPin={setPressedId}
         />
-        {read.hasMore && pinned.length === read.data.length && (
+        {read.hasMore && pinned.at(-1) === read.data.at(-1) && (
           <View style={styles.more}>
             <ActionButton
               look="outline"
@@ -64,7 +70,7 @@ export function DirectoryMap({ read, empty }: DirectoryMapProps): ReactNode {
         )}
       </Column>
       <View style={styles.card}>
-        <ListingCard brief listing={selected} />
+        <ListingCard listing={selected} origin={origin} />
       </View>
     </Column>
   );

@@ -1,4 +1,6 @@
 import {
+  AppText,
+  Column,
   PagedList,
   ServerSearchBox,
   TitledPage,
@@ -7,7 +9,7 @@ import {
 } from '@components';
 import { formatPlace, type Place } from '@guaya/domain';
 import { useDevice } from '@hooks/common/useRuntime';
-import { useDirectory, usePlaces } from '@hooks/directory/useDirectory';
+import { useDirectory, usePlace } from '@hooks/directory/useDirectory';
 import {
   isPlace,
   useDirectoryOrigin,
@@ -16,13 +18,13 @@ import {
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { DirectoryFilters, type Filters } from './DirectoryFilters';
 import { DirectoryMap } from './DirectoryMap';
 import { ListingCard } from './ListingCard';
-import { OriginNotice, PlaceChoices } from './OriginChoices';
+import { LocateRow, PlaceRow } from './OriginRows';
 
 function useOriginLabel(origin: Origin | null | undefined): string {
   const { t } = useTranslation();
@@ -35,15 +37,25 @@ function useOriginLabel(origin: Origin | null | undefined): string {
   return t(origin ? 'directory.nearYou' : 'directory.everywhere');
 }
 
-function useEmptyState(isNarrowed: boolean, places: Place[]): EmptyStateProps {
+function useEmptyState(isNarrowed: boolean): EmptyStateProps {
   const { t } = useTranslation();
-  const whyNoMatch = places.length > 0 ? 'onlyPlaces' : 'noMatch';
-  const why = isNarrowed ? whyNoMatch : 'nothing';
+  const why = isNarrowed ? 'noMatch' : 'nothing';
   return {
     icon: Wrench,
     title: t(`directory.empty.${why}.title`),
     body: t(`directory.empty.${why}.body`),
   };
+}
+
+function IgnoredWords({ words }: { words: string[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    words.length > 0 && (
+      <AppText role="alert" aria-live="polite" variant="caption">
+        {t('directory.ignored', { words: words.join(' ') })}
+      </AppText>
+    )
+  );
 }
 
 export function DirectoryScreen(): ReactNode {
@@ -56,25 +68,18 @@ export function DirectoryScreen(): ReactNode {
   const [filters, setFilters] = useState<Filters>({});
   const [prefersMap, setPrefersMap] = useState(false);
 
-  const places = usePlaces(text);
+  const place = usePlace(text);
   const read = useDirectory(
     { lat: origin?.lat, lon: origin?.lon, q: text || undefined, ...filters },
     { enabled: origin !== undefined || text !== '' },
   );
   const empty = useEmptyState(
     Boolean(text || filters.service || filters.openNow),
-    places,
   );
 
-  const search = useCallback((typed: string) => {
-    setText(typed);
-    // The places that match are offered above the list.
-    setPrefersMap(preferred => preferred && typed === '');
-  }, []);
-
-  function searchAround(place: Place): void {
+  function searchAround(chosen: Place): void {
     Keyboard.dismiss();
-    choosePlace(place);
+    choosePlace(chosen);
     setText('');
     setSearchCount(searchCount + 1);
   }
@@ -82,13 +87,20 @@ export function DirectoryScreen(): ReactNode {
   const viewSwitch = {
     icon: prefersMap ? List : MapIcon,
     label: t(prefersMap ? 'directory.showList' : 'directory.showMap'),
-    onPress: () => setPrefersMap(!prefersMap),
+    onPress() {
+      Keyboard.dismiss();
+      setPrefersMap(!prefersMap);
+    },
   };
-  const placeChoices = places.length > 0 && (
-    <PlaceChoices places={places} onChoose={searchAround} />
+  const ignoredWords = read.data?.[0]?.ignoredWords ?? [];
+  const aboutText = (place || ignoredWords.length > 0) && (
+    <Column gap="tiny">
+      {place && <PlaceRow place={place} onChoose={searchAround} />}
+      <IgnoredWords words={ignoredWords} />
+    </Column>
   );
-  const originNotice = (origin === null || isPlace(origin)) && (
-    <OriginNotice place={origin} problem={problem} onLocate={followPhone} />
+  const aboutOrigin = (origin === null || isPlace(origin)) && (
+    <LocateRow problem={problem} onLocate={followPhone} />
   );
 
   return (
@@ -101,19 +113,21 @@ export function DirectoryScreen(): ReactNode {
         <ServerSearchBox
           key={searchCount}
           placeholder={t('directory.search')}
-          onSearch={search}
+          onSearch={setText}
         />
         <DirectoryFilters filters={filters} onFilter={setFilters} />
       </Toolbar>
       {prefersMap ? (
-        <DirectoryMap read={read} empty={empty} />
+        <DirectoryMap read={read} empty={empty} origin={origin} place={place} />
       ) : (
         <PagedList
           // Another search starts at the top.
           key={JSON.stringify([text, filters])}
           read={read}
-          header={text ? placeChoices : originNotice}
-          renderItem={listing => <ListingCard listing={listing} />}
+          header={text ? aboutText : aboutOrigin}
+          renderItem={listing => (
+            <ListingCard listing={listing} origin={origin} />
+          )}
           empty={empty}
         />
       )}

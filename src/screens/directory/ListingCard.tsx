@@ -1,107 +1,154 @@
 import { AppText, Column, Panel, Row } from '@components';
 import {
-  bogotaDay,
   formatDistance,
+  formatPesos,
   formatPhone,
   formatPlace,
-  openingAt,
+  priceOf,
   townCentredAt,
-  weekdayOf,
-  type Listing,
+  type FoundListing,
 } from '@guaya/domain';
 import { useCurrentTime } from '@hooks/common/useCurrentTime';
+import { isPlace, type Origin } from '@hooks/directory/useDirectoryOrigin';
 import {
-  useHoursLabels,
   useServiceLabel,
+  useUpcomingLabel,
 } from '@hooks/workshops/useWorkshopLabels';
 import { useNavigation } from '@react-navigation/native';
 import { WorkshopLogo } from '@screens/media/WorkshopLogo';
-import { colors } from '@theme';
-import type { LucideIcon } from 'lucide-react-native';
-import Clock from 'lucide-react-native/icons/clock';
-import Phone from 'lucide-react-native/icons/phone';
-import Wrench from 'lucide-react-native/icons/wrench';
+import { colors, corners, gaps } from '@theme';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OpeningLine } from './OpeningLine';
 
 const SMALL_ICON = 16;
 
-function Detail({
-  icon: Glyph,
-  text,
+interface ListingCardProps {
+  listing: FoundListing;
+  /** What its distance was measured from. */
+  origin: Origin | null | undefined;
+}
+
+function useDistanceLabel({
+  listing,
+  origin,
+}: ListingCardProps): string | undefined {
+  const { t } = useTranslation();
+  if (listing.distanceKm === null) {
+    return undefined;
+  }
+  const distance =
+    (townCentredAt(listing) ? '~' : '') + formatDistance(listing.distanceKm);
+  return isPlace(origin)
+    ? t('directory.card.fromPlace', {
+        distance,
+        place: origin.address ?? origin.city,
+      })
+    : t('directory.card.fromYou', { distance });
+}
+
+/** What decides between workshops: how soon, and for how much. */
+function Offer({
+  listing,
+  now,
 }: {
-  icon: LucideIcon;
-  text: string;
+  listing: FoundListing;
+  now: Date;
 }): ReactNode {
+  const { t } = useTranslation();
+  const upcomingLabel = useUpcomingLabel();
+  const { nextFreeAt, prices, matchedService } = listing;
+  const price = priceOf(prices, matchedService);
+  // Offline, a list may be older than its free times.
+  const isAhead = nextFreeAt !== null && new Date(nextFreeAt) > now;
+  const ink = isAhead ? 'text' : 'secondaryText';
+
   return (
-    <Row>
-      <Glyph size={SMALL_ICON} color={colors.secondaryText} />
-      <Column fill>
-        <AppText variant="caption" numberOfLines={2}>
-          {text}
+    <Row spread wrap style={[styles.line, styles.offer]}>
+      <Row gap="tiny" style={styles.shrinking}>
+        <CalendarCheck size={SMALL_ICON} color={colors[ink]} />
+        <AppText variant="caption" color={ink}>
+          {isAhead
+            ? t('directory.card.nextFree', {
+                when: upcomingLabel(nextFreeAt, now),
+              })
+            : t(`directory.card.${nextFreeAt ? 'seeFree' : 'noneFree'}`)}
         </AppText>
-      </Column>
+      </Row>
+      {price !== undefined && (
+        <AppText variant="caption" color="text">
+          {t('directory.priceFrom', { price: formatPesos(price) })}
+        </AppText>
+      )}
     </Row>
   );
 }
 
-function Details({ listing }: { listing: Listing }): ReactNode {
-  const serviceLabel = useServiceLabel();
-  const hoursLabels = useHoursLabels();
-  const now = useCurrentTime();
-  const { services, hours, phone } = listing;
-  const stretches = hours[weekdayOf(bogotaDay(now))];
-  return (
-    <Column gap="tiny">
-      {openingAt(listing, now).state !== 'closedAllDay' && (
-        <Detail icon={Clock} text={hoursLabels.stretches(stretches)} />
-      )}
-      {services.length > 0 && (
-        <Detail icon={Wrench} text={services.map(serviceLabel).join(' · ')} />
-      )}
-      <Detail icon={Phone} text={formatPhone(phone)} />
-    </Column>
-  );
-}
-
-interface ListingCardProps {
-  listing: Listing;
-  /** Leaves out hours, services and phone, to stand over the map. */
-  brief?: boolean;
-}
-
-export function ListingCard({ listing, brief }: ListingCardProps): ReactNode {
+export function ListingCard(props: ListingCardProps): ReactNode {
   const navigation = useNavigation();
-  const { id, name, logoKey, distanceKm } = listing;
-  const lines = brief ? 1 : 3;
-  const distance =
-    distanceKm === null
-      ? undefined
-      : (townCentredAt(listing) ? '~' : '') + formatDistance(distanceKm);
+  const serviceLabel = useServiceLabel();
+  const now = useCurrentTime();
+  const distance = useDistanceLabel(props);
+  const { listing } = props;
+  const { id, name, logoKey, matchedService } = listing;
+  const services = matchedService ? [matchedService] : listing.services;
+
   return (
     <Panel
+      style={styles.card}
       onPress={() =>
         navigation.navigate('WorkshopListing', { workshopId: id, distance })
       }
     >
-      <Row gap="cards">
+      <Row>
         <WorkshopLogo name={name} logoKey={logoKey} />
         <Column fill>
-          <AppText variant="title" numberOfLines={lines}>
+          <AppText variant="title" numberOfLines={1}>
             {name}
           </AppText>
-          <AppText variant="caption" numberOfLines={lines}>
+          <AppText variant="caption" numberOfLines={1}>
             {formatPlace(listing)}
           </AppText>
         </Column>
       </Row>
+      <Row spread wrap style={styles.line}>
+        <OpeningLine listing={listing} now={now} />
+        <AppText variant="caption" color="text" numberOfLines={1}>
+          {distance}
+        </AppText>
+      </Row>
       <Row>
         <Column fill>
-          <OpeningLine listing={listing} />
+          <AppText variant="caption" numberOfLines={1}>
+            {services.map(serviceLabel).join(' · ')}
+          </AppText>
         </Column>
-        <AppText variant="strong">{distance}</AppText>
+        <AppText variant="caption">{formatPhone(listing.phone)}</AppText>
       </Row>
-      {!brief && <Details listing={listing} />}
+      <Offer listing={listing} now={now} />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tight enough for three cards to be compared on a small phone.
+  card: {
+    gap: 2,
+    paddingHorizontal: gaps.cards,
+    paddingTop: gaps.small,
+    paddingBottom: 0,
+  },
+  line: { rowGap: 0 },
+  shrinking: { flexShrink: 1 },
+  offer: {
+    marginTop: gaps.tiny,
+    marginHorizontal: -gaps.cards,
+    paddingHorizontal: gaps.cards,
+    paddingVertical: 5,
+    borderBottomLeftRadius: corners.card,
+    borderBottomRightRadius: corners.card,
+    backgroundColor: colors.actionWash,
+  },
+});

@@ -16,8 +16,10 @@ import {
 } from '@components';
 import {
   bogotaInstant,
+  formatPesos,
   formatPhone,
   formatPlace,
+  priceOf,
   townCentredAt,
   type Listing,
   type WorkshopDay,
@@ -35,7 +37,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OpeningLine } from './OpeningLine';
+import { OpeningOnHero } from './OpeningLine';
 import { UnlistedState } from './UnlistedState';
 import { WeekHours } from './WeekHours';
 
@@ -53,7 +55,7 @@ function ListingHero({ listing }: { listing: Listing }): ReactNode {
           </AppText>
         </Column>
       </Row>
-      <OpeningLine listing={listing} color="onBrandMuted" />
+      <OpeningOnHero listing={listing} />
     </Hero>
   );
 }
@@ -85,7 +87,21 @@ function NextSlot({
   );
 }
 
-function Services({ services }: { services: string[] }): ReactNode {
+function StartingPrice({ price }: { price: number | undefined }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    price !== undefined && (
+      <AppText variant="caption">
+        {t('directory.priceFrom', { price: formatPesos(price) })}
+      </AppText>
+    )
+  );
+}
+
+function Services({
+  services,
+  prices,
+}: Pick<Listing, 'services' | 'prices'>): ReactNode {
   const { t } = useTranslation();
   const serviceLabel = useServiceLabel();
   return (
@@ -98,6 +114,7 @@ function Services({ services }: { services: string[] }): ReactNode {
               <Check size={sizes.icon} color={colors.success} />
               <Column fill>
                 <AppText variant="strong">{serviceLabel(service)}</AppText>
+                <StartingPrice price={priceOf(prices, service)} />
               </Column>
             </Row>
           ))}
@@ -149,7 +166,7 @@ export function WorkshopListingScreen({
   return (
     <TitledPage
       title={t('directory.listing.title')}
-      subtitle={distance && t('directory.listing.away', { distance })}
+      subtitle={distance}
       footer={
         read.data && (
           <Row>
@@ -183,7 +200,7 @@ export function WorkshopListingScreen({
               />
               {days.data && <NextSlot days={days.data.items} onBook={book} />}
               {listing.services.length > 0 && (
-                <Services services={listing.services} />
+                <Services services={listing.services} prices={listing.prices} />
               )}
               <SectionHeading title={t('directory.listing.hours')} />
               <WeekHours timetable={listing} />

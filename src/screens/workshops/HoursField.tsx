@@ -1,10 +1,16 @@
 import { ItemRow, RowGroup, useFormField } from '@components';
-import { hoursRuns, type HoursRun, type WeeklyHours } from '@guaya/domain';
+import {
+  hoursRuns,
+  hoursWhenOpen,
+  type HoursRun,
+  type OpenStretch,
+  type WeeklyHours,
+} from '@guaya/domain';
 import { useHoursLabels } from '@hooks/workshops/useWorkshopLabels';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import { memo, useState, type ReactNode } from 'react';
-import { HoursSheet } from './HoursSheet';
+import { HoursSheet, type HoursChoice } from './HoursSheet';
 
 interface HoursRowsProps {
   hours: WeeklyHours;
@@ -14,6 +20,15 @@ interface HoursRowsProps {
 function HoursRows({ hours, onChange }: HoursRowsProps): ReactNode {
   const words = useHoursLabels();
   const [edited, setEdited] = useState<HoursRun | null>(null);
+  // A day that is switched off remembers its hours, in case it is switched on again.
+  const [remembered, setRemembered] = useState<Partial<WeeklyHours>>({});
+
+  function apply({ days, isOpen, stretches }: HoursChoice): void {
+    const onEachDay = (dayHours: OpenStretch[]): Partial<WeeklyHours> =>
+      Object.fromEntries(days.map(day => [day, dayHours]));
+    setRemembered({ ...remembered, ...onEachDay(stretches) });
+    onChange({ ...hours, ...onEachDay(isOpen ? stretches : []) });
+  }
   return (
     <>
       <RowGroup>
@@ -31,7 +46,8 @@ function HoursRows({ hours, onChange }: HoursRowsProps): ReactNode {
       {edited && (
         <HoursSheet
           run={edited}
-          onApply={changes => onChange({ ...hours, ...changes })}
+          whenOpen={hoursWhenOpen({ ...hours, ...remembered }, edited.first)}
+          onApply={apply}
           onClose={() => setEdited(null)}
         />
       )}

@@ -1,28 +1,17 @@
+import { ActionButton, Column, Labelled, Sheet, SwitchRow } from '@components';
 import {
-  ActionButton,
-  AppText,
-  Column,
-  IconButton,
-  Labelled,
-  Row,
-  Sheet,
-  SwitchRow,
-} from '@components';
-import {
-  USUAL_HALF_DAY,
   WEEK,
   withLunchToggled,
   withTimeStepped,
   type HoursRun,
   type OpenStretch,
   type StretchEnd,
-  type WeeklyHours,
+  type Weekday,
 } from '@guaya/domain';
 import { useDateFormat } from '@hooks/common/useDateFormat';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Stepper } from './Stepper';
 import { WeekdayToggles } from './WeekdayToggles';
 
 interface DayProps {
@@ -41,28 +30,18 @@ function TimeStepper({
   const earlier = withTimeStepped(stretches, at, -1);
   const later = withTimeStepped(stretches, at, 1);
   return (
-    <Row>
-      <Column fill>
-        <AppText variant="label">{label}</AppText>
-      </Column>
-      <IconButton
-        icon={Minus}
-        label={t('workshops.hours.earlier', { label })}
-        disabled={!earlier}
-        onPress={() => earlier && onChange(earlier)}
-      />
-      <Column fill>
-        <AppText variant="heading" aria-live="polite" centered>
-          {dates.time(stretches[at.index]?.[at.end] ?? '')}
-        </AppText>
-      </Column>
-      <IconButton
-        icon={Plus}
-        label={t('workshops.hours.later', { label })}
-        disabled={!later}
-        onPress={() => later && onChange(later)}
-      />
-    </Row>
+    <Stepper
+      label={label}
+      value={dates.time(stretches[at.index]?.[at.end] ?? '')}
+      down={{
+        label: t('workshops.hours.earlier', { label }),
+        onPress: earlier && (() => onChange(earlier)),
+      }}
+      up={{
+        label: t('workshops.hours.later', { label }),
+        onPress: later && (() => onChange(later)),
+      }}
+    />
   );
 }
 
@@ -100,26 +79,36 @@ function OpenTimes(day: DayProps): ReactNode {
   );
 }
 
+export interface HoursChoice {
+  days: Weekday[];
+  isOpen: boolean;
+  stretches: OpenStretch[];
+}
+
 interface HoursSheetProps {
   run: HoursRun;
-  onApply(changes: Partial<WeeklyHours>): void;
+  /** The hours that the run has, or gets by being switched on. */
+  whenOpen: OpenStretch[];
+  onApply(choice: HoursChoice): void;
   onClose(): void;
 }
 
 /** Sets one day's hours, and the days of the week that keep them. */
 export function HoursSheet({
   run,
+  whenOpen,
   onApply,
   onClose,
 }: HoursSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [stretches, setStretches] = useState(run.stretches);
+  const [stretches, setStretches] = useState(whenOpen);
+  const [isOpen, setOpen] = useState(run.stretches.length > 0);
   const [days, setDays] = useState(
     WEEK.slice(WEEK.indexOf(run.first), WEEK.indexOf(run.last) + 1),
   );
 
   function apply(): void {
-    onApply(Object.fromEntries(days.map(day => [day, stretches])));
+    onApply({ days, isOpen, stretches });
     onClose();
   }
 
@@ -131,10 +120,10 @@ export function HoursSheet({
       <Column gap="tiny">
         <SwitchRow
           label={t('workshops.hours.isOpen')}
-          value={stretches.length > 0}
-          onChange={isOpen => setStretches(isOpen ? USUAL_HALF_DAY : [])}
+          value={isOpen}
+          onChange={setOpen}
         />
-        <OpenTimes stretches={stretches} onChange={setStretches} />
+        {isOpen && <OpenTimes stretches={stretches} onChange={setStretches} />}
       </Column>
       <ActionButton
         label={t('common.done')}

@@ -9,9 +9,11 @@ import {
 } from '@components';
 import { COMMON_SERVICES, workshopServiceSchema } from '@guaya/domain';
 import { useServiceLabel } from '@hooks/workshops/useWorkshopLabels';
+import { useFormikContext } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { priceRows, type PriceRow } from './PricesField';
 
 interface OtherServiceSheetProps {
   onAdd(service: string): void;
@@ -67,14 +69,34 @@ function ServiceChips({ offered, onChange }: ServiceChipsProps): ReactNode {
 // Formik wakes every field on each keystroke.
 const SteadyServiceChips = memo(ServiceChips);
 
+/** Sets the services, and keeps the rows of prices in step with them. */
+function useSetOffered(): (offered: string[]) => void {
+  const { setValues } = useFormikContext<{
+    services: string[];
+    prices: PriceRow[];
+  }>();
+  return useCallback(
+    offered => {
+      const services = [...new Set(offered)];
+      setValues(values => ({
+        ...values,
+        services,
+        prices: priceRows(services, values.prices),
+      }));
+    },
+    [setValues],
+  );
+}
+
 export function ServicesField(): ReactNode {
   const { t } = useTranslation();
-  const { value, setValue, error } = useFormField<string[]>('services');
+  const { value, error } = useFormField<string[]>('services');
+  const setOffered = useSetOffered();
   const [isAdding, setAdding] = useState(false);
   return (
     <>
       <Labelled label={t('workshops.offered')} error={error}>
-        <SteadyServiceChips offered={value} onChange={setValue} />
+        <SteadyServiceChips offered={value} onChange={setOffered} />
       </Labelled>
       <ActionButton
         look="outline"
@@ -84,7 +106,7 @@ export function ServicesField(): ReactNode {
       />
       {isAdding && (
         <OtherServiceSheet
-          onAdd={service => setValue([...value, service])}
+          onAdd={service => setOffered([...value, service])}
           onClose={() => setAdding(false)}
         />
       )}

@@ -5,47 +5,15 @@ import {
   Labelled,
   useFormField,
 } from '@components';
-import { townCentredAt, townNamed, type Coordinates } from '@guaya/domain';
+import { townCentredAt, type Coordinates } from '@guaya/domain';
 import { useDevice } from '@hooks/common/useRuntime';
 import { useLocation } from '@hooks/device/useLocation';
-import { useFormikContext } from 'formik';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapSheet, TownSheet } from './SpotSheets';
-
-interface SpotValues {
-  city: string;
-  lat: number | null;
-  lon: number | null;
-}
-
-function withSpot(
-  values: SpotValues,
-  spot: Coordinates | undefined,
-): SpotValues {
-  return { ...values, lat: spot?.lat ?? null, lon: spot?.lon ?? null };
-}
-
-/** The form's position. Until an exact one is marked, it follows the city. */
-function useSpot(): [Coordinates | null, (spot: Coordinates) => void] {
-  const { values, setValues } = useFormikContext<SpotValues>();
-  const { city, lat, lon } = values;
-  const spot = lat === null || lon === null ? null : { lat, lon };
-  const town = townNamed(city);
-  const lastTown = useRef(town);
-
-  useEffect(() => {
-    if (town !== lastTown.current && (!spot || townCentredAt(spot))) {
-      // During an effect on a phone, Formik would hand an updater the old values.
-      setValues(withSpot(values, town));
-    }
-    lastTown.current = town;
-  });
-
-  return [spot, next => setValues(latest => withSpot(latest, next))];
-}
+import { useSpot } from './useSpot';
 
 function SpotStatus({ spot }: { spot: Coordinates }): ReactNode {
   const { t } = useTranslation();
@@ -63,21 +31,30 @@ export function SpotField(): ReactNode {
   const { PinMap } = useDevice();
   const { problem, locate } = useLocation();
   const { error } = useFormField('lat');
-  const [spot, setSpot] = useSpot();
+  const { spot, formerSpot, mark } = useSpot();
   const [sheet, setSheet] = useState<'map' | 'town' | null>(null);
-  const choosing = { onChoose: setSpot, onClose: () => setSheet(null) };
+  const choosing = { onChoose: mark, onClose: () => setSheet(null) };
 
   async function markHere(): Promise<void> {
     const position = await locate();
     if (position) {
-      setSpot(position);
+      mark(position);
     }
   }
 
   return (
     <Labelled label={t('workshops.spot.label')} error={error}>
       <Column gap="small">
-        {spot && <SpotStatus spot={spot} />}
+        {formerSpot && (
+          <Banner tone="attention" message={t('workshops.spot.cityChanged')}>
+            <ActionButton
+              look="outline"
+              label={t('workshops.spot.keep')}
+              onPress={() => mark(formerSpot)}
+            />
+          </Banner>
+        )}
+        {spot && !error && <SpotStatus spot={spot} />}
         <ActionButton
           look="brand"
           icon={LocateFixed}

@@ -1,5 +1,10 @@
 import { EditFormPage, LoadedPage, UnsentTag } from '@components';
-import { formatPhone, workshopProfileSchema } from '@guaya/domain';
+import {
+  formatNumber,
+  formatPhone,
+  workshopProfileSchema,
+  type Workshop,
+} from '@guaya/domain';
 import { useCommand } from '@hooks/outbox/useCommand';
 import {
   useLeaveTimetableForm,
@@ -8,8 +13,21 @@ import {
 import { OWN_WORKSHOP } from '@outbox/commands/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { priceRows, PricesField } from './PricesField';
 import { StrandedBanner } from './StrandedBanner';
 import { WorkshopFields } from './WorkshopFields';
+
+function valuesOf(workshop: Workshop): object {
+  const prices = workshop.prices.map(({ service, price }) => ({
+    service,
+    price: formatNumber(price),
+  }));
+  return {
+    ...workshop,
+    phone: formatPhone(workshop.phone),
+    prices: priceRows(workshop.services, prices),
+  };
+}
 
 export function WorkshopProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +42,7 @@ export function WorkshopProfileScreen(): ReactNode {
           title={title}
           schema={workshopProfileSchema}
           record={workshop}
-          valuesOf={saved => ({ ...saved, phone: formatPhone(saved.phone) })}
+          valuesOf={valuesOf}
           onSubmit={(change, { name }) =>
             save({ ...change, target: OWN_WORKSHOP }, name).then(leave)
           }
@@ -32,6 +50,7 @@ export function WorkshopProfileScreen(): ReactNode {
           <UnsentTag id={OWN_WORKSHOP} />
           <StrandedBanner />
           <WorkshopFields />
+          <PricesField />
         </EditFormPage>
       )}
     </LoadedPage>

@@ -32,6 +32,7 @@ export function WorkshopSetUpScreen(): ReactNode {
         lon: null,
         hours: USUAL_HOURS,
         services: USUAL_SERVICES,
+        prices: [],
         listed: true,
       }}
       submit={{ label: t('workshops.setUp.finish'), needsConnection: true }}

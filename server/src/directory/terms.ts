@@ -1,0 +1,140 @@
+import type { Town } from '@guaya/domain';
+import type { Db } from '../database/db';
+import {
+  serviceTag,
+  streetTags,
+  tagsOfService,
+  townTag,
+} from '../workshops/tags';
+import { isFiller, servicesCalled, townsIn } from '../workshops/vocabulary';
+import { nameWords, splitStreets } from '../workshops/words';
+import { readWords, sampleWords, type ReadWord } from './spelling';
+
+const MAX_WORDS = 12;
+/** Every combination of this many is tried. */
+const MAX_OPTIONAL_TERMS = 4;
+
+/** One thing that was asked for. A workshop fits by having any of its tags. */
+export interface Term {
+  typed: string;
+  tags: string[];
+  /** A town or a service. A name or a street is left out rather than find nothing. */
+  isRequired: boolean;
+}
+
+/** What the text of a search asks for. */
+export interface Reading {
+  /** A workshop must fit them all. */
+  terms: Term[];
+  ignoredWords: string[];
+  town?: Town;
+}
+
+const EVERY_WORKSHOP: Reading = { terms: [], ignoredWords: [] };
+
+export function tagQueryOf(terms: Pick<Term, 'tags'>[]): string {
+  return terms.map(({ tags }) => `(${tags.join(' | ')})`).join(' & ');
+}
+
+function termOf({ typed, meanings }: ReadWord): Term {
+  const services = meanings.flatMap(servicesCalled).map(serviceTag);
+  return {
+    typed,
+    tags: [...new Set([...meanings, ...services])],
+    isRequired: services.length > 0,
+  };
+}
+
+function subsetsOf(terms: Term[]): Term[][] {
+  return terms.reduce<Term[][]>(
+    (subsets, term) => subsets.flatMap(subset => [[...subset, term], subset]),
+    [[]],
+  );
+}
+
+function lettersIn(terms: Term[]): number {
+  return terms.reduce((sum, { typed }) => sum + typed.length, 0);
+}
+
+/**
+ * As much of what was typed as some listed workshop fits. Filters and position
+ * play no part, so that the text means the same on every page and under every chip.
+ */
+async function fittingTerms(db: Db, terms: Term[]): Promise<Term[]> {
+  const required = terms.filter(term => term.isRequired);
+  const optional = terms
+    .filter(term => !term.isRequired)
+    .slice(0, MAX_OPTIONAL_TERMS);
+  const choices = subsetsOf(optional)
+    .filter(subset => subset.length > 0)
+    .sort((one, other) => lettersIn(other) - lettersIn(one))
+    .map(subset => [...required, ...subset]);
+  const fitting = await sampleWords(db, choices.map(tagQueryOf));
+  return choices.find(choice => fitting.has(tagQueryOf(choice))) ?? required;
+}
+
+/** `el taller` may start a name. Otherwise, like `taller de motos`, it asks for any workshop. */
+async function readFillers(db: Db, words: ReadWord[]): Promise<Reading> {
+  const typed = words.map(word => word.typed).join('');
+  const terms = await fittingTerms(db, [
+    { typed, tags: [typed], isRequired: false },
+  ]);
+  return { terms, ignoredWords: [] };
+}
+
+/** Null when no workshop fits any of the text. */
+export async function readSearchText(
+  db: Db,
+  text: string,
+): Promise<Reading | null> {
+  if (nameWords(text).length === 0) {
+    return text === '' ? EVERY_WORKSHOP : null;
+  }
+  const { streets, words: typedWords } = splitStreets(text);
+  const words = await readWords(db, typedWords.slice(0, MAX_WORDS));
+  const [mention] = townsIn(words.map(({ meanings }) => meanings.join()));
+  const otherWords = mention
+    ? [...words.slice(0, mention.start), ...words.slice(mention.end)]
+    : words;
+  const town = mention?.town;
+
+  const asked: Term[] = [
+    ...(town
+      ? [{ typed: town.name, tags: [townTag(town)], isRequired: true }]
+      : []),
+    ...streets.map(typed => ({
+      typed,
+      tags: streetTags(typed),
+      isRequired: false,
+    })),
+    ...otherWords
+      .filter(({ meanings }) => !meanings.some(isFiller))
+      .map(termOf),
+  ];
+  if (asked.length === 0) {
+    return readFillers(db, words);
+  }
+
+  const terms = asked.length === 1 ? asked : await fittingTerms(db, asked);
+  const ignoredWords = asked
+    .filter(term => !terms.includes(term))
+    .map(({ typed }) => typed);
+  return terms.length > 0 ? { terms, ignoredWords, town } : null;
+}
+
+/** The one of a workshop's services that fits most of the terms, if any fits one. */
+export function serviceFitting(
+  terms: Pick<Term, 'tags'>[],
+  services: string[],
+): string | null {
+  if (terms.length === 0) {
+    return null;
+  }
+  const fits = services
+    .map(tagsOfService)
+    .map(
+      own =>
+        terms.filter(({ tags }) => tags.some(tag => own.includes(tag))).length,
+    );
+  return services[fits.indexOf(Math.max(1, ...fits))] ?? null;
+}
