@@ -1,3 +1,4 @@
+import { bookAtCounter, today } from '../support/appointments';
 import {
   newAdmin,
   newCustomer,
@@ -85,6 +86,21 @@ test('a mechanic gets their own orders, and no income or agenda', async () => {
     day: '2027-02-02',
     openOrders: 1,
     openByStatus: { received: 1 },
+    criticalStock: 0,
+    hasOrders: true,
+  });
+});
+
+test("whoever is at the counter gets today's appointments, and no income or others' orders", async () => {
+  const counter = await newMechanic(admin, { canManageAppointments: true });
+  await bookAtCounter(admin, customer, today('16:00'));
+  await newOrder(admin, customer);
+
+  expect(await counter.get('/dashboard')).toEqual({
+    day: '2027-02-02',
+    appointmentsToday: 1,
+    openOrders: 0,
+    openByStatus: {},
     criticalStock: 0,
     hasOrders: true,
   });

@@ -14,7 +14,7 @@ export const dashboardSchema = z.object({
   criticalStock: z.number(),
   /** False until the workshop opens its first order. */
   hasOrders: z.boolean(),
-  /** Absent for a mechanic, who has no agenda. */
+  /** Absent without the permission to manage appointments. */
   appointmentsToday: z.number().optional(),
 });
 export type Dashboard = z.output<typeof dashboardSchema>;

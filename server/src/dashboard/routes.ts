@@ -15,13 +15,13 @@ export function dashboardRoutes(app: App): void {
       },
     },
     async request => {
-      const { role, permissions } = request.caller;
+      const { permissions } = request.caller;
       const scope = orderScopeOf(request);
       const today = bogotaDay(app.clock());
       const [{ incomeToday, incomeThisMonth, ...counts }, appointmentsToday] =
         await Promise.all([
           getFigures(app.db, scope, today),
-          role === 'admin'
+          permissions.canManageAppointments
             ? countAppointmentsOn(app.db, scope.workshopId, today)
             : undefined,
         ]);

@@ -14,8 +14,7 @@ export const dashboard = {
   customers: 'Your customers',
   fromEarlierDay: 'These figures are from {{day}}.',
   agenda: {
-    title: 'Coming next',
-    open: 'See the whole day',
+    title: 'Coming next today',
     openHint: 'Open the agenda',
     none: 'No appointments left today',
     later_one: '{{count}} later',
@@ -27,6 +26,10 @@ export const dashboard = {
   },
   firstSteps: 'Get your workshop ready',
   steps: {
+    ImportCustomers: {
+      title: 'Bring in your customers',
+      why: 'From Excel or your Google contacts',
+    },
     Branding: {
       title: 'Add your logo and signature',
       why: 'They go on every receipt',

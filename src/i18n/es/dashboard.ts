@@ -6,20 +6,19 @@ export const dashboard = {
   },
   stages: {
     waiting: 'Por empezar',
-    working: 'En trabajo',
+    working: 'En proceso',
     ready: 'Por entregar',
   },
   newCustomer: 'Nuevo cliente',
   openOrders: 'Órdenes abiertas',
-  criticalStock: 'Stock crítico',
+  criticalStock: 'Por agotarse',
   appointmentsToday: 'Citas para hoy',
   incomeToday: 'Ingresos de hoy',
   incomeThisMonth: 'Ingresos del mes',
   customers: 'Tus clientes',
   fromEarlierDay: 'Estas cifras son del {{day}}.',
   agenda: {
-    title: 'Próximas citas',
-    open: 'Ver el día completo',
+    title: 'Próximas citas de hoy',
     openHint: 'Abre la agenda',
     none: 'No quedan citas hoy',
     later_one: '{{count}} más tarde',
@@ -31,6 +30,10 @@ export const dashboard = {
   },
   firstSteps: 'Deja listo tu taller',
   steps: {
+    ImportCustomers: {
+      title: 'Trae tus clientes',
+      why: 'Desde Excel o tus contactos de Google',
+    },
     Branding: { title: 'Pon tu logo y tu firma', why: 'Salen en cada recibo' },
     Inventory: { title: 'Carga tu inventario', why: 'A mano o desde Excel' },
     Team: {

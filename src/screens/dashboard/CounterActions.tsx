@@ -4,27 +4,28 @@ import { useStartOrder } from '@screens/orders/useStartOrder';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** The two things that start at the counter, for those who may do them. */
+/** The two things that start at the counter, for those who work with customers. */
 export function CounterActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startOrder = useStartOrder();
+
   return (
-    startOrder && (
-      <Row gap="cards">
+    <Row gap="cards">
+      {startOrder && (
         <ActionButton
           fill
           look="brand"
           label={startOrder.label}
           onPress={startOrder.onPress}
         />
-        <ActionButton
-          fill
-          look="outline"
-          label={t('dashboard.newCustomer')}
-          onPress={() => navigation.navigate('RegisterCustomer', {})}
-        />
-      </Row>
-    )
+      )}
+      <ActionButton
+        fill
+        look="outline"
+        label={t('dashboard.newCustomer')}
+        onPress={() => navigation.navigate('RegisterCustomer', {})}
+      />
+    </Row>
   );
 }

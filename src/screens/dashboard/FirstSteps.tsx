@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import Signature from 'lucide-react-native/icons/signature';
 import UserCog from 'lucide-react-native/icons/user-cog';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 const STEPS = [
+  { screen: 'ImportCustomers', icon: Users },
   { screen: 'Branding', icon: Signature },
   { screen: 'Inventory', icon: Package },
   { screen: 'Team', icon: UserCog },

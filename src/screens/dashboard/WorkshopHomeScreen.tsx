@@ -1,14 +1,23 @@
 import { Banner, Loaded, ScrollBody, TitledPage } from '@components';
-import { AREAS, bogotaDay, inBogota } from '@guaya/domain';
+import {
+  AREAS,
+  bogotaDay,
+  firstName,
+  inBogota,
+  isAdmitted,
+} from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useRuntime } from '@hooks/common/useRuntime';
 import { useDashboard } from '@hooks/dashboard/useDashboard';
+import { useShareWorkshop } from '@hooks/workshops/useShareWorkshop';
 import { useOwnWorkshop } from '@hooks/workshops/useWorkshop';
 import { WaitingBanner } from '@screens/appointments/WaitingBanner';
 import { OrderSection } from '@screens/orders/OrderSection';
+import { NotificationsBlockedBanner } from '@screens/profile/NotificationsBlockedBanner';
 import { CustomerFinder } from '@screens/search/CustomerFinder';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CounterActions } from './CounterActions';
@@ -29,15 +38,27 @@ export function WorkshopHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormat();
   const runtime = useRuntime();
-  const { name, role, permissions } = useUser();
+  const user = useUser();
+  const share = useShareWorkshop();
   const dashboard = useDashboard();
-  const workshop = useOwnWorkshop();
-  const isAdmin = role === 'admin';
+  const workshop = useOwnWorkshop().data;
+  const isAdmin = user.role === 'admin';
+  const hasAgenda = user.permissions.canManageAppointments;
+  const hasBook = isAdmitted(user, 'book');
   const now = useCurrentTime();
   const figuresDay = dashboard.data?.day;
 
   const body = (
     <ScrollBody onRefresh={() => runtime.refresh(AREAS)}>
+      {hasBook && <CounterActions />}
+      {hasAgenda && (
+        <>
+          <NextAppointments />
+          <WaitingBanner />
+          <NotificationsBlockedBanner />
+        </>
+      )}
+      {isAdmin && dashboard.data?.hasOrders === false && <FirstSteps />}
       {figuresDay && figuresDay < bogotaDay(now) && (
         <Banner
           tone="attention"
@@ -47,15 +68,11 @@ export function WorkshopHomeScreen(): ReactNode {
         />
       )}
       <Loaded read={dashboard}>
-        {figures => <WorkshopHero workshop={workshop.data} figures={figures} />}
+        {figures => <WorkshopHero workshop={workshop} figures={figures} />}
       </Loaded>
-      {isAdmin && <WaitingBanner />}
-      <CounterActions />
-      {isAdmin && dashboard.data?.hasOrders === false && <FirstSteps />}
+
       {dashboard.data && <HomeTiles figures={dashboard.data} />}
-      {isAdmin ? (
-        <NextAppointments />
-      ) : (
+      {!isAdmin && (
         <OrderSection
           title={t('orders.mine')}
           filter={{ status: 'open' }}
@@ -68,15 +85,21 @@ export function WorkshopHomeScreen(): ReactNode {
   return (
     <TitledPage
       title={t(`dashboard.greetings.${partOfDay(now)}`, {
-        name: name.split(' ')[0],
+        name: firstName(user.name),
       })}
       subtitle={dates.day(now.toISOString(), 'withWeekday')}
+      action={
+        hasAgenda && workshop
+          ? {
+              icon: Share2,
+              label: t('workshops.share.title'),
+              onPress: () => share(workshop),
+            }
+          : undefined
+      }
     >
-      {permissions.canCreateOrders ? (
-        <CustomerFinder>{body}</CustomerFinder>
-      ) : (
-        body
-      )}
+      {' '}
+      {hasBook ? <CustomerFinder>{body}</CustomerFinder> : body}
     </TitledPage>
   );
 }
