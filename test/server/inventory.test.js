@@ -21,11 +21,11 @@ const namesAt = async path =>
 const edit = (item, changes, staff = admin) =>
   staff.try('PUT', `/inventory/${item.id}`, { ...item, ...changes });
 
-async function namesPageByPage(path) {
+async function namesPageByPage(path, q = '') {
   const names = [];
   let cursor = '';
   while (cursor !== null) {
-    const page = await admin.get(`${path}?limit=1&cursor=${cursor}`);
+    const page = await admin.get(`${path}?q=${q}&limit=1&cursor=${cursor}`);
     names.push(...page.items.map(item => item.name));
     cursor = page.nextCursor;
   }
@@ -207,4 +207,28 @@ test("an item's use names its open orders, also to a mechanic who has none of th
   expect(await keeper.get(`/inventory/${item.id}/use`)).toEqual({
     orderNumbers: [2],
   });
+});
+
+test('a search pages through the names that start with it, then the others', async () => {
+  const names = [
+    'Filtro de aceite',
+    'Filtro de aire',
+    'Caja del filtro',
+    'Empaque del filtro',
+    'Tapa del filtro',
+  ];
+  await Promise.all(names.map(name => newItem(admin, { name, sku: null })));
+  expect(await namesPageByPage('/inventory', 'FILTRO')).toEqual(names);
+});
+
+test('a rare word is found at both ends of a long inventory', async () => {
+  const names = Array.from({ length: 1_100 }, (_, n) => `Guaya ${n}`);
+  const rows = ['Aceite Motul', ...names, 'Valvulina Motul'].map(name => ({
+    name,
+  }));
+  await admin.post('/inventory/import', { rows });
+  expect(await namesAt('/inventory?q=motul')).toEqual([
+    'Aceite Motul',
+    'Valvulina Motul',
+  ]);
 });

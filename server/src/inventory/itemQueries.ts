@@ -1,66 +1,21 @@
-import {
-  anyText,
-  idSchema,
-  type InventoryItem,
-  type InventoryQuery,
-  type ItemEdit,
-  type ItemFields,
-  type ItemsPage,
-  type ItemUse,
+import type {
+  InventoryItem,
+  ItemEdit,
+  ItemFields,
+  ItemUse,
 } from '@guaya/domain';
-import { z } from 'zod';
-import { bindInto } from '../database/binding';
 import type { Db } from '../database/db';
 import { violates } from '../database/errors';
 import { HttpError } from '../http/HttpError';
-import { readCursor, toItemsPage } from '../http/paging';
 import { checkVersion } from '../http/writes';
 import { IS_OPEN } from '../orders/scope';
 
-const ITEM_COLUMNS = `
+export const ITEM_COLUMNS = `
   i.id, i.workshop_id, i.sku, i.name, i.qty, i.min_qty, i.cost, i.price, i.supplier_id, i.version,
   i.qty <= i.min_qty AS low,
   (SELECT name FROM suppliers WHERE id = i.supplier_id) AS supplier_name`;
 
 const ONE_ITEM = `SELECT ${ITEM_COLUMNS} FROM inventory_items i WHERE i.workshop_id = $1 AND i.id = $2`;
-
-const sortKeySchema = z.tuple([anyText(1000), idSchema]);
-const BEFORE_ALL = ['', '00000000-0000-0000-0000-000000000000'];
-const HAS_TRIGRAM = /[\p{L}\d]{3}/u;
-
-function patternsOf(q: string): string[] {
-  const words = q.match(/\S+/g) ?? [];
-  return words.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-}
-
-export async function listItems(
-  db: Db,
-  workshopId: string,
-  { q, low, limit, cursor }: InventoryQuery,
-): Promise<ItemsPage<InventoryItem>> {
-  const after = readCursor(cursor, sortKeySchema) ?? BEFORE_ALL;
-  const values = [workshopId, ...after, limit + 1];
-  const bind = bindInto(values);
-  // A condition for each word, since the trigram index cannot serve LIKE ALL.
-  // The subquery folds the word once, and not for every row.
-  const hasEveryWord = patternsOf(q)
-    .map(
-      pattern =>
-        `AND search_text LIKE (SELECT inventory_fold(${bind(pattern)}))`,
-    )
-    .join(' ');
-  // Given an index in name order, PostgreSQL walks the alphabet up to "válvula".
-  // An order that no index holds makes it find the matches first.
-  const name = HAS_TRIGRAM.test(q) ? `search_text || ''` : 'search_text';
-  const rows = await db.all<InventoryItem & { searchText: string }>(
-    `SELECT ${ITEM_COLUMNS}, i.search_text FROM inventory_items i
-     WHERE workshop_id = $1 AND (search_text, id) > ($2, $3)
-       ${low ? 'AND qty <= min_qty' : ''} ${hasEveryWord}
-     ORDER BY ${name}, id LIMIT $4`,
-    values,
-  );
-  return toItemsPage(rows, limit, last => [last.searchText, last.id]);
-}
 
 export function findItem(
   db: Db,
@@ -131,10 +86,10 @@ export async function updateItem(
   id: string,
   edit: ItemEdit,
 ): Promise<InventoryItem> {
-  const item = await db.one<Required<InventoryItem>>(
-    `${ONE_ITEM} FOR NO KEY UPDATE`,
-    [workshopId, id],
-  );
+  const item = await db.one<Required<InventoryItem>>(ONE_ITEM, [
+    workshopId,
+    id,
+  ]);
   checkVersion(item, edit.version);
   return db
     .one<InventoryItem>(

@@ -13,13 +13,13 @@ import {
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { createOnce } from '../http/writes';
+import { listItems } from './itemListing';
 import {
   deleteItem,
   findItem,
   getItem,
   getItemUse,
   insertItem,
-  listItems,
   updateItem,
 } from './itemQueries';
 import { writeInventory } from './writes';

@@ -91,10 +91,7 @@ export async function deleteSupplier(
 ): Promise<void> {
   await db.run(
     `UPDATE inventory_items SET supplier_id = NULL, version = version + 1
-     WHERE id = ANY (ARRAY(
-       SELECT id FROM inventory_items WHERE workshop_id = $1 AND supplier_id = $2
-       ORDER BY id FOR NO KEY UPDATE
-     ))`,
+     WHERE workshop_id = $1 AND supplier_id = $2`,
     [workshopId, id],
   );
   await db.one(

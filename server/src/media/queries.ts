@@ -34,7 +34,7 @@ export async function deleteBranding(
   kind: BrandingKind,
 ): Promise<void> {
   const { key } = await db.one<{ key: string | null }>(
-    `SELECT ${BRANDING_COLUMNS[kind]} AS key FROM workshops WHERE id = $1 FOR NO KEY UPDATE`,
+    `SELECT ${BRANDING_COLUMNS[kind]} AS key FROM workshops WHERE id = $1`,
     [workshopId],
   );
   await db.run('DELETE FROM media WHERE key = $1', [key]);

@@ -8,7 +8,6 @@ const PARTS_USED = `
   (SELECT item_id, sum(qty) AS qty FROM order_lines WHERE order_id = $1 GROUP BY item_id) used`;
 
 async function deductParts(db: Db, orderId: string): Promise<void> {
-  // Locking in id order keeps deliveries that share items from deadlocking.
   const parts = await db.all<{
     name: string;
     needed: number;
@@ -16,7 +15,7 @@ async function deductParts(db: Db, orderId: string): Promise<void> {
   }>(
     `SELECT i.name, used.qty AS needed, i.qty AS available
      FROM inventory_items i JOIN ${PARTS_USED} ON used.item_id = i.id
-     ORDER BY i.id FOR NO KEY UPDATE OF i`,
+     ORDER BY i.name`,
     [orderId],
   );
   const short = parts.find(part => part.needed > part.available);
@@ -37,7 +36,7 @@ async function deductParts(db: Db, orderId: string): Promise<void> {
   );
 }
 
-/** What follows from delivering a locked order: stock, history and income. */
+/** What follows from delivering an order: stock, history and income. */
 export async function settleDelivery(
   db: Db,
   workshopId: string,

@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import { bindInto } from '../database/binding';
 import type { Db } from '../database/db';
+import { firstMatches } from '../database/firstMatches';
 import { readCursor, toItemsPage } from '../http/paging';
 import { ORDER_COLUMNS, ORDER_JOINS } from './queries';
 import { IS_OPEN, type OrderScope } from './scope';
@@ -48,9 +49,7 @@ export async function listOrders(
   if (motorcycleId) {
     conditions.push(`o.motorcycle_id = ${bind(motorcycleId)}`);
   }
-  if (q) {
-    conditions.push(`o.search_words @@ ${bind(tsQueryOf(q))}::tsquery`);
-  }
+
   if (status === 'open') {
     conditions.push(IS_OPEN);
   } else if (status === 'delivered') {
@@ -72,12 +71,22 @@ export async function listOrders(
   const sorting = isByDelivery
     ? 'o.delivered_at DESC, o.number DESC'
     : 'o.number DESC';
+  const list = {
+    listed: conditions.join(' AND '),
+    sorting,
+    limit: bind(limit + 1),
+  };
+  const onPage = q
+    ? firstMatches({
+        ...list,
+        table: 'orders',
+        alias: 'o',
+        matches: `o.search_words @@ ${bind(tsQueryOf(q))}::tsquery`,
+      })
+    : list.listed;
   const rows = await db.all<Order>(
-    `SELECT ${ORDER_COLUMNS} FROM (
-       SELECT * FROM orders o WHERE ${conditions.join(' AND ')}
-       ORDER BY ${sorting} LIMIT ${bind(limit + 1)}
-     ) o ${ORDER_JOINS}
-     ORDER BY ${sorting}`,
+    `SELECT ${ORDER_COLUMNS} FROM orders o ${ORDER_JOINS}
+     WHERE ${onPage} ORDER BY ${sorting} LIMIT ${list.limit}`,
     values,
   );
   return toItemsPage(rows, limit, ({ number, deliveredAt }) => ({

@@ -18,7 +18,6 @@ export async function checkMotorcycle(
   }
 }
 
-/** Also keeps the mechanic from being deleted before the transaction ends. */
 export async function checkMechanic(
   db: Db,
   workshopId: string,
@@ -28,8 +27,7 @@ export async function checkMechanic(
     return;
   }
   const mechanic = await db.first<{ active: boolean }>(
-    `SELECT active FROM users WHERE workshop_id = $1 AND id = $2 AND role = 'mechanic'
-     FOR KEY SHARE`,
+    `SELECT active FROM users WHERE workshop_id = $1 AND id = $2 AND role = 'mechanic'`,
     [workshopId, mechanicId],
   );
   if (!mechanic) {
@@ -40,14 +38,12 @@ export async function checkMechanic(
   }
 }
 
-/** Also keeps the items from being deleted before the transaction ends. */
 export async function checkItems(
   { db, workshopId }: WorkshopContext,
   lines: LineFields[],
 ): Promise<void> {
   const items = await db.all<{ id: string }>(
-    `SELECT id FROM inventory_items WHERE workshop_id = $1 AND id = ANY($2)
-     ORDER BY id FOR KEY SHARE`,
+    'SELECT id FROM inventory_items WHERE workshop_id = $1 AND id = ANY($2)',
     [workshopId, lines.map(line => line.itemId)],
   );
   const ownIds = new Set(items.map(item => item.id));

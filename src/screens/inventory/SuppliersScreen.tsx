@@ -6,6 +6,7 @@ import {
   ServerSearchBox,
   TitledPage,
   Toolbar,
+  UnsentTag,
 } from '@components';
 import { formatPhone, type Supplier } from '@guaya/domain';
 import { useMayEditInventory } from '@hooks/inventory/useItems';
@@ -32,6 +33,7 @@ function SupplierPanel({ supplier }: { supplier: Supplier }): ReactNode {
           .join(' · ')}
         onPress={mayEdit ? edit : undefined}
       />
+      <UnsentTag id={id} />
       {phone && <ContactButtons phone={phone} />}
     </Panel>
   );
