@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ModelTimeout } from '../../server/src/advisor/model';
-import { later, MINUTE } from '../../server/src/clock';
+import { DAY, later, MINUTE } from '../../server/src/clock';
 import { newMotorcycle, newOwner } from '../support/builders';
 import { setUpServer } from '../support/testServer';
 
@@ -54,6 +54,13 @@ describe('the chat', () => {
     ]);
   });
 
+  test('says when there is more than its latest 50 exchanges', async () => {
+    await askTimes(30);
+    server.now = later(server.now, DAY);
+    await askTimes(21);
+    expect((await chat()).hasEarlier).toBe(true);
+  });
+
   test("holds nothing of another owner's", async () => {
     await ask({}, await newOwner(server));
     expect((await chat()).messages).toEqual([]);
@@ -76,6 +83,36 @@ describe('the chat', () => {
     const finish = await askSlowly({ id });
     expect((await ask({ id })).body.code).toBe('advisorStillAnswering');
     await finish();
+  });
+});
+
+describe('the exchanges', () => {
+  const questionsAt = async (query, reader = owner) =>
+    (await reader.get(`/advisor/exchanges?${query}`)).items.map(
+      ({ question }) => question,
+    );
+
+  beforeEach(async () => {
+    for (const message of ['Primera', 'Segunda', 'Tercera']) {
+      await ask({ message });
+    }
+  });
+
+  test('before a message come newest first', async () => {
+    const newest = (await chat()).messages.at(-1);
+    expect(await questionsAt(`before=${newest.id}`)).toEqual([
+      'Segunda',
+      'Primera',
+    ]);
+  });
+
+  test('go on to a next page', async () => {
+    const { nextCursor } = await owner.get('/advisor/exchanges?limit=2');
+    expect(await questionsAt(`cursor=${nextCursor}`)).toEqual(['Primera']);
+  });
+
+  test("hold nothing of another owner's", async () => {
+    expect(await questionsAt('', await newOwner(server))).toEqual([]);
   });
 });
 

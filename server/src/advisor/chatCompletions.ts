@@ -1,15 +1,11 @@
-import { z } from 'zod';
 import type { Settings } from '../settings';
 import { ModelTimeout, type AdvisorModel } from './model';
+import { readAnswer } from './replies';
 
 // The app gives up after 15 s, and should hear the reason first.
 const TIMEOUT_MS = 12_000;
-const MAX_ANSWER_TOKENS = 500;
-const MAX_ANSWER_LENGTH = 4_000;
-
-const completionSchema = z.object({
-  choices: z.array(z.object({ message: z.object({ content: z.string() }) })),
-});
+// A reasoning model's thoughts count against it too.
+const MAX_TOKENS = 2_000;
 
 /** Takes the API's base address, such as `…/v1`, or the endpoint itself. */
 function endpointAt(address: string): URL {
@@ -19,19 +15,15 @@ function endpointAt(address: string): URL {
   return url;
 }
 
-// These errors are logged, so they quote nothing of a body that may echo the user.
-async function readAnswer(response: Response): Promise<string> {
-  const body = await response.json().catch(() => null);
-  if (!response.ok) {
-    throw new Error(`The model's server answered ${response.status}.`);
-  }
-  const [choice] = completionSchema.safeParse(body).data?.choices ?? [];
-  // PostgreSQL cannot store a NUL.
-  const answer = choice?.message.content.replaceAll('\0', '').trim();
-  if (!answer) {
-    throw new Error("The model's reply holds no answer.");
-  }
-  return answer.slice(0, MAX_ANSWER_LENGTH);
+/** The protocol replaced `max_tokens`: newer models refuse it, and some servers know nothing else. */
+async function withTokenLimit(
+  post: (limit: object) => Promise<Response>,
+): Promise<Response> {
+  const response = await post({ max_completion_tokens: MAX_TOKENS });
+  const isUnknownField =
+    !response.ok &&
+    (await response.clone().text()).includes('max_completion_tokens');
+  return isUnknownField ? post({ max_tokens: MAX_TOKENS }) : response;
 }
 
 /** The model at `ADVISOR_URL`, over the OpenAI-compatible chat protocol. */
@@ -45,8 +37,8 @@ export function configuredModel(
   return {
     async answer(messages) {
       const signal = AbortSignal.timeout(timeoutMs);
-      try {
-        const response = await fetch(endpointAt(ADVISOR_URL), {
+      const post = (limit: object): Promise<Response> =>
+        fetch(endpointAt(ADVISOR_URL), {
           method: 'POST',
           headers: {
             'content-type': 'application/json',
@@ -55,11 +47,12 @@ export function configuredModel(
           body: JSON.stringify({
             model: ADVISOR_MODEL,
             messages,
-            max_tokens: MAX_ANSWER_TOKENS,
+            ...limit,
           }),
           signal,
         });
-        return await readAnswer(response);
+      try {
+        return await readAnswer(await withTokenLimit(post));
       } catch (error) {
         throw signal.aborted
           ? new ModelTimeout(`The model took over ${timeoutMs} ms.`)

@@ -1,29 +1,58 @@
 import {
   bogotaDay,
   bogotaInstant,
+  type AdvisorChat,
   type AdvisorQuestion,
   type ChatMessage,
+  type Exchange,
+  type ExchangeQuery,
+  type ItemsPage,
 } from '@guaya/domain';
+import { z } from 'zod';
 import { later, MINUTE } from '../clock';
 import type { Db } from '../database/db';
 import { onViolation } from '../database/errors';
 import { HttpError } from '../http/HttpError';
+import { readCursor, toItemsPage } from '../http/paging';
 
 const LATEST_MESSAGES = 100;
 
 const COLUMNS = 'id, motorcycle_id, role, text, created_at';
 
 /** Oldest first, each question followed by its answer. */
-export async function listLatestMessages(
+export async function readLatestMessages(
   db: Db,
   userId: string,
-): Promise<ChatMessage[]> {
+): Promise<Pick<AdvisorChat, 'messages' | 'hasEarlier'>> {
   const newestFirst = await db.all<ChatMessage>(
     `SELECT ${COLUMNS} FROM chat_messages WHERE user_id = $1 AND expires_at IS NULL
-     ORDER BY turn DESC, role LIMIT ${LATEST_MESSAGES}`,
+     ORDER BY turn DESC, role LIMIT ${LATEST_MESSAGES + 1}`,
     [userId],
   );
-  return newestFirst.reverse();
+  return {
+    messages: newestFirst.slice(0, LATEST_MESSAGES).reverse(),
+    hasEarlier: newestFirst.length > LATEST_MESSAGES,
+  };
+}
+
+/** Newest first. */
+export async function listExchanges(
+  db: Db,
+  userId: string,
+  { before, cursor, limit }: ExchangeQuery,
+): Promise<ItemsPage<Exchange>> {
+  const lastTurn = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await db.all<Exchange & { turn: number }>(
+    `SELECT q.id, q.turn, q.motorcycle_id, q.created_at, q.text AS question,
+       (SELECT text FROM chat_messages
+        WHERE user_id = $1 AND turn = q.turn AND role = 'assistant') AS answer
+     FROM chat_messages q
+     WHERE q.user_id = $1 AND q.role = 'user' AND q.expires_at IS NULL
+       AND q.turn < least($2, (SELECT turn FROM chat_messages WHERE user_id = $1 AND id = $3))
+     ORDER BY q.turn DESC LIMIT $4`,
+    [userId, lastTurn, before, limit + 1],
+  );
+  return toItemsPage(rows, limit, ({ turn }) => turn);
 }
 
 /** Those answered, and those whose answer is on its way. */

@@ -2,13 +2,21 @@ import {
   ADVISOR_MESSAGES_A_DAY,
   advisorChatSchema,
   advisorQuestionSchema,
+  bogotaDay,
   chatMessageSchema,
+  exchangeQuerySchema,
+  exchangeSchema,
+  itemsPageOf,
 } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
 import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 import type { AdvisorModel } from './model';
-import { countQuestionsToday, listLatestMessages } from './queries';
+import {
+  countQuestionsToday,
+  listExchanges,
+  readLatestMessages,
+} from './queries';
 import { askAdvisor } from './service';
 
 export function advisorRoutes(app: App, model: AdvisorModel | null): void {
@@ -22,13 +30,31 @@ export function advisorRoutes(app: App, model: AdvisorModel | null): void {
       },
     },
     async ({ caller }) => {
-      const [messages, askedToday] = await Promise.all([
-        listLatestMessages(app.db, caller.id),
-        countQuestionsToday(app.db, caller.id, app.clock()),
+      const now = app.clock();
+      const [latest, askedToday] = await Promise.all([
+        readLatestMessages(app.db, caller.id),
+        countQuestionsToday(app.db, caller.id, now),
       ]);
-      const leftToday = ADVISOR_MESSAGES_A_DAY - askedToday;
-      return { configured: model !== null, leftToday, messages };
+      return {
+        ...latest,
+        configured: model !== null,
+        day: bogotaDay(now),
+        leftToday: ADVISOR_MESSAGES_A_DAY - askedToday,
+      };
     },
+  );
+
+  app.get(
+    '/advisor/exchanges',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: "The owner's questions with their answers, newest first",
+        querystring: exchangeQuerySchema,
+        response: { 200: itemsPageOf(exchangeSchema) },
+      },
+    },
+    ({ caller, query }) => listExchanges(app.db, caller.id, query),
   );
 
   app.post(
@@ -41,12 +67,12 @@ export function advisorRoutes(app: App, model: AdvisorModel | null): void {
         response: { 200: chatMessageSchema },
       },
     },
-    async ({ caller, body }) => {
+    async request => {
       if (!model) {
         throw new HttpError(503, 'advisorNotConfigured');
       }
-      const id = body.id ?? randomUUID();
-      return askAdvisor(app, model, caller.id, { ...body, id });
+      const { id = randomUUID() } = request.body;
+      return askAdvisor(request, model, { ...request.body, id });
     },
   );
 }

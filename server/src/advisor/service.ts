@@ -4,11 +4,11 @@ import {
   type AdvisorQuestion,
   type ChatMessage,
 } from '@guaya/domain';
+import type { FastifyRequest } from 'fastify';
 import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
-import type { App } from '../http/types';
-import { takeAdvisoryLock } from '../http/writes';
-import { lockMotorcycle } from '../motorcycles/queries';
+import { asCaller } from '../http/writes';
+import { readMotorcycle } from '../motorcycles/queries';
 import { listRecords } from '../motorcycles/recordQueries';
 import { ModelTimeout, type AdvisorModel, type ModelMessage } from './model';
 import { promptFor } from './prompt';
@@ -17,7 +17,7 @@ import {
   findAnswer,
   insertAnswer,
   insertQuestion,
-  listLatestMessages,
+  readLatestMessages,
   withdrawQuestion,
 } from './queries';
 
@@ -31,7 +31,6 @@ async function admitQuestion(
   question: Required<AdvisorQuestion>,
   now: Date,
 ): Promise<void> {
-  await takeAdvisoryLock(db, `advisor ${userId}`);
   if ((await countQuestionsToday(db, userId, now)) >= ADVISOR_MESSAGES_A_DAY) {
     throw new HttpError(429, 'advisorLimitReached', {
       details: { limit: ADVISOR_MESSAGES_A_DAY },
@@ -48,12 +47,13 @@ async function gatherPrompt(
   now: Date,
 ): Promise<ModelMessage[]> {
   const motorcycle = motorcycleId
-    ? await lockMotorcycle(db, userId, motorcycleId)
+    ? await readMotorcycle(db, userId, motorcycleId)
     : null;
   const records = motorcycle
     ? await listRecords(db, motorcycle.id, RECORDS_IN_PROMPT)
     : [];
-  const earlier = (await listLatestMessages(db, userId))
+  const { messages } = await readLatestMessages(db, userId);
+  const earlier = messages
     .filter(said => said.motorcycleId === motorcycleId)
     .slice(-MESSAGES_IN_PROMPT);
   const today = bogotaDay(now);
@@ -65,26 +65,29 @@ async function gatherPrompt(
  * its id gets the first answer.
  */
 export async function askAdvisor(
-  { db, clock, log }: App,
+  request: FastifyRequest,
   model: AdvisorModel,
-  userId: string,
   question: Required<AdvisorQuestion>,
 ): Promise<ChatMessage> {
-  const firstAnswer = await findAnswer(db, userId, question.id);
+  const { clock } = request.server;
+  const userId = request.caller.id;
+  const firstAnswer = await findAnswer(request.server.db, userId, question.id);
   if (firstAnswer) {
     return firstAnswer;
   }
-  const prompt = await db.transaction(async transaction => {
-    const gathered = await gatherPrompt(transaction, userId, question, clock());
-    await admitQuestion(transaction, userId, question, clock());
+  const prompt = await asCaller(request, async db => {
+    const gathered = await gatherPrompt(db, userId, question, clock());
+    await admitQuestion(db, userId, question, clock());
     return gathered;
   });
   const answer = await model.answer(prompt).catch(async (error: Error) => {
-    log.warn({ reason: error.message }, 'the advisor model failed');
-    await withdrawQuestion(db, question.id);
+    request.log.warn({ reason: error.message }, 'the advisor model failed');
+    await asCaller(request, db => withdrawQuestion(db, question.id));
     throw error instanceof ModelTimeout
       ? new HttpError(504, 'advisorTimedOut')
       : new HttpError(502, 'advisorFailed');
   });
-  return insertAnswer(db, question.id, answer, clock());
+  return asCaller(request, db =>
+    insertAnswer(db, question.id, answer, clock()),
+  );
 }
