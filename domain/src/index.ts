@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './advisor';
 export * from './appointments';
 export * from './common';
+export * from './customerImports';
 export * from './customers';
 export * from './dashboard';
 export * from './errors';

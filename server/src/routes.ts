@@ -3,6 +3,7 @@ import { accountsRoutes } from './accounts/routes';
 import type { AdvisorModel } from './advisor/model';
 import { advisorRoutes } from './advisor/routes';
 import { appointmentsRoutes } from './appointments/routes';
+import { customerImportsRoutes } from './customerImports/routes';
 import { customersRoutes } from './customers/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { directoryRoutes } from './directory/routes';
@@ -29,6 +30,7 @@ export function addRoutes(
   workshopsRoutes(app);
   directoryRoutes(app);
   customersRoutes(app);
+  customerImportsRoutes(app);
   searchRoutes(app);
   appointmentsRoutes(app);
   inquiriesRoutes(app);

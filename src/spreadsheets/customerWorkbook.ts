@@ -6,20 +6,14 @@ import {
   type CustomerMotorcycle,
   type MotorcycleWithCustomer,
 } from '@guaya/domain';
-import { fromByteArray } from 'base64-js';
 import type { TFunction } from 'i18next';
-import { loadSpreadsheetLibrary } from './library';
-
-export const WORKBOOK_TYPE =
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
-type Value = string | number | null;
+import type { WrittenCell, WrittenSheet } from './writing';
 
 interface Column<Row> {
   heading: string;
   /** In characters. */
   width: number;
-  valueIn(row: Row): Value;
+  valueIn(row: Row): WrittenCell;
 }
 
 /** A column for every field, or null for one that is left out on purpose. */
@@ -28,7 +22,7 @@ type Columns<Exported, Row> = Record<keyof Exported, Column<Row> | null>;
 function column<Row>(
   heading: string,
   width: number,
-  valueIn: (row: Row) => Value,
+  valueIn: (row: Row) => WrittenCell,
 ): Column<Row> {
   return { heading, width, valueIn };
 }
@@ -112,45 +106,35 @@ function motorcycleColumns(
   };
 }
 
-/** In the Text format, `=1+1` never becomes a formula and `0045` keeps its zeros. */
-function cellOf(value: Value): unknown {
-  return typeof value === 'string' ? { t: 's', v: value, z: '@' } : value;
+function sheetOf<Row>(
+  title: string,
+  byField: Record<string, Column<Row> | null>,
+  rows: Row[],
+): WrittenSheet {
+  const columns = Object.values(byField).filter(shown => shown !== null);
+  return {
+    title,
+    rows: [
+      columns.map(({ heading }) => heading),
+      ...rows.map(row => columns.map(({ valueIn }) => valueIn(row))),
+    ],
+    widths: columns.map(({ width }) => width),
+  };
 }
 
-/** The book as an .xlsx in base64: a sheet of customers and one of motorcycles. */
-export async function customerWorkbook(
+/** The book as a sheet of customers and one of motorcycles, which the import reads back. */
+export function customerWorkbook(
   customers: Customer[],
   t: TFunction,
-): Promise<string> {
-  const { utils, write } = await loadSpreadsheetLibrary();
-  const workbook = utils.book_new();
-
-  function addSheet<Row>(
-    title: string,
-    byField: Record<string, Column<Row> | null>,
-    rows: Row[],
-  ): void {
-    const columns = Object.values(byField).filter(shown => shown !== null);
-    const sheet = utils.aoa_to_sheet(
-      [
-        columns.map(({ heading }) => heading),
-        ...rows.map(row => columns.map(({ valueIn }) => cellOf(valueIn(row)))),
-      ],
-      { dense: true },
-    );
-    sheet['!cols'] = columns.map(({ width }) => ({ wch: width }));
-    utils.book_append_sheet(workbook, sheet, title);
-  }
-
-  addSheet(t('tabs.CustomerBook'), customerColumns(t), customers);
-  addSheet(
-    t('customers.motorcycles'),
-    motorcycleColumns(t),
-    customers.flatMap(customer =>
-      customer.motorcycles.map(motorcycle => ({ customer, motorcycle })),
+): WrittenSheet[] {
+  return [
+    sheetOf(t('tabs.CustomerBook'), customerColumns(t), customers),
+    sheetOf(
+      t('customers.motorcycles'),
+      motorcycleColumns(t),
+      customers.flatMap(customer =>
+        customer.motorcycles.map(motorcycle => ({ customer, motorcycle })),
+      ),
     ),
-  );
-  // The app waits for this. `compression` and SheetJS's own base64 would nearly double it.
-  const bytes: Uint8Array = write(workbook, { type: 'buffer', bookSST: true });
-  return fromByteArray(bytes);
+  ];
 }

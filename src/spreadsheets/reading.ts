@@ -2,63 +2,31 @@ import type { CellObject, WorkSheet } from '@e965/xlsx';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import {
   cellText,
-  columnCount,
-  IMPORT_LIMITS,
-  type ErrorCode,
+  type ImportLimits,
   type ImportSheet,
   type SheetCell,
   type SheetRow,
 } from '@guaya/domain';
 import { ApiError } from '../services/ApiError';
-import { unzipSync } from 'fflate';
+import { readCsv, unguarded } from './csv';
 import type { SpreadsheetLibrary } from './library';
+import { checkWidth, orFail } from './limits';
+import { checkXlsx } from './xlsxLimits';
 
-const MEGABYTE = 1024 * 1024;
 const XLSX_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-const SAMPLED_CHARACTERS = 20_000;
+// Well past every import's limit. In an .ods file a few bytes repeat a row a million times.
+const LAST_ROW_READ = 65_536;
 
-function orFail<Result>(code: ErrorCode, work: () => Result): Result {
-  try {
-    return work();
-  } catch {
-    throw new ApiError({ code });
-  }
-}
-
-function checkLimit(code: ErrorCode, amount: number, limit: number): void {
-  if (amount > limit) {
-    throw new ApiError({ code, details: { limit } });
-  }
-}
-
-export function checkFileSize(bytes: number): void {
-  checkLimit('importTooLarge', bytes / MEGABYTE, IMPORT_LIMITS.megabytes);
-}
-
-/** An .xlsx file is a zip, so a small one can hold more than a phone can open. */
-function checkUnpackedSize(zip: Uint8Array): void {
-  let bytes = 0;
-  orFail('importUnreadable', () =>
-    unzipSync(zip, {
-      filter(entry) {
-        bytes += entry.originalSize;
-        return false;
-      },
-    }),
-  );
-  checkLimit(
-    'importUnpacksTooLarge',
-    bytes / MEGABYTE,
-    IMPORT_LIMITS.unpackedMegabytes,
-  );
-}
-
-/** Dates, errors and numbers formatted as codes (`000856`) read as they show. */
+/** Errors and numbers formatted as codes (`000856`) read as they show. */
 function valueOf({ t: type, v: value, w: shown }: CellObject): SheetCell {
   if (type === 's') {
-    // Exports write ="000856" to keep Excel from dropping the zeros.
-    return String(value ?? '').replace(/^="(.*)"$/, '$1');
+    return unguarded(String(value ?? ''));
+  }
+  if (type === 'd') {
+    // SheetJS gives the cell's own day and time as UTC. An invalid date has no JSON.
+    const day = (value as Date).toJSON()?.slice(0, 10) ?? '';
+    return { day, shown: shown ?? day };
   }
   const isNumber = type === 'n' && !/^0\d+$|^\d+-\d/.test(shown ?? '');
   return isNumber ? (value as number) : shown;
@@ -66,6 +34,7 @@ function valueOf({ t: type, v: value, w: shown }: CellObject): SheetCell {
 
 function rowsOf(sheet: WorkSheet | undefined): SheetRow[] {
   const grid: CellObject[][] = sheet?.['!data'] ?? [];
+  grid.forEach(cells => checkWidth(cells.length));
   return grid
     .map((cells, index) => ({ number: index + 1, cells: cells.map(valueOf) }))
     .filter(row => row.cells.some(cellText));
@@ -80,6 +49,7 @@ function readWorkbook(
       type: typeof content === 'string' ? 'string' : 'array',
       raw: true,
       dense: true,
+      sheetRows: LAST_ROW_READ,
       cellDates: true,
       cellFormula: false,
       cellHTML: false,
@@ -94,59 +64,16 @@ function readWorkbook(
   }));
 }
 
-/**
- * SheetJS takes the commonest mark, which decimal commas can win. A comma is
- * therefore the separator only when no other mark is on most lines.
- */
-function separatorOf(csv: string): string {
-  const lines = csv
-    .slice(0, SAMPLED_CHARACTERS)
-    .replace(/(^|[\t;|,])("[^"]*")+/gm, '$1')
-    .split('\n')
-    .filter(line => /[\t;|,]/.test(line));
-  const isOnMostLines = (mark: string): boolean =>
-    lines.filter(line => line.includes(mark)).length > lines.length / 2;
-  return ['\t', ';', '|'].find(isOnMostLines) ?? ',';
-}
-
-/** An unclosed quote swallows the rows after it, which must not go unnoticed. */
-function checkQuotes(rows: SheetRow[]): void {
-  const broken = rows.find(({ cells }) =>
-    cells.some(cell => /^"[^"]*\n/.test(String(cell))),
-  );
-  if (broken) {
-    throw new ApiError({
-      code: 'importOpenQuote',
-      details: { row: broken.number },
-    });
-  }
-}
-
-function readCsv(library: SpreadsheetLibrary, text: string): ImportSheet {
-  const csv = text.replace(/\r\n?/g, '\n').replace(/^\ufeff?(sep=.\n)?/, '');
-  const separator = separatorOf(csv);
-  // A space keeps a row's empty last cell, so a blank last heading counts.
-  const padded = csv.split(`${separator}\n`).join(`${separator} \n`);
-  // The `sep=` line also stops SheetJS taking a title for another format's mark.
-  const book = library.read(`sep=${separator}\n${padded}`, {
-    type: 'string',
-    raw: true,
-    dense: true,
-  });
-  const rows = rowsOf(Object.values(book.Sheets)[0]);
-  checkQuotes(rows);
-  return { name: 'CSV', rows, isCommaSeparated: separator === ',' };
-}
-
 function readSheets(
   library: SpreadsheetLibrary,
   file: Uint8Array,
+  limits: ImportLimits,
 ): ImportSheet[] {
   const startsWith = (signature: number[]): boolean =>
     signature.every((byte, index) => file[index] === byte);
 
   if (startsWith(XLSX_SIGNATURE)) {
-    checkUnpackedSize(file);
+    checkXlsx(library, file, limits);
     return readWorkbook(library, file);
   }
   if (startsWith(XLS_SIGNATURE)) {
@@ -156,21 +83,18 @@ function readSheets(
   // Accounting programs export a web page's table and name it .xls.
   return /^\s*</.test(text)
     ? readWorkbook(library, text.trim())
-    : [readCsv(library, text)];
+    : [readCsv(text, limits)];
 }
 
-/** The sheets of an Excel or CSV file that hold anything. Throws a `ApiError`. */
+/** The sheets of an Excel or CSV file that hold anything. Throws an `ApiError`. */
 export function readSpreadsheet(
   library: SpreadsheetLibrary,
   file: Uint8Array,
+  limits: ImportLimits,
 ): [ImportSheet, ...ImportSheet[]] {
-  const sheets = readSheets(library, file).filter(
+  const [first, ...others] = readSheets(library, file, limits).filter(
     ({ rows }) => rows.length > 0,
   );
-  for (const { rows } of sheets) {
-    checkLimit('importTooWide', columnCount(rows), IMPORT_LIMITS.columns);
-  }
-  const [first, ...others] = sheets;
   if (!first) {
     throw new ApiError({ code: 'importEmpty' });
   }

@@ -76,6 +76,16 @@ test('the preview says that the later of two rows with one SKU wins', async () =
   expect(await finishImport()).toMatchObject([{ qty: 2 }]);
 });
 
+test('the preview asks for the SKU of a name that several items have', async () => {
+  await newItem(admin);
+  await newItem(admin, { sku: 'B' });
+  await pickCsv('Nombre;Precio', 'Aceite 20W50;35.000');
+
+  await tap('Continue');
+
+  expect(await see(/Several items have this name/)).toBeVisible();
+});
+
 test('going back from the preview keeps the mapping', async () => {
   await pickCsv('Nombre;Precio', 'Aceite;32.000');
   await tap(/^Cost/);

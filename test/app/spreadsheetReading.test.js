@@ -1,17 +1,23 @@
 import * as library from '@e965/xlsx';
 import {
+  CUSTOMER_IMPORT_LIMITS,
   guessLayout,
+  IMPORT_LIMITS,
+  ITEM_SHEET,
   likeliestSheet,
   notationOf,
   readSheet,
 } from '@guaya/domain';
 import { readSpreadsheet } from '@spreadsheets/reading';
 import { zipSync } from 'fflate';
-import { csvBytes, excelBytes } from '../support/spreadsheets';
+import { csvBytes, excelBytes, readCustomersIn } from '../support/spreadsheets';
 
 function read(bytes) {
-  const sheet = likeliestSheet(readSpreadsheet(library, bytes));
-  const layout = guessLayout(sheet);
+  const sheet = likeliestSheet(
+    readSpreadsheet(library, bytes, IMPORT_LIMITS),
+    ITEM_SHEET,
+  );
+  const layout = guessLayout(sheet, ITEM_SHEET);
   const { accepted, skipped } = readSheet(
     sheet,
     layout,
@@ -69,6 +75,17 @@ describe('gives the clean file’s items', () => {
         ' ; ;;',
         '',
       ),
+      'with 4 MB of blank rows at its end': csvBytes(
+        ...LINES,
+        ';;;\n'.repeat(1_000_000),
+      ),
+      'with thousands of blank columns': eachLine(
+        line => line + ';'.repeat(16_000),
+      ),
+      'beside a sheet that is too long': excelBytes({
+        Repuestos: CELLS,
+        Ventas: Array(5_100).fill([1]),
+      }),
       'with a line break inside a heading': csvBytes(
         'Código;Nombre;Cantidad;"Precio\nde venta"',
         OIL,
@@ -165,6 +182,36 @@ test('an unquoted decimal comma between commas is listed, and shifts no price', 
   });
 });
 
+describe('in a workbook of customers', () => {
+  const rowWith = (heading, cell) => {
+    const bytes = excelBytes({
+      Hoja1: [
+        ['Nombre', 'Placa', heading],
+        ['Luz', 'KDT40F', cell],
+      ],
+    });
+    return readCustomersIn(
+      readSpreadsheet(library, bytes, CUSTOMER_IMPORT_LIMITS),
+    ).rows[0];
+  };
+
+  test('a phone held as a number keeps every digit', () => {
+    expect(rowWith('Celular', 573105550142).phone).toBe('+573105550142');
+  });
+
+  test('an ID held as a number keeps every digit', () => {
+    expect(
+      rowWith('Cédula', { t: 'n', v: 1020304051, z: '0.00E+00' }).nationalId,
+    ).toBe('1020304051');
+  });
+
+  test('a date cell is its own day, though it shows the month first', () => {
+    expect(
+      rowWith('Última visita', { t: 'n', v: 46_056, z: 'm/d/yy' }).lastVisit,
+    ).toBe('2026-02-03');
+  });
+});
+
 describe('refuses', () => {
   const encoded = (text, encoding) =>
     new Uint8Array(Buffer.from(text, encoding));
@@ -201,6 +248,16 @@ describe('refuses', () => {
       '201 columns',
       'importTooWide',
       () => csvBytes(Array(201).fill('a').join(';')),
+    ],
+    [
+      'a workbook with a cell in column XFD',
+      'importTooWide',
+      () => excelBytes({ Hoja1: [Object.assign(['Aceite'], { 16_383: 1 })] }),
+    ],
+    [
+      'a workbook far past the row limit, unread',
+      'importTooLong',
+      () => excelBytes({ Hoja1: Array(5_100).fill([1]), Hoja2: [] }),
     ],
     [
       'a small workbook that unpacks to 11 MB',

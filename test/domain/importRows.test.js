@@ -3,62 +3,60 @@ import {
   formatPesos,
   guessLayout,
   importSchema,
+  ITEM_SHEET,
   layoutError,
   notationOf,
   readSheet,
-  withColumn,
+  withColumns,
 } from '@guaya/domain';
 import fc from 'fast-check';
-
-function sheetOf(...lines) {
-  const rows = lines.map((line, index) => ({
-    number: index + 1,
-    cells: line.split(';'),
-  }));
-  return { name: 'CSV', rows, isCommaSeparated: false };
-}
+import { sheetOf } from '../support/spreadsheets';
 
 function read(...lines) {
   const sheet = sheetOf(...lines);
-  const layout = guessLayout(sheet);
+  const layout = guessLayout(sheet, ITEM_SHEET);
   return readSheet(sheet, layout, notationOf(sheet, layout));
 }
 
 const itemsOf = (...lines) => read(...lines).accepted.map(row => row.item);
-const faultOf = sheet => layoutError(sheet, guessLayout(sheet));
+const faultOf = sheet =>
+  layoutError(sheet, guessLayout(sheet, ITEM_SHEET), ITEM_SHEET);
+
+const columnsOf = (...lines) =>
+  guessLayout(sheetOf(...lines), ITEM_SHEET).columns;
 
 describe('headings', () => {
   test.each([
     [
       'sku;name;qty;minQty;cost;price',
-      { sku: 0, name: 1, qty: 2, minQty: 3, cost: 4, price: 5 },
+      { sku: [0], name: [1], qty: [2], minQty: [3], cost: [4], price: [5] },
     ],
     [
       'Stock mínimo;Stock;Precio de compra;Precio de venta;Producto',
-      { minQty: 0, qty: 1, cost: 2, price: 3, name: 4 },
+      { minQty: [0], qty: [1], cost: [2], price: [3], name: [4] },
     ],
     [
       'Ítem;Ref.;Descripción;Cant;Valor total;Valor unitario',
-      { sku: 1, name: 2, qty: 3, price: 5 },
+      { sku: [1], name: [2], qty: [3], price: [5] },
     ],
     [
       'Nombre del proveedor;Nombre del repuesto;Código de barras;Código',
-      { supplier: 0, name: 1, sku: 3 },
+      { supplier: [0], name: [1], sku: [3] },
     ],
     [
       'Artículo;Fecha de compra;Stock inicial;Stock actual;IVA;Precio con IVA',
-      { name: 0, qty: 3, price: 5 },
+      { name: [0], qty: [3], price: [5] },
     ],
     [
       'Part number;Description;On hand;Reorder level;Unit cost;Vendor',
-      { sku: 0, name: 1, qty: 2, minQty: 3, cost: 4, supplier: 5 },
+      { sku: [0], name: [1], qty: [2], minQty: [3], cost: [4], supplier: [5] },
     ],
     [
       'Nombre;Unidad de venta;Cantidad mínima de compra;Precio',
-      { name: 0, price: 3 },
+      { name: [0], price: [3] },
     ],
   ])('%s', (header, columns) => {
-    expect(guessLayout(sheetOf(header)).columns).toEqual(columns);
+    expect(columnsOf(header)).toEqual(columns);
   });
 
   test('unknown ones are not taken for an item', () => {
@@ -81,8 +79,50 @@ describe('headings', () => {
   });
 
   test('giving a column to one field takes it from another', () => {
-    const layout = guessLayout(sheetOf('Nombre;Precio'));
-    expect(withColumn(layout, 'cost', 1).columns).toEqual({ name: 0, cost: 1 });
+    const layout = guessLayout(sheetOf('Nombre;Precio'), ITEM_SHEET);
+    expect(withColumns(layout, 'cost', [1]).columns).toEqual({
+      name: [0],
+      cost: [1],
+    });
+  });
+});
+
+describe('values settle what the headings leave open', () => {
+  test('a column of units is not the price', () => {
+    expect(
+      columnsOf(
+        'NOMBRE;UNIDAD - DETAL;PRECIO DETAL (O DEFECTO 0)',
+        'Aceite;UND;32000',
+      ).price,
+    ).toEqual([2]);
+  });
+
+  test.each(['', '0'])('a column of “%s” is not the cost', unused => {
+    expect(
+      columnsOf(
+        'NOMBRE;COSTO PRESUPUESTADO;PRECIO DE COSTO',
+        `Aceite;${unused};24000`,
+      ).cost,
+    ).toEqual([2]);
+  });
+
+  test('a first column that is 5 on every row does not fold the items into one', () => {
+    const lines = Array.from(
+      { length: 3_000 },
+      (_, n) => `5;Tuerca ${n};4;900`,
+    );
+
+    expect(itemsOf(...lines)).toHaveLength(3_000);
+  });
+
+  test('a blank heading over codes is the SKU, and $ is the price', () => {
+    expect(itemsOf(';DESCRIPCION;$', 'A-17;Aceite;32.000')).toEqual([
+      { sku: 'A-17', name: 'Aceite', price: 32_000 },
+    ]);
+  });
+
+  test('numbers under an unknown heading do not replace the stock', () => {
+    expect(columnsOf('Nombre;Peso', 'Aceite;2')).toEqual({ name: [0] });
   });
 });
 

@@ -56,6 +56,46 @@ test('the same import again changes nothing, even for rows without a SKU', async
   expect(await itemsOf(admin)).toEqual(before);
 });
 
+describe('an item whose name exists', () => {
+  const UNCODED = { name: 'ACEITE 20w50', price: 35_000 };
+
+  test('is updated, and keeps its SKU, when the row has none', async () => {
+    await newItem(admin);
+
+    await save([UNCODED]);
+
+    expect(await itemsOf(admin)).toMatchObject([
+      { sku: 'ACE-20W50', price: 35_000 },
+    ]);
+  });
+
+  test('is updated, and gains the SKU, when only the row has one', async () => {
+    await newItem(admin, { sku: null });
+
+    await save([OIL]);
+
+    expect(await itemsOf(admin)).toMatchObject([{ sku: 'ace-20w50', qty: 5 }]);
+  });
+
+  test('is updated by one row only', async () => {
+    await newItem(admin, { sku: null });
+
+    expect((await save([OIL, { ...OIL, sku: 'B' }])).body).toEqual({
+      created: 1,
+      updated: 1,
+    });
+  });
+
+  test('under several SKUs is not guessed', async () => {
+    await save([OIL, { ...OIL, sku: 'B' }]);
+
+    expect(await save([UNCODED])).toMatchObject({
+      status: 409,
+      body: { code: 'importNeedsSku' },
+    });
+  });
+});
+
 test('suppliers are matched however they are cased, and new ones added once', async () => {
   await admin.post('/suppliers', { name: 'El Paisa' });
   await save([

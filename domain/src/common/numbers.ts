@@ -3,10 +3,12 @@ import { z } from 'zod';
 const MAX_KM = 2_000_000;
 const MAX_PESOS = 1_000_000_000;
 const MAX_QUANTITY = 1_000_000;
+// Motorcycles are sold ahead of their model year.
+const MODEL_YEARS_AHEAD = 2;
 
 const DOT_GROUPS = /^-?[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
 const COMMA_GROUPS = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
-const UNGROUPED = /^-?\d*[.,]?\d+$/;
+const UNGROUPED = /^-?(\d*[.,])?\d+$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2},\d{3}$/;
 
 /**
@@ -86,5 +88,8 @@ export const yearSchema = typedNumber(
     .number()
     .int('yearInvalid')
     .min(1900, 'yearInvalid')
-    .max(2100, 'yearInvalid'),
+    .refine(
+      year => year <= new Date().getUTCFullYear() + MODEL_YEARS_AHEAD,
+      'yearInvalid',
+    ),
 );

@@ -1,5 +1,7 @@
 import type { ImportResult, ImportRow } from '@guaya/domain';
 import type { Db } from '../database/db';
+import { HttpError } from '../http/HttpError';
+import { matchItems } from './importMatching';
 
 interface MatchedRow extends ImportRow {
   id: string | null;
@@ -11,27 +13,6 @@ const MATCHED_ROWS = `json_to_recordset($2) AS r(
   id uuid, sku text, name text, qty numeric, "minQty" numeric,
   cost bigint, price bigint, "supplierId" uuid
 )`;
-
-/** For each row, the item with its SKU or, if neither has one, with its name. */
-export async function matchItems(
-  db: Db,
-  workshopId: string,
-  rows: ImportRow[],
-): Promise<(string | null)[]> {
-  const matches = await db.all<{ id: string | null }>(
-    `SELECT CASE WHEN r.sku IS NULL
-       THEN (SELECT id FROM inventory_items
-             WHERE workshop_id = $1 AND search_text = inventory_fold(r.name) AND sku IS NULL
-             ORDER BY id LIMIT 1)
-       ELSE (SELECT id FROM inventory_items
-             WHERE workshop_id = $1 AND inventory_fold(sku) = inventory_fold(r.sku))
-       END AS id
-     FROM unnest($2::text[], $3::text[]) WITH ORDINALITY AS r(sku, name, place)
-     ORDER BY place`,
-    [workshopId, rows.map(row => row.sku), rows.map(row => row.name)],
-  );
-  return matches.map(match => match.id);
-}
 
 /** Adds the suppliers that are new, and gives every name's id. */
 async function ensureSuppliers(
@@ -66,15 +47,15 @@ async function updateItems(
     [workshopId, rows.map(row => row.id)],
   );
   const newValues = `(
-    r.name, coalesce(r.qty, i.qty), coalesce(r."minQty", i.min_qty), coalesce(r.cost, i.cost),
-    coalesce(r.price, i.price), coalesce(r."supplierId", i.supplier_id)
+        coalesce(i.sku, r.sku), r.name, coalesce(r.qty, i.qty), coalesce(r."minQty", i.min_qty),
+    coalesce(r.cost, i.cost), coalesce(r.price, i.price), coalesce(r."supplierId", i.supplier_id)
   )`;
   await db.run(
     `UPDATE inventory_items i
-     SET (name, qty, min_qty, cost, price, supplier_id) = ${newValues}, version = version + 1
+     SET (sku, name, qty, min_qty, cost, price, supplier_id) = ${newValues}, version = version + 1
      FROM ${MATCHED_ROWS}
      WHERE i.workshop_id = $1 AND i.id = r.id
-       AND (i.name, i.qty, i.min_qty, i.cost, i.price, i.supplier_id) IS DISTINCT FROM ${newValues}`,
+       AND (i.sku, i.name, i.qty, i.min_qty, i.cost, i.price, i.supplier_id) IS DISTINCT FROM ${newValues}`,
     [workshopId, JSON.stringify(rows)],
   );
 }
@@ -100,10 +81,16 @@ export async function importItems(
   rows: ImportRow[],
 ): Promise<ImportResult> {
   const supplierIds = await ensureSuppliers(db, workshopId, rows);
-  const itemIds = await matchItems(db, workshopId, rows);
+  const matches = await matchItems(db, workshopId, rows);
+  const ambiguous = rows.find((_, index) => matches[index]?.isAmbiguous);
+  if (ambiguous) {
+    throw new HttpError(409, 'importNeedsSku', {
+      details: { name: ambiguous.name },
+    });
+  }
   const matched = rows.map((row, index) => ({
     ...row,
-    id: itemIds[index] ?? null,
+    id: matches[index]?.id ?? null,
     supplierId: supplierIds.get(row.supplier),
   }));
   const known = matched.filter(row => row.id !== null);

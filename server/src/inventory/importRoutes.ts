@@ -5,7 +5,8 @@ import {
 } from '@guaya/domain';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
-import { importItems, matchItems } from './importQueries';
+import { matchItems } from './importMatching';
+import { importItems } from './importQueries';
 import { writeInventory } from './writes';
 
 // Room for the most rows, with every text at its longest.
@@ -15,7 +16,7 @@ export function importRoutes(app: App): void {
   app.post(
     '/inventory/import/preview',
     {
-      config: { access: 'canEditInventory' },
+      config: { access: 'canEditInventory', heavy: true },
       bodyLimit: BODY_LIMIT,
       schema: {
         summary: 'Which rows of an import would update an item. Saves nothing',
@@ -24,19 +25,25 @@ export function importRoutes(app: App): void {
       },
     },
     async request => {
-      const ids = await matchItems(
+      const matches = await matchItems(
         app.db,
         workshopIdOf(request),
         request.body.rows,
       );
-      return { updates: ids.map(id => id !== null) };
+      const ambiguous = matches.flatMap((match, place) =>
+        match.isAmbiguous ? place : [],
+      );
+      return {
+        updates: matches.map(({ id }) => id !== null),
+        ambiguous: ambiguous.length > 0 ? ambiguous : undefined,
+      };
     },
   );
 
   app.post(
     '/inventory/import',
     {
-      config: { access: 'canEditInventory' },
+      config: { access: 'canEditInventory', heavy: true },
       bodyLimit: BODY_LIMIT,
       schema: {
         summary: 'Add and update up to 5,000 items, all or none',

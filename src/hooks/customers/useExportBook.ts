@@ -1,17 +1,14 @@
 import { bogotaDay } from '@guaya/domain';
-import { useDevice } from '@hooks/common/useRuntime';
 import { useToast } from '@hooks/common/useToast';
-import {
-  customerWorkbook,
-  WORKBOOK_TYPE,
-} from '@spreadsheets/customerWorkbook';
+import { useShareWorkbook } from '@hooks/imports/useShareWorkbook';
+import { customerWorkbook } from '@spreadsheets/customerWorkbook';
 import { useTranslation } from 'react-i18next';
 import { useCustomerBook } from './useCustomerBook';
 
 /** Hands the phone's copy of the book to the share sheet, as an .xlsx. */
 export function useExportBook(): () => Promise<void> {
   const { t } = useTranslation();
-  const { files, sharing } = useDevice();
+  const shareWorkbook = useShareWorkbook();
   const showToast = useToast();
   const book = useCustomerBook();
   return async () => {
@@ -19,7 +16,6 @@ export function useExportBook(): () => Promise<void> {
       return showToast(t('customers.export.notReady'), 'attention');
     }
     const name = t('customers.export.file', { day: bogotaDay(new Date()) });
-    const content = await customerWorkbook(book.all(), t);
-    await sharing.shareFile(await files.write(name, WORKBOOK_TYPE, content));
+    await shareWorkbook(name, customerWorkbook(book.all(), t));
   };
 }

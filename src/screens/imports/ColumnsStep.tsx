@@ -10,53 +10,40 @@ import {
   SwitchRow,
 } from '@components';
 import {
-  formatNumber,
   guessLayout,
   layoutError,
   likeliestHeader,
-  notationOf,
-  readSheet,
-  rowsUnder,
-  type DecimalMark,
-  type ImportSheet,
-  type SheetLayout,
+  rowCount,
+  type SheetFormat,
 } from '@guaya/domain';
 import { useErrorMessage } from '@hooks/common/useErrorMessage';
-import {
-  useImportPreview,
-  type ImportPlan,
-  type PickedSpreadsheet,
-} from '@hooks/imports/useImport';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DecimalQuestion } from './DecimalQuestion';
 import { FieldColumns } from './FieldColumns';
+import {
+  counted,
+  type Importer,
+  type Mapping,
+  type MappingProps,
+  type PreviewEntry,
+} from './importer';
 import { ProgressMeter } from './ProgressMeter';
 import { StepPage } from './StepPage';
+import { useProgress } from './useProgress';
 
-export interface Mapping {
-  sheet: ImportSheet;
-  layout: SheetLayout;
-  /** Set once the user has said how the sheet writes decimals. */
-  decimalMark?: DecimalMark;
-}
-
-interface SourceProps {
-  file: PickedSpreadsheet;
-  mapping: Mapping;
-  onChange(mapping: Mapping): void;
-}
-
-function Source({ file, mapping, onChange }: SourceProps): ReactNode {
+function Source<Field extends string>({
+  format,
+  mapping,
+  onChange,
+}: MappingProps<Field> & { format: SheetFormat<Field> }): ReactNode {
   const { t } = useTranslation();
-  const { sheet, layout } = mapping;
-  const header = useMemo(() => likeliestHeader(sheet), [sheet]);
-  const count = rowsUnder(layout.header, sheet).length;
+  const { file, sheet, layout } = mapping;
+  const header = useMemo(() => likeliestHeader(sheet, format), [sheet, format]);
 
   function chooseSheet(name: string): void {
     const chosen = file.sheets.find(other => other.name === name) ?? sheet;
-    onChange({ sheet: chosen, layout: guessLayout(chosen) });
+    onChange({ file, sheet: chosen, layout: guessLayout(chosen, format) });
   }
 
   function setHasHeader(hasHeader: boolean): void {
@@ -72,10 +59,7 @@ function Source({ file, mapping, onChange }: SourceProps): ReactNode {
         icon={FileSpreadsheet}
         tone="success"
         title={file.name}
-        caption={t('imports.rowCount', {
-          count,
-          shown: formatNumber(count),
-        })}
+        caption={t('imports.rowCount', counted(rowCount(layout.header, sheet)))}
       />
       {file.sheets.length > 1 && (
         <Labelled label={t('imports.sheet')}>
@@ -99,62 +83,76 @@ function Source({ file, mapping, onChange }: SourceProps): ReactNode {
   );
 }
 
-export function ColumnsStep({
-  onPlanned,
-  ...source
-}: SourceProps & { onPlanned(plan: ImportPlan): void }): ReactNode {
+interface ColumnsStepProps<
+  Field extends string,
+  Row,
+> extends MappingProps<Field> {
+  importer: Importer<Field, Row>;
+  question: ReactNode;
+  onPreviewed(entries: PreviewEntry<Row>[]): void;
+}
+
+export function ColumnsStep<Field extends string, Row>({
+  importer,
+  mapping,
+  question,
+  onChange,
+  onPreviewed,
+}: ColumnsStepProps<Field, Row>): ReactNode {
   const { t } = useTranslation();
   const messageFor = useErrorMessage();
-  const preview = useImportPreview();
-  const { mapping, onChange } = source;
-  const { sheet, layout } = mapping;
-  const error = layoutError(sheet, layout);
-  const written = useMemo(() => notationOf(sheet, layout), [sheet, layout]);
-  const notation = {
-    ...written,
-    decimalMark: mapping.decimalMark ?? written.decimalMark,
-  };
+  const progress = useProgress();
+  const error = layoutError(mapping.sheet, mapping.layout, importer.format);
+  const shown = useRef<Mapping<Field> | null>(null);
 
-  async function plan(): Promise<void> {
+  useEffect(() => {
+    shown.current = mapping;
+    return () => {
+      shown.current = null;
+    };
+  }, [mapping]);
+
+  async function preview(): Promise<void> {
     // Reading thousands of rows holds the thread, so the spinner is drawn first.
     await new Promise(requestAnimationFrame);
-    const reading = readSheet(sheet, layout, notation);
-    const { updates } =
-      reading.accepted.length > 0
-        ? await preview.send(reading)
-        : { updates: [] };
-    onPlanned({ ...reading, updates });
+    const entries = await progress.track(onProgress =>
+      importer.preview(mapping, onProgress),
+    );
+    // On a slow signal the user may have gone back, or changed a column.
+    if (shown.current === mapping) {
+      onPreviewed(entries);
+    }
   }
 
   return (
     <StepPage
+      subject={importer.subject}
       step="columns"
       footer={
         <>
           {error && <Banner tone="danger" message={messageFor(error)} />}
-          {preview.progress !== null && (
-            <ProgressMeter share={preview.progress} />
-          )}
+          {progress.share ? <ProgressMeter share={progress.share} /> : null}
           <ActionButton
             needsConnection
             disabled={error !== null}
             label={t('imports.toPreview')}
-            onPress={plan}
+            onPress={preview}
           />
         </>
       }
     >
       <ScrollBody>
-        <Source {...source} />
-        <DecimalQuestion
-          notation={notation}
-          onAnswer={decimalMark => onChange({ ...mapping, decimalMark })}
+        <Source
+          format={importer.format}
+          mapping={mapping}
+          onChange={onChange}
         />
+        {question}
         <SectionHeading title={t('imports.checkColumns')} />
         <FieldColumns
-          sheet={sheet}
-          layout={layout}
-          onChange={changed => onChange({ ...mapping, layout: changed })}
+          importer={importer}
+          mapping={mapping}
+          onChange={onChange}
         />
       </ScrollBody>
     </StepPage>

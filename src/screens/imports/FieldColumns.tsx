@@ -1,33 +1,26 @@
-import { ItemRow, RowGroup, Sheet } from '@components';
+import { ItemRow, RowGroup } from '@components';
 import {
   cellText,
   columnCount,
   excerptOf,
-  IMPORT_FIELDS,
   rowsUnder,
-  withColumn,
-  type ImportField,
+  spansColumns,
+  withColumns,
   type ImportSheet,
-  type SheetLayout,
   type SheetRow,
 } from '@guaya/domain';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  OneColumnSheet,
+  SeveralColumnsSheet,
+  type ColumnLabel,
+} from './ColumnSheet';
+import type { Importer, MappingProps } from './importer';
 
 const ROWS_SAMPLED = 30;
-
-interface ColumnLabel {
-  heading: string;
-  example: string;
-}
-
-interface FieldColumnsProps {
-  sheet: ImportSheet;
-  layout: SheetLayout;
-  onChange(layout: SheetLayout): void;
-}
 
 function useColumnLabels(
   sheet: ImportSheet,
@@ -43,36 +36,40 @@ function useColumnLabels(
   }));
 }
 
-/** Each field beside the column that it is read from. A tap changes the column. */
-export function FieldColumns({
-  sheet,
-  layout,
-  onChange,
-}: FieldColumnsProps): ReactNode {
-  const { t } = useTranslation();
-  const labels = useColumnLabels(sheet, layout.header);
-  const [changing, setChanging] = useState<ImportField | null>(null);
+function captionOf({ heading, example }: ColumnLabel): string {
+  return [heading, example].filter(Boolean).join(': ');
+}
 
-  function choose(field: ImportField, column?: number): void {
-    onChange(withColumn(layout, field, column));
-    setChanging(null);
-  }
+/** Each field beside the columns that it is read from. A tap changes them. */
+export function FieldColumns<Field extends string>({
+  importer: { format, labelOf },
+  mapping,
+  onChange,
+}: MappingProps<Field> & { importer: Importer<Field> }): ReactNode {
+  const { t } = useTranslation();
+  const { sheet, layout } = mapping;
+  const labels = useColumnLabels(sheet, layout.header);
+  const [changing, setChanging] = useState<Field | null>(null);
+  const ColumnSheet =
+    changing && spansColumns(format, changing)
+      ? SeveralColumnsSheet
+      : OneColumnSheet;
 
   return (
     <>
       <RowGroup>
-        {IMPORT_FIELDS.map(field => {
-          const label = labels[layout.columns[field] ?? -1];
+        {format.fields.map(field => {
+          const sources = layout.columns[field]?.flatMap(
+            column => labels[column] ?? [],
+          );
           return (
             <ItemRow
               key={field}
-              icon={label ? Check : Minus}
-              tone={label ? 'success' : 'neutral'}
-              title={t(`inventory.fields.${field}`)}
+              icon={sources ? Check : Minus}
+              tone={sources ? 'success' : 'neutral'}
+              title={labelOf(field)}
               caption={
-                label
-                  ? [label.heading, label.example].filter(Boolean).join(': ')
-                  : t('imports.notImported')
+                sources?.map(captionOf).join('\n') ?? t('imports.notImported')
               }
               onPress={() => setChanging(field)}
             />
@@ -80,27 +77,18 @@ export function FieldColumns({
         })}
       </RowGroup>
       {changing && (
-        <Sheet
-          title={t('imports.columnFor', {
-            field: t(`inventory.fields.${changing}`),
-          })}
+        <ColumnSheet
+          field={labelOf(changing)}
+          labels={labels}
+          chosen={layout.columns[changing] ?? []}
+          onChoose={columns =>
+            onChange({
+              ...mapping,
+              layout: withColumns(layout, changing, columns),
+            })
+          }
           onClose={() => setChanging(null)}
-        >
-          <RowGroup>
-            <ItemRow
-              title={t('imports.noColumn')}
-              onPress={() => choose(changing)}
-            />
-            {labels.map(({ heading, example }, column) => (
-              <ItemRow
-                key={column}
-                title={heading}
-                caption={example}
-                onPress={() => choose(changing, column)}
-              />
-            ))}
-          </RowGroup>
-        </Sheet>
+        />
       )}
     </>
   );

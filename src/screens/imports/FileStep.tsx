@@ -5,12 +5,12 @@ import {
   RowGroup,
   ScrollBody,
 } from '@components';
-import { formatNumber, IMPORT_LIMITS } from '@guaya/domain';
+import { formatNumber, type ImportLimits } from '@guaya/domain';
 import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import {
   usePickSpreadsheet,
   type PickedSpreadsheet,
-} from '@hooks/imports/useImport';
+} from '@hooks/imports/usePickSpreadsheet';
 import { toApiError, type ErrorInfo } from '@services/ApiError';
 import Columns from 'lucide-react-native/icons/columns-3';
 import Eye from 'lucide-react-native/icons/eye';
@@ -18,6 +18,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ImportSubject } from './importer';
 import { StepPage } from './StepPage';
 
 const TIPS = [
@@ -27,14 +28,22 @@ const TIPS = [
   { name: 'preview', icon: Eye },
 ] as const;
 
-export function FileStep({
-  onPicked,
-}: {
+interface FileStepProps {
+  subject: ImportSubject;
+  limits: ImportLimits;
   onPicked(file: PickedSpreadsheet): void;
-}): ReactNode {
+  children?: ReactNode;
+}
+
+export function FileStep({
+  subject,
+  limits,
+  onPicked,
+  children,
+}: FileStepProps): ReactNode {
   const { t } = useTranslation();
   const messageFor = useErrorMessage();
-  const pickSpreadsheet = usePickSpreadsheet();
+  const pickSpreadsheet = usePickSpreadsheet(limits);
   const [error, setError] = useState<ErrorInfo | null>(null);
 
   async function pick(): Promise<void> {
@@ -49,6 +58,7 @@ export function FileStep({
 
   return (
     <StepPage
+      subject={subject}
       step="file"
       footer={
         <>
@@ -67,14 +77,15 @@ export function FileStep({
             <ItemRow
               key={name}
               icon={icon}
-              title={t(`imports.tips.${name}.title`)}
-              caption={t(`imports.tips.${name}.body`, {
-                rows: formatNumber(IMPORT_LIMITS.rows),
-                megabytes: IMPORT_LIMITS.megabytes,
+              title={t(`imports.${subject}.tips.${name}.title`)}
+              caption={t(`imports.${subject}.tips.${name}.body`, {
+                rows: formatNumber(limits.rows),
+                megabytes: limits.megabytes,
               })}
             />
           ))}
         </RowGroup>
+        {children}
       </ScrollBody>
     </StepPage>
   );

@@ -1,145 +1,110 @@
-import {
-  ActionButton,
-  Banner,
-  ChoiceChips,
-  ItemRow,
-  PagedList,
-  Panel,
-  StatusTag,
-  Toolbar,
-} from '@components';
-import { formatNumber } from '@guaya/domain';
+import { ActionButton, Banner, ChoiceChips, Toolbar } from '@components';
 import { useErrorMessage } from '@hooks/common/useErrorMessage';
-import type { ImportPlan } from '@hooks/imports/useImport';
 import type { ErrorInfo } from '@services/ApiError';
-import type { ToneName } from '@theme';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { counted, type ImportSubject, type PreviewEntry } from './importer';
+import { OUTCOME_TONES } from './PreviewCard';
+import { PreviewList, type LeavingOutProps } from './PreviewList';
 import { StepPage } from './StepPage';
-import { useRowLabels, type PreviewRow } from './useRowLabels';
 
-const OUTCOMES = ['skipped', 'replaced', 'created', 'updated'] as const;
-type Outcome = (typeof OUTCOMES)[number];
+// What needs the user's eye comes first.
+const GROUPS = [
+  'skipped',
+  'replaced',
+  'created',
+  'updated',
+  'warned',
+  'unchanged',
+] as const;
+type Group = (typeof GROUPS)[number];
 
-const TONES: Record<Outcome, ToneName> = {
-  skipped: 'danger',
-  replaced: 'attention',
-  created: 'success',
-  updated: 'neutral',
-};
-
-interface PreviewStepProps {
-  plan: ImportPlan;
+interface PreviewStepProps extends LeavingOutProps {
+  subject: ImportSubject;
+  entries: PreviewEntry[];
+  chosenCount: number;
+  shareSkipped: ReactNode;
   /** Why the last try at saving failed. */
   error: ErrorInfo | null;
-  onConfirm(): Promise<void>;
+  onConfirm(): unknown;
 }
 
-function rowsByOutcome({
-  accepted,
-  skipped,
-  replaced,
-  updates,
-}: ImportPlan): Record<Outcome, PreviewRow[]> {
-  return {
-    skipped,
-    replaced,
-    created: accepted.filter((_, index) => !updates[index]),
-    updated: accepted.filter((_, index) => updates[index]),
-  };
-}
-
-function RowList({
-  outcome,
-  rows,
-}: {
-  outcome: Outcome;
-  rows: PreviewRow[];
-}): ReactNode {
-  const { t } = useTranslation();
-  const messageFor = useRowLabels();
-  const summary = t(`imports.summaries.${outcome}`, {
-    count: rows.length,
-    shown: formatNumber(rows.length),
-  });
-  return (
-    <PagedList
-      read={{
-        data: rows.map(row => ({ id: String(row.number), row })),
-        error: null,
-        hasMore: false,
-        loadMore() {},
-        async refetch() {},
-      }}
-      header={
-        rows.length > 0 && <Banner tone={TONES[outcome]} message={summary} />
-      }
-      renderItem={({ row }) => (
-        <Panel>
-          <ItemRow
-            {...messageFor(row)}
-            trailing={
-              <StatusTag
-                tone={TONES[outcome]}
-                label={t('imports.row', { number: row.number })}
-              />
-            }
-          />
-        </Panel>
-      )}
-      empty={{
-        icon: ListChecks,
-        title: t('imports.nothing'),
-        body: t('errors.importNoRows'),
-      }}
-    />
+function entriesIn(group: Group, entries: PreviewEntry[]): PreviewEntry[] {
+  return entries.filter(entry =>
+    group === 'warned' ? entry.warnings?.length : entry.outcome === group,
   );
 }
 
 export function PreviewStep({
-  plan,
+  subject,
+  entries,
+  leftOut,
+  chosenCount,
+  shareSkipped,
   error,
+  onLeaveOut,
   onConfirm,
 }: PreviewStepProps): ReactNode {
   const { t } = useTranslation();
   const messageFor = useErrorMessage();
-  const rows = rowsByOutcome(plan);
-  const present = OUTCOMES.filter(outcome => rows[outcome].length > 0);
-  const [shown, setShown] = useState<Outcome>(present[0] ?? 'created');
-  const count = plan.accepted.length;
+  const groups = useMemo(
+    () =>
+      GROUPS.map(name => ({ name, entries: entriesIn(name, entries) })).filter(
+        group => group.entries.length > 0,
+      ),
+    [entries],
+  );
+  const [shown, setShown] = useState<Group>(groups[0]?.name ?? 'created');
+  const listed = groups.find(({ name }) => name === shown)?.entries ?? [];
+  const countOf = (some: PreviewEntry[]): number =>
+    some.filter(entry => !leftOut.has(entry)).length;
 
   return (
     <StepPage
+      subject={subject}
       step="preview"
       footer={
         <>
           {error && <Banner tone="danger" message={messageFor(error)} />}
           <ActionButton
             needsConnection
-            disabled={count === 0}
-            label={t('imports.confirm', {
-              count,
-              shown: formatNumber(count),
-            })}
+            disabled={chosenCount === 0}
+            label={t(`imports.${subject}.confirm`, counted(chosenCount))}
             onPress={onConfirm}
           />
         </>
       }
     >
       <Toolbar>
-        <ChoiceChips<Outcome>
-          wrap
-          choices={present.map(outcome => ({
-            value: outcome,
-            label: t(`imports.outcomes.${outcome}`),
-            count: rows[outcome].length,
+        <ChoiceChips<Group>
+          choices={groups.map(group => ({
+            value: group.name,
+            label: t(`imports.${subject}.groups.${group.name}`),
+            count: countOf(group.entries),
           }))}
           selected={shown}
           onPress={setShown}
         />
       </Toolbar>
-      <RowList key={shown} outcome={shown} rows={rows[shown]} />
+      <PreviewList
+        key={shown}
+        entries={listed}
+        summary={
+          listed.length > 0 && (
+            <Banner
+              tone={shown === 'warned' ? 'attention' : OUTCOME_TONES[shown]}
+              message={t(
+                `imports.${subject}.summaries.${shown}`,
+                counted(countOf(listed)),
+              )}
+            >
+              {shown === 'skipped' && shareSkipped}
+            </Banner>
+          )
+        }
+        leftOut={leftOut}
+        onLeaveOut={onLeaveOut}
+      />
     </StepPage>
   );
 }

@@ -1,11 +1,11 @@
-import { IMPORT_LIMITS, type ImportField } from './schemas';
+import { withoutCurrency } from '../../imports/cells';
 import {
   rowsUnder,
-  withoutCurrency,
   type ImportSheet,
   type SheetLayout,
   type SheetRow,
-} from './sheets';
+} from '../../imports/sheets';
+import { IMPORT_LIMITS, type ImportField } from './schemas';
 
 export type DecimalMark = ',' | '.';
 
@@ -60,7 +60,7 @@ function decimalMarkOf(digits: string): DecimalMark {
 
 export function notationOf(
   sheet: ImportSheet,
-  { header, columns }: SheetLayout,
+  { header, columns }: SheetLayout<ImportField>,
 ): Notation {
   const rows = rowsUnder(header, sheet).slice(0, IMPORT_LIMITS.rows);
   const fractional: ImportField[] = [];
@@ -68,7 +68,7 @@ export function notationOf(
   let doubtful: string | undefined;
 
   for (const field of Object.keys(IMPORT_DECIMALS) as ImportField[]) {
-    const column = columns[field];
+    const column = columns[field]?.[0];
     const numbers = column === undefined ? [] : markedNumbersIn(rows, column);
     // `32.000` pesos is thousands, unless its column also holds `32000.000`.
     const isFractional =

@@ -1,5 +1,4 @@
 export * from './decimals';
-export * from './layout';
+export * from './format';
 export * from './rows';
 export * from './schemas';
-export * from './sheets';

@@ -1,5 +1,22 @@
 import type { z } from 'zod';
 import {
+  cellNumber,
+  cellText,
+  excerptOf,
+  isFormulaError,
+  isScientific,
+  withoutCurrency,
+  type SheetCell,
+} from '../../imports/cells';
+import {
+  readRows,
+  type AcceptedRow,
+  type ImportSheet,
+  type RowProblem,
+  type SheetLayout,
+  type SheetRow,
+} from '../../imports/sheets';
+import {
   IMPORT_DECIMALS,
   readsTwoWays,
   readWithMark,
@@ -12,18 +29,6 @@ import {
   type ImportField,
   type ImportRow,
 } from './schemas';
-import {
-  cellNumber,
-  cellText,
-  excerptOf,
-  isScientific,
-  rowsUnder,
-  withoutCurrency,
-  type ImportSheet,
-  type SheetCell,
-  type SheetLayout,
-  type SheetRow,
-} from './sheets';
 
 type SkipCause =
   | 'missing'
@@ -34,35 +39,21 @@ type SkipCause =
   | 'tooLong'
   | 'unreadable'
   | 'shortenedByExcel'
-  | 'extraCells'
-  | 'total';
+  | 'total'
+  | 'needsSku';
 
-interface RowError {
-  cause: SkipCause;
-  /** Absent when the fault is the whole row's. */
-  field?: ImportField;
-  /** What the cell at fault holds. */
-  text: string;
-}
+export type ItemProblem = RowProblem<ImportField, SkipCause>;
 
-export interface SkippedRow extends RowError {
-  number: number;
-  excerpt: string;
-}
+type ItemRow = AcceptedRow<ImportRow>;
 
-export interface AcceptedRow {
-  number: number;
-  item: ImportRow;
-}
-
-export interface ReplacedRow extends AcceptedRow {
+interface ReplacedRow extends ItemRow {
   /** The later row of the same item, which is imported instead. */
   by: number;
 }
 
 export interface SheetReading {
-  accepted: AcceptedRow[];
-  skipped: SkippedRow[];
+  accepted: ItemRow[];
+  skipped: (ItemProblem & { number: number })[];
   replaced: ReplacedRow[];
 }
 
@@ -70,7 +61,6 @@ type CellReading = { value?: string | number; cause?: SkipCause };
 
 const REQUIRED: ImportField[] = ['name', 'qty'];
 const NOTHING = /^(|[-–—]+|n\/a|null)$/i;
-const FORMULA_ERROR = /^#(N\/[AD]|\S+[!?])$/;
 const TOTAL = /^(sub|gran |grand )?total(es|s)?( general)?:?$/i;
 
 function readNumber(
@@ -103,7 +93,7 @@ function readCell(
   if (field in IMPORT_DECIMALS) {
     return readNumber(field, cell, notation);
   }
-  if (FORMULA_ERROR.test(text)) {
+  if (isFormulaError(text)) {
     return { cause: 'unreadable' };
   }
   // Excel saves a barcode to CSV as 7,70123E+12, which many items then share.
@@ -120,12 +110,13 @@ function causeOf(issue: z.core.$ZodIssue): SkipCause {
 }
 
 function readItem(
-  { cells }: SheetRow,
-  { columns }: SheetLayout,
+  { number, cells }: SheetRow,
+  { columns }: SheetLayout<ImportField>,
   notation: Notation,
-): ImportRow | RowError {
-  const cellOf = (field: ImportField): SheetCell => cells[columns[field] ?? -1];
-  const errorIn = (field: ImportField, cause: SkipCause): RowError => ({
+): ItemRow | ItemProblem {
+  const cellOf = (field: ImportField): SheetCell =>
+    cells[columns[field]?.[0] ?? -1];
+  const errorIn = (field: ImportField, cause: SkipCause): ItemProblem => ({
     field,
     cause,
     text: excerptOf(cellOf(field)),
@@ -150,24 +141,14 @@ function readItem(
   const issue = error?.issues[0];
   return issue
     ? errorIn(issue.path[0] as ImportField, causeOf(issue))
-    : (data as ImportRow);
-}
-
-/** Printed reports repeat their headings on every page. */
-function repeatsHeader(row: SheetRow, header: SheetRow): boolean {
-  return header.cells.every((cell, column) => cell === row.cells[column]);
-}
-
-function spillOf(row: SheetRow, header: SheetRow): RowError | undefined {
-  const text = excerptOf(...row.cells.slice(header.cells.length));
-  return text ? { cause: 'extraCells', text } : undefined;
+    : { number, item: data as ImportRow };
 }
 
 /** Of several rows for one item, the last wins. */
 function settleRepeats(
-  rows: AcceptedRow[],
+  rows: ItemRow[],
 ): Pick<SheetReading, 'accepted' | 'replaced'> {
-  const lastOf = new Map<string, AcceptedRow>();
+  const lastOf = new Map<string, ItemRow>();
   const replaced: ReplacedRow[] = [];
   for (const row of [...rows].reverse()) {
     const key = itemKeyOf(row.item);
@@ -186,27 +167,11 @@ function settleRepeats(
 
 export function readSheet(
   sheet: ImportSheet,
-  layout: SheetLayout,
+  layout: SheetLayout<ImportField>,
   notation: Notation,
 ): SheetReading {
-  const { header } = layout;
-  const valid: AcceptedRow[] = [];
-  const skipped: SkippedRow[] = [];
-  for (const row of rowsUnder(header, sheet)) {
-    if (header && repeatsHeader(row, header)) {
-      continue;
-    }
-    const spill = header && sheet.isCommaSeparated && spillOf(row, header);
-    const outcome = spill || readItem(row, layout, notation);
-    if ('cause' in outcome) {
-      skipped.push({
-        number: row.number,
-        excerpt: excerptOf(...row.cells),
-        ...outcome,
-      });
-    } else {
-      valid.push({ number: row.number, item: outcome });
-    }
-  }
-  return { ...settleRepeats(valid), skipped };
+  const { accepted, skipped } = readRows(sheet, layout.header, row =>
+    readItem(row, layout, notation),
+  );
+  return { ...settleRepeats(accepted), skipped };
 }

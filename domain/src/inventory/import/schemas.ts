@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { foldText } from '../../common';
+import { rowListOf } from '../../imports/schemas';
+import type { ImportLimits } from '../../imports/sheets';
 import { itemFieldsSchema } from '../items';
 import { supplierFieldsSchema } from '../suppliers';
 
-export const IMPORT_LIMITS = {
+export const IMPORT_LIMITS: ImportLimits = {
   rows: 5_000,
-  columns: 200,
   megabytes: 5,
   unpackedMegabytes: 10,
 };
@@ -34,28 +35,19 @@ export function itemKeyOf({ sku, name }: ImportRow): string {
 }
 
 export const importSchema = z.object({
-  // Counted first, so that an oversized list is refused without being read.
-  rows: z
-    .preprocess((rows, context) => {
-      if (Array.isArray(rows) && rows.length > IMPORT_LIMITS.rows) {
-        context.addIssue('tooMany');
-      }
-      return rows;
-    }, z.array(importRowSchema).min(1))
-    .refine(rows => new Set(rows.map(itemKeyOf)).size === rows.length, {
+  rows: rowListOf(importRowSchema, IMPORT_LIMITS.rows).refine(
+    rows => new Set(rows.map(itemKeyOf)).size === rows.length,
+    {
       error: 'importRepeatsItem',
       when: ({ issues }) => issues.length === 0,
-    }),
+    },
+  ),
 });
 
 export const importPreviewSchema = z.object({
   /** For each row, whether it updates an item instead of adding one. */
   updates: z.array(z.boolean()),
+  /** The rows, from 0, that have no SKU and the name of several items. Absent when there are none. */
+  ambiguous: z.array(z.number()).optional(),
 });
 export type ImportPreview = z.output<typeof importPreviewSchema>;
-
-export const importResultSchema = z.object({
-  created: z.number(),
-  updated: z.number(),
-});
-export type ImportResult = z.output<typeof importResultSchema>;

@@ -1,19 +1,27 @@
 import { AppText, ChoiceChips, Panel } from '@components';
-import { readWithMark, type DecimalMark, type Notation } from '@guaya/domain';
-import type { ReactNode } from 'react';
+import {
+  notationOf,
+  readWithMark,
+  type DecimalMark,
+  type ImportField,
+} from '@guaya/domain';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MappingProps } from '../importer';
 
 const MARKS: DecimalMark[] = [',', '.'];
 
 /** Asked only of a sheet with a number such as `1.500`, which reads two ways. */
 export function DecimalQuestion({
-  notation: { doubtful, decimalMark },
-  onAnswer,
-}: {
-  notation: Notation;
-  onAnswer(decimalMark: DecimalMark): void;
-}): ReactNode {
+  mapping,
+  onChange,
+}: MappingProps<ImportField>): ReactNode {
   const { t } = useTranslation();
+  const { sheet, layout } = mapping;
+  const { doubtful, decimalMark } = useMemo(
+    () => notationOf(sheet, layout),
+    [sheet, layout],
+  );
   if (!doubtful) {
     return null;
   }
@@ -29,8 +37,8 @@ export function DecimalQuestion({
       <ChoiceChips
         wrap
         choices={choices}
-        selected={decimalMark}
-        onPress={onAnswer}
+        selected={mapping.decimalMark ?? decimalMark}
+        onPress={mark => onChange({ ...mapping, decimalMark: mark })}
       />
     </Panel>
   );
