@@ -221,6 +221,7 @@ describe('an owner’s phone from 1.0.0', () => {
         ],
       },
     ],
+    ['/workshops?q=medelin', { items: [{ city: 'Medellín', prices: [] }] }],
     ['/advisor', { messages: [{ text: 'No prende' }, { role: 'assistant' }] }],
   ])('finds the old and the new in %s', async (url, expected) => {
     expect(await owner.get(url)).toMatchObject(expected);

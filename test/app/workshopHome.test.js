@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fakePhone } from '../fakes/phone';
 import { openApp, see, server, tap } from '../support/app';
 import {
   newAdmin,
@@ -67,4 +68,62 @@ test('a mechanic who cannot create orders gets no search and no new order', asyn
   await see('Open orders');
   expect(screen.queryAllByRole('searchbox')).toHaveLength(0);
   expect(screen.queryAllByText('New order')).toHaveLength(0);
+});
+
+test('blocked notifications are pointed out', async () => {
+  const phone = fakePhone();
+  phone.notifier.permission = 'blocked';
+
+  await openApp({ as: admin, phone });
+
+  expect(await see(/notifications/i)).toBeVisible();
+});
+
+describe('someone at the counter', () => {
+  let counter;
+
+  beforeEach(async () => {
+    counter = await newMechanic(admin, { canManageAppointments: true });
+  });
+
+  test("sees the day's appointments, and can register a customer", async () => {
+    await openApp({ as: counter });
+
+    expect(await see('No appointments left today')).toBeVisible();
+    expect(await see('New customer')).toBeVisible();
+  });
+
+  test("sees none of the admin's income, first steps or new order", async () => {
+    await openApp({ as: counter });
+
+    await see('Today’s appointments');
+
+    expect(
+      screen.queryAllByText(/income|Get your workshop ready|New order/),
+    ).toHaveLength(0);
+  });
+});
+
+describe('Share my workshop', () => {
+  async function share(phone) {
+    await tap('Share my workshop');
+    await waitFor(() => expect(phone.shared).toHaveLength(1));
+    return phone.shared[0];
+  }
+
+  test('gives its name, address, hours, next free times and phone', async () => {
+    const text = await share(await openApp({ as: admin }));
+
+    expect(text).toMatch(
+      /^Motos La 70\nCarrera 70 # 44-21, Medellín\n.*Monday to Saturday: 8:00.*Next free times:\n• .*604 555 0170/s,
+    );
+  });
+
+  test('does without the free times when there is no signal', async () => {
+    const phone = await openApp({ as: admin });
+    await see('Motos La 70');
+    await phone.network.setOnline(false);
+
+    expect(await share(phone)).toMatch(/Sunday: Closed\n\nTo book/);
+  });
 });

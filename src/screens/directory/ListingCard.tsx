@@ -66,7 +66,7 @@ function Offer({
   const ink = isAhead ? 'text' : 'secondaryText';
 
   return (
-    <Row spread wrap style={[styles.line, styles.offer]}>
+    <Row spread wrap gap="tiny" style={styles.offer}>
       <Row gap="tiny" style={styles.shrinking}>
         <CalendarCheck size={SMALL_ICON} color={colors[ink]} />
         <AppText variant="caption" color={ink}>
@@ -113,11 +113,11 @@ export function ListingCard(props: ListingCardProps): ReactNode {
           </AppText>
         </Column>
       </Row>
-      <Row spread wrap style={styles.line}>
-        <OpeningLine listing={listing} now={now} />
-        <AppText variant="caption" color="text" numberOfLines={1}>
-          {distance}
-        </AppText>
+      <Row>
+        <Column fill>
+          <OpeningLine listing={listing} now={now} />
+        </Column>
+        <AppText variant="caption">{formatPhone(listing.phone)}</AppText>
       </Row>
       <Row>
         <Column fill>
@@ -125,7 +125,14 @@ export function ListingCard(props: ListingCardProps): ReactNode {
             {services.map(serviceLabel).join(' · ')}
           </AppText>
         </Column>
-        <AppText variant="caption">{formatPhone(listing.phone)}</AppText>
+        <AppText
+          variant="caption"
+          color="text"
+          numberOfLines={1}
+          style={styles.distance}
+        >
+          {distance}
+        </AppText>
       </Row>
       <Offer listing={listing} now={now} />
     </Panel>
@@ -140,7 +147,7 @@ const styles = StyleSheet.create({
     paddingTop: gaps.small,
     paddingBottom: 0,
   },
-  line: { rowGap: 0 },
+  distance: { maxWidth: '60%' },
   shrinking: { flexShrink: 1 },
   offer: {
     marginTop: gaps.tiny,
