@@ -3,6 +3,7 @@ import type {
   Access,
   CareType,
   CustomerMotorcycleRef,
+  Invite,
   LinkClaim,
 } from '@guaya/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -132,7 +133,9 @@ type ProfileRoutes = {
   PrivacyNotice: undefined;
   OwnProfile: undefined;
   NewPassword: undefined;
+  ChangeEmail: undefined;
   CloseAccount: undefined;
+  CloseDeactivatedAccount: { email?: string };
 };
 
 type SafetyRoutes = {
@@ -151,7 +154,8 @@ type SearchRoutes = {
 };
 
 type TeamRoutes = {
-  JoinWorkshop: undefined;
+  JoinWorkshop: { email?: string } | undefined;
+  Invite: Invite;
   Team: undefined;
   Mechanic: { mechanicId: string };
 };

@@ -1,7 +1,6 @@
 import type { Device } from '@device/types';
 import {
   isAdmitted,
-  signedInSchema,
   userSchema,
   type Access,
   type Area,
@@ -13,7 +12,6 @@ import { Outbox } from '@outbox/Outbox';
 import { expireUnsentChanges } from '@outbox/storage/expiry';
 import { accountCalls } from '@services/accounts.service';
 import { ServerClient, type Tokens } from '@services/client';
-import { deserialize, serialize } from '@storage/formats';
 import { JsonStore } from '@storage/JsonStore';
 import type { AppStore } from '@store/index';
 import { signedOut, userKnown } from '@store/slices/account.slice';
@@ -21,6 +19,7 @@ import { QueryClient } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { LocalBook } from './book/LocalBook';
 import { inAreas } from './queryCache';
+import { StoredTokens } from './StoredTokens';
 
 function withCounterPermission(stored: unknown): unknown {
   const user = stored as User;
@@ -36,7 +35,6 @@ const STORED_USER = {
   schema: userSchema,
   migrations: [withCounterPermission],
 };
-const STORED_TOKENS = { schema: signedInSchema.omit({ user: true }) };
 
 /** What the phone must forget when its user loses each kind of access. */
 const GUARDED_BY: [Access, Area[]][] = [
@@ -58,6 +56,9 @@ interface AccountParts {
   book: LocalBook;
   phoneData: JsonStore;
   userData: JsonStore;
+  /** The user's workshop has erased someone, perhaps from another phone. */
+  onErasure(): void;
+  onEnded(): Promise<void>;
 }
 
 function areasLost(before: User, after: User): Area[] {
@@ -68,7 +69,11 @@ function areasLost(before: User, after: User): Area[] {
 
 /** Who is signed in on this phone, and what the phone forgets when that changes. */
 export class Account {
-  constructor(private readonly parts: AccountParts) {}
+  private readonly storedTokens: StoredTokens;
+
+  constructor(private readonly parts: AccountParts) {
+    this.storedTokens = new StoredTokens(parts.device.secureStorage);
+  }
 
   get user(): User | null {
     return this.parts.store.getState().account.user;
@@ -76,10 +81,9 @@ export class Account {
 
   /** Needs no network. iOS keeps the keychain after an uninstall, hence both checks. */
   async restore(): Promise<void> {
-    const { device, phoneData, client, outbox, store } = this.parts;
+    const { phoneData, client, outbox, store } = this.parts;
     const user = await phoneData.read(STORED_USER);
-    const tokens =
-      user && deserialize(STORED_TOKENS, await device.secureStorage.read());
+    const tokens = user && (await this.storedTokens.read()).current;
     if (user && tokens) {
       client.tokens = tokens;
       await outbox.open(user.id);
@@ -95,13 +99,12 @@ export class Account {
     await this.keepUser(user);
     await this.expireOthersChanges();
     this.parts.outbox.flush();
+    this.reportSignOuts();
   }
 
   async keepTokens(tokens: Tokens): Promise<void> {
     this.parts.client.tokens = tokens;
-    await this.parts.device.secureStorage.write(
-      serialize(STORED_TOKENS, tokens),
-    );
+    await this.storedTokens.setCurrent(tokens);
   }
 
   /** Learns of a changed profile, workshop or permission. Silent when offline. */
@@ -113,22 +116,34 @@ export class Account {
     if (user && before?.id === user.id && !isEqual(user, before)) {
       await this.keepUser(user);
       await this.forgetAreas(areasLost(before, user));
+      if (user.erasures !== before.erasures) {
+        this.parts.onErasure();
+      }
     }
   }
 
   async signOut(): Promise<void> {
-    const { client } = this.parts;
-    const { tokens } = client;
+    const { tokens } = this.parts.client;
     await this.end();
     if (tokens) {
-      // Offline, the token is gone from the phone and expires on the server.
-      client.send(accountCalls.revoke(tokens.refreshToken)).catch(() => {});
+      await this.storedTokens.retire(tokens.refreshToken);
+    }
+    this.reportSignOuts();
+  }
+
+  /** Ends their sessions on the server. Silent when offline. */
+  async reportSignOuts(): Promise<void> {
+    for (const refreshToken of (await this.storedTokens.read()).retired) {
+      await this.parts.client
+        .send(accountCalls.revoke(refreshToken))
+        .then(() => this.storedTokens.forgetRetired(refreshToken))
+        .catch(() => {});
     }
   }
 
   /** Wipes the phone. Unsent changes wait for the same user, unless the account is gone. */
   async end(because?: ErrorCode): Promise<void> {
-    const { device, phoneData, client, outbox, store } = this.parts;
+    const { phoneData, client, outbox, store } = this.parts;
     await (because === 'accountDeleted'
       ? outbox.clear()
       : outbox.forgetDiscarded());
@@ -137,9 +152,10 @@ export class Account {
     outbox.close();
     store.dispatch(signedOut(because));
     await phoneData.remove(STORED_USER.key);
-    await device.secureStorage.clear();
+    await this.storedTokens.setCurrent(null);
     await this.forgetServerData();
     await this.expireOthersChanges();
+    await this.parts.onEnded();
   }
 
   async keepUser(user: User): Promise<void> {

@@ -89,6 +89,9 @@ export class Runtime {
       book,
       phoneData,
       userData,
+      onErasure: () => this.forgetRemovedCustomers(),
+      // The language is the phone's. Silence was this user's choice.
+      onEnded: () => this.changePreferences({ notifications: true }),
     });
   }
 
@@ -191,6 +194,7 @@ export class Runtime {
   private catchUpIf(isBack: boolean): void {
     if (isBack) {
       this.outbox.flush();
+      this.account.reportSignOuts();
       this.account.refresh();
     }
   }

@@ -3,14 +3,21 @@ import type {
   InviteAcceptance,
   ItemsPage,
   Member,
+  OpenInvite,
   PermissionChanges,
   SignedIn,
 } from '@guaya/domain';
-import { get, post, put, type ReadCall, type WriteCall } from './calls';
+import { get, post, put, remove, type ReadCall, type WriteCall } from './calls';
 
 export const teamCalls = {
   list: (): ReadCall<ItemsPage<Member>> => get('team', '/team', { limit: 100 }),
   member: (id: string): ReadCall<Member> => get('team', `/team/${id}`),
+  openInvites: (): ReadCall<ItemsPage<OpenInvite>> =>
+    get('team', '/team/invites'),
+  revokeInvite: (id: string): WriteCall<void> =>
+    remove(['team'], `/team/invites/${id}`),
+  remove: (id: string): WriteCall<void> =>
+    remove(['team', 'orders', 'dashboard'], `/team/${id}`),
   invite: (): WriteCall<Invite> => post(['team'], '/team/invites'),
   join: (acceptance: InviteAcceptance): WriteCall<SignedIn> =>
     post([], '/auth/invite/accept', acceptance),

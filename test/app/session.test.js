@@ -1,8 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { accountCalls } from '../../src/services/accounts.service';
 import { checkBuildSettings } from '../../src/runtime/buildSettings';
+import { accountCalls } from '../../src/services/accounts.service';
 import { fakeNetwork } from '../fakes/network';
 import { fakePhone } from '../fakes/phone';
+import { openApp } from '../support/app';
 import { newOwner } from '../support/builders';
 import { server, startRuntime } from '../support/runtime';
 
@@ -94,6 +96,36 @@ describe('a revoked refresh token', () => {
   test('empties the keychain', () => {
     expect(phone.keychain).toBeNull();
   });
+});
+
+describe('signing out offline', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = fakePhone();
+    const runtime = await startRuntime(phone, owner);
+    await phone.network.setOnline(false);
+    await runtime.account.signOut();
+    await openApp({ phone });
+    await phone.network.setOnline(true);
+  });
+
+  test('ends the session once the signal is back, even after a restart', () =>
+    waitFor(async () =>
+      expect((await owner.try('GET', '/me')).status).toBe(401),
+    ));
+
+  test('leaves the keychain empty by then', () =>
+    waitFor(() => expect(phone.keychain).toBeNull()));
+});
+
+test("one user's silenced notifications do not pass to the next", async () => {
+  const runtime = await startRuntime(fakePhone(), owner);
+  await runtime.changePreferences({ notifications: false });
+
+  await runtime.account.signOut();
+
+  expect(runtime.store.getState().preferences.notifications).toBe(true);
 });
 
 test("signing in cancels the last user's reminders, even if they never signed out", async () => {

@@ -29,6 +29,20 @@ test('an edited profile shows in the menu', async () => {
   expect(await see('Camila Ruiz')).toBeVisible();
 });
 
+test('the e-mail is changed with the password', async () => {
+  const owner = await newOwner(server);
+  await openMenu(owner);
+  await tap('Profile');
+  await tap(/Change e-mail/);
+
+  await fill('New e-mail', `nuevo.${owner.user.email}`);
+  await fill('Password', PASSWORD);
+  await tap('Save');
+
+  await see('E-mail changed');
+  expect((await owner.get('/me')).email).toBe(`nuevo.${owner.user.email}`);
+});
+
 test('a changed password signs in', async () => {
   const owner = await newOwner(server);
   await openMenu(owner);

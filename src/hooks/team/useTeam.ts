@@ -2,6 +2,7 @@ import type {
   Invite,
   InviteAcceptance,
   Member,
+  OpenInvite,
   PermissionChanges,
 } from '@guaya/domain';
 import { useSignInWith } from '@hooks/account/useSignIn';
@@ -20,6 +21,7 @@ import { teamCalls } from '@services/team.service';
 interface MemberChanges {
   setPermissions(changes: PermissionChanges): Promise<void>;
   setActive(active: boolean): Promise<void>;
+  remove(): Promise<void>;
 }
 
 /** Active mechanics first. Only an admin may read it. */
@@ -45,12 +47,22 @@ export function useMemberChanges(id: string): MemberChanges {
   return {
     setPermissions: changes => change(teamCalls.setPermissions(id, changes)),
     setActive: active => change(teamCalls.setActive(id, active)),
+    remove: () => send(teamCalls.remove(id)),
   };
 }
 
 export function useInvite(): () => Promise<Invite> {
   const send = useSend();
   return () => send(teamCalls.invite());
+}
+
+export function useOpenInvites(): OpenInvite[] {
+  return useRead(teamCalls.openInvites()).data?.items ?? [];
+}
+
+export function useRevokeInvite(): (id: string) => Promise<void> {
+  const send = useSend();
+  return id => send(teamCalls.revokeInvite(id));
 }
 
 export function useJoinWorkshop(): (

@@ -16,5 +16,9 @@ export const accounts = {
   consent: 'I consent to the use of my data as the privacy notice describes.',
   readPrivacy: 'Read the privacy notice',
   forgot: 'Forgot your password? Ask {{contact}} for a new one.',
+  deactivated: {
+    join: 'Join another workshop',
+    joinCaption: 'With its code, and this e-mail and password',
+  },
   defaultContact: 'whoever runs your Guaya service',
 };

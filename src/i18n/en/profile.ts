@@ -31,6 +31,12 @@ export const profile = {
   signOutOffline:
     'You cannot sign in again or see your data until the signal returns.',
   signOutAnyway: 'Sign out anyway',
+  email: {
+    title: 'Change e-mail',
+    current: 'You now sign in with {{email}}.',
+    new: 'New e-mail',
+    changed: 'E-mail changed',
+  },
   password: {
     title: 'Change password',
     current: 'Current password',

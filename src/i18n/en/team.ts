@@ -1,6 +1,7 @@
 export const team = {
   title: 'Team',
   mechanic: 'Mechanic',
+  mechanics: 'Mechanics',
   emptyTitle: 'You have no mechanics yet',
   emptyBody:
     'Invite them so that you can assign them orders. You decide what each may see and do.',
@@ -33,6 +34,10 @@ export const team = {
     'They lose access to the workshop at once. Their orders stay, and you can assign them to someone else.',
   inactiveBody: 'This account is deactivated and cannot enter the workshop.',
   reactivate: 'Reactivate',
+  remove: 'Remove from the team',
+  removeTitle: 'Remove {{name}}?',
+  removeBody:
+    'Their account is deleted for good, with any changes that their phone has not sent. Their orders stay, without their name. To keep it on them, deactivate instead.',
   invite: {
     open: 'Invite a mechanic',
     code: 'Invite code',
@@ -41,6 +46,12 @@ export const team = {
     share: 'Send invite',
     copy: 'Copy code',
     copied: 'Code copied',
+    unused: 'Unused invites',
+    expires: 'Expires on {{day}}',
+    revoke: 'Revoke invite',
+    revokeTitle: 'Revoke this invite?',
+    revokeBody: 'Nobody will be able to join with its code.',
+    revoked: 'Invite revoked',
     message:
       '{{name}} invites you to their workshop on Guaya. Open the app, tap “{{button}}” and type {{code}}. It expires on {{day}}.',
   },

@@ -16,6 +16,10 @@ export const accounts = {
   consent: 'Autorizo el tratamiento de mis datos según el aviso de privacidad.',
   readPrivacy: 'Leer el aviso de privacidad',
   forgot: '¿Olvidaste tu contraseña? Pídele una nueva a {{contact}}.',
+  deactivated: {
+    join: 'Unirme a otro taller',
+    joinCaption: 'Con su código y tu mismo correo y contraseña',
+  },
   defaultContact: 'quien administra tu servicio de Guaya',
 };
 

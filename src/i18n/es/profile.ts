@@ -34,6 +34,12 @@ export const profile = {
   signOutOffline:
     'No podrás volver a iniciar sesión ni ver tus datos hasta que vuelva la señal.',
   signOutAnyway: 'Cerrar de todos modos',
+  email: {
+    title: 'Cambiar correo',
+    current: 'Hoy inicias sesión con {{email}}.',
+    new: 'Correo nuevo',
+    changed: 'Correo cambiado',
+  },
   password: {
     title: 'Cambiar contraseña',
     current: 'Contraseña actual',

@@ -1,6 +1,7 @@
 export const team = {
   title: 'Equipo',
   mechanic: 'Mecánico',
+  mechanics: 'Mecánicos',
   emptyTitle: 'Aún no tienes mecánicos',
   emptyBody:
     'Invítalos para asignarles órdenes. Tú decides qué puede ver y hacer cada uno.',
@@ -34,6 +35,10 @@ export const team = {
     'Perderá el acceso al taller de inmediato. Sus órdenes se conservan y puedes asignárselas a alguien más.',
   inactiveBody: 'Esta cuenta está desactivada y no puede entrar al taller.',
   reactivate: 'Reactivar',
+  remove: 'Quitar del equipo',
+  removeTitle: '¿Quitar a {{name}}?',
+  removeBody:
+    'Su cuenta se elimina para siempre, con los cambios que su teléfono no haya enviado. Sus órdenes quedan sin su nombre. Si quieres conservarlo, mejor desactiva la cuenta.',
   invite: {
     open: 'Invitar a un mecánico',
     code: 'Código de invitación',
@@ -42,6 +47,12 @@ export const team = {
     share: 'Enviar invitación',
     copy: 'Copiar código',
     copied: 'Código copiado',
+    unused: 'Invitaciones sin usar',
+    expires: 'Vence el {{day}}',
+    revoke: 'Anular invitación',
+    revokeTitle: '¿Anular esta invitación?',
+    revokeBody: 'Nadie podrá unirse con su código.',
+    revoked: 'Invitación anulada',
     message:
       '{{name}} te invita a su taller en Guaya. Abre la app, toca «{{button}}» y escribe {{code}}. Vence el {{day}}.',
   },

@@ -1,4 +1,6 @@
+import { ChangeEmailScreen } from '@screens/profile/ChangeEmailScreen';
 import { CloseAccountScreen } from '@screens/profile/CloseAccountScreen';
+import { CloseDeactivatedAccountScreen } from '@screens/profile/CloseDeactivatedAccountScreen';
 import { NewPasswordScreen } from '@screens/profile/NewPasswordScreen';
 import { OwnProfileScreen } from '@screens/profile/OwnProfileScreen';
 import { PrivacyNoticeScreen } from '@screens/profile/PrivacyNoticeScreen';
@@ -16,6 +18,18 @@ export const profileScreens: ScreenEntry[] = [
     name: 'NewPassword',
     component: NewPasswordScreen,
     access: 'signedIn',
+    isForm: true,
+  },
+  {
+    name: 'ChangeEmail',
+    component: ChangeEmailScreen,
+    access: 'signedIn',
+    isForm: true,
+  },
+  {
+    name: 'CloseDeactivatedAccount',
+    component: CloseDeactivatedAccountScreen,
+    access: 'signedOut',
     isForm: true,
   },
   {

@@ -1,3 +1,4 @@
+import { InviteScreen } from '@screens/team/InviteScreen';
 import { JoinWorkshopScreen } from '@screens/team/JoinWorkshopScreen';
 import { MechanicScreen } from '@screens/team/MechanicScreen';
 import { TeamScreen } from '@screens/team/TeamScreen';
@@ -11,5 +12,6 @@ export const teamScreens: ScreenEntry[] = [
     isForm: true,
   },
   { name: 'Team', component: TeamScreen, access: 'admin' },
+  { name: 'Invite', component: InviteScreen, access: 'admin' },
   { name: 'Mechanic', component: MechanicScreen, access: 'admin' },
 ];

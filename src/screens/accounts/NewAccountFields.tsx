@@ -20,7 +20,14 @@ export function NewAccountFields(): ReactNode {
   return (
     <>
       <Panel>
-        <PersonFields next="password" />
+        <PersonFields next="email" />
+        <FormText
+          name="email"
+          kind="email"
+          autoComplete="email"
+          label={t('accounts.email')}
+          next="password"
+        />
         <FormText
           name="password"
           kind="password"

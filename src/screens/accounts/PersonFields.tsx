@@ -2,7 +2,7 @@ import { FormText } from '@components';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** The user's own name, e-mail and phone. `next` is the field that follows them. */
+/** The user's own name and phone. `next` is the field that follows them. */
 export function PersonFields({ next }: { next?: string }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -12,13 +12,6 @@ export function PersonFields({ next }: { next?: string }): ReactNode {
         kind="name"
         autoComplete="name"
         label={t('accounts.name')}
-        next="email"
-      />
-      <FormText
-        name="email"
-        kind="email"
-        autoComplete="email"
-        label={t('accounts.email')}
         next="phone"
       />
       <FormText

@@ -7,6 +7,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandPage } from './BrandPage';
+import { DeactivatedRows } from './DeactivatedRows';
 
 export function WelcomeScreen({
   navigation,
@@ -33,6 +34,7 @@ export function WelcomeScreen({
           onPress={() => navigation.navigate('CreateAccount')}
         />
       </Panel>
+      {endedBecause === 'deactivated' && <DeactivatedRows />}
       <RoadRows>
         <ItemRow
           icon={KeyRound}

@@ -1,12 +1,4 @@
-import {
-  ActionButton,
-  AppText,
-  Banner,
-  Column,
-  FormPage,
-  FormText,
-  Panel,
-} from '@components';
+import { ActionButton, FormPage, FormText, Panel } from '@components';
 import { passwordProofSchema } from '@guaya/domain';
 import { useCloseAccount } from '@hooks/account/useProfile';
 import { useUser } from '@hooks/account/useUser';
@@ -15,8 +7,7 @@ import { useExportBook } from '@hooks/customers/useExportBook';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
-const FATES = ['goes', 'stays'] as const;
+import { DeletionSummary } from './DeletionSummary';
 
 export function CloseAccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,16 +30,7 @@ export function CloseAccountScreen(): ReactNode {
         showToast(t('profile.close.done'));
       }}
     >
-      <Banner tone="danger" message={t('profile.close.final')} />
-      <Panel>
-        {FATES.map(fate => (
-          <Column key={fate} gap="tiny">
-            <AppText role="heading" variant="title">
-              {t(`profile.close.${fate}`)}
-            </AppText>
-            <AppText>{t(`profile.close.${role}.${fate}`)}</AppText>
-          </Column>
-        ))}
+      <DeletionSummary role={role}>
         {role === 'admin' && workshopId !== null && (
           <ActionButton
             look="brand"
@@ -57,7 +39,7 @@ export function CloseAccountScreen(): ReactNode {
             onPress={exportBook}
           />
         )}
-      </Panel>
+      </DeletionSummary>
       <Panel>
         <FormText
           name="password"

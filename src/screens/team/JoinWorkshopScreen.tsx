@@ -1,6 +1,7 @@
 import { FormPage, FormText, Panel } from '@components';
 import { inviteAcceptanceSchema } from '@guaya/domain';
 import { useJoinWorkshop } from '@hooks/team/useTeam';
+import type { RouteProps } from '@navigation/types';
 import {
   BLANK_ACCOUNT,
   NewAccountFields,
@@ -8,7 +9,9 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export function JoinWorkshopScreen(): ReactNode {
+export function JoinWorkshopScreen({
+  route,
+}: RouteProps<'JoinWorkshop'>): ReactNode {
   const { t } = useTranslation();
   const join = useJoinWorkshop();
   return (
@@ -16,7 +19,11 @@ export function JoinWorkshopScreen(): ReactNode {
       title={t('team.join.title')}
       subtitle={t('team.join.subtitle')}
       schema={inviteAcceptanceSchema}
-      initialValues={{ ...BLANK_ACCOUNT, code: '' }}
+      initialValues={{
+        ...BLANK_ACCOUNT,
+        email: route.params?.email ?? '',
+        code: '',
+      }}
       submit={{ label: t('team.join.submit'), needsConnection: true }}
       onSubmit={join}
     >

@@ -19,6 +19,8 @@ import { formatPhone, PERMISSION_NAMES, type Member } from '@guaya/domain';
 import { useIsOnline } from '@hooks/common/useIsOnline';
 import { useMember, useMemberChanges } from '@hooks/team/useTeam';
 import type { RouteProps } from '@navigation/types';
+import type { LucideIcon } from 'lucide-react-native';
+import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,29 +76,33 @@ function PermissionSwitches({ member }: MemberProps): ReactNode {
   );
 }
 
-function Deactivation({ member }: MemberProps): ReactNode {
+interface PartingProps extends MemberProps {
+  kind: 'deactivate' | 'remove';
+  icon: LucideIcon;
+  onConfirm(): Promise<void>;
+}
+
+/** A way to end a mechanic's access, which asks first. */
+function Parting({ member, kind, icon, onConfirm }: PartingProps): ReactNode {
   const { t } = useTranslation();
-  const { setActive } = useMemberChanges(member.id);
   const [isAsking, setAsking] = useState(false);
+  const label = t(`team.${kind}`);
+
   return (
     <>
       <ActionButton
         needsConnection
         look="dangerOutline"
-        icon={UserX}
-        label={t('team.deactivate')}
+        icon={icon}
+        label={label}
         onPress={() => setAsking(true)}
       />
       {isAsking && (
         <Confirmation
-          icon={UserX}
-          title={t('team.deactivateTitle', { name: member.name })}
-          consequence={t('team.deactivateBody')}
-          confirm={{
-            label: t('team.deactivate'),
-            look: 'danger',
-            onPress: () => setActive(false),
-          }}
+          icon={icon}
+          title={t(`team.${kind}Title`, { name: member.name })}
+          consequence={t(`team.${kind}Body`)}
+          confirm={{ label, look: 'danger', onPress: onConfirm }}
           onCancel={() => setAsking(false)}
         />
       )}
@@ -119,9 +125,13 @@ function Reactivation({ member }: MemberProps): ReactNode {
   );
 }
 
-export function MechanicScreen({ route }: RouteProps<'Mechanic'>): ReactNode {
+export function MechanicScreen({
+  route,
+  navigation,
+}: RouteProps<'Mechanic'>): ReactNode {
   const { t } = useTranslation();
   const read = useMember(route.params.mechanicId);
+  const { setActive, remove } = useMemberChanges(route.params.mechanicId);
   return (
     <TitledPage title={t('team.mechanic')}>
       <ScrollBody onRefresh={read.refetch}>
@@ -133,11 +143,22 @@ export function MechanicScreen({ route }: RouteProps<'Mechanic'>): ReactNode {
               {member.active ? (
                 <>
                   <PermissionSwitches member={member} />
-                  <Deactivation member={member} />
+                  <Parting
+                    member={member}
+                    kind="deactivate"
+                    icon={UserX}
+                    onConfirm={() => setActive(false)}
+                  />
                 </>
               ) : (
                 <Reactivation member={member} />
               )}
+              <Parting
+                member={member}
+                kind="remove"
+                icon={Trash}
+                onConfirm={() => remove().then(navigation.goBack)}
+              />
             </>
           )}
         </Loaded>

@@ -8,19 +8,15 @@ import {
   StatusTag,
   TitledPage,
 } from '@components';
-import {
-  formatPhone,
-  PERMISSION_NAMES,
-  type Invite,
-  type Member,
-} from '@guaya/domain';
+import { formatPhone, PERMISSION_NAMES, type Member } from '@guaya/domain';
 import { useInvite, useMembers } from '@hooks/team/useTeam';
+import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InviteSheet } from './InviteSheet';
+import { OpenInvites } from './OpenInvites';
 
 function AccessTags({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
@@ -53,17 +49,10 @@ function MechanicPanel({ member }: { member: Member }): ReactNode {
   );
 }
 
-export function TeamScreen(): ReactNode {
+export function TeamScreen({ navigation }: RouteProps<'Team'>): ReactNode {
   const { t } = useTranslation();
   const members = useMembers();
   const createInvite = useInvite();
-  const [invite, setInvite] = useState<Invite | null>(null);
-
-  function closeInvite(): void {
-    setInvite(null);
-    // A mechanic at the counter has often joined by now.
-    members.refetch();
-  }
 
   return (
     <TitledPage
@@ -73,12 +62,15 @@ export function TeamScreen(): ReactNode {
           needsConnection
           icon={UserPlus}
           label={t('team.invite.open')}
-          onPress={() => createInvite().then(setInvite)}
+          onPress={async () =>
+            navigation.navigate('Invite', await createInvite())
+          }
         />
       }
     >
       <PagedList
         read={members}
+        header={<OpenInvites />}
         renderItem={member => <MechanicPanel member={member} />}
         empty={{
           icon: Users,
@@ -86,7 +78,6 @@ export function TeamScreen(): ReactNode {
           body: t('team.emptyBody'),
         }}
       />
-      {invite && <InviteSheet invite={invite} onClose={closeInvite} />}
     </TitledPage>
   );
 }

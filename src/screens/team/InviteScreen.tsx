@@ -1,9 +1,15 @@
-import { ActionButton, AppText, Hero, Sheet } from '@components';
-import type { Invite } from '@guaya/domain';
+import {
+  ActionButton,
+  AppText,
+  Hero,
+  ScrollBody,
+  TitledPage,
+} from '@components';
 import { useUser } from '@hooks/account/useUser';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useDevice } from '@hooks/common/useRuntime';
 import { useToast } from '@hooks/common/useToast';
+import type { RouteProps } from '@navigation/types';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -29,13 +35,9 @@ function CopyButton({ code }: { code: string }): ReactNode {
   );
 }
 
-export function InviteSheet({
-  invite,
-  onClose,
-}: {
-  invite: Invite;
-  onClose(): void;
-}): ReactNode {
+/** A screen, because on iOS the share sheet can dismiss a modal that opened it. */
+export function InviteScreen({ route }: RouteProps<'Invite'>): ReactNode {
+  const invite = route.params;
   const { t } = useTranslation();
   const { sharing } = useDevice();
   const { name } = useUser();
@@ -50,24 +52,30 @@ export function InviteSheet({
   });
 
   return (
-    <Sheet title={t('team.invite.code')} onClose={onClose}>
-      <Hero>
-        <AppText variant="display" color="onBrand" centered selectable>
-          {code}
+    <TitledPage
+      title={t('team.invite.code')}
+      footer={
+        <ActionButton
+          icon={Share}
+          label={t('team.invite.share')}
+          onPress={() => sharing.shareText(message)}
+        />
+      }
+    >
+      <ScrollBody>
+        <Hero>
+          <AppText variant="display" color="onBrand" centered selectable>
+            {code}
+          </AppText>
+          <AppText variant="caption" color="onBrandMuted" centered>
+            {t('team.invite.validity', { day })}
+          </AppText>
+        </Hero>
+        <AppText>
+          {t('team.invite.how', { button: t('accounts.haveInvite') })}
         </AppText>
-        <AppText variant="caption" color="onBrandMuted" centered>
-          {t('team.invite.validity', { day })}
-        </AppText>
-      </Hero>
-      <AppText>
-        {t('team.invite.how', { button: t('accounts.haveInvite') })}
-      </AppText>
-      <ActionButton
-        icon={Share}
-        label={t('team.invite.share')}
-        onPress={() => sharing.shareText(message)}
-      />
-      <CopyButton code={code} />
-    </Sheet>
+        <CopyButton code={code} />
+      </ScrollBody>
+    </TitledPage>
   );
 }
