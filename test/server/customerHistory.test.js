@@ -154,6 +154,32 @@ describe('once KDT40F is sold to Luz', () => {
     expect((await admin.get(`/orders/${oldOrder.id}`)).plate).toBe('KDT40F');
   });
 
+  test('erasing José takes the plate off his orders', async () => {
+    await admin.delete(`/customers/${jose.id}`);
+
+    expect((await admin.get(`/orders/${oldOrder.id}`)).plate).toBe('------');
+  });
+
+  test('erasing José leaves no order for the plate to find', async () => {
+    await admin.delete(`/customers/${jose.id}`);
+
+    expect((await admin.get('/orders?q=kdt40f')).items).toEqual([]);
+  });
+
+  test('erasing José leaves Luz her motorcycle', async () => {
+    await admin.delete(`/customers/${jose.id}`);
+
+    expect(await namesFound('kdt40f')).toEqual(['Luz Peña']);
+  });
+
+  test('erasing Luz takes the plate off her own orders', async () => {
+    const { id } = await newOrder(admin, luz);
+
+    await admin.delete(`/customers/${luz.id}`);
+
+    expect((await admin.get(`/orders/${id}`)).plate).toBe('------');
+  });
+
   test('erasing them both takes the plate too', async () => {
     await admin.delete(`/customers/${luz.id}`);
     await admin.delete(`/customers/${jose.id}`);

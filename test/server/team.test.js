@@ -72,6 +72,27 @@ describe('an invite', () => {
     expect((await join({ code })).status).toBe(status);
   });
 
+  test('stops working once it is revoked', async () => {
+    const { id, code } = await admin.post('/team/invites');
+
+    await admin.delete(`/team/invites/${id}`);
+
+    expect((await join({ code })).body.code).toBe('inviteInvalid');
+  });
+
+  test('is listed until it is used', async () => {
+    const { id } = await admin.post('/team/invites');
+    await join({ code: await newCode() });
+
+    expect((await admin.get('/team/invites')).items).toMatchObject([{ id }]);
+  });
+
+  test('is refused while fifty others are unused', async () => {
+    await Promise.all(Array.from({ length: 50 }, newCode));
+
+    await expect(newCode()).rejects.toThrow('tooManyInvites');
+  });
+
   test('is not stored as it is', async () => {
     const code = await newCode();
     expect(
@@ -150,6 +171,15 @@ describe('a mechanic', () => {
     ).toBe(404);
   });
 
+  test('frees their e-mail when the admin removes them', async () => {
+    await admin.delete(`/team/${mechanic.user.id}`);
+
+    expect(
+      (await join({ code: await newCode(), email: mechanic.user.email }))
+        .status,
+    ).toBe(201);
+  });
+
   describe('once deactivated', () => {
     const DEACTIVATED = { status: 401, body: { code: 'deactivated' } };
 
@@ -172,6 +202,43 @@ describe('a mechanic', () => {
       expect(
         await stranger(server).try('POST', '/auth/login', credentials),
       ).toMatchObject(DEACTIVATED);
+    });
+
+    async function joinElsewhere(password) {
+      const { code } = await (await newAdmin(server)).post('/team/invites');
+      return join({ code, email: mechanic.user.email, password });
+    }
+
+    const deleteAccount = password =>
+      stranger(server).try('POST', '/auth/delete-account', {
+        email: mechanic.user.email,
+        password,
+      });
+
+    test('joins another workshop with the same e-mail and password', async () => {
+      expect((await joinElsewhere(PASSWORD)).status).toBe(201);
+    });
+
+    test('leaves the old team by joining another', async () => {
+      await joinElsewhere(PASSWORD);
+
+      expect((await admin.get('/team')).items).toEqual([]);
+    });
+
+    test('cannot have their e-mail taken by someone without the password', async () => {
+      expect((await joinElsewhere('otra clave larga')).body.fields).toEqual({
+        password: 'formerPasswordNeeded',
+      });
+    });
+
+    test('deletes their account with its password', async () => {
+      await deleteAccount(PASSWORD);
+
+      expect((await admin.get('/team')).items).toEqual([]);
+    });
+
+    test('cannot have it deleted by someone without the password', async () => {
+      expect((await deleteAccount('a guess')).status).toBe(401);
     });
 
     test('is listed after the active ones', async () => {

@@ -19,7 +19,7 @@ import { throttled } from '../http/throttle';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
 import { dropMotorcycleFromInquiries } from '../inquiries/queries';
-import { lockMotorcycle, readMotorcycle } from '../motorcycles/queries';
+import { readMotorcycle } from '../motorcycles/queries';
 import { getCustomerMotorcycle, writeInWorkshop } from './context';
 import {
   issueLinkCode,
@@ -28,7 +28,7 @@ import {
   redeemLinkCode,
 } from './linking';
 import { deleteClaims, listLinkedWorkshops } from './linkQueries';
-import { linkMotorcycle, lockBook, unlinkOwnerMotorcycle } from './queries';
+import { linkMotorcycle, unlinkOwnerMotorcycle } from './queries';
 
 export function ownerLinkRoutes(app: App): void {
   app.post(
@@ -44,7 +44,7 @@ export function ownerLinkRoutes(app: App): void {
     async (request, reply) => {
       const { caller, params } = request;
       const linkCode = await write(request, async db => {
-        await lockMotorcycle(db, caller.id, params.id);
+        await readMotorcycle(db, caller.id, params.id);
         return issueLinkCode(db, params.id, app.clock());
       });
       return reply.code(201).send(linkCode);
@@ -89,7 +89,7 @@ export function ownerLinkRoutes(app: App): void {
       const { id, workshopId } = request.params;
       await write(request, async db => {
         await readMotorcycle(db, request.caller.id, id);
-        await lockBook(db, workshopId);
+
         if (!(await unlinkOwnerMotorcycle(db, workshopId, id))) {
           throw new HttpError(404, 'notFound');
         }

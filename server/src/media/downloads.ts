@@ -1,13 +1,10 @@
 import { Readable } from 'node:stream';
-import pLimit from 'p-limit';
 import type { Db } from '../database/db';
 import { IN_SCOPE, type OrderScope } from '../orders/scope';
+import { paced } from '../paced';
 
 /** Most logos fit in one. */
 const SLICE_BYTES = 128 * 1024;
-
-/** However many large files are on their way, they share two connections. */
-const inTurn = pLimit(2);
 
 interface Download {
   contentType: string;
@@ -23,7 +20,7 @@ async function* slicesOf(
 ): AsyncGenerator<Buffer> {
   yield first;
   for (let sent = first.length; sent < bytes; sent += SLICE_BYTES) {
-    const { slice } = await inTurn(() =>
+    const { slice } = await paced(() =>
       db.one<{ slice: Buffer }>(
         `SELECT substr(content, $2, ${SLICE_BYTES}) AS slice FROM media WHERE key = $1`,
         [key, sent + 1],

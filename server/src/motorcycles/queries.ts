@@ -82,15 +82,6 @@ export function readMotorcycle(
   return db.one(ONE_MOTORCYCLE, [ownerId, id]);
 }
 
-/** Changes to one motorcycle and its records then run one at a time. */
-export function lockMotorcycle(
-  db: Db,
-  ownerId: string,
-  id: string,
-): Promise<StoredMotorcycle> {
-  return db.one(`${ONE_MOTORCYCLE} FOR NO KEY UPDATE OF m`, [ownerId, id]);
-}
-
 export async function countMotorcycles(
   db: Db,
   ownerId: string,
@@ -192,19 +183,6 @@ export async function setStatedOilKm(
   await db.run(
     'UPDATE motorcycles SET last_oil_km = $2, version = version + 1 WHERE id = $1 AND last_oil_km IS DISTINCT FROM $2',
     [id, km],
-  );
-}
-
-/** In a fixed order, so that locking their books cannot deadlock. */
-export function listLinkedWorkshops(
-  db: Db,
-  ownerId: string,
-): Promise<{ workshopId: string }[]> {
-  return db.all(
-    `SELECT DISTINCT c.workshop_id
-     FROM motorcycles m JOIN customer_motorcycles c ON c.linked_motorcycle_id = m.id
-     WHERE m.owner_user_id = $1 ORDER BY c.workshop_id`,
-    [ownerId],
   );
 }
 

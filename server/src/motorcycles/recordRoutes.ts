@@ -16,7 +16,7 @@ import { HttpError } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
 import type { App } from '../http/types';
 import { checkVersion, createOnce, write } from '../http/writes';
-import { lockMotorcycle, readMotorcycle } from './queries';
+import { readMotorcycle } from './queries';
 import {
   deleteRecord,
   findRecord,
@@ -30,12 +30,12 @@ import { refuseFutureDays } from './service';
 
 const recordParamsSchema = idParamsSchema.extend({ recordId: idSchema });
 
-async function lockManualRecord(
+async function getManualRecord(
   db: Db,
   ownerId: string,
   { id, recordId }: z.output<typeof recordParamsSchema>,
 ): Promise<ServiceRecord> {
-  await lockMotorcycle(db, ownerId, id);
+  await readMotorcycle(db, ownerId, id);
   const record = await readRecord(db, id, recordId);
   if (record.source === 'workshop') {
     throw new HttpError(403, 'notPermitted');
@@ -77,7 +77,7 @@ export function recordRoutes(app: App): void {
     async (request, reply) => {
       const { caller, params, body } = request;
       const record = await write(request, async db => {
-        const motorcycle = await lockMotorcycle(db, caller.id, params.id);
+        const motorcycle = await readMotorcycle(db, caller.id, params.id);
         refuseFutureDays({ date: body.date }, bogotaDay(app.clock()));
         return createOnce(db, {
           id: body.id,
@@ -119,7 +119,7 @@ export function recordRoutes(app: App): void {
     request =>
       write(request, async db => {
         const { caller, params, body } = request;
-        const record = await lockManualRecord(db, caller.id, params);
+        const record = await getManualRecord(db, caller.id, params);
         checkVersion(record, body.version);
         const fields = { ...record, ...body };
         refuseFutureDays({ date: fields.date }, bogotaDay(app.clock()));
@@ -142,7 +142,7 @@ export function recordRoutes(app: App): void {
     async (request, reply) => {
       const { caller, params } = request;
       await write(request, async db => {
-        const record = await lockManualRecord(db, caller.id, params);
+        const record = await getManualRecord(db, caller.id, params);
         await deleteRecord(db, record.id);
       });
       return reply.code(204).send();

@@ -21,12 +21,7 @@ import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
 import type { App } from '../http/types';
 import { write } from '../http/writes';
-import {
-  listMotorcycles,
-  lockMotorcycle,
-  readMotorcycle,
-  updateIntervals,
-} from './queries';
+import { listMotorcycles, readMotorcycle, updateIntervals } from './queries';
 import { recordRoutes } from './recordRoutes';
 import {
   addMotorcycle,
@@ -47,7 +42,7 @@ export function motorcyclesRoutes(app: App): void {
   ): Promise<Motorcycle> {
     const { caller, params } = request;
     return write(request, async db => {
-      await apply(db, await lockMotorcycle(db, caller.id, params.id));
+      await apply(db, await readMotorcycle(db, caller.id, params.id));
       return withCare(await readMotorcycle(db, caller.id, params.id), today());
     });
   }

@@ -16,16 +16,14 @@ import {
   type Odometer,
   type StoredMotorcycle,
 } from '@guaya/domain';
-import { lockBook } from '../customers/queries';
 import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
-import { checkVersion, createOnce, takeAdvisoryLock } from '../http/writes';
+import { checkVersion, createOnce } from '../http/writes';
 import {
   countMotorcycles,
   deleteMotorcycle,
   findMotorcycle,
   insertMotorcycle,
-  listLinkedWorkshops,
   readMotorcycle,
   setOdometer,
   setStatedOilKm,
@@ -56,7 +54,6 @@ export function addMotorcycle(
     id: fields.id,
     find: id => findMotorcycle(db, ownerId, id),
     async insert(id) {
-      await takeAdvisoryLock(db, `garage ${ownerId}`);
       if ((await countMotorcycles(db, ownerId)) >= MAX_GARAGE_SIZE) {
         throw new HttpError(422, 'garageFull', {
           details: { limit: MAX_GARAGE_SIZE },
@@ -131,19 +128,12 @@ export async function editMotorcycle(
   await updateMotorcycle(db, motorcycle.id, fields);
 }
 
-/** Deleting a motorcycle unlinks it in these books, and a book is locked before its rows. */
-export async function lockLinkedBooks(db: Db, ownerId: string): Promise<void> {
-  for (const { workshopId } of await listLinkedWorkshops(db, ownerId)) {
-    await lockBook(db, workshopId);
-  }
-}
-
 export async function removeMotorcycle(
   db: Db,
   ownerId: string,
   id: string,
 ): Promise<void> {
   await readMotorcycle(db, ownerId, id);
-  await lockLinkedBooks(db, ownerId);
+
   await deleteMotorcycle(db, id);
 }

@@ -10,6 +10,7 @@ import pLimit from 'p-limit';
 import { MINUTE } from '../clock';
 import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
+import { paced } from '../paced';
 import { withoutLongNotes } from './longNotes';
 import { listBookChanges } from './queries';
 
@@ -86,7 +87,7 @@ export class BookCopies {
     if (hasMore) {
       await this.inTurn(async () => {
         while (hasMore) {
-          hasMore = await this.readPage(book);
+          hasMore = await paced(() => this.readPage(book));
         }
       });
     }
