@@ -23,6 +23,7 @@ export * from './common/Loaded';
 export * from './common/PagedList';
 export * from './common/PlateBadge';
 export * from './common/TimelineItem';
+export * from './common/ShiftGuard';
 export * from './common/StatusTag';
 export * from './common/UnsentTag';
 export * from './common/layout';

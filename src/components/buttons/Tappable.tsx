@@ -1,5 +1,5 @@
 import { sizes } from '@theme';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { HasShiftedContext } from '../common/ShiftGuard';
 
 interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -18,10 +19,11 @@ export function Tappable({
   disabled,
   ...rest
 }: TappableProps): ReactNode {
+  const hasShifted = useContext(HasShiftedContext);
   return (
     <Pressable
       role="button"
-      disabled={disabled}
+      disabled={disabled || hasShifted}
       style={({ pressed }) => [
         styles.target,
         style,

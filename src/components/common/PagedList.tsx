@@ -7,6 +7,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from './layout';
 import { NotLoaded, StaleNotice } from './Loaded';
+import { ShiftGuard } from './ShiftGuard';
 import { EmptyState, LoadingState, type EmptyStateProps } from './states';
 
 // The last row scrolls clear of the round add button.
@@ -39,34 +40,39 @@ export function PagedList<Item extends { id: string }>({
   }, [subject]);
 
   return (
-    <FlashList
-      ref={list}
-      data={read.data}
-      keyExtractor={item => item.id}
-      renderItem={({ item, index }) => (
-        <View style={styles.row}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={
-        <Column gap="cards" style={Boolean(header || read.error) && styles.row}>
-          <StaleNotice read={read} />
-          {header}
-        </Column>
-      }
-      ListEmptyComponent={
-        read.data ? <EmptyState {...empty} /> : <NotLoaded read={read} />
-      }
-      ListFooterComponent={
-        read.hasMore && isOnline && !read.error ? <LoadingState /> : null
-      }
-      onEndReached={read.loadMore}
-      onRefresh={refresh.run}
-      refreshing={refresh.isRunning}
-      // Otherwise a row added at the top stays scrolled out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    />
+    <ShiftGuard keys={read.data?.map(({ id }) => id) ?? []} subject={subject}>
+      <FlashList
+        ref={list}
+        data={read.data}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index }) => (
+          <View style={styles.row}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={
+          <Column
+            gap="cards"
+            style={Boolean(header || read.error) && styles.row}
+          >
+            <StaleNotice read={read} />
+            {header}
+          </Column>
+        }
+        ListEmptyComponent={
+          read.data ? <EmptyState {...empty} /> : <NotLoaded read={read} />
+        }
+        ListFooterComponent={
+          read.hasMore && isOnline && !read.error ? <LoadingState /> : null
+        }
+        onEndReached={read.loadMore}
+        onRefresh={refresh.run}
+        refreshing={refresh.isRunning}
+        // Otherwise a row added at the top stays scrolled out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </ShiftGuard>
   );
 }
 

@@ -12,6 +12,8 @@ export interface FormPageProps<Values, Input>
   extends FormProps<Values, Input>, TitleBarProps {
   /** The sticky button, when it is not a plain "Save". */
   submit?: FormSubmitProps;
+  /** What has to be in sight on saving, however far the form has scrolled. */
+  aboveSubmit?: ReactNode;
 }
 
 function FormLeaveGuard(): ReactNode {
@@ -25,6 +27,7 @@ export function FormPage<Values extends object, Input>({
   initialValues,
   onSubmit,
   submit,
+  aboveSubmit,
   children,
   ...titleBar
 }: FormPageProps<Values, Input>): ReactNode {
@@ -33,7 +36,12 @@ export function FormPage<Values extends object, Input>({
     <Form schema={schema} initialValues={initialValues} onSubmit={onSubmit}>
       <TitledPage
         {...titleBar}
-        footer={<FormSubmit label={t('common.save')} {...submit} />}
+        footer={
+          <>
+            {aboveSubmit}
+            <FormSubmit label={t('common.save')} {...submit} />
+          </>
+        }
       >
         <ScrollBody>{children}</ScrollBody>
       </TitledPage>

@@ -10,6 +10,18 @@ import { InputsContext, type FailedSave } from './Form';
 
 export type FormSubmitProps = Omit<ActionButtonProps, 'onPress' | 'busy'>;
 
+/** A refusal of certain fields is out of date once each of them has been changed. */
+function isCorrected(
+  { error, values: refused }: FailedSave,
+  values: unknown,
+): boolean {
+  const names = Object.keys(error.fields ?? {});
+  return (
+    names.length > 0 &&
+    names.every(name => getIn(refused, name) !== getIn(values, name))
+  );
+}
+
 /** The form's main button, under the reason why the last try failed. */
 export function FormSubmit(button: FormSubmitProps): ReactNode {
   const { t } = useTranslation();
@@ -23,6 +35,7 @@ export function FormSubmit(button: FormSubmitProps): ReactNode {
     errors,
     submitCount,
     status,
+    values,
   } = useFormikContext();
   const failed: FailedSave | undefined = status;
 
@@ -48,7 +61,7 @@ export function FormSubmit(button: FormSubmitProps): ReactNode {
   const problem =
     submitCount > 0 && !isValid
       ? whatIsInvalid()
-      : failed && messageFor(failed.error);
+      : failed && !isCorrected(failed, values) && messageFor(failed.error);
 
   return (
     <>

@@ -17,6 +17,8 @@ interface ChoiceChipsProps<Value> {
   onPress(value: Value): void;
   /** Wraps onto more lines. Without it the chips scroll out to the gutter's edge. */
   wrap?: boolean;
+  /** Fills the width with tighter chips, for a screen's own tabs. */
+  fit?: boolean;
 }
 
 export function ChoiceChips<Value extends string>({
@@ -24,6 +26,7 @@ export function ChoiceChips<Value extends string>({
   selected,
   onPress,
   wrap,
+  fit,
 }: ChoiceChipsProps<Value>): ReactNode {
   const chips = choices.map(({ value, label, count }) => {
     const isSelected = Array.isArray(selected)
@@ -34,7 +37,11 @@ export function ChoiceChips<Value extends string>({
         key={value}
         aria-selected={isSelected}
         onPress={() => onPress(value)}
-        style={[styles.chip, isSelected && styles.selected]}
+        style={[
+          styles.chip,
+          fit && styles.fitted,
+          isSelected && styles.selected,
+        ]}
       >
         <AppText variant="strong" color={isSelected ? 'onBrand' : 'text'}>
           {label}
@@ -51,8 +58,10 @@ export function ChoiceChips<Value extends string>({
     );
   });
 
-  return wrap ? (
-    <Row wrap>{chips}</Row>
+  return wrap || fit ? (
+    <Row wrap gap={fit ? 'tiny' : 'small'}>
+      {chips}
+    </Row>
   ) : (
     <ScrollView
       horizontal
@@ -77,6 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.round,
     backgroundColor: colors.brandWash,
   },
+  fitted: { flexGrow: 1, paddingHorizontal: gaps.small },
   selected: { backgroundColor: colors.brand },
   scroller: { flexGrow: 0, marginHorizontal: -gaps.gutter },
   scrolled: { gap: gaps.small, paddingHorizontal: gaps.gutter },
