@@ -1,5 +1,5 @@
 import { BottomTabs } from '@components';
-import type { Role, User } from '@guaya/domain';
+import type { User } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useWaiting } from '@hooks/notices/useNotices';
 import {
@@ -55,16 +55,17 @@ const TABS: Record<
   More: { component: MoreScreen, icon: Menu },
 };
 
-const TABS_BY_ROLE: Record<Role, TabName[]> = {
-  owner: ['Garage', 'Directory', 'MyAppointments', 'Advisor', 'More'],
-  admin: ['WorkshopHome', 'CustomerBook', 'Agenda', 'Orders', 'More'],
-  mechanic: ['WorkshopHome', 'CustomerBook', 'Orders', 'Inventory', 'More'],
-};
-
-function tabsFor({ role, permissions }: User): TabName[] {
-  return TABS_BY_ROLE[role].filter(
-    name => name !== 'CustomerBook' || permissions.canCreateOrders,
-  );
+/** Five at most, so whoever has the agenda opens the inventory from the menu. */
+function tabsFor(user: User): TabName[] {
+  if (user.role === 'owner') {
+    return ['Garage', 'Directory', 'MyAppointments', 'Advisor', 'More'];
+  }
+  if (user.permissions.canManageAppointments) {
+    return ['WorkshopHome', 'CustomerBook', 'Agenda', 'Orders', 'More'];
+  }
+  return user.permissions.canCreateOrders
+    ? ['WorkshopHome', 'CustomerBook', 'Orders', 'Inventory', 'More']
+    : ['WorkshopHome', 'Orders', 'Inventory', 'More'];
 }
 
 function drawBar(props: BottomTabBarProps): ReactNode {

@@ -3,6 +3,7 @@ import type {
   Access,
   CareType,
   CustomerMotorcycleRef,
+  Day,
   Invite,
   LinkClaim,
 } from '@guaya/domain';
@@ -34,10 +35,11 @@ export type AgendaParams = { view: 'inbox' | 'day' | 'week' };
 type OneAppointment = { appointmentId: string };
 
 type AppointmentsRoutes = {
-  Appointment: OneAppointment;
+  Appointment: OneAppointment & { isJustBooked?: boolean };
   BookAppointment: {
     workshopId: string;
     motorcycleId?: string;
+    inquiryId?: string;
     start?: string;
   };
   CounterBooking: PickedCustomer & { start?: string };
@@ -45,6 +47,8 @@ type AppointmentsRoutes = {
   Reschedule: OneAppointment;
   DeclineRequest: OneAppointment;
   CancelAppointment: OneAppointment;
+  BlockHours: { day: Day };
+  RemindCustomers: undefined;
 };
 
 /** The search that found nobody, and where it was leading. */

@@ -1,18 +1,21 @@
 import type {
-  AgendaWeek,
+  Agenda,
   Appointment,
   AppointmentDetail,
   AppointmentQuery,
   AppointmentRequest,
   Area,
+  Block,
   CounterBooking,
+  CustomerChoice,
   Day,
+  DayLoad,
   InquiryBooking,
   ItemsPage,
-  CustomerChoice,
+  NewBlock,
   Reschedule,
 } from '@guaya/domain';
-import { get, post, type ReadCall, type WriteCall } from './calls';
+import { get, post, remove, type ReadCall, type WriteCall } from './calls';
 
 type AppointmentCall = WriteCall<AppointmentDetail>;
 
@@ -40,8 +43,15 @@ export const appointmentCalls = {
   list: (filter: Partial<AppointmentQuery>): ReadCall<ItemsPage<Appointment>> =>
     get('appointments', '/appointments', filter),
   one,
-  week: (from: Day): ReadCall<AgendaWeek> =>
-    get('appointments', '/agenda', { from }),
+  day: (from: Day): ReadCall<Agenda> =>
+    get('appointments', '/agenda', { from, days: 1 }),
+  week: (from: Day): ReadCall<ItemsPage<DayLoad>> =>
+    get('appointments', '/agenda/week', { from }),
+
+  block: (block: NewBlock): WriteCall<Block> =>
+    post(STALE, '/agenda/blocks', block),
+  unblock: (id: string): WriteCall<void> =>
+    remove(STALE, `/agenda/blocks/${id}`),
 
   request: (request: AppointmentRequest): AppointmentCall =>
     post(STALE, '/appointments', request),
@@ -50,7 +60,8 @@ export const appointmentCalls = {
   bookFromInquiry: (id: string, booking: InquiryBooking): AppointmentCall =>
     post([...STALE, 'inquiries'], `/inquiries/${id}/appointments`, booking),
 
-  confirm: (id: string): AppointmentCall => decide(id, 'confirm'),
+  confirm: (id: string, start: string): AppointmentCall =>
+    decide(id, 'confirm', { start }),
   decline: (id: string, reason: string): AppointmentCall =>
     decide(id, 'decline', { reason }),
   reschedule: (id: string, reschedule: Reschedule): AppointmentCall =>
@@ -65,6 +76,9 @@ export const appointmentCalls = {
     decide(id, 'cancel', { reason }),
   finish: (id: string): AppointmentCall => decide(id, 'done'),
   noShow: (id: string): AppointmentCall => decide(id, 'no-show'),
+  reopen: (id: string): AppointmentCall => decide(id, 'reopen'),
+  reminded: (id: string, start: string): AppointmentCall =>
+    post(['appointments'], `/appointments/${id}/reminded`, { start }),
   file: (id: string, choice: CustomerChoice): AppointmentCall =>
     decide(id, 'file', choice),
 };

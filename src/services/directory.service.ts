@@ -1,10 +1,10 @@
 import type {
+  BookableDays,
   DirectorySearch,
   FoundListing,
   ItemsPage,
   Listing,
   Place,
-  WorkshopDay,
 } from '@guaya/domain';
 import { get, type ReadCall } from './calls';
 
@@ -15,6 +15,6 @@ export const directoryCalls = {
     get('directory', '/geocode', { q }),
   listing: (id: string): ReadCall<Listing> =>
     get('directory', `/workshops/${id}`),
-  days: (id: string): ReadCall<ItemsPage<WorkshopDay>> =>
+  days: (id: string): ReadCall<BookableDays> =>
     get('directory', `/workshops/${id}/days`),
 };

@@ -26,8 +26,9 @@ beforeEach(async () => {
 });
 
 async function openAgendaOnThatDay() {
-  await openApp({ as: admin, tab: 'Agenda' });
+  const phone = await openApp({ as: admin, tab: 'Agenda' });
   await pickDay('Choose a date', bogotaDay(NINE));
+  return phone;
 }
 
 describe('the agenda', () => {
@@ -48,11 +49,43 @@ describe('the agenda', () => {
     expect(await see(/These are the nearest/)).toBeVisible();
   });
 
-  test('leads from a plate in the week to its appointment', async () => {
+  test('leads from a day of the week to its appointments', async () => {
     await bookAtCounter(admin, customer, NINE);
     await openAgendaOnThatDay();
-    await tapEach(['Week', 'Plate KDT40F']);
+    await tapEach(['Week', /1 of 48 places/]);
     expect(await see('Le suena la cadena')).toBeVisible();
+  });
+
+  test('offers the confirmation on WhatsApp straight after booking', async () => {
+    const phone = await openAgendaOnThatDay();
+
+    await tapEach([
+      FREE_AT_NINE,
+      /José Andrés/,
+      'Brakes',
+      'Book appointment',
+      'Confirm it on WhatsApp',
+    ]);
+
+    expect(decodeURIComponent(phone.opened[0])).toMatch(
+      /Hello, José\. .*confirmed.*9:00/,
+    );
+  });
+
+  test('blocks the hours between two taps', async () => {
+    await openAgendaOnThatDay();
+
+    await tapEach([
+      'Block hours',
+      '9:00 a. m.',
+      '10:30 a. m.',
+      'Block these hours',
+    ]);
+
+    await see('Blocked');
+    expect(
+      (await admin.get(`/agenda?from=${bogotaDay(NINE)}`)).blocks,
+    ).toMatchObject([{ from: '09:00', to: '11:00' }]);
   });
 
   test('says why a day is closed', async () => {

@@ -18,7 +18,6 @@ import {
   THAT_DAY,
 } from '../support/appointmentScreens';
 import { newOwner } from '../support/builders';
-import { daysAgo, pickDay } from '../support/garage';
 
 const NINE = inTwoDays('09:00');
 const AT_THREE = { start: inTwoDays('15:00') };
@@ -96,6 +95,17 @@ describe('booking', () => {
     ]);
   });
 
+  test('choosing one of the nearest times clears the error', async () => {
+    await tapEach(FILL_IN);
+    await newConfirmed(await newOtherRider(server), admin, NINE);
+    await tap('Send request');
+    await see(/has just taken that time/);
+
+    await tap(/, 9:30 a\. m\./);
+
+    expect(screen.queryByText(/has just taken that time/)).toBeNull();
+  });
+
   test('a chip adds its words to what was typed', async () => {
     await tap('Book appointment');
     await fill('Reason', 'It stalls when cold');
@@ -132,10 +142,7 @@ test('an owner without a motorcycle adds one on the spot, and keeps the chosen t
   await tapEach([...FILL_IN, 'Add motorcycle']);
   await fill('Plate', 'ABC12D');
   await tapEach(['AKT', 'NKD 125']);
-  await fill('Year', '2024');
-  await fill('Current mileage', '500');
-  await fill('Mileage at the change', '0');
-  await pickDay('Date of the change', daysAgo(5));
+
   await tap('Save');
   await screen.findByRole('button', { name: /AKT NKD 125/, selected: true });
   await tap('Send request');

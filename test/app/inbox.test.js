@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
-import { openApp, see, server, tap } from '../support/app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openApp, see, server, tap, waitUntilGone } from '../support/app';
 import {
+  closeOn,
   inTwoDays,
   newAlwaysOpen,
+  newConfirmed,
   newOtherRider,
   newRequest,
   newRider,
@@ -112,6 +114,40 @@ describe('accepting a rider whose plate is already in the book', () => {
       [],
     );
   });
+});
+
+test('a second tap on Accept does not reach the card that slides under it', async () => {
+  await newRequest(rider, admin, NINE);
+  await newRequest(await newOtherRider(server), admin, inTwoDays('10:00'));
+  await openApp({ as: admin });
+  await tap('2 requests to confirm');
+  const [first] = await screen.findAllByRole('button', { name: 'Accept' });
+
+  fireEvent.press(first);
+  await waitUntilGone('Camila Torres');
+
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+});
+
+test('a request for a day that has been closed is offered another time, not Accept', async () => {
+  await newRequest(rider, admin, NINE);
+  await closeOn(admin, NINE);
+  await openApp({ as: admin });
+
+  await tap('An appointment has to move');
+
+  await see('Another time');
+  expect(screen.queryByText('Accept')).toBeNull();
+});
+
+test('an unanswered "same person" question is asked from home', async () => {
+  await newCustomer(admin, { phone: rider.user.phone });
+  await newConfirmed(rider, admin, NINE);
+  await openApp({ as: admin });
+
+  await tap('Camila: is it the same person?');
+
+  expect(await see('Yes, the same person')).toBeVisible();
 });
 
 test('an open inquiry is in the inbox', async () => {

@@ -1,4 +1,10 @@
-import { agendaDays, bogotaInstant, bogotaTime, mondayOf } from '@guaya/domain';
+import {
+  agendaDays,
+  bogotaInstant,
+  bogotaTime,
+  mondayOf,
+  withSlotTapped,
+} from '@guaya/domain';
 
 const DAY = '2027-02-02';
 const at = time => bogotaInstant(DAY, time);
@@ -13,8 +19,14 @@ function entry(time, status, fields) {
   };
 }
 
-function layOut({ freeTimes = [], entries = [], time = '07:00' }) {
-  const week = { days: [{ day: DAY, closure: null, freeTimes }], entries };
+function layOut({ freeTimes = [], entries = [], blocks = [], time = '07:00' }) {
+  const placesLeft = Object.fromEntries(freeTimes.map(free => [free, 1]));
+  const week = {
+    capacity: 1,
+    days: [{ day: DAY, closure: null, freeTimes, placesLeft }],
+    entries,
+    blocks,
+  };
   return agendaDays(week, new Date(at(time)))[0];
 }
 
@@ -64,4 +76,32 @@ test('a request with another time on offer leaves its slot free', () => {
 test('a cancelled appointment is listed apart from the slots', () => {
   const entries = [entry('08:00', 'cancelled')];
   expect(layOut({ entries })).toMatchObject({ slots: [], cancelled: entries });
+});
+
+test('a slot that is on offer says to whom', () => {
+  const entries = [entry('08:00', 'requested', { proposedStart: at('15:00') })];
+
+  expect(layOut({ freeTimes: ['15:00'], entries }).slots).toMatchObject([
+    { freePlaces: 1, offers: entries },
+  ]);
+});
+
+test('blocked hours show once, where they begin', () => {
+  const block = { day: DAY, from: '08:30', to: '10:00' };
+
+  const { slots } = layOut({ freeTimes: ['08:00', '10:00'], blocks: [block] });
+
+  expect(slots.map(slot => slot.block)).toEqual([undefined, block, undefined]);
+});
+
+test.each([
+  [['09:00'], '09:00', '09:30'],
+  [['09:00', '11:30'], '09:00', '12:00'],
+  [['09:00', '08:00'], '08:00', '08:30'],
+  [['09:00', '10:00', '23:30'], '23:30', '24:00'],
+])('tapping %j chooses the hours from %s to %s', (taps, from, to) => {
+  expect(taps.reduce(withSlotTapped, { from: '', to: '' })).toEqual({
+    from,
+    to,
+  });
 });

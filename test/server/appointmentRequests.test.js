@@ -7,8 +7,8 @@ import {
   newRequest,
   newRider,
   noticeKindsOf,
-  requestFields,
   today,
+  tryRequest,
   wednesday,
 } from '../support/appointments';
 import { newAdmin } from '../support/builders';
@@ -21,11 +21,8 @@ beforeEach(async () => {
   [admin, rider] = await Promise.all([newAdmin(server), newRider(server)]);
 });
 
-async function tryRequesting(start, fields) {
-  const body = requestFields(rider, admin, start, fields);
-  const reply = await rider.try('POST', '/appointments', body);
-  return [reply.status, reply.body.code];
-}
+const tryRequesting = (start, fields) =>
+  tryRequest(rider, admin, start, fields);
 
 async function startsIn(actor, view) {
   const { items } = await actor.get(`/appointments?view=${view}`);
@@ -62,6 +59,19 @@ describe('a request', () => {
     const send = () => newRequest(rider, admin, wednesday('09:00'), fields);
     await Promise.all([send(), send()]);
     expect(await startsIn(admin, 'waiting')).toHaveLength(1);
+  });
+
+  test('for the same time with a new reason updates the reason', async () => {
+    const { id } = await newRequest(rider, admin, wednesday('09:00'));
+
+    await newRequest(rider, admin, wednesday('09:00'), {
+      id: randomUUID(),
+      reason: 'Frenos',
+    });
+
+    expect((await admin.get('/appointments')).items).toMatchObject([
+      { id, reason: 'Frenos' },
+    ]);
   });
 
   test('sent again after its confirmation answers with the confirmed appointment', async () => {

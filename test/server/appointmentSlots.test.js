@@ -1,7 +1,10 @@
+import { bogotaInstant } from '@guaya/domain';
 import {
   bookAtCounter,
+  closeOn,
   counterFields,
   decide,
+  lastNoticeOf,
   newConfirmed,
   newOtherRider,
   newRequest,
@@ -108,6 +111,27 @@ test('a loser with no later time to be offered stays in the inbox, marked', asyn
   ]);
 });
 
+test('a loser with no later time to be offered is told that theirs has gone', async () => {
+  await newRequest(yeison, admin, wednesday('17:30'));
+  await closeOn(admin, bogotaInstant('2027-02-04'), '2027-12-31');
+
+  await newConfirmed(camila, admin, wednesday('17:30'));
+
+  expect(await noticeKindsOf(yeison)).toEqual(['timeTaken']);
+});
+
+test('the loser of the last slot before a long closure is offered the first one after it', async () => {
+  await newRequest(yeison, admin, wednesday('17:30'));
+  await closeOn(admin, bogotaInstant('2027-02-04'), '2027-02-16');
+
+  await newConfirmed(camila, admin, wednesday('17:30'));
+
+  expect(await lastNoticeOf(yeison)).toMatchObject({
+    kind: 'timeProposed',
+    start: bogotaInstant('2027-02-17', '08:00'),
+  });
+});
+
 describe('a confirmed slot', () => {
   let other;
 
@@ -150,11 +174,14 @@ describe('a confirmed slot', () => {
   });
 });
 
-test('200 simultaneous confirmations of one slot, across two servers, give one success', async () => {
-  const requests = await server.db.all(
-    `WITH owners AS (
+test.each([1, 3])(
+  '200 simultaneous confirmations of one slot, across two servers, fill a capacity of %i exactly',
+  async capacity => {
+    await admin.put('/workshop', { capacity });
+    const requests = await server.db.all(
+      `WITH owners AS (
        INSERT INTO users (name, email, phone, password_hash, role)
-       SELECT 'Rider ' || n, n || '@example.com', '+573000000' || (100 + n), '', 'owner'
+       SELECT 'Rider ' || n, gen_random_uuid() || '@example.com', '+573000000' || (100 + n), '', 'owner'
        FROM generate_series(1, 200) n RETURNING id
      ), garage AS (
        INSERT INTO motorcycles (owner_user_id, plate, brand, model, year, current_km, last_oil_km, last_oil_date)
@@ -163,15 +190,19 @@ test('200 simultaneous confirmations of one slot, across two servers, give one s
      )
      INSERT INTO appointments (workshop_id, owner_user_id, motorcycle_id, start, reason, status)
      SELECT $1, owner_user_id, id, $2, 'Frenos', 'requested' FROM garage RETURNING id`,
-    [admin.workshop.id, NINE],
-  );
-  const phones = [admin, admin.at((await server.another()).url)];
+      [admin.workshop.id, NINE],
+    );
+    const phones = [admin, admin.at((await server.another()).url)];
 
-  const replies = await Promise.all(
-    requests.map((request, index) =>
-      tryDeciding(phones[index % 2], request, 'confirm'),
-    ),
-  );
+    const replies = await Promise.all(
+      requests.map((request, index) =>
+        tryDeciding(phones[index % 2], request, 'confirm'),
+      ),
+    );
 
-  expect(replies.sort()).toEqual([[200, undefined], ...Array(199).fill(TAKEN)]);
-});
+    expect(replies.sort()).toEqual([
+      ...Array(capacity).fill([200, undefined]),
+      ...Array(200 - capacity).fill(TAKEN),
+    ]);
+  },
+);

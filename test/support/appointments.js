@@ -107,3 +107,34 @@ export async function newAlwaysOpen(server, fields) {
 export function inTwoDays(time) {
   return bogotaInstant(DAY_AFTER_TOMORROW, time);
 }
+
+export async function lastNoticeOf(actor) {
+  return (await actor.get('/activity?after=0')).notices.at(-1);
+}
+
+/** Closes the workshop on the day of an instant, or from that day to another. */
+export function closeOn(admin, instant, to = bogotaDay(instant)) {
+  return admin.put('/workshop/closures', {
+    closedDates: [{ from: bogotaDay(instant), to }],
+  });
+}
+
+/** What `actor` is offered on the day of an instant, as `HH:mm`. */
+export async function freeTimesFor(actor, admin, instant) {
+  const { items } = await actor.get(`/workshops/${admin.workshop.id}/days`);
+  return items.find(({ day }) => day === bogotaDay(instant)).freeTimes;
+}
+
+/** The status and error code that a request is answered with. */
+export async function tryRequest(rider, admin, start, fields) {
+  const reply = await rider.try(
+    'POST',
+    '/appointments',
+    requestFields(rider, admin, start, fields),
+  );
+  return [reply.status, reply.body.code];
+}
+
+export async function strandedOf(admin) {
+  return (await admin.get('/workshop/stranded')).items;
+}

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { daySchema, type Day } from '../common/dates';
 import { idSchema, orNull } from '../common/records';
 import { requiredText } from '../common/text';
+import { MINUTES_A_SLOT } from '../workshops/calendar';
+import { timeAtMinute, type OpenStretch } from '../workshops/hours';
 
 const slotEdgeSchema = z
   .string()
@@ -38,4 +40,18 @@ export function isBlocked(blocks: Block[], day: Day, time: string): boolean {
   return blocks.some(
     block => block.day === day && block.from <= time && time < block.to,
   );
+}
+
+/** The hours after a tap on a slot: a later slot ends a run of one, and any other tap starts anew. */
+export function withSlotTapped(
+  { from, to }: OpenStretch,
+  time: string,
+): OpenStretch {
+  const endsRun = from !== '' && to === slotEnd(from) && time > from;
+  return { from: endsRun ? from : time, to: slotEnd(time) };
+}
+
+function slotEnd(time: string): string {
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return timeAtMinute(hours * 60 + minutes + MINUTES_A_SLOT);
 }

@@ -10,8 +10,11 @@ export const appointmentsErrors = {
   proposalGone: 'That time is no longer on offer.',
   sameTime: 'The appointment is already at this time. Choose another.',
   nobodyToAsk:
-    'This customer does not use the app. Agree the time with them first.',
+    'The customer does not see this appointment in Guaya. Agree the time with them first.',
   appointmentStillAhead: 'It is not yet time for this appointment.',
+  slotTooSoon: 'This workshop needs more notice. Choose a later time.',
+  alreadyBooked:
+    'This motorcycle already has an appointment here at that time.',
   placeGivenAway:
     'Its time has since gone to someone else. Book a new appointment.',
   blockNotOnSlots: 'Choose a time on the hour or the half hour.',

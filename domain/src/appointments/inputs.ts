@@ -6,6 +6,7 @@ import {
   pageQuerySchema,
   requiredText,
 } from '../common';
+import { daySchema } from '../common/dates';
 import { MAX_REASON_LENGTH } from './reasons';
 
 const reasonSchema = requiredText(MAX_REASON_LENGTH);
@@ -15,6 +16,8 @@ export const appointmentRequestSchema = z.object({
   id: idSchema.optional(),
   workshopId: idSchema,
   motorcycleId: z.string().min(1, 'motorcycleNotChosen').pipe(idSchema),
+  /** The conversation that led to it. */
+  inquiryId: idSchema.optional(),
   start: chosenTimeSchema,
   reason: reasonSchema,
 });
@@ -43,15 +46,22 @@ export const appointmentCancelSchema = z.object({
   reason: orNull(reasonSchema),
 });
 
-export const rescheduleSchema = z.object({
-  start: chosenTimeSchema,
-  /** Agreed by phone: sets the time at once instead of proposing it. */
-  agreed: z.boolean().default(false),
-});
+export const rescheduleSchema = z
+  .object({
+    /** Left out when only the reason changes. */
+    start: orNull(instantSchema),
+    reason: reasonSchema.optional(),
+    /** Agreed by phone: the workshop sets the time at once instead of proposing it. */
+    agreed: z.boolean().default(false),
+  })
+  .refine(({ start, reason }) => start || reason, {
+    path: ['start'],
+    error: 'timeNotChosen',
+  });
 export type Reschedule = z.output<typeof rescheduleSchema>;
 
-/** Names the time, so that nobody answers a proposal that they have not seen. */
-export const proposalAnswerSchema = z.object({ start: instantSchema });
+/** Names the time that the caller saw, in case it has changed since. */
+export const seenTimeSchema = z.object({ start: instantSchema });
 
 export const customerChoiceSchema = z.object({
   /** The lookalike who is the same person, or null for none of them. */
@@ -63,9 +73,11 @@ export type CustomerChoice = z.output<typeof customerChoiceSchema>;
 
 export const appointmentQuerySchema = pageQuerySchema.extend({
   view: z
-    .enum(['upcoming', 'past', 'waiting', 'proposed', 'expired'])
+    .enum(['upcoming', 'past', 'waiting', 'proposed', 'expired', 'unfiled'])
     .optional(),
   customerId: idSchema.optional(),
+  /** Those who are still expected on that day, soonest first. */
+  confirmedOn: daySchema.optional(),
 });
 export type AppointmentQuery = z.output<typeof appointmentQuerySchema>;
 export type AppointmentView = NonNullable<AppointmentQuery['view']>;

@@ -1,7 +1,9 @@
-import { bogotaDay } from '../common';
 import type { Appointment, AppointmentStatus } from './records';
 
 export const MAX_PENDING_REQUESTS = 3;
+
+/** Past this many at one workshop, an owner's requests wait, so that nobody fills an agenda unseen. */
+export const MAX_AUTO_CONFIRMED = 3;
 
 export type AppointmentState = Pick<
   Appointment,
@@ -13,15 +15,26 @@ export type AppointmentStage =
   AppointmentStatus | 'proposed' | 'expired' | 'noShow';
 
 export type AppointmentAction =
-  'confirm' | 'decline' | 'reschedule' | 'cancel' | 'finish' | 'noShow';
+  | 'confirm'
+  | 'decline'
+  | 'reschedule'
+  | 'cancel'
+  | 'finish'
+  | 'noShow'
+  | 'reopen';
 
-const ALLOWED_FROM: Record<AppointmentAction, AppointmentStatus[]> = {
+const ALLOWED_FROM: Record<
+  AppointmentAction,
+  (AppointmentStatus | 'noShow')[]
+> = {
   confirm: ['requested'],
   decline: ['requested'],
   reschedule: ['requested', 'confirmed'],
   cancel: ['requested', 'confirmed'],
-  finish: ['confirmed'],
+  // People turn up a day early, and after they were given up on.
+  finish: ['confirmed', 'noShow'],
   noShow: ['confirmed'],
+  reopen: ['done', 'noShow'],
 };
 
 function isAhead(instant: string, now: Date): boolean {
@@ -59,10 +72,11 @@ export function appointmentStage(
 /** Why an action cannot be taken now, or null when it can. */
 export function appointmentActionError(
   action: AppointmentAction,
-  { status, start }: AppointmentState,
+  { status, start, cancellation }: AppointmentState,
   now: Date,
 ): 'appointmentChanged' | 'requestExpired' | 'appointmentStillAhead' | null {
-  if (!ALLOWED_FROM[action].includes(status)) {
+  const state = cancellation === 'noShow' ? cancellation : status;
+  if (!ALLOWED_FROM[action].includes(state)) {
     return 'appointmentChanged';
   }
   switch (action) {
@@ -70,9 +84,6 @@ export function appointmentActionError(
       return isAhead(start, now) ? null : 'requestExpired';
     case 'noShow':
       return isAhead(start, now) ? 'appointmentStillAhead' : null;
-    // People turn up early, so any hour of the day will do.
-    case 'finish':
-      return bogotaDay(start) > bogotaDay(now) ? 'appointmentStillAhead' : null;
     default:
       return null;
   }
@@ -89,7 +100,19 @@ export function isStillToCome(
   );
 }
 
-/** Confirmed, but the admin has yet to say who the owner is in the book. */
+/** Why the time that was requested or proposed can no longer be accepted. */
+export function obstacleOf(
+  appointment: Appointment,
+  now: Date,
+): 'closed' | 'taken' | null {
+  const { isProposalClosed, isClosedThen, isTimeTaken } = appointment;
+  if (openProposal(appointment, now) ? isProposalClosed : isClosedThen) {
+    return 'closed';
+  }
+  return isTimeTaken ? 'taken' : null;
+}
+
+/** Confirmed, but the workshop has yet to say who the owner is in the book. */
 export function needsCustomerChoice(appointment: Appointment): boolean {
   const { person, customerId } = appointment;
   return holdsSlot(appointment) && person !== null && customerId === null;

@@ -12,6 +12,7 @@ export const NOTICE_KINDS = [
   'appointmentChangeRequested',
   'appointmentBooked',
   'appointmentRebooked',
+  'timeTaken',
   'workshopClosed',
   'inquiryMessage',
   'orderReady',

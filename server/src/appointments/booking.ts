@@ -1,128 +1,127 @@
 import {
   atCounter,
-  MAX_PENDING_REQUESTS,
+  joinedReasons,
+  phonesOf,
   type AppointmentDetail,
-  type AppointmentRequest,
   type CounterBooking,
   type InquiryBooking,
 } from '@guaya/domain';
-import {
-  getCustomer,
-  getCustomerMotorcycle,
-  type WorkshopContext,
-} from '../customers/context';
-import { lockBook } from '../customers/queries';
-import type { Db } from '../database/db';
-import { HttpError } from '../http/HttpError';
-import type { Viewer } from '../http/viewer';
+import { getCustomer, type WorkshopContext } from '../customers/context';
+import { orNotFound } from '../http/HttpError';
 import { createOnce } from '../http/writes';
 import { getInquirer } from '../inquiries/queries';
 import { checkBookable } from '../workshops/calendar';
-import { addOwnerToBookUnlessKnown } from './customerMatching';
-import { findLinkedOwner } from './customerMatchingQueries';
-import { notifyAdmin, notifyOwner } from './notifications';
-import { offerOtherTimes } from './offers';
+import { confirmAt, followConfirmation } from './confirmation';
 import {
-  checkRequestable,
+  findLinkedOwner,
+  findOwnerOfCustomer,
+} from './customerMatchingQueries';
+import { notifyOwner } from './notifications';
+import {
+  asViewer,
   insertRow,
-  listPending,
+  listOwnersAt,
+  setInquiry,
+  setReason,
+  type OwnersVisit,
   type Visitor,
 } from './queries';
-import { findAppointment } from './reading';
+import { findAppointment, getAppointment } from './reading';
 
-export async function requestAppointment(
-  db: Db,
-  owner: Viewer,
-  request: AppointmentRequest,
-): Promise<AppointmentDetail> {
-  const { workshopId, motorcycleId, start } = request;
-  await lockBook(db, workshopId);
-  const pending = (await listPending(db, owner)).filter(
-    other => other.workshopId === workshopId && other.status === 'requested',
-  );
-  const sameRequest = pending.find(
-    other => other.motorcycleId === motorcycleId && other.start === start,
-  );
+/** A customer without a linked account can only be recognised by these. */
+type Caller = Visitor & { plate?: string; phones?: string[] };
 
-  return createOnce(db, {
-    id: sameRequest?.id ?? request.id,
-    find: id => findAppointment(db, owner, id),
-    async insert(id) {
-      await checkRequestable(db, owner.id, request);
-      await checkBookable({ db, workshopId, now: owner.now }, start);
-      if (pending.length >= MAX_PENDING_REQUESTS) {
-        throw new HttpError(422, 'tooManyPending', {
-          details: { limit: MAX_PENDING_REQUESTS },
-        });
-      }
-      const appointment = await insertRow(db, {
-        ...request,
-        id,
-        ownerUserId: owner.id,
-        status: 'requested',
-      });
-      await notifyAdmin(db, appointment, 'appointmentRequested');
-    },
-  });
+function isSameVisit(caller: Caller, visit: OwnersVisit): boolean {
+  const { ownerUserId, motorcycleId, plate, phones = [] } = caller;
+  if (ownerUserId) {
+    return (
+      visit.ownerUserId === ownerUserId &&
+      (!motorcycleId || visit.motorcycleId === motorcycleId)
+    );
+  }
+  return plate ? visit.plate === plate : phones.includes(visit.phone);
 }
 
-/** What the workshop books itself is confirmed at once. */
-function bookConfirmed(
-  { db, workshopId, now }: WorkshopContext,
-  booking: Pick<CounterBooking, 'id' | 'start' | 'reason'>,
-  findVisitor: () => Promise<Visitor>,
+async function confirmVisit(
+  context: WorkshopContext,
+  visit: OwnersVisit,
+  { start, reason }: InquiryBooking,
+  { inquiryId }: Caller,
+): Promise<void> {
+  const { db } = context;
+  await setReason(db, visit.id, joinedReasons(visit.reason, reason));
+  if (inquiryId) {
+    await setInquiry(db, visit.id, inquiryId);
+  }
+  if (visit.status !== 'confirmed' || visit.start !== start) {
+    await confirmAt(context, visit.id, start);
+    await notifyOwner(db, visit, 'appointmentConfirmed');
+  }
+}
+
+/**
+ * What the workshop books itself is confirmed at once. If the caller had asked
+ * for that very time in the app, their request is the one confirmed.
+ */
+async function bookConfirmed(
+  context: WorkshopContext,
+  booking: InquiryBooking,
+  caller: Caller,
 ): Promise<AppointmentDetail> {
-  const workshop: Viewer = { side: 'workshop', id: workshopId, now };
+  const { db, workshopId, now } = context;
+  const workshop = asViewer(context);
+  const visits = await listOwnersAt(db, workshopId, booking.start);
+  const theirs = visits.find(visit => isSameVisit(caller, visit));
+  if (theirs) {
+    await confirmVisit(context, theirs, booking, caller);
+    return getAppointment(db, workshop, theirs.id);
+  }
 
   return createOnce(db, {
     id: booking.id,
     find: id => findAppointment(db, workshop, id),
     async insert(id) {
-      const visitor = await findVisitor();
-      await checkBookable(
-        { db, workshopId, now },
-        booking.start,
-        atCounter(now),
-      );
+      await checkBookable(context, booking.start, atCounter(now));
       const appointment = await insertRow(db, {
         ...booking,
-        ...visitor,
+        ...caller,
         id,
         workshopId,
         status: 'confirmed',
       });
-      await addOwnerToBookUnlessKnown(db, appointment);
       await notifyOwner(db, appointment, 'appointmentConfirmed');
-      await offerOtherTimes(db, appointment, now);
+      await followConfirmation(context, appointment);
     },
   });
 }
 
-/** The owner of a linked motorcycle follows it in their app. */
-export function bookAtCounter(
+/** A customer who is linked follows it in their app. */
+export async function bookAtCounter(
   context: WorkshopContext,
   { customerId, motorcycleId, ...booking }: CounterBooking,
 ): Promise<AppointmentDetail> {
-  return bookConfirmed(context, booking, async () => {
-    await (motorcycleId
-      ? getCustomerMotorcycle(context, { id: customerId, motorcycleId })
-      : getCustomer(context, customerId));
-    return {
-      ...(await findLinkedOwner(context.db, motorcycleId)),
-      customerId,
-      customerMotorcycleId: motorcycleId,
-    };
+  const customer = await getCustomer(context, customerId);
+  const motorcycle = motorcycleId
+    ? orNotFound(customer.motorcycles.find(({ id }) => id === motorcycleId))
+    : undefined;
+  const owner = motorcycle
+    ? await findLinkedOwner(context.db, motorcycle.id)
+    : await findOwnerOfCustomer(context.db, customer);
+  return bookConfirmed(context, booking, {
+    ...owner,
+    customerId,
+    customerMotorcycleId: motorcycleId,
+    plate: motorcycle?.plate,
+    phones: phonesOf(customer),
   });
 }
 
 /** Whoever sent the inquiry is filed as if their own request had been confirmed. */
-export function bookFromInquiry(
+export async function bookFromInquiry(
   context: WorkshopContext,
   inquiryId: string,
   booking: InquiryBooking,
 ): Promise<AppointmentDetail> {
-  return bookConfirmed(context, booking, async () => ({
-    ...(await getInquirer(context.db, context.workshopId, inquiryId)),
-    inquiryId,
-  }));
+  const inquirer = await getInquirer(context.db, context.workshopId, inquiryId);
+  return bookConfirmed(context, booking, { ...inquirer, inquiryId });
 }

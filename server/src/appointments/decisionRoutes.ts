@@ -4,8 +4,8 @@ import {
   appointmentDetailSchema,
   customerChoiceSchema,
   idParamsSchema,
-  proposalAnswerSchema,
   rescheduleSchema,
+  seenTimeSchema,
   type Access,
 } from '@guaya/domain';
 import type { z } from 'zod';
@@ -14,18 +14,24 @@ import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
 import { addOwnerToBookAs } from './customerMatching';
 import {
-  acceptProposal,
   cancel,
   confirm,
   decideOn,
   decline,
   finish,
   markNoShow,
+  reopen,
+  type DecisionContext,
+} from './decisions';
+import {
+  acceptProposal,
   reschedule,
   turnDownProposal,
   withdrawProposal,
-  type DecisionContext,
-} from './decisions';
+} from './proposals';
+import { setReminded } from './queries';
+
+const BOTH_SIDES: Access[] = ['owner', 'canManageAppointments'];
 
 interface Decision<Body> {
   summary: string;
@@ -62,6 +68,7 @@ export function decisionRoutes(app: App): void {
   add('confirm', {
     summary: 'Confirm a request, and file its owner in the book',
     access: 'canManageAppointments',
+    body: seenTimeSchema.partial(),
     decide: confirm,
   });
   add('decline', {
@@ -71,37 +78,38 @@ export function decisionRoutes(app: App): void {
     decide: decline,
   });
   add('reschedule', {
-    summary: 'Propose another time, or set one that was agreed by phone',
-    access: 'canManageAppointments',
+    summary:
+      'Propose another time or edit the reason. The workshop may set a time agreed by phone',
+    access: BOTH_SIDES,
     body: rescheduleSchema,
     decide: reschedule,
   });
   add('withdraw', {
-    summary: 'Withdraw a proposed time',
-    access: 'canManageAppointments',
-    body: proposalAnswerSchema,
+    summary: 'Withdraw a time that the caller proposed',
+    access: BOTH_SIDES,
+    body: seenTimeSchema,
     decide: withdrawProposal,
   });
   add('accept', {
-    summary: 'Accept a proposed time',
-    access: 'owner',
-    body: proposalAnswerSchema,
+    summary: 'Accept the time that the other side proposed',
+    access: BOTH_SIDES,
+    body: seenTimeSchema,
     decide: acceptProposal,
   });
   add('turn-down', {
-    summary: 'Turn down a proposed time',
-    access: 'owner',
-    body: proposalAnswerSchema,
+    summary: 'Turn down the time that the other side proposed',
+    access: BOTH_SIDES,
+    body: seenTimeSchema,
     decide: turnDownProposal,
   });
   add('cancel', {
     summary: 'Cancel a request or an appointment',
-    access: ['owner', 'canManageAppointments'],
+    access: BOTH_SIDES,
     body: appointmentCancelSchema,
     decide: cancel,
   });
   add('done', {
-    summary: 'Mark an appointment as done',
+    summary: 'Note that the customer has come, also early or after a no-show',
     access: 'canManageAppointments',
     decide: finish,
   });
@@ -109,6 +117,18 @@ export function decisionRoutes(app: App): void {
     summary: 'Cancel an appointment because nobody came',
     access: 'canManageAppointments',
     decide: markNoShow,
+  });
+  add('reopen', {
+    summary: 'Undo "done" or "no-show"',
+    access: 'canManageAppointments',
+    decide: reopen,
+  });
+  add('reminded', {
+    summary: 'Note that the customer was sent a reminder of this time',
+    access: 'canManageAppointments',
+    body: seenTimeSchema,
+    decide: ({ db, appointment }, { start }) =>
+      setReminded(db, appointment.id, start),
   });
   add('file', {
     summary: 'Say whether the owner is a customer with their plate or phone',

@@ -1,54 +1,52 @@
 import {
   appointmentActionError,
-  openProposal,
   type AppointmentAction,
   type AppointmentDetail,
-  type Reschedule,
+  type NoticeKind,
+  type Side,
 } from '@guaya/domain';
-import { lockBook } from '../customers/queries';
+import type { WorkshopContext } from '../customers/context';
 import type { Db } from '../database/db';
-import { HttpError, orNotFound } from '../http/HttpError';
+import { HttpError } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
-import { checkBookable } from '../workshops/calendar';
-import { addOwnerToBookUnlessKnown } from './customerMatching';
+import { confirmAt } from './confirmation';
 import { notifyAdmin, notifyOwner } from './notifications';
 import { offerOtherTimes } from './offers';
 import {
+  findOrderOf,
   getRow,
-  lockRow,
-  setConfirmed,
+  setArrived,
+  setAwaitedAgain,
   setEnded,
-  setProposal,
   type AppointmentRow,
 } from './queries';
-import { findAppointment } from './reading';
+import { getAppointment } from './reading';
 
-/** An appointment that one side is deciding on, locked for the transaction. */
-export interface DecisionContext {
-  db: Db;
-  side: Viewer['side'];
-  now: Date;
+/** An appointment that one side is deciding on. */
+export interface DecisionContext extends WorkshopContext {
+  side: Side;
   appointment: AppointmentRow;
 }
 
-/**
- * A decision may file a customer and offer times to other requests. Locking
- * the workshop's book first makes its decisions run one at a time.
- */
 export async function decideOn(
   db: Db,
   viewer: Viewer,
   id: string,
   decide: (context: DecisionContext) => Promise<void>,
 ): Promise<AppointmentDetail> {
-  const { workshopId } = await getRow(db, viewer, id);
-  await lockBook(db, workshopId);
-  const appointment = await lockRow(db, id);
-  await decide({ db, side: viewer.side, now: viewer.now, appointment });
-  return orNotFound(await findAppointment(db, viewer, id));
+  const { side, now } = viewer;
+  const appointment = await getRow(db, viewer, id);
+  await decide({
+    db,
+    workshopId: appointment.workshopId,
+    now,
+    side,
+    appointment,
+  });
+  return getAppointment(db, viewer, id);
 }
 
-function checkAllowed(
+export function checkAllowed(
   action: AppointmentAction,
   { appointment, now }: DecisionContext,
 ): void {
@@ -61,44 +59,27 @@ function checkAllowed(
   }
 }
 
-function checkOnOffer(
-  { appointment, now }: DecisionContext,
-  start: string,
-): void {
-  if (openProposal(appointment, now) !== start) {
-    throw new HttpError(409, 'proposalGone');
-  }
-}
-
-/** The hours are checked again, since they may have changed while it waited. */
-async function takeSlot(
-  { db, now, appointment }: DecisionContext,
-  start: string,
+export function notifyOtherSide(
+  { db, side, appointment }: DecisionContext,
+  kind: NoticeKind,
+  start?: string,
 ): Promise<void> {
-  await checkBookable({ db, workshopId: appointment.workshopId, now }, start);
-  const confirmed = await setConfirmed(db, appointment.id, start);
-  await addOwnerToBookUnlessKnown(db, confirmed);
-  await offerOtherTimes(db, confirmed, now);
+  const notify = side === 'owner' ? notifyAdmin : notifyOwner;
+  return notify(db, appointment, kind, start);
 }
 
-async function propose(
-  { db, now, appointment }: DecisionContext,
-  start: string,
+/** `seen` keeps a request that its owner has just moved from being confirmed unread. */
+export async function confirm(
+  context: DecisionContext,
+  seen: { start?: string },
 ): Promise<void> {
-  if (!appointment.ownerUserId) {
-    throw new HttpError(422, 'nobodyToAsk');
-  }
-  await checkBookable({ db, workshopId: appointment.workshopId, now }, start);
-
-  await setProposal(db, appointment.id, start);
-  await notifyOwner(db, appointment, 'timeProposed');
-}
-
-export async function confirm(context: DecisionContext): Promise<void> {
-  const { db, appointment } = context;
+  const { id, start } = context.appointment;
   checkAllowed('confirm', context);
-  await takeSlot(context, appointment.start);
-  await notifyOwner(db, appointment, 'appointmentConfirmed');
+  if (seen.start && seen.start !== start) {
+    throw new HttpError(409, 'appointmentChanged');
+  }
+  await confirmAt(context, id, start);
+  await notifyOtherSide(context, 'appointmentConfirmed');
 }
 
 export async function decline(
@@ -111,54 +92,7 @@ export async function decline(
     status: 'declined',
     closingReason: reason,
   });
-  await notifyOwner(db, appointment, 'appointmentDeclined');
-}
-
-export async function reschedule(
-  context: DecisionContext,
-  { start, agreed }: Reschedule,
-): Promise<void> {
-  const { db, appointment } = context;
-  checkAllowed('reschedule', context);
-  if (start === appointment.start) {
-    throw HttpError.ofField(422, 'start', 'sameTime');
-  }
-  if (!agreed) {
-    return propose(context, start);
-  }
-  await takeSlot(context, start);
-  const wasConfirmed = appointment.status === 'confirmed';
-  await notifyOwner(
-    db,
-    appointment,
-    wasConfirmed ? 'appointmentMoved' : 'appointmentConfirmed',
-  );
-}
-
-export async function acceptProposal(
-  context: DecisionContext,
-  { start }: { start: string },
-): Promise<void> {
-  checkOnOffer(context, start);
-  await takeSlot(context, start);
-  await notifyAdmin(context.db, context.appointment, 'proposalAccepted');
-}
-
-/** A confirmed time stands, and a request goes back to the inbox. */
-export async function withdrawProposal(
-  context: DecisionContext,
-  { start }: { start: string },
-): Promise<void> {
-  checkOnOffer(context, start);
-  await setProposal(context.db, context.appointment.id, null);
-}
-
-export async function turnDownProposal(
-  context: DecisionContext,
-  proposal: { start: string },
-): Promise<void> {
-  await withdrawProposal(context, proposal);
-  await notifyAdmin(context.db, context.appointment, 'proposalRejected');
+  await notifyOtherSide(context, 'appointmentDeclined');
 }
 
 export async function cancel(
@@ -172,13 +106,12 @@ export async function cancel(
     cancellation: side === 'owner' ? 'byOwner' : 'byWorkshop',
     closingReason: reason,
   });
-  const notifyOtherSide = side === 'owner' ? notifyAdmin : notifyOwner;
-  await notifyOtherSide(db, appointment, 'appointmentCancelled');
+  await notifyOtherSide(context, 'appointmentCancelled');
 }
 
 export async function finish(context: DecisionContext): Promise<void> {
   checkAllowed('finish', context);
-  await setEnded(context.db, context.appointment.id, { status: 'done' });
+  await setArrived(context.db, context.appointment, context.now);
 }
 
 export async function markNoShow(context: DecisionContext): Promise<void> {
@@ -188,5 +121,19 @@ export async function markNoShow(context: DecisionContext): Promise<void> {
     status: 'cancelled',
     cancellation: 'noShow',
   });
-  await notifyOwner(db, appointment, 'appointmentCancelled');
+  await notifyOtherSide(context, 'appointmentCancelled');
+}
+
+/** Undoes "done" or "no-show". An order has to be cancelled first. */
+export async function reopen(context: DecisionContext): Promise<void> {
+  const { db, appointment } = context;
+  checkAllowed('reopen', context);
+  if (await findOrderOf(db, appointment.id)) {
+    throw new HttpError(409, 'appointmentHasOrder');
+  }
+  await setAwaitedAgain(db, appointment.id);
+  await offerOtherTimes(context, appointment.start);
+  if (appointment.cancellation === 'noShow') {
+    await notifyOtherSide(context, 'appointmentConfirmed');
+  }
 }

@@ -1,66 +1,65 @@
-import { bogotaDay, bogotaInstant } from '@guaya/domain';
-import type { Db } from '../database/db';
-import { dayOf, isFull, workshopDays } from '../workshops/calendar';
-import { readCalendar } from '../workshops/calendarQueries';
+import { bogotaInstant } from '@guaya/domain';
+import type { WorkshopContext } from '../customers/context';
+import {
+  bookableDays,
+  isFull,
+  placesLeft,
+  workshopDays,
+} from '../workshops/calendar';
+import { readCalendar, type Calendar } from '../workshops/calendarQueries';
 import { notifyOwner } from './notifications';
-import { listPending, setProposal, type AppointmentRow } from './queries';
+import { dropProposal, listPending, setProposal } from './queries';
 
-const DAYS_SEARCHED = 7;
-
-async function freeStartsAfter(
-  db: Db,
-  { workshopId, start }: AppointmentRow,
+/** A start for each place after `start` that nobody holds or wants, soonest first. */
+function spareStartsAfter(
+  calendar: Calendar,
+  start: string,
+  wanted: string[],
   now: Date,
-): Promise<string[]> {
-  const run = { from: bogotaDay(start), count: DAYS_SEARCHED };
-  const days = workshopDays(
-    await readCalendar(db, workshopId, run),
-    run,
-    'workshop',
-    now,
-  );
-  return days
+): string[] {
+  return workshopDays(calendar, bookableDays(now), 'workshop', now)
     .flatMap(({ day, freeTimes }) =>
-      freeTimes.map(time => bogotaInstant(day, time)),
+      freeTimes.flatMap(time => {
+        const free = bogotaInstant(day, time);
+        const spare =
+          placesLeft(calendar, day, time) -
+          wanted.filter(other => other === free).length;
+        return Array<string>(Math.max(0, spare)).fill(free);
+      }),
     )
     .filter(free => free > start);
 }
 
 /**
- * Offers the next free times to those who wanted the slot that `holder` has
- * just taken, each a different one. Any left over stay in the inbox.
+ * Once a slot is full, offers those who still wanted it the next free places,
+ * one each. Any left over stay in the inbox.
  */
 export async function offerOtherTimes(
-  db: Db,
-  holder: AppointmentRow,
-  now: Date,
+  context: WorkshopContext,
+  start: string,
 ): Promise<void> {
-  const pending = await listPending(db, {
-    side: 'workshop',
-    id: holder.workshopId,
-    now,
-  });
-  const displaced = pending.filter(
-    ({ wantedStart }) => wantedStart === holder.start,
-  );
-  if (
-    displaced.length === 0 ||
-    !isFull(
-      await readCalendar(db, holder.workshopId, dayOf(holder.start)),
-      holder.start,
-    )
-  ) {
+  const { db, workshopId, now } = context;
+  const pending = await listPending(context);
+  const displaced = pending.filter(({ wantedStart }) => wantedStart === start);
+  if (displaced.length === 0) {
     return;
   }
-  const wanted = new Set(pending.map(({ wantedStart }) => wantedStart));
-  const offers = (await freeStartsAfter(db, holder, now)).filter(
-    start => !wanted.has(start),
-  );
+  const calendar = await readCalendar(db, workshopId, bookableDays(now));
+  if (!isFull(calendar, start)) {
+    return;
+  }
+  const wanted = pending.map(({ wantedStart }) => wantedStart);
+  const spare = spareStartsAfter(calendar, start, wanted, now);
+
   for (const appointment of displaced) {
-    const offer = offers.shift() ?? null;
-    await setProposal(db, appointment.id, offer);
+    const position = spare.findIndex(free => free !== appointment.start);
+    const [offer] = position < 0 ? [] : spare.splice(position, 1);
     if (offer) {
+      await setProposal(db, appointment.id, offer, 'workshop');
       await notifyOwner(db, appointment, 'timeProposed');
+    } else {
+      await dropProposal(db, appointment.id);
+      await notifyOwner(db, appointment, 'timeTaken', start);
     }
   }
 }

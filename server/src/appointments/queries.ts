@@ -1,15 +1,25 @@
 import {
+  bogotaDay,
   bogotaInstant,
   plusDays,
   type Appointment,
   type AppointmentRequest,
   type Day,
+  type Side,
 } from '@guaya/domain';
+import type { WorkshopContext } from '../customers/context';
 import type { Db } from '../database/db';
-import { violates } from '../database/errors';
+import { onViolation, violates } from '../database/errors';
+import { HttpError } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
 import { slotTaken } from '../workshops/calendar';
-import { BELONGS_TO, hasOpenProposal, WANTED_START } from './sqlFragments';
+import {
+  BELONGS_TO,
+  hasOpenProposal,
+  ofMotorcycle,
+  STILL_TO_COME,
+  WANTED_START,
+} from './sqlFragments';
 
 /** An appointment as it is stored. */
 export type AppointmentRow = Pick<
@@ -20,13 +30,15 @@ export type AppointmentRow = Pick<
   | 'motorcycleId'
   | 'customerId'
   | 'start'
+  | 'reason'
   | 'status'
   | 'proposedStart'
+  | 'proposedBy'
   | 'cancellation'
 >;
 
 export const ROW_COLUMNS =
-  'id, workshop_id, owner_user_id, motorcycle_id, customer_id, start, status, proposed_start, cancellation';
+  'id, workshop_id, owner_user_id, motorcycle_id, customer_id, start, reason, status, proposed_start, proposed_by, cancellation';
 
 /** Who comes and with what: in the owner's account, in the book, or in both. */
 export interface Visitor {
@@ -63,13 +75,6 @@ export function getRow(
   );
 }
 
-export function lockRow(db: Db, id: string): Promise<AppointmentRow> {
-  return db.one(
-    `SELECT ${ROW_COLUMNS} FROM appointments WHERE id = $1 FOR NO KEY UPDATE`,
-    [id],
-  );
-}
-
 export function insertRow(db: Db, row: NewRow): Promise<AppointmentRow> {
   return db
     .one<AppointmentRow>(
@@ -101,22 +106,113 @@ export function setConfirmed(
   return db
     .one<AppointmentRow>(
       `UPDATE appointments SET status = 'confirmed', start = $2, proposed_start = NULL,
-         place = free_place(workshop_id, $2)
+         turned_down_start = NULL, place = free_place(workshop_id, $2)
        WHERE id = $1 RETURNING ${ROW_COLUMNS}`,
       [id, start],
     )
     .catch(refuseTakenSlot);
 }
 
+/** A request holds no place, so it simply moves. */
+export async function setRequestedStart(
+  db: Db,
+  id: string,
+  start: string,
+): Promise<void> {
+  await db.run(
+    'UPDATE appointments SET start = $2, proposed_start = NULL, turned_down_start = NULL WHERE id = $1',
+    [id, start],
+  );
+}
+
 export async function setProposal(
   db: Db,
   id: string,
-  start: string | null,
+  start: string,
+  by: Side,
 ): Promise<void> {
-  await db.run('UPDATE appointments SET proposed_start = $2 WHERE id = $1', [
+  await db.run(
+    'UPDATE appointments SET proposed_start = $2, proposed_by = $3, turned_down_start = NULL WHERE id = $1',
+    [id, start, by],
+  );
+}
+
+export async function dropProposal(
+  db: Db,
+  id: string,
+  turnedDownStart: string | null = null,
+): Promise<void> {
+  await db.run(
+    'UPDATE appointments SET proposed_start = NULL, turned_down_start = $2 WHERE id = $1',
+    [id, turnedDownStart],
+  );
+}
+
+export async function setReason(
+  db: Db,
+  id: string,
+  reason: string,
+): Promise<void> {
+  await db.run('UPDATE appointments SET reason = $2 WHERE id = $1', [
     id,
-    start,
+    reason,
   ]);
+}
+
+export async function setInquiry(
+  db: Db,
+  id: string,
+  inquiryId: string,
+): Promise<void> {
+  await db.run('UPDATE appointments SET inquiry_id = $2 WHERE id = $1', [
+    id,
+    inquiryId,
+  ]);
+}
+
+/** Does nothing once it has moved: the message named the old time. */
+export async function setReminded(
+  db: Db,
+  id: string,
+  start: string,
+): Promise<void> {
+  await db.run(
+    'UPDATE appointments SET reminded_start = start WHERE id = $1 AND start = $2',
+    [id, start],
+  );
+}
+
+/**
+ * Someone who comes on an earlier day gives their place up. After a no-show
+ * they get it back if it is still free, and are received either way.
+ */
+export async function setArrived(
+  db: Db,
+  { id, start }: AppointmentRow,
+  now: Date,
+): Promise<void> {
+  await db.run(
+    `UPDATE appointments SET status = 'done', cancellation = NULL, proposed_start = NULL,
+       place = CASE WHEN NOT $2 THEN coalesce(place, free_place(workshop_id, start)) END
+     WHERE id = $1`,
+    [id, bogotaDay(start) > bogotaDay(now)],
+  );
+}
+
+export async function setAwaitedAgain(db: Db, id: string): Promise<void> {
+  await db
+    .run(
+      `UPDATE appointments SET status = 'confirmed', cancellation = NULL,
+         place = coalesce(place, free_place(workshop_id, start))
+       WHERE id = $1`,
+      [id],
+    )
+    .catch(
+      onViolation(
+        'confirmed_has_a_place',
+        () => new HttpError(409, 'placeGivenAway'),
+      ),
+    );
 }
 
 export async function setEnded(
@@ -126,35 +222,86 @@ export async function setEnded(
 ): Promise<void> {
   await db.run(
     `UPDATE appointments
-     SET status = $2, cancellation = $3, closing_reason = $4, proposed_start = NULL WHERE id = $1`,
+     SET status = $2, cancellation = $3, closing_reason = $4,
+       proposed_start = NULL, place = NULL WHERE id = $1`,
     [id, status, cancellation, closingReason],
   );
 }
 
-/** Answers 404 unless the workshop is listed and the motorcycle is the owner's. */
+/** Answers 404 unless the workshop is listed, and the motorcycle and the inquiry are the owner's. */
 export async function checkRequestable(
   db: Db,
   ownerId: string,
-  { workshopId, motorcycleId }: AppointmentRequest,
+  { workshopId, motorcycleId, inquiryId }: AppointmentRequest,
 ): Promise<void> {
   await db.one(
     `SELECT FROM workshops w, motorcycles m
-     WHERE w.id = $1 AND w.listed AND m.id = $2 AND m.owner_user_id = $3 FOR KEY SHARE OF m`,
-    [workshopId, motorcycleId, ownerId],
+     WHERE w.id = $1 AND w.listed AND m.id = $2 AND m.owner_user_id = $3
+       AND ($4::uuid IS NULL OR EXISTS (
+         SELECT FROM inquiries WHERE id = $4 AND workshop_id = $1 AND owner_user_id = $3))`,
+    [workshopId, motorcycleId, ownerId, inquiryId],
   );
 }
 
-/** Those that are after a time that they do not hold yet, oldest first. */
-export function listPending(
+export function listOwnersToCome(
   db: Db,
-  viewer: Viewer,
-): Promise<(AppointmentRow & { wantedStart: string })[]> {
+  owner: Viewer,
+  workshopId: string,
+): Promise<AppointmentRow[]> {
   return db.all(
-    `SELECT ${ROW_COLUMNS}, ${WANTED_START} AS wanted_start FROM appointments a
-     WHERE ${BELONGS_TO[viewer.side]}
-       AND (${hasOpenProposal('a')} OR (status = 'requested' AND start > $2))
+    `SELECT ${ROW_COLUMNS} FROM appointments a
+     WHERE ${BELONGS_TO.owner} AND ${STILL_TO_COME} AND workshop_id = $3`,
+    [owner.id, owner.now, workshopId],
+  );
+}
+
+const PENDING = `
+  FROM appointments a
+  WHERE ${BELONGS_TO.workshop} AND (${hasOpenProposal('a')} OR status = 'requested' AND start > $2)`;
+
+/** Those that are after a time that they do not hold yet, oldest first. */
+export function listPending({
+  db,
+  workshopId,
+  now,
+}: WorkshopContext): Promise<(AppointmentRow & { wantedStart: string })[]> {
+  return db.all(
+    `SELECT ${ROW_COLUMNS}, ${WANTED_START} AS wanted_start ${PENDING} ORDER BY created_at`,
+    [workshopId, now],
+  );
+}
+
+export async function listWantedStarts(
+  db: Db,
+  workshop: Viewer,
+): Promise<string[]> {
+  const rows = await db.all<{ start: string }>(
+    `SELECT DISTINCT ${WANTED_START} AS start ${PENDING}`,
+    [workshop.id, workshop.now],
+  );
+  return rows.map(({ start }) => start);
+}
+
+/** An owner's request or appointment, with what a workshop would know them by. */
+export type OwnersVisit = AppointmentRow & {
+  phone: string;
+  plate: string | null;
+};
+
+/** The owners who have asked for a time, been offered it or hold it. */
+export function listOwnersAt(
+  db: Db,
+  workshopId: string,
+  start: string,
+): Promise<OwnersVisit[]> {
+  return db.all(
+    `SELECT ${ROW_COLUMNS}, ${ofMotorcycle('plate')} AS plate,
+       (SELECT phone FROM users WHERE id = a.owner_user_id) AS phone
+     FROM appointments a
+     WHERE workshop_id = $1 AND (start = $2 OR proposed_start = $2)
+       AND status IN ('requested', 'confirmed') AND owner_user_id IS NOT NULL
      ORDER BY created_at`,
-    [viewer.id, viewer.now],
+    [workshopId, start],
   );
 }
 
@@ -172,19 +319,17 @@ export async function countAppointmentsOn(
   return count;
 }
 
-/** An order was opened for it, which completes a confirmed appointment. */
-export async function markArrived(
+/** Its order, unless that was cancelled. */
+export function findOrderOf(
   db: Db,
-  workshopId: string,
   id: string,
-): Promise<void> {
-  await db.one('SELECT FROM appointments WHERE workshop_id = $1 AND id = $2', [
-    workshopId,
-    id,
-  ]);
-  await db.run(
-    `UPDATE appointments SET status = 'done', proposed_start = NULL
-     WHERE id = $1 AND status = 'confirmed'`,
+): Promise<{ id: string; mechanicId: string | null } | undefined> {
+  return db.first(
+    `SELECT id, mechanic_id FROM orders WHERE appointment_id = $1 AND status <> 'cancelled'`,
     [id],
   );
+}
+
+export function asViewer({ workshopId, now }: WorkshopContext): Viewer {
+  return { side: 'workshop', id: workshopId, now };
 }

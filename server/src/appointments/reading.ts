@@ -4,21 +4,32 @@ import {
   idSchema,
   instantSchema,
   needsCustomerChoice,
+  plusDays,
   type Appointment,
   type AppointmentDetail,
   type AppointmentQuery,
   type AppointmentView,
+  type Day,
   type ItemsPage,
+  type PageQuery,
 } from '@guaya/domain';
 import { z } from 'zod';
 import { DAY, later } from '../clock';
+import { findPlateHolder } from '../customers/queries';
 import { bindInto, type Bind } from '../database/binding';
 import type { Db } from '../database/db';
-import { HttpError } from '../http/HttpError';
+import { HttpError, orNotFound } from '../http/HttpError';
 import { readCursor, toItemsPage } from '../http/paging';
 import type { Viewer } from '../http/viewer';
+import { withClosures } from './closures';
 import { lookalikesOf } from './customerMatching';
-import { APPOINTMENTS_OF, hasOpenProposal, unanswered } from './sqlFragments';
+import { findOrderOf } from './queries';
+import {
+  APPOINTMENTS_OF,
+  hasOpenProposal,
+  unanswered,
+  WAITS_FOR,
+} from './sqlFragments';
 
 const EXPIRED_SHOWN_FOR = 7 * DAY;
 
@@ -33,9 +44,12 @@ function inView(view: AppointmentView, now: Date, bind: Bind): string {
     case 'past':
       return `(${inView('upcoming', now, bind)}) IS NOT TRUE`;
     case 'waiting':
-      return `${unanswered('a')} AND a.start > $2`;
+      return WAITS_FOR.workshop;
     case 'proposed':
-      return hasOpenProposal('a');
+      return WAITS_FOR.owner;
+    case 'unfiled':
+      return `a.status IN ('confirmed', 'done') AND a.customer_id IS NULL AND a.owner_user_id IS NOT NULL`;
+
     case 'expired':
       return `${unanswered('a')}
         AND a.start BETWEEN ${bind(later(now, -EXPIRED_SHOWN_FOR))} AND $2`;
@@ -43,50 +57,95 @@ function inView(view: AppointmentView, now: Date, bind: Bind): string {
 }
 
 /** What lies ahead comes soonest first, and history comes latest first. */
-function isSoonestFirst(view: AppointmentView | undefined): boolean {
-  return view === 'upcoming' || view === 'waiting' || view === 'proposed';
+const SOONEST_FIRST: (AppointmentView | undefined)[] = [
+  'upcoming',
+  'waiting',
+  'proposed',
+];
+
+function isConfirmedOn(day: Day, bind: Bind): string {
+  return `a.status = 'confirmed'
+    AND a.start >= ${bind(bogotaInstant(day))} AND a.start < ${bind(bogotaInstant(plusDays(day, 1)))}`;
 }
 
-export async function listAppointments(
+type StoredAppointment = Omit<Appointment, 'isClosedThen' | 'isProposalClosed'>;
+
+/** A page of the viewer's appointments `a` that meet every condition. */
+export async function listWhere(
   db: Db,
   viewer: Viewer,
-  query: AppointmentQuery,
+  { cursor, limit, isSoonestFirst }: PageQuery & { isSoonestFirst: boolean },
+  conditions: (bind: Bind) => (string | undefined)[],
 ): Promise<ItemsPage<Appointment>> {
-  const { view, customerId, cursor, limit } = query;
-  if (customerId && viewer.side === 'owner') {
-    throw new HttpError(403, 'notPermitted');
-  }
   const values: unknown[] = [viewer.id, viewer.now];
   const bind = bindInto(values);
-  const [order, beyond] = isSoonestFirst(view) ? ['ASC', '>'] : ['DESC', '<'];
+  const [order, beyond] = isSoonestFirst ? ['ASC', '>'] : ['DESC', '<'];
   const last = readCursor(cursor, sortKeySchema);
-
   const clauses = [
     APPOINTMENTS_OF[viewer.side],
-    view && inView(view, viewer.now, bind),
-    customerId && `a.customer_id = ${bind(customerId)}`,
+    ...conditions(bind),
     last && `(a.start, a.id) ${beyond} (${last.map(bind).join(', ')})`,
   ];
-  const rows = await db.all<Appointment>(
+  const rows = await db.all<StoredAppointment>(
     `${clauses.filter(Boolean).join(' AND ')}
      ORDER BY a.start ${order}, a.id ${order} LIMIT ${bind(limit + 1)}`,
     values,
   );
-  return toItemsPage(rows, limit, ({ start, id }) => [start, id]);
+  return toItemsPage(
+    await withClosures(db, rows, viewer.now),
+    limit,
+    ({ start, id }) => [start, id],
+  );
 }
 
-type BookLinks = Pick<AppointmentDetail, 'customerMotorcycleId' | 'orderId'>;
+export function listAppointments(
+  db: Db,
+  viewer: Viewer,
+  { view, customerId, confirmedOn, ...page }: AppointmentQuery,
+): Promise<ItemsPage<Appointment>> {
+  // Either would tell an owner something of the workshop's book.
+  if (viewer.side === 'owner' && (customerId || view === 'unfiled')) {
+    throw new HttpError(403, 'notPermitted');
+  }
+  const isSoonestFirst =
+    confirmedOn !== undefined || SOONEST_FIRST.includes(view);
+  return listWhere(db, viewer, { ...page, isSoonestFirst }, bind => [
+    view && inView(view, viewer.now, bind),
+    confirmedOn && isConfirmedOn(confirmedOn, bind),
+    customerId && `a.customer_id = ${bind(customerId)}`,
+  ]);
+}
 
-function readBookLinks(db: Db, id: string): Promise<BookLinks> {
-  return db.one(
-    `SELECT
-       (SELECT id FROM customer_motorcycles
-        WHERE id = a.customer_motorcycle_id AND customer_id = a.customer_id AND removed_at IS NULL
-       ) AS customer_motorcycle_id,
-       (SELECT id FROM orders WHERE appointment_id = a.id AND status <> 'cancelled') AS order_id
-     FROM appointments a WHERE a.id = $1`,
-    [id],
-  );
+type BookLinks = Omit<AppointmentDetail, keyof Appointment>;
+
+const NO_BOOK_LINKS: BookLinks = {
+  customerMotorcycleId: null,
+  motorcycleHolder: null,
+  orderId: null,
+  orderMechanicId: null,
+  lookalikes: [],
+};
+
+async function readBookLinks(
+  db: Db,
+  appointment: Appointment,
+): Promise<BookLinks> {
+  const { id, workshopId, customerId, motorcycle } = appointment;
+  const order = await findOrderOf(db, id);
+  const holder =
+    customerId && motorcycle
+      ? await findPlateHolder(db, workshopId, motorcycle.plate)
+      : undefined;
+  const isTheirs = holder?.customerId === customerId;
+  return {
+    customerMotorcycleId: isTheirs ? holder.motorcycleId : null,
+    motorcycleHolder: isTheirs ? null : (holder ?? null),
+    orderId: order?.id ?? null,
+    orderMechanicId: order?.mechanicId ?? null,
+    lookalikes: needsCustomerChoice(appointment)
+      ? await lookalikesOf(db, appointment)
+      : [],
+  };
 }
 
 export async function findAppointment(
@@ -94,26 +153,25 @@ export async function findAppointment(
   viewer: Viewer,
   id: string,
 ): Promise<AppointmentDetail | undefined> {
-  const appointment = await db.first<Appointment>(
+  const rows = await db.all<StoredAppointment>(
     `${APPOINTMENTS_OF[viewer.side]} AND a.id = $3`,
     [viewer.id, viewer.now, id],
   );
+  const [appointment] = await withClosures(db, rows, viewer.now);
   if (!appointment) {
     return undefined;
   }
-  if (viewer.side === 'owner') {
-    return {
-      ...appointment,
-      customerMotorcycleId: null,
-      orderId: null,
-      lookalikes: [],
-    };
-  }
-  return {
-    ...appointment,
-    ...(await readBookLinks(db, id)),
-    lookalikes: needsCustomerChoice(appointment)
-      ? await lookalikesOf(db, appointment)
-      : [],
-  };
+  const links =
+    viewer.side === 'owner'
+      ? NO_BOOK_LINKS
+      : await readBookLinks(db, appointment);
+  return { ...appointment, ...links };
+}
+
+export async function getAppointment(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+): Promise<AppointmentDetail> {
+  return orNotFound(await findAppointment(db, viewer, id));
 }

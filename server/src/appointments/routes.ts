@@ -1,24 +1,22 @@
 import {
-  agendaQuerySchema,
-  agendaWeekSchema,
   appointmentDetailSchema,
   appointmentQuerySchema,
   appointmentRequestSchema,
   appointmentSchema,
-  counterBookingSchema,
   idParamsSchema,
   inquiryBookingSchema,
   itemsPageOf,
 } from '@guaya/domain';
-import { workshopContextOf, writeInWorkshop } from '../customers/context';
+import { writeInWorkshop } from '../customers/context';
 import { orNotFound } from '../http/HttpError';
 import type { App } from '../http/types';
 import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
-import { readAgenda } from './agenda';
-import { bookAtCounter, bookFromInquiry, requestAppointment } from './booking';
+import { agendaRoutes } from './agendaRoutes';
+import { bookFromInquiry } from './booking';
 import { decisionRoutes } from './decisionRoutes';
 import { findAppointment, listAppointments } from './reading';
+import { requestAppointment } from './requests';
 import { slotRoutes } from './slotRoutes';
 
 export function appointmentsRoutes(app: App): void {
@@ -69,37 +67,6 @@ export function appointmentsRoutes(app: App): void {
     },
   );
 
-  app.get(
-    '/agenda',
-    {
-      config: { access: 'canManageAppointments' },
-      schema: {
-        summary: 'Seven days of appointments and free slots',
-        querystring: agendaQuerySchema,
-        response: { 200: agendaWeekSchema },
-      },
-    },
-    request => readAgenda(workshopContextOf(request), request.query.from),
-  );
-
-  app.post(
-    '/agenda',
-    {
-      config: { access: 'canManageAppointments' },
-      schema: {
-        summary: 'Book a caller or walk-in from the customer book',
-        body: counterBookingSchema,
-        response: { 201: appointmentDetailSchema },
-      },
-    },
-    async (request, reply) => {
-      const appointment = await writeInWorkshop(request, context =>
-        bookAtCounter(context, request.body),
-      );
-      return reply.code(201).send(appointment);
-    },
-  );
-
   app.post(
     '/inquiries/:id/appointments',
     {
@@ -119,6 +86,7 @@ export function appointmentsRoutes(app: App): void {
     },
   );
 
+  agendaRoutes(app);
   decisionRoutes(app);
   slotRoutes(app);
 }

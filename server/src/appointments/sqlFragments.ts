@@ -28,6 +28,24 @@ export const WANTED_START = `
   CASE WHEN ${hasOpenProposal('a')} THEN a.proposed_start
        WHEN a.status = 'requested' AND a.start > $2 THEN a.start END`;
 
+/** The SQL of `isStillToCome`. */
+export const STILL_TO_COME = `
+  (a.status IN ('requested', 'confirmed') AND a.start > $2 OR ${hasOpenProposal('a')})`;
+
+export const IS_REMINDED = 'a.reminded_start IS NOT DISTINCT FROM a.start';
+
+const CAPACITY = '(SELECT capacity FROM workshops WHERE id = a.workshop_id)';
+
+function countHolders(condition: string): string {
+  return `(SELECT count(place) FROM appointments holder
+    WHERE holder.workshop_id = a.workshop_id AND holder.status IN ('confirmed', 'done') AND ${condition})`;
+}
+
+/** Those who were confirmed last are the ones who no longer fit. */
+export const IS_OVER_CAPACITY = `
+  (a.status = 'confirmed' AND a.start > $2 AND a.place > ${CAPACITY}
+    AND ${countHolders('holder.start = a.start AND holder.place <= a.place')} > ${CAPACITY})`;
+
 const PERSON = `json_build_object('name', name, 'phone', phone)`;
 const MOTORCYCLE = `json_build_object('plate', plate, 'brand', brand, 'model', model)`;
 
@@ -49,26 +67,27 @@ export function ofMotorcycle(expression: string): string {
 
 const SHARED_COLUMNS = `
   a.id, a.workshop_id, a.owner_user_id, a.motorcycle_id, a.start, a.reason, a.status,
-  a.proposed_start, a.cancellation, a.closing_reason,
+  a.proposed_start, a.proposed_by, a.turned_down_start, a.cancellation, a.closing_reason,
   (SELECT json_build_object('name', name, 'address', address, 'city', city, 'phone', phone,
      'listed', listed, 'hasLeft', closed_at IS NOT NULL)
    FROM workshops WHERE id = a.workshop_id) AS workshop,
-  (SELECT count(place) >= (SELECT capacity FROM workshops WHERE id = a.workshop_id) FROM appointments holder
-   WHERE holder.workshop_id = a.workshop_id AND holder.start = ${WANTED_START}
-     AND holder.status IN ('confirmed', 'done')) AS is_time_taken`;
+  ${countHolders(`holder.start = ${WANTED_START}`)} >= ${CAPACITY} AS is_time_taken`;
 
 /** Each side's `Appointment`s. The owner's never touch the workshop's book. */
 export const APPOINTMENTS_OF = {
   owner: `
     SELECT ${SHARED_COLUMNS}, NULL AS customer_id, 0 AS rivals,
+      false AS is_over_capacity, false AS is_reminded,
       (SELECT ${PERSON} FROM users WHERE id = $1) AS person,
       (SELECT ${MOTORCYCLE} FROM motorcycles WHERE id = a.motorcycle_id) AS motorcycle
     FROM appointments a WHERE ${BELONGS_TO.owner}`,
   workshop: `
     SELECT ${SHARED_COLUMNS}, a.customer_id,
       ${ofPerson(PERSON)} AS person, ${ofMotorcycle(MOTORCYCLE)} AS motorcycle,
+      ${IS_OVER_CAPACITY} AS is_over_capacity, ${IS_REMINDED} AS is_reminded,
       (SELECT count(*) FROM appointments rival
        WHERE ${unanswered('a')} AND a.start > $2 AND ${unanswered('rival')} AND rival.id <> a.id
-         AND rival.workshop_id = $1 AND rival.start = a.start) AS rivals
+         AND rival.workshop_id = $1 AND rival.start = a.start
+         AND ${countHolders('holder.start = a.start')} + 1 >= ${CAPACITY}) AS rivals
     FROM appointments a WHERE ${BELONGS_TO.workshop}`,
 };

@@ -6,7 +6,7 @@ import {
   type OrderEdit,
   type StatusChange,
 } from '@guaya/domain';
-import { markArrived } from '../appointments/queries';
+import { receiveForOrder } from '../appointments/arrivals';
 import type { WorkshopContext } from '../customers/context';
 import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
@@ -41,10 +41,8 @@ export async function openOrder(
   await checkMotorcycle(context, order);
   await checkMechanic(db, workshopId, order.mechanicId);
   await checkItems(context, order.lines);
-  if (order.appointmentId) {
-    await markArrived(db, workshopId, order.appointmentId);
-  }
-  await insertOrder(context, id, order);
+  const appointmentId = await receiveForOrder(context, order);
+  await insertOrder(context, id, { ...order, appointmentId });
   await noteVisit(context, order.customerId);
   await noteMileage(context, order.motorcycleId, order.kmIn);
 }

@@ -70,6 +70,15 @@ export function placesLeft(
   return capacity - (held[`${day} ${time}`] ?? 0);
 }
 
+export function heldSlots({
+  held,
+}: Calendar): { day: Day; time: string; count: number }[] {
+  return Object.entries(held).map(([slot, count]) => {
+    const [day = '', time = ''] = slot.split(' ');
+    return { day, time, count };
+  });
+}
+
 export function isFull(calendar: Calendar, start: string): boolean {
   return placesLeft(calendar, bogotaDay(start), bogotaTime(start)) <= 0;
 }
@@ -104,8 +113,9 @@ function firstFreeStart(
   const after = bookableAfter('owner', calendar.minNoticeMinutes, now);
   const earliest = `${bogotaDay(after)} ${bogotaTime(after)}`;
   for (const day of days) {
-    const first = timesWithRoom(calendar, day).find(
-      time => `${day} ${time}` > earliest,
+    const first = slotTimesOn(calendar, day).find(
+      time =>
+        `${day} ${time}` > earliest && placesLeft(calendar, day, time) > 0,
     );
     if (first) {
       return bogotaInstant(day, first);

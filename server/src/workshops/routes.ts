@@ -1,12 +1,10 @@
 import {
-  appointmentSchema,
   closuresEditSchema,
-  itemsPageOf,
-  pageQuerySchema,
   workshopEditSchema,
   workshopSchema,
   workshopSettingsSchema,
 } from '@guaya/domain';
+import { announceClosures } from '../appointments/closures';
 import { workshopIdOf } from '../http/access';
 import { orNotFound } from '../http/HttpError';
 import type { App } from '../http/types';
@@ -19,7 +17,6 @@ import {
   updateClosures,
   updateWorkshop,
 } from './queries';
-import { listStranded } from './stranded';
 
 export function workshopsRoutes(app: App): void {
   app.get(
@@ -56,7 +53,16 @@ export function workshopsRoutes(app: App): void {
           );
         }
         checkVersion(current, body.version);
-        return updateWorkshop(db, current.id, { ...current, ...body });
+        const workshop = await updateWorkshop(db, current.id, {
+          ...current,
+          ...body,
+        });
+        await announceClosures({
+          db,
+          workshopId: current.id,
+          now: app.clock(),
+        });
+        return workshop;
       }),
   );
 
@@ -77,22 +83,9 @@ export function workshopsRoutes(app: App): void {
         const id = workshopIdOf(request);
         const current = orNotFound(await lockWorkshopOfAdmin(db, caller.id));
         checkVersion({ version: current.closuresVersion }, body.version);
-        return updateClosures(db, id, { ...current, ...body });
+        const workshop = await updateClosures(db, id, { ...current, ...body });
+        await announceClosures({ db, workshopId: id, now: app.clock() });
+        return workshop;
       }),
-  );
-
-  app.get(
-    '/workshop/stranded',
-    {
-      config: { access: 'admin' },
-      schema: {
-        summary:
-          'Confirmed appointments at times when the workshop is now shut',
-        querystring: pageQuerySchema,
-        response: { 200: itemsPageOf(appointmentSchema) },
-      },
-    },
-    request =>
-      listStranded(app.db, workshopIdOf(request), request.query, app.clock()),
   );
 }

@@ -12,8 +12,8 @@ export function useAppointmentReminders(): void {
     queryKey: ['appointments', 'reminders', language, areWanted],
     queryFn: () => refreshAppointmentReminders(runtime).then(() => null),
     staleTime: 0,
-    // Withdrawing them needs no connection.
-    networkMode: areWanted ? 'online' : 'always',
+    networkMode: 'always',
+    refetchOnReconnect: true,
     meta: { transient: true },
   });
 }

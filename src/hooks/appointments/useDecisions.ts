@@ -14,7 +14,7 @@ import type { WriteCall } from '@services/calls';
 type Outcome = Promise<AppointmentDetail>;
 
 interface Decisions {
-  confirm(): Outcome;
+  confirm(start: string): Outcome;
   decline(reason: string): Outcome;
   reschedule(reschedule: Reschedule): Outcome;
   withdraw(start: string): Outcome;
@@ -23,6 +23,7 @@ interface Decisions {
   cancel(reason: string | null): Outcome;
   finish(): Outcome;
   noShow(): Outcome;
+  reopen(): Outcome;
   file(choice: CustomerChoice): Outcome;
 }
 
@@ -60,7 +61,7 @@ export function useBookFromInquiry(
 export function useDecisions(id: string): Decisions {
   const send = useSendForAppointment();
   return {
-    confirm: () => send(appointmentCalls.confirm(id)),
+    confirm: start => send(appointmentCalls.confirm(id, start)),
     decline: reason => send(appointmentCalls.decline(id, reason)),
     reschedule: reschedule => send(appointmentCalls.reschedule(id, reschedule)),
     withdraw: start => send(appointmentCalls.withdraw(id, start)),
@@ -69,6 +70,7 @@ export function useDecisions(id: string): Decisions {
     cancel: reason => send(appointmentCalls.cancel(id, reason)),
     finish: () => send(appointmentCalls.finish(id)),
     noShow: () => send(appointmentCalls.noShow(id)),
+    reopen: () => send(appointmentCalls.reopen(id)),
     file: choice => send(appointmentCalls.file(id, choice)),
   };
 }

@@ -26,7 +26,10 @@ export function useShowBooked(): (
       showToast(t('appointments.book.sent'));
     }
     navigation.dispatch(
-      StackActions.replace('Appointment', { appointmentId: id }),
+      StackActions.replace('Appointment', {
+        appointmentId: id,
+        isJustBooked: true,
+      }),
     );
   };
 }

@@ -4,23 +4,25 @@ import { useToast } from '@hooks/common/useToast';
 import { useTranslation } from 'react-i18next';
 
 interface Contact {
-  dial(phone: string): Promise<void>;
-  openWhatsApp(phone: string, message?: string): Promise<void>;
+  dial(phone: string): Promise<boolean>;
+  openWhatsApp(phone: string, message?: string): Promise<boolean>;
 }
 
-/** Opens the dialler or WhatsApp, and shows the number when neither opens. */
+/** Each answers whether the dialler or WhatsApp opened, and shows the number if not. */
 export function useContact(): Contact {
   const { links } = useDevice();
   const { t } = useTranslation();
   const showToast = useToast();
 
-  async function open(url: string, phone: string): Promise<void> {
-    if (!(await links.open(url))) {
+  async function open(url: string, phone: string): Promise<boolean> {
+    const hasOpened = await links.open(url);
+    if (!hasOpened) {
       showToast(
         t('common.cannotOpen', { number: formatPhone(phone) }),
         'attention',
       );
     }
+    return hasOpened;
   }
 
   return {

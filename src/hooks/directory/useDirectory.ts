@@ -3,10 +3,8 @@ import {
   MINUTES_A_SLOT,
   type DirectorySearch,
   type FoundListing,
-  type ItemsPage,
   type Listing,
   type Place,
-  type WorkshopDay,
 } from '@guaya/domain';
 import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import {
@@ -58,16 +56,6 @@ export function usePlace(text: string): Place | undefined {
 
 export function useListing(workshopId: string): Read<Listing> {
   return useRead(directoryCalls.listing(workshopId));
-}
-
-/** Every day that can be booked, from today, in one answer. */
-export function useBookableDays(
-  workshopId: string,
-): Read<ItemsPage<WorkshopDay>> {
-  return useRead(directoryCalls.days(workshopId), {
-    transient: true,
-    staleTime: 0,
-  });
 }
 
 /** Closes whatever covers the tabs, and shows the directory. */

@@ -5,7 +5,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 const EMERGENCY_LINE = '123';
 
-export function useCallEmergencyLine(): () => Promise<void> {
+export function useCallEmergencyLine(): () => Promise<boolean> {
   const { dial } = useContact();
   return () => dial(EMERGENCY_LINE);
 }

@@ -1,3 +1,5 @@
+import { agenda } from './agenda';
+
 export const appointments = {
   title: 'Appointment',
   reason: 'Reason',
@@ -6,17 +8,55 @@ export const appointments = {
   erasedPerson: 'Erased customer',
   personErased: 'This person’s details have been erased.',
   workshopLeft: '{{name}} no longer uses Guaya.',
-  accept: 'Accept',
   confirmed: 'Appointment confirmed',
   markDone: 'Mark done',
   reminder: 'Your appointment is in an hour: {{time}}',
   notConfirmedYet:
     'It is not confirmed yet. We will tell you when the workshop answers.',
-  wentToAnother:
-    'That time went to someone else. Wait for the workshop to propose another, or cancel and book a new one.',
   withoutApp:
-    'They do not follow this appointment in the app. Tell them of any change.',
-  timeTaken: 'That time is taken. Propose another.',
+    'They do not see this appointment in Guaya. If it changes, tell them yourself.',
+  undo: 'Undo',
+  received: {
+    withOrder: 'They came, and their order was opened.',
+    withoutOrder: 'They came. No order is open for it.',
+  },
+  conflicts: {
+    owner: {
+      closed:
+        'The workshop is now closed at that time. Change the time or write to them.',
+      proposalClosed:
+        'The workshop is now closed at the proposed time. Choose another.',
+      taken: 'That time went to someone else. Choose another.',
+      turnedDown: 'The workshop cannot do {{when}}',
+    },
+    workshop: {
+      closed: 'The workshop is now closed at that time. Propose another.',
+      proposalClosed:
+        'The workshop is now closed at the proposed time. Propose another.',
+      taken: 'That time is taken. Propose another.',
+      turnedDown: 'The customer turned down {{when}}',
+    },
+    turnedDownByMe: 'You turned down {{when}}',
+    overCapacity: 'That time has more appointments than you receive at once.',
+  },
+  transferred: {
+    title: 'The motorcycle has another owner',
+    body: 'The appointment is for {{name}}, but {{plate}} is now registered to {{holder}}.',
+    forHolder: 'Open the order for {{name}}',
+    otherMotorcycle: 'They brought another motorcycle',
+  },
+  slots: {
+    today: 'Today',
+    morning: 'Morning',
+    afternoon: 'Afternoon',
+    night: 'Evening',
+    none: 'No free times are left on this day',
+    dayWithout: '{{name}}, no free times',
+    gone: 'That time is no longer free. These are the nearest:',
+    goTo: 'See {{day}}',
+    clash:
+      'You already asked {{name}} for this same time with this motorcycle.',
+  },
   rivals_one:
     'Someone else asked for this same time. If you accept, we offer them the next free one.',
   rivals_other:
@@ -30,8 +70,12 @@ export const appointments = {
     done: 'Done',
     cancelled: 'Cancelled',
     noShow: 'No-show',
+    closed: 'Workshop closed',
   },
   steps: {
+    accept: 'Accept',
+    changeTime: 'Change the time',
+    cameEarly: 'Came early',
     reschedule: 'Propose another time',
     arrived: 'Arrived',
     openOrder: 'Open an order',
@@ -79,6 +123,7 @@ export const appointments = {
     whatTheySee:
       'The workshop will see your name, your phone, the motorcycle and the reason. If it confirms, it keeps you as a customer and its services reach your history.',
     send: 'Send request',
+    take: 'Book this time',
     sent: 'Request sent',
     earlierTry: 'Your earlier try did go through, so the time is {{when}}',
   },
@@ -86,6 +131,7 @@ export const appointments = {
     title: 'New appointment',
     change: 'Change',
     book: 'Book appointment',
+    sendConfirmation: 'Confirm it on WhatsApp',
     fromInquiry:
       'Choose the time you agreed on. We confirm it in the conversation and save them among your customers.',
   },
@@ -96,6 +142,7 @@ export const appointments = {
     done: 'Request declined',
   },
   cancel: {
+    open: 'Cancel',
     title: 'Cancel appointment',
     hint: {
       owner: 'The workshop will read this reason.',
@@ -109,26 +156,38 @@ export const appointments = {
     confirm: 'Cancel as a no-show',
   },
   reschedule: {
-    open: 'New time',
-    title: 'Reschedule',
+    open: 'Another time',
+    title: { owner: 'Change the time', workshop: 'Reschedule' },
     newTime: 'New time',
     agreed: 'Already agreed by phone',
-    propose: 'Propose this time',
+    propose: { owner: 'Ask for this time', workshop: 'Propose this time' },
     set: 'Confirm this time',
     wasProposed: 'Proposal sent',
+    wasEdited: 'Change saved',
     wasSet: 'New time confirmed',
   },
   proposal: {
-    title: { owner: 'The workshop proposes', workshop: 'Proposed time' },
+    // By who reads it, then by who proposed.
+    title: {
+      owner: {
+        workshop: 'The workshop proposes',
+        owner: 'You asked for another time',
+      },
+      workshop: { workshop: 'Proposed time', owner: 'Asks to change the time' },
+    },
     stands: 'The confirmed time stands until the new one is accepted.',
     notHeld: 'The time is only held once it is accepted.',
     accept: 'Accept this time',
-    turnDown: 'It does not suit me',
-    turnedDown: 'We have told the workshop',
+    turnDown: { owner: 'It does not suit me', workshop: 'Do not move' },
+    turnedDown: {
+      owner: 'We have told the workshop',
+      workshop: 'We have told the customer',
+    },
     withdraw: 'Withdraw proposal',
   },
   samePerson: {
     question: 'Is this the same person?',
+    alert: '{{name}}: is it the same person?',
     samePlate:
       'You already have a customer with this plate. Nothing is linked until you answer.',
     samePhone:
@@ -159,29 +218,7 @@ export const appointments = {
       emptyBody: 'Those that are over, and those you cancel, stay here.',
     },
   },
-  agenda: {
-    inbox: 'Inbox',
-    today: 'Today',
-    day: { name: 'Day', previous: 'Previous day', next: 'Next day' },
-    week: {
-      name: 'Week',
-      of: 'Week of\n{{day}}',
-      fromMonday: 'Show from Monday',
-      previous: 'Previous week',
-      next: 'Next week',
-    },
-    free: 'Free',
-    bookAt: 'Free: {{when}}',
-    booked_one: '{{count}} appointment',
-    booked_other: '{{count}} appointments',
-    requested_one: '{{count}} request',
-    requested_other: '{{count}} requests',
-    freeSlots_one: '{{count}} free slot',
-    freeSlots_other: '{{count}} free slots',
-    cancelled: 'Cancelled',
-    emptyTitle: 'No appointments or free slots',
-    emptyBody: 'Use the arrows or tap the date to see another day.',
-  },
+  agenda,
   inbox: {
     waiting: 'Appointment requests',
     inquiries: 'Open inquiries',
@@ -212,8 +249,15 @@ export const appointments = {
   },
   // A time ends in a full stop of its own: 9:00 a. m.
   whatsApp: {
+    reminder:
+      'A reminder of your appointment tomorrow at {{time}} See you at {{address}}.',
+    reminderWithPlate:
+      'A reminder of your appointment tomorrow at {{time}}, for motorcycle {{plate}}. See you at {{address}}.',
     owner: {
-      greeting: 'Hello, this is {{owner}}.',
+      greeting: 'Hello, this is {{name}}.',
+      change:
+        'I asked on Guaya to move my appointment to {{when}} Can you take it?',
+      closed: 'I see that you will be closed on {{when}} When can you take me?',
       requested:
         'I asked on Guaya for an appointment on {{when}} Can you take it?',
       proposed: 'I am writing about the time you proposed: {{when}}',
@@ -222,7 +266,10 @@ export const appointments = {
       past: 'I am writing about the appointment I had on {{when}}',
     },
     workshop: {
-      greeting: 'Hello, {{owner}}. This is {{workshop}}.',
+      greeting: 'Hello, {{firstName}}. This is {{workshop}}.',
+      change: 'We saw that you want to move your appointment to {{when}}',
+      closed:
+        'We are sorry, we cannot take you on {{when}} Shall we find another time?',
       requested: 'We got your request for an appointment on {{when}}',
       proposed:
         'We propose another time for your appointment: {{when}} Does it suit you?',

@@ -13,6 +13,7 @@ export const notices = {
     appointmentChangeRequested: 'Request to move an appointment',
     appointmentBooked: 'New appointment',
     appointmentRebooked: 'A customer moved their appointment',
+    timeTaken: 'That time went to someone else',
     workshopClosed: 'The workshop will be closed at your time',
     inquiryMessage: 'New message',
     orderReady: 'Your motorcycle is ready',

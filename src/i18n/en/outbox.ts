@@ -37,6 +37,7 @@ export const outbox = {
     editCustomerMotorcycle: 'Motorcycle edited',
     openOrder: 'New order',
     editOrder: 'Order edited',
+    markReminded: 'Reminder sent',
     sendInquiry: 'New inquiry',
     sendMessage: 'New message',
     addItem: 'New item',

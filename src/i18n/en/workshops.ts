@@ -122,16 +122,4 @@ export const workshops = {
     note: 'Reason',
     noteHint: 'Riders will see it.',
   },
-  stranded: {
-    title: 'Appointments outside hours',
-    banner_one:
-      'You have a confirmed appointment at a time when the workshop will be closed.',
-    banner_other:
-      'You have confirmed appointments at times when the workshop will be closed.',
-    review: 'Review',
-    explanation:
-      'These appointments are still confirmed, but the workshop will be closed. Open each one to move or cancel it.',
-    emptyTitle: 'All in order',
-    emptyBody: 'Every confirmed appointment falls within your hours.',
-  },
 };

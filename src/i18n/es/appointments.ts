@@ -1,3 +1,5 @@
+import { agenda } from './agenda';
+
 export const appointments = {
   title: 'Cita',
   reason: 'Motivo',
@@ -6,16 +8,53 @@ export const appointments = {
   erasedPerson: 'Cliente eliminado',
   personErased: 'Los datos de esta persona fueron eliminados.',
   workshopLeft: '{{name}} ya no usa Guaya.',
-  accept: 'Aceptar',
   confirmed: 'Cita confirmada',
   markDone: 'Marcar como atendida',
   reminder: 'Tu cita es en una hora: {{time}}',
   notConfirmedYet:
     'Aún no está confirmada. Te avisaremos cuando el taller responda.',
-  wentToAnother:
-    'Esa hora ya es de otra persona. Espera a que el taller te proponga otra, o cancela y pide una nueva.',
-  withoutApp: 'No sigue esta cita en la app. Avísale tú si hay algún cambio.',
-  timeTaken: 'Esa hora ya está ocupada. Propón otra.',
+  withoutApp: 'Esta cita no le aparece en Guaya. Si cambia, avísale tú.',
+  undo: 'Deshacer',
+  received: {
+    withOrder: 'Llegó, y su orden ya se abrió.',
+    withoutOrder: 'Llegó. No tiene una orden abierta.',
+  },
+  conflicts: {
+    owner: {
+      closed:
+        'El taller ahora estará cerrado a esa hora. Cambia la hora o escríbeles.',
+      proposalClosed:
+        'El taller ahora estará cerrado a la hora propuesta. Elige otra.',
+      taken: 'Esa hora ya es de otra persona. Elige otra.',
+      turnedDown: 'El taller no puede el {{when}}',
+    },
+    workshop: {
+      closed: 'El taller ahora estará cerrado a esa hora. Propón otra.',
+      proposalClosed:
+        'El taller ahora estará cerrado a la hora propuesta. Propón otra.',
+      taken: 'Esa hora ya está ocupada. Propón otra.',
+      turnedDown: 'Al cliente no le sirve el {{when}}',
+    },
+    turnedDownByMe: 'Dijiste que no al {{when}}',
+    overCapacity: 'A esa hora hay más citas que motos recibes a la vez.',
+  },
+  transferred: {
+    title: 'La moto tiene otro dueño',
+    body: 'La cita es de {{name}}, pero {{plate}} ahora está a nombre de {{holder}}.',
+    forHolder: 'Abrir la orden para {{name}}',
+    otherMotorcycle: 'Vino con otra moto',
+  },
+  slots: {
+    today: 'Hoy',
+    morning: 'En la mañana',
+    afternoon: 'En la tarde',
+    night: 'En la noche',
+    none: 'No quedan horas libres este día',
+    dayWithout: '{{name}}, sin horas libres',
+    gone: 'Esa hora ya no está libre. Estas son las más cercanas:',
+    goTo: 'Ver el {{day}}',
+    clash: 'Ya pediste esa misma hora para esta moto en {{name}}.',
+  },
   rivals_one:
     'Otra persona pidió esta misma hora. Si aceptas, le ofrecemos la siguiente libre.',
   rivals_other:
@@ -29,8 +68,12 @@ export const appointments = {
     done: 'Atendida',
     cancelled: 'Cancelada',
     noShow: 'No asistió',
+    closed: 'Taller cerrado',
   },
   steps: {
+    accept: 'Aceptar',
+    changeTime: 'Cambiar la hora',
+    cameEarly: 'Llegó antes',
     reschedule: 'Proponer otra hora',
     arrived: 'Ya llegó',
     openOrder: 'Abrir orden',
@@ -74,6 +117,7 @@ export const appointments = {
     whatTheySee:
       'El taller verá tu nombre, tu celular, la moto y el motivo. Si confirma, te guarda entre sus clientes y sus servicios llegan a tu historial.',
     send: 'Enviar solicitud',
+    take: 'Apartar esta hora',
     sent: 'Solicitud enviada',
     earlierTry: 'Tu intento anterior sí llegó: quedó para el {{when}}',
   },
@@ -81,6 +125,7 @@ export const appointments = {
     title: 'Nueva cita',
     change: 'Cambiar',
     book: 'Agendar cita',
+    sendConfirmation: 'Confirmarle por WhatsApp',
     fromInquiry:
       'Elige la hora que acordaron. Se la confirmamos en la conversación y la persona queda entre tus clientes.',
   },
@@ -91,6 +136,7 @@ export const appointments = {
     done: 'Solicitud rechazada',
   },
   cancel: {
+    open: 'Cancelar',
     title: 'Cancelar cita',
     hint: {
       owner: 'El taller leerá este motivo.',
@@ -105,29 +151,38 @@ export const appointments = {
   },
   reschedule: {
     open: 'Otra hora',
-    title: 'Reprogramar',
+    title: { owner: 'Cambiar la hora', workshop: 'Reprogramar' },
     newTime: 'Nueva hora',
     agreed: 'Ya la acordamos por teléfono',
-    propose: 'Proponer esta hora',
+    propose: { owner: 'Pedir esta hora', workshop: 'Proponer esta hora' },
     set: 'Confirmar esta hora',
     wasProposed: 'Propuesta enviada',
+    wasEdited: 'Cambio guardado',
     wasSet: 'Nueva hora confirmada',
   },
   proposal: {
-    title: { owner: 'Te proponen otra hora', workshop: 'Hora propuesta' },
+    // By who reads it, then by who proposed.
+    title: {
+      owner: { workshop: 'Te proponen otra hora', owner: 'Pediste otra hora' },
+      workshop: { workshop: 'Hora propuesta', owner: 'Pide cambiar la hora' },
+    },
     stands: 'La hora confirmada sigue en pie mientras no se acepte la nueva.',
     notHeld: 'La hora solo queda apartada cuando se acepta.',
     accept: 'Aceptar esta hora',
-    turnDown: 'No me sirve',
-    turnedDown: 'Le avisamos al taller',
+    turnDown: { owner: 'No me sirve', workshop: 'No cambiar' },
+    turnedDown: {
+      owner: 'Le avisamos al taller',
+      workshop: 'Le avisamos al cliente',
+    },
     withdraw: 'Retirar propuesta',
   },
   samePerson: {
     question: '¿Es la misma persona?',
+    alert: '{{name}}: ¿es la misma persona?',
     samePlate:
-      'Ya tienes un cliente con esta placa. No vinculamos nada hasta que respondas.',
+      'Ya tienes un cliente con esta placa. Su ficha no cambia hasta que respondas.',
     samePhone:
-      'Ya tienes un cliente con este celular. No vinculamos nada hasta que respondas.',
+      'Ya tienes un cliente con este celular. Su ficha no cambia hasta que respondas.',
     inApp: 'Pidió la cita',
     inBook: 'Tu cliente',
     same: 'Sí, es la misma persona',
@@ -154,29 +209,7 @@ export const appointments = {
       emptyBody: 'Aquí quedan las que ya pasaron y las que canceles.',
     },
   },
-  agenda: {
-    inbox: 'Bandeja',
-    today: 'Hoy',
-    day: { name: 'Día', previous: 'Día anterior', next: 'Día siguiente' },
-    week: {
-      name: 'Semana',
-      of: 'Semana del\n{{day}}',
-      fromMonday: 'Ver desde el lunes',
-      previous: 'Semana anterior',
-      next: 'Semana siguiente',
-    },
-    free: 'Libre',
-    bookAt: 'Libre: {{when}}',
-    booked_one: '{{count}} cita',
-    booked_other: '{{count}} citas',
-    requested_one: '{{count}} solicitud',
-    requested_other: '{{count}} solicitudes',
-    freeSlots_one: '{{count}} turno libre',
-    freeSlots_other: '{{count}} turnos libres',
-    cancelled: 'Canceladas',
-    emptyTitle: 'Sin citas ni turnos libres',
-    emptyBody: 'Usa las flechas o toca la fecha para ver otro día.',
-  },
+  agenda,
   inbox: {
     waiting: 'Solicitudes de cita',
     inquiries: 'Consultas sin responder',
@@ -207,8 +240,14 @@ export const appointments = {
   },
   // A time ends in a full stop of its own: 9:00 a. m.
   whatsApp: {
+    reminder:
+      'Te recordamos tu cita de mañana, {{time}} Te esperamos en {{address}}.',
+    reminderWithPlate:
+      'Te recordamos tu cita de mañana, {{time}}, para la moto {{plate}}. Te esperamos en {{address}}.',
     owner: {
-      greeting: 'Hola, soy {{owner}}.',
+      greeting: 'Hola, soy {{name}}.',
+      change: 'Les pedí por Guaya pasar mi cita al {{when}} ¿Se puede?',
+      closed: 'Veo que estarán cerrados el {{when}} ¿Cuándo me pueden atender?',
       requested:
         'Les pedí por Guaya una cita para el {{when}} ¿Me pueden atender?',
       proposed: 'Les escribo por la hora que me propusieron: {{when}}',
@@ -217,7 +256,10 @@ export const appointments = {
       past: 'Les escribo por la cita que tenía el {{when}}',
     },
     workshop: {
-      greeting: 'Hola, {{owner}}. Te escribimos de {{workshop}}.',
+      greeting: 'Hola, {{firstName}}. Te escribimos de {{workshop}}.',
+      change: 'Vimos que quieres pasar tu cita al {{when}}',
+      closed:
+        'Qué pena, no podremos atenderte el {{when}} ¿Buscamos otra hora?',
       requested: 'Recibimos tu solicitud de cita para el {{when}}',
       proposed: 'Te proponemos otra hora para tu cita: {{when}} ¿Te sirve?',
       confirmed:
@@ -237,8 +279,11 @@ export const appointmentsErrors = {
   requestExpired: 'La hora de esta solicitud ya pasó. Propón otra.',
   proposalGone: 'Esa hora ya no está propuesta.',
   sameTime: 'La cita ya está a esa hora. Elige otra.',
-  nobodyToAsk: 'Este cliente no usa la app. Acuerda primero la hora.',
+  nobodyToAsk:
+    'Esta cita no le aparece al cliente en Guaya. Acuerda primero la hora.',
   appointmentStillAhead: 'Aún no es la hora de esta cita.',
+  slotTooSoon: 'Este taller pide más anticipación. Elige una hora más tarde.',
+  alreadyBooked: 'Esta moto ya tiene cita aquí a esa hora.',
   placeGivenAway: 'Su hora ya es de otra persona. Agenda una cita nueva.',
   blockNotOnSlots: 'Elige una hora en punto o y media.',
   blockBackwards: 'El final debe ir después del inicio.',

@@ -13,6 +13,7 @@ export const notices = {
     appointmentChangeRequested: 'Piden cambiar la hora de una cita',
     appointmentBooked: 'Nueva cita',
     appointmentRebooked: 'Un cliente cambió la hora de su cita',
+    timeTaken: 'Esa hora ya es de otra persona',
     workshopClosed: 'El taller estará cerrado a la hora de tu cita',
     inquiryMessage: 'Nuevo mensaje',
     orderReady: 'Tu moto está lista',

@@ -36,6 +36,7 @@ export const outbox = {
     editCustomerMotorcycle: 'Moto editada',
     openOrder: 'Orden nueva',
     editOrder: 'Orden editada',
+    markReminded: 'Recordatorio enviado',
     sendInquiry: 'Consulta nueva',
     sendMessage: 'Mensaje nuevo',
     addItem: 'Artículo nuevo',

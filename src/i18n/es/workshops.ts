@@ -125,18 +125,6 @@ export const workshops = {
     note: 'Motivo',
     noteHint: 'Lo verán los motociclistas.',
   },
-  stranded: {
-    title: 'Citas fuera de horario',
-    banner_one:
-      'Tienes una cita confirmada a una hora en que el taller estará cerrado.',
-    banner_other:
-      'Tienes citas confirmadas a horas en que el taller estará cerrado.',
-    review: 'Revisar',
-    explanation:
-      'Estas citas siguen confirmadas, pero el taller estará cerrado. Abre cada una para moverla o cancelarla.',
-    emptyTitle: 'Todo en orden',
-    emptyBody: 'Todas tus citas confirmadas caen dentro del horario.',
-  },
 };
 
 export const workshopsErrors = {

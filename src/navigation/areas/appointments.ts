@@ -1,9 +1,11 @@
 import { AppointmentScreen } from '@screens/appointments/AppointmentScreen';
+import { BlockHoursScreen } from '@screens/appointments/BlockHoursScreen';
 import { BookAppointmentScreen } from '@screens/appointments/BookAppointmentScreen';
 import { CancelAppointmentScreen } from '@screens/appointments/CancelAppointmentScreen';
 import { CounterBookingScreen } from '@screens/appointments/CounterBookingScreen';
 import { DeclineRequestScreen } from '@screens/appointments/DeclineRequestScreen';
 import { InquiryBookingScreen } from '@screens/appointments/InquiryBookingScreen';
+import { RemindCustomersScreen } from '@screens/appointments/RemindCustomersScreen';
 import { RescheduleScreen } from '@screens/appointments/RescheduleScreen';
 import type { ScreenEntry } from '../types';
 
@@ -34,8 +36,19 @@ export const appointmentsScreens: ScreenEntry[] = [
   {
     name: 'Reschedule',
     component: RescheduleScreen,
+    access: ['owner', 'canManageAppointments'],
+    isForm: true,
+  },
+  {
+    name: 'BlockHours',
+    component: BlockHoursScreen,
     access: 'canManageAppointments',
     isForm: true,
+  },
+  {
+    name: 'RemindCustomers',
+    component: RemindCustomersScreen,
+    access: 'canManageAppointments',
   },
   {
     name: 'DeclineRequest',

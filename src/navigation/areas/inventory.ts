@@ -9,8 +9,12 @@ import type { ScreenEntry } from '../types';
 const editorsForm = { access: 'canEditInventory', isForm: true } as const;
 
 export const inventoryScreens: ScreenEntry[] = [
-  // Mechanics have it as a tab.
-  { name: 'Inventory', component: InventoryScreen, access: 'admin' },
+  // Everyone without the agenda has it as a tab.
+  {
+    name: 'Inventory',
+    component: InventoryScreen,
+    access: 'canManageAppointments',
+  },
   { name: 'NewItem', component: NewItemScreen, ...editorsForm },
   { name: 'EditItem', component: EditItemScreen, ...editorsForm },
   { name: 'Suppliers', component: SuppliersScreen, access: 'staff' },

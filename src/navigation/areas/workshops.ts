@@ -26,6 +26,6 @@ export const workshopsScreens: ScreenEntry[] = [
   {
     name: 'StrandedAppointments',
     component: StrandedAppointmentsScreen,
-    access: 'admin',
+    access: 'canManageAppointments',
   },
 ];

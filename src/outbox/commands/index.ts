@@ -2,6 +2,7 @@ import { ApiError } from '@services/ApiError';
 import { z } from 'zod';
 import { defineCommand, type CommandDefinition } from '../defineCommand';
 import { labelled } from '../details';
+import { appointmentCommands } from './appointments';
 import { customerMotorcycleCommands } from './customerMotorcycles';
 import { customerCommands } from './customers';
 import { inquiryCommands } from './inquiries';
@@ -27,6 +28,7 @@ const unreadable = defineCommand({
 
 /** Every write that can wait for a signal. The names are stored, so they never change. */
 const COMMANDS = {
+  ...appointmentCommands,
   ...customerCommands,
   ...customerMotorcycleCommands,
   ...inquiryCommands,

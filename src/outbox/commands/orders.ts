@@ -1,5 +1,6 @@
 import {
   applyEdit,
+  appointmentActionError,
   bookMileageAfter,
   formatMileage,
   formatNumber,
@@ -143,11 +144,13 @@ export const orderCommands = {
       customers: customers => withVisit(customers, opening, context.savedAt),
       appointments: updating(opening.appointmentId, appointment => ({
         ...appointment,
-        ...(appointment.status === 'confirmed' && {
-          status: 'done',
-          proposedStart: null,
-        }),
+        ...(!appointmentActionError(
+          'finish',
+          appointment,
+          new Date(context.savedAt),
+        ) && { status: 'done', cancellation: null, proposedStart: null }),
         orderId: opening.id,
+        orderMechanicId: context.user.id,
       })),
     }),
     details: (opening, formatters) =>

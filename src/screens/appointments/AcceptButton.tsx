@@ -1,6 +1,12 @@
 import { ActionButton } from '@components';
-import { needsCustomerChoice } from '@guaya/domain';
+import {
+  needsCustomerChoice,
+  openProposal,
+  type Appointment,
+} from '@guaya/domain';
+import { useViewerSide } from '@hooks/account/useViewerSide';
 import { useDecisions } from '@hooks/appointments/useDecisions';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useToast } from '@hooks/common/useToast';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
@@ -8,28 +14,34 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 interface AcceptButtonProps {
-  appointmentId: string;
+  appointment: Appointment;
+  label?: string;
   fill?: boolean;
 }
 
-/** Confirms a request, and opens it if the admin must say who the owner is. */
+/** Accepts a request or the other side's proposal, and opens it if the workshop must say who the owner is. */
 export function AcceptButton({
-  appointmentId,
+  appointment,
+  label,
   fill,
 }: AcceptButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { confirm } = useDecisions(appointmentId);
+  const { mine } = useViewerSide();
+  const decisions = useDecisions(appointment.id);
+  const proposal = openProposal(appointment, useCurrentTime());
   // On a slow connection its card stays in the inbox for a moment longer.
-  const [isAccepted, setAccepted] = useState(false);
+  const [acceptedStart, setAcceptedStart] = useState<string>();
 
   async function accept(): Promise<void> {
-    const confirmed = await confirm();
-    setAccepted(true);
+    const confirmed = await (proposal
+      ? decisions.accept(proposal)
+      : decisions.confirm(appointment.start));
+    setAcceptedStart(confirmed.start);
     showToast(t('appointments.confirmed'));
-    if (needsCustomerChoice(confirmed)) {
-      navigation.navigate('Appointment', { appointmentId });
+    if (mine === 'workshop' && needsCustomerChoice(confirmed)) {
+      navigation.navigate('Appointment', { appointmentId: confirmed.id });
     }
   }
 
@@ -37,9 +49,9 @@ export function AcceptButton({
     <ActionButton
       needsConnection
       fill={fill}
-      disabled={isAccepted}
+      disabled={acceptedStart === (proposal ?? appointment.start)}
       icon={Check}
-      label={t('appointments.accept')}
+      label={label ?? t('appointments.steps.accept')}
       onPress={accept}
     />
   );

@@ -1,5 +1,6 @@
 import { ChoiceChips, TitledPage, Toolbar } from '@components';
 import { bogotaDay, type Day } from '@guaya/domain';
+import { useReadDaysAhead } from '@hooks/appointments/useAgenda';
 import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useWaiting } from '@hooks/notices/useNotices';
 import type { AgendaParams, TabRoutes } from '@navigation/types';
@@ -32,6 +33,7 @@ export function AgendaScreen(): ReactNode {
   // Undefined follows today, also past midnight.
   const [chosenDay, setChosenDay] = useState<Day>();
   const day = chosenDay ?? today;
+  useReadDaysAhead(today);
 
   useEffect(() => {
     if (params) {
@@ -54,6 +56,7 @@ export function AgendaScreen(): ReactNode {
     >
       <Toolbar>
         <ChoiceChips<AgendaView>
+          fit
           choices={[
             {
               value: 'inbox',
@@ -78,7 +81,7 @@ export function AgendaScreen(): ReactNode {
       </Toolbar>
       {view === 'inbox' && <InboxList />}
       {view === 'inquiries' && <InquiryList />}
-      {view === 'day' && <DayAgenda key={day} day={day} />}
+      {view === 'day' && <DayAgenda key={day} day={day} today={today} />}
       {view === 'week' && (
         <WeekAgenda
           key={day}

@@ -1,12 +1,7 @@
-import { ItemRow, Panel } from '@components';
-import { openProposal, type Appointment } from '@guaya/domain';
-import { useViewerSide } from '@hooks/account/useViewerSide';
-import { useCurrentTime } from '@hooks/common/useCurrentTime';
-import { useDateFormat } from '@hooks/common/useDateFormat';
+import { Panel } from '@components';
+import type { Appointment } from '@guaya/domain';
 import { useNavigation } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppointmentSummary } from './AppointmentSummary';
 
 export function AppointmentCard({
@@ -14,11 +9,7 @@ export function AppointmentCard({
 }: {
   appointment: Appointment;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateFormat();
-  const { mine } = useViewerSide();
-  const proposal = openProposal(appointment, useCurrentTime());
   return (
     <Panel
       onPress={() =>
@@ -26,14 +17,6 @@ export function AppointmentCard({
       }
     >
       <AppointmentSummary appointment={appointment} />
-      {proposal && (
-        <ItemRow
-          tone="attention"
-          icon={CalendarClock}
-          title={t(`appointments.proposal.title.${mine}`)}
-          caption={dates.dayAndTime(proposal)}
-        />
-      )}
     </Panel>
   );
 }

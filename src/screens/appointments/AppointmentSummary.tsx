@@ -1,11 +1,16 @@
-import { AppText, Column, PlateBadge, Row } from '@components';
-import { bogotaDay, type Appointment } from '@guaya/domain';
+import { AppText, Column, ItemRow, Row } from '@components';
+import { bogotaDay, openProposal, type Appointment } from '@guaya/domain';
+import { useViewerSide } from '@hooks/account/useViewerSide';
 import {
   useDayTitle,
   useOtherSideName,
 } from '@hooks/appointments/useAppointmentLabels';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useDateFormat } from '@hooks/common/useDateFormat';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlateAndLine } from './PlateAndLine';
 import { StageTag } from './StageTag';
 
 /** When, with whom and what for. Place it in a `Panel`. */
@@ -14,10 +19,13 @@ export function AppointmentSummary({
 }: {
   appointment: Appointment;
 }): ReactNode {
+  const { t } = useTranslation();
+  const { mine } = useViewerSide();
   const dates = useDateFormat();
   const dayTitle = useDayTitle();
   const otherSideOf = useOtherSideName();
-  const { start, motorcycle, reason } = appointment;
+  const { start, motorcycle, reason, proposedBy } = appointment;
+  const proposal = openProposal(appointment, useCurrentTime());
   return (
     <Column gap="small">
       <Row spread wrap>
@@ -36,8 +44,18 @@ export function AppointmentSummary({
             {reason}
           </AppText>
         </Column>
-        {motorcycle && <PlateBadge plate={motorcycle.plate} />}
+        {motorcycle && (
+          <PlateAndLine plate={motorcycle.plate} model={motorcycle.model} />
+        )}{' '}
       </Row>
+      {proposal && (
+        <ItemRow
+          tone="attention"
+          icon={CalendarClock}
+          title={t(`appointments.proposal.title.${mine}.${proposedBy}`)}
+          caption={dates.dayAndTime(proposal)}
+        />
+      )}
     </Column>
   );
 }

@@ -21,11 +21,12 @@ import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useNewId } from '@hooks/common/useNewId';
 import { useCustomer } from '@hooks/customers/useCustomer';
 import type { RouteProps } from '@navigation/types';
-import { SlotPicker } from '@screens/directory/SlotPicker';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonField } from './forms/ReasonField';
+import { SlotAdvice } from './forms/SlotAdvice';
+import { SlotPicker } from './forms/SlotPicker';
 
 /** The slot that was tapped in the agenda stands until it is changed or refused. */
 function SlotField({ tapped }: { tapped: string | undefined }): ReactNode {
@@ -37,7 +38,7 @@ function SlotField({ tapped }: { tapped: string | undefined }): ReactNode {
   const [isChanging, setChanging] = useState(false);
 
   if (isChanging || error || value !== tapped) {
-    return workshopId && <SlotPicker name="start" workshopId={workshopId} />;
+    return workshopId && <SlotPicker workshopId={workshopId} />;
   }
   return (
     <ItemRow
@@ -62,6 +63,7 @@ export function CounterBookingScreen({
   const showBooked = useShowBooked();
   const bookAtCounter = useBookAtCounter();
   const { customerId, motorcycleId, start } = route.params;
+  const { workshopId } = useUser();
   const read = useCustomer(customerId);
   const id = useNewId();
   const title = t('appointments.counter.title');
@@ -85,6 +87,7 @@ export function CounterBookingScreen({
             reason: '',
           }}
           onSubmit={book}
+          aboveSubmit={workshopId && <SlotAdvice workshopId={workshopId} />}
           submit={{
             label: t('appointments.counter.book'),
             needsConnection: true,

@@ -49,9 +49,13 @@ function Latest({ customerId }: CustomerAppointmentsProps): ReactNode {
   );
 }
 
-/** A section of a customer's profile. Only the admin may read appointments. */
+/** A section of a customer's profile, for those who have the agenda. */
 export function CustomerAppointments({
   customerId,
 }: CustomerAppointmentsProps): ReactNode {
-  return useUser().role === 'admin' && <Latest customerId={customerId} />;
+  return (
+    useUser().permissions.canManageAppointments && (
+      <Latest customerId={customerId} />
+    )
+  );
 }

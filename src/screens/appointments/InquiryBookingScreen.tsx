@@ -5,7 +5,11 @@ import {
   Panel,
   SectionHeading,
 } from '@components';
-import { inquiryBookingSchema, type InquiryBooking } from '@guaya/domain';
+import {
+  fittedReason,
+  inquiryBookingSchema,
+  type InquiryBooking,
+} from '@guaya/domain';
 import { useBookFromInquiry } from '@hooks/appointments/useDecisions';
 import { useShowBooked } from '@hooks/appointments/useShowBooked';
 import { useDateFormat } from '@hooks/common/useDateFormat';
@@ -13,11 +17,12 @@ import { useNewId } from '@hooks/common/useNewId';
 import { useConversation } from '@hooks/inquiries/useInquiries';
 import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
-import { SlotPicker } from '@screens/directory/SlotPicker';
 import { InquiryMotorcycle } from '@screens/inquiries/InquirySubject';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonField } from './forms/ReasonField';
+import { SlotAdvice } from './forms/SlotAdvice';
+import { SlotPicker } from './forms/SlotPicker';
 
 export function InquiryBookingScreen({
   route,
@@ -50,8 +55,13 @@ export function InquiryBookingScreen({
           title={title}
           subtitle={owner.name}
           schema={inquiryBookingSchema}
-          initialValues={{ id, start: '', reason: question?.text ?? '' }}
+          initialValues={{
+            id,
+            start: '',
+            reason: fittedReason(question?.text ?? ''),
+          }}
           onSubmit={book}
+          aboveSubmit={<SlotAdvice workshopId={workshopId} />}
           submit={{
             label: t('appointments.counter.book'),
             needsConnection: true,
@@ -64,7 +74,7 @@ export function InquiryBookingScreen({
             </Panel>
           )}
           <Panel>
-            <SlotPicker name="start" workshopId={workshopId} />
+            <SlotPicker workshopId={workshopId} />
           </Panel>
           <SectionHeading title={t('appointments.book.what')} />
           <ReasonField

@@ -57,6 +57,7 @@ export function MyAppointmentsScreen(): ReactNode {
     >
       <Toolbar>
         <ChoiceChips<ListName>
+          fit
           choices={[
             {
               value: 'upcoming',

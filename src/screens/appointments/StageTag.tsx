@@ -23,10 +23,16 @@ const STAGE_TONES: Record<AppointmentStage, ToneName> = {
 export function StageTag({
   appointment,
 }: {
-  appointment: AppointmentState;
+  appointment: AppointmentState & { isClosedThen?: boolean };
 }): ReactNode {
   const { t } = useTranslation();
   const stage = appointmentStage(appointment, useCurrentTime());
+  if (
+    appointment.isClosedThen &&
+    (stage === 'confirmed' || stage === 'requested')
+  ) {
+    return <StatusTag tone="danger" label={t('appointments.stages.closed')} />;
+  }
   return (
     <StatusTag
       tone={STAGE_TONES[stage]}

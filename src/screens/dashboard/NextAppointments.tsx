@@ -1,11 +1,4 @@
-import {
-  AppText,
-  Column,
-  ItemRow,
-  Panel,
-  PlateBadge,
-  Tappable,
-} from '@components';
+import { AppText, Column, ItemRow, Panel, Tappable } from '@components';
 import {
   bogotaDay,
   dayProgress,
@@ -17,6 +10,7 @@ import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import type { TabRoutes } from '@navigation/types';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { PlateAndLine } from '@screens/appointments/PlateAndLine';
 import { colors, gaps } from '@theme';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
@@ -51,7 +45,7 @@ function Arrival({ entry }: { entry: AgendaEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormat();
-  const { id, start, name, plate, reason } = entry;
+  const { id, start, name, plate, model, reason } = entry;
 
   return (
     <Tappable
@@ -69,7 +63,7 @@ function Arrival({ entry }: { entry: AgendaEntry }): ReactNode {
           {reason}
         </AppText>
       </Column>
-      {plate && <PlateBadge plate={plate} />}
+      {plate && <PlateAndLine plate={plate} model={model} />}
     </Tappable>
   );
 }

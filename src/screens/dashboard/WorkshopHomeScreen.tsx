@@ -13,7 +13,8 @@ import { useRuntime } from '@hooks/common/useRuntime';
 import { useDashboard } from '@hooks/dashboard/useDashboard';
 import { useShareWorkshop } from '@hooks/workshops/useShareWorkshop';
 import { useOwnWorkshop } from '@hooks/workshops/useWorkshop';
-import { WaitingBanner } from '@screens/appointments/WaitingBanner';
+import { AgendaAlerts } from '@screens/appointments/AgendaAlerts';
+import { RemindTomorrowRow } from '@screens/appointments/RemindTomorrowRow';
 import { OrderSection } from '@screens/orders/OrderSection';
 import { NotificationsBlockedBanner } from '@screens/profile/NotificationsBlockedBanner';
 import { CustomerFinder } from '@screens/search/CustomerFinder';
@@ -54,7 +55,8 @@ export function WorkshopHomeScreen(): ReactNode {
       {hasAgenda && (
         <>
           <NextAppointments />
-          <WaitingBanner />
+          <AgendaAlerts />
+          <RemindTomorrowRow />
           <NotificationsBlockedBanner />
         </>
       )}
@@ -98,7 +100,6 @@ export function WorkshopHomeScreen(): ReactNode {
           : undefined
       }
     >
-      {' '}
       {hasBook ? <CustomerFinder>{body}</CustomerFinder> : body}
     </TitledPage>
   );

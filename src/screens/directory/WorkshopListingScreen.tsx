@@ -24,9 +24,10 @@ import {
   type Listing,
   type WorkshopDay,
 } from '@guaya/domain';
+import { useBookableDays } from '@hooks/appointments/useBookableDays';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import { isMissing } from '@hooks/data/isMissing';
-import { useBookableDays, useListing } from '@hooks/directory/useDirectory';
+import { useListing } from '@hooks/directory/useDirectory';
 import { useServiceLabel } from '@hooks/workshops/useWorkshopLabels';
 import type { RouteProps } from '@navigation/types';
 import { WorkshopLogo } from '@screens/media/WorkshopLogo';

@@ -1,4 +1,5 @@
 import { ItemRow, RowGroup } from '@components';
+import { useUser } from '@hooks/account/useUser';
 import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Package from 'lucide-react-native/icons/package';
@@ -19,9 +20,12 @@ const ROWS = [
 export function WorkshopRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = useUser().role === 'admin';
+  const rows = ROWS.filter(({ screen }) => isAdmin || screen === 'Inventory');
   return (
     <RowGroup>
-      {ROWS.map(({ screen, icon }) => (
+      {' '}
+      {rows.map(({ screen, icon }) => (
         <ItemRow
           key={screen}
           icon={icon}

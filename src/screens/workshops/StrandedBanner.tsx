@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** Draws nothing unless a change of hours has stranded a confirmed appointment. */
+/** Draws nothing unless a change of hours or capacity has stranded an appointment. */
 export function StrandedBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,11 +15,11 @@ export function StrandedBanner(): ReactNode {
   return (
     <Banner
       tone="attention"
-      message={t('workshops.stranded.banner', { count })}
+      message={t('appointments.agenda.stranded.alert', { count })}
     >
       <ActionButton
         look="outline"
-        label={t('workshops.stranded.review')}
+        label={t('appointments.agenda.stranded.review')}
         onPress={() => navigation.navigate('StrandedAppointments')}
       />
     </Banner>

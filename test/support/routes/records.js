@@ -117,6 +117,17 @@ export async function pastAppointment(world) {
   return booked;
 }
 
+export const doneAppointment = async world =>
+  world.post('admin', `/appointments/${await world.id(pastAppointment)}/done`);
+
+export const blockedHours = world =>
+  world.post('admin', '/agenda/blocks', {
+    day: '2027-02-05',
+    from: '09:00',
+    to: '10:00',
+    note: SECRETS.workshop,
+  });
+
 export const inquiry = async world =>
   world.post('owner', '/inquiries', {
     workshopId: await world.id(workshop),

@@ -1,17 +1,17 @@
 import { Column, PagedList, SectionHeading } from '@components';
 import { useInbox, type InboxItem } from '@hooks/appointments/useInbox';
 import { InquiryCard } from '@screens/inquiries/InquiryCard';
-import { StrandedBanner } from '@screens/workshops/StrandedBanner';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DecisionAlerts } from '../AgendaAlerts';
 import { AppointmentCard } from '../AppointmentCard';
-import { RequestCard } from './RequestCard';
+import { DecisionCard } from '../DecisionCard';
 
 function ItemCard({ item }: { item: InboxItem }): ReactNode {
   switch (item.section) {
     case 'waiting':
-      return <RequestCard request={item.subject} />;
+      return <DecisionCard appointment={item.subject} />;
     case 'inquiries':
       return <InquiryCard inquiry={item.subject} />;
     default:
@@ -25,10 +25,9 @@ export function InboxList(): ReactNode {
   return (
     <PagedList
       read={read}
-      header={<StrandedBanner />}
+      header={<DecisionAlerts />}
       renderItem={(item, index) => (
-        // The key keeps a recycled row from inheriting a busy Accept button.
-        <Column key={item.id} gap="cards">
+        <Column gap="cards">
           {item.section !== read.data?.[index - 1]?.section && (
             <SectionHeading title={t(`appointments.inbox.${item.section}`)} />
           )}

@@ -1,19 +1,29 @@
-import { AppText, Column, PlateBadge, Row, Tappable } from '@components';
-import type { AgendaEntry } from '@guaya/domain';
+import { ActionButton, AppText, Column, Row, Tappable } from '@components';
+import type { AgendaEntry, AgendaSlot, Block } from '@guaya/domain';
+import { useUnblockHours } from '@hooks/appointments/useAgenda';
 import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useToast } from '@hooks/common/useToast';
+import { useHoursLabels } from '@hooks/workshops/useWorkshopLabels';
 import { useNavigation } from '@react-navigation/native';
 import { colors, corners, depths, gaps, sizes } from '@theme';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { PlateAndLine } from '../PlateAndLine';
 import { StageTag } from '../StageTag';
 
-export function EntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
+interface EntryRowProps {
+  entry: AgendaEntry;
+  /** The workshop no longer has this slot. */
+  isClosedThen?: boolean;
+}
+
+export function EntryRow({ entry, isClosedThen }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormat();
-  const { id, start, name, plate, reason } = entry;
+  const { id, start, name, plate, model, reason } = entry;
   return (
     <Tappable
       onPress={() => navigation.navigate('Appointment', { appointmentId: id })}
@@ -21,7 +31,7 @@ export function EntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
     >
       <Row spread wrap>
         <AppText variant="heading">{dates.time(start)}</AppText>
-        <StageTag appointment={entry} />
+        <StageTag appointment={{ ...entry, isClosedThen }} />
       </Row>
       <Row gap="cards">
         <Column fill>
@@ -32,7 +42,7 @@ export function EntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
             {reason}
           </AppText>
         </Column>
-        {plate && <PlateBadge plate={plate} />}
+        {plate && <PlateAndLine plate={plate} model={model} />}
       </Row>
     </Tappable>
   );
@@ -40,36 +50,78 @@ export function EntryRow({ entry }: { entry: AgendaEntry }): ReactNode {
 
 /** Starts a booking for a caller or walk-in at this time. */
 export function FreeSlot({
-  start,
-  compact,
+  slot,
+  capacity,
 }: {
-  start: string;
-  /** Stacked, for the week's strips. */
-  compact?: boolean;
+  slot: AgendaSlot;
+  capacity: number;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormat();
+  const { start, freePlaces, offers } = slot;
+  const offerLines = offers.map(({ proposedBy, name }) =>
+    t(`appointments.agenda.offered.${proposedBy}`, { name }),
+  );
   return (
     <Tappable
-      aria-label={t('appointments.agenda.bookAt', {
-        when: dates.dayAndTime(start),
-      })}
+      aria-label={[
+        t('appointments.agenda.bookAt', { when: dates.dayAndTime(start) }),
+        ...offerLines,
+      ].join(' ')}
       onPress={() =>
         navigation.navigate('FindCustomer', {
           next: { screen: 'CounterBooking', params: { start } },
         })
       }
-      style={[styles.free, compact ? styles.stacked : styles.spread]}
+      style={styles.free}
     >
-      <AppText variant="strong" color="secondaryText">
-        {dates.time(start)}
-      </AppText>
-      <Row gap="tiny">
-        <AppText variant="caption">{t('appointments.agenda.free')}</AppText>
-        <Plus size={sizes.icon} color={colors.secondaryText} />
+      <Row spread>
+        <AppText variant="strong" color="secondaryText">
+          {dates.time(start)}
+        </AppText>
+        <Row gap="tiny">
+          <AppText variant="caption">
+            {capacity > 1
+              ? t('appointments.agenda.freePlaces', { count: freePlaces })
+              : t('appointments.agenda.free')}
+          </AppText>
+          <Plus size={sizes.icon} color={colors.secondaryText} />
+        </Row>
       </Row>
+      {offerLines.length > 0 && (
+        <AppText variant="caption" color="actionText">
+          {offerLines.join('\n')}
+        </AppText>
+      )}
     </Tappable>
+  );
+}
+
+export function BlockRow({ block }: { block: Block }): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const hoursLabels = useHoursLabels();
+  const unblockHours = useUnblockHours();
+  return (
+    <Row gap="cards" style={styles.block}>
+      <Column fill>
+        <AppText variant="strong">{hoursLabels.stretches([block])}</AppText>
+        <AppText variant="caption">
+          {[t('appointments.agenda.block.blocked'), block.note]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+      </Column>
+      <ActionButton
+        look="outline"
+        label={t('appointments.agenda.block.undo')}
+        onPress={async () => {
+          await unblockHours(block.id);
+          showToast(t('appointments.agenda.block.undone'));
+        }}
+      />
+    </Row>
   );
 }
 
@@ -83,16 +135,18 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   free: {
-    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: gaps.gutter,
+    paddingVertical: gaps.tiny,
     borderRadius: corners.button,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  spread: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: gaps.gutter,
+  block: {
+    padding: gaps.small,
+    paddingLeft: gaps.gutter,
+    borderRadius: corners.card,
+    backgroundColor: colors.brandWash,
   },
-  stacked: { justifyContent: 'center', padding: gaps.small },
 });

@@ -2,61 +2,78 @@ import { ActionButton } from '@components';
 import {
   appointmentActionError,
   appointmentStage,
+  bogotaDay,
   isStillToCome,
+  obstacleOf,
   type AppointmentDetail,
-  type Side,
+  type User,
 } from '@guaya/domain';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useOpenDirectory } from '@hooks/directory/useDirectory';
 import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AcceptButton } from '../AcceptButton';
+import { ReceiveButton } from './ReceiveButton';
 import type { PartProps } from './types';
 
 type NextStep =
-  | { name: 'accept' | 'reschedule' | 'bookAgain' | 'findWorkshop' }
-  | { name: 'arrived' | 'openOrder'; customerId: string }
-  | { name: 'seeOrder'; orderId: string };
+  | 'accept'
+  | 'reschedule'
+  | 'arrived'
+  | 'openOrder'
+  | 'seeOrder'
+  | 'changeTime'
+  | 'bookAgain'
+  | 'findWorkshop';
 
 function workshopStep(
+  { id, role, permissions }: User,
   appointment: AppointmentDetail,
   now: Date,
 ): NextStep | null {
-  const { orderId, customerId, person, isTimeTaken } = appointment;
+  const { orderId, orderMechanicId, customerId, person, start } = appointment;
   const stage = appointmentStage(appointment, now);
   if (orderId) {
-    return { name: 'seeOrder', orderId };
+    return role === 'admin' || orderMechanicId === id ? 'seeOrder' : null;
   }
-  if (stage === 'requested' && !isTimeTaken) {
-    return { name: 'accept' };
+  if (stage === 'expired' || obstacleOf(appointment, now)) {
+    return 'reschedule';
   }
-  if (stage === 'requested' || stage === 'expired') {
-    return { name: 'reschedule' };
+  if (stage === 'requested') {
+    return 'accept';
   }
   if (!customerId || !person) {
     return null;
   }
   if (stage === 'done') {
-    return { name: 'openOrder', customerId };
+    return permissions.canCreateOrders ? 'openOrder' : null;
   }
-  return appointmentActionError('finish', appointment, now)
-    ? null
-    : { name: 'arrived', customerId };
+  const isDue = bogotaDay(start) <= bogotaDay(now);
+  return isDue && !appointmentActionError('finish', appointment, now)
+    ? 'arrived'
+    : null;
 }
 
-/** The one thing that a side is likeliest to do now, which the footer offers. */
+function ownerStep(appointment: AppointmentDetail, now: Date): NextStep | null {
+  // An unlisted workshop shows its free times to nobody.
+  const { listed } = appointment.workshop;
+  if (isStillToCome(appointment, now)) {
+    return listed ? 'changeTime' : null;
+  }
+  return listed ? 'bookAgain' : 'findWorkshop';
+}
+
+/** The one thing that a user is likeliest to do now, which the footer offers. */
 export function nextStepOf(
-  side: Side,
+  user: User,
   appointment: AppointmentDetail,
   now: Date,
 ): NextStep | null {
-  if (side === 'workshop') {
-    return workshopStep(appointment, now);
-  }
-  if (isStillToCome(appointment, now)) {
-    return null;
-  }
-  return { name: appointment.workshop.listed ? 'bookAgain' : 'findWorkshop' };
+  return user.role === 'owner'
+    ? ownerStep(appointment, now)
+    : workshopStep(user, appointment, now);
 }
 
 export function NextStepButton({
@@ -64,37 +81,54 @@ export function NextStepButton({
   appointment,
 }: PartProps & { step: NextStep }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const openDirectory = useOpenDirectory();
-  const { id: appointmentId, workshopId, reason } = appointment;
+  const now = useCurrentTime();
+  const { id: appointmentId, workshopId, motorcycleId, orderId } = appointment;
+  const label = t(`appointments.steps.${step}`);
 
-  function go(): void {
-    switch (step.name) {
-      case 'reschedule':
-        return navigation.navigate('Reschedule', { appointmentId });
-      case 'arrived':
-      case 'openOrder':
-        return navigation.navigate('NewOrder', {
-          customerId: step.customerId,
-          motorcycleId: appointment.customerMotorcycleId ?? undefined,
-          appointmentId,
-          complaint: reason,
-        });
-      case 'seeOrder':
-        return navigation.navigate('Order', { orderId: step.orderId });
-      case 'bookAgain':
-        return navigation.navigate('BookAppointment', {
-          workshopId,
-          motorcycleId: appointment.motorcycleId ?? undefined,
-        });
-      case 'findWorkshop':
-        return openDirectory();
-    }
+  switch (step) {
+    case 'accept':
+      return <AcceptButton appointment={appointment} />;
+    case 'arrived':
+    case 'openOrder':
+      return <ReceiveButton appointment={appointment} label={label} />;
+    case 'reschedule':
+    case 'changeTime':
+      return (
+        <ActionButton
+          look={
+            step === 'changeTime' && !obstacleOf(appointment, now)
+              ? 'outline'
+              : 'main'
+          }
+          icon={CalendarClock}
+          label={label}
+          onPress={() => navigate('Reschedule', { appointmentId })}
+        />
+      );
+    case 'seeOrder':
+      return (
+        orderId && (
+          <ActionButton
+            label={label}
+            onPress={() => navigate('Order', { orderId })}
+          />
+        )
+      );
+    case 'bookAgain':
+      return (
+        <ActionButton
+          label={label}
+          onPress={() =>
+            navigate('BookAppointment', {
+              workshopId,
+              motorcycleId: motorcycleId ?? undefined,
+            })
+          }
+        />
+      );
+    case 'findWorkshop':
+      return <ActionButton label={label} onPress={openDirectory} />;
   }
-
-  return step.name === 'accept' ? (
-    <AcceptButton appointmentId={appointmentId} />
-  ) : (
-    <ActionButton label={t(`appointments.steps.${step.name}`)} onPress={go} />
-  );
 }

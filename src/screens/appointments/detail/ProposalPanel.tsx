@@ -1,46 +1,21 @@
 import { ActionButton, AppText, Column, Panel } from '@components';
-import { bogotaDay } from '@guaya/domain';
+import { bogotaDay, obstacleOf } from '@guaya/domain';
 import { useViewerSide } from '@hooks/account/useViewerSide';
 import { useDayTitle } from '@hooks/appointments/useAppointmentLabels';
 import { useDecisions } from '@hooks/appointments/useDecisions';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useDateFormat } from '@hooks/common/useDateFormat';
-import { useToast } from '@hooks/common/useToast';
 import { colors } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AcceptButton } from '../AcceptButton';
+import { TurnDownButton } from '../TurnDownButton';
 import type { PartProps } from './types';
 
 interface ProposalProps extends PartProps {
   /** The time on offer. */
   start: string;
-}
-
-function OwnerAnswers({ appointment, start }: ProposalProps): ReactNode {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  const { accept, turnDown } = useDecisions(appointment.id);
-  return (
-    <>
-      <ActionButton
-        needsConnection
-        label={t('appointments.proposal.accept')}
-        onPress={async () => {
-          await accept(start);
-          showToast(t('appointments.confirmed'));
-        }}
-      />
-      <ActionButton
-        needsConnection
-        look="outline"
-        label={t('appointments.proposal.turnDown')}
-        onPress={async () => {
-          await turnDown(start);
-          showToast(t('appointments.proposal.turnedDown'));
-        }}
-      />
-    </>
-  );
 }
 
 export function ProposalPanel({
@@ -52,12 +27,15 @@ export function ProposalPanel({
   const dayTitle = useDayTitle();
   const { mine } = useViewerSide();
   const { withdraw } = useDecisions(appointment.id);
-  const meanwhile = appointment.status === 'confirmed' ? 'stands' : 'notHeld';
+  const { status, proposedBy, isClosedThen } = appointment;
+  const canAccept = !obstacleOf(appointment, useCurrentTime());
+  const meanwhile =
+    status === 'confirmed' && !isClosedThen ? 'stands' : 'notHeld';
   return (
     <Panel style={styles.panel}>
       <Column>
         <AppText variant="label" color="actionText">
-          {t(`appointments.proposal.title.${mine}`)}
+          {t(`appointments.proposal.title.${mine}.${proposedBy}`)}
         </AppText>
         <AppText variant="figure">{dates.time(start)}</AppText>
         <AppText variant="strong">
@@ -67,8 +45,16 @@ export function ProposalPanel({
           {t(`appointments.proposal.${meanwhile}`)}
         </AppText>
       </Column>
-      {mine === 'owner' ? (
-        <OwnerAnswers appointment={appointment} start={start} />
+      {proposedBy !== mine ? (
+        <>
+          {canAccept && (
+            <AcceptButton
+              appointment={appointment}
+              label={t('appointments.proposal.accept')}
+            />
+          )}
+          <TurnDownButton appointmentId={appointment.id} start={start} />
+        </>
       ) : (
         <ActionButton
           needsConnection

@@ -1,18 +1,35 @@
-import { AppText, Banner } from '@components';
-import { appointmentStage, openProposal } from '@guaya/domain';
+import { ActionButton, AppText, Banner } from '@components';
+import { appointmentStage, obstacleOf, openProposal } from '@guaya/domain';
 import { useViewerSide } from '@hooks/account/useViewerSide';
+import { useDecisions } from '@hooks/appointments/useDecisions';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SameSlotNotice } from '../SameSlotNotice';
 import { ProposalPanel } from './ProposalPanel';
-import type { TimedPartProps } from './types';
+import type { PartProps, TimedPartProps } from './types';
+
+function UndoButton({ appointment }: PartProps): ReactNode {
+  const { t } = useTranslation();
+  const { reopen } = useDecisions(appointment.id);
+  return (
+    appointment.person && (
+      <ActionButton
+        needsConnection
+        look="outline"
+        icon={Undo2}
+        label={t('appointments.undo')}
+        onPress={reopen}
+      />
+    )
+  );
+}
 
 /** Says what the status tag cannot: whose move it is, or how it ended. */
 export function StatusBanner({ appointment, now }: TimedPartProps): ReactNode {
   const { t } = useTranslation();
   const { mine } = useViewerSide();
-  const { cancellation, closingReason } = appointment;
+  const { cancellation, closingReason, orderId } = appointment;
   const stage = appointmentStage(appointment, now);
   const proposal = openProposal(appointment, now);
   const ending =
@@ -29,21 +46,33 @@ export function StatusBanner({ appointment, now }: TimedPartProps): ReactNode {
             {closingReason}
           </AppText>
         )}
+        {mine === 'workshop' && ending === 'noShow' && (
+          <UndoButton appointment={appointment} />
+        )}
       </Banner>
     );
   }
-  if (stage !== 'requested') {
-    return null;
+  if (mine === 'workshop' && stage === 'done') {
+    return (
+      <Banner
+        tone="success"
+        message={t(
+          `appointments.received.${orderId ? 'withOrder' : 'withoutOrder'}`,
+        )}
+      >
+        {!orderId && <UndoButton appointment={appointment} />}
+      </Banner>
+    );
   }
-  return mine === 'owner' ? (
-    <Banner
-      tone="attention"
-      icon={Hourglass}
-      message={t(
-        `appointments.${appointment.isTimeTaken ? 'wentToAnother' : 'notConfirmedYet'}`,
-      )}
-    />
-  ) : (
-    <SameSlotNotice request={appointment} />
+  return (
+    mine === 'owner' &&
+    stage === 'requested' &&
+    !obstacleOf(appointment, now) && (
+      <Banner
+        tone="attention"
+        icon={Hourglass}
+        message={t('appointments.notConfirmedYet')}
+      />
+    )
   );
 }

@@ -1,4 +1,5 @@
 import {
+  ActionButton,
   AppText,
   Banner,
   ContactButtons,
@@ -6,56 +7,43 @@ import {
   ItemRow,
   Panel,
 } from '@components';
+import { formatPhone } from '@guaya/domain';
 import {
-  appointmentStage,
-  formatPhone,
-  openProposal,
-  type AppointmentStage,
-} from '@guaya/domain';
-import { useViewerSide } from '@hooks/account/useViewerSide';
-import { useDateFormat } from '@hooks/common/useDateFormat';
+  useAppointmentMessages,
+  useCustomerMobile,
+} from '@hooks/appointments/useAppointmentMessages';
+import { useContact } from '@hooks/device/useContact';
 import { useNavigation } from '@react-navigation/native';
+import { CustomerContactButtons } from '@screens/customers/contact/CustomerContactButtons';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TimedPartProps } from './types';
+import type { PartProps } from './types';
 
-const TOPICS = {
-  requested: 'requested',
-  expired: 'requested',
-  declined: 'requested',
-  proposed: 'proposed',
-  confirmed: 'confirmed',
-  cancelled: 'cancelled',
-  done: 'past',
-  noShow: 'past',
-} as const satisfies Record<AppointmentStage, string>;
-
-function useWhatsAppMessage({ appointment, now }: TimedPartProps): string {
+/** Straight after a booking by phone, while the caller still expects to hear. */
+export function ConfirmationOffer({ appointment }: PartProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDateFormat();
-  const { mine } = useViewerSide();
-  const { start, person, workshop } = appointment;
-  const proposal = openProposal(appointment, now);
-  const topic = proposal
-    ? 'proposed'
-    : TOPICS[appointmentStage(appointment, now)];
-  const greeting = t(`appointments.whatsApp.${mine}.greeting`, {
-    owner: person?.name,
-    workshop: workshop.name,
-  });
-  const news = t(`appointments.whatsApp.${mine}.${topic}`, {
-    when: dates.dayAndTime(proposal ?? start),
-    address: workshop.address,
-  });
-  return `${greeting} ${news}`;
+  const { openWhatsApp } = useContact();
+  const mobile = useCustomerMobile(appointment);
+  const { news } = useAppointmentMessages(appointment);
+  return (
+    mobile && (
+      <ActionButton
+        look="brand"
+        icon={MessageCircle}
+        label={t('appointments.counter.sendConfirmation')}
+        onPress={() => openWhatsApp(mobile, news)}
+      />
+    )
+  );
 }
 
-export function WorkshopContact(props: TimedPartProps): ReactNode {
+export function WorkshopContact({ appointment }: PartProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const message = useWhatsAppMessage(props);
-  const { workshop, workshopId } = props.appointment;
+  const message = useAppointmentMessages(appointment).news;
+  const { workshop, workshopId } = appointment;
   if (workshop.hasLeft) {
     return (
       <Banner
@@ -85,11 +73,11 @@ export function WorkshopContact(props: TimedPartProps): ReactNode {
   );
 }
 
-export function CustomerContact(props: TimedPartProps): ReactNode {
+export function CustomerContact({ appointment }: PartProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const message = useWhatsAppMessage(props);
-  const { person, customerId, ownerUserId } = props.appointment;
+  const message = useAppointmentMessages(appointment).news;
+  const { person, customerId, ownerUserId } = appointment;
   if (!person) {
     return <Banner message={t('appointments.personErased')} />;
   }
@@ -108,7 +96,11 @@ export function CustomerContact(props: TimedPartProps): ReactNode {
       {!ownerUserId && (
         <AppText variant="caption">{t('appointments.withoutApp')}</AppText>
       )}
-      <ContactButtons phone={person.phone} message={message} />
+      <CustomerContactButtons
+        customerId={customerId}
+        phones={[person.phone]}
+        message={message}
+      />
     </Panel>
   );
 }

@@ -1,9 +1,11 @@
 import { ActionButton, Confirmation } from '@components';
 import {
   appointmentActionError,
+  bogotaDay,
   isStillToCome,
   type AppointmentAction,
 } from '@guaya/domain';
+import { useUser } from '@hooks/account/useUser';
 import { useDecisions } from '@hooks/appointments/useDecisions';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -12,6 +14,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nextStepOf } from './NextStep';
+import { ReceiveButton } from './ReceiveButton';
 import type { TimedPartProps } from './types';
 
 type OfAppointment = { appointmentId: string };
@@ -75,13 +78,25 @@ export function WorkshopActions({
   const navigation = useNavigation();
   const { finish } = useDecisions(appointment.id);
   const params = { appointmentId: appointment.id };
-  const inFooter = nextStepOf('workshop', appointment, now)?.name;
+  const user = useUser();
+  const inFooter = nextStepOf(user, appointment, now);
+  const isEarly = bogotaDay(appointment.start) > bogotaDay(now);
+  // Otherwise receiving them is marking it done.
+  const opensOrder =
+    user.permissions.canCreateOrders && appointment.customerId !== null;
   const may = (action: AppointmentAction): boolean =>
     action !== inFooter && !appointmentActionError(action, appointment, now);
 
   return (
     <>
-      {may('finish') && (
+      {may('finish') && inFooter !== 'arrived' && appointment.person && (
+        <ReceiveButton
+          look="outline"
+          appointment={appointment}
+          label={t(`appointments.steps.${isEarly ? 'cameEarly' : 'arrived'}`)}
+        />
+      )}
+      {may('finish') && opensOrder && !isEarly && (
         <ActionButton
           needsConnection
           look="outline"
@@ -94,7 +109,7 @@ export function WorkshopActions({
         <ActionButton
           look="outline"
           icon={CalendarClock}
-          label={t('appointments.reschedule.title')}
+          label={t('appointments.reschedule.title.workshop')}
           onPress={() => navigation.navigate('Reschedule', params)}
         />
       )}

@@ -32,7 +32,7 @@ const ASKING = {
 interface AddPhoneSheetProps {
   customer: Customer;
   asksFor: keyof typeof ASKING;
-  onAdded?(phone: string): Promise<void>;
+  onAdded?(phone: string): Promise<unknown>;
   onClose(): void;
 }
 

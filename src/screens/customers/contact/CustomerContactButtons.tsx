@@ -32,7 +32,7 @@ export function CustomerContactButtons({
     ? phonesOf(customer)
     : named.filter(phone => phone !== null);
   const mobiles = phones.filter(isMobile);
-  const writeTo = (mobile: string): Promise<void> =>
+  const writeTo = (mobile: string): Promise<boolean> =>
     openWhatsApp(mobile, message);
   const whatsApp = { icon: MessageCircle, label: t('common.whatsApp') };
 

@@ -9,7 +9,7 @@ interface PhoneButtonProps {
   /** Asked when there are several phones. */
   question: string;
   phones: string[];
-  onPick(phone: string): Promise<void>;
+  onPick(phone: string): Promise<unknown>;
 }
 
 /** Acts on the only phone at once, and otherwise asks which. */
@@ -23,7 +23,7 @@ export function PhoneButton({
   const [isChoosing, setChoosing] = useState(false);
   const only = phones.length === 1 ? phones[0] : undefined;
 
-  function pick(phone: string): Promise<void> {
+  function pick(phone: string): Promise<unknown> {
     setChoosing(false);
     return onPick(phone);
   }

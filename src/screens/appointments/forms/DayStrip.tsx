@@ -31,7 +31,7 @@ function DayButton({
   const ink = isSelected ? 'onBrand' : restingInk;
   return (
     <Tappable
-      aria-label={hasRoom ? name : t('directory.slots.dayWithout', { name })}
+      aria-label={hasRoom ? name : t('appointments.slots.dayWithout', { name })}
       aria-selected={isSelected}
       onPress={() => onPress(day)}
       style={[
@@ -41,7 +41,7 @@ function DayButton({
       ]}
     >
       <AppText variant="caption" color={ink} numberOfLines={1}>
-        {isToday ? t('directory.slots.today') : weekday}
+        {isToday ? t('appointments.slots.today') : weekday}
       </AppText>
       <AppText variant="heading" color={ink} style={!hasRoom && styles.struck}>
         {number}

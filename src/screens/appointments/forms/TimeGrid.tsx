@@ -1,5 +1,4 @@
 import { AppText, Labelled, Tappable } from '@components';
-import { bogotaInstant, type WorkshopDay } from '@guaya/domain';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import { colors, corners, gaps } from '@theme';
 import type { ReactNode } from 'react';
@@ -12,52 +11,47 @@ const PARTS_OF_DAY = [
   { name: 'night', from: '19:00', to: '24:00' },
 ] as const;
 
-export interface SlotChoice {
-  /** The chosen slot's ISO instant, or an empty string. */
-  value: string;
-  onChange(start: string): void;
+interface TimeChoice {
+  isChosen(time: string): boolean;
+  onPress(time: string): void;
 }
 
 function TimeButton({
-  start,
-  value,
-  onChange,
-}: SlotChoice & { start: string }): ReactNode {
+  time,
+  isChosen,
+  onPress,
+}: TimeChoice & { time: string }): ReactNode {
   const dates = useDateFormat();
-  const isChosen = start === value;
+  const isSelected = isChosen(time);
   return (
     <View style={styles.cell}>
       <Tappable
-        aria-selected={isChosen}
-        onPress={() => onChange(start)}
-        style={[styles.time, isChosen && styles.chosen]}
+        aria-selected={isSelected}
+        onPress={() => onPress(time)}
+        style={[styles.time, isSelected && styles.chosen]}
       >
-        <AppText variant="strong" color={isChosen ? 'onBrand' : 'text'}>
-          {dates.time(start)}
+        <AppText variant="strong" color={isSelected ? 'onBrand' : 'text'}>
+          {dates.time(time)}
         </AppText>
       </Tappable>
     </View>
   );
 }
 
-/** One day's free slots, three to a row. */
-export function FreeTimes({
-  shown: { day, freeTimes },
+/** Some of one day's slots (`HH:mm`), three to a row. */
+export function TimeGrid({
+  times,
   ...choice
-}: SlotChoice & { shown: WorkshopDay }): ReactNode {
+}: TimeChoice & { times: string[] }): ReactNode {
   const { t } = useTranslation();
   return PARTS_OF_DAY.map(({ name, from, to }) => {
-    const times = freeTimes.filter(time => from <= time && time < to);
+    const ofPart = times.filter(time => from <= time && time < to);
     return (
-      times.length > 0 && (
-        <Labelled key={name} label={t(`directory.slots.${name}`)}>
+      ofPart.length > 0 && (
+        <Labelled key={name} label={t(`appointments.slots.${name}`)}>
           <View style={styles.grid}>
-            {times.map(time => (
-              <TimeButton
-                key={time}
-                start={bogotaInstant(day, time)}
-                {...choice}
-              />
+            {ofPart.map(time => (
+              <TimeButton key={time} time={time} {...choice} />
             ))}
           </View>
         </Labelled>

@@ -1,7 +1,6 @@
 import {
   ActionButton,
   Banner,
-  ChoiceChips,
   Column,
   ErrorLine,
   Loaded,
@@ -9,19 +8,18 @@ import {
 } from '@components';
 import {
   bogotaDay,
-  bogotaTime,
-  nearestFreeSlots,
+  bogotaInstant,
   type Day,
   type WorkshopDay,
 } from '@guaya/domain';
 import { useDateFormat } from '@hooks/common/useDateFormat';
-import { useBookableDays } from '@hooks/directory/useDirectory';
+import { useBookableDays } from '@hooks/appointments/useBookableDays';
 import { useClosureLabel } from '@hooks/workshops/useWorkshopLabels';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayStrip } from './DayStrip';
-import { FreeTimes, type SlotChoice } from './FreeTimes';
+import { TimeGrid } from './TimeGrid';
 
 interface NoFreeTimesProps {
   shown: WorkshopDay;
@@ -38,13 +36,17 @@ function NoFreeTimes({ shown, next, onShow }: NoFreeTimesProps): ReactNode {
     <Banner
       icon={CalendarOff}
       message={
-        shown.closure ? closureLabel(shown.closure) : t('directory.slots.none')
+        shown.closure
+          ? closureLabel(shown.closure)
+          : t('appointments.slots.none')
       }
     >
       {next && (
         <ActionButton
           look="outline"
-          label={t('directory.slots.goTo', { day: dates.day(next, 'brief') })}
+          label={t('appointments.slots.goTo', {
+            day: dates.day(next, 'brief'),
+          })}
           onPress={() => onShow(next)}
         />
       )}
@@ -52,38 +54,21 @@ function NoFreeTimes({ shown, next, onShow }: NoFreeTimesProps): ReactNode {
   );
 }
 
-interface DaysProps extends SlotChoice {
+interface DaysProps {
   days: WorkshopDay[];
+  initialDay: Day | undefined;
+  /** The chosen slot's ISO instant, or an empty string. */
+  value: string;
+  onChange(start: string): void;
 }
 
-/** Draws nothing while the chosen slot is still free. */
-function GoneNotice({ days, value, onChange }: DaysProps): ReactNode {
-  const { t } = useTranslation();
-  const dates = useDateFormat();
-  const chosenDay = bogotaDay(value);
-  const isFree = days
-    .find(({ day }) => day === chosenDay)
-    ?.freeTimes.includes(bogotaTime(value));
-  const nearest = isFree ? [] : nearestFreeSlots(days, value, 3);
-  return (
-    nearest.length > 0 && (
-      <Banner tone="attention" message={t('directory.slots.gone')}>
-        <ChoiceChips
-          wrap
-          choices={nearest.map(start => ({
-            value: start,
-            label: dates.dayAndTime(start, 'brief'),
-          }))}
-          selected={null}
-          onPress={onChange}
-        />
-      </Banner>
-    )
-  );
-}
-
-function DaysAndTimes({ days, value, onChange }: DaysProps): ReactNode {
-  const [browsedDay, setBrowsedDay] = useState<Day>();
+function DaysAndTimes({
+  days,
+  initialDay,
+  value,
+  onChange,
+}: DaysProps): ReactNode {
+  const [browsedDay, setBrowsedDay] = useState(initialDay);
   // A choice on a day that is out of sight could be booked by mistake.
   const browse = useCallback(
     (day: Day) => {
@@ -100,12 +85,13 @@ function DaysAndTimes({ days, value, onChange }: DaysProps): ReactNode {
   return (
     shown && (
       <>
-        {value !== '' && (
-          <GoneNotice days={days} value={value} onChange={onChange} />
-        )}
         <DayStrip days={days} selected={shown.day} onSelect={browse} />
         {shown.freeTimes.length > 0 ? (
-          <FreeTimes shown={shown} value={value} onChange={onChange} />
+          <TimeGrid
+            times={shown.freeTimes}
+            isChosen={time => bogotaInstant(shown.day, time) === value}
+            onPress={time => onChange(bogotaInstant(shown.day, time))}
+          />
         ) : (
           <NoFreeTimes
             shown={shown}
@@ -122,20 +108,28 @@ function DaysAndTimes({ days, value, onChange }: DaysProps): ReactNode {
 const SteadyDaysAndTimes = memo(DaysAndTimes);
 
 interface SlotPickerProps {
-  /** The form's field, which holds an ISO instant or an empty string. */
-  name: string;
   workshopId: string;
+  /** By default it opens on the first day with a free time. */
+  initialDay?: Day;
 }
 
-/** A strip of days over one day's free slots. Place it in a `Panel` or `Sheet`. */
-export function SlotPicker({ name, workshopId }: SlotPickerProps): ReactNode {
+/** The form's `start`: a strip of days over one day's free slots. Place it in a `Panel`. */
+export function SlotPicker({
+  workshopId,
+  initialDay,
+}: SlotPickerProps): ReactNode {
   const read = useBookableDays(workshopId);
-  const { value, setValue, error } = useFormField<string>(name);
+  const { value, setValue, error } = useFormField<string>('start');
   return (
     <Column gap="cards">
       <Loaded read={read}>
         {({ items }) => (
-          <SteadyDaysAndTimes days={items} value={value} onChange={setValue} />
+          <SteadyDaysAndTimes
+            days={items}
+            initialDay={initialDay}
+            value={value}
+            onChange={setValue}
+          />
         )}
       </Loaded>
       <ErrorLine error={error} />
