@@ -9,7 +9,12 @@ import {
   newOrder,
   newOwner,
 } from '../support/builders';
-import { linkByCode, newLinkCode, newLuz } from '../support/customers';
+import {
+  linkByCode,
+  motorcyclePath,
+  newLinkCode,
+  newLuz,
+} from '../support/customers';
 import { moveTo, part } from '../support/orders';
 
 let admin;
@@ -191,4 +196,32 @@ test('the search box finds a delivered order by its plate', async () => {
   await openApp({ as: admin, tab: 'Orders' });
   await fill('Number, plate or name', 'kdt 40f');
   expect(await see(/Order #1/)).toBeVisible();
+});
+
+test('offline, the search box finds an order that was listed', async () => {
+  await newOrder(admin, customer);
+  await newOrder(
+    admin,
+    await newLuz(admin, { motorcycles: [{ plate: 'LUZ10A' }] }),
+  );
+  const phone = await openApp({ as: admin, tab: 'Orders' });
+  await see(/Order #2/);
+  await phone.network.setOnline(false);
+  await fill('Number, plate or name', 'munoz');
+  await waitUntilGone(/Order #2/);
+  expect(await see(/Order #1/)).toBeVisible();
+});
+
+test("a motorcycle's screen lists what was done for its earlier owner", async () => {
+  await moveTo(admin, await newOrder(admin, customer), 'delivered');
+  const luz = await newLuz(admin);
+  await admin.post(`${motorcyclePath(customer)}/transfer`, {
+    toCustomerId: luz.id,
+  });
+  await openApp({ as: admin, tab: 'CustomerBook' });
+  await tap(/Luz/);
+  await tap(/Boxer CT 100/);
+  expect(
+    await screen.findByRole('button', { name: /Earlier owner: José/ }),
+  ).toHaveTextContent(/12\.000\skmMano de obra/);
 });

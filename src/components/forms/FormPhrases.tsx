@@ -1,4 +1,7 @@
+import { gaps } from '@theme';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../common/layout';
 import { ChoiceChips } from '../inputs/ChoiceChips';
 import type { LabelProps } from '../inputs/Labelled';
 import { toggled } from './FormChoice';
@@ -31,14 +34,22 @@ export function FormPhrases({
   }
 
   return (
-    <>
-      <ChoiceChips
-        wrap
-        choices={phrases.map(phrase => ({ value: phrase, label: phrase }))}
-        selected={written}
-        onPress={toggle}
-      />
-      <FormText name={name} kind="paragraph" {...box} />
-    </>
+    <FormText
+      name={name}
+      kind="paragraph"
+      {...box}
+      suggestions={
+        <Column style={styles.chips}>
+          <ChoiceChips
+            wrap
+            choices={phrases.map(phrase => ({ value: phrase, label: phrase }))}
+            selected={written}
+            onPress={toggle}
+          />
+        </Column>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({ chips: { marginBottom: gaps.tiny } });

@@ -29,6 +29,8 @@ const KINDS = {
 export interface TextBoxProps
   extends LabelProps, Omit<BareInputProps, 'onFocus' | 'onBlur'> {
   kind?: keyof typeof KINDS;
+  /** Goes between the label and the box. */
+  suggestions?: ReactNode;
   onFocusChange?(isFocused: boolean): void;
 }
 
@@ -38,6 +40,7 @@ export function TextBox({
   hint,
   error,
   kind = 'text',
+  suggestions,
   onFocusChange,
   ...input
 }: TextBoxProps): ReactNode {
@@ -52,6 +55,7 @@ export function TextBox({
 
   return (
     <Labelled label={label} optional={optional} hint={hint} error={error}>
+      {suggestions}
       <View
         style={[
           outlineStyles.box,

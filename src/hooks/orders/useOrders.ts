@@ -26,7 +26,14 @@ export function useOrders(query: Partial<OrderQuery>): PagedRead<Order> {
 }
 
 export function useOrderSearch(q: string): PagedRead<Order> {
-  return useSearchPages(orderCalls.list({ q }), { kind: 'orders', q });
+  const read = useSearchPages(orderCalls.list({ q }), { kind: 'orders', q });
+  // What the cache finds comes from several lists, each in its own order.
+  const data = read.data
+    ?.slice()
+    .sort(
+      (one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt),
+    );
+  return { ...read, data };
 }
 
 /** Undefined while it loads, and for a mechanic to whom it is not assigned. */

@@ -19,7 +19,7 @@ import {
 } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FoundOrders } from './FoundOrders';
 import { OrderCard } from './OrderCard';
@@ -90,6 +90,13 @@ export function OrdersScreen(): ReactNode {
   const figures = useDashboard();
   const startOrder = useStartOrder();
   const [q, setQ] = useState('');
+  const [searchBoxKey, setSearchBoxKey] = useState(0);
+
+  // A search left from earlier must not hide the list that a tile on Home asks for.
+  useEffect(() => {
+    setQ('');
+    setSearchBoxKey(key => key + 1);
+  }, [params]);
 
   return (
     <TitledPage
@@ -103,7 +110,11 @@ export function OrdersScreen(): ReactNode {
       add={startOrder}
     >
       <Toolbar>
-        <ServerSearchBox placeholder={t('orders.search')} onSearch={setQ} />
+        <ServerSearchBox
+          key={searchBoxKey}
+          placeholder={t('orders.search')}
+          onSearch={setQ}
+        />
         {q === '' && (
           <OrderFilters
             view={view}

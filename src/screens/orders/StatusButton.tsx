@@ -67,7 +67,7 @@ function TellingStep({ order, onClose }: StepProps): ReactNode {
         )}
       />
       <OrderContactButtons order={order} />
-      <ActionButton look="brand" label={t('common.done')} onPress={onClose} />
+      <ActionButton look="outline" label={t('common.done')} onPress={onClose} />
     </>
   );
 }
