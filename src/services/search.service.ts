@@ -2,7 +2,9 @@ import type {
   BookChanges,
   Customer,
   CustomerMotorcycle,
+  CustomerFilter,
   CustomerMotorcycleRef,
+  CustomerResults,
   ItemsPage,
   PlateOrTag,
   TagLink,
@@ -10,8 +12,8 @@ import type {
 import { get, put, remove, type ReadCall, type WriteCall } from './calls';
 
 export const searchCalls = {
-  list: (query: string): ReadCall<ItemsPage<Customer>> =>
-    get('customers', '/customers', { q: query }),
+  list: (query: string, filter?: CustomerFilter): ReadCall<CustomerResults> =>
+    get('customers', '/customers', { q: query, filter }),
   byPlateOrTag: (scanned: PlateOrTag): ReadCall<ItemsPage<Customer>> =>
     get(
       'customers',

@@ -190,7 +190,9 @@ describe('a book with José in it', () => {
 
     const { book } = await startCaughtUp(admin);
 
-    expect(book.current.search('munoz', 5)).toMatchObject([{ id: jose.id }]);
+    expect(book.current.search('munoz', 5).matches).toMatchObject([
+      { id: jose.id },
+    ]);
   });
 
   test('is not there for the next user of the phone', async () => {

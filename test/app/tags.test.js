@@ -103,9 +103,9 @@ test('until the phone has its copy, a scan asks the server', async () => {
 
 test('an unknown tag can be linked on the spot', async () => {
   await scan({ tagId: NEW_TAG });
-  await tap('Link it to a motorcycle');
+  await tap('Assign it to a motorcycle');
   await tap(/Luz Peña/);
-  await tap('Link to HJK21E');
+  await tap('Assign to HJK21E');
 
   await seeProfileOf(luz);
   expect(await tagOf(luz)).toBe(NEW_TAG);
@@ -122,10 +122,10 @@ test('a motorcycle’s tag is replaced from its screen', async () => {
 describe('another motorcycle’s tag, after a question,', () => {
   beforeEach(async () => {
     await openTagOf(luz, { tagId: JOSES_TAG });
-    await tap('Link tag');
+    await tap('Assign tag');
     await see('This tag is already linked to KDT40F.');
     await tap('Move it to this motorcycle');
-    await see('Tag linked to HJK21E');
+    await see('Tag assigned to HJK21E');
   });
 
   test('moves to this one', async () => {
@@ -139,8 +139,8 @@ describe('another motorcycle’s tag, after a question,', () => {
 
 test('a tag is unlinked after a question', async () => {
   await openTagOf(jose);
-  await tap('Unlink tag');
-  await tap('Unlink');
+  await tap('Remove tag');
+  await tap('Remove');
 
   await see('No tag');
   expect(await tagOf(jose)).toBeNull();

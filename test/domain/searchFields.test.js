@@ -47,3 +47,13 @@ test.each([
 ])('the last digits in “%s” go into no field', (query, fields) => {
   expect(fieldsForQuery(query)).toEqual(fields);
 });
+
+test('titles and labels stay out of the name', () => {
+  expect(
+    fieldsForQuery('Sr. wilmer zapata placa kdt40f cédula 1020304050'),
+  ).toEqual({
+    name: 'Wilmer Zapata',
+    plate: 'KDT40F',
+    nationalId: '1020304050',
+  });
+});

@@ -1,9 +1,11 @@
 import { marksFor } from '@guaya/domain';
-import { customerRecord, JOSE } from '../support/book';
-
-function bracketed({ before, match, after }) {
-  return match ? `${before}[${match}]${after}` : before;
-}
+import {
+  bracketed,
+  customerRecord,
+  JOSE,
+  motorcycleRecord,
+  WILMER,
+} from '../support/book';
 
 test.each([
   ['munoz', 'José Andrés [Muñoz] Peña'],
@@ -43,4 +45,41 @@ test('a whole plate typed in two parts marks none that shares only one', () => {
   });
 
   expect(marksFor(fleet, 'kdt 40f').motorcycleIds).toEqual(['id of KDT40F']);
+});
+
+test('the phone that matched is the one shown', () => {
+  const jose = { ...JOSE, otherPhones: ['+576044441234'] };
+
+  expect(bracketed(marksFor(jose, '1234').phone)).toBe('604 444 [1234]');
+});
+
+test.each([
+  ['nkd rojo', 'AKT [NKD] 125 [Roja]'],
+  ['wilmer ak', '[AK]T NKD 125 Roja'],
+  ['wilmer', 'AKT NKD 125 Roja'],
+])('“%s” marks the motorcycle as %s', (query, marked) => {
+  const [{ description }] = marksFor(WILMER, query).fleet;
+
+  expect(description.map(bracketed).join(' ')).toBe(marked);
+});
+
+test('a line and a colour single out the motorcycle that has both', () => {
+  const fleet = customerRecord('El Rápido', {
+    motorcycles: [
+      motorcycleRecord('AAA11A', 'AKT', 'NKD 125', 'Negra'),
+      motorcycleRecord('BBB22B', 'AKT', 'NKD 125', 'Roja'),
+      motorcycleRecord('CCC33C', 'Honda', 'Navi', 'Roja'),
+    ],
+  });
+
+  expect(marksFor(fleet, 'nkd roja').motorcycleIds).toEqual(['id of BBB22B']);
+});
+
+test.each([
+  ['don wilmer', '[Wilmer] Zapata'],
+  ['wil mer zapata', '[Wilmer] [Zapata]'],
+])('“%s”, as people say it, marks %s', (query, marked) => {
+  expect(marksFor(WILMER, query).nameWords.map(bracketed).join(' ')).toBe(
+    marked,
+  );
 });

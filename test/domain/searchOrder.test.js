@@ -122,7 +122,7 @@ test('an index changed a thousand times answers as one built afresh', () => {
   const random = new SeededRandom(1);
   const invented = inventCustomers(1_000, 1);
   const changed = indexOf();
-  changed.alphabetical(1);
+
   for (const fields of invented) {
     changed.put(
       customerRecord(fields.name, { ...fields, id: random.digits(2) }),
@@ -131,13 +131,45 @@ test('an index changed a thousand times answers as one built afresh', () => {
   }
   const queries = invented
     .slice(-200)
-    .flatMap(({ name, phone }) => [name.split(' ')[0], phone.slice(-3)]);
+    .flatMap(({ name, phone, motorcycles }) => [
+      name.split(' ')[0],
+      phone.slice(-3),
+      motorcycles[0]?.model ?? name,
+    ]);
   const answersOf = index => [
     index.alphabetical(100),
-    ...queries.map(query => index.search(query, 100)),
+    ...queries.map(query => index.answer(query, { limit: 100 })),
   ];
 
   expect(answersOf(changed)).toEqual(
     answersOf(indexOf(...changed.customers())),
+  );
+});
+
+describe('in a book of hundreds', () => {
+  const invented = inventCustomers(600, 2).map((fields, n) =>
+    customerRecord(fields.name, {
+      ...fields,
+      createdAt: `2026-01-0${1 + (n % 9)}T12:00:00Z`,
+    }),
+  );
+  const index = indexOf(...invented);
+
+  test.each(['3', 'ma', 'ro', 'roja', 'yamaha n', 'de la', 'j 1'])(
+    '“%s” gives the same order in pages as all at once',
+    query => {
+      const paged = [];
+      for (
+        let page = index.search(query, 7);
+        page.length > 0;
+        page = index.search(query, 7, page.at(-1))
+      ) {
+        paged.push(...page);
+      }
+
+      expect(paged.map(({ id }) => id)).toEqual(
+        index.search(query, Infinity).map(({ id }) => id),
+      );
+    },
   );
 });

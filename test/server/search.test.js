@@ -1,4 +1,9 @@
-import { newAdmin, newCustomer, newMechanic } from '../support/builders';
+import {
+  newAdmin,
+  newCustomer,
+  newMechanic,
+  newOrder,
+} from '../support/builders';
 import { setUpServer } from '../support/testServer';
 
 const server = setUpServer();
@@ -34,8 +39,59 @@ test('a search answers with whole customers and their motorcycles', async () => 
 
   expect(await admin.get('/customers?q=munoz')).toEqual({
     items: [jose],
+    similar: [],
     nextCursor: null,
   });
+});
+
+test('a plate with a slip finds nobody, and answers with its whole owner as similar', async () => {
+  const admin = await newAdmin(server);
+  const jose = await newCustomer(admin, { notes: 'Larga. '.repeat(50) });
+
+  expect(await admin.get('/customers?q=ktd40f')).toEqual({
+    items: [],
+    similar: [jose],
+    nextCursor: null,
+  });
+});
+
+test('another workshop’s customers are never similar', async () => {
+  await newCustomer(await newAdmin(server));
+  const other = await newAdmin(server);
+
+  expect((await other.get('/customers?q=ktd40f')).similar).toEqual([]);
+});
+
+test('only the first page of a search has similar customers', async () => {
+  const admin = await newAdmin(server);
+  for (const name of ['Luz Gil', 'Luz Gil Paz', 'Luz Cano']) {
+    await register(admin, name);
+  }
+  const path = '/customers?q=luz+gil&limit=1';
+
+  const first = await admin.get(path);
+  const second = await admin.get(`${path}&cursor=${first.nextCursor}`);
+
+  expect([first.similar, second.similar]).toMatchObject([
+    [{ name: 'Luz Cano' }],
+    [],
+  ]);
+});
+
+test.each(['', '&q=pena'])('a filter narrows the list%s', async query => {
+  const admin = await newAdmin(server);
+  await newOrder(admin, await newCustomer(admin));
+  await register(admin, 'Luz Peña');
+
+  expect(
+    await namesOnEveryPage(admin, `/customers?filter=inShop${query}`),
+  ).toEqual([JOSE]);
+});
+
+test('a filter that does not exist is refused', async () => {
+  const admin = await newAdmin(server);
+
+  expect((await admin.try('GET', '/customers?filter=rich')).status).toBe(400);
 });
 
 test.each(['%', '_', "'", '\\', '🏍️'])(

@@ -38,3 +38,31 @@ export function indexOf(...customers) {
 export function namesFound(index, query) {
   return index.search(query, 20).map(({ customer }) => customer.name);
 }
+
+export function namesSimilar(index, query) {
+  return index
+    .answer(query, { limit: 20 })
+    .similar.map(({ customer }) => customer.name);
+}
+
+export function motorcycleRecord(plate, brand, model, color = null) {
+  return {
+    id: `id of ${plate}`,
+    plate,
+    brand,
+    model,
+    color,
+    orderStatus: null,
+  };
+}
+
+export const WILMER = customerRecord('Wilmer Zapata', {
+  phone: '+573125550199',
+  nationalId: '1020304050',
+  motorcycles: [motorcycleRecord('KDT40F', 'AKT', 'NKD 125', 'Roja')],
+});
+
+/** Marked text, with brackets around the mark. */
+export function bracketed({ before, match, after }) {
+  return match ? `${before}[${match}]${after}` : before + after;
+}

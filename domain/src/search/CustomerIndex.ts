@@ -1,112 +1,125 @@
 import type { Customer } from '../customers';
-import { AlphabeticalList } from './AlphabeticalList';
-import { CodeList } from './CodeList';
-import { forgivingCost, mayHoldTypo, spellingCost } from './costs';
+import type { CustomerTest } from './filters';
+import { FEW_MATCHES, findMatches, type Wanted } from './matching';
 import {
-  codesOf,
-  hitOf,
-  hitsFor,
-  type Entry,
-  type JudgedTerm,
+  compareRanks,
+  compareText,
+  ranked,
+  Shortlist,
+  wouldPrecede,
   type RankedCustomer,
-} from './matching';
-import { bestOf, compareRanks } from './ordering';
+} from './ordering';
 import type { NameCursor, SearchRank } from './schemas';
-import { readingsOf, respacedReadingsOf, type Term } from './terms';
-import { Vocabulary } from './Vocabulary';
-import { wordsOf } from './words';
+import { SearchTables, sortKeyOf, type Entry } from './SearchTables';
+import { findSimilar, type SimilarCustomer } from './similar';
+import { readingsOf } from './terms';
 
-/** Typos are tried only for a query that finds fewer customers than this. */
-const FEW_HITS = 5;
+export interface SearchAnswer {
+  matches: RankedCustomer[];
+  /** The closest others, when few match. Only a first page has any. */
+  similar: SimilarCustomer[];
+}
+
+function compareNames(a: Entry, b: Entry): number {
+  return (
+    compareText(a.sortKey, b.sortKey) ||
+    compareText(a.customer.id, b.customer.id)
+  );
+}
 
 /** A workshop's customers in memory. The phone and the server search with this. */
 export class CustomerIndex {
-  private readonly entries = new Map<string, Entry>();
-  private readonly vocabulary = new Vocabulary<Entry>();
-  private readonly codeList = new CodeList<Entry>();
-  /** Built when first listed, since a search does not need it. */
-  private byName: AlphabeticalList | null = null;
+  private readonly tables = new SearchTables();
 
   get size(): number {
-    return this.entries.size;
+    return this.tables.size;
   }
 
   /** Adds a customer, or replaces the one with that id. */
   put(customer: Customer): void {
-    this.remove(customer.id);
-    const entry: Entry = {
-      customer,
-      words: [],
-      seenAt: Date.parse(customer.lastVisitAt ?? customer.createdAt),
-    };
-    entry.words = wordsOf(customer.name).map(word =>
-      this.vocabulary.add(word, entry),
-    );
-    this.entries.set(customer.id, entry);
-    this.codeList.add(codesOf(customer), entry);
-    this.byName?.add(customer);
+    this.tables.remove(customer.id);
+    this.tables.add(customer);
   }
 
   remove(id: string): void {
-    const entry = this.entries.get(id);
-    if (entry) {
-      entry.words.forEach(word => this.vocabulary.remove(word, entry));
-      this.entries.delete(id);
-      this.codeList.remove(entry);
-      this.byName?.remove(entry.customer);
-    }
+    this.tables.remove(id);
   }
 
   get(id: string): Customer | undefined {
-    return this.entries.get(id)?.customer;
+    return this.tables.get(id)?.customer;
   }
 
   /** Everyone, in no particular order. */
   customers(): Customer[] {
-    return Array.from(this.entries.values(), ({ customer }) => customer);
+    return this.tables.entries
+      .filter(entry => entry !== undefined)
+      .map(({ customer }) => customer);
   }
 
-  alphabetical(limit: number, after?: NameCursor): Customer[] {
-    this.byName ??= new AlphabeticalList(this.customers());
-    return this.byName.page(limit, after);
+  alphabetical(
+    limit: number,
+    after?: NameCursor,
+    only?: CustomerTest,
+  ): Customer[] {
+    const first = new Shortlist(limit, compareNames);
+    const afterKey = sortKeyOf(after?.name ?? '');
+    const isPastCursor = ({ sortKey, customer }: Entry): boolean =>
+      !after ||
+      sortKey > afterKey ||
+      (sortKey === afterKey && customer.id > after.id);
+    this.tables.entries.forEach(entry => {
+      if (
+        entry &&
+        (!first.cutOff || entry.sortKey <= first.cutOff.sortKey) &&
+        isPastCursor(entry) &&
+        (!only || only(entry.customer))
+      ) {
+        first.add(entry);
+      }
+    });
+    return first.items().map(({ customer }) => customer);
   }
 
   /** Those who last visited or were last registered. */
   recent(limit: number): Customer[] {
-    const hits = Array.from(this.entries.values(), entry => hitOf(entry, 0));
-    return bestOf(hits, limit).map(({ customer }) => customer);
-  }
-
-  /** The best matches by name, phone, document or plate. */
-  search(query: string, limit: number, after?: SearchRank): RankedCustomer[] {
-    const readings = readingsOf(query).map(terms => this.judge(terms));
-    let hits = hitsFor(readings);
-    const doubted = readings.flat().filter(term => mayHoldTypo(term.spelling));
-    if (hits.length < FEW_HITS && doubted.length > 0) {
-      for (const term of doubted) {
-        term.wordCosts = this.vocabulary.judge(term.spelling, forgivingCost);
+    const { entries } = this.tables;
+    const latest = new Shortlist<RankedCustomer>(limit, compareRanks);
+    for (let slot = entries.length - 1; slot >= 0; slot--) {
+      const entry = entries[slot];
+      if (entry && wouldPrecede(entry, 0, latest.cutOff)) {
+        latest.add(ranked(entry, 0));
       }
-      hits = hitsFor(readings);
     }
-    if (hits.length === 0) {
-      const respaced = respacedReadingsOf(query, word =>
-        this.vocabulary.has(word),
-      );
-      hits = hitsFor(respaced.map(terms => this.judge(terms)));
-    }
-    return bestOf(
-      after ? hits.filter(hit => compareRanks(hit, after) > 0) : hits,
-      limit,
-    );
+    return latest.items().map(({ customer }) => customer);
   }
 
-  private judge(terms: Term[]): JudgedTerm[] {
-    return terms.map(({ spelling, place, code }) => ({
-      spelling,
-      place,
-      code,
-      wordCosts: this.vocabulary.judge(spelling, spellingCost),
-      codeHolders: new Set(code && this.codeList.holding(code.trace)),
-    }));
+  /** The best matches by name, phone, document, plate or motorcycle. */
+  search(query: string, limit: number, after?: SearchRank): RankedCustomer[] {
+    const { tables } = this;
+    return findMatches(tables, readingsOf(query, tables.hasWord), {
+      limit,
+      after,
+    });
+  }
+
+  /** The same, with the customers who are only similar. */
+  answer(query: string, { limit, after, only }: Wanted): SearchAnswer {
+    const { tables } = this;
+    const readings = readingsOf(query, tables.hasWord);
+    const matches = findMatches(tables, readings, {
+      limit: Math.max(limit, FEW_MATCHES),
+      after,
+      only,
+    });
+    const isOther: CustomerTest = customer =>
+      (!only || only(customer)) &&
+      !matches.some(({ id }) => id === customer.id);
+    return {
+      matches: matches.slice(0, limit),
+      similar:
+        after || matches.length >= FEW_MATCHES
+          ? []
+          : findSimilar(tables, readings, isOther),
+    };
   }
 }

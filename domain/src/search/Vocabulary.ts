@@ -1,43 +1,34 @@
-import { COST } from './costs';
-import { lacksAtMostOne } from './letterSets';
+import { COST, mayMatch, type WordCost } from './costs';
 import { spellingOf, type Spelling } from './words';
 
-export interface NameWord<Bearer> {
-  spelling: Spelling;
-  /** Everyone who has this word in their name. */
+export interface Word<Bearer> extends Spelling {
+  /** Everything that has this word. */
   bearers: Bearer[];
 }
 
-/** Even with a typo, a match has all but one of the letters typed. Few words do. */
-function isWorthComparing(typed: Spelling, word: Spelling): boolean {
-  return (
-    lacksAtMostOne(word.textLetters, typed.textLetters) ||
-    lacksAtMostOne(word.soundLetters, typed.soundLetters)
-  );
-}
-
-/** The distinct words of a book's names, so that a search judges each one once. */
+/** The distinct words of a book's names or motorcycles, so that a search judges each one once. */
 export class Vocabulary<Bearer> {
-  private readonly words: NameWord<Bearer>[] = [];
-  private readonly byText = new Map<string, NameWord<Bearer>>();
+  readonly words: Word<Bearer>[] = [];
+  private readonly byText = new Map<string, Word<Bearer>>();
 
-  add(text: string, bearer: Bearer): NameWord<Bearer> {
+  add(text: string, bearer: Bearer): Word<Bearer> {
     const known = this.byText.get(text);
     if (known) {
       known.bearers.push(bearer);
       return known;
     }
-    const word = { spelling: spellingOf(text), bearers: [bearer] };
+    const { sound, textLetters, soundLetters } = spellingOf(text);
+    const word = { text, sound, textLetters, soundLetters, bearers: [bearer] };
     this.words.push(word);
     this.byText.set(text, word);
     return word;
   }
 
-  remove(word: NameWord<Bearer>, bearer: Bearer): void {
+  remove(word: Word<Bearer>, bearer: Bearer): void {
     word.bearers.splice(word.bearers.indexOf(bearer), 1);
     if (word.bearers.length === 0) {
       this.words.splice(this.words.indexOf(word), 1);
-      this.byText.delete(word.spelling.text);
+      this.byText.delete(word.text);
     }
   }
 
@@ -46,16 +37,10 @@ export class Vocabulary<Bearer> {
   }
 
   /** The words that a typed one fits, each with its cost. */
-  judge(
-    typed: Spelling,
-    costOf: (typed: Spelling, word: Spelling) => number,
-  ): Map<NameWord<Bearer>, number> {
-    const costs = new Map<NameWord<Bearer>, number>();
-    const near = this.words.filter(word =>
-      isWorthComparing(typed, word.spelling),
-    );
-    for (const word of near) {
-      const cost = costOf(typed, word.spelling);
+  judge(typed: Spelling, costOf: WordCost): Map<Word<Bearer>, number> {
+    const costs = new Map<Word<Bearer>, number>();
+    for (const word of this.words.filter(other => mayMatch(typed, other))) {
+      const cost = costOf(typed, word);
       if (cost !== COST.noMatch) {
         costs.set(word, cost);
       }

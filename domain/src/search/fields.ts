@@ -1,5 +1,7 @@
 import { formatPhone, parsePhone, PLATE_PATTERN } from '../common';
 import { withDigitsForLetters } from './plateReading';
+import { NOT_NAMES, PARTICLES } from './speech';
+import { wordsOf } from './words';
 
 const NUMBER = /^[+(\d][\d ().-]*$/;
 // Cédulas start with 3 too, but they are shorter than a phone or have dots.
@@ -9,7 +11,6 @@ const DOCUMENT =
 const PLATE_BEGINNING = /^([A-Z]{3})\W*(\d[\dOI]?|[OI]\d)\W*([A-Z\d]?)$/;
 /** Enough to search by, and of no use in any field. */
 const LAST_DIGITS = /^\d{4}$/;
-const PARTICLES = ['de', 'del', 'la', 'las', 'los', 'y'];
 
 /** Parts of the registration form, as they would be typed there. */
 export interface QueryFields {
@@ -67,9 +68,11 @@ function takeFrom(words: string[], read: Reader): QueryFields | null {
 /** With capitals, since the search box types in lower case. */
 function nameFrom(words: string[]): QueryFields | null {
   const name = words
-    .filter(word => !LAST_DIGITS.test(word))
+    .filter(
+      word => !LAST_DIGITS.test(word) && !NOT_NAMES.has(wordsOf(word).join('')),
+    )
     .map((word, place) =>
-      place > 0 && PARTICLES.includes(word)
+      place > 0 && PARTICLES.has(word)
         ? word
         : word.charAt(0).toUpperCase() + word.slice(1),
     )

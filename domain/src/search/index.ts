@@ -8,3 +8,8 @@ export * from './coalesced';
 export * from './marks';
 export * from './plateReading';
 export * from './schemas';
+export * from './differences';
+export * from './filters';
+export * from './fleet';
+export * from './nextAppointment';
+export { FEW_MATCHES } from './matching';

@@ -10,3 +10,9 @@ export function lacksAtMostOne(held: number, wanted: number): boolean {
   const lacking = wanted & ~held;
   return (lacking & (lacking - 1)) === 0;
 }
+
+export function lacksAtMostTwo(held: number, wanted: number): boolean {
+  const lacking = wanted & ~held;
+  const butOne = lacking & (lacking - 1);
+  return (butOne & (butOne - 1)) === 0;
+}

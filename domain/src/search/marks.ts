@@ -1,66 +1,47 @@
-import { foldText, formatPhone } from '../common';
-import { formatNationalId, type Customer } from '../customers';
+import { foldText } from '../common';
+import type { Customer, CustomerMotorcycle } from '../customers';
+import { COST } from './costs';
 import {
-  COST,
-  documentCost,
-  forgivingCost,
-  phoneCost,
-  plateCost,
-} from './costs';
-import { readingsOf, respacedReadingsOf, type Code, type Term } from './terms';
-import { spellingOf, wordsOf } from './words';
+  costInPart,
+  partsOf,
+  readingsAmong,
+  type CustomerParts,
+  type Part,
+} from './parts';
+import type { Term } from './terms';
 
-/** Text as it is shown, cut around the part that the query matched, if any. */
+/** Text as it is shown, cut around the stretch to mark, if any. */
 export interface Marked {
   before: string;
   match: string;
   after: string;
 }
 
+export interface MotorcycleMarks {
+  motorcycle: CustomerMotorcycle;
+  plate: Marked;
+  description: Marked[];
+}
+
 export interface CustomerMarks {
   nameWords: Marked[];
+  /** The one that is marked, or else their first. */
   phone: Marked;
   document: Marked;
-  /** The ids of the motorcycles whose plates matched. */
+  fleet: MotorcycleMarks[];
+  /** The motorcycles that the query is about. */
   motorcycleIds: string[];
 }
 
-/** Something shown of a customer, and how well a term fits it. */
-interface Part {
-  shown: string;
-  costOf(term: Term): number;
+function unmarked(shown: string = ''): Marked {
+  return { before: shown, match: '', after: '' };
 }
 
-function namePart(shown: string): Part {
-  const words = wordsOf(shown).map(spellingOf);
-  return {
-    shown,
-    costOf: ({ spelling }) =>
-      Math.min(...words.map(word => forgivingCost(spelling, word))),
-  };
-}
-
-function codePart(shown: string, costOf: (code: Code) => number): Part {
-  return { shown, costOf: ({ code }) => (code ? costOf(code) : COST.noMatch) };
-}
-
-function bestPartsFor(term: Term, parts: Part[]): Part[] {
-  const costs = parts.map(part => part.costOf(term));
-  const lowest = Math.min(...costs);
-  return lowest === COST.noMatch
-    ? []
-    : parts.filter((_, place) => costs[place] === lowest);
-}
-
-/** Where the term's own characters stand. A sound-alike or a typo takes it all. */
-function cutAround({ spelling }: Term, shown: string): Marked {
-  const characters = spelling.text.split('').join('\\W*');
-  const folded = foldText(shown);
-  const found =
-    new RegExp(`^${characters}|${characters}$`).exec(folded) ??
-    new RegExp(characters).exec(folded);
-  const start = found?.index ?? 0;
-  const end = found ? start + found[0].length : shown.length;
+export function markedBetween(
+  shown: string,
+  start: number = 0,
+  end: number = shown.length,
+): Marked {
   return {
     before: shown.slice(0, start),
     match: shown.slice(start, end),
@@ -68,42 +49,88 @@ function cutAround({ spelling }: Term, shown: string): Marked {
   };
 }
 
+/** Of the motorcycles that have a mark, only those with the most keep theirs. */
+export function withMarks(
+  parts: CustomerParts,
+  marks: Map<Part, Marked>,
+): CustomerMarks {
+  const mark = (part: Part): Marked => marks.get(part) ?? unmarked(part.shown);
+  const phone = parts.phones.find(part => marks.has(part)) ?? parts.phones[0];
+  const counts = parts.fleet.map(
+    ({ plate, description }) =>
+      [plate, ...description].filter(part => marks.has(part)).length,
+  );
+  const most = Math.max(1, ...counts);
+  const meant = parts.fleet.filter((_, place) => counts[place] === most);
+  return {
+    nameWords: parts.nameWords.map(mark),
+    phone: phone ? mark(phone) : unmarked(),
+    document: mark(parts.document),
+    fleet: parts.fleet.map(one => {
+      const show = meant.includes(one)
+        ? mark
+        : ({ shown }: Part) => unmarked(shown);
+      return {
+        motorcycle: one.motorcycle,
+        plate: show(one.plate),
+        description: one.description.map(show),
+      };
+    }),
+    motorcycleIds: meant.map(({ motorcycle }) => motorcycle.id),
+  };
+}
+
+/** Where the terms' own characters stand. A sound-alike or a typo takes it all. */
+function cutAround({ spelling }: Term, shown: string): Marked {
+  const characters = spelling.text.split('').join('\\W*');
+  const folded = foldText(shown);
+  const found =
+    new RegExp(`^${characters}|${characters}$`).exec(folded) ??
+    new RegExp(characters).exec(folded);
+  return found
+    ? markedBetween(shown, found.index, found.index + found[0].length)
+    : markedBetween(shown);
+}
+
+interface Fit {
+  term: Term;
+  cost: number;
+  best: Part[];
+}
+
+function fitOf(term: Term, parts: Part[]): Fit {
+  const costs = parts.map(part => costInPart(term, part));
+  const cost = Math.min(...costs);
+  return {
+    term,
+    cost,
+    best: parts.filter((_, place) => costs[place] === cost),
+  };
+}
+
+/** The terms of the reading that fits best, or none if no reading does. */
+function bestFits(parts: Part[], query: string): Fit[] {
+  let best: Fit[] = [];
+  let lowest = COST.noMatch;
+  for (const reading of readingsAmong(parts, query)) {
+    const fits = reading.terms.map(term => fitOf(term, parts));
+    const total = fits.reduce((sum, { cost }) => sum + cost, reading.cost);
+    if (total < lowest) {
+      best = fits;
+      lowest = total;
+    }
+  }
+  return best;
+}
+
 /** Shows why a query found a customer. */
 export function marksFor(customer: Customer, query: string): CustomerMarks {
-  const nameWords = customer.name.normalize().split(' ').map(namePart);
-  const phone = codePart(formatPhone(customer.phone), code =>
-    phoneCost(code, customer.phone ?? ''),
-  );
-  const document = codePart(formatNationalId(customer), code =>
-    documentCost(code, customer),
-  );
-  const plates = customer.motorcycles.map(({ id, plate }) => ({
-    id,
-    ...codePart(plate, code => plateCost(code, plate)),
-  }));
-  const parts = [...nameWords, phone, document, ...plates];
-
-  const names = wordsOf(customer.name);
-  const respaced = respacedReadingsOf(query, word => names.includes(word));
-  const fits = [...readingsOf(query), ...respaced]
-    .map(terms =>
-      terms.map(term => ({ term, best: bestPartsFor(term, parts) })),
-    )
-    .find(reading => reading.every(({ best }) => best.length > 0));
-
-  function mark(part: Part): Marked {
-    const fit = fits?.find(({ best }) => best.includes(part));
-    return fit
-      ? cutAround(fit.term, part.shown)
-      : { before: part.shown, match: '', after: '' };
+  const parts = partsOf(customer);
+  const marks = new Map<Part, Marked>();
+  for (const { term, best } of bestFits(parts.all, query)) {
+    best
+      .filter(part => !marks.has(part))
+      .forEach(part => marks.set(part, cutAround(term, part.shown)));
   }
-
-  return {
-    nameWords: nameWords.map(mark),
-    phone: mark(phone),
-    document: mark(document),
-    motorcycleIds: plates
-      .filter(plate => mark(plate).match)
-      .map(({ id }) => id),
-  };
+  return withMarks(parts, marks);
 }

@@ -1,6 +1,16 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema, searchTextSchema } from '../common';
-import { customerSchema } from '../customers';
+import {
+  idSchema,
+  pageQuerySchema,
+  searchTextSchema,
+  type ItemsPage,
+} from '../common';
+import {
+  customerAnswerSchema,
+  customerSchema,
+  type Customer,
+} from '../customers';
+import { CUSTOMER_FILTERS } from './filters';
 
 /** An NFC tag's serial number, of 4 to 16 bytes, in hex. */
 const tagIdSchema = z
@@ -9,12 +19,24 @@ const tagIdSchema = z
   .regex(/^[\dA-F]{8,32}$/);
 
 export const customerQuerySchema = pageQuerySchema.extend({
-  /** A name, phone, document or plate. Without it, everyone by name. */
+  /** A name, phone, document, plate or motorcycle. Without it, everyone by name. */
   q: searchTextSchema.optional(),
+  /** Only those with a motorcycle in the workshop, who came in the last month, not seen for six months, or with details missing. */
+  filter: z.enum(CUSTOMER_FILTERS).optional(),
   /** In place of `q`: the customer whose motorcycle has this tag. */
   tag: tagIdSchema.optional(),
 });
 export type CustomerQuery = z.output<typeof customerQuerySchema>;
+
+export const customerResultsSchema = z.object({
+  items: z.array(customerAnswerSchema),
+  /** When fewer than five match `q`, the closest others. Only a first page has any. */
+  similar: z.array(customerAnswerSchema),
+  nextCursor: z.string().nullable(),
+});
+export interface CustomerResults extends ItemsPage<Customer> {
+  similar: Customer[];
+}
 
 /** Where a customer stands in the results of a search. */
 export const searchRankSchema = z.object({

@@ -1,53 +1,39 @@
-import { withDigitsForLetters } from './plateReading';
+import { probesFor, type Probe } from './codes';
+import { COST } from './costs';
+import { memoized } from './memoized';
+import { respacingsOf, type Piece } from './respacing';
+import { LEAD_INS, PARTICLES } from './speech';
 import { spellingOf, wordsOf, type Spelling } from './words';
 
 const COUNTRY_CODE = /(\+|^00)\s*57(?=\D*[36])/;
-const DOCUMENT_LABEL = /\b(cc|ce|ti|ppt|nit) (?=\d{5})/;
+const LABEL_ON_NUMBER = /\b(cc|ce|ti|ppt|nit|cel|tel)(?=\d{5}|\d+ \d{3})/;
 const GROUPS_OF_DIGITS = /\b\d+( \d+\b)+/g;
+
+const SPACED_PLATE = /\b([a-z]{3}) ?(\d\d) ?([a-z\d])\b/;
 /** A phone with its 57. Any more digits in a row are two numbers. */
 const LONGEST_NUMBER = 12;
-const DIGITS = /^\d+$/;
-const PLATE_LETTERS = /^[A-Z]{1,3}$/;
-// A plate has no digit left when both were typed as O or I.
-const MIXED = /\d|^[A-Z]{3}[OI]{2}[A-Z]$/;
 /** `KDT 40F`, `40 F`, or a passport's `AB 123456`. */
 const LONGEST_CODE_START = 3;
 /** Further words are ignored: they would add work and narrow nothing. */
 const MAX_TERMS = 10;
-const SHORTEST_NAME = 3;
 
 /** One word of a query. A customer is found when every term fits them. */
 export interface Term {
   spelling: Spelling;
-  /** Its place in the query. */
-  place: number;
-  /** Null when it can only be a name. */
-  code: Code | null;
+  /** Empty when it can only be a word. */
+  probes: Probe[];
+  /** It was not typed as a word, so it fits nothing but that very word. */
+  isWhole: boolean;
 }
 
-/** A term read as part of a phone, a document or a plate. */
-export interface Code {
-  text: string;
-  kind: 'digits' | 'plateLetters' | 'mixed';
-  /** What a customer's `codesOf` must hold for this to match. */
-  trace: string;
-}
-
-function codeOf(word: string): Code | null {
-  const text = word.toUpperCase();
-  if (DIGITS.test(text)) {
-    return { text, kind: 'digits', trace: text };
-  }
-  if (PLATE_LETTERS.test(text)) {
-    return { text, kind: 'plateLetters', trace: word };
-  }
-  return MIXED.test(text)
-    ? { text, kind: 'mixed', trace: withDigitsForLetters(text) }
-    : null;
-}
-
-function termOf(word: string, place: number): Term {
-  return { spelling: spellingOf(word), place, code: codeOf(word) };
+/** One way to understand a query. */
+export interface Reading {
+  /** In the order typed. Readings of one query share their terms. */
+  terms: Term[];
+  /** What it adds to its terms' costs, for straying from what was typed. */
+  cost: number;
+  /** Worth trying only when the others find nobody. */
+  isGuess: boolean;
 }
 
 function joinedIfOneNumber(groups: string): string {
@@ -55,47 +41,88 @@ function joinedIfOneNumber(groups: string): string {
   return number.length <= LONGEST_NUMBER ? number : groups;
 }
 
-/**
- * The ways to read a query. `ana 123` has two: the plate ANA123, and an Ana
- * with 123 in one of her numbers.
- */
-export function readingsOf(query: string): Term[][] {
-  const words = wordsOf(query.replace(COUNTRY_CODE, ' '))
+function typedWords(query: string): string[] {
+  return wordsOf(query.replace(COUNTRY_CODE, ' '))
     .join(' ')
+    .replace(LABEL_ON_NUMBER, '$1 ')
     .replace(GROUPS_OF_DIGITS, joinedIfOneNumber)
-    .replace(DOCUMENT_LABEL, '')
-    .split(' ', MAX_TERMS);
-  const [first, ...others] = words;
-  if (!first) {
-    return [];
-  }
-  // Longest first, or in `mar maria` the short term would take María for itself.
-  const apart = words
-    .map(termOf)
-    .sort((a, b) => b.spelling.text.length - a.spelling.text.length);
-  if (others.length === 0 || first.length > LONGEST_CODE_START) {
-    return [apart];
-  }
-  const together = termOf(words.join(''), 0);
-  return together.code ? [[together], apart] : [apart];
+    .split(' ', MAX_TERMS)
+    .filter(Boolean);
 }
 
-/** The readings with one missing space put back after a known name: `luzmarina`. */
-export function respacedReadingsOf(
+/** Without titles, labels and particles. The last word stays: `don` may become Donado. */
+function essentialWords(words: string[]): string[] {
+  return words.filter(
+    (word, place) =>
+      place === words.length - 1 ||
+      !(LEAD_INS.has(word) || PARTICLES.has(word)),
+  );
+}
+
+/** With the parts of a plate or passport put together, if there are any. */
+function withCodeJoined(words: string[]): string[] {
+  const together = words.join('');
+  const withPlate = words.join(' ').replace(SPACED_PLATE, '$1$2$3').split(' ');
+  const isOneCode =
+    (words[0] ?? '').length <= LONGEST_CODE_START &&
+    probesFor(together).length > 0;
+  return withPlate.length === words.length && isOneCode
+    ? [together]
+    : withPlate;
+}
+
+function asTyped(words: string[]): Piece[] {
+  return words.map(text => ({ text, kind: 'typed' }));
+}
+
+/**
+ * The ways to read a query, among words that `isKnown`. `ana 123` has two: the
+ * plate ANA123, and an Ana with 123 in one of her numbers.
+ */
+export function readingsOf(
   query: string,
-  isName: (word: string) => boolean,
-): Term[][] {
-  const words = wordsOf(query);
-  const readings: Term[][] = [];
-  words.forEach((word, place) => {
-    for (let cut = SHORTEST_NAME; cut <= word.length - SHORTEST_NAME; cut++) {
-      const name = word.slice(0, cut);
-      if (isName(name)) {
-        const respaced = [...words];
-        respaced[place] = `${name} ${word.slice(cut)}`;
-        readings.push(...readingsOf(respaced.join(' ')));
-      }
-    }
-  });
-  return readings;
+  isKnown: (word: string) => boolean,
+): Reading[] {
+  const wholeTerm = memoized((text: string): Term => ({
+    spelling: spellingOf(text),
+    probes: [],
+    isWhole: true,
+  }));
+  const openTerm = memoized((text: string): Term => ({
+    spelling: spellingOf(text),
+    probes: probesFor(text),
+    isWhole: false,
+  }));
+
+  function readingOf(pieces: Piece[], cost: number): Reading {
+    return {
+      terms: pieces.map(({ text, kind }) =>
+        kind === 'known' ? wholeTerm(text) : openTerm(text),
+      ),
+      cost,
+      isGuess: pieces.some(({ kind }) => kind === 'guess'),
+    };
+  }
+
+  function spacingsOf(words: string[], cost: number): Reading[] {
+    const joined = withCodeJoined(words);
+    return [
+      ...(joined.length < words.length
+        ? [readingOf(asTyped(joined), cost)]
+        : []),
+      readingOf(asTyped(words), cost),
+      ...respacingsOf(words, isKnown).map(pieces =>
+        readingOf(pieces, cost + COST.respaced),
+      ),
+    ];
+  }
+
+  const words = typedWords(query);
+  const essential = essentialWords(words);
+  return [
+    ...(words.length > 0 ? spacingsOf(words, 0) : []),
+    ...(essential.join() === words.join()
+      ? []
+      : spacingsOf(essential, COST.wordsLeftOut)),
+  ];
 }

@@ -1,5 +1,6 @@
 import { foldText } from '../common';
 import { letterSetOf } from './letterSets';
+import { SHORT_FORMS } from './speech';
 
 const APOSTROPHES = /['’´`]/g;
 const DOTS_OF_INITIALS = /\b([a-z])\.(?=[a-z]\b)/g;
@@ -27,7 +28,7 @@ const SOUND_RULES: [RegExp, string][] = [
 
 export interface Spelling {
   text: string;
-  /** Empty for a word with a digit, which must match as it was typed. */
+  /** `Mª` sounds as `María`. Empty for a word with a digit, which must match as it was typed. */
   sound: string;
   textLetters: number;
   soundLetters: number;
@@ -37,6 +38,7 @@ export interface Spelling {
 export function wordsOf(text: string): string[] {
   const bare = foldText(text)
     .replace(APOSTROPHES, '')
+    .replace(/ª/g, 'a')
     .replace(DOTS_OF_INITIALS, '$1');
   return bare.match(WORDS) ?? [];
 }
@@ -44,7 +46,7 @@ export function wordsOf(text: string): string[] {
 function soundOf(word: string): string {
   return SOUND_RULES.reduce(
     (sound, [spelling, replacement]) => sound.replace(spelling, replacement),
-    word,
+    SHORT_FORMS.get(word) ?? word,
   );
 }
 

@@ -1,15 +1,17 @@
 import {
   bookChangesQuerySchema,
   bookChangesSchema,
-  customerAnswerSchema,
   customerQuerySchema,
-  itemsPageOf,
+  customerResultsSchema,
   nameCursorSchema,
   searchRankSchema,
+  testOfFilter,
   type Customer,
+  type CustomerAnswer,
   type CustomerIndex,
   type CustomerQuery,
-  type ItemsPage,
+  type CustomerResults,
+  type CustomerTest,
   type PageQuery,
 } from '@guaya/domain';
 import { answerOf } from '../customers/queries';
@@ -27,25 +29,41 @@ const CHANGES_PER_ANSWER = 1_000;
 function byName(
   book: CustomerIndex,
   { limit, cursor }: PageQuery,
-): ItemsPage<Customer> {
+  only: CustomerTest | undefined,
+): CustomerResults {
   const customers = book.alphabetical(
     limit + 1,
     readCursor(cursor, nameCursorSchema),
+    only,
   );
-  return toItemsPage(customers, limit, ({ name, id }) => ({ name, id }));
+  return {
+    ...toItemsPage(customers, limit, ({ name, id }) => ({ name, id })),
+    similar: [],
+  };
 }
 
 function byMatch(
   book: CustomerIndex,
   query: string,
   { limit, cursor }: PageQuery,
-): ItemsPage<Customer> {
+  only: CustomerTest | undefined,
+): CustomerResults {
+  const after = readCursor(cursor, searchRankSchema);
+  const { matches, similar } = book.answer(query, {
+    limit: limit + 1,
+    after,
+    only,
+  });
   const { items, nextCursor } = toItemsPage(
-    book.search(query, limit + 1, readCursor(cursor, searchRankSchema)),
+    matches,
     limit,
     ({ cost, seenAt, id }) => ({ cost, seenAt, id }),
   );
-  return { items: items.map(({ customer }) => customer), nextCursor };
+  return {
+    items: items.map(({ customer }) => customer),
+    similar: similar.map(({ customer }) => customer),
+    nextCursor,
+  };
 }
 
 export function searchRoutes(app: App): void {
@@ -54,15 +72,15 @@ export function searchRoutes(app: App): void {
 
   async function find(
     workshopId: string,
-    { q, tag, ...page }: CustomerQuery,
-  ): Promise<ItemsPage<Customer>> {
+    { q, tag, filter, ...page }: CustomerQuery,
+  ): Promise<CustomerResults> {
     if (tag) {
       const items = await listCustomersWithTag(app.db, workshopId, tag);
-      return { items, nextCursor: null };
+      return { items, similar: [], nextCursor: null };
     }
     const book = await copies.current(workshopId);
-    const found = q ? byMatch(book, q, page) : byName(book, page);
-    return { ...found, items: await withLongNotes(app.db, found.items) };
+    const only = filter && testOfFilter(filter, app.clock());
+    return q ? byMatch(book, q, page, only) : byName(book, page, only);
   }
 
   app.get(
@@ -72,14 +90,24 @@ export function searchRoutes(app: App): void {
       schema: {
         summary: 'Find customers, best match first, or list them by name',
         querystring: customerQuerySchema,
-        response: { 200: itemsPageOf(customerAnswerSchema) },
+        response: { 200: customerResultsSchema },
       },
     },
     async request => {
       const workshopId = workshopIdOf(request);
-      const { items, nextCursor } = await find(workshopId, request.query);
+      const { items, similar, nextCursor } = await find(
+        workshopId,
+        request.query,
+      );
+      const answersOf = async (
+        customers: Customer[],
+      ): Promise<CustomerAnswer[]> =>
+        (await withLongNotes(app.db, customers)).map(customer =>
+          answerOf(workshopId, customer),
+        );
       return {
-        items: items.map(customer => answerOf(workshopId, customer)),
+        items: await answersOf(items),
+        similar: await answersOf(similar),
         nextCursor,
       };
     },

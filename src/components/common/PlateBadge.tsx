@@ -1,7 +1,7 @@
 import { colors, gaps } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from './AppText';
 
 interface PlateBadgeProps {
@@ -9,14 +9,22 @@ interface PlateBadgeProps {
   large?: boolean;
   /** Rings the plate that a search matched. */
   marked?: boolean;
+  /** Underlines the characters that are not as they were typed. */
+  differing?: { start: number; end: number };
 }
+
+const LETTERS = 3;
 
 export function PlateBadge({
   plate,
   large,
   marked,
+  differing: { start, end } = { start: 0, end: 0 },
 }: PlateBadgeProps): ReactNode {
   const { t } = useTranslation();
+  const spaced = `${plate.slice(0, LETTERS)}\u00a0${plate.slice(LETTERS)}`;
+  const from = start < LETTERS ? start : start + 1;
+  const to = end <= LETTERS ? end : end + 1;
   return (
     <View style={styles.holder}>
       <View
@@ -31,7 +39,15 @@ export function PlateBadge({
           color="plateInk"
           style={styles.letters}
         >
-          {`${plate.slice(0, 3)}\u00a0${plate.slice(3)}`}
+          {start < end ? (
+            <>
+              {spaced.slice(0, from)}
+              <Text style={styles.differing}>{spaced.slice(from, to)}</Text>
+              {spaced.slice(to)}
+            </>
+          ) : (
+            spaced
+          )}
         </AppText>
       </View>
     </View>
@@ -53,4 +69,9 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 0 2px ${colors.surface}, 0 0 0 5px ${colors.action}`,
   },
   letters: { letterSpacing: 1 },
+  differing: {
+    color: colors.dangerText,
+    backgroundColor: colors.dangerWash,
+    textDecorationLine: 'underline',
+  },
 });

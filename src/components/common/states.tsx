@@ -17,6 +17,7 @@ export interface EmptyStateProps {
   /** What to do next. */
   body: string;
   action?: ActionButtonProps;
+  otherAction?: ActionButtonProps;
   tone?: ToneName;
 }
 
@@ -38,6 +39,7 @@ export function EmptyState({
   title,
   body,
   action,
+  otherAction,
   tone,
 }: EmptyStateProps): ReactNode {
   return (
@@ -52,6 +54,7 @@ export function EmptyState({
       {action && (
         <View style={styles.action}>
           <ActionButton {...action} />
+          {otherAction && <ActionButton look="outline" {...otherAction} />}
         </View>
       )}
     </View>
@@ -91,5 +94,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: gaps.gutter,
     paddingVertical: gaps.gutter * 2,
   },
-  action: { alignSelf: 'stretch', marginTop: gaps.small },
+  action: { alignSelf: 'stretch', gap: gaps.small, marginTop: gaps.small },
 });

@@ -6,10 +6,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ActionButton } from '../buttons/ActionButton';
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/layout';
 import { PlateBadge } from '../common/PlateBadge';
+import { FleetFinder, LARGEST_PLAIN_FLEET } from '../inputs/FleetFinder';
 import { Labelled, outlineStyles } from '../inputs/Labelled';
 import { useFormField } from './useFormField';
 
@@ -80,9 +82,28 @@ export function FormMotorcycle({
   const [hasChosen, setChosen] = useState(false);
   usePreselection(name, hasChosen ? undefined : onlyOne?.id);
 
+  const [isChanging, setChanging] = useState(false);
+  // Once one of a fleet is chosen, the rest make room for what the form asks next.
+  const settled =
+    motorcycles.length > LARGEST_PLAIN_FLEET &&
+    !isChanging &&
+    motorcycles.find(({ id }) => id === value);
+
   function choose(id: string): void {
     setChosen(true);
+    setChanging(false);
     setValue(optional && id === value ? '' : id);
+  }
+
+  function optionFor(motorcycle: Choosable): ReactNode {
+    return (
+      <Option
+        key={motorcycle.id}
+        motorcycle={motorcycle}
+        isSelected={motorcycle.id === value}
+        onPress={() => choose(motorcycle.id)}
+      />
+    );
   }
 
   return (
@@ -92,15 +113,23 @@ export function FormMotorcycle({
       error={error}
     >
       <Column gap="small">
-        {motorcycles.map(motorcycle => (
-          <Option
-            key={motorcycle.id}
-            motorcycle={motorcycle}
-            isSelected={motorcycle.id === value}
-            onPress={() => choose(motorcycle.id)}
-          />
-        ))}
-        {children}
+        {settled ? (
+          <>
+            {optionFor(settled)}
+            <ActionButton
+              look="outline"
+              label={t('search.fleet.change')}
+              onPress={() => setChanging(true)}
+            />
+          </>
+        ) : (
+          <>
+            <FleetFinder motorcycles={motorcycles} pickedId={value}>
+              {shown => shown.map(optionFor)}
+            </FleetFinder>
+            {children}
+          </>
+        )}
       </Column>
     </Labelled>
   );

@@ -12,7 +12,7 @@ import { Row } from '../common/layout';
 export interface TitleBarProps {
   title: string;
   subtitle?: string;
-  action?: IconAction;
+  action?: IconAction | IconAction[];
 }
 
 export function TitleBar({
@@ -49,7 +49,9 @@ export function TitleBar({
           </AppText>
         ) : null}
       </View>
-      {action && <IconButton look="onBrand" {...action} />}
+      {[action ?? []].flat().map(one => (
+        <IconButton key={one.label} look="onBrand" {...one} />
+      ))}
     </Row>
   );
 }

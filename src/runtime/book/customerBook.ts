@@ -4,8 +4,10 @@ import {
   phonesOf,
   type Customer,
   type CustomerIndex,
+  type CustomerTest,
   type IdentityDocument,
   type MotorcycleWithCustomer,
+  type SearchAnswer,
 } from '@guaya/domain';
 
 /** The workshop's whole book, read without the network. Each change makes a new one. */
@@ -17,9 +19,10 @@ export interface CustomerBook {
   byPlate(plate: string): MotorcycleWithCustomer | undefined;
   byTag(nfcTagId: string): MotorcycleWithCustomer | undefined;
   /** In alphabetical order. */
-  all(limit?: number): Customer[];
+  all(limit?: number, only?: CustomerTest): Customer[];
+  count(only: CustomerTest): number;
   recent(limit: number): Customer[];
-  search(query: string, limit: number): Customer[];
+  search(query: string, limit: number, only?: CustomerTest): SearchAnswer;
 }
 
 export function customerBookOver(index: CustomerIndex): CustomerBook {
@@ -32,9 +35,10 @@ export function customerBookOver(index: CustomerIndex): CustomerBook {
       index.customers().filter(customer => phonesOf(customer).includes(phone)),
     byPlate: plate => motorcycleAmong(index.customers(), { plate }),
     byTag: nfcTagId => motorcycleAmong(index.customers(), { nfcTagId }),
-    all: (limit = Infinity) => index.alphabetical(limit),
+    all: (limit = Infinity, only = undefined) =>
+      index.alphabetical(limit, undefined, only),
+    count: only => index.customers().filter(only).length,
     recent: limit => index.recent(limit),
-    search: (query, limit) =>
-      index.search(query, limit).map(({ customer }) => customer),
+    search: (query, limit, only) => index.answer(query, { limit, only }),
   };
 }

@@ -7,6 +7,7 @@ import {
   ScrollBody,
   TitledPage,
 } from '@components';
+import { FleetFinder } from '@components/inputs/FleetFinder';
 import { useCustomer } from '@hooks/customers/useCustomer';
 import { useContinueWith } from '@hooks/search/useContinueWith';
 import { useTagActions } from '@hooks/search/useTags';
@@ -37,23 +38,31 @@ export function AssignTagScreen({
       {customer => (
         <TitledPage title={t('search.tag.link')} subtitle={customer.name}>
           <ScrollBody>
-            {customer.motorcycles
-              .filter(({ id }) => !pickedId || id === pickedId)
-              .map(motorcycle => (
-                <Panel key={motorcycle.id}>
-                  <MotorcycleRow motorcycle={motorcycle} />
-                  {motorcycle.nfcTagId ? (
-                    <AppText color="actionText">
-                      {t('search.tag.willReplace')}
-                    </AppText>
-                  ) : null}
-                  <ActionButton
-                    needsConnection
-                    label={t('search.tag.linkTo', { plate: motorcycle.plate })}
-                    onPress={() => assignTo(motorcycle.id)}
-                  />
-                </Panel>
-              ))}
+            <FleetFinder
+              motorcycles={customer.motorcycles.filter(
+                ({ id }) => !pickedId || id === pickedId,
+              )}
+            >
+              {shown =>
+                shown.map(motorcycle => (
+                  <Panel key={motorcycle.id}>
+                    <MotorcycleRow motorcycle={motorcycle} />
+                    {motorcycle.nfcTagId ? (
+                      <AppText color="actionText">
+                        {t('search.tag.willReplace')}
+                      </AppText>
+                    ) : null}
+                    <ActionButton
+                      needsConnection
+                      label={t('search.tag.linkTo', {
+                        plate: motorcycle.plate,
+                      })}
+                      onPress={() => assignTo(motorcycle.id)}
+                    />
+                  </Panel>
+                ))
+              }
+            </FleetFinder>
             {customer.motorcycles.length === 0 && (
               <EmptyState
                 icon={Motorbike}

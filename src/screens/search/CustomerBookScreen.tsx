@@ -2,7 +2,9 @@ import { formatNumber } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useCustomerBook } from '@hooks/customers/useCustomerBook';
 import { useExportBook } from '@hooks/customers/useExportBook';
-import FileDown from 'lucide-react-native/icons/file-down';
+import { useNavigation } from '@react-navigation/native';
+import FileInput from 'lucide-react-native/icons/file-input';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerSearchPage } from './CustomerSearchPage';
@@ -11,7 +13,16 @@ export function CustomerBookScreen(): ReactNode {
   const { t } = useTranslation();
   const count = useCustomerBook()?.size;
   const { role } = useUser();
+  const navigation = useNavigation();
   const exportBook = useExportBook();
+  const adminActions = [
+    {
+      icon: FileInput,
+      label: t('search.import'),
+      onPress: () => navigation.navigate('ImportCustomers'),
+    },
+    { icon: Share2, label: t('search.export'), onPress: exportBook },
+  ];
   return (
     <CustomerSearchPage
       title={t('tabs.CustomerBook')}
@@ -20,11 +31,8 @@ export function CustomerBookScreen(): ReactNode {
           ? t('search.count', { count, written: formatNumber(count) })
           : undefined
       }
-      action={
-        role === 'admin'
-          ? { icon: FileDown, label: t('search.export'), onPress: exportBook }
-          : undefined
-      }
+      action={role === 'admin' ? adminActions : undefined}
+      hasFilters={count !== 0}
     />
   );
 }

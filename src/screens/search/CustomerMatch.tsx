@@ -1,121 +1,49 @@
-import {
-  AppText,
-  Column,
-  InitialsAvatar,
-  Panel,
-  PlateBadge,
-  Row,
-  UnsentTag,
-} from '@components';
-import {
-  marksFor,
-  motorcycleName,
-  type Customer,
-  type CustomerMotorcycle,
-  type Marked,
-} from '@guaya/domain';
+import { AppText, Column, InitialsAvatar, Panel, UnsentTag } from '@components';
+import { nextAppointmentOf } from '@guaya/domain';
+import { useDateFormat } from '@hooks/common/useDateFormat';
+import type { Candidate } from '@hooks/search/useCustomerSearch';
 import type { PickedCustomer } from '@navigation/types';
-import { colors, gaps } from '@theme';
-import { Fragment, type ReactNode } from 'react';
+import { gaps } from '@theme';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { CustomerSummary } from './CustomerSummary';
+import { useMarks } from './useMarks';
 
-const PLATES_SHOWN = 2;
-
-function MarkedText({ before, match, after }: Marked): ReactNode {
-  return (
-    <>
-      {before}
-      {match ? <Text style={styles.match}>{match}</Text> : null}
-      {after}
-    </>
-  );
-}
-
-interface PlatesProps {
-  motorcycles: CustomerMotorcycle[];
-  markedIds: string[];
-}
-
-/** Plates that matched come first, so that they show in a fleet too. */
-function Plates({ motorcycles, markedIds }: PlatesProps): ReactNode {
-  const isMarked = ({ id }: CustomerMotorcycle): boolean =>
-    markedIds.includes(id);
-  const shown = [
-    ...motorcycles.filter(isMarked),
-    ...motorcycles.filter(motorcycle => !isMarked(motorcycle)),
-  ].slice(0, PLATES_SHOWN);
-  const hiddenCount = motorcycles.length - shown.length;
-  const only = motorcycles.length === 1 ? motorcycles[0] : undefined;
-  return (
-    <Row wrap={!only}>
-      {shown.map(motorcycle => (
-        <PlateBadge
-          key={motorcycle.id}
-          plate={motorcycle.plate}
-          marked={isMarked(motorcycle)}
-        />
-      ))}
-      {only && (
-        <AppText variant="caption" numberOfLines={1}>
-          {motorcycleName(only)}
-        </AppText>
-      )}
-      {hiddenCount > 0 && <AppText variant="strong">+{hiddenCount}</AppText>}
-    </Row>
-  );
-}
-
-interface CustomerMatchProps {
-  customer: Customer;
+interface CustomerMatchProps extends Candidate {
   query: string;
-  /** Names the motorcycle too when the query singled one out. */
   onPick(picked: PickedCustomer): void;
 }
 
 export function CustomerMatch({
-  customer,
   query,
   onPick,
+  ...candidate
 }: CustomerMatchProps): ReactNode {
   const { t } = useTranslation();
-  const { nameWords, phone, document, motorcycleIds } = marksFor(
-    customer,
-    query,
-  );
-  const picked = {
-    customerId: customer.id,
-    ...(motorcycleIds.length === 1 && { motorcycleId: motorcycleIds[0] }),
-  };
+  const dates = useDateFormat();
+  const { marks, picked } = useMarks(candidate, query);
+  const { customer } = candidate;
+  const appointment = nextAppointmentOf(customer, new Date());
   return (
     <Panel onPress={() => onPick(picked)} style={styles.card}>
       <InitialsAvatar name={customer.name} />
       <Column fill gap="tiny">
-        <AppText variant="title">
-          {nameWords.map((word, place) => (
-            <Fragment key={place}>
-              {place > 0 && ' '}
-              <MarkedText {...word} />
-            </Fragment>
-          ))}
-        </AppText>
-        <Row wrap style={styles.numbers}>
+        <CustomerSummary {...candidate} marks={marks} />
+        {customer.lastVisitAt ? (
           <AppText variant="caption">
-            <MarkedText {...phone} />
+            {t('search.lastVisit', {
+              day: dates.day(customer.lastVisitAt, 'short'),
+            })}
           </AppText>
-          {customer.documentType && (
-            <AppText variant="caption">
-              {t(`customers.documentTypes.${customer.documentType}`)}{' '}
-              <MarkedText {...document} />
-            </AppText>
-          )}
-        </Row>
-        {customer.motorcycles.length > 0 && (
-          <Plates
-            motorcycles={customer.motorcycles}
-            markedIds={motorcycleIds}
-          />
-        )}
+        ) : null}
+        {appointment ? (
+          <AppText variant="caption" color="actionText">
+            {t('search.appointment', {
+              time: dates.dayAndTime(appointment, 'brief'),
+            })}
+          </AppText>
+        ) : null}
         <UnsentTag id={customer.id} />
       </Column>
     </Panel>
@@ -123,7 +51,5 @@ export function CustomerMatch({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: gaps.cards },
-  numbers: { rowGap: 0, columnGap: gaps.cards },
-  match: { color: colors.text, backgroundColor: colors.actionSoft },
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: gaps.cards },
 });

@@ -1,70 +1,72 @@
 import {
   ActionButton,
+  AppText,
   Column,
   PagedList,
   SectionHeading,
-  type EmptyStateProps,
 } from '@components';
 import type { Customer } from '@guaya/domain';
 import { useContinueWith } from '@hooks/search/useContinueWith';
 import {
   useCustomerMatches,
   useRecentCustomers,
+  type Candidate,
+  type CustomerMatches,
 } from '@hooks/search/useCustomerSearch';
-import type { NextScreen, PickedCustomer } from '@navigation/types';
+import type { PickedCustomer } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { CustomerMatch } from './CustomerMatch';
 import { ScanButtons } from './ScanButtons';
+import { useNoResults, type ResultsSubject } from './useNoResults';
 
-interface ListedCustomer {
+interface ListedCustomer extends Candidate {
   id: string;
-  customer: Customer;
   /** Set on the first row of a section. */
   heading?: string;
 }
 
 /** A recent customer is listed again among everyone, hence the heading in the id. */
-function section(customers: Customer[], heading?: string): ListedCustomer[] {
+function section(
+  customers: Customer[],
+  heading?: string,
+  isSimilar: boolean = false,
+): ListedCustomer[] {
   return customers.map((customer, place) => ({
     id: `${heading} ${customer.id}`,
     customer,
+    isSimilar,
     heading: place === 0 ? heading : undefined,
   }));
 }
 
 function useRows(
-  query: string,
-  matches: Customer[] | undefined,
+  { data: matches, similar }: CustomerMatches,
+  isEveryone: boolean,
 ): ListedCustomer[] | undefined {
   const { t } = useTranslation();
   const recent = useRecentCustomers();
-  if (!matches || query || recent.length === 0) {
-    return matches && section(matches);
+  if (!matches) {
+    return undefined;
   }
-  return [
-    ...section(recent, t('search.recent')),
-    ...section(matches, t('search.everyone')),
-  ];
+  return isEveryone && recent.length > 0
+    ? [
+        ...section(recent, t('search.recent')),
+        ...section(matches, t('search.everyone')),
+      ]
+    : [...section(matches), ...section(similar, t('search.similar'), true)];
 }
 
-interface CustomerResultsProps {
-  query: string;
-  /** Without it, a customer opens over this screen. */
-  next?: NextScreen;
-}
-
-function Results({ query, next }: CustomerResultsProps): ReactNode {
-  const { t } = useTranslation();
+function Results(subject: ResultsSubject): ReactNode {
+  const { query, filter, next } = subject;
   const navigation = useNavigation();
   const continueWith = useContinueWith(next);
-  const matches = useCustomerMatches(query);
-  const rows = useRows(query, matches.data);
+  const matches = useCustomerMatches(query, filter);
+  const isEveryone = !query && !filter;
+  const rows = useRows(matches, isEveryone);
+  const noResults = useNoResults(subject);
 
   function pick(picked: PickedCustomer): void {
     Keyboard.dismiss();
@@ -75,36 +77,29 @@ function Results({ query, next }: CustomerResultsProps): ReactNode {
     }
   }
 
-  const register = {
-    icon: UserPlus,
-    label: t(query ? 'search.registerAsNew' : 'search.register'),
-    onPress: () => navigation.navigate('RegisterCustomer', { query, next }),
-  };
-  const empty: EmptyStateProps = query
-    ? {
-        icon: SearchX,
-        title: t('search.noMatch', { query }),
-        body: t('search.noMatchBody'),
-      }
-    : {
-        icon: Users,
-        title: t('search.emptyTitle'),
-        body: t('search.emptyBody'),
-      };
-  // Those found may all be other people, so the last of them offers it too.
+  const areAllSimilar = rows?.[0]?.isSimilar;
+  // Those found may all be other people, so the last of them offers the next step too.
   const lastId = query && !matches.hasMore ? rows?.at(-1)?.id : undefined;
 
   return (
     <PagedList
       read={{ ...matches, data: rows }}
-      subject={query}
-      header={!query && <ScanButtons next={next} />}
-      empty={{ ...empty, action: register }}
-      renderItem={({ id, customer, heading }) => (
+      subject={`${filter} ${query}`}
+      header={
+        isEveryone ? (
+          <ScanButtons next={next} />
+        ) : (
+          areAllSimilar && <AppText variant="strong">{noResults.title}</AppText>
+        )
+      }
+      empty={noResults}
+      renderItem={({ id, heading, ...candidate }) => (
         <Column gap="cards">
           {heading ? <SectionHeading title={heading} /> : null}
-          <CustomerMatch customer={customer} query={query} onPick={pick} />
-          {id === lastId && <ActionButton look="outline" {...register} />}
+          <CustomerMatch {...candidate} query={query} onPick={pick} />
+          {id === lastId && (
+            <ActionButton look="outline" {...noResults.action} />
+          )}
         </Column>
       )}
     />

@@ -4,21 +4,36 @@ import {
   Toolbar,
   type TitledPageProps,
 } from '@components';
+import type { CustomerFilter } from '@guaya/domain';
 import type { NextScreen } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import { CustomerFilters } from './CustomerFilters';
 import { CustomerResults } from './CustomerResults';
 
 interface BoxAndResultsProps {
   next?: NextScreen;
+  hasFilters?: boolean;
   onType(text: string): void;
 }
 
-function BoxAndResults({ next, onType }: BoxAndResultsProps): ReactNode {
+function BoxAndResults({
+  next,
+  hasFilters,
+  onType,
+}: BoxAndResultsProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
+  const [filter, setFilter] = useState<CustomerFilter>();
+  const clearFilter = useCallback(() => setFilter(undefined), []);
 
   function change(typed: string): void {
     setText(typed);
@@ -33,8 +48,16 @@ function BoxAndResults({ next, onType }: BoxAndResultsProps): ReactNode {
           value={text}
           onChange={change}
         />
+        {hasFilters && (text === '' || filter) && (
+          <CustomerFilters filter={filter} onChange={setFilter} />
+        )}
       </Toolbar>
-      <CustomerResults query={query} next={next} />
+      <CustomerResults
+        query={query}
+        filter={filter}
+        next={next}
+        onClearFilter={clearFilter}
+      />
     </>
   );
 }
@@ -44,10 +67,13 @@ interface CustomerSearchPageProps extends Pick<
   'title' | 'subtitle' | 'action'
 > {
   next?: NextScreen;
+  /** Unless one is on, they make room for the results while the box has text. */
+  hasFilters?: boolean;
 }
 
 export function CustomerSearchPage({
   next,
+  hasFilters,
   ...titleBar
 }: CustomerSearchPageProps): ReactNode {
   const { t } = useTranslation();
@@ -66,7 +92,11 @@ export function CustomerSearchPage({
           }),
       }}
     >
-      <BoxAndResults next={next} onType={text => (typed.current = text)} />
+      <BoxAndResults
+        next={next}
+        hasFilters={hasFilters}
+        onType={text => (typed.current = text)}
+      />
     </TitledPage>
   );
 }

@@ -80,7 +80,7 @@ function Unlinking({ motorcycleRef, onEnd }: StepProps): ReactNode {
       title={t('search.tag.unlinkTitle')}
       consequence={t('search.tag.unlinkBody')}
       confirm={{
-        label: t('customers.unlink.confirm'),
+        label: t('search.tag.confirmUnlink'),
         look: 'danger',
         onPress: () => unlink(motorcycleRef).then(onEnd),
       }}

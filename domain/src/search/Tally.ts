@@ -1,0 +1,107 @@
+import { pairOff } from './likeness';
+import type { Resemblance } from './resemblances';
+import type { Entry, NameWord, SearchTables } from './SearchTables';
+
+/** A phone, document or plate says as much as this many words. */
+const WORDS_IN_A_CODE = 2;
+/** Points are whole numbers, which an interpreter adds up much faster. */
+const POINTS = 100;
+
+/** What one term is worth to each customer. */
+interface Evidence {
+  byWord: Map<NameWord, number>;
+  /** By slot, for their codes and motorcycles. */
+  otherwise: Uint16Array;
+}
+
+export interface Score {
+  points: number;
+  /** How many words of the query are like something of theirs. */
+  agreements: number;
+  wordsOfName: number;
+}
+
+/** For each likeness, how many have that much or more. The most alike must come first. */
+function countsByLikeness(resemblances: Resemblance[]): Map<number, number> {
+  const counts = new Map<number, number>();
+  let count = 0;
+  for (const { likeness, slots } of resemblances) {
+    count += slots.length;
+    counts.set(likeness, count);
+  }
+  return counts;
+}
+
+/** Adds up, term by term, how much each customer is like a query. */
+export class Tally {
+  /** Those with any points. */
+  readonly slots: number[] = [];
+  /** By slot. Both may be too high, since one word of a name may have answered two terms. */
+  readonly points: Uint16Array;
+  readonly agreements: Uint8Array;
+  private readonly evidence: Evidence[] = [];
+  private readonly codeHolders = new Set<number>();
+
+  constructor(private readonly tables: SearchTables) {
+    this.points = new Uint16Array(tables.entries.length);
+    this.agreements = new Uint8Array(tables.entries.length);
+  }
+
+  addTerm(resemblances: Resemblance[]): void {
+    const { points, agreements, slots: reached } = this;
+    const byWord = new Map<NameWord, number>();
+    const otherwise = new Uint16Array(points.length);
+    const isCounted = new Uint8Array(points.length);
+    // Rarity goes by all who are as alike, or a rare misspelling would outweigh the word itself.
+    const counts = countsByLikeness(resemblances);
+
+    for (const { likeness, slots, word, isWholeCode } of resemblances) {
+      const rarity = Math.log(
+        1 + this.tables.size / (counts.get(likeness) ?? 1),
+      );
+      const words = isWholeCode ? WORDS_IN_A_CODE : 1;
+      const worth = Math.ceil(POINTS * words * likeness * rarity);
+      if (word) {
+        byWord.set(word, worth);
+      } else {
+        slots.forEach(slot => (otherwise[slot] ||= worth));
+      }
+      if (isWholeCode) {
+        slots.forEach(slot => this.codeHolders.add(slot));
+      }
+      for (let i = 0; i < slots.length; i++) {
+        const slot = slots[i] as number;
+        if (!isCounted[slot]) {
+          isCounted[slot] = 1;
+          if (!points[slot]) {
+            reached.push(slot);
+          }
+          (points[slot] as number) += worth;
+          (agreements[slot] as number) += words;
+        }
+      }
+    }
+    this.evidence.push({ byWord, otherwise });
+  }
+
+  /** A customer's true score, with each word of their name answering one term. */
+  scoreOf({ words }: Entry, slot: number): Score {
+    const pairs = pairOff(
+      this.evidence.flatMap(({ byWord, otherwise }, term) => [
+        ...words.map((word, part) => ({
+          term,
+          part,
+          worth: byWord.get(word) ?? 0,
+        })),
+        // A part of its own, since codes and motorcycles may answer any number of terms.
+        { term, part: words.length + term, worth: otherwise[slot] ?? 0 },
+      ]),
+    );
+    return {
+      points: pairs.reduce((sum, { worth }) => sum + worth, 0),
+      agreements:
+        pairs.length + (this.codeHolders.has(slot) ? WORDS_IN_A_CODE - 1 : 0),
+      wordsOfName: pairs.filter(({ part }) => part < words.length).length,
+    };
+  }
+}
