@@ -138,6 +138,70 @@ test('a match is found behind hundreds of nearer workshops', async () => {
   ]);
 });
 
+test.each([
+  ['few', 30],
+  ['many', 250],
+])(
+  'paging through a loose search gives each of %s workshops once',
+  async (_, size) => {
+    await addCrowd(size);
+
+    const found = await everyPage({
+      ...HERE,
+      q: 'calle 1 anganoy medelin',
+      limit: 25,
+    });
+
+    expect(new Set(found.map(({ id }) => id)).size).toBe(size);
+    expect(found).toHaveLength(size);
+  },
+);
+
+describe('a workshop whose name is only a service or a town', () => {
+  const ACROSS_TOWN = { lat: 6.35, lon: -75.5 };
+
+  test.each([
+    ['Taller El Carburador', 'el carburador'],
+    ['Motos Medellín', 'motos medellin'],
+    ['Moto Taller', 'moto taller medellin'],
+  ])('%s comes first for "%s", and once', async (name, q) => {
+    await newAdmin(server, {
+      name: 'Vecino',
+      ...HERE,
+      services: ['fuelSystem'],
+    });
+    await newAdmin(server, { name, ...ACROSS_TOWN });
+
+    const found = await everyPage({ ...HERE, q, limit: 1 });
+
+    expect(found.map(listing => listing.name)).toEqual([name, 'Vecino']);
+  });
+
+  test('does not come first from another city', async () => {
+    await newAdmin(server, { name: 'Vecino', services: ['oilChange'] });
+    await newAdmin(server, {
+      name: 'Cambio de Aceite',
+      lat: 3.44,
+      lon: -76.52,
+    });
+
+    expect(await namesFound({ ...HERE, q: 'cambio de aceite' })).toEqual([
+      'Vecino',
+      'Cambio de Aceite',
+    ]);
+  });
+});
+
+test.each([
+  ['K.T.M. Racing', 'ktm'],
+  ['JM Motos', 'j & m'],
+  ['Motosport', 'sport'],
+])('%s is found as "%s"', async (name, q) => {
+  await newAdmin(server, { name });
+
+  expect(await namesFound({ q })).toEqual([name]);
+});
+
 test('a renamed workshop is found by its new name', async () => {
   const admin = await newAdmin(server);
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { WEEK, inBogota, type Weekday } from '../common';
+import { WEEK, type Weekday } from '../common';
+import { bogotaDay, bogotaInstant } from '../common/dates';
 
 const MAX_STRETCHES_A_DAY = 4;
 
@@ -15,7 +16,9 @@ export type WeeklyHours = Record<Weekday, OpenStretch[]>;
 
 /** What Bogotá's clock shows at an instant, as `HH:mm`. Times compare as text. */
 export function bogotaTime(instant: Date | string): string {
-  return inBogota(instant).format('HH:mm');
+  const sinceMidnight =
+    new Date(instant).getTime() - Date.parse(bogotaInstant(bogotaDay(instant)));
+  return timeAtMinute(Math.floor(sinceMidnight / 60_000));
 }
 
 /** Minutes since midnight, as `HH:mm`. */

@@ -6,6 +6,8 @@ import { tagQueryOf, type Term } from './terms';
 
 export interface Filters {
   terms: Pick<Term, 'tags'>[];
+  ids?: string[] | null;
+  exceptId?: string;
   openNow?: boolean;
 }
 
@@ -22,7 +24,7 @@ function openAt(now: Date, bind: Bind): string {
 
 /** The SQL condition on a workshop that a search asks for. */
 export function conditionOf(
-  { terms, openNow }: Filters,
+  { terms, ids, exceptId, openNow }: Filters,
   now: Date,
   bind: Bind,
 ): string {
@@ -33,6 +35,8 @@ export function conditionOf(
 
   return [
     'listed',
+    ids && `id = ANY(${bind(ids)})`,
+    exceptId && `id <> ${bind(exceptId)}`,
     tagQuery && `tags @@ ${bind(tagQuery)}::tsquery`,
     openNow && openAt(now, bind),
   ]

@@ -1,4 +1,5 @@
 import {
+  areInSameArea,
   bogotaDay,
   idSchema,
   kilometresBetween,
@@ -17,7 +18,13 @@ import { nextFreeTimes } from '../workshops/calendar';
 import { serviceTag } from '../workshops/tags';
 import { conditionOf, type Filters } from './filters';
 import { LISTING_COLUMNS, toListing, type ListingRow } from './listings';
-import { readSearchText, serviceFitting } from './terms';
+import { firstFitting } from './spellingQueries';
+import {
+  readSearchText,
+  serviceFitting,
+  tagQueryOf,
+  type Reading,
+} from './terms';
 
 /** `rank` is the distance on the map. */
 type RankedRow = ListingRow & { rank: number };
@@ -53,6 +60,31 @@ function readRows(
   );
 }
 
+/** The workshop in the area that is called just what was typed, ranked before any other. */
+async function findNamesake(
+  db: Db,
+  { phrase = [], town }: Reading,
+  filters: Filters,
+  centre: Coordinates,
+  now: Date,
+): Promise<RankedRow | undefined> {
+  const terms = [...filters.terms, ...phrase.map(tag => ({ tags: [tag] }))];
+  const fitting =
+    phrase.length > 0 && (await firstFitting(db, [tagQueryOf(terms)]));
+  if (!fitting) {
+    return undefined;
+  }
+  const [nearest] = await readRows(
+    db,
+    { ...filters, terms, ids: fitting.ids, limit: 1 },
+    centre,
+    now,
+  );
+  return nearest && (town || areInSameArea(nearest, centre))
+    ? { ...nearest, rank: -1 }
+    : undefined;
+}
+
 export async function searchDirectory(
   db: Db,
   query: DirectoryQuery,
@@ -68,7 +100,15 @@ export async function searchDirectory(
   const position = positionOf(query);
   const centre = position ?? reading.town ?? MIDDLE_OF_COLOMBIA;
 
-  const rows = await readRows(db, { ...query, terms }, centre, now);
+  const filters = { terms, ids: reading.ids, openNow: query.openNow };
+  const namesake = await findNamesake(db, reading, filters, centre, now);
+  const others = await readRows(
+    db,
+    { ...query, ...filters, exceptId: namesake?.id },
+    centre,
+    now,
+  );
+  const rows = namesake && !query.cursor ? [namesake, ...others] : others;
   const page = toItemsPage(rows, query.limit, ({ rank, id }) => [rank, id]);
   const nextFree = await nextFreeTimes(db, page.items, now);
   const today = bogotaDay(now);

@@ -3,9 +3,10 @@ import type { Db } from '../database/db';
 import { typoTags } from '../workshops/tags';
 import { COMMON_WORDS, servicesCalled } from '../workshops/vocabulary';
 import { joinedPairs } from '../workshops/words';
+import { sampleWords } from './spellingQueries';
 
-/** Enough of the workshops that have a word to learn how it is spelled. */
-const SAMPLE = 10;
+/** How many workshops are looked at for a word as typed, and for its near misses. */
+const SAMPLE = { asTyped: 5, nearMisses: 40 };
 
 const COMMON_SPELLINGS = [...COMMON_WORDS].map(spellingOf);
 
@@ -15,29 +16,9 @@ export interface ReadWord {
   meanings: string[];
 }
 
-/**
- * The words of some listed workshops that fit each query of tags. A query that
- * none fits is left out.
- */
-export async function sampleWords(
-  db: Db,
-  queries: string[],
-): Promise<Map<string, string[]>> {
-  if (queries.length === 0) {
-    return new Map();
-  }
-  // MATERIALIZED keeps the limit from tempting the planner to scan the table.
-  const rows = await db.all<{ query: string; words: string[] }>(
-    `SELECT query, array_agg(DISTINCT word) AS words
-     FROM unnest($1::text[]) query, LATERAL (
-       WITH matches AS MATERIALIZED (
-         SELECT words FROM workshops WHERE listed AND spellings @@ query::tsquery)
-       SELECT words FROM matches LIMIT ${SAMPLE}
-     ) sample, unnest(words) word
-     GROUP BY query`,
-    [queries],
-  );
-  return new Map(rows.map(({ query, words }) => [query, words]));
+/** Two words that each mean something are two: MotosCali must not take over `motos cali`. */
+function mayBeOneWord(pair: string[]): boolean {
+  return !pair.every(word => COMMON_WORDS.has(word));
 }
 
 /** `servi motos` becomes one word, if `servimotos` is one. */
@@ -49,10 +30,9 @@ function withSplitWordsJoined(
     return first ? [first] : [];
   }
   const joined = first + second;
-  // A workshop called MotosCali must not take over `motos cali`.
-  const standAlone = COMMON_WORDS.has(first) && COMMON_WORDS.has(second);
+
   return COMMON_WORDS.has(joined) ||
-    (listedWords.includes(joined) && !standAlone)
+    (listedWords.includes(joined) && mayBeOneWord([first, second]))
     ? [joined, ...withSplitWordsJoined(rest, listedWords)]
     : [first, ...withSplitWordsJoined([second, ...rest], listedWords)];
 }
@@ -60,7 +40,10 @@ function withSplitWordsJoined(
 /** The words nearest to a misspelled one. A town or a service wins a tie. */
 function correctionsOf(typed: string, listedWords: string[]): string[] {
   const spelling = spellingOf(typed);
-  const judged = [...COMMON_SPELLINGS, ...listedWords.map(spellingOf)]
+  const alike = listedWords.filter(
+    word => Math.abs(word.length - typed.length) <= 2,
+  );
+  const judged = [...COMMON_SPELLINGS, ...alike.map(spellingOf)]
     .map(word => ({ word: word.text, cost: forgivingCost(spelling, word) }))
     .filter(({ cost }) => Number.isFinite(cost));
   const lowest = Math.min(...judged.map(({ cost }) => cost));
@@ -82,13 +65,18 @@ export async function readWords(
     servicesCalled(word).length === 0;
   const typoQuery = (word: string): string => typoTags(word).join(' | ');
 
+  const joined = typedWords
+    .map((_, at) => typedWords.slice(at, at + 2))
+    .filter(mayBeOneWord)
+    .flatMap(joinedPairs);
   const found = await sampleWords(
     db,
-    [...typedWords, ...joinedPairs(typedWords)].filter(isDoubtful),
+    [...typedWords, ...joined].filter(isDoubtful),
+    SAMPLE.asTyped,
   );
   const words = withSplitWordsJoined(typedWords, [...found.values()].flat());
   const unknown = words.filter(word => isDoubtful(word) && !found.has(word));
-  const near = await sampleWords(db, unknown.map(typoQuery));
+  const near = await sampleWords(db, unknown.map(typoQuery), SAMPLE.nearMisses);
 
   return words.map(typed => {
     const corrections = unknown.includes(typed)

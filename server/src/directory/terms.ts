@@ -7,8 +7,9 @@ import {
   townTag,
 } from '../workshops/tags';
 import { isFiller, servicesCalled, townsIn } from '../workshops/vocabulary';
-import { nameWords, splitStreets } from '../workshops/words';
-import { readWords, sampleWords, type ReadWord } from './spelling';
+import { joinedPairs, nameWords, splitStreets } from '../workshops/words';
+import { readWords, type ReadWord } from './spelling';
+import { firstFitting, sampleWords } from './spellingQueries';
 
 const MAX_WORDS = 12;
 /** Every combination of this many is tried. */
@@ -26,8 +27,12 @@ export interface Term {
 export interface Reading {
   /** A workshop must fit them all. */
   terms: Term[];
+  /** Every workshop that does, when they are known to be few. */
+  ids?: string[] | null;
   ignoredWords: string[];
   town?: Town;
+  /** The tags of a name made of nothing but a service or a town, such as El Carburador. */
+  phrase?: string[];
 }
 
 const EVERY_WORKSHOP: Reading = { terms: [], ignoredWords: [] };
@@ -60,7 +65,7 @@ function lettersIn(terms: Term[]): number {
  * As much of what was typed as some listed workshop fits. Filters and position
  * play no part, so that the text means the same on every page and under every chip.
  */
-async function fittingTerms(db: Db, terms: Term[]): Promise<Term[]> {
+async function bestFit(db: Db, terms: Term[]): Promise<Reading> {
   const required = terms.filter(term => term.isRequired);
   const optional = terms
     .filter(term => !term.isRequired)
@@ -69,17 +74,24 @@ async function fittingTerms(db: Db, terms: Term[]): Promise<Term[]> {
     .filter(subset => subset.length > 0)
     .sort((one, other) => lettersIn(other) - lettersIn(one))
     .map(subset => [...required, ...subset]);
-  const fitting = await sampleWords(db, choices.map(tagQueryOf));
-  return choices.find(choice => fitting.has(tagQueryOf(choice))) ?? required;
+  const fitting = await firstFitting(db, choices.map(tagQueryOf));
+  const kept = (fitting && choices[fitting.index]) ?? required;
+  return {
+    terms: kept,
+    ids: fitting?.ids,
+    ignoredWords: terms
+      .filter(term => !kept.includes(term))
+      .map(({ typed }) => typed),
+  };
 }
 
 /** `el taller` may start a name. Otherwise, like `taller de motos`, it asks for any workshop. */
 async function readFillers(db: Db, words: ReadWord[]): Promise<Reading> {
   const typed = words.map(word => word.typed).join('');
-  const terms = await fittingTerms(db, [
-    { typed, tags: [typed], isRequired: false },
-  ]);
-  return { terms, ignoredWords: [] };
+  const found = await sampleWords(db, [typed], 1);
+  return found.has(typed)
+    ? { terms: [{ typed, tags: [typed], isRequired: false }], ignoredWords: [] }
+    : EVERY_WORKSHOP;
 }
 
 /** Null when no workshop fits any of the text. */
@@ -115,11 +127,19 @@ export async function readSearchText(
     return readFillers(db, words);
   }
 
-  const terms = asked.length === 1 ? asked : await fittingTerms(db, asked);
-  const ignoredWords = asked
-    .filter(term => !terms.includes(term))
-    .map(({ typed }) => typed);
-  return terms.length > 0 ? { terms, ignoredWords, town } : null;
+  if (asked.every(term => term.isRequired)) {
+    const possibleName = otherWords.length > 1 ? otherWords : words;
+    const phrase = joinedPairs(
+      possibleName.flatMap(({ meanings }) => meanings.slice(0, 1)),
+    );
+    return { terms: asked, ignoredWords: [], town, phrase };
+  }
+  // A single word leaves nothing to choose between.
+  if (asked.flatMap(({ tags }) => tags).length === 1) {
+    return { terms: asked, ignoredWords: [] };
+  }
+  const reading = await bestFit(db, asked);
+  return reading.terms.length > 0 ? { ...reading, town } : null;
 }
 
 /** The one of a workshop's services that fits most of the terms, if any fits one. */
@@ -127,14 +147,11 @@ export function serviceFitting(
   terms: Pick<Term, 'tags'>[],
   services: string[],
 ): string | null {
-  if (terms.length === 0) {
-    return null;
-  }
-  const fits = services
-    .map(tagsOfService)
-    .map(
-      own =>
-        terms.filter(({ tags }) => tags.some(tag => own.includes(tag))).length,
-    );
+  const fits = services.map(
+    service =>
+      terms.filter(({ tags }) =>
+        tagsOfService(service).some(tag => tags.includes(tag)),
+      ).length,
+  );
   return services[fits.indexOf(Math.max(1, ...fits))] ?? null;
 }

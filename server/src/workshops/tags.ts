@@ -20,7 +20,7 @@ const HOURS_OF_A_DAY = Array.from({ length: 24 }, (_, hour) =>
 );
 
 export function serviceTag(service: string): string {
-  return `_${nameWords(service).join('')}`;
+  return `_${isCommonService(service) ? service.toLowerCase() : nameWords(service).join('')}`;
 }
 
 export function townTag({ name }: Town): string {

@@ -35,10 +35,8 @@ const SERVICE_WORDS: Record<CommonService, string> = {
   roadside: 'desvare desvarar varado varada grua roadside',
 };
 
-const SERVICE_BY_WORD = new Map(
-  COMMON_SERVICES.flatMap(service =>
-    nameWords(SERVICE_WORDS[service]).map(word => [word, service] as const),
-  ),
+const SERVICE_NAMES = COMMON_SERVICES.flatMap(service =>
+  nameWords(SERVICE_WORDS[service]).map(word => ({ word, service })),
 );
 
 /** These tell no workshop from another: `taller piñón` must find Motos El Piñón. */
@@ -57,7 +55,7 @@ const TOWN_NAMES = TOWNS.map(town => ({ town, name: nameWords(town.name) }));
 
 export const COMMON_WORDS = new Set([
   ...TOWN_NAMES.flatMap(({ name }) => name),
-  ...SERVICE_BY_WORD.keys(),
+  ...SERVICE_NAMES.map(({ word }) => word),
   ...FILLERS,
 ]);
 
@@ -69,11 +67,9 @@ export function isFiller(word: string): boolean {
 export function servicesCalled(typed: string): CommonService[] {
   const mayBeHalfTyped =
     typed.length >= SHORTEST_SERVICE_START && !COMMON_WORDS.has(typed);
-  return [...SERVICE_BY_WORD]
-    .filter(([word]) =>
-      mayBeHalfTyped ? word.startsWith(typed) : word === typed,
-    )
-    .map(([, service]) => service);
+  return SERVICE_NAMES.filter(({ word }) =>
+    mayBeHalfTyped ? word.startsWith(typed) : word === typed,
+  ).map(({ service }) => service);
 }
 
 export interface TownMention {

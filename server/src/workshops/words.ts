@@ -27,6 +27,8 @@ const NUMBER_OR_LETTER = /\d|^.$/;
 const CAPITAL_DISTRICT = /(?<=bogota)[\s,]*d\.? ?c\b/;
 
 const APOSTROPHES = /['’´`]/g;
+const BETWEEN_INITIALS = /(?<=\b[a-z])(\.| ?& ?)(?=[a-z]\b)/g;
+const TRADE_PREFIX = /\b(moto|servi|tecni|multi)(?=\p{L}{4})/giu;
 const INNER_CAPITAL = /(?<=\p{Ll})(?=\p{Lu})/gu;
 
 /** Every way to write the kind of a street. */
@@ -38,18 +40,24 @@ const NUMBERED_STREET = new RegExp(
   'g',
 );
 
-/** Runs of letters and runs of digits, without case, accents or apostrophes. */
+/** Runs of letters and runs of digits, without case, accents or apostrophes. `K.T.M.` is one. */
 export function nameWords(text: string): string[] {
   return (
     foldText(text)
       .replace(APOSTROPHES, '')
+      .replace(BETWEEN_INITIALS, '')
       .match(/[a-z]+|\d+/g) ?? []
   );
 }
 
 /** `D'Luxe MotoSport` as `d`, `luxe`, `moto` and `sport`. */
 export function nameParts(name: string): string[] {
-  return nameWords(name.replace(APOSTROPHES, ' ').replace(INNER_CAPITAL, ' '));
+  return nameWords(
+    name
+      .replace(APOSTROPHES, ' ')
+      .replace(INNER_CAPITAL, ' ')
+      .replace(TRADE_PREFIX, '$1 '),
+  );
 }
 
 /** Each word with the next, as someone who leaves out the space types them. */
