@@ -13,6 +13,8 @@ export type CustomerToSave = Omit<ImportedCustomer, 'motorcycles'> & {
 };
 export type MotorcycleToSave = ImportedMotorcycle & { customerId: string };
 
+const FEWEST_WORTH_ANALYZING = 500;
+
 /** The `CustomerToSave`s in `$2`, as the table `r`. */
 const CUSTOMERS = `json_to_recordset($2) AS r(
   id uuid, name text, phone text, "otherPhones" text[], "documentType" text, "nationalId" text,
@@ -119,4 +121,21 @@ export async function completeMotorcycles(
        AND (m.brand, m.model, m.year, m.color, m.current_km) IS DISTINCT FROM ${newValues}`,
     [workshopId, JSON.stringify(motorcycles)],
   );
+}
+
+/**
+ * Every phone reads the book right after an import, before autovacuum has seen
+ * the tables grow. Planned for their old size, those reads take many seconds.
+ */
+export async function analyzeIfGrown(db: Db, added: number): Promise<void> {
+  const { hasGrown } = await db.one<{ hasGrown: boolean }>(
+    `SELECT $1 > greatest(reltuples, $2) AS has_grown FROM pg_class WHERE oid = 'customers'::regclass`,
+    [added, FEWEST_WORTH_ANALYZING],
+  );
+  if (hasGrown) {
+    await db.run(
+      `ANALYZE (SKIP_LOCKED) customers (workshop_id, revision, removed_at),
+         customer_motorcycles (workshop_id, customer_id, removed_at)`,
+    );
+  }
 }

@@ -9,6 +9,7 @@ import { randomUUID } from 'node:crypto';
 import type { WorkshopContext } from '../customers/context';
 import { eraseCustomers } from '../customers/erasure';
 import {
+  analyzeIfGrown,
   completeCustomers,
   completeMotorcycles,
   insertCustomers,
@@ -72,6 +73,7 @@ export async function importCustomers(
     workshopId,
     fleet.filter(motorcycle => !motorcycle.id),
   );
+  await analyzeIfGrown(db, created.length);
   await recordImport(
     context,
     id,
