@@ -107,6 +107,87 @@ test.each([
   expect(Object.keys(body.fields)).toEqual([field]);
 });
 
+describe('a pin', () => {
+  const PARIS = { lat: 48.86, lon: 2.35 };
+
+  test.each([
+    ['Paris', PARIS],
+    ['Maracaibo', { lat: 10.65, lon: -71.64 }],
+    ['Quito', { lat: -0.18, lon: -78.47 }],
+    ['Panama City', { lat: 8.98, lon: -79.52 }],
+  ])('in %s is refused', async (_, pin) => {
+    const admin = await newAdminWithoutWorkshop(server);
+
+    const { body } = await admin.try('PUT', '/workshop', {
+      ...WORKSHOP,
+      ...pin,
+    });
+
+    expect(body.fields).toEqual({ lat: 'locationAbroad' });
+  });
+
+  test.each([
+    ['San Andrés', { lat: 12.58, lon: -81.7 }],
+    ['Providencia', { lat: 13.35, lon: -81.37 }],
+    ['Leticia', { lat: -4.215, lon: -69.94 }],
+    ['La Parada, by the bridge to Venezuela', { lat: 7.822, lon: -72.457 }],
+  ])('in %s is accepted', async (_, pin) => {
+    expect((await newAdmin(server, pin)).workshop).toMatchObject(pin);
+  });
+
+  test('cannot leave the country by its longitude alone', async () => {
+    const admin = await newAdmin(server);
+
+    const { body } = await admin.try('PUT', '/workshop', { lon: 75.58 });
+
+    expect(body.code).toBe('locationAbroad');
+  });
+
+  test('that was stored abroad holds up no other edit', async () => {
+    const admin = await newAdmin(server);
+    await server.db.run(
+      'UPDATE workshops SET lat = $2, lon = $3 WHERE id = $1',
+      [admin.workshop.id, PARIS.lat, PARIS.lon],
+    );
+
+    expect((await admin.put('/workshop', { listed: false })).listed).toBe(
+      false,
+    );
+  });
+});
+
+describe('prices', () => {
+  const PRICED = {
+    services: ['tyres', 'brakes'],
+    prices: [
+      { service: 'tyres', price: '15.000' },
+      { service: 'brakes', price: '' },
+    ],
+  };
+
+  test('a service whose price is left blank has none', async () => {
+    const { workshop } = await newAdmin(server, PRICED);
+
+    expect(workshop.prices).toEqual([{ service: 'tyres', price: 15_000 }]);
+  });
+
+  test('an edit that leaves them out keeps them', async () => {
+    const admin = await newAdmin(server, PRICED);
+
+    expect(
+      (await admin.put('/workshop', { name: 'Dos Ruedas' })).prices,
+    ).toHaveLength(1);
+  });
+
+  test('a price goes with its service', async () => {
+    const admin = await newAdmin(server, PRICED);
+
+    expect(
+      (await admin.put('/workshop', { services: ['brakes'] })).prices,
+    ).toEqual([]);
+  });
+});
+
 test('closed dates that end before they start are refused', async () => {
   const admin = await newAdmin(server);
 

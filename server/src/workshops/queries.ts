@@ -45,7 +45,7 @@ export function getWorkshop(db: Db, id: string): Promise<Workshop> {
 }
 
 /** Read through the admin's row, since another request may just have created it. */
-export function lockWorkshopOfAdmin(
+export function findWorkshopOfAdmin(
   db: Db,
   adminId: string,
 ): Promise<Workshop | undefined> {

@@ -10,10 +10,11 @@ import { orNotFound } from '../http/HttpError';
 import type { App } from '../http/types';
 import { parseOrRefuse } from '../http/validation';
 import { checkVersion, write } from '../http/writes';
+import { checkPin } from './colombia';
 import {
+  findWorkshopOfAdmin,
   getWorkshop,
   insertWorkshop,
-  lockWorkshopOfAdmin,
   updateClosures,
   updateWorkshop,
 } from './queries';
@@ -44,19 +45,16 @@ export function workshopsRoutes(app: App): void {
     request =>
       write(request, async db => {
         const { body, caller } = request;
-        const current = await lockWorkshopOfAdmin(db, caller.id);
+        const current = await findWorkshopOfAdmin(db, caller.id);
         if (!current) {
-          return insertWorkshop(
-            db,
-            caller.id,
-            parseOrRefuse(workshopSettingsSchema, body),
-          );
+          const profile = parseOrRefuse(workshopSettingsSchema, body);
+          checkPin(profile);
+          return insertWorkshop(db, caller.id, profile);
         }
         checkVersion(current, body.version);
-        const workshop = await updateWorkshop(db, current.id, {
-          ...current,
-          ...body,
-        });
+        const edited = { ...current, ...body };
+        checkPin(edited, current);
+        const workshop = await updateWorkshop(db, current.id, edited);
         await announceClosures({
           db,
           workshopId: current.id,
@@ -81,7 +79,7 @@ export function workshopsRoutes(app: App): void {
       write(request, async db => {
         const { body, caller } = request;
         const id = workshopIdOf(request);
-        const current = orNotFound(await lockWorkshopOfAdmin(db, caller.id));
+        const current = orNotFound(await findWorkshopOfAdmin(db, caller.id));
         checkVersion({ version: current.closuresVersion }, body.version);
         const workshop = await updateClosures(db, id, { ...current, ...body });
         await announceClosures({ db, workshopId: id, now: app.clock() });
