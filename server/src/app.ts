@@ -1,4 +1,3 @@
-import { keepAnswersLean } from './http/leanAnswers';
 import Fastify from 'fastify';
 import {
   serializerCompiler,
@@ -16,9 +15,11 @@ import { AccountQueues } from './http/AccountQueues';
 import { requireAppVersion } from './http/appVersion';
 import { answerErrors } from './http/errors';
 import { limitHeavyRoutes } from './http/heavyRoutes';
+import { keepAnswersLean } from './http/leanAnswers';
 import { loggerFor, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rateLimits';
+import { queueReads } from './http/reads';
 import type { App } from './http/types';
 import { validateWithZod } from './http/validation';
 import { WRITES } from './http/writes';
@@ -60,6 +61,7 @@ export async function buildApp(parts: AppParts): Promise<App> {
   requireAppVersion(app, settings.MIN_APP_VERSION);
   guardRoutes(app);
   limitHeavyRoutes(app);
+  queueReads(app);
   await describeRoutes(app);
 
   addRoutes(app, parts);

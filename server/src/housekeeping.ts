@@ -6,6 +6,7 @@ import type { App } from './http/types';
 const EXPIRING_TABLES = [
   'applied_changes',
   'attempts',
+  'blocked_hours',
   'changes',
   'chat_messages',
   'deleted_account_sessions',

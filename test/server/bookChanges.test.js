@@ -147,6 +147,25 @@ test('a change through one server process shows in the next search through anoth
   }
 });
 
+test('a page of large fleets is cut short, and the next one brings the rest', async () => {
+  const admin = await newBook(26);
+  await server.db.run(
+    `INSERT INTO customer_motorcycles (workshop_id, customer_id, plate)
+     SELECT $1, id, row_number() OVER () FROM customers, generate_series(1, 200) WHERE workshop_id = $1`,
+    [admin.workshop.id],
+  );
+
+  const first = await changesSince(admin);
+  const second = await changesSince(admin, first.revision);
+
+  expect(
+    [first, second].map(page => [page.customers.length, page.hasMore]),
+  ).toEqual([
+    [25, true],
+    [1, false],
+  ]);
+});
+
 test('a search answers with the whole of a long note', async () => {
   const admin = await newBook(0);
   const { notes } = await newLuz(admin, { notes: 'ñ'.repeat(2_000) });

@@ -50,7 +50,7 @@ export function findLinkedOwner(
   return db.first(
     `SELECT m.owner_user_id, m.id AS motorcycle_id
      FROM customer_motorcycles filed JOIN motorcycles m ON m.id = filed.linked_motorcycle_id
-     WHERE filed.id = $1 FOR KEY SHARE OF m`,
+     WHERE filed.id = $1`,
     [customerMotorcycleId],
   );
 }

@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { finished } from 'node:stream/promises';
+import { withRest } from '../paced';
 import { AccountQueues } from './AccountQueues';
 import { HttpError } from './HttpError';
 import type { App } from './types';
@@ -59,7 +60,7 @@ export function limitHeavyRoutes(app: App): void {
       return done();
     }
     queues
-      .run(request.caller, () => takeTurn(request, reply, done))
+      .run(request.caller, () => withRest(() => takeTurn(request, reply, done)))
       .catch(done);
   });
 }

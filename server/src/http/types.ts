@@ -38,5 +38,7 @@ declare module 'fastify' {
     access?: Access | Access[];
     /** Takes or gives megabytes, so an account gets few at a time. Needs its `bodyLimit`. */
     heavy?: boolean;
+    /** Waits for news, so it takes no place among the account's reads. */
+    held?: boolean;
   }
 }

@@ -41,11 +41,6 @@ async function updateItems(
   workshopId: string,
   rows: MatchedRow[],
 ): Promise<void> {
-  await db.run(
-    `SELECT FROM inventory_items WHERE workshop_id = $1 AND id = ANY ($2)
-     ORDER BY id FOR NO KEY UPDATE`,
-    [workshopId, rows.map(row => row.id)],
-  );
   const newValues = `(
         coalesce(i.sku, r.sku), r.name, coalesce(r.qty, i.qty), coalesce(r."minQty", i.min_qty),
     coalesce(r.cost, i.cost), coalesce(r.price, i.price), coalesce(r."supplierId", i.supplier_id)

@@ -3,11 +3,11 @@ import {
   importResultSchema,
   importSchema,
 } from '@guaya/domain';
+import { writeInWorkshop } from '../customers/context';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { matchItems } from './importMatching';
 import { importItems } from './importQueries';
-import { writeInventory } from './writes';
 
 // Room for the most rows, with every text at its longest.
 const BODY_LIMIT = 5 * 1024 * 1024;
@@ -52,7 +52,7 @@ export function importRoutes(app: App): void {
       },
     },
     request =>
-      writeInventory(request, (db, workshopId) =>
+      writeInWorkshop(request, ({ db, workshopId }) =>
         importItems(db, workshopId, request.body.rows),
       ),
   );

@@ -10,6 +10,7 @@ import {
   type InventoryItem,
   type User,
 } from '@guaya/domain';
+import { writeInWorkshop } from '../customers/context';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { createOnce } from '../http/writes';
@@ -22,7 +23,6 @@ import {
   insertItem,
   updateItem,
 } from './itemQueries';
-import { writeInventory } from './writes';
 
 /** Cost beside price is the workshop's margin, which working on orders does not need. */
 function asSeenBy({ permissions }: User, item: InventoryItem): InventoryItem {
@@ -88,7 +88,7 @@ export function itemRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      const item = await writeInventory(request, (db, workshopId) =>
+      const item = await writeInWorkshop(request, ({ db, workshopId }) =>
         createOnce(db, {
           id: request.body.id,
           find: id => findItem(db, workshopId, id),
@@ -111,7 +111,7 @@ export function itemRoutes(app: App): void {
       },
     },
     request =>
-      writeInventory(request, (db, workshopId) =>
+      writeInWorkshop(request, ({ db, workshopId }) =>
         updateItem(db, workshopId, request.params.id, request.body),
       ),
   );
@@ -127,7 +127,7 @@ export function itemRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      await writeInventory(request, (db, workshopId) =>
+      await writeInWorkshop(request, ({ db, workshopId }) =>
         deleteItem(db, workshopId, request.params.id),
       );
       return reply.code(204).send();

@@ -7,6 +7,7 @@ import {
   supplierQuerySchema,
   supplierSchema,
 } from '@guaya/domain';
+import { writeInWorkshop } from '../customers/context';
 import { workshopIdOf } from '../http/access';
 import type { App } from '../http/types';
 import { createOnce } from '../http/writes';
@@ -18,7 +19,6 @@ import {
   listSuppliers,
   updateSupplier,
 } from './supplierQueries';
-import { writeInventory } from './writes';
 
 export function supplierRoutes(app: App): void {
   app.get(
@@ -58,7 +58,7 @@ export function supplierRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      const supplier = await writeInventory(request, (db, workshopId) =>
+      const supplier = await writeInWorkshop(request, ({ db, workshopId }) =>
         createOnce(db, {
           id: request.body.id,
           find: id => findSupplier(db, workshopId, id),
@@ -81,7 +81,7 @@ export function supplierRoutes(app: App): void {
       },
     },
     request =>
-      writeInventory(request, (db, workshopId) =>
+      writeInWorkshop(request, ({ db, workshopId }) =>
         updateSupplier(db, workshopId, request.params.id, request.body),
       ),
   );
@@ -97,7 +97,7 @@ export function supplierRoutes(app: App): void {
       },
     },
     async (request, reply) => {
-      await writeInventory(request, (db, workshopId) =>
+      await writeInWorkshop(request, ({ db, workshopId }) =>
         deleteSupplier(db, workshopId, request.params.id),
       );
       return reply.code(204).send();

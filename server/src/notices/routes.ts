@@ -75,6 +75,7 @@ export function noticesRoutes(app: App, pool: Pool): void {
   app.get(
     '/activity',
     {
+      config: { held: true },
       schema: {
         summary:
           'What waits and what is new, held for up to `wait` seconds until there is news',

@@ -61,19 +61,6 @@ export async function getOrder(
   return orNotFound(await findOrder(db, scope, id));
 }
 
-/** Reads after the lock is won, so the lines are those of the last edit. */
-export async function lockOrder(
-  db: Db,
-  scope: OrderScope,
-  id: string,
-): Promise<Order> {
-  await db.one(
-    `SELECT FROM orders o WHERE ${IN_SCOPE} AND o.id = $3 FOR NO KEY UPDATE`,
-    [scope.workshopId, scope.mechanicId, id],
-  );
-  return getOrder(db, scope, id);
-}
-
 async function insertLines(
   db: Db,
   orderId: string,

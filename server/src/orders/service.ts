@@ -16,7 +16,6 @@ import { tellOwnerItIsReady } from './linkedOwner';
 import {
   getOrder,
   insertOrder,
-  lockOrder,
   noteMileage,
   noteVisit,
   setMechanic,
@@ -53,7 +52,7 @@ export async function editOrder(
   id: string,
   edit: OrderEdit,
 ): Promise<Order> {
-  const order = await lockOrder(context.db, scope, id);
+  const order = await getOrder(context.db, scope, id);
   checkOpen(order);
   checkVersion(order, edit.version);
   const fields = { ...order, ...edit };
@@ -72,7 +71,7 @@ export async function moveOrder(
   { status, version }: StatusChange,
   now: Date,
 ): Promise<Order> {
-  const order = await lockOrder(db, scope, id);
+  const order = await getOrder(db, scope, id);
   if (order.status === status) {
     return order;
   }
@@ -98,7 +97,7 @@ export async function assignOrder(
   mechanicId: string | null,
 ): Promise<Order> {
   await checkMechanic(db, scope.workshopId, mechanicId);
-  checkOpen(await lockOrder(db, scope, id));
+  checkOpen(await getOrder(db, scope, id));
   await setMechanic(db, id, mechanicId);
   return getOrder(db, scope, id);
 }

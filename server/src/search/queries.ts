@@ -2,7 +2,15 @@ import type { BookChanges, Customer } from '@guaya/domain';
 import { CUSTOMER_COLUMNS } from '../customers/queries';
 import type { Db } from '../database/db';
 
-type ChangedCustomer = Customer & { revision: string; isRemoved: boolean };
+/** Cuts short a page of customers who all have large fleets. */
+const MAX_MOTORCYCLES_A_PAGE = 5_000;
+
+type ChangedCustomer = Customer & {
+  revision: string;
+  isRemoved: boolean;
+  place: number;
+  motorcyclesSoFar: number;
+};
 
 async function currentRevision(
   db: Db,
@@ -37,10 +45,16 @@ export async function listBookChanges(
     [since],
   );
   const rows = await db.all<ChangedCustomer>(
-    `SELECT ${CUSTOMER_COLUMNS}, c.removed_at IS NOT NULL AS is_removed,
-       (SELECT id FROM book_revisions WHERE number = c.revision) AS revision
-     FROM customers c WHERE c.workshop_id = $1 AND c.revision > $2
-     ORDER BY c.revision LIMIT $3`,
+    `SELECT * FROM (
+       SELECT *, sum(json_array_length(motorcycles)) OVER (ORDER BY place) AS motorcycles_so_far
+       FROM (
+         SELECT ${CUSTOMER_COLUMNS}, c.removed_at IS NOT NULL AS is_removed,
+           row_number() OVER (ORDER BY c.revision) AS place,
+           (SELECT id FROM book_revisions WHERE number = c.revision) AS revision
+         FROM customers c WHERE c.workshop_id = $1 AND c.revision > $2
+         ORDER BY c.revision LIMIT $3) changed
+     ) counted
+     WHERE motorcycles_so_far - json_array_length(motorcycles) < ${MAX_MOTORCYCLES_A_PAGE} ORDER BY place`,
     [workshopId, known?.number ?? 0, limit],
   );
 
@@ -49,9 +63,17 @@ export async function listBookChanges(
     customers: [],
     removedIds: [],
     revision: known ? since : null,
-    hasMore: rows.length === limit,
+    hasMore: false,
   };
-  for (const { revision, isRemoved, ...customer } of rows) {
+  for (const {
+    revision,
+    isRemoved,
+    motorcyclesSoFar,
+    place,
+    ...customer
+  } of rows) {
+    changes.hasMore =
+      place === limit || motorcyclesSoFar >= MAX_MOTORCYCLES_A_PAGE;
     changes.revision = revision;
     if (isRemoved) {
       changes.removedIds.push(customer.id);
