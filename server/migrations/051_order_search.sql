@@ -28,7 +28,7 @@ CREATE TRIGGER set_order_words BEFORE INSERT OR UPDATE OF customer_id, motorcycl
 -- NEW is a customer or a motorcycle.
 CREATE FUNCTION renew_order_words() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    -- Even an update of no rows runs the orders' own triggers, which adds up over a whole book.
+  -- Even an update of no rows runs the orders' own triggers, which adds up over a whole book.
   IF EXISTS (SELECT FROM orders WHERE workshop_id = NEW.workshop_id AND NEW.id IN (customer_id, motorcycle_id)) THEN
     UPDATE orders SET search_words = order_words(number, customer_id, motorcycle_id)
     WHERE workshop_id = NEW.workshop_id AND NEW.id IN (customer_id, motorcycle_id);

@@ -22,8 +22,15 @@ interface FilledCell {
 
 // Control characters and halves of a surrogate pair, which cannot be saved.
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
-// Some programs write every number with decimals: `1020304050.0`.
-const ZERO_DECIMALS = /^(\d{4,})[.,]00?$/;
+
+/** Programs write `1020304051.0` and `1.020304051E+09`, and neither has lost a digit. */
+function withPlainDigits(text: string): string {
+  const [, first, decimals, exponent] =
+    /^(\d)[.,](\d+)E\+?(\d+)$/i.exec(text) ?? [];
+  return decimals?.length === Number(exponent)
+    ? `${first}${decimals}`
+    : text.replace(/^(\d{4,})[.,]00?$/, '$1');
+}
 
 /** As much of a text as the notes can hold. */
 export function storable(text: string): string {
@@ -102,9 +109,7 @@ export class RowReader {
   private filled(field: CustomerColumn): FilledCell[] {
     return (this.layout.columns[field] ?? []).flatMap(column => {
       const cell = this.row.cells[column];
-      const text = cellText(cell)
-        .slice(0, MAX_CUSTOMER_NOTES)
-        .replace(ZERO_DECIMALS, '$1');
+      const text = withPlainDigits(cellText(cell).slice(0, MAX_CUSTOMER_NOTES));
       const isNewMotorcycle = field === 'currentKm' && cell === 0;
       return meansNothing(text) && !isNewMotorcycle
         ? []

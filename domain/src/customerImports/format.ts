@@ -48,7 +48,8 @@ const OTHER_HEADINGS = [
   /\d (label|type)$|\b(phonetic|yomi|prefix|suffix)\b/,
   /\b(mecanico|tecnico|vendedor|asesor|proveedor|emergencia|mechanic|emergency)\b/,
   /\b(nacimiento|cumpleanos|birth\w*|proxim[oa]|next|venc\w+|soat|tecno\w*)\b/,
-  /\b(motor|chasis|vin|factura|invoice|valor|precio|total|saldo)\b/,
+  /\b(motor|chasis|vin|cilindra\w+|factura|invoice|valor|precio|total|saldo)\b/,
+  /^nombre (de la |del )?(moto|producto|repuesto|servicio)$/,
 ];
 
 const HEADINGS: [CustomerColumn, RegExp][] = [
