@@ -40,6 +40,15 @@ describe('the list', () => {
     ).toHaveTextContent(/1 in stockLow/);
   });
 
+  test('does not stay under a filter whose answer is slow', async () => {
+    const phone = await openInventory(admin);
+    await see(oil.name);
+    phone.network.fault = () => 'hang';
+    await tap('Low stock');
+    await screen.findByLabelText(/^Loading/);
+    expect(screen.queryByText(oil.name)).toBeNull();
+  });
+
   test('is searched without accents', async () => {
     await newLowPlug();
     await openInventory(admin);

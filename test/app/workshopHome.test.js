@@ -22,6 +22,16 @@ test('a new workshop is shown what to get ready', async () => {
   expect(await see('Gallery')).toBeVisible();
 });
 
+test('the first steps lead to the customer import', async () => {
+  await openApp({ as: admin });
+
+  await tap(/Bring in your customers/);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Import customers' }),
+  ).toBeVisible();
+});
+
 describe('with order 1 delivered and order 2 open', () => {
   beforeEach(async () => {
     const customer = await newCustomer(admin);

@@ -31,7 +31,7 @@ export const workshops = {
     none: 'Sin precio',
   },
   rules: {
-    title: 'Cupos y reservas',
+    title: 'Capacidad y citas',
     capacity: 'Motos a la vez',
     capacityHint:
       'Cuántas motos recibes cada media hora. Si lo bajas, no se cancela ninguna cita.',

@@ -33,6 +33,7 @@ export function SpotField(): ReactNode {
   const { error } = useFormField('lat');
   const { spot, formerSpot, mark } = useSpot();
   const [sheet, setSheet] = useState<'map' | 'town' | null>(null);
+  const isExact = spot !== null && !townCentredAt(spot);
   const choosing = { onChoose: mark, onClose: () => setSheet(null) };
 
   async function markHere(): Promise<void> {
@@ -75,7 +76,7 @@ export function SpotField(): ReactNode {
             onPress={() => setSheet('map')}
           />
         )}
-        {(!spot || townCentredAt(spot)) && (problem || error) && (
+        {(error || (problem && !isExact)) && (
           <ActionButton
             look="outline"
             label={t('workshops.spot.nearestTown')}
