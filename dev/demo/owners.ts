@@ -1,4 +1,5 @@
 import { plusDays } from '@guaya/domain';
+import { randomUUID } from 'node:crypto';
 import type { Actor } from '../server/Actor';
 import { freeSlots } from './agenda';
 import { DEMO_LOGINS, openAccount } from './logins';
@@ -23,6 +24,11 @@ const PAOLA = {
 interface Created {
   id: string;
 }
+
+const SAVED_REPLIES = [
+  'Recibimos efectivo, Nequi y transferencia.',
+  'El cambio de aceite vale $ 45.000 con filtro, y se demora 20 minutos.',
+];
 
 interface DemoOwner {
   actor: Actor;
@@ -79,6 +85,10 @@ export async function addOwners(scene: Scene): Promise<void> {
   await admin.post(`/inquiries/${inquiry.id}/messages`, {
     text: 'Vale $ 160.000, instalado. Sale el mismo día.',
   });
+
+  for (const text of SAVED_REPLIES) {
+    await admin.put(`/saved-replies/${randomUUID()}`, { text });
+  }
 
   const jhon = await addOwner(scene, JHON, [
     'MQR58F',

@@ -86,6 +86,9 @@ type ImportsRoutes = {
 type InquiriesRoutes = {
   Inquiry: { inquiryId: string };
   NewInquiry: { workshopId: string };
+  SavedReplies: undefined;
+  SavedReply: { replyId: string };
+  BlockedOwners: undefined;
 };
 
 type InventoryRoutes = {

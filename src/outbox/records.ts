@@ -7,6 +7,7 @@ import type {
   InventoryItem,
   Motorcycle,
   Order,
+  SavedReply,
   ServiceRecord,
   Supplier,
   User,
@@ -23,6 +24,7 @@ export interface Records {
   items: InventoryItem;
   motorcycles: Motorcycle;
   orders: Order;
+  savedReplies: SavedReply;
   serviceRecords: ServiceRecord;
   suppliers: Supplier;
   users: User;

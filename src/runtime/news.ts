@@ -1,4 +1,9 @@
-import { AREAS, bogotaDay, type Activity } from '@guaya/domain';
+import {
+  APP_WAIT_SECONDS,
+  AREAS,
+  bogotaDay,
+  type Activity,
+} from '@guaya/domain';
 import { toApiError } from '@services/ApiError';
 import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
 import type { Account } from './Account';
@@ -6,8 +11,6 @@ import { checkActivity } from './noticeCheck';
 import type { NotificationParts } from './notificationParts';
 import { inAreas } from './queryCache';
 
-/** Under the minute after which many proxies cut a silent request. */
-const WAIT_SECONDS = 55;
 /** Lets a burst of changes arrive as one answer. */
 const PAUSE_MS = 200;
 const FIRST_RETRY_MS = 1_000;
@@ -92,7 +95,7 @@ export async function followNews(
         signal,
       });
       failures = 0;
-      seconds = WAIT_SECONDS;
+      seconds = APP_WAIT_SECONDS;
     } catch {
       failures += 1;
       seconds = 0;

@@ -35,7 +35,11 @@ export class ApiError extends Error implements ErrorInfo {
 
   /** The server considered the request and said no, so repeating it is useless. */
   get isRefusal(): boolean {
-    return [400, 403, 404, 409, 413, 422].includes(this.status ?? 0);
+    return (
+      [400, 403, 404, 409, 413, 422].includes(this.status ?? 0) ||
+      // This 429 can last an hour, for which a retry would hold up the outbox.
+      this.code === 'tooManyContacts'
+    );
   }
 }
 

@@ -20,13 +20,7 @@ import { get, post, remove, type ReadCall, type WriteCall } from './calls';
 type AppointmentCall = WriteCall<AppointmentDetail>;
 
 /** A booking takes a free time, and may add its owner to the book. */
-const STALE: Area[] = [
-  'appointments',
-  'activity',
-  'customers',
-  'dashboard',
-  'directory',
-];
+const STALE: Area[] = ['appointments', 'customers', 'dashboard', 'directory'];
 
 function one(id: string): ReadCall<AppointmentDetail> {
   return get('appointments', `/appointments/${id}`);

@@ -27,12 +27,7 @@ import {
 
 /** Orders and appointments repeat a customer's details. */
 const WHEREVER_NAMED: Area[] = ['customers', 'orders', 'appointments'];
-const AFTER_ERASING: Area[] = [
-  ...WHEREVER_NAMED,
-  'inquiries',
-  'dashboard',
-  'activity',
-];
+const AFTER_ERASING: Area[] = [...WHEREVER_NAMED, 'inquiries', 'dashboard'];
 
 function fleetPath(customerId: string): string {
   return `/customers/${customerId}/motorcycles`;

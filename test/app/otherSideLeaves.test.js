@@ -72,7 +72,7 @@ describe('once the admin has deleted their account', () => {
     const inquiry = await ask();
     await deleteAccountOf(admin);
     await openInquiry(rider, inquiry);
-    expect(await see('The workshop no longer uses Guaya.')).toBeVisible();
+    expect(await see(/^The workshop no longer uses Guaya/)).toBeVisible();
   });
 });
 

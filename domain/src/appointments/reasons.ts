@@ -1,4 +1,4 @@
-import { foldText } from '../common/text';
+import { foldText, shortened } from '../common/text';
 
 export const MAX_REASON_LENGTH = 500;
 
@@ -10,13 +10,9 @@ export function asksForOilChange(reason: string): boolean {
   return OIL_CHANGE.test(foldText(reason));
 }
 
-/** Longer text, such as an inquiry's, is cut after a whole word. */
+/** For text that may be too long, such as an inquiry's. */
 export function fittedReason(text: string): string {
-  if (text.length <= MAX_REASON_LENGTH) {
-    return text;
-  }
-  const cut = text.slice(0, MAX_REASON_LENGTH - 1);
-  return `${cut.replace(/\s+\S*$|\p{Cs}$/u, '')}…`;
+  return shortened(text, MAX_REASON_LENGTH);
 }
 
 /** The owner's reason, with whatever the workshop adds on booking the same visit. */

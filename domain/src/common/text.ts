@@ -36,3 +36,17 @@ export function foldText(value: string): string {
 export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1).toLowerCase();
 }
+
+/** Longer text is cut after a whole word. */
+export function shortened(text: string, maxLength: number): string {
+  if (text.length <= maxLength) {
+    return text;
+  }
+  const cut = text.slice(0, maxLength - 1);
+  return `${cut.replace(/\s+\S*$|\p{Cs}$/u, '')}…`;
+}
+
+/** As much of a message as fits on one line. */
+export function openingWords(text: string): string {
+  return shortened(text.replace(/\s+/g, ' '), 40);
+}

@@ -1,2 +1,4 @@
+export * from './blocking';
 export * from './errors';
+export * from './savedReplies';
 export * from './schemas';

@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { appointmentSchema } from '../appointments/records';
 import { idSchema, orNull, pageQuerySchema, requiredText } from '../common';
-import { sideSchema } from '../common/sides';
+import { sideSchema, type Side } from '../common/sides';
 
 export const MAX_INQUIRY_TEXT = 1_000;
 export const MAX_INQUIRY_MESSAGES = 200;
 export const MAX_OPEN_INQUIRIES = 5;
 
-/** Open when the owner wrote last, answered when the workshop did. */
+/** Open when the owner wrote last, answered when the workshop did or settled it. */
 const inquiryStatusSchema = z.enum(['open', 'answered']);
 
 export const newInquirySchema = z.object({
@@ -27,6 +28,14 @@ export type NewInquiryMessage = z.output<typeof newInquiryMessageSchema>;
 export const inquiryReadSchema = z.object({
   count: z.int().min(0).max(MAX_INQUIRY_MESSAGES),
 });
+
+export const settlementSchema = z.object({
+  /** False opens it again. */
+  settled: z.boolean(),
+  /** How many messages the workshop has seen. With a newer one, it stays open. */
+  count: inquiryReadSchema.shape.count.optional(),
+});
+export type Settlement = z.output<typeof settlementSchema>;
 
 export const inquiriesQuerySchema = pageQuerySchema.extend({
   status: inquiryStatusSchema.optional(),
@@ -50,6 +59,8 @@ export const inquirySchema = z.object({
     })
     .nullable(),
   status: inquiryStatusSchema,
+  /** The owner wrote last, and the workshop took that as needing no answer. */
+  settled: z.boolean(),
   /** The owner's latest message. */
   message: z.string(),
   /** The workshop's latest message. */
@@ -61,6 +72,10 @@ export const inquirySchema = z.object({
 export type Inquiry = z.output<typeof inquirySchema>;
 
 export const conversationSchema = inquirySchema.extend({
+  /** The workshop has blocked the owner. */
+  blocked: z.boolean(),
+  /** The last five that either side booked from it. */
+  appointments: z.array(appointmentSchema),
   messages: z.array(
     z.object({
       id: z.string(),
@@ -71,3 +86,15 @@ export const conversationSchema = inquirySchema.extend({
   ),
 });
 export type Conversation = z.output<typeof conversationSchema>;
+
+export function lastAuthorOf({ status, settled }: Inquiry): Side {
+  return status === 'open' || settled ? 'owner' : 'workshop';
+}
+
+/** The status as the screens name it. */
+export function inquiryStage({
+  status,
+  settled,
+}: Inquiry): Inquiry['status'] | 'settled' {
+  return settled ? 'settled' : status;
+}

@@ -3,6 +3,8 @@ import { AREAS } from '../common/areas';
 import { NOTICE_KINDS } from './kinds';
 
 const MAX_WAIT_SECONDS = 120;
+/** What the app asks for: under the minute after which many proxies cut a silent request. */
+export const APP_WAIT_SECONDS = 55;
 
 export const activityQuerySchema = z.object({
   /** The `cursor` of the last answer. Without it, only what happens from now on is news. */

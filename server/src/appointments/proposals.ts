@@ -1,6 +1,7 @@
 import { isStillToCome, openProposal, type Reschedule } from '@guaya/domain';
 import { HttpError } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
+import { admitContact } from '../inquiries/blocking';
 import { checkBookable } from '../workshops/calendar';
 import { checkOwnersTime, confirmAt } from './confirmation';
 import {
@@ -123,6 +124,10 @@ export async function reschedule(
     throw new HttpError(403, 'notPermitted');
   }
   checkAllowed('reschedule', context);
+  const { workshopId, ownerUserId } = appointment;
+  if (side === 'owner' && ownerUserId) {
+    await admitContact(db, { workshopId, ownerUserId }, now);
+  }
 
   // Agreeing on a request's own time confirms it, even once its slot is under way.
   const isAgreedRequest = agreed && appointment.status === 'requested';

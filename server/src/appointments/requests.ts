@@ -7,6 +7,7 @@ import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
 import { createOnce } from '../http/writes';
+import { admitContact } from '../inquiries/blocking';
 import { checkOwnersTime, followConfirmation } from './confirmation';
 import { notifyAdmin } from './notifications';
 import {
@@ -24,6 +25,7 @@ export async function requestAppointment(
 ): Promise<AppointmentDetail> {
   const { workshopId, motorcycleId, start, reason } = request;
   const context = { db, workshopId, now: owner.now };
+  await admitContact(db, { workshopId, ownerUserId: owner.id }, owner.now);
   const toCome = await listOwnersToCome(db, owner, workshopId);
   const pending = toCome.filter(({ status }) => status === 'requested');
 

@@ -167,6 +167,10 @@ async function dropWhatTheySent(
     [workshopId, customerId],
   );
   await db.run(
+    `DELETE FROM blocked_owners WHERE workshop_id = $1 AND owner_user_id IN (${OWNERS_OF_CUSTOMER})`,
+    [workshopId, customerId],
+  );
+  await db.run(
     `DELETE FROM link_codes l USING motorcycles claimed
      WHERE l.workshop_id = $1 AND claimed.id = l.motorcycle_id
        AND claimed.owner_user_id IN (${OWNERS_OF_CUSTOMER})`,

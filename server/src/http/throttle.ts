@@ -49,3 +49,7 @@ export async function throttled<Result>(
   await uncount();
   return result;
 }
+
+export async function forgetAttempts(db: Db, key: string): Promise<void> {
+  await db.run('DELETE FROM attempts WHERE key_hash = $1', [fingerprint(key)]);
+}

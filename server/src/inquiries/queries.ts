@@ -1,14 +1,18 @@
 import type {
+  Appointment,
   Conversation,
   InquiriesQuery,
   Inquiry,
   ItemsPage,
   NewInquiry,
+  Settlement,
 } from '@guaya/domain';
 import { z } from 'zod';
+import { listWhere } from '../appointments/reading';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
 import type { Viewer } from '../http/viewer';
+import { isBlocked } from './blocking';
 
 const COLUMNS_OF = {
   owner: { id: 'owner_user_id', read: 'read_by_owner', latest: 'message' },
@@ -18,7 +22,7 @@ const COLUMNS_OF = {
 /** The inquiries of the viewer whose id is `$1`. */
 function selectOwn({ side }: Viewer): string {
   return `
-    SELECT i.id, i.workshop_id, i.owner_user_id, i.status, i.message, i.reply,
+    SELECT i.id, i.workshop_id, i.owner_user_id, i.status, i.settled, i.message, i.reply,
       i.updated_at, i.recency, i.${COLUMNS_OF[side].read} < i.message_count AS unread,
       (SELECT json_build_object('name', name, 'phone', phone, 'listed', listed)
        FROM workshops WHERE id = i.workshop_id) AS workshop,
@@ -51,6 +55,20 @@ export async function listInquiries(
   return toItemsPage(rows, limit, row => row.recency);
 }
 
+async function listBookedFrom(
+  db: Db,
+  viewer: Viewer,
+  inquiryId: string,
+): Promise<Appointment[]> {
+  const { items } = await listWhere(
+    db,
+    viewer,
+    { limit: 5, isSoonestFirst: false },
+    bind => [`a.inquiry_id = ${bind(inquiryId)}`],
+  );
+  return items.reverse();
+}
+
 export async function findConversation(
   db: Db,
   viewer: Viewer,
@@ -63,6 +81,8 @@ export async function findConversation(
   return (
     inquiry && {
       ...inquiry,
+      blocked: await isBlocked(db, inquiry),
+      appointments: await listBookedFrom(db, viewer, id),
       messages: await db.all(
         'SELECT id, author, text, created_at FROM inquiry_messages WHERE inquiry_id = $1 ORDER BY position',
         [id],
@@ -71,14 +91,13 @@ export async function findConversation(
   );
 }
 
-/** The lock keeps the account and the motorcycle from being deleted meanwhile. */
 export function getInquirer(
   db: Db,
   workshopId: string,
   id: string,
 ): Promise<{ ownerUserId: string; motorcycleId: string | null }> {
   return db.one(
-    'SELECT owner_user_id, motorcycle_id FROM inquiries WHERE workshop_id = $1 AND id = $2 FOR SHARE',
+    'SELECT owner_user_id, motorcycle_id FROM inquiries WHERE workshop_id = $1 AND id = $2',
     [workshopId, id],
   );
 }
@@ -117,7 +136,7 @@ export async function insertInquiry(
     `INSERT INTO inquiries (id, owner_user_id, workshop_id, motorcycle_id)
      SELECT $1, $2, w.id, $4 FROM workshops w
      WHERE w.id = $3 AND w.listed AND ($4::uuid IS NULL OR EXISTS (
-       SELECT FROM motorcycles WHERE id = $4 AND owner_user_id = $2 FOR KEY SHARE))
+       SELECT FROM motorcycles WHERE id = $4 AND owner_user_id = $2))
      RETURNING id`,
     [inquiry.id, ownerId, inquiry.workshopId, inquiry.motorcycleId],
   );
@@ -141,7 +160,7 @@ export async function appendMessage(
 ): Promise<Thread> {
   const own = COLUMNS_OF[author.side];
   const thread = await db.one<Thread>(
-    `UPDATE inquiries SET status = $3, ${own.latest} = $4, updated_at = $5, recency = DEFAULT,
+    `UPDATE inquiries SET status = $3, settled = false, ${own.latest} = $4, updated_at = $5, recency = DEFAULT,
        message_count = message_count + 1, ${own.read} = message_count + 1
      WHERE ${own.id} = $1 AND id = $2
      RETURNING workshop_id, owner_user_id, message_count`,
@@ -172,5 +191,20 @@ export async function markRead(
     `UPDATE inquiries SET ${own.read} = greatest(${own.read}, least($3, message_count))
      WHERE ${own.id} = $1 AND id = $2 RETURNING id`,
     [reader.id, id, count],
+  );
+}
+
+/** Changes nothing once the workshop has answered, or if it has yet to see a message. */
+export async function setSettled(
+  db: Db,
+  workshopId: string,
+  id: string,
+  { settled, count }: Settlement,
+): Promise<void> {
+  await db.run(
+    `UPDATE inquiries SET settled = $3, status = $4, read_by_workshop = message_count
+     WHERE workshop_id = $1 AND id = $2 AND (status = 'open' OR settled)
+       AND message_count <= coalesce($5, message_count)`,
+    [workshopId, id, settled, settled ? 'answered' : 'open', count],
   );
 }

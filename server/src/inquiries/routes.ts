@@ -8,15 +8,20 @@ import {
   newInquiryMessageSchema,
   newInquirySchema,
   noContentSchema,
+  settlementSchema,
 } from '@guaya/domain';
 import { orNotFound } from '../http/HttpError';
 import type { App } from '../http/types';
 import { viewerOf } from '../http/viewer';
 import { write } from '../http/writes';
+import { blockingRoutes } from './blockingRoutes';
 import { findConversation, listInquiries, markRead } from './queries';
-import { addMessage, openInquiry } from './service';
+import { savedReplyRoutes } from './savedReplyRoutes';
+import { addMessage, openInquiry, settle } from './service';
 
 export function inquiriesRoutes(app: App): void {
+  blockingRoutes(app);
+  savedReplyRoutes(app);
   app.get(
     '/inquiries',
     {
@@ -82,6 +87,24 @@ export function inquiriesRoutes(app: App): void {
       );
       return reply.code(201).send(conversation);
     },
+  );
+
+  app.put(
+    '/inquiries/:id/settled',
+    {
+      config: { access: 'canManageAppointments' },
+      schema: {
+        summary:
+          'Take an inquiry out of the inbox without answering, or put it back',
+        params: idParamsSchema,
+        body: settlementSchema,
+        response: { 200: conversationSchema },
+      },
+    },
+    request =>
+      write(request, db =>
+        settle(db, viewerOf(request), request.params.id, request.body),
+      ),
   );
 
   app.post(

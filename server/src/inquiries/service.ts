@@ -4,17 +4,20 @@ import {
   type Conversation,
   type NewInquiry,
   type NewInquiryMessage,
+  type Settlement,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import { HttpError } from '../http/HttpError';
+import { HttpError, orNotFound } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
-import { createOnce, takeAdvisoryLock } from '../http/writes';
+import { createOnce } from '../http/writes';
 import { notifyUser, notifyWorkshop, type NewNotice } from '../notices/queries';
+import { admitContact, forgetContacts } from './blocking';
 import {
   appendMessage,
   countOpenInquiries,
   findConversation,
   insertInquiry,
+  setSettled,
   type WrittenMessage,
 } from './queries';
 
@@ -36,8 +39,10 @@ async function deliverMessage(
     messageId: message.id,
   };
   if (author.side === 'owner') {
+    await admitContact(db, thread, author.now);
     await notifyWorkshop(db, thread.workshopId, notice);
   } else {
+    await forgetContacts(db, thread);
     await notifyUser(db, thread.ownerUserId, notice);
   }
 }
@@ -51,7 +56,6 @@ export function openInquiry(
     id: inquiry.id,
     find: id => findConversation(db, owner, id),
     async insert(id) {
-      await takeAdvisoryLock(db, `inquiries of ${owner.id}`);
       if (
         (await countOpenInquiries(db, owner.id, inquiry.workshopId)) >=
         MAX_OPEN_INQUIRIES
@@ -87,4 +91,14 @@ export function addMessage(
     insert: id =>
       deliverMessage(db, author, { id, inquiryId, text: message.text }),
   });
+}
+
+export async function settle(
+  db: Db,
+  workshop: Viewer,
+  id: string,
+  settlement: Settlement,
+): Promise<Conversation> {
+  await setSettled(db, workshop.id, id, settlement);
+  return orNotFound(await findConversation(db, workshop, id));
 }

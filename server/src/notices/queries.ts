@@ -29,7 +29,7 @@ async function insertNotices(
      SELECT id, $2, $3, $4, $5, $6, coalesce($7, (
        SELECT CASE WHEN $2 = 'timeProposed' THEN proposed_start ELSE start END
        FROM appointments WHERE id = $3))
-     FROM users WHERE ${RECIPIENTS[to]} FOR KEY SHARE`,
+     FROM users WHERE ${RECIPIENTS[to]}`,
     [
       id,
       notice.kind,

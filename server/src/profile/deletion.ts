@@ -20,6 +20,8 @@ async function closeWorkshop(db: Db, id: string, now: Date): Promise<void> {
   await cancelUpcomingOfWorkshop(db, id, now);
   await eraseAllCustomers(db, id);
   await db.run('DELETE FROM inquiries WHERE workshop_id = $1', [id]);
+  await db.run('DELETE FROM saved_replies WHERE workshop_id = $1', [id]);
+  await db.run('DELETE FROM blocked_owners WHERE workshop_id = $1', [id]);
   await db.run('DELETE FROM inventory_items WHERE workshop_id = $1', [id]);
   await db.run('DELETE FROM suppliers WHERE workshop_id = $1', [id]);
   await db.run('DELETE FROM media WHERE workshop_id = $1', [id]);

@@ -1,3 +1,4 @@
+import { openingWords } from '@guaya/domain';
 import { useAsyncAction } from '@hooks/common/useAsyncAction';
 import { useErrorMessage } from '@hooks/common/useErrorMessage';
 import { toApiError, type ApiError } from '@services/ApiError';
@@ -7,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../buttons/ActionButton';
-import { IconButton } from '../buttons/IconButton';
+import { IconButton, type IconAction } from '../buttons/IconButton';
 import { Banner } from '../common/Banner';
 import { Row } from '../common/layout';
 import { LeaveGuard } from '../forms/LeaveGuard';
@@ -24,6 +25,8 @@ interface ComposerProps {
   initialText?: string;
   /** Offered while the box is empty. A tap fills the box. */
   quickReplies?: string[];
+  /** Stands beside the box for as long as they are offered. */
+  quickRepliesAction?: IconAction;
   disabled?: boolean;
 }
 
@@ -34,6 +37,7 @@ export function Composer({
   onSend,
   initialText = '',
   quickReplies,
+  quickRepliesAction,
   disabled,
 }: ComposerProps): ReactNode {
   const { t } = useTranslation();
@@ -69,12 +73,18 @@ export function Composer({
       )}
       {quickReplies && isEmpty && !disabled && (
         <ChoiceChips
-          choices={quickReplies.map(reply => ({ value: reply, label: reply }))}
+          choices={[...new Set(quickReplies)].map(reply => ({
+            value: reply,
+            label: openingWords(reply),
+          }))}
           selected={null}
           onPress={setText}
         />
       )}
       <Row>
+        {quickRepliesAction && isEmpty && (
+          <IconButton {...quickRepliesAction} />
+        )}
         <View
           style={[outlineStyles.box, styles.box, disabled && styles.disabled]}
         >

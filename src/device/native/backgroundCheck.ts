@@ -13,7 +13,7 @@ function finish(taskId: string): void {
 
 async function run(taskId: string): Promise<void> {
   try {
-    // Android also wakes an app that is in front, which polls by itself.
+    // Android also wakes an app that is in front, which follows the news by itself.
     if (AppState.currentState !== 'active') {
       await checks.at(-1)?.();
     }

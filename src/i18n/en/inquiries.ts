@@ -8,20 +8,62 @@ export const inquiries = {
   write: 'Write a message',
   unread: 'New',
   fromMe: 'You: {{text}}',
-  statuses: { open: 'Open', answered: 'Answered' },
+  statuses: { open: 'Open', answered: 'Answered', settled: 'Settled' },
+  settle: 'Mark as settled',
+  reopen: 'Put back in the inbox',
+  bookAnother: {
+    owner: 'Book another appointment',
+    workshop: 'Book another appointment',
+  },
   book: { owner: 'Book appointment', workshop: 'Book appointment' },
   booked: 'We have booked you in for {{when}}',
   deleted: {
     title: 'This inquiry is gone',
     body: {
-      owner: 'The workshop no longer uses Guaya.',
-      workshop: 'The person who sent it deleted their account.',
+      owner: 'The workshop no longer uses Guaya, or has erased your data.',
+      workshop:
+        'The person who sent it deleted their account, or their data was erased.',
     },
   },
   whatsApp: {
     owner: 'Hello, this is {{owner}}. I wrote to you on Guaya: “{{message}}”',
     workshop:
       'Hello, {{owner}}. This is {{workshop}}, about your inquiry on Guaya: “{{message}}”',
+  },
+  savedReplies: {
+    title: 'Saved replies',
+    add: 'Add a reply',
+    new: 'New reply',
+    edit: 'Edit reply',
+    text: 'Reply',
+    example: 'For example: an oil change is $ 45.000 and takes 20 minutes.',
+    delete: 'Delete reply',
+    deleteBody: 'It goes for the whole team. Messages already sent stay.',
+    emptyTitle: 'No saved replies yet',
+    emptyBody:
+      'Save your prices, directions and usual answers. Your whole team finds them above the message box.',
+  },
+  blocking: {
+    title: 'Blocked riders',
+    since: 'Since {{day}}',
+    blocked: '{{name}} is blocked.',
+    unblocked: '{{name}} can write and book again.',
+    emptyTitle: 'Nobody is blocked',
+    emptyBody:
+      'If someone floods you with messages or requests, block them from their inquiry or appointment.',
+    block: {
+      button: 'Block this rider',
+      question: 'Block {{name}}?',
+      consequence:
+        'They can no longer write to you or ask for appointments in the app, and their inquiries leave the inbox. Their appointments and requests stay. You can unblock them from the Menu.',
+      confirm: 'Block',
+    },
+    unblock: {
+      button: 'Unblock',
+      question: 'Unblock {{name}}?',
+      consequence: 'They can write to you and ask for appointments again.',
+      confirm: 'Yes, unblock',
+    },
   },
   quickReplies: {
     owner: ['Thank you!', 'How much is it?', 'How long does it take?'],

@@ -15,6 +15,14 @@ export const profile = {
     },
     ClosedDates: { title: 'Closed dates', caption: 'Holidays and time off' },
     Branding: { title: 'Logo and signature', caption: 'For your receipts' },
+    SavedReplies: {
+      title: 'Saved replies',
+      caption: 'What you answer every day, one tap away',
+    },
+    BlockedOwners: {
+      title: 'Blocked riders',
+      caption: 'Who cannot write or book in the app',
+    },
   },
   language: 'Language',
   languages: { phone: 'Automatic', es: 'Español', en: 'English' },

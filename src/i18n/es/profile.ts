@@ -18,6 +18,14 @@ export const profile = {
     },
     ClosedDates: { title: 'Días de cierre', caption: 'Festivos y vacaciones' },
     Branding: { title: 'Logo y firma', caption: 'Para tus recibos' },
+    SavedReplies: {
+      title: 'Respuestas guardadas',
+      caption: 'Lo que respondes a diario',
+    },
+    BlockedOwners: {
+      title: 'Personas bloqueadas',
+      caption: 'No pueden escribir ni pedir cita',
+    },
   },
   language: 'Idioma',
   languages: { phone: 'Automático', es: 'Español', en: 'English' },

@@ -10,6 +10,7 @@ import { itemCommands } from './items';
 import { mileageCommands } from './mileage';
 import { motorcycleCommands } from './motorcycles';
 import { orderCommands } from './orders';
+import { savedReplyCommands } from './savedReplies';
 import { serviceRecordCommands } from './serviceRecords';
 import { settingsCommands } from './settings';
 import { supplierCommands } from './suppliers';
@@ -36,6 +37,7 @@ const COMMANDS = {
   ...mileageCommands,
   ...motorcycleCommands,
   ...orderCommands,
+  ...savedReplyCommands,
   ...serviceRecordCommands,
   ...settingsCommands,
   ...supplierCommands,

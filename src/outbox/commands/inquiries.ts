@@ -1,8 +1,11 @@
 import {
   idSchema,
   inquirySchema,
+  lastAuthorOf,
   newInquiryMessageSchema,
   newInquirySchema,
+  settlementSchema,
+  type Settlement,
 } from '@guaya/domain';
 import { inquiryCalls } from '@services/inquiries.service';
 import { defineCommand, type PendingContext } from '../defineCommand';
@@ -29,6 +32,7 @@ function withMessage(
     ...(author === 'owner'
       ? { status: 'open', message: text }
       : { status: 'answered', reply: text }),
+    settled: false,
     unread: false,
     updatedAt: savedAt,
     messages: inquiry.messages?.concat({
@@ -38,6 +42,21 @@ function withMessage(
       createdAt: savedAt,
     }),
   };
+}
+
+function withSettlement(
+  inquiry: Records['inquiries'],
+  { settled, count = Infinity }: Settlement,
+): Records['inquiries'] {
+  return lastAuthorOf(inquiry) === 'owner' &&
+    (inquiry.messages?.length ?? 0) <= count
+    ? {
+        ...inquiry,
+        settled,
+        status: settled ? 'answered' : 'open',
+        unread: false,
+      }
+    : inquiry;
 }
 
 export const inquiryCommands = {
@@ -63,6 +82,9 @@ export const inquiryCommands = {
         ownerUserId: user.id,
         owner: { name: user.name, phone: user.phone },
         status: 'open',
+        settled: false,
+        blocked: false,
+        appointments: [],
         reply: null,
         unread: false,
         updatedAt: savedAt,
@@ -86,5 +108,18 @@ export const inquiryCommands = {
     }),
     details: ({ text }, { t }) => labelled(t('outbox.message'))(text),
     form: ({ inquiryId }) => ['Inquiry', { inquiryId }],
+  }),
+
+  settleInquiry: defineCommand({
+    schema: settlementSchema.extend({ inquiryId: idSchema }),
+    request: ({ inquiryId, ...settlement }) =>
+      inquiryCalls.settle(inquiryId, settlement),
+    ids: ({ inquiryId }) => ({ changes: [inquiryId] }),
+    pending: settlement => ({
+      inquiries: updating(settlement.inquiryId, inquiry =>
+        withSettlement(inquiry, settlement),
+      ),
+    }),
+    details: () => [],
   }),
 };

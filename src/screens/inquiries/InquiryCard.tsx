@@ -8,7 +8,7 @@ import {
   StatusTag,
   UnsentTag,
 } from '@components';
-import type { Inquiry } from '@guaya/domain';
+import { inquiryStage, lastAuthorOf, type Inquiry } from '@guaya/domain';
 import { useViewerSide } from '@hooks/account/useViewerSide';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import { useNavigation } from '@react-navigation/native';
@@ -22,10 +22,8 @@ export function InquiryCard({ inquiry }: { inquiry: Inquiry }): ReactNode {
   const { mine, theirs } = useViewerSide();
   const { id, status, unread, motorcycle, updatedAt } = inquiry;
   const { name } = inquiry[theirs];
-  const [lastAuthor, text] =
-    status === 'open'
-      ? ['owner', inquiry.message]
-      : ['workshop', inquiry.reply];
+  const lastAuthor = lastAuthorOf(inquiry);
+  const text = lastAuthor === 'owner' ? inquiry.message : inquiry.reply;
 
   return (
     <Panel onPress={() => navigation.navigate('Inquiry', { inquiryId: id })}>
@@ -43,7 +41,7 @@ export function InquiryCard({ inquiry }: { inquiry: Inquiry }): ReactNode {
       <Row spread wrap>
         <StatusTag
           tone={status === 'open' ? 'attention' : 'success'}
-          label={t(`inquiries.statuses.${status}`)}
+          label={t(`inquiries.statuses.${inquiryStage(inquiry)}`)}
         />
         <UnsentTag id={id} />
         {motorcycle && <PlateBadge plate={motorcycle.plate} />}

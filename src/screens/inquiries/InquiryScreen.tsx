@@ -1,6 +1,6 @@
 import {
   ActionButton,
-  Composer,
+  Banner,
   EmptyState,
   LoadedPage,
   MessageBubble,
@@ -8,26 +8,23 @@ import {
   StaleNotice,
   TitledPage,
 } from '@components';
-import {
-  MAX_INQUIRY_TEXT,
-  type Conversation,
-  type Inquiry,
-} from '@guaya/domain';
+import { inquiryStage, type Conversation } from '@guaya/domain';
 import { useViewerSide } from '@hooks/account/useViewerSide';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import { isMissing } from '@hooks/data/isMissing';
+import type { Read } from '@hooks/data/useRead';
 import { useConversation } from '@hooks/inquiries/useInquiries';
-import { useCommand } from '@hooks/outbox/useCommand';
 import { useIsOnlyOnPhone } from '@hooks/outbox/usePending';
-import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Ban from 'lucide-react-native/icons/ban';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
+import { BlockQuestion } from './BlockOwner';
+import { InquiryOutcome } from './InquiryOutcome';
 import { InquirySubject } from './InquirySubject';
+import { ReplyBox } from './ReplyBox';
 
 function Message({
   id,
@@ -43,55 +40,6 @@ function Message({
     : dates.dayAndTime(createdAt, 'brief');
   return (
     <MessageBubble text={text} isMine={author === mine} caption={caption} />
-  );
-}
-
-function ReplyBox({ inquiry }: { inquiry: Inquiry }): ReactNode {
-  const { t } = useTranslation();
-  const { mine, theirs } = useViewerSide();
-  const sendMessage = useCommand('sendMessage');
-  const refused = useRefusedPayload('sendMessage');
-  return (
-    <Composer
-      placeholder={t('inquiries.write')}
-      maxLength={MAX_INQUIRY_TEXT}
-      initialText={refused?.text}
-      quickReplies={t(`inquiries.quickReplies.${mine}`, {
-        returnObjects: true,
-      })}
-      onSend={text =>
-        sendMessage(
-          { id: uuid(), inquiryId: inquiry.id, text },
-          inquiry[theirs].name,
-        )
-      }
-    />
-  );
-}
-
-/** Follows the last message, where it stays in sight however long they talk. */
-function BookButton({ inquiry }: { inquiry: Inquiry }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { mine } = useViewerSide();
-  const { id, workshopId, workshop, motorcycle } = inquiry;
-  if (mine === 'owner' && !workshop.listed) {
-    return null;
-  }
-  return (
-    <ActionButton
-      look="outline"
-      icon={CalendarPlus}
-      label={t(`inquiries.book.${mine}`)}
-      onPress={() =>
-        mine === 'owner'
-          ? navigation.navigate('BookAppointment', {
-              workshopId,
-              motorcycleId: motorcycle?.id,
-            })
-          : navigation.navigate('InquiryBooking', { inquiryId: id })
-      }
-    />
   );
 }
 
@@ -112,9 +60,60 @@ function DeletedInquiry(): ReactNode {
   );
 }
 
+function ConversationPage({
+  conversation,
+  read,
+}: {
+  conversation: Conversation;
+  read: Read<Conversation>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { mine, theirs } = useViewerSide();
+  const [asked, setAsked] = useState<'block' | 'unblock'>();
+  const { blocked, ownerUserId } = conversation;
+  const owner = { id: ownerUserId, name: conversation.owner.name };
+  const block = {
+    icon: Ban,
+    label: t('inquiries.blocking.block.button'),
+    onPress: () => setAsked('block'),
+  };
+  return (
+    <TitledPage
+      title={conversation[theirs].name}
+      subtitle={t(`inquiries.statuses.${inquiryStage(conversation)}`)}
+      action={mine === 'workshop' && !blocked ? block : undefined}
+      footer={<ReplyBox conversation={conversation} />}
+    >
+      <MessageList>
+        <InquirySubject inquiry={conversation} />
+        {conversation.messages.map(message => (
+          <Message key={message.id} {...message} />
+        ))}
+        <StaleNotice read={read} />
+        <InquiryOutcome conversation={conversation} />
+        {mine === 'workshop' && blocked && (
+          <Banner message={t('inquiries.blocking.blocked', owner)}>
+            <ActionButton
+              look="outline"
+              label={t('inquiries.blocking.unblock.button')}
+              onPress={() => setAsked('unblock')}
+            />
+          </Banner>
+        )}
+      </MessageList>
+      {asked && (
+        <BlockQuestion
+          owner={owner}
+          action={asked}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
+    </TitledPage>
+  );
+}
+
 export function InquiryScreen({ route }: RouteProps<'Inquiry'>): ReactNode {
   const { t } = useTranslation();
-  const { theirs } = useViewerSide();
   const read = useConversation(route.params.inquiryId);
   if (isMissing(read)) {
     return <DeletedInquiry />;
@@ -122,20 +121,7 @@ export function InquiryScreen({ route }: RouteProps<'Inquiry'>): ReactNode {
   return (
     <LoadedPage title={t('inquiries.title')} read={read}>
       {conversation => (
-        <TitledPage
-          title={conversation[theirs].name}
-          subtitle={t(`inquiries.statuses.${conversation.status}`)}
-          footer={<ReplyBox inquiry={conversation} />}
-        >
-          <MessageList>
-            <InquirySubject inquiry={conversation} />
-            {conversation.messages.map(message => (
-              <Message key={message.id} {...message} />
-            ))}
-            <StaleNotice read={read} />
-            <BookButton inquiry={conversation} />
-          </MessageList>
-        </TitledPage>
+        <ConversationPage conversation={conversation} read={read} />
       )}
     </LoadedPage>
   );

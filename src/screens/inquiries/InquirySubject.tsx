@@ -6,6 +6,7 @@ import {
   PlateBadge,
 } from '@components';
 import {
+  firstName,
   motorcycleName,
   type Inquiry,
   type MotorcycleIdentity,
@@ -43,7 +44,7 @@ export function InquirySubject({ inquiry }: { inquiry: Inquiry }): ReactNode {
       <ContactButtons
         phone={inquiry[theirs].phone}
         message={t(`inquiries.whatsApp.${mine}`, {
-          owner: owner.name,
+          owner: mine === 'owner' ? owner.name : firstName(owner.name),
           workshop: workshop.name,
           message,
         })}

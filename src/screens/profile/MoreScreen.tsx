@@ -12,6 +12,7 @@ import {
   TitledPage,
   UnsentTag,
 } from '@components';
+import { isAdmitted } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { OWN_PROFILE } from '@outbox/commands/settings';
 import { useNavigation } from '@react-navigation/native';
@@ -74,12 +75,12 @@ function AccountRows(): ReactNode {
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const { role } = useUser();
+  const user = useUser();
   return (
     <TitledPage title={t('tabs.More')}>
       <ScrollBody>
         <UserHero />
-        {role === 'admin' && (
+        {isAdmitted(user, 'canManageAppointments') && (
           <>
             <SectionHeading title={t('profile.sections.workshop')} />
             <WorkshopRows />

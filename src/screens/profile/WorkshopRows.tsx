@@ -1,7 +1,10 @@
 import { ItemRow, RowGroup } from '@components';
+import { isAdmitted } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Package from 'lucide-react-native/icons/package';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Store from 'lucide-react-native/icons/store';
@@ -10,21 +13,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 const ROWS = [
-  { screen: 'Inventory', icon: Package },
-  { screen: 'Team', icon: Users },
-  { screen: 'WorkshopProfile', icon: Store },
-  { screen: 'ClosedDates', icon: CalendarOff },
-  { screen: 'Branding', icon: PenLine },
+  { screen: 'Inventory', icon: Package, access: 'staff' },
+  { screen: 'Team', icon: Users, access: 'admin' },
+  { screen: 'WorkshopProfile', icon: Store, access: 'admin' },
+  { screen: 'ClosedDates', icon: CalendarOff, access: 'admin' },
+  { screen: 'Branding', icon: PenLine, access: 'admin' },
+  {
+    screen: 'SavedReplies',
+    icon: MessageSquareText,
+    access: 'canManageAppointments',
+  },
+  { screen: 'BlockedOwners', icon: Ban, access: 'canManageAppointments' },
 ] as const;
 
 export function WorkshopRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useUser().role === 'admin';
-  const rows = ROWS.filter(({ screen }) => isAdmin || screen === 'Inventory');
+  const user = useUser();
+  const rows = ROWS.filter(({ access }) => isAdmitted(user, access));
   return (
     <RowGroup>
-      {' '}
       {rows.map(({ screen, icon }) => (
         <ItemRow
           key={screen}

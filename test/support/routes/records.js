@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   accountFields,
   newCustomer,
@@ -132,6 +133,13 @@ export const inquiry = async world =>
   world.post('owner', '/inquiries', {
     workshopId: await world.id(workshop),
     message: SECRETS.both,
+  });
+
+export const inquirer = async world => (await world.get(inquiry)).ownerUserId;
+
+export const savedReply = async world =>
+  (await world.actor('admin')).put(`/saved-replies/${randomUUID()}`, {
+    text: SECRETS.workshop,
   });
 
 export const supplier = world =>

@@ -8,6 +8,7 @@ import {
 import { useUser } from '@hooks/account/useUser';
 import { useDecisions } from '@hooks/appointments/useDecisions';
 import { useNavigation } from '@react-navigation/native';
+import { BlockOwnerButton } from '@screens/inquiries/BlockOwner';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -122,6 +123,11 @@ export function WorkshopActions({
         />
       ) : (
         may('cancel') && <CancelButton {...params} />
+      )}
+      {appointment.ownerUserId && appointment.person && (
+        <BlockOwnerButton
+          owner={{ id: appointment.ownerUserId, name: appointment.person.name }}
+        />
       )}
     </>
   );
