@@ -45,6 +45,7 @@ export * from './headers/Toolbar';
 export * from './headers/SectionHeading';
 export * from './inputs/BareInput';
 export * from './inputs/ChoiceChips';
+export * from './inputs/FleetFinder';
 export * from './inputs/Labelled';
 export * from './inputs/SwitchRow';
 export * from './inputs/SearchBox';

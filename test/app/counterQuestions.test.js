@@ -111,7 +111,7 @@ describe('a fleet of eleven', () => {
   });
 
   test('is searched in a booking, and leaves only the one chosen', async () => {
-    await tap('New appointment');
+    await tap('Book a time');
     await fill('Plate, line or colour', 'roja');
     await tap(/NKD 125/);
 

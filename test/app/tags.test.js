@@ -123,7 +123,7 @@ describe('another motorcycle’s tag, after a question,', () => {
   beforeEach(async () => {
     await openTagOf(luz, { tagId: JOSES_TAG });
     await tap('Assign tag');
-    await see('This tag is already linked to KDT40F.');
+    await see('This tag is already assigned to KDT40F.');
     await tap('Move it to this motorcycle');
     await see('Tag assigned to HJK21E');
   });

@@ -45,9 +45,12 @@ export function PagedList<Item extends { id: string }>({
         ref={list}
         data={read.data}
         keyExtractor={item => item.id}
-        renderItem={({ item, index }) => (
-          <View style={styles.row}>{renderItem(item, index)}</View>
-        )}
+        // After the list shrinks, FlashList may still ask for a row past its end.
+        renderItem={({ item, index }) =>
+          item ? (
+            <View style={styles.row}>{renderItem(item, index)}</View>
+          ) : null
+        }
         ListHeaderComponent={
           <Column
             gap="cards"

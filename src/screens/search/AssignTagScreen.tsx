@@ -2,12 +2,12 @@ import {
   ActionButton,
   AppText,
   EmptyState,
+  FleetFinder,
   LoadedPage,
   Panel,
   ScrollBody,
   TitledPage,
 } from '@components';
-import { FleetFinder } from '@components/inputs/FleetFinder';
 import { useCustomer } from '@hooks/customers/useCustomer';
 import { useContinueWith } from '@hooks/search/useContinueWith';
 import { useTagActions } from '@hooks/search/useTags';

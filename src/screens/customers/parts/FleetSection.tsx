@@ -1,5 +1,4 @@
-import { ItemRow, RowGroup, SectionHeading } from '@components';
-import { FleetFinder } from '@components/inputs/FleetFinder';
+import { FleetFinder, ItemRow, RowGroup, SectionHeading } from '@components';
 import {
   customerMotorcycleRef,
   type Customer,
