@@ -35,6 +35,12 @@ export class CustomerIndex {
     return this.tables.size;
   }
 
+  /** How many distinct words it holds. */
+  get wordCount(): number {
+    const { names, motorcycles } = this.tables;
+    return names.words.length + motorcycles.vocabulary.words.length;
+  }
+
   /** Adds a customer, or replaces the one with that id. */
   put(customer: Customer): void {
     this.tables.remove(customer.id);

@@ -19,21 +19,29 @@ const MAX_BYTES_HELD = Math.min(
   Math.round(getHeapStatistics().heap_size_limit * 0.4),
 );
 const CHANGES_PER_QUERY = 500;
-const EMPTY_BOOK_BYTES = 2_000;
+
+/** Measured on the heap, and rounded up. A character is one of a customer's JSON. */
+const BYTES_OF = { emptyBook: 2_000, character: 2.5, distinctWord: 250 };
 
 interface HeldBook {
   workshopId: string;
   copy: BookCopy;
-  bytes: number;
+  characters: number;
   catchUp(): Promise<void>;
 }
 
-/** An estimate that errs high: two bytes a character cover the record and its share of the index. */
-function bytesOf(customers: (Customer | undefined)[]): number {
+function charactersIn(customers: (Customer | undefined)[]): number {
   return customers.reduce(
-    (sum, customer) =>
-      sum + (customer ? 2 * JSON.stringify(customer).length : 0),
+    (sum, customer) => sum + (customer ? JSON.stringify(customer).length : 0),
     0,
+  );
+}
+
+function bytesOf({ characters, copy }: HeldBook): number {
+  return Math.ceil(
+    BYTES_OF.emptyBook +
+      characters * BYTES_OF.character +
+      copy.index.wordCount * BYTES_OF.distinctWord,
   );
 }
 
@@ -54,7 +62,7 @@ export class BookCopies {
   ) {
     this.held = new LRUCache({
       maxSize: maxBytes,
-      sizeCalculation: book => book.bytes,
+      sizeCalculation: bytesOf,
     });
   }
 
@@ -75,7 +83,7 @@ export class BookCopies {
     const book: HeldBook = {
       workshopId,
       copy: new BookCopy(),
-      bytes: EMPTY_BOOK_BYTES,
+      characters: 0,
       catchUp: coalesced(() => this.readChanges(book)),
     };
     this.held.set(workshopId, book);
@@ -107,19 +115,19 @@ export class BookCopies {
       ...changes.removedIds,
       ...customers.map(({ id }) => id),
     ].map(id => copy.index.get(id));
-    const bytesKept = changes.startsOver
-      ? EMPTY_BOOK_BYTES
-      : book.bytes - bytesOf(replaced);
+    const kept = changes.startsOver
+      ? 0
+      : book.characters - charactersIn(replaced);
+    book.characters = kept + charactersIn(customers);
     copy.apply({ ...changes, customers });
-    this.resize(book, bytesKept + bytesOf(customers));
+    this.measureAgain(book);
     return changes.hasMore;
   }
 
-  private resize(book: HeldBook, bytes: number): void {
-    book.bytes = bytes;
+  private measureAgain(book: HeldBook): void {
     // The cache measures a value only as it is added.
     this.held.delete(book.workshopId);
-    if (bytes > this.maxBytes) {
+    if (bytesOf(book) > this.maxBytes) {
       this.tooLarge.set(book.workshopId, true);
       throw new HttpError(503, 'unavailable');
     }
