@@ -1,12 +1,21 @@
 import { bogotaInstant } from '@guaya/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fakePhone } from '../fakes/phone';
-import { fill, openApp, see, server, tap, waitUntilGone } from '../support/app';
+import {
+  fill,
+  openApp,
+  reconnect,
+  see,
+  server,
+  tap,
+  waitUntilGone,
+} from '../support/app';
 import {
   newAdmin,
   newAdminWithoutWorkshop,
   newMotorcycle,
   newOwner,
+  WORKSHOP,
 } from '../support/builders';
 
 describe('setting up', () => {
@@ -43,7 +52,7 @@ describe('setting up', () => {
     });
   });
 
-  test('GPS marks the spot, and a change of city leaves it there', async () => {
+  test('GPS marks the spot, and naming the town next door leaves it there', async () => {
     const phone = fakePhone();
     await startSetUp('Medellín', phone);
     await tap('I am at the workshop');
@@ -52,6 +61,19 @@ describe('setting up', () => {
     await fill('City or town', 'Envigado');
 
     expect((await finishSetUp()).lat).toBe(phone.currentFix.lat);
+  });
+
+  test('a GPS fix abroad is refused beside the pin, and a city can stand in', async () => {
+    const inParis = { lat: 48.86, lon: 2.35 };
+    await startSetUp('Sonsón', fakePhone({ currentFix: inParis }));
+    await tap('I am at the workshop');
+    await see('Location marked');
+    await tap('Open my workshop');
+    await see(/outside Colombia/);
+    await tap('Choose the nearest city');
+    await tap('Rionegro');
+
+    expect(await finishSetUp()).toMatchObject({ city: 'Sonsón', lat: 6.15 });
   });
 
   test('a tap on the map marks the spot', async () => {
@@ -155,6 +177,95 @@ describe('settings', () => {
     expect((await admin.get('/workshop')).listed).toBe(false);
   });
 
+  test('a day that is switched off and on keeps its hours', async () => {
+    await tap(/Workshop profile/);
+    await tap(/Monday to Saturday/);
+    await tap('Open', 'switch');
+    await tap('Open', 'switch');
+    await tap('Done');
+    await save();
+
+    expect((await admin.get('/workshop')).hours).toEqual(WORKSHOP.hours);
+  });
+
+  test('it keeps them too when the sheet is closed in between', async () => {
+    await tap(/Workshop profile/);
+    for (const days of [/Monday to Saturday/, /Monday to Sunday/]) {
+      await tap(days);
+      await tap('Open', 'switch');
+      await tap('Done');
+    }
+    await save();
+
+    expect((await admin.get('/workshop')).hours.mon).toEqual(
+      WORKSHOP.hours.mon,
+    );
+  });
+
+  test("changing the city asks for the pin again, and drops the old city's", async () => {
+    await tap(/Workshop profile/);
+    await fill('City or town', 'Cali');
+    await see(/Mark where the workshop is again/);
+    await save();
+
+    expect(await admin.get('/workshop')).toMatchObject({
+      lat: 3.44,
+      lon: -76.52,
+    });
+  });
+
+  test('the pin can be kept when only the name of its city was wrong', async () => {
+    await tap(/Workshop profile/);
+    await fill('City or town', 'Sabaneta');
+    await tap('It is at the same spot');
+    await save();
+
+    expect(await admin.get('/workshop')).toMatchObject({
+      city: 'Sabaneta',
+      lat: WORKSHOP.lat,
+    });
+  });
+
+  test('a service can be given a starting price', async () => {
+    await tap(/Workshop profile/);
+    await tap('Brakes');
+    await tap('Tyres');
+    await fill('Tyres: from', '15.000');
+    await save();
+
+    expect((await admin.get('/workshop')).prices).toEqual([
+      { service: 'tyres', price: 15_000 },
+    ]);
+  });
+
+  test('the rules for booking are saved offline, and sent later', async () => {
+    await tap(/Capacity and booking/);
+    await tap('One motorcycle more');
+    await tap('Confirm automatically');
+    await tap('2 hours');
+    await phone.network.setOnline(false);
+    await save();
+
+    await reconnect(phone);
+
+    expect(await admin.get('/workshop')).toMatchObject({
+      capacity: 2,
+      autoConfirm: true,
+      minNoticeMinutes: 120,
+    });
+  });
+
+  test('lowering the capacity lists what is over it', async () => {
+    await admin.put('/workshop', { capacity: 2 });
+    await confirmAnAppointment();
+    await confirmAnAppointment();
+    await tap(/Capacity and booking/);
+    await tap('One motorcycle fewer');
+    await save();
+
+    expect(await see('Camila Torres')).toBeOnTheScreen();
+  });
+
   test('closing for one day takes one date', async () => {
     await addClosure('2099-12-24');
     await save();
@@ -169,7 +280,7 @@ describe('settings', () => {
 
     await save();
 
-    await see('Appointments outside hours');
+    await see('Appointments to move');
     expect(await see('Camila Torres')).toBeOnTheScreen();
   });
 
@@ -181,6 +292,6 @@ describe('settings', () => {
     await phone.network.setOnline(true);
     await tap(/Closed dates/);
 
-    expect(await see(/You have a confirmed appointment/)).toBeOnTheScreen();
+    expect(await see('An appointment has to move')).toBeOnTheScreen();
   });
 });

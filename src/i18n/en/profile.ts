@@ -13,6 +13,10 @@ export const profile = {
       title: 'Workshop profile',
       caption: 'Address, hours and directory',
     },
+    BookingRules: {
+      title: 'Capacity and booking',
+      caption: 'Motorcycles at a time, confirming',
+    },
     ClosedDates: { title: 'Closed dates', caption: 'Holidays and time off' },
     Branding: { title: 'Logo and signature', caption: 'For your receipts' },
     SavedReplies: {

@@ -16,6 +16,10 @@ export const profile = {
       title: 'Perfil del taller',
       caption: 'Dirección, horario y directorio',
     },
+    BookingRules: {
+      title: 'Capacidad y citas',
+      caption: 'Motos a la vez y confirmación',
+    },
     ClosedDates: { title: 'Días de cierre', caption: 'Festivos y vacaciones' },
     Branding: { title: 'Logo y firma', caption: 'Para tus recibos' },
     SavedReplies: {

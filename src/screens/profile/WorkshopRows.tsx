@@ -3,6 +3,7 @@ import { isAdmitted } from '@guaya/domain';
 import { useUser } from '@hooks/account/useUser';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Package from 'lucide-react-native/icons/package';
@@ -16,6 +17,7 @@ const ROWS = [
   { screen: 'Inventory', icon: Package, access: 'staff' },
   { screen: 'Team', icon: Users, access: 'admin' },
   { screen: 'WorkshopProfile', icon: Store, access: 'admin' },
+  { screen: 'BookingRules', icon: CalendarCheck, access: 'admin' },
   { screen: 'ClosedDates', icon: CalendarOff, access: 'admin' },
   { screen: 'Branding', icon: PenLine, access: 'admin' },
   {
