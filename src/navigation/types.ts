@@ -6,10 +6,10 @@ import type {
   Day,
   Invite,
   LinkClaim,
+  PhotoReading,
 } from '@guaya/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { NewMotorcycleValues } from '@screens/customers/forms/values';
 import type { OrderView } from '@screens/orders/orderViews';
 import type { ReactNode } from 'react';
 
@@ -56,21 +56,18 @@ type Registering = { query?: string; next?: NextScreen };
 
 type CustomersRoutes = {
   CustomerProfile: PickedCustomer;
-  RegisterCustomer: Registering & { claim?: LinkClaim };
+  RegisterCustomer: Registering & { claim?: LinkClaim; reading?: PhotoReading };
+  ScanForForm: undefined;
   EditCustomer: { customerId: string };
   /** The picked customer is the duplicate. */
   MergeCustomers: PickedCustomer & { keptId: string };
   CustomerMotorcycle: CustomerMotorcycleRef;
-  /** `typed` and `next` come from a registration whose customer was known. */
-  AddCustomerMotorcycle: {
-    customerId: string;
-    typed?: NewMotorcycleValues;
-    next?: NextScreen;
-  };
+  AddCustomerMotorcycle: { customerId: string };
   EditCustomerMotorcycle: CustomerMotorcycleRef;
   /** The picked customer is the buyer. */
   TransferMotorcycle: PickedCustomer & { sold: CustomerMotorcycleRef };
   EnterLinkCode: Registering & Partial<PickedCustomer>;
+  LinkedWorkshops: { motorcycleId: string };
   ShowLinkCode: { motorcycleId: string };
 };
 

@@ -29,6 +29,14 @@ test('the profile lists the customer’s orders', async () => {
   expect(await see(/Le suena la cadena/)).toBeVisible();
 });
 
+test('the profile gives a mechanic the status of someone else’s order', async () => {
+  await newOrder(admin, jose);
+
+  await openProfile(await newMechanic(admin, { canCreateOrders: true }), jose);
+
+  expect(await see('Received')).toBeVisible();
+});
+
 test('a motorcycle lists its past work', async () => {
   await newOrder(admin, jose);
   await openProfile(admin, jose);

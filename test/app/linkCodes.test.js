@@ -156,11 +156,23 @@ describe('the owner', () => {
     ).toHaveLength(1);
   });
 
-  test('unlinks a workshop', async () => {
-    await linkByCode(admin, await newCustomer(admin), owner, motorcycle);
-    await openCode();
-    await tap('Unlink Motos La 70');
-    await tap('Unlink');
-    expect(await see(/None yet/)).toBeVisible();
+  describe('who is linked', () => {
+    beforeEach(async () => {
+      await linkByCode(admin, await newCustomer(admin), owner, motorcycle);
+      await openApp({ as: owner });
+      await tap(/FZ 150/);
+      await see('Motos La 70');
+    });
+
+    test('is not offered the link again', () => {
+      expect(screen.queryByText('Link to a workshop')).toBeNull();
+    });
+
+    test('unlinks a workshop', async () => {
+      await tap(/Linked workshops/);
+      await tap('Unlink Motos La 70');
+      await tap('Unlink');
+      expect(await see(/None yet/)).toBeVisible();
+    });
   });
 });

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, see, server, tap } from '../support/app';
+import { fill, see, server, tap, waitUntilGone } from '../support/app';
 import { newAdmin, newCustomer } from '../support/builders';
 import { bestMatch, typeLuz } from '../support/counter';
+import { newLuz } from '../support/customers';
 import { openCustomers, searchFor } from '../support/search';
 
 const NKD = { Plate: 'abc12d', Brand: 'AKT', Model: 'NKD 125' };
@@ -33,6 +34,40 @@ test('one form registers a customer and a suggested motorcycle', async () => {
 test('a motorcycle left blank is no motorcycle', async () => {
   await typeLuz();
   expect((await register()).motorcycles).toEqual([]);
+});
+
+test('a name and a plate are enough', async () => {
+  await typeLuz({ Phone: '', Plate: 'qwe45g' });
+
+  expect(await register()).toMatchObject({
+    phone: null,
+    motorcycles: [{ plate: 'QWE45G', brand: null }],
+  });
+});
+
+test('a second phone is saved, and a third left blank is none', async () => {
+  await typeLuz();
+  await tap('Another phone');
+  await fill('Phone 2', '(4) 444 1234');
+  await tap('Another phone');
+
+  expect((await register()).otherPhones).toEqual(['+576044441234']);
+});
+
+test('registering can go straight on to an order', async () => {
+  await typeLuz({ Plate: 'qwe45g' });
+
+  await tap('Register and open order');
+
+  expect(await see('Create order')).toBeVisible();
+});
+
+test('going on to an order asks for the plate first', async () => {
+  await typeLuz();
+
+  await tap('Register and open order');
+
+  expect(await see('An order needs the motorcycle’s plate.')).toBeVisible();
 });
 
 test('a motorcycle half filled in is marked', async () => {
@@ -97,6 +132,16 @@ test.each([
   expect(await screen.findByLabelText(label)).toHaveDisplayValue(text);
 });
 
+test('a name like José’s offers to give him what was typed', async () => {
+  await typeLuz({ Name: 'José Luis Muñoz Peña' });
+
+  await tap(/José Andrés/);
+  await tap('Save');
+  await see('Customer since');
+
+  expect((await bestMatch(admin, '3005550111')).id).toBe(jose.id);
+});
+
 describe('José’s phone', () => {
   test('brings a notice that names him', async () => {
     await typeLuz({ Phone: '3105550142' });
@@ -117,6 +162,26 @@ describe('José’s phone', () => {
   });
 });
 
+describe('a known customer’s phone', () => {
+  test('gives them the ID and the note that were typed too', async () => {
+    const { id } = await newLuz(admin);
+    await see('2 registered');
+    await typeLuz({ ...NKD, 'National ID': '43555111' });
+    await tap('E-mail, address and notes');
+    await fill('Notes', 'Paga con Nequi');
+
+    await tap('Add this motorcycle to them');
+    await tap('Save');
+    await see('Customer since');
+
+    expect(await bestMatch(admin, 'abc12d')).toMatchObject({
+      id,
+      nationalId: '43555111',
+      notes: 'Paga con Nequi',
+    });
+  });
+});
+
 describe('José’s ID', () => {
   beforeEach(() => typeLuz({ 'National ID': '1.020.304.050' }));
 
@@ -130,6 +195,20 @@ describe('José’s ID', () => {
       expect(screen.getAllByText(/already belongs to José/)).toHaveLength(2),
     );
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Luz Peña');
+  });
+
+  test.each([
+    ['another number', () => fill('National ID', '43555111')],
+    ['the type CE', () => tap('CE')],
+  ])('is no longer named once it is mended with %s', async (_, mend) => {
+    await tap('Register');
+    await waitFor(() =>
+      expect(screen.getAllByText(/already belongs to José/)).toHaveLength(2),
+    );
+
+    await mend();
+
+    await waitUntilGone(/already belongs/);
   });
 
   test('offers his record, from which the form is found as it was', async () => {

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fill, see, server, tap } from '../support/app';
 import { newAdmin, newCustomer } from '../support/builders';
+import { BLURRED_CARD, COMPANYS_CARD, PERSONS_CARD } from '../support/cards';
+import { bestMatch, typeLuz } from '../support/counter';
 import { openCustomers, restartOffline, seeProfileOf } from '../support/search';
 
 let admin, jose;
@@ -57,12 +59,25 @@ test('the torch can be turned on', async () => {
 
 test('an unknown plate goes on to registration', async () => {
   await photograph('HJK 21E');
-  await tap('Confirm plate');
   await tap('Register it with its owner');
 
   await see('New customer');
   expect(screen.getByLabelText('Plate')).toHaveDisplayValue('HJK21E');
 });
+
+test.each([
+  ['plate', 'KOT 40F'],
+  ['card', PERSONS_CARD.replace('KDT4OF', 'KOT40F')],
+])(
+  'a %s with one letter misread offers the customer that it may be',
+  async (_, text) => {
+    await photograph(text);
+
+    await tap(/José Andrés/);
+
+    expect(await seeProfileOf(jose)).toBeVisible();
+  },
+);
 
 test('with the camera denied, the plate is typed', async () => {
   await openScanner({ cameraPermission: 'denied' });
@@ -86,4 +101,67 @@ test('a plate is found offline, after a restart', async () => {
   await tap('Confirm plate');
 
   expect(await seeProfileOf(jose)).toBeVisible();
+});
+
+describe('a registration card', () => {
+  test('with a known plate opens its customer once that is confirmed', async () => {
+    await photograph(PERSONS_CARD);
+
+    await tap('Confirm plate');
+
+    expect(await seeProfileOf(jose)).toBeVisible();
+  });
+
+  test('with a new plate leaves only the phone and the consent to give', async () => {
+    await photograph(COMPANYS_CARD);
+
+    await fill('Phone', '311 555 0143');
+    await tap(/The customer consents/);
+    await tap('Register');
+    await see('Customer since');
+
+    expect(await bestMatch(admin, 'hjk21e')).toMatchObject({
+      name: 'Domicilios Ya S.A.S.',
+      documentType: 'NIT',
+      nationalId: '900555012',
+      motorcycles: [
+        { brand: 'AKT', model: 'AK125 NKD', year: 2019, color: 'Rojo' },
+      ],
+    });
+  });
+
+  test('gives up its name and document in one tap, and keeps the motorcycle', async () => {
+    await photograph(COMPANYS_CARD);
+
+    await tap('Someone else brings it');
+
+    await waitFor(() =>
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue(''),
+    );
+    expect(screen.getByLabelText('National ID')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('HJK21E');
+  });
+
+  test('that is blurred asks for another photo', async () => {
+    await photograph(BLURRED_CARD);
+
+    expect(await see(/The card came out blurred/)).toBeVisible();
+  });
+
+  test('read from the form fills in the motorcycle, and keeps the rider who was typed', async () => {
+    await openCustomers(admin, { cameraText: COMPANYS_CARD });
+    await typeLuz();
+
+    await tap('Scan a plate or card');
+    await tap('Take photo');
+    await see(/Check what was read/);
+    await tap('Register');
+    await see('Customer since');
+
+    expect(await bestMatch(admin, 'hjk21e')).toMatchObject({
+      name: 'Luz Peña',
+      nationalId: null,
+      motorcycles: [{ year: 2019 }],
+    });
+  });
 });

@@ -81,6 +81,32 @@ describe('merging two records', () => {
     });
   });
 
+  test.each(['3105550142', '3205550100'])(
+    'with different phones leaves %s finding them',
+    async phone => {
+      await admin.put(`/customers/${kept.id}`, {
+        phone: '320 555 0100',
+        version: 1,
+      });
+
+      await merge();
+
+      expect(await namesFound(phone)).toEqual(['José Muñoz']);
+    },
+  );
+
+  test('with different e-mails loses neither', async () => {
+    await admin.put(`/customers/${kept.id}`, {
+      email: 'chepe@example.com',
+      version: 1,
+    });
+
+    expect((await merge()).body).toMatchObject({
+      email: 'chepe@example.com',
+      notes: 'Paga con Nequi\njose@example.com',
+    });
+  });
+
   test('moves the duplicate’s appointments', async () => {
     const { id } = await bookTomorrow(jose);
     await merge();

@@ -131,6 +131,20 @@ describe('a redeemed code', () => {
     expect(reply.body.linked).toBe(true);
   });
 
+  test('fills in the phone, brand and line that a record lacks', async () => {
+    const luz = await newLuz(admin, {
+      phone: null,
+      motorcycles: [{ plate: 'KDT40F' }],
+    });
+
+    await link(luz, await newClaim());
+
+    expect(await admin.get(`/customers/${luz.id}`)).toMatchObject({
+      phone: owner.user.phone,
+      motorcycles: [{ brand: 'Yamaha', model: 'FZ 150' }],
+    });
+  });
+
   test('links no other plate', async () => {
     const customer = await newCustomer(admin, {
       motorcycles: [{ plate: 'ABC12D', brand: 'AKT', model: 'NKD 125' }],

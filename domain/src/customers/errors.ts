@@ -1,6 +1,7 @@
 export const customersErrors = {
   consentMissing: 'Ask the customer for their consent before saving.',
   phoneOrPlateMissing: 'A phone or a plate is needed.',
+  orderNeedsPlate: 'An order needs the motorcycle’s plate.',
   mobileNeeded: 'Type a mobile, which starts with 3.',
   documentInvalid: 'Type the document with letters and digits only.',
   nitInvalid: 'Type a NIT such as 800.197.268-4.',

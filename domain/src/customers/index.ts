@@ -6,6 +6,7 @@ export * from './documents';
 export * from './errors';
 export * from './links';
 export * from './merging';
+export * from './photoReading';
 export * from './records';
 export * from './schemas';
 export * from './takeover';

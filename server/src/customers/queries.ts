@@ -268,6 +268,29 @@ export async function unlinkOwnerMotorcycle(
   return unlinked > 0;
 }
 
+/** A record made in a hurry gets the phone, brand and line that the owner's app has. */
+async function completeFromOwner(
+  db: Db,
+  customerMotorcycleId: string,
+): Promise<void> {
+  await db.run(
+    `UPDATE customer_motorcycles m
+     SET brand = coalesce(m.brand, theirs.brand), model = coalesce(m.model, theirs.model),
+       version = m.version + 1
+     FROM motorcycles theirs
+     WHERE m.id = $1 AND theirs.id = m.linked_motorcycle_id AND (m.brand IS NULL OR m.model IS NULL)`,
+    [customerMotorcycleId],
+  );
+  await db.run(
+    `UPDATE customers c SET phone = u.phone, version = c.version + 1
+     FROM customer_motorcycles m
+     JOIN motorcycles theirs ON theirs.id = m.linked_motorcycle_id
+     JOIN users u ON u.id = theirs.owner_user_id
+     WHERE m.id = $1 AND c.id = m.customer_id AND c.phone IS NULL`,
+    [customerMotorcycleId],
+  );
+}
+
 /** Replaces any link that either motorcycle had in this workshop. Null unlinks. */
 export async function linkMotorcycle(
   db: Db,
@@ -282,4 +305,5 @@ export async function linkMotorcycle(
     'UPDATE customer_motorcycles SET linked_motorcycle_id = $3 WHERE workshop_id = $1 AND id = $2',
     [workshopId, customerMotorcycleId, ownerMotorcycleId],
   );
+  await completeFromOwner(db, customerMotorcycleId);
 }

@@ -30,7 +30,7 @@ function ReplaceIfUntouched({
   const { dirty, isSubmitting, resetForm, status } = useFormikContext();
   useEffect(() => {
     if (!dirty && !isSubmitting) {
-      resetForm({ values, status });
+      resetForm({ values, status: status && { ...status, values } });
       onReplaced();
     }
   });

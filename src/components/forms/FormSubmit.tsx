@@ -1,29 +1,41 @@
 import { isErrorCode } from '@guaya/domain';
 import { useErrorMessage } from '@hooks/common/useErrorMessage';
+import isEqual from 'fast-deep-equal';
 import { getIn, useFormikContext } from 'formik';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { ActionButton, type ActionButtonProps } from '../buttons/ActionButton';
 import { Banner } from '../common/Banner';
+import { Row } from '../common/layout';
 import { InputsContext, type FailedSave } from './Form';
 
-export type FormSubmitProps = Omit<ActionButtonProps, 'onPress' | 'busy'>;
+interface SubmitButton extends Omit<ActionButtonProps, 'onPress' | 'busy'> {
+  /** Tells a form with two buttons which was pressed, before it is sent. */
+  onChosen?(): void;
+}
 
-/** A refusal of certain fields is out of date once each of them has been changed. */
+export interface FormSubmitProps extends SubmitButton {
+  /** A quieter way to send the same form, beside the main one. */
+  alternative?: SubmitButton;
+}
+
+/** A failure is out of date once each field that it names has changed, or any if it names none. */
 function isCorrected(
   { error, values: refused }: FailedSave,
   values: unknown,
 ): boolean {
   const names = Object.keys(error.fields ?? {});
-  return (
-    names.length > 0 &&
-    names.every(name => getIn(refused, name) !== getIn(values, name))
-  );
+  return names.length > 0
+    ? names.every(name => getIn(refused, name) !== getIn(values, name))
+    : !isEqual(refused, values);
 }
 
 /** The form's main button, under the reason why the last try failed. */
-export function FormSubmit(button: FormSubmitProps): ReactNode {
+export function FormSubmit({
+  alternative,
+  ...button
+}: FormSubmitProps): ReactNode {
   const { t } = useTranslation();
   const messageFor = useErrorMessage();
   const inputs = useContext(InputsContext);
@@ -43,7 +55,8 @@ export function FormSubmit(button: FormSubmitProps): ReactNode {
     return [...inputs].find(([name]) => getIn(byField, name))?.[1];
   }
 
-  async function submit(): Promise<void> {
+  async function submit({ onChosen }: SubmitButton): Promise<void> {
+    onChosen?.();
     firstInvalidInput(await validateForm())?.focus();
     await submitForm();
   }
@@ -66,7 +79,29 @@ export function FormSubmit(button: FormSubmitProps): ReactNode {
   return (
     <>
       {problem ? <Banner tone="danger" message={problem} /> : null}
-      <ActionButton {...button} busy={isSubmitting} onPress={submit} />
+      <Row>
+        {alternative && (
+          <View style={styles.alternative}>
+            <ActionButton
+              look="outline"
+              {...alternative}
+              disabled={isSubmitting}
+              onPress={() => submit(alternative)}
+            />
+          </View>
+        )}
+        <ActionButton
+          fill
+          {...button}
+          busy={isSubmitting}
+          onPress={() => submit(button)}
+        />
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large system text it would squeeze the main button out.
+  alternative: { maxWidth: '50%' },
+});

@@ -33,7 +33,7 @@ function Viewfinder({
   const hasTorch = useCameraDevice('back')?.hasTorch;
   const [isRunning, setRunning] = useState(false);
   const hasEverRun = useRef(false);
-  // Ample for six large characters, and light on a budget phone's memory.
+  // Enough for a registration card's print, and light on a budget phone's memory.
   const photoOutput = usePhotoOutput({
     targetResolution: CommonResolutions.FHD_4_3,
     containerFormat: 'jpeg',

@@ -33,7 +33,12 @@ export const customers = {
   register: {
     title: 'New customer',
     submit: 'Register',
-    subtitle: 'Their details and their motorcycle',
+    submitAndOrder: 'Register and open order',
+    subtitle: 'Type, or scan their card',
+    eitherWillDo: 'Either one is enough.',
+    moreDetails: 'More details',
+    fromCard: 'Check what was read. {{facts}}',
+    notTheHolder: 'Someone else brings it',
     hasCode: 'Has a Guaya code',
     consent: 'The customer consents to the use of their data.',
     consentScript:
@@ -44,6 +49,12 @@ export const customers = {
     moreOfMotorcycle: 'Year, colour and mileage',
     nth: 'Motorcycle {{number}}',
     removeNth: 'Remove motorcycle {{number}}',
+    nthPhone: 'Phone {{number}}',
+    addPhone: 'Another phone',
+    removeField: 'Remove {{label}}',
+    isItThem: 'Is this {{name}}?',
+    goesToTheirRecord:
+      'What you typed is added to their record, and nothing there is erased.',
     addAnother: 'Add another motorcycle',
     phoneShared: '{{name}} has this phone too. If they share it, carry on.',
     openRecord: 'Open their record',
@@ -184,6 +195,8 @@ export const customers = {
       'With it the workshop gets your name, your mobile and this motorcycle’s details, and each service it delivers reaches your history.',
     another: 'Make another code',
     workshops: 'Linked workshops',
+    yourWorkshops: 'Your motorcycle’s workshops',
+    addWorkshop: 'Add another workshop',
     noWorkshops: 'None yet. One appears here when it uses your code.',
   },
 };

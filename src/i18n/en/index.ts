@@ -18,6 +18,7 @@ import { outbox } from './outbox';
 import { privacy } from './privacy';
 import { profile } from './profile';
 import { safety } from './safety';
+import { scan } from './scan';
 import { search } from './search';
 import { team } from './team';
 import { workshops } from './workshops';
@@ -41,6 +42,7 @@ export const en: typeof es = {
   privacy,
   profile,
   safety,
+  scan,
   search,
   team,
   workshops,

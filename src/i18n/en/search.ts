@@ -50,23 +50,6 @@ export const search = {
   scanAgain: 'Scan again',
   plate: {
     scan: 'Scan plate',
-    aim: 'Fit the plate inside the frame',
-    read: 'Take photo',
-    type: 'Type it',
-    torchOn: 'Turn the torch on',
-    torchOff: 'Turn the torch off',
-    missed: 'No plate can be seen. Move closer, wipe it or turn the torch on.',
-    check: 'Compare it with the motorcycle, and correct it if needed.',
-    confirm: 'Confirm plate',
-    useCamera: 'Use the camera',
-    unknown: '{{plate}} is not registered at your workshop.',
-    register: 'Register it with its owner',
-    noCamera: {
-      denied: 'Guaya is not allowed to use the camera. Type the plate.',
-      blocked:
-        'Guaya is not allowed to use the camera. Type the plate, or allow it in the settings.',
-      unavailable: 'The camera is not available. Type the plate.',
-    },
   },
   tag: {
     title: 'NFC tag',

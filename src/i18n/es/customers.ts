@@ -33,7 +33,12 @@ export const customers = {
   register: {
     title: 'Nuevo cliente',
     submit: 'Registrar',
-    subtitle: 'Sus datos y los de su moto',
+    submitAndOrder: 'Registrar y abrir orden',
+    subtitle: 'Escribe, o lee su tarjeta',
+    eitherWillDo: 'Con uno de los dos basta.',
+    moreDetails: 'Más datos',
+    fromCard: 'Revisa lo leído. {{facts}}',
+    notTheHolder: 'La trae otra persona',
     hasCode: 'Tiene código de Guaya',
     consent: 'El cliente autoriza el tratamiento de sus datos.',
     consentScript:
@@ -44,6 +49,12 @@ export const customers = {
     moreOfMotorcycle: 'Modelo, color y kilometraje',
     nth: 'Moto {{number}}',
     removeNth: 'Quitar la moto {{number}}',
+    nthPhone: 'Teléfono {{number}}',
+    addPhone: 'Otro teléfono',
+    removeField: 'Quitar {{label}}',
+    isItThem: '¿Es {{name}}?',
+    goesToTheirRecord:
+      'Lo que escribiste se agrega a su ficha, sin borrar lo que ya tiene.',
     addAnother: 'Agregar otra moto',
     phoneShared:
       '{{name}} tiene este mismo teléfono. Si lo comparten, puedes seguir.',
@@ -187,6 +198,8 @@ export const customers = {
       'Con él, el taller recibe tu nombre, tu celular y los datos de esta moto, y cada servicio que te entregue llega a tu historial.',
     another: 'Generar otro código',
     workshops: 'Talleres vinculados',
+    yourWorkshops: 'Talleres de tu moto',
+    addWorkshop: 'Agregar otro taller',
     noWorkshops: 'Ninguno todavía. Aparecerá aquí cuando use tu código.',
   },
 };
@@ -194,6 +207,7 @@ export const customers = {
 export const customersErrors = {
   consentMissing: 'Pídele la autorización al cliente antes de guardar.',
   phoneOrPlateMissing: 'Falta un teléfono o una placa.',
+  orderNeedsPlate: 'Para abrir una orden hace falta la placa.',
   mobileNeeded: 'Escribe un celular, que empieza por 3.',
   documentInvalid: 'Escribe el documento solo con letras y números.',
   nitInvalid: 'Escribe un NIT como 800.197.268-4.',

@@ -17,6 +17,7 @@ import { outbox } from './outbox';
 import { privacy } from './privacy';
 import { profile, profileErrors } from './profile';
 import { safety } from './safety';
+import { scan } from './scan';
 import { search } from './search';
 import { team, teamErrors } from './team';
 import { workshops, workshopsErrors } from './workshops';
@@ -57,6 +58,7 @@ export const es = {
   privacy,
   profile,
   safety,
+  scan,
   search,
   team,
   workshops,

@@ -50,23 +50,6 @@ export const search = {
   scanAgain: 'Leer de nuevo',
   plate: {
     scan: 'Leer placa',
-    aim: 'Pon la placa dentro del marco',
-    read: 'Tomar foto',
-    type: 'Escribirla',
-    torchOn: 'Prender la linterna',
-    torchOff: 'Apagar la linterna',
-    missed: 'No se ve ninguna placa. Acércate, límpiala o prende la linterna.',
-    check: 'Compárala con la moto y corrígela si hace falta.',
-    confirm: 'Confirmar placa',
-    useCamera: 'Usar la cámara',
-    unknown: '{{plate}} no está registrada en tu taller.',
-    register: 'Registrar con su dueño',
-    noCamera: {
-      denied: 'Guaya no tiene permiso para usar la cámara. Escribe la placa.',
-      blocked:
-        'Guaya no tiene permiso para usar la cámara. Escribe la placa, o dale el permiso en los ajustes.',
-      unavailable: 'La cámara no está disponible. Escribe la placa.',
-    },
   },
   tag: {
     title: 'Etiqueta NFC',

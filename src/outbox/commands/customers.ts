@@ -77,12 +77,14 @@ function withCustomerEdited(
   const {
     name = order.customerName,
     phone = order.customerPhone,
+    otherPhones = order.customerOtherPhones,
     address = order.customerAddress,
   } = changes;
   return {
     ...order,
     customerName: name,
     customerPhone: phone,
+    customerOtherPhones: otherPhones,
     customerAddress: address,
   };
 }

@@ -3,11 +3,9 @@ import { useCustomer } from '@hooks/customers/useCustomer';
 import { useDuplicateGuard } from '@hooks/customers/useDuplicateGuard';
 import { useCommand } from '@hooks/outbox/useCommand';
 import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
-import { useContinueWith } from '@hooks/search/useContinueWith';
 import type { RouteProps } from '@navigation/types';
 import {
   addedMotorcycleSchema,
-  idOnceAdded,
   type AddedMotorcycle,
 } from '@outbox/commands/customerMotorcycles';
 import { useState, type ReactNode } from 'react';
@@ -20,24 +18,18 @@ export function AddCustomerMotorcycleScreen({
   navigation,
 }: RouteProps<'AddCustomerMotorcycle'>): ReactNode {
   const { t } = useTranslation();
-  const { customerId, typed, next } = route.params;
+  const { customerId } = route.params;
   const customer = useCustomer(customerId).data;
   const add = useCommand('addCustomerMotorcycle');
   const refused = useRefusedPayload('addCustomerMotorcycle');
   const guard = useDuplicateGuard();
-  const continueWith = useContinueWith(next);
-  const [start] = useState(
-    () => typed ?? newMotorcycleValues(refused?.motorcycle),
-  );
+
+  const [start] = useState(() => newMotorcycleValues(refused?.motorcycle));
 
   async function submit(motorcycle: AddedMotorcycle): Promise<void> {
     guard.checkPlate(motorcycle);
     await add({ customerId, motorcycle }, customer?.name ?? motorcycle.plate);
-    if (typed) {
-      continueWith({ customerId, motorcycleId: idOnceAdded(motorcycle) });
-    } else {
-      navigation.goBack();
-    }
+    navigation.goBack();
   }
 
   return (
@@ -49,7 +41,7 @@ export function AddCustomerMotorcycleScreen({
       onSubmit={submit}
     >
       <Panel>
-        <MotorcycleInputs customerId={customerId} />
+        <MotorcycleInputs autoFocus customerId={customerId} />
       </Panel>
     </FormPage>
   );

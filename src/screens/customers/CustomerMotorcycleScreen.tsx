@@ -86,7 +86,6 @@ export function CustomerMotorcycleScreen({
             <MotorcycleOrders {...motorcycleRef} />
             <SectionHeading title={t('customers.fleet.manage')} />
             <RowGroup>
-              {' '}
               <OwnerLinkRow {...held} />
               {hasNfc && (
                 <ItemRow

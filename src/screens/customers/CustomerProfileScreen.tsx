@@ -14,6 +14,7 @@ import { useIsOnlyOnPhone } from '@hooks/outbox/usePending';
 import type { RouteProps } from '@navigation/types';
 import { CustomerAppointments } from '@screens/appointments/CustomerAppointments';
 import { CustomerOrders } from '@screens/orders/CustomerOrders';
+import { CounterAnswers } from '@screens/search/CounterAnswers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +39,7 @@ function Sections({
   return (
     <>
       <ProfileHero customer={customer} />
+      <CounterAnswers customer={customer} />
       {isSent ? (
         <UnsentTag id={customer.id} />
       ) : (

@@ -1,4 +1,4 @@
-import { EditFormPage, LoadedPage } from '@components';
+import { EditFormPage, LoadedPage, Panel } from '@components';
 import { customerFormSchema } from '@guaya/domain';
 import { useCloseForm } from '@hooks/common/useCloseForm';
 import { useCustomer } from '@hooks/customers/useCustomer';
@@ -7,8 +7,19 @@ import { useCommand } from '@hooks/outbox/useCommand';
 import type { RouteProps } from '@navigation/types';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PersonFields } from './forms/PersonFields';
-import { customerValues } from './forms/values';
+import { z } from 'zod';
+import { NameField, PersonDetails, PhoneField } from './forms/PersonFields';
+import { SharedPhoneNotice } from './forms/PersonNotices';
+import {
+  customerValues,
+  withoutBlankPhone,
+  type CustomerValues,
+} from './forms/values';
+
+const schema = z.preprocess(
+  (values: CustomerValues) => withoutBlankPhone(values),
+  customerFormSchema,
+);
 
 export function EditCustomerScreen({
   route,
@@ -25,7 +36,7 @@ export function EditCustomerScreen({
       {customer => (
         <EditFormPage
           title={title}
-          schema={customerFormSchema}
+          schema={schema}
           record={customer}
           valuesOf={customerValues}
           onSubmit={async (change, fields) => {
@@ -35,7 +46,12 @@ export function EditCustomerScreen({
             );
           }}
         >
-          <PersonFields customerId={customerId} />
+          <Panel>
+            <NameField next="phone" />
+            <PhoneField next="nationalId" />
+            <SharedPhoneNotice customerId={customerId} />
+            <PersonDetails customerId={customerId} />
+          </Panel>
         </EditFormPage>
       )}
     </LoadedPage>

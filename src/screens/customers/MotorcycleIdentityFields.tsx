@@ -3,13 +3,11 @@ import { suggestBrands, suggestLines } from '@guaya/domain';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-interface MotorcycleIdentityFieldsProps {
+interface MotorcycleFieldProps {
   /** The path to the motorcycle inside the form, such as `motorcycles.0.`. */
   prefix?: string;
-  /** The field that follows the line. */
+  /** The field that follows. */
   next?: string;
-  /** Drawn under the plate. */
-  plateNotice?: ReactNode;
 }
 
 interface SuggestionsProps {
@@ -34,23 +32,32 @@ function Suggestions({ prefix, field }: SuggestionsProps): ReactNode {
   }, [field, brand, value, setValue]);
 }
 
-/** Plate, brand and line. A common motorcycle takes two taps and no typing. */
-export function MotorcycleIdentityFields({
+export function PlateField({
+  prefix = '',
+  ...input
+}: MotorcycleFieldProps & { autoFocus?: boolean }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <FormText
+      name={`${prefix}plate`}
+      kind="code"
+      label={t('customers.fields.plate')}
+      placeholder="ABC12D"
+      {...input}
+    />
+  );
+}
+
+/** A common motorcycle takes two taps and no typing. */
+export function BrandAndLineFields({
   prefix = '',
   next,
-  plateNotice,
-}: MotorcycleIdentityFieldsProps): ReactNode {
+}: MotorcycleFieldProps): ReactNode {
   const { t } = useTranslation();
+
   return (
     <>
-      <FormText
-        name={`${prefix}plate`}
-        kind="code"
-        label={t('customers.fields.plate')}
-        placeholder="ABC12D"
-        next={`${prefix}brand`}
-      />
-      {plateNotice}
       <Column gap="small">
         <FormText
           name={`${prefix}brand`}
@@ -69,6 +76,19 @@ export function MotorcycleIdentityFields({
         />
         <Suggestions prefix={prefix} field="model" />
       </Column>
+    </>
+  );
+}
+
+export function MotorcycleIdentityFields({
+  next,
+}: {
+  next?: string;
+}): ReactNode {
+  return (
+    <>
+      <PlateField next="brand" />
+      <BrandAndLineFields next={next} />
     </>
   );
 }

@@ -1,70 +1,70 @@
-import {
-  AppText,
-  FormCheckbox,
-  FormPage,
-  Panel,
-  Row,
-  SectionHeading,
-} from '@components';
+import { FormPage, Panel, SectionHeading } from '@components';
 import { useDuplicateGuard } from '@hooks/customers/useDuplicateGuard';
 import { useCommand } from '@hooks/outbox/useCommand';
 import { useRefusedPayload } from '@hooks/outbox/useRefusedChange';
-import { useContinueWith } from '@hooks/search/useContinueWith';
 import type { RouteProps } from '@navigation/types';
 import { idOnceAdded } from '@outbox/commands/customerMotorcycles';
 import type { QueuedRegistration } from '@outbox/commands/customers';
+import { ApiError } from '@services/ApiError';
+import Camera from 'lucide-react-native/icons/camera';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { CardNotice } from './forms/CardNotice';
 import { FleetFields } from './forms/FleetFields';
 import { InlineAction } from './forms/InlineAction';
-import { PersonFields } from './forms/PersonFields';
+import { PersonDetails } from './forms/PersonFields';
 import {
+  FIRST_PLATE,
+  firstBlankField,
   registrationFormSchema,
   registrationValues,
   startRegistration,
+  withReading,
 } from './forms/registration';
-import { SamePersonButton } from './forms/SamePersonButton';
-
-function ConsentPanel(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Panel>
-      <FormCheckbox name="consent" label={t('customers.register.consent')} />
-      <AppText variant="caption">
-        {t('customers.register.consentScript')}
-      </AppText>
-    </Panel>
-  );
-}
+import { RequiredPanel } from './forms/RequiredPanel';
+import { SamePersonProvider } from './forms/SamePerson';
+import { useOnward } from './forms/useOnward';
 
 export function RegisterCustomerScreen({
   route,
   navigation,
 }: RouteProps<'RegisterCustomer'>): ReactNode {
   const { t } = useTranslation();
-  const { query, claim, next } = route.params;
+  const { query, claim, reading, next } = route.params;
   const register = useCommand('registerCustomer');
   const guard = useDuplicateGuard();
-  const continueWith = useContinueWith(next);
+  const onward = useOnward(next);
   const refused = useRefusedPayload('registerCustomer');
-  const isCorrection = refused !== undefined;
-  const [start] = useState(() =>
-    refused ? registrationValues(refused) : startRegistration(query, claim),
-  );
-  const isFilledIn = isCorrection || claim !== undefined;
-  const firstBlank = (['name', 'phone'] as const).find(field => !start[field]);
-  const plate = start.motorcycles[0]?.plate;
+  const [start] = useState(() => {
+    const values = refused
+      ? registrationValues(refused)
+      : startRegistration(query, claim);
+    return reading ? withReading(values, reading) : values;
+  });
+  const label = t('customers.register.submit');
+
+  function openCamera(): void {
+    Keyboard.dismiss();
+    navigation.navigate('ScanForForm');
+  }
 
   async function submit(registration: QueuedRegistration): Promise<void> {
     const { id, name, motorcycles } = registration;
+    if (onward.isOrderChosen() && motorcycles.length === 0) {
+      throw new ApiError({
+        code: 'orderNeedsPlate',
+        fields: { [FIRST_PLATE]: 'required' },
+      });
+    }
     guard.checkDocument(registration);
     motorcycles.forEach(guard.checkPlate);
     await register(registration, name);
-    if (isCorrection) {
+    if (refused) {
       navigation.goBack();
     } else {
-      continueWith({
+      onward.go({
         customerId: id,
         motorcycleId: motorcycles.map(idOnceAdded)[0],
       });
@@ -74,32 +74,37 @@ export function RegisterCustomerScreen({
   return (
     <FormPage
       title={t('customers.register.title')}
-      subtitle={
-        plate ? t('common.plate', { plate }) : t('customers.register.subtitle')
-      }
+      subtitle={t('customers.register.subtitle')}
+      action={{ icon: Camera, label: t('scan.title'), onPress: openCamera }}
       schema={registrationFormSchema}
       initialValues={start}
-      submit={{ label: t('customers.register.submit') }}
+      submit={
+        refused
+          ? { label }
+          : onward.buttons(label, t('customers.register.submitAndOrder'))
+      }
       onSubmit={submit}
     >
-      <Row spread>
-        <SectionHeading title={t('customers.customer')} />
-        {!isFilledIn && (
+      <SamePersonProvider next={next}>
+        <CardNotice reading={reading} />
+        <RequiredPanel customerId={start.id} focused={firstBlankField(start)} />
+        {!refused && !claim && (
           <InlineAction
             icon={Smartphone}
             label={t('customers.register.hasCode')}
             onPress={() => navigation.replace('EnterLinkCode', { query, next })}
           />
         )}
-      </Row>
-      <PersonFields
-        customerId={start.id}
-        focused={firstBlank}
-        next="motorcycles.0.plate"
-        Offer={isCorrection ? undefined : SamePersonButton}
-      />
-      <FleetFields customerId={start.id} />
-      <ConsentPanel />
+        <FleetFields customerId={start.id} />
+        <SectionHeading
+          title={t('common.optional', {
+            label: t('customers.register.moreDetails'),
+          })}
+        />
+        <Panel>
+          <PersonDetails customerId={start.id} />
+        </Panel>
+      </SamePersonProvider>
     </FormPage>
   );
 }

@@ -4,13 +4,11 @@ import {
   Column,
   Hero,
   IconButton,
-  ItemRow,
   LoadedPage,
   PagedList,
   Panel,
   PlateBadge,
   Row,
-  RowGroup,
   SectionHeading,
   TitledPage,
   UnsentTag,
@@ -21,8 +19,8 @@ import { useServiceRecords } from '@hooks/motorcycles/useServiceRecords';
 import { mileageLabel } from '@i18n/care';
 import type { RouteProps } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
+import { WorkshopLinkRow } from '@screens/customers/parts/WorkshopLinkRow';
 import Gauge from 'lucide-react-native/icons/gauge';
-import Link2 from 'lucide-react-native/icons/link-2';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -61,25 +59,6 @@ function MotorcycleHero({ motorcycle }: { motorcycle: Motorcycle }): ReactNode {
       </Row>
       <UnsentTag id={motorcycle.id} />
     </Hero>
-  );
-}
-
-function WorkshopLinkRow({
-  motorcycleId,
-}: {
-  motorcycleId: string;
-}): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <RowGroup>
-      <ItemRow
-        icon={Link2}
-        title={t('customers.code.title')}
-        caption={t('motorcycles.history.linkCaption')}
-        onPress={() => navigation.navigate('ShowLinkCode', { motorcycleId })}
-      />
-    </RowGroup>
   );
 }
 

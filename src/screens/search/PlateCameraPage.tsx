@@ -7,7 +7,7 @@ import {
   TitledPage,
 } from '@components';
 import type { PlateViewfinderHandle } from '@device/types';
-import { plateInText } from '@guaya/domain';
+import { readPhoto, type PhotoFault, type PhotoReading } from '@guaya/domain';
 import { useDevice } from '@hooks/common/useRuntime';
 import { useIsFocused } from '@react-navigation/native';
 import { colors, corners, gaps } from '@theme';
@@ -20,7 +20,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 interface PlateCameraPageProps {
-  onRead(plate: string): void;
+  onRead(reading: PhotoReading): void;
   onTypeInstead(): void;
   onUnavailable(): void;
 }
@@ -35,26 +35,26 @@ export function PlateCameraPage({
   const isFocused = useIsFocused();
   const viewfinder = useRef<PlateViewfinderHandle>(null);
   const [isTorchOn, setTorchOn] = useState(false);
-  const [hasMissed, setMissed] = useState(false);
+  const [fault, setFault] = useState<PhotoFault | null>(null);
 
   async function read(): Promise<void> {
-    setMissed(false);
+    setFault(null);
     // A photo that failed calls for the same thing as a blurred one: another.
     const text = await viewfinder.current?.readText().catch(() => '');
-    const plate = plateInText(text ?? '');
-    if (plate) {
-      onRead(plate);
+    const reading = readPhoto(text ?? '');
+    if (typeof reading === 'string') {
+      setFault(reading);
     } else {
-      setMissed(true);
+      onRead(reading);
     }
   }
 
   return (
     <TitledPage
-      title={t('search.plate.scan')}
+      title={t('scan.title')}
       action={{
         icon: isTorchOn ? FlashlightOff : Flashlight,
-        label: t(isTorchOn ? 'search.plate.torchOff' : 'search.plate.torchOn'),
+        label: t(isTorchOn ? 'scan.torchOff' : 'scan.torchOn'),
         onPress: () => setTorchOn(!isTorchOn),
       }}
       footer={
@@ -63,13 +63,13 @@ export function PlateCameraPage({
             fill
             look="outline"
             icon={Keyboard}
-            label={t('search.plate.type')}
+            label={t('scan.type')}
             onPress={onTypeInstead}
           />
           <ActionButton
             fill
             icon={Camera}
-            label={t('search.plate.read')}
+            label={t('scan.read')}
             onPress={read}
           />
         </Row>
@@ -84,8 +84,8 @@ export function PlateCameraPage({
         />
         <View style={styles.frame} />
         <View style={styles.advice}>
-          {hasMissed ? (
-            <Banner tone="attention" message={t('search.plate.missed')} />
+          {fault ? (
+            <Banner tone="attention" message={t(`scan.faults.${fault}`)} />
           ) : (
             <AppText
               variant="strong"
@@ -93,7 +93,7 @@ export function PlateCameraPage({
               centered
               style={styles.hint}
             >
-              {t('search.plate.aim')}
+              {t('scan.aim')}
             </AppText>
           )}
         </View>
@@ -110,9 +110,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brandDeep,
   },
   frame: {
-    width: '78%',
-    maxWidth: 360,
-    aspectRatio: 1.75,
+    // The card's shape, and large, since its print is small.
+    width: '90%',
+    maxWidth: 420,
+    aspectRatio: 1.586,
     borderWidth: 4,
     borderRadius: corners.hero,
     borderColor: colors.plate,

@@ -18,32 +18,35 @@ import {
   PLATE_PATTERN,
   plateSchema,
   tidyPlate,
+  type MotorcycleWithCustomer,
+  type PhotoReading,
 } from '@guaya/domain';
-import { useKnownCustomers } from '@hooks/customers/useCustomerBook';
+import {
+  useCustomerBook,
+  useKnownCustomers,
+} from '@hooks/customers/useCustomerBook';
 import { useContinueWith } from '@hooks/search/useContinueWith';
 import { useLocateMotorcycle } from '@hooks/search/useCustomerSearch';
 import type { NextScreen } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
+import { useOnward, type Onward } from '@screens/customers/forms/useOnward';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import { SimilarCustomers } from './SimilarCustomers';
 
 const confirmationSchema = z.object({ plate: plateSchema });
 
-function useTypedPlate(): string {
-  return tidyPlate(useFormField<string>('plate').value);
-}
-
 /** The plate drawn large, and whose it is: the quickest check that it was read right. */
-function PlatePreview(): ReactNode {
-  const plate = useTypedPlate();
-  const holders = useKnownCustomers();
-  if (!PLATE_PATTERN.test(plate)) {
-    return null;
-  }
-  const held = holders.byPlate(plate);
+function PlatePreview({
+  plate,
+  held,
+}: {
+  plate: string;
+  held: MotorcycleWithCustomer | undefined;
+}): ReactNode {
   return (
     <Column gap="tiny" style={styles.likeness}>
       <PlateBadge large plate={plate} />
@@ -61,84 +64,101 @@ function PlatePreview(): ReactNode {
   );
 }
 
-interface NextStepProps {
-  unknownPlate: string | null;
-  next?: NextScreen;
-}
-
-function NextStep({ unknownPlate, next }: NextStepProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const plate = useTypedPlate();
-  if (plate !== unknownPlate) {
-    return <FormSubmit label={t('search.plate.confirm')} />;
-  }
-  return (
-    <>
-      <Banner tone="attention" message={t('search.plate.unknown', { plate })} />
-      <ActionButton
-        icon={UserPlus}
-        label={t('search.plate.register')}
-        onPress={() =>
-          navigation.navigate('RegisterCustomer', { query: plate, next })
-        }
-      />
-    </>
-  );
-}
-
 interface PlateConfirmationProps {
-  /** What the camera read. Empty when the plate is to be typed. */
-  reading: string;
+  /** What the camera read. It has no plate when that is to be typed. */
+  reading: PhotoReading;
   next?: NextScreen;
   /** The way back to the camera, or why there is none. */
   children: ReactNode;
 }
 
-export function PlateConfirmation({
+interface ConfirmationPageProps extends PlateConfirmationProps {
+  /** The plate that the server does not know, for a phone that has no book yet. */
+  notOnServer: string | null;
+  onward: Onward;
+}
+
+function ConfirmationPage({
   reading,
   next,
+  notOnServer,
+  onward,
   children,
-}: PlateConfirmationProps): ReactNode {
+}: ConfirmationPageProps): ReactNode {
   const { t } = useTranslation();
-  const locate = useLocateMotorcycle();
+  const navigation = useNavigation();
   const continueWith = useContinueWith(next);
-  const [unknownPlate, setUnknownPlate] = useState<string | null>(null);
+  const plate = tidyPlate(useFormField<string>('plate').value);
+  const hasBook = useCustomerBook() !== null;
+  const held = useKnownCustomers().byPlate(plate);
+  const isWhole = PLATE_PATTERN.test(plate);
+  const isUnknown = isWhole && !held && (hasBook || plate === notOnServer);
+
+  function register(): void {
+    const motorcycle = { ...reading.motorcycle, plate };
+    navigation.navigate('RegisterCustomer', {
+      reading: { ...reading, motorcycle },
+      next,
+    });
+  }
+
+  const footer = isUnknown ? (
+    <ActionButton
+      icon={UserPlus}
+      label={t('scan.register')}
+      onPress={register}
+    />
+  ) : (
+    <FormSubmit
+      {...onward.buttons(t('scan.confirm'), t('scan.confirmAndOrder'))}
+    />
+  );
+
+  return (
+    <TitledPage title={t('scan.title')} footer={footer}>
+      <ScrollBody>
+        <Panel>
+          <FormText
+            name="plate"
+            kind="code"
+            label={t('customers.fields.plate')}
+            placeholder="ABC12D"
+            hint={reading.motorcycle.plate ? t('scan.check') : undefined}
+            autoFocus={!reading.motorcycle.plate}
+          />
+          {isWhole && <PlatePreview plate={plate} held={held} />}
+          {isUnknown && (
+            <Banner tone="attention" message={t('scan.unknown', { plate })} />
+          )}
+        </Panel>
+        {isUnknown && <SimilarCustomers query={plate} onPick={continueWith} />}
+        {children}
+      </ScrollBody>
+    </TitledPage>
+  );
+}
+
+export function PlateConfirmation(props: PlateConfirmationProps): ReactNode {
+  const locate = useLocateMotorcycle();
+  const onward = useOnward(props.next);
+  const [notOnServer, setNotOnServer] = useState<string | null>(null);
 
   async function confirm({ plate }: { plate: string }): Promise<void> {
     const held = await locate({ plate });
     if (held) {
-      continueWith(customerMotorcycleRef(held.customer, held.motorcycle));
+      onward.go(customerMotorcycleRef(held.customer, held.motorcycle));
     } else {
-      setUnknownPlate(plate);
+      setNotOnServer(plate);
     }
   }
 
   return (
     <Form
       schema={confirmationSchema}
-      initialValues={{ plate: reading }}
+      initialValues={{ plate: props.reading.motorcycle.plate ?? '' }}
       onSubmit={confirm}
     >
-      <TitledPage
-        title={t('search.plate.scan')}
-        footer={<NextStep unknownPlate={unknownPlate} next={next} />}
-      >
-        <ScrollBody>
-          <Panel>
-            <FormText
-              name="plate"
-              kind="code"
-              label={t('customers.fields.plate')}
-              placeholder="ABC12D"
-              hint={reading ? t('search.plate.check') : undefined}
-              autoFocus={!reading}
-            />
-            <PlatePreview />
-          </Panel>
-          {children}
-        </ScrollBody>
-      </TitledPage>
+      <ConfirmationPage {...props} notOnServer={notOnServer} onward={onward} />
     </Form>
   );
 }

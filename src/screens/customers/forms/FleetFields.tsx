@@ -1,7 +1,7 @@
 import {
   ActionButton,
-  Panel,
   IconButton,
+  Panel,
   Row,
   SectionHeading,
 } from '@components';
@@ -11,7 +11,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MotorcycleInputs } from './MotorcycleInputs';
+import { MotorcycleDetails, MotorcycleInputs } from './MotorcycleInputs';
 import { newMotorcycleValues, type NewMotorcycleValues } from './values';
 
 interface MotorcycleSectionProps {
@@ -29,6 +29,7 @@ function MotorcycleSection({
 }: MotorcycleSectionProps): ReactNode {
   const { t } = useTranslation();
   const number = index + 1;
+  const prefix = `motorcycles.${index}.`;
   return (
     <>
       {isOnlyOne ? (
@@ -46,10 +47,11 @@ function MotorcycleSection({
         </Row>
       )}
       <Panel>
-        <MotorcycleInputs
-          prefix={`motorcycles.${index}.`}
-          customerId={customerId}
-        />
+        {index === 0 ? (
+          <MotorcycleDetails prefix={prefix} />
+        ) : (
+          <MotorcycleInputs prefix={prefix} customerId={customerId} />
+        )}
       </Panel>
     </>
   );
@@ -58,7 +60,7 @@ function MotorcycleSection({
 // Formik redraws the list on each keystroke; its cards stay as they are.
 const SteadyMotorcycleSection = memo(MotorcycleSection);
 
-/** The motorcycles of a customer who is being registered. */
+/** The motorcycles of a customer who is being registered. The first one's plate is asked above. */
 export function FleetFields({ customerId }: { customerId: string }): ReactNode {
   const { t } = useTranslation();
   return (

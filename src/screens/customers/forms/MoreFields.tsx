@@ -5,7 +5,7 @@ import { InlineAction } from './InlineAction';
 
 interface MoreFieldsProps {
   label: string;
-  /** The fields inside. If one starts with a value, they start in view. */
+  /** The fields inside. Once one has a value, they stay in view. */
   names: string[];
   children: ReactNode;
 }
@@ -17,9 +17,10 @@ export function MoreFields({
   children,
 }: MoreFieldsProps): ReactNode {
   const { values } = useFormikContext();
-  const [isOpen, setOpen] = useState(() =>
-    names.some(name => getIn(values, name)),
-  );
+  const [isOpen, setOpen] = useState(false);
+  if (!isOpen && names.some(name => getIn(values, name))) {
+    setOpen(true);
+  }
   // Keeps the row from redrawing on every keystroke in the form.
   const opener = useMemo(
     () => (

@@ -2,7 +2,7 @@ import { ActionButton, Banner, FormText, useFormField } from '@components';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MotorcycleIdentityFields } from '../MotorcycleIdentityFields';
+import { BrandAndLineFields, PlateField } from '../MotorcycleIdentityFields';
 import { MoreFields } from './MoreFields';
 import { PlateNotice, type PlateNoticeProps } from './PlateNotice';
 
@@ -24,17 +24,12 @@ function LinkNotice({ prefix }: { prefix: string }): ReactNode {
   ) : null;
 }
 
-export function MotorcycleInputs({
-  prefix = '',
-  ...whose
-}: PlateNoticeProps): ReactNode {
+/** Everything but the plate. All of it can wait. */
+export function MotorcycleDetails({ prefix }: { prefix: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <MotorcycleIdentityFields
-        prefix={prefix}
-        plateNotice={<PlateNotice prefix={prefix} {...whose} />}
-      />
+      <BrandAndLineFields prefix={prefix} />
       <MoreFields
         label={t('customers.form.moreOfMotorcycle')}
         names={['year', 'color', 'currentKm'].map(name => prefix + name)}
@@ -42,24 +37,39 @@ export function MotorcycleInputs({
         <FormText
           name={`${prefix}year`}
           kind="whole"
-          optional
           label={t('customers.fields.year')}
           next={`${prefix}color`}
         />
         <FormText
           name={`${prefix}color`}
-          optional
           label={t('customers.fields.color')}
           next={`${prefix}currentKm`}
         />
         <FormText
           name={`${prefix}currentKm`}
           kind="whole"
-          optional
           label={t('customers.fields.km')}
         />
       </MoreFields>
       <LinkNotice prefix={prefix} />
+    </>
+  );
+}
+
+export function MotorcycleInputs({
+  prefix = '',
+  autoFocus,
+  ...whose
+}: PlateNoticeProps & { autoFocus?: boolean }): ReactNode {
+  return (
+    <>
+      <PlateField
+        prefix={prefix}
+        autoFocus={autoFocus}
+        next={`${prefix}brand`}
+      />
+      <PlateNotice prefix={prefix} {...whose} />
+      <MotorcycleDetails prefix={prefix} />
     </>
   );
 }

@@ -1,29 +1,19 @@
-import {
-  ChoiceChips,
-  Column,
-  FormText,
-  Panel,
-  useFormField,
-} from '@components';
+import { ChoiceChips, Column, FormText, useFormField } from '@components';
 import { DOCUMENT_TYPES } from '@guaya/domain';
+import { useFormikContext } from 'formik';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoreFields } from './MoreFields';
+import { OtherPhonesField } from './OtherPhonesField';
 import {
   DocumentTakenNotice,
-  SharedPhoneNotice,
   useTypedDocument,
   type NoticeProps,
 } from './PersonNotices';
 
-interface PersonFieldsProps extends NoticeProps {
-  focused?: 'name' | 'phone';
-  /** The field that follows the document. */
-  next?: string;
-}
-
-function DocumentFields({ next }: { next?: string }): ReactNode {
+function DocumentFields(): ReactNode {
   const { t } = useTranslation();
+  const { setStatus } = useFormikContext();
   const { value: chosen, setValue } = useFormField<string>('documentType');
   const likely = useTypedDocument().documentType;
   const type = chosen || likely || 'CC';
@@ -39,7 +29,6 @@ function DocumentFields({ next }: { next?: string }): ReactNode {
           kind={type === 'passport' ? 'code' : 'whole'}
           optional
           label={t('customers.fields.nationalId')}
-          next={next}
           onFocusChange={() => setWasFocused(true)}
         />
         {showsTypes && (
@@ -49,40 +38,57 @@ function DocumentFields({ next }: { next?: string }): ReactNode {
               label: t(`customers.documentTypes.${value}`),
             }))}
             selected={type}
-            onPress={setValue}
+            onPress={picked => {
+              setValue(picked);
+              // The number that was refused as a CC may be free as a CE.
+              setStatus(undefined);
+            }}
           />
         )}
       </Column>
     ),
-    [type, showsTypes, next, setValue, t],
+    [type, showsTypes, setValue, setStatus, t],
   );
 }
 
-export function PersonFields({
-  focused,
-  next,
-  ...notice
-}: PersonFieldsProps): ReactNode {
+interface FieldProps {
+  autoFocus?: boolean;
+  next: string;
+}
+
+export function NameField(input: FieldProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Panel>
-      <FormText
-        name="name"
-        kind="name"
-        autoFocus={focused === 'name'}
-        label={t('customers.fields.name')}
-        next="phone"
-      />
-      <FormText
-        name="phone"
-        kind="phone"
-        autoFocus={focused === 'phone'}
-        label={t('customers.fields.phone')}
-        next="nationalId"
-      />
-      <SharedPhoneNotice {...notice} />
-      <DocumentFields next={next} />
-      <DocumentTakenNotice {...notice} />
+    <FormText
+      name="name"
+      kind="name"
+      label={t('customers.fields.name')}
+      {...input}
+    />
+  );
+}
+
+export function PhoneField(input: FieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormText
+      name="phone"
+      kind="phone"
+      label={t('customers.fields.phone')}
+      {...input}
+    />
+  );
+}
+
+/** Everything but the name and the first phone. All of it can wait. */
+export function PersonDetails({ customerId }: NoticeProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <DocumentFields />
+      <DocumentTakenNotice customerId={customerId} />
+      <OtherPhonesField />
       <MoreFields
         label={t('customers.form.moreOfCustomer')}
         names={['email', 'address', 'notes']}
@@ -107,6 +113,6 @@ export function PersonFields({
           label={t('customers.fields.notes')}
         />
       </MoreFields>
-    </Panel>
+    </>
   );
 }

@@ -2,22 +2,20 @@ import { Banner, useFormField } from '@components';
 import {
   parsePhone,
   readDocument,
-  type Customer,
   type DocumentType,
   type IdentityDocument,
 } from '@guaya/domain';
 import { useKnownCustomers } from '@hooks/customers/useCustomerBook';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OpenRecordButton } from './OpenRecordButton';
+import { SamePersonButton } from './SamePerson';
 
 const MOST_SHARERS_SHOWN = 3;
 
 export interface NoticeProps {
   /** The record that the form makes or edits, which is not its own duplicate. */
   customerId: string;
-  /** What else the form can do with a customer who is in the book already. */
-  Offer?: ComponentType<{ holder: Customer }>;
 }
 
 export function useTypedDocument(): IdentityDocument {
@@ -28,10 +26,7 @@ export function useTypedDocument(): IdentityDocument {
 }
 
 /** Only a warning, since families share a phone. */
-export function SharedPhoneNotice({
-  customerId,
-  Offer,
-}: NoticeProps): ReactNode {
+export function SharedPhoneNotice({ customerId }: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const holders = useKnownCustomers();
   const typed = useFormField<string>('phone').value;
@@ -50,15 +45,12 @@ export function SharedPhoneNotice({
         message={t('customers.form.phoneShared', { name: sharer.name })}
       >
         <OpenRecordButton customerId={sharer.id} />
-        {Offer && <Offer holder={sharer} />}
+        <SamePersonButton holder={sharer} />
       </Banner>
     ));
 }
 
-export function DocumentTakenNotice({
-  customerId,
-  Offer,
-}: NoticeProps): ReactNode {
+export function DocumentTakenNotice({ customerId }: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const holders = useKnownCustomers();
   const { documentType, nationalId } = useTypedDocument();
@@ -76,7 +68,7 @@ export function DocumentTakenNotice({
       message={t('errors.documentTaken', { name: holder.name })}
     >
       <OpenRecordButton customerId={holder.id} />
-      {Offer && <Offer holder={holder} />}
+      <SamePersonButton holder={holder} />
     </Banner>
   );
 }

@@ -16,6 +16,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { OpenRecordButton } from './OpenRecordButton';
+import { SamePersonButton } from './SamePerson';
 
 export interface PlateNoticeProps {
   /** The path to the motorcycle inside the form, such as `motorcycles.0.`. */
@@ -61,7 +62,11 @@ function Takeover({
     let filled = setIn(values, `${prefix}takesOver`, motorcycleRef);
     for (const field of ['brand', 'model'] as const) {
       const typed = getIn(values, prefix + field);
-      filled = setIn(filled, prefix + field, typed || motorcycle[field]);
+      filled = setIn(
+        filled,
+        prefix + field,
+        typed || (motorcycle[field] ?? ''),
+      );
     }
     setValues(filled);
     // This settles a refusal of the plate, which would otherwise stay marked.
@@ -81,6 +86,7 @@ function Takeover({
     </Banner>
   ) : (
     <PlateTaken held={held}>
+      <SamePersonButton holder={customer} />
       <ActionButton
         look="brand"
         label={t('customers.form.transferHere')}

@@ -1,22 +1,38 @@
-import { fieldsForQuery, type LinkClaim } from '@guaya/domain';
+import {
+  customerFormSchema,
+  fieldsForQuery,
+  type Customer,
+  type LinkClaim,
+  type PhotoReading,
+} from '@guaya/domain';
+import { addedMotorcycleSchema } from '@outbox/commands/customerMotorcycles';
 import {
   queuedRegistrationSchema,
   type QueuedRegistration,
 } from '@outbox/commands/customers';
+import { getIn } from 'formik';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import {
   customerValues,
   isBlankMotorcycle,
+  motorcycleValues,
   newMotorcycleValues,
+  withoutBlankPhone,
+  type CustomerValues,
   type NewMotorcycleValues,
 } from './values';
 
-export interface RegistrationValues extends ReturnType<typeof customerValues> {
+export interface RegistrationValues extends CustomerValues {
   id: string;
   consent: boolean;
   motorcycles: NewMotorcycleValues[];
+  /** Whether the name and document came from a registration card. */
+  isCardHolder: boolean;
 }
+
+export const FIRST_MOTORCYCLE = 'motorcycles.0.';
+export const FIRST_PLATE = `${FIRST_MOTORCYCLE}plate`;
 
 /** Only at the end, so that the errors of the others keep their places. */
 function withoutTrailingBlanks(values: RegistrationValues): RegistrationValues {
@@ -31,7 +47,8 @@ function withoutTrailingBlanks(values: RegistrationValues): RegistrationValues {
 
 /** A motorcycle left blank is no motorcycle. */
 export const registrationFormSchema = z.preprocess(
-  withoutTrailingBlanks,
+  (values: RegistrationValues) =>
+    withoutTrailingBlanks(withoutBlankPhone(values)),
   queuedRegistrationSchema,
 );
 
@@ -46,6 +63,7 @@ export function startRegistration(
     ...person,
     id: uuid(),
     consent: false,
+    isCardHolder: false,
     motorcycles: [
       newMotorcycleValues(
         claim ? { ...claim.motorcycle, claimId: claim.id } : { plate },
@@ -64,9 +82,73 @@ export function registrationValues({
     ...customerValues(person),
     id,
     consent,
+    isCardHolder: false,
     motorcycles:
       motorcycles.length > 0
         ? motorcycles.map(newMotorcycleValues)
         : [newMotorcycleValues()],
   };
+}
+
+/** Null clears the name and the document. */
+export function withCardHolder(
+  values: RegistrationValues,
+  holder: PhotoReading['holder'],
+): RegistrationValues {
+  const { name, documentType, nationalId } = customerValues({
+    ...holder,
+    name: holder?.name ?? '',
+  });
+  return {
+    ...values,
+    name,
+    documentType,
+    nationalId,
+    isCardHolder: holder !== null,
+  };
+}
+
+/** A photo fills the last motorcycle. Its holder does not replace a rider who was typed in. */
+export function withReading(
+  values: RegistrationValues,
+  { isCard, motorcycle, holder }: PhotoReading,
+): RegistrationValues {
+  const read = Object.entries(
+    motorcycleValues({ ...motorcycle, plate: motorcycle.plate ?? '' }),
+  ).filter(([, text]) => text !== '');
+  const last = values.motorcycles.at(-1);
+  const motorcycles = values.motorcycles.map(typed =>
+    typed === last ? { ...typed, ...Object.fromEntries(read) } : typed,
+  );
+  const namesRider =
+    !values.isCardHolder && (values.name + values.nationalId).trim() !== '';
+
+  return isCard && !namesRider
+    ? withCardHolder({ ...values, motorcycles }, holder)
+    : { ...values, motorcycles };
+}
+
+export function firstBlankField(
+  values: RegistrationValues,
+): string | undefined {
+  return ['name', 'phone', FIRST_PLATE].find(field => !getIn(values, field));
+}
+
+/** What the form holds for a known customer, who need not give again what their record has. */
+export function typedFor(
+  holder: Customer,
+  values: RegistrationValues,
+): QueuedRegistration | undefined {
+  const { data: person } = customerFormSchema.safeParse({
+    ...withoutBlankPhone(values),
+    name: holder.name,
+  });
+  const { data: motorcycles } = addedMotorcycleSchema
+    .array()
+    .safeParse(values.motorcycles.filter(typed => !isBlankMotorcycle(typed)));
+
+  return (
+    person &&
+    motorcycles && { ...person, id: values.id, consent: true, motorcycles }
+  );
 }

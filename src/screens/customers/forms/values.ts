@@ -12,6 +12,12 @@ import { v4 as uuid } from 'uuid';
 
 type AsTyped<Fields> = Record<keyof Fields, string>;
 
+export interface CustomerValues extends AsTyped<
+  Omit<CustomerFields, 'otherPhones'>
+> {
+  otherPhones: string[];
+}
+
 export interface NewMotorcycleValues extends AsTyped<CustomerMotorcycleFields> {
   id: string;
   takesOver: CustomerMotorcycleRef | null;
@@ -23,9 +29,7 @@ export function customerValues({
   documentType = null,
   nationalId = null,
   ...customer
-}: Partial<Customer>): AsTyped<Omit<CustomerFields, 'otherPhones'>> & {
-  otherPhones: string[];
-} {
+}: Partial<Customer>): CustomerValues {
   return {
     name: customer.name ?? '',
     phone: formatPhone(customer.phone),
@@ -64,4 +68,14 @@ export function newMotorcycleValues({
 export function isBlankMotorcycle(values: NewMotorcycleValues): boolean {
   const { plate, brand, model, year, color, currentKm } = values;
   return [plate, brand, model, year, color, currentKm].join('').trim() === '';
+}
+
+/** A phone's field that was added and left empty is no phone. */
+export function withoutBlankPhone<Values extends CustomerValues>(
+  values: Values,
+): Values {
+  const { otherPhones } = values;
+  return otherPhones.at(-1)?.trim() === ''
+    ? { ...values, otherPhones: otherPhones.slice(0, -1) }
+    : values;
 }
