@@ -1,11 +1,11 @@
 import type {
-  BookChanges,
   Customer,
-  CustomerMotorcycle,
   CustomerFilter,
+  CustomerMotorcycle,
   CustomerMotorcycleRef,
   CustomerResults,
   ItemsPage,
+  PackedChanges,
   PlateOrTag,
   TagLink,
 } from '@guaya/domain';
@@ -20,8 +20,11 @@ export const searchCalls = {
       '/customers',
       'plate' in scanned ? { q: scanned.plate } : { tag: scanned.nfcTagId },
     ),
-  changesSince: (revision: string | null): ReadCall<BookChanges> =>
-    get('customers', '/customers/changes', { since: revision ?? undefined }),
+  changesSince: (revision: string | null): ReadCall<PackedChanges> =>
+    get('customers', '/customers/changes', {
+      since: revision ?? undefined,
+      layout: 'packed',
+    }),
 };
 
 function tagPath({ customerId, motorcycleId }: CustomerMotorcycleRef): string {

@@ -1,3 +1,4 @@
+import { unpackChanges } from '@guaya/domain';
 import { startServerProcess } from '../../dev/server/serverProcess';
 import { BookCopies } from '../../server/src/search/BookCopies';
 import { newAdmin, newCustomer } from '../support/builders';
@@ -231,4 +232,15 @@ describe('a process with room for about 100 plain customers', () => {
       statusCode: 503,
     });
   });
+});
+
+test('the packed layout unpacks to the same changes', async () => {
+  const admin = await newAdmin(server);
+  await newCustomer(admin, {
+    motorcycles: [{ plate: 'AAA11A' }, { plate: 'BBB22B', year: 2020 }],
+  });
+  await newCustomer(admin, { motorcycles: [], otherPhones: ['3115550143'] });
+  await newCustomer(admin, { motorcycles: [{ plate: 'CCC33C' }] });
+  const packed = await admin.get('/customers/changes?layout=packed');
+  expect(unpackChanges(packed)).toEqual(await changesSince(admin));
 });

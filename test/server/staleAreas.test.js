@@ -148,10 +148,11 @@ test('every table announces its changes, but those that no screen follows', asyn
     'book_sizes',
     'changes',
     'chat_messages',
+    'customer_imports',
     'daily_income',
     'deleted_account_sessions',
     'inquiry_messages',
-    'invites',
+
     'link_codes',
     'media',
     'migrations',

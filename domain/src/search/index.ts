@@ -13,3 +13,5 @@ export * from './filters';
 export * from './fleet';
 export * from './nextAppointment';
 export { FEW_MATCHES } from './matching';
+
+export * from './packedChanges';

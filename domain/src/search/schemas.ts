@@ -53,6 +53,8 @@ export type NameCursor = z.output<typeof nameCursorSchema>;
 export const bookChangesQuerySchema = z.object({
   /** The `revision` of the last answer. Without it, the whole book. */
   since: idSchema.optional(),
+  /** `packed` lays the records out by field, which takes less mobile data. */
+  layout: z.enum(['plain', 'packed']).optional(),
 });
 
 export const bookChangesSchema = z.object({

@@ -16,6 +16,8 @@ export async function keepAnswersLean(app: App): Promise<void> {
   await app.register(compress, {
     // The one encoding that both Android and iOS ask for and decode unaided.
     encodings: ['gzip'],
+    // Shorter blocks, so that each column of a packed book gets a code of its own.
+    zlibOptions: { memLevel: 5 },
     globalDecompression: false,
   });
 }

@@ -4,6 +4,8 @@ import {
   customerQuerySchema,
   customerResultsSchema,
   nameCursorSchema,
+  packChanges,
+  packedChangesSchema,
   searchRankSchema,
   testOfFilter,
   type Customer,
@@ -14,6 +16,7 @@ import {
   type CustomerTest,
   type PageQuery,
 } from '@guaya/domain';
+import { z } from 'zod';
 import { answerOf } from '../customers/queries';
 import { workshopIdOf } from '../http/access';
 import { readCursor, toItemsPage } from '../http/paging';
@@ -120,15 +123,18 @@ export function searchRoutes(app: App): void {
       schema: {
         summary: 'What changed in the book since a revision, removals included',
         querystring: bookChangesQuerySchema,
-        response: { 200: bookChangesSchema },
+        response: { 200: z.union([bookChangesSchema, packedChangesSchema]) },
       },
     },
-    request =>
-      listBookChanges(
+    async request => {
+      const { since = null, layout } = request.query;
+      const changes = await listBookChanges(
         app.db,
         workshopIdOf(request),
-        request.query.since ?? null,
+        since,
         CHANGES_PER_ANSWER,
-      ),
+      );
+      return layout === 'packed' ? packChanges(changes) : changes;
+    },
   );
 }

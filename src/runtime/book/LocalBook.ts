@@ -1,5 +1,10 @@
 import type { Unsubscribe } from '@device/types';
-import { coalesced, CustomerIndex, isAdmitted } from '@guaya/domain';
+import {
+  coalesced,
+  CustomerIndex,
+  isAdmitted,
+  unpackChanges,
+} from '@guaya/domain';
 import { idsOf, isPending, staleAfter, type Change } from '@outbox/change';
 import { withChanges } from '@outbox/pending';
 import { changeSchema } from '@outbox/storage/entry';
@@ -129,8 +134,8 @@ export class LocalBook {
   /** Answers whether more follow. */
   private async pullPage(stored: StoredBook): Promise<boolean> {
     const { revision, isWhole } = stored.copy;
-    const changes = await this.parts.client.send(
-      searchCalls.changesSince(revision),
+    const changes = unpackChanges(
+      await this.parts.client.send(searchCalls.changesSince(revision)),
     );
     if (changes.revision !== revision || !isWhole) {
       const hasRemovals = changes.removedIds.some(id => stored.saved(id));
