@@ -5,6 +5,9 @@ import {
 } from '../../dev/server/databases';
 import { startServerProcess } from '../../dev/server/serverProcess';
 
+import { PASSWORD, newAdmin, newCustomer } from '../support/builders';
+import { COMPANYS_CARD, PERSONS_CARD } from '../support/cards';
+
 let databaseUrl, server, preview;
 
 test.beforeAll(async () => {
@@ -148,5 +151,122 @@ test('two new accounts do the core job, from sign-up to a confirmed appointment'
     await tap(owner, /^Citas/, 'tab');
     await tap(owner, /^Consultas/);
     await see(owner, 'Sí, hay');
+  });
+});
+
+test.describe('a walk-in', () => {
+  test.beforeEach(async ({ page }) => {
+    const admin = await newAdmin(server);
+    await newCustomer(admin);
+    await page.goto(preview.resolvedUrls.local[0]);
+    await tap(page, 'Iniciar sesión');
+    await fill(page, { Correo: admin.user.email, Contraseña: PASSWORD });
+    const book = page.waitForResponse(/customers\/changes/);
+    await tap(page, 'Iniciar sesión');
+    await book;
+  });
+
+  /** Types without a tap, so each field must have the focus in its turn. Enter is the keyboard's Next. */
+  async function typeOn(page, textByLabel) {
+    for (const [label, text] of Object.entries(textByLabel)) {
+      await expect(page.locator(':focus')).toHaveAccessibleName(label);
+      await page.keyboard.insertText(text);
+      await page.keyboard.press('Enter');
+    }
+  }
+
+  async function photograph(page, text) {
+    page.once('dialog', camera => camera.accept(text));
+    await tap(page, 'Leer placa');
+    await tap(page, 'Tomar foto');
+  }
+
+  async function registerAndGoOn(page) {
+    await tap(page, /autoriza/, 'checkbox');
+    await tap(page, 'Registrar y abrir orden');
+  }
+
+  /** The taps from Home to a saved order, when `identify` leads to its form. */
+  async function tapsToOrder(page, identify) {
+    await page.evaluate(
+      "taps = 0; addEventListener('pointerdown', () => taps++, true)",
+    );
+    await identify();
+    await typeOn(page, { 'Kilometraje de ingreso': '12600' });
+    await tap(page, 'Frenos');
+    await tap(page, 'Crear orden');
+    await see(page, 'Recibida');
+    return page.evaluate('taps');
+  }
+
+  test('who is found by name has an order in five taps', async ({ page }) => {
+    const taps = await tapsToOrder(page, async () => {
+      await tap(page, 'Cliente o placa', 'searchbox');
+      await typeOn(page, { 'Cliente o placa': 'munoz' });
+      await tap(page, /Muñoz/);
+      await see(page, 'Nueva cita');
+      await tap(page, 'Nueva orden');
+    });
+
+    expect(taps).toBe(5);
+  });
+
+  test('whose card is known has an order in five taps', async ({ page }) => {
+    const taps = await tapsToOrder(page, async () => {
+      await photograph(page, PERSONS_CARD);
+      await tap(page, 'Abrir orden');
+    });
+
+    expect(taps).toBe(5);
+  });
+
+  test('who is not found has an order in six taps', async ({ page }) => {
+    const taps = await tapsToOrder(page, async () => {
+      await tap(page, 'Cliente o placa', 'searchbox');
+      await typeOn(page, { 'Cliente o placa': 'yeison' });
+      await tap(page, 'Registrar como nuevo');
+      await typeOn(page, { Teléfono: '', Placa: 'qwe45g' });
+      await registerAndGoOn(page);
+    });
+
+    expect(taps).toBe(6);
+  });
+
+  test('whose card is new has an order in six taps', async ({ page }) => {
+    const taps = await tapsToOrder(page, async () => {
+      await photograph(page, COMPANYS_CARD);
+      await typeOn(page, { Teléfono: '3115550143' });
+      await registerAndGoOn(page);
+    });
+
+    expect(taps).toBe(6);
+  });
+
+  test('whose plate is new has an order in seven taps', async ({ page }) => {
+    const taps = await tapsToOrder(page, async () => {
+      await photograph(page, 'QWE 45G');
+      await tap(page, 'Registrar con su dueño');
+      await typeOn(page, { Nombre: 'Yeison', Teléfono: '3115550143' });
+      await registerAndGoOn(page);
+    });
+
+    expect(taps).toBe(7);
+  });
+
+  test('is registered without scrolling on a small phone', async ({ page }) => {
+    // What the status and navigation bars leave of 640.
+    await page.setViewportSize({ width: 360, height: 568 });
+
+    await tap(page, 'Nuevo cliente');
+
+    for (const required of [
+      ...['Nombre', 'Teléfono', 'Placa', /autoriza/].map(label =>
+        page.getByLabel(label, { exact: true }),
+      ),
+      page.getByText(/^Dile:/),
+      page.getByText('Registrar y abrir orden'),
+    ]) {
+      await expect(required).toBeInViewport({ ratio: 1 });
+    }
   });
 });
