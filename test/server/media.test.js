@@ -1,6 +1,7 @@
 import { MAX_MEDIA_BYTES } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
 import { jpegOf, pdfOf, pngOf } from '../../dev/server/files';
+import { HEAVY_REQUESTS } from '../../server/src/http/heavyRoutes';
 import { ONE_PIXEL_PNG } from '../fakes/pictures';
 import {
   newAdmin,
@@ -39,6 +40,22 @@ const statusesFor = (key, ...readers) =>
     ),
   );
 
+const download = (key, signal) =>
+  fetch(`${server.url}/media/${key}`, {
+    headers: { authorization: `Bearer ${admin.signedIn.accessToken}` },
+    signal,
+  });
+
+test('downloads that were dropped halfway hold up no later one', async () => {
+  const key = await keyOf(pdfOf(MAX_MEDIA_BYTES));
+  for (let dropped = 0; dropped < HEAVY_REQUESTS.running; dropped++) {
+    const phone = new AbortController();
+    await download(key, phone.signal);
+    phone.abort();
+  }
+  expect(await statusesFor(await keyOf(PNG), admin)).toEqual([200]);
+});
+
 describe('an upload', () => {
   test.each([
     ['image/png', PNG],
@@ -48,9 +65,7 @@ describe('an upload', () => {
   ])(
     'of %s comes back byte for byte, typed by its content',
     async (type, content) => {
-      const reply = await fetch(`${server.url}/media/${await keyOf(content)}`, {
-        headers: { authorization: `Bearer ${admin.signedIn.accessToken}` },
-      });
+      const reply = await download(await keyOf(content));
       expect(reply.headers.get('content-type')).toBe(type);
       expect(content.equals(Buffer.from(await reply.arrayBuffer()))).toBe(true);
     },

@@ -67,10 +67,9 @@ export function mediaRoutes(app: App): void {
     async (request, reply) => {
       const scope = request.caller.workshopId ? orderScopeOf(request) : null;
       const file = await openDownload(app.db, scope, request.params.key);
-      return reply
-        .type(file.contentType)
-        .header('content-length', file.bytes)
-        .send(file.content);
+      reply.type(file.contentType).header('content-length', file.bytes);
+      // Not `reply.send`, which never settles once a phone hangs up, and would keep its turn.
+      return file.content;
     },
   );
 
