@@ -35,6 +35,7 @@ function Steps({ status }: { status: OrderStatus }): ReactNode {
 export function OrderHero({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormat();
+  const name = motorcycleName(order);
   return (
     <Hero
       figures={[
@@ -50,9 +51,11 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
         <PlateBadge large plate={order.plate} />
         <OrderStatusTag status={order.status} />
       </Row>
-      <AppText variant="heading" color="onBrand">
-        {motorcycleName(order)}
-      </AppText>
+      {name ? (
+        <AppText variant="heading" color="onBrand">
+          {name}
+        </AppText>
+      ) : null}
       <Steps status={order.status} />
     </Hero>
   );
