@@ -1,5 +1,6 @@
 import { isAdmitted, type User } from '@guaya/domain';
 import { accountsScreens } from './areas/accounts';
+import { advisorScreens } from './areas/advisor';
 import { appointmentsScreens } from './areas/appointments';
 import { customersScreens } from './areas/customers';
 import { directoryScreens } from './areas/directory';
@@ -19,6 +20,7 @@ import type { ScreenEntry } from './types';
 
 const ALL_SCREENS = [
   ...accountsScreens,
+  ...advisorScreens,
   ...appointmentsScreens,
   ...customersScreens,
   ...directoryScreens,

@@ -30,6 +30,11 @@ type AccountsRoutes = {
   CreateAccount: undefined;
 };
 
+type AdvisorRoutes = {
+  /** `before` is the oldest message that the chat shows. */
+  EarlierQuestions: { before: string };
+};
+
 export type AgendaParams = { view: 'inbox' | 'day' | 'week' };
 
 type OneAppointment = { appointmentId: string };
@@ -188,6 +193,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   WorkshopSetUp: undefined;
 } & AccountsRoutes &
+  AdvisorRoutes &
   AppointmentsRoutes &
   CustomersRoutes &
   DirectoryRoutes &

@@ -1,5 +1,10 @@
-import type { AdvisorChat, ChatMessage } from '@guaya/domain';
-import { useRead, type Read } from '@hooks/data/useRead';
+import type { AdvisorChat, ChatMessage, Exchange } from '@guaya/domain';
+import {
+  usePages,
+  useRead,
+  type PagedRead,
+  type Read,
+} from '@hooks/data/useRead';
 import { useSend } from '@hooks/data/useSend';
 import { advisorCalls } from '@services/advisor.service';
 import { useRef, useState } from 'react';
@@ -49,4 +54,8 @@ export function useAdvisor(motorcycleId: string | null): Advisor {
     justSaid.filter(said => !stored.some(({ id }) => id === said.id)),
   );
   return { chat, messages, ask };
+}
+
+export function useExchangesBefore(messageId: string): PagedRead<Exchange> {
+  return usePages(advisorCalls.exchangesBefore(messageId), { transient: true });
 }

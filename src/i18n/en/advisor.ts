@@ -6,6 +6,10 @@ export const advisor = {
   offline: 'The advisor does not work offline. You can read earlier messages.',
   write: 'Write your question',
   thinking: 'The advisor is thinking…',
+  earlier: 'Earlier questions',
+  newestFirst: 'Newest first',
+  noneEarlier: 'No earlier questions',
+  allInChat: 'Everything that you have asked is in the chat.',
   emptyTitle: 'What is wrong with your motorcycle?',
   emptyBody:
     'Ask about a fault or maintenance. Add your motorcycle and the advisor will take it into account.',

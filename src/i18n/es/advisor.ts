@@ -6,6 +6,10 @@ export const advisor = {
   offline: 'El asesor no funciona sin conexión. Puedes leer lo anterior.',
   write: 'Escribe tu pregunta',
   thinking: 'El asesor está pensando…',
+  earlier: 'Preguntas anteriores',
+  newestFirst: 'Las más recientes primero',
+  noneEarlier: 'No hay preguntas anteriores',
+  allInChat: 'Todo lo que has preguntado está en el chat.',
   emptyTitle: '¿Qué le pasa a tu moto?',
   emptyBody:
     'Pregunta por una falla o un mantenimiento. Agrega tu moto y el asesor la tendrá en cuenta.',

@@ -1,20 +1,25 @@
 import {
+  ActionButton,
   ChoiceChips,
   EmptyState,
   MessageBubble,
   MessageList,
   NotLoaded,
+  ScrollBody,
   TitledPage,
   Toolbar,
 } from '@components';
-import type { ChatMessage, Motorcycle } from '@guaya/domain';
+import { messagesLeft, type ChatMessage, type Motorcycle } from '@guaya/domain';
 import { useAdvisor } from '@hooks/advisor/useAdvisor';
-import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useAdvisorSubject } from '@hooks/advisor/useAdvisorSubject';
+import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useMotorcycles } from '@hooks/motorcycles/useMotorcycles';
+import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QuestionBox } from './QuestionBox';
+import { QuestionBubble } from './QuestionBubble';
 
 function Invitation({
   subject,
@@ -46,38 +51,65 @@ function ChatLine({
   message: ChatMessage;
   garage: Motorcycle[];
 }): ReactNode {
-  const dates = useDateFormat();
-  const { role, text, motorcycleId, createdAt } = message;
-  if (role === 'assistant') {
-    return <MessageBubble text={text} isMine={false} />;
+  return message.role === 'user' ? (
+    <QuestionBubble {...message} garage={garage} />
+  ) : (
+    <MessageBubble text={message.text} isMine={false} />
+  );
+}
+
+function Conversation({
+  messages,
+  hasEarlier,
+  garage,
+}: {
+  messages: ChatMessage[];
+  hasEarlier: boolean;
+  garage: Motorcycle[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [oldest] = messages;
+  const lines = messages.map(message => (
+    <ChatLine key={message.id} message={message} garage={garage} />
+  ));
+  if (messages.at(-1)?.role === 'user') {
+    lines.push(<MessageBubble text={t('advisor.thinking')} isMine={false} />);
   }
-  const when = dates.dayAndTime(createdAt, 'brief');
-  const plate = garage.find(({ id }) => id === motorcycleId)?.plate;
   return (
-    <MessageBubble
-      text={text}
-      isMine
-      caption={plate ? `${plate} · ${when}` : when}
-    />
+    <MessageList newest={lines.at(-1)}>
+      {hasEarlier && oldest && (
+        <ActionButton
+          look="outline"
+          needsConnection
+          label={t('advisor.earlier')}
+          onPress={() =>
+            navigation.navigate('EarlierQuestions', { before: oldest.id })
+          }
+        />
+      )}
+      {lines.slice(0, -1)}
+    </MessageList>
   );
 }
 
 export function AdvisorScreen(): ReactNode {
   const { t } = useTranslation();
   const garage = useMotorcycles().data ?? [];
-  const [pickedId, setPickedId] = useState<string>();
-  const subject = garage.find(({ id }) => id === pickedId) ?? garage[0];
+  const { subject, choose } = useAdvisorSubject(garage);
   const { chat, messages, ask } = useAdvisor(subject?.id ?? null);
+  const now = useCurrentTime();
+  const left = chat.data ? messagesLeft(chat.data, now) : 0;
 
   return (
     <TitledPage
       title={t('tabs.Advisor')}
       subtitle={
         chat.data?.configured
-          ? t('advisor.leftToday', { count: chat.data.leftToday })
+          ? t('advisor.leftToday', { count: left })
           : undefined
       }
-      footer={<QuestionBox chat={chat.data} onAsk={ask} />}
+      footer={<QuestionBox chat={chat.data} left={left} onAsk={ask} />}
     >
       {garage.length > 1 && (
         <Toolbar>
@@ -87,20 +119,25 @@ export function AdvisorScreen(): ReactNode {
               label: `${plate} · ${model}`,
             }))}
             selected={subject?.id}
-            onPress={setPickedId}
+            onPress={choose}
           />
         </Toolbar>
       )}
-      <MessageList>
-        {!messages && <NotLoaded read={chat} />}
-        {messages?.length === 0 && <Invitation subject={subject} />}
-        {messages?.map(message => (
-          <ChatLine key={message.id} message={message} garage={garage} />
-        ))}
-        {messages?.at(-1)?.role === 'user' && (
-          <MessageBubble text={t('advisor.thinking')} isMine={false} />
-        )}
-      </MessageList>
+      {chat.data && messages?.length ? (
+        <Conversation
+          messages={messages}
+          hasEarlier={chat.data.hasEarlier}
+          garage={garage}
+        />
+      ) : (
+        <ScrollBody>
+          {messages ? (
+            <Invitation subject={subject} />
+          ) : (
+            <NotLoaded read={chat} />
+          )}
+        </ScrollBody>
+      )}
     </TitledPage>
   );
 }

@@ -11,11 +11,16 @@ import { useTranslation } from 'react-i18next';
 
 interface QuestionBoxProps {
   chat: AdvisorChat | undefined;
+  /** How many messages may still be sent today. */
+  left: number;
   onAsk(message: string): Promise<void>;
 }
 
 /** Why no question can be sent just now, in the user's words. */
-function useObstacle(chat: AdvisorChat | undefined): string | null {
+function useObstacle(
+  chat: AdvisorChat | undefined,
+  left: number,
+): string | null {
   const { t } = useTranslation();
   const messageFor = useErrorMessage();
   if (!useIsOnline()) {
@@ -24,25 +29,29 @@ function useObstacle(chat: AdvisorChat | undefined): string | null {
   if (chat && !chat.configured) {
     return messageFor({ code: 'advisorNotConfigured' });
   }
-  if (chat && chat.leftToday <= 0) {
+  if (chat && left <= 0) {
     const details = { limit: ADVISOR_MESSAGES_A_DAY };
     return messageFor({ code: 'advisorLimitReached', details });
   }
   return null;
 }
 
-export function QuestionBox({ chat, onAsk }: QuestionBoxProps): ReactNode {
+export function QuestionBox({
+  chat,
+  left,
+  onAsk,
+}: QuestionBoxProps): ReactNode {
   const { t } = useTranslation();
-  const errorCode = useObstacle(chat);
+  const obstacle = useObstacle(chat, left);
   const starters = t('advisor.starters', { returnObjects: true });
   return (
     <>
-      {errorCode && <Banner tone="attention" message={errorCode} />}
+      {obstacle && <Banner tone="attention" message={obstacle} />}
       <Composer
         placeholder={t('advisor.write')}
         maxLength={MAX_ADVISOR_QUESTION}
         quickReplies={chat?.messages.length === 0 ? starters : undefined}
-        disabled={!chat || errorCode !== null}
+        disabled={!chat || obstacle !== null}
         onSend={onAsk}
       />
       <AppText variant="caption" centered>
