@@ -14,6 +14,8 @@ export interface ReadWord {
   typed: string;
   /** Itself, or what it is a misspelling of. */
   meanings: string[];
+  /** False when it may be only the start of a word. */
+  isWhole: boolean;
 }
 
 /** Two words that each mean something are two: MotosCali must not take over `motos cali`. */
@@ -74,7 +76,8 @@ export async function readWords(
     [...typedWords, ...joined].filter(isDoubtful),
     SAMPLE.asTyped,
   );
-  const words = withSplitWordsJoined(typedWords, [...found.values()].flat());
+  const listedWords = [...found.values()].flat();
+  const words = withSplitWordsJoined(typedWords, listedWords);
   const unknown = words.filter(word => isDoubtful(word) && !found.has(word));
   const near = await sampleWords(db, unknown.map(typoQuery), SAMPLE.nearMisses);
 
@@ -82,6 +85,8 @@ export async function readWords(
     const corrections = unknown.includes(typed)
       ? correctionsOf(typed, near.get(typoQuery(typed)) ?? [])
       : [];
-    return { typed, meanings: corrections.length > 0 ? corrections : [typed] };
+    return corrections.length > 0
+      ? { typed, meanings: corrections, isWhole: true }
+      : { typed, meanings: [typed], isWhole: listedWords.includes(typed) };
   });
 }

@@ -134,8 +134,8 @@ export async function readSearchText(
     );
     return { terms: asked, ignoredWords: [], town, phrase };
   }
-  // A single word leaves nothing to choose between.
-  if (asked.flatMap(({ tags }) => tags).length === 1) {
+  // Thousands may share a word's start, and there is nothing to leave out.
+  if (asked.length === 1 && !words.some(word => word.isWhole)) {
     return { terms: asked, ignoredWords: [] };
   }
   const reading = await bestFit(db, asked);

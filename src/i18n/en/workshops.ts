@@ -48,7 +48,6 @@ export const workshops = {
   },
   share: {
     title: 'Share my workshop',
-    caption: 'Address, hours and free times',
     hours: 'Opening hours:',
     freeTimes: 'Next free times:',
     contact: 'To book, call or write to {{phone}}.',

@@ -50,7 +50,6 @@ export const workshops = {
   },
   share: {
     title: 'Compartir mi taller',
-    caption: 'Dirección, horario y horas libres',
     hours: 'Horario:',
     freeTimes: 'Próximas horas libres:',
     contact: 'Para pedir tu cita, llama o escribe al {{phone}}.',
