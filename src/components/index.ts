@@ -51,6 +51,7 @@ export * from './inputs/SwitchRow';
 export * from './inputs/SearchBox';
 export * from './inputs/ServerSearchBox';
 export * from './inputs/TextBox';
+export * from './inputs/TickBox';
 export * from './modals/ToastProvider';
 export * from './modals/Confirmation';
 export * from './modals/Sheet';

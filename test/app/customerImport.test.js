@@ -1,7 +1,7 @@
 import { read, utils } from '@e965/xlsx';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { base64Of } from '../../dev/standIns/files';
-import { openApp, see, tap } from '../support/app';
+import { fill, openApp, see, tap } from '../support/app';
 import { newAdmin, newCustomer, newOrder } from '../support/builders';
 import { newLuz } from '../support/customers';
 import { server } from '../support/runtime';
@@ -19,16 +19,9 @@ const ANA = 'Ana Gil;320 555 0101;ABC12D';
 async function pickFile(bytes) {
   const phone = await openApp({ as: admin, tab: 'CustomerBook' });
   phone.fileToPick = chosenFile(bytes);
-  await openImport();
+  await tap('Import customers');
   await tap('Pick a file');
   return phone;
-}
-
-async function openImport() {
-  const [button] = await screen.findAllByRole('button', {
-    name: 'Import customers',
-  });
-  fireEvent.press(button);
 }
 
 async function preview(...lines) {
@@ -68,8 +61,10 @@ test('the preview counts new, completed and skipped', async () => {
     'Tía Marta;;',
   );
 
-  for (const name of [/^New\s*1$/, /^Completed\s*1$/, /^Skipped\s*1$/]) {
-    expect(await screen.findByRole('button', { name })).toBeVisible();
+  for (const name of ['New', 'Completed', 'Skipped']) {
+    expect(await screen.findByRole('button', { name })).toHaveTextContent(
+      `${name}1`,
+    );
   }
 });
 
@@ -84,7 +79,17 @@ test('the row says that its plate stays with someone else', async () => {
 test('someone who is unticked is left out', async () => {
   await preview(HEADER, ANA, 'Mamá;3005550111;');
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Mamá/ }));
+  await tap(/Mamá/);
+
+  expect(await finishImport()).toMatchObject([{ name: 'Ana Gil' }]);
+});
+
+test('going back to the columns keeps who is left out', async () => {
+  await preview(HEADER, ANA, 'Mamá;3005550111;');
+  await tap(/Mamá/);
+
+  await tap('Back');
+  await tap('Continue');
 
   expect(await finishImport()).toMatchObject([{ name: 'Ana Gil' }]);
 });
@@ -93,9 +98,9 @@ test('everyone can be left out but those whom a search finds', async () => {
   const family = [1, 2, 3, 4, 5].map(n => `Primo ${n};300555011${n};`);
   await preview(HEADER, ANA, ...family);
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'All' }));
-  fireEvent.changeText(screen.getByLabelText('Search the list'), 'gil');
-  fireEvent.press(screen.getByRole('checkbox', { name: 'All' }));
+  await tap('All');
+  await fill('Search the list', 'gil');
+  await tap('All');
 
   expect(await finishImport()).toMatchObject([{ name: 'Ana Gil' }]);
 });
@@ -104,7 +109,7 @@ test('the user adds a second column to the name', async () => {
   await pickFile(csvBytes('Nombre;Familia;Celular', 'Ana;Gil;3205550101'));
 
   await tap(/^Name/);
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Familia/ }));
+  await tap(/Familia/, 'checkbox');
   await tap('Done');
   await tap('Continue');
 
@@ -150,7 +155,7 @@ test('an earlier import is undone from the first step, and says who stays', asyn
   });
   await newOrder(admin, (await admin.get('/customers')).items[0]);
   await openApp({ as: admin, tab: 'CustomerBook' });
-  await openImport();
+  await tap('Import customers');
 
   await tap('Undo import');
   await tap('Remove');

@@ -137,11 +137,11 @@ test('two processes importing one file at once add each customer once', async ()
   const other = await server.another();
 
   const results = await Promise.all([
-    save(people(300)),
-    save(people(300), admin.at(other.url)),
+    save(people(600)),
+    save(people(600), admin.at(other.url)),
   ]);
 
-  expect(results.map(result => result.created).sort()).toEqual([0, 300]);
+  expect(results.map(result => result.created).sort()).toEqual([0, 600]);
 });
 
 test('another workshop’s record of the same person is untouched', async () => {
@@ -166,12 +166,29 @@ test('a failure among the motorcycles saves no customer either', async () => {
   expect(await bookOf(admin)).toEqual([]);
 });
 
+test('an import that would overfill the book is refused whole', async () => {
+  await newCustomer(admin);
+  await server.db.run(
+    'UPDATE book_sizes SET max_records = 3 WHERE workshop_id = $1',
+    [admin.workshop.id],
+  );
+
+  await expect(save([ANA])).rejects.toThrow('bookFull');
+
+  expect(await bookOf(admin)).toHaveLength(1);
+});
+
 test('20,000 rows are taken', async () => {
   expect(await save(Array(20_000).fill(ANA))).toMatchObject({ created: 1 });
 });
 
 test.each([
   ['no consent', { consent: false }, { consent: 'consentMissing' }],
+  [
+    'a flood of motorcycles, unread',
+    { rows: [{ ...ANA, otherMotorcycles: Array(100_000).fill({}) }] },
+    { rows: 'tooMany' },
+  ],
   ['20,001 rows', { rows: people(20_001) }, { rows: 'tooMany' }],
   [
     'a row with no phone or plate',

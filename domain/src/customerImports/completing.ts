@@ -6,18 +6,18 @@ import {
 } from '../customers/schemas';
 import type { ImportedCustomer, ImportedMotorcycle } from './records';
 
-function linesOf(notes: string | null): string[] {
-  return notes?.split('\n') ?? [];
-}
-
 /** The lines of `added` that the notes do not have yet. */
 export function missingNotes(
   notes: string | null,
   added: string | null,
 ): string {
-  const known = linesOf(notes).map(line => line.trim());
-  return linesOf(added)
-    .filter(line => !known.includes(line.trim()))
+  if (!notes || !added) {
+    return added ?? '';
+  }
+  const known = new Set(notes.split('\n').map(line => line.trim()));
+  return added
+    .split('\n')
+    .filter(line => !known.has(line.trim()))
     .join('\n')
     .trim();
 }

@@ -18,22 +18,18 @@ export interface ImportedCustomer extends CustomerFields {
 }
 
 export function customerOfRow(row: CustomerRow): ImportedCustomer {
-  const {
-    plate,
-    brand,
-    model,
-    year,
-    color,
-    currentKm,
-    otherMotorcycles,
-    lastVisit,
-    since,
-    ...person
-  } = row;
+  const { plate, brand, model, year, color, currentKm, lastVisit, since } = row;
   const first = plate ? [{ plate, brand, model, year, color, currentKm }] : [];
   return {
-    ...person,
-    motorcycles: [...first, ...otherMotorcycles],
+    name: row.name,
+    phone: row.phone,
+    otherPhones: row.otherPhones,
+    documentType: row.documentType,
+    nationalId: row.nationalId,
+    email: row.email,
+    address: row.address,
+    notes: row.notes,
+    motorcycles: [...first, ...row.otherMotorcycles],
     lastVisitAt: lastVisit && bogotaInstant(lastVisit),
     createdAt: since && bogotaInstant(since),
   };

@@ -53,9 +53,9 @@ export async function importCustomers(
     if (outcome === 'created' || outcome === 'updated') {
       const { motorcycles, ...person } = after;
       const customerId = before?.id ?? randomUUID();
-      customers[outcome].push({ ...person, id: customerId });
+      customers[outcome].push({ id: customerId, ...person });
       fleet.push(
-        ...motorcycles.map(motorcycle => ({ ...motorcycle, customerId })),
+        ...motorcycles.map(motorcycle => ({ customerId, ...motorcycle })),
       );
     }
   }

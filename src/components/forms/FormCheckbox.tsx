@@ -1,11 +1,11 @@
-import { colors, gaps } from '@theme';
-import Check from 'lucide-react-native/icons/check';
+import { gaps } from '@theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/layout';
 import { ErrorLine } from '../inputs/Labelled';
+import { TickBox } from '../inputs/TickBox';
 import { useFormField } from './useFormField';
 
 export function FormCheckbox({
@@ -25,15 +25,7 @@ export function FormCheckbox({
         onPress={() => setValue(!value)}
         style={styles.row}
       >
-        <View
-          style={[
-            styles.box,
-            value && styles.ticked,
-            error ? styles.invalid : null,
-          ]}
-        >
-          {value && <Check size={18} strokeWidth={3} color={colors.onBrand} />}
-        </View>
+        <TickBox isTicked={value} isInvalid={Boolean(error)} />
         <AppText>{label}</AppText>
       </Tappable>
       <ErrorLine error={error} />
@@ -43,15 +35,4 @@ export function FormCheckbox({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: gaps.cards },
-  box: {
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 7,
-    borderWidth: 2,
-    borderColor: colors.outline,
-  },
-  ticked: { borderColor: colors.brand, backgroundColor: colors.brand },
-  invalid: { borderColor: colors.danger },
 });

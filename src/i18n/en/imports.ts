@@ -84,7 +84,7 @@ const customers = {
   tips: {
     file: {
       title: 'Use the list you have',
-      body: 'Your Excel or CSV file, Google Contacts’ CSV or Guaya’s own export. Up to {{rows}} rows and {{megabytes}} MB.',
+      body: 'Your Excel or CSV file, Guaya’s own export, or your contacts (at contacts.google.com, Export as Google CSV). Up to {{rows}} rows and {{megabytes}} MB.',
     },
     columns: {
       title: 'A name and a phone or plate are enough',
@@ -190,7 +190,7 @@ export const imports = {
   checkColumns: 'Check each value’s column',
   column: 'Column {{number}}',
   columnFor: 'Column for “{{field}}”',
-  notImported: 'Not imported',
+  notImported: 'No column',
   noColumn: 'None',
   toPreview: 'Continue',
 

@@ -83,7 +83,7 @@ const customers = {
   tips: {
     file: {
       title: 'Usa la lista que ya tienes',
-      body: 'Tu Excel o CSV, el CSV de Contactos de Google o lo exportado de Guaya. Hasta {{rows}} filas y {{megabytes}} MB.',
+      body: 'Tu Excel o CSV, lo exportado de Guaya o tus contactos (en contacts.google.com, Exportar como CSV de Google). Hasta {{rows}} filas y {{megabytes}} MB.',
     },
     columns: {
       title: 'Basta el nombre y un teléfono o una placa',
@@ -163,7 +163,7 @@ const customers = {
     question_one: '¿Quitar el cliente que se agregó?',
     question_other: '¿Quitar los {{shown}} clientes que se agregaron?',
     consequence:
-      'Se quedan los que desde entonces tuvieron una orden, una cita o algún cambio, y lo que se les completó a los que ya tenías.',
+      'No se quitan los que ya tienen una orden, una cita o algún cambio. Tus clientes de antes conservan los datos que se les completaron.',
     confirm: 'Quitar',
     removed_one: 'Se quitó 1 cliente.',
     removed_other: 'Se quitaron {{shown}} clientes.',
@@ -189,7 +189,7 @@ export const imports = {
   checkColumns: 'Revisa de dónde sale cada dato',
   column: 'Columna {{number}}',
   columnFor: 'Columna para «{{field}}»',
-  notImported: 'No se importa',
+  notImported: 'Sin columna',
   noColumn: 'Ninguna',
   toPreview: 'Continuar',
 

@@ -1,5 +1,5 @@
 import { ActionButton, AppText, ItemRow, RowGroup, Sheet } from '@components';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TickRow } from './TickRow';
 
@@ -16,13 +16,31 @@ interface ColumnSheetProps {
   onClose(): void;
 }
 
+/** The chosen ones first and the empty ones last, in an order that holds while the sheet is open. */
+function useListedColumns(
+  labels: ColumnLabel[],
+  chosen: number[],
+): (ColumnLabel & { column: number })[] {
+  const rankOf = (column: number): number =>
+    chosen.includes(column) ? 0 : labels[column]?.example ? 1 : 2;
+  return useState(() =>
+    labels
+      .map((label, column) => ({ ...label, column }))
+      .sort(
+        (a, b) => rankOf(a.column) - rankOf(b.column) || a.column - b.column,
+      ),
+  )[0];
+}
+
 export function OneColumnSheet({
   field,
   labels,
+  chosen,
   onChoose,
   onClose,
 }: ColumnSheetProps): ReactNode {
   const { t } = useTranslation();
+  const listed = useListedColumns(labels, chosen);
 
   function choose(columns: number[]): void {
     onChoose(columns);
@@ -33,7 +51,7 @@ export function OneColumnSheet({
     <Sheet title={t('imports.columnFor', { field })} onClose={onClose}>
       <RowGroup>
         <ItemRow title={t('imports.noColumn')} onPress={() => choose([])} />
-        {labels.map(({ heading, example }, column) => (
+        {listed.map(({ heading, example, column }) => (
           <ItemRow
             key={column}
             title={heading}
@@ -55,6 +73,7 @@ export function SeveralColumnsSheet({
   onClose,
 }: ColumnSheetProps): ReactNode {
   const { t } = useTranslation();
+  const listed = useListedColumns(labels, chosen);
 
   function toggle(column: number): void {
     onChoose(
@@ -68,7 +87,7 @@ export function SeveralColumnsSheet({
     <Sheet title={t('imports.columnsFor', { field })} onClose={onClose}>
       <AppText color="secondaryText">{t('imports.tickSeveral')}</AppText>
       <RowGroup>
-        {labels.map(({ heading, example }, column) => (
+        {listed.map(({ heading, example, column }) => (
           <TickRow
             key={column}
             isTicked={chosen.includes(column)}

@@ -72,15 +72,26 @@ export function ImportWizard<
 
   function select(
     entries: PreviewEntry<Row>[],
-    leftOut = new Set<PreviewEntry>(),
+    leftOut: Set<PreviewEntry>,
   ): void {
     setSelection({ id: uuid(), entries, leftOut });
   }
 
+  function showPreview(entries: PreviewEntry<Row>[]): void {
+    const leftOutBefore = entries.filter(entry =>
+      entry.rows?.some(({ number }) => mapping?.leftOutRows?.has(number)),
+    );
+    select(entries, new Set(leftOutBefore));
+  }
+
   function stepBack(): void {
-    if (!selection) {
+    if (!mapping || !selection) {
       setMapping(null);
     } else if (progress.share === null) {
+      const rowNumbers = [...selection.leftOut].flatMap(
+        entry => entry.rowNumbers,
+      );
+      setMapping({ ...mapping, leftOutRows: new Set(rowNumbers) });
       setSelection(null);
       setError(null);
     }
@@ -102,7 +113,7 @@ export function ImportWizard<
         mapping={mapping}
         question={renderQuestion?.({ mapping, onChange: setMapping })}
         onChange={setMapping}
-        onPreviewed={select}
+        onPreviewed={showPreview}
       />
     );
   }

@@ -71,6 +71,7 @@ export function PreviewList({
         loadMore() {},
         async refetch() {},
       }}
+      subject={query}
       header={
         <>
           {!query && summary}

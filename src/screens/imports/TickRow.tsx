@@ -1,7 +1,5 @@
-import { Column, Tappable } from '@components';
-import { colors, gaps } from '@theme';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import { Column, Tappable, TickBox } from '@components';
+import { gaps } from '@theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -24,23 +22,13 @@ export function TickRow({
       onPress={onPress}
       style={styles.row}
     >
-      {isTicked ? (
-        <SquareCheck
-          size={BOX_SIZE}
-          color={colors.onBrand}
-          fill={colors.brand}
-        />
-      ) : (
-        <Square size={BOX_SIZE} color={colors.outline} strokeWidth={1.5} />
-      )}
+      <TickBox isTicked={isTicked} />
       <Column gap="small" style={styles.label}>
         {children}
       </Column>
     </Tappable>
   );
 }
-
-const BOX_SIZE = 32;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: gaps.cards },

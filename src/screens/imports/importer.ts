@@ -16,6 +16,8 @@ export interface Mapping<Field extends string> {
   layout: SheetLayout<Field>;
   /** Set once the user has said how the sheet writes decimals. */
   decimalMark?: DecimalMark;
+  /** The rows left out in the last preview, so that going back to the columns loses no ticks. */
+  leftOutRows?: Set<number>;
 }
 
 export interface MappingProps<Field extends string> {
