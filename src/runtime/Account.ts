@@ -69,6 +69,8 @@ function areasLost(before: User, after: User): Area[] {
 
 /** Who is signed in on this phone, and what the phone forgets when that changes. */
 export class Account {
+  /** The last `refresh` got no answer. */
+  isStale = false;
   private readonly storedTokens: StoredTokens;
 
   constructor(private readonly parts: AccountParts) {
@@ -113,6 +115,7 @@ export class Account {
       this.user &&
       (await this.parts.client.send(accountCalls.me()).catch(() => null));
     const before = this.user;
+    this.isStale = before !== null && user === null;
     if (user && before?.id === user.id && !isEqual(user, before)) {
       await this.keepUser(user);
       await this.forgetAreas(areasLost(before, user));

@@ -53,7 +53,7 @@ function show(
   readAgain(queryClient, inAreas(areas));
   // An answer proves that the server is within reach again.
   queryClient.invalidateQueries({ predicate: wasLost, fetchStatus: 'idle' });
-  if (areas.includes('account')) {
+  if (areas.includes('account') || account.isStale) {
     account.refresh();
   }
 }
