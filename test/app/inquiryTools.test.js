@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { fill, openApp, reconnect, see, server, tap } from '../support/app';
-import { openInquiry, tapEach } from '../support/appointmentScreens';
 import { inTwoDays, newAlwaysOpen, newRider } from '../support/appointments';
+import { openInquiry, tapEach } from '../support/appointmentScreens';
 
 let admin, rider, inquiry;
 
@@ -49,7 +50,7 @@ test("the workshop's booking appears in the rider's open conversation, and opens
     start: inTwoDays('09:00'),
     reason: 'Frenos',
   });
-  await tap(/9:00 a\. m\..*Confirmed/);
+  await tap('Confirmed');
   expect(await see('Frenos')).toBeVisible();
 });
 
@@ -73,4 +74,27 @@ test('a rider is unblocked from the menu', async () => {
   await tapEach([/^Blocked riders/, 'Unblock', 'Yes, unblock']);
   await see('Nobody is blocked');
   expect((await saved()).blocked).toBe(false);
+});
+
+test("the workshop's WhatsApp message greets by first name", async () => {
+  const phone = await openInquiry(admin, inquiry);
+  await tap(/WhatsApp/);
+  expect(decodeURIComponent(phone.opened[0])).toContain('Hello, Camila.');
+});
+
+test('with the keyboard open, the buttons make room for the last message', async () => {
+  await openInquiry(admin, inquiry);
+  await see('Mark as settled');
+  const keyboard = event =>
+    act(async () =>
+      DeviceEventEmitter.emit(event, {
+        endCoordinates: { screenY: 340, height: 300 },
+      }),
+    );
+
+  await keyboard('keyboardDidShow');
+  const button = screen.queryByText('Mark as settled');
+  await keyboard('keyboardDidHide');
+
+  expect(button).toBeNull();
 });

@@ -48,5 +48,5 @@ export function shortened(text: string, maxLength: number): string {
 
 /** As much of a message as fits on one line. */
 export function openingWords(text: string): string {
-  return shortened(text.replace(/\s+/g, ' '), 40);
+  return shortened(text.replace(/\s+/g, ' '), 34);
 }

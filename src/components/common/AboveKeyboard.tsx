@@ -1,39 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import {
-  Keyboard,
-  Platform,
-  View,
-  type KeyboardEvent,
-  type ViewProps,
-} from 'react-native';
-
-const EVENTS =
-  Platform.OS === 'ios'
-    ? ({ show: 'keyboardWillShow', hide: 'keyboardWillHide' } as const)
-    : ({ show: 'keyboardDidShow', hide: 'keyboardDidHide' } as const);
-
-/** How far down the screen the keyboard starts, while it is open. */
-function useKeyboardTop(): number | undefined {
-  const [top, setTop] = useState(() =>
-    Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined,
-  );
-
-  useEffect(() => {
-    function moveTo(screenY: number | undefined, event: KeyboardEvent): void {
-      Keyboard.scheduleLayoutAnimation(event);
-      setTop(screenY);
-    }
-    const subscriptions = [
-      Keyboard.addListener(EVENTS.show, event =>
-        moveTo(event.endCoordinates.screenY, event),
-      ),
-      Keyboard.addListener(EVENTS.hide, event => moveTo(undefined, event)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return top;
-}
+import { useKeyboardTop } from '@hooks/common/useKeyboardTop';
+import { useState, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 /**
  * Pads a view that starts at the top of the screen clear of the keyboard, since

@@ -8,6 +8,7 @@ import {
 import { useViewerSide } from '@hooks/account/useViewerSide';
 import { useDayTitle } from '@hooks/appointments/useAppointmentLabels';
 import { useDateFormat } from '@hooks/common/useDateFormat';
+import { useKeyboardTop } from '@hooks/common/useKeyboardTop';
 import { useCommand } from '@hooks/outbox/useCommand';
 import { useNavigation } from '@react-navigation/native';
 import { StageTag } from '@screens/appointments/StageTag';
@@ -102,15 +103,21 @@ export function InquiryOutcome({
   conversation: Conversation;
 }): ReactNode {
   const { mine } = useViewerSide();
+  const maySettle =
+    mine === 'workshop' &&
+    lastAuthorOf(conversation) === 'owner' &&
+    !conversation.blocked;
+  // What room the keyboard leaves is for the message being answered.
+  if (useKeyboardTop() !== undefined) {
+    return null;
+  }
   return (
     <>
       {conversation.appointments.map(appointment => (
         <BookedAppointment key={appointment.id} appointment={appointment} />
       ))}
       <BookButton conversation={conversation} />
-      {mine === 'workshop' && lastAuthorOf(conversation) === 'owner' && (
-        <SettleButton conversation={conversation} />
-      )}
+      {maySettle && <SettleButton conversation={conversation} />}
     </>
   );
 }
