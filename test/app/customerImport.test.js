@@ -41,7 +41,7 @@ async function finishImport() {
   return (await admin.get('/customers')).items;
 }
 
-test('an empty book leads to the import, which ends on the filled book', async () => {
+test('the import ends on the filled book', async () => {
   await preview(HEADER, ANA);
 
   await confirm();

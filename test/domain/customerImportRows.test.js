@@ -121,6 +121,18 @@ describe('phones', () => {
   });
 });
 
+test('a second e-mail is kept in the notes', () => {
+  expect(
+    rowWith(
+      'E-mail 1 - Value;E-mail 2 - Value',
+      'luz@example.com;taller@example.com',
+    ),
+  ).toMatchObject({
+    email: 'luz@example.com',
+    notes: 'E-mail 2 - Value: taller@example.com',
+  });
+});
+
 describe('a document', () => {
   test.each([
     ['Cédula', '1.020.304.050', 'CC', '1020304050'],

@@ -41,6 +41,7 @@ export type CustomerColumn = (typeof FIELDS)[number];
 
 const PHONE =
   /\b(tel|tels|telf|tlf|telefonos?|cel|celular(es)?|movil|whats ?app|wpp|fijo|(tele|cell)?phones?|mobile|cell)\b/;
+const EMAIL = /\b(correos?|e? ?mails?)\b/;
 const NOTES = /^(notas?|obs|observacion(es)?|comentarios?|notes?|comments?)\b/;
 
 /** Other people, other dates, and what Google Contacts keeps beside a value. */
@@ -56,7 +57,7 @@ const HEADINGS: [CustomerColumn, RegExp][] = [
   ['documentType', /^tipo (de )?(doc|id)\w*|^(document|id) type$|^t ?d$/],
   ['nationalId', /\b(cedula|c ?c|nit|identificacion|national id|id number)\b/],
   ['nationalId', /\b(documento|doc|document)\b/],
-  ['email', /\b(correos?|e? ?mails?)\b/],
+  ['email', EMAIL],
   ['phone', /\b(cel|celular(es)?|movil|mobile|cell)\b/],
   ['phone', PHONE],
   ['plate', /\b(placas?|matricula|plates?)\b/],
@@ -105,6 +106,7 @@ const FURTHER_HEADINGS: [CustomerColumn, RegExp][] = [
   ['name', /^(segundo apellido|apellido 2)$/],
   ['phone', PHONE],
   ['plate', /^(placa|plate) \d$/],
+  ['email', EMAIL],
   ['notes', NOTES],
 ];
 
