@@ -35,6 +35,7 @@ export * from './forms/FormDay';
 export * from './forms/FormDelete';
 export * from './forms/FormMotorcycle';
 export * from './forms/FormPage';
+export * from './forms/FormPhrases';
 export * from './forms/FormSubmit';
 export * from './forms/FormSwitch';
 export * from './forms/FormText';

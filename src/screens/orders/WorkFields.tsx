@@ -2,12 +2,12 @@ import {
   Banner,
   FormCheckbox,
   FormDay,
+  FormPhrases,
   FormText,
   Panel,
   SectionHeading,
   useFormField,
 } from '@components';
-import { FormPhrases } from '@components/forms/FormPhrases';
 import {
   asksForOilChange,
   bogotaDay,

@@ -1,5 +1,4 @@
-import { Panel, type LabelProps } from '@components';
-import { FormPhrases } from '@components/forms/FormPhrases';
+import { FormPhrases, Panel, type LabelProps } from '@components';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
