@@ -22,6 +22,7 @@ describe('spaces', () => {
     ['juandelacruz', JUAN],
     ['isabe lla quintero', ISABELLA],
     ['isabell aquintero', ISABELLA],
+    ['isabelquintero', ISABELLA],
     ['isabe lla quintreo', ISABELLA],
     ['wilmer kdt 40 f', WILMER.name],
   ])('%s finds %s', (query, name) => {
@@ -125,6 +126,15 @@ describe('by motorcycle', () => {
 
   test('a name comes before a colour', () => {
     expect(namesFound(book, 'roja')).toEqual(['Nubia Rojas', WILMER.name]);
+  });
+
+  test('a line that only begins with the same sound does not hide a mistyped name', () => {
+    const index = indexOf(
+      'Ana Díaz',
+      riding('Luz Peña', ['AAA11A', 'Bajaj', 'Discover 125']),
+    );
+
+    expect(namesFound(index, 'diz')).toEqual(['Ana Díaz']);
   });
 
   test('a plate comes before a line', () => {

@@ -64,7 +64,7 @@ test.each([
 });
 
 test('a line and a colour single out the motorcycle that has both', () => {
-  const fleet = customerRecord('El Rápido', {
+  const fleet = customerRecord('Domicilios Rojas', {
     motorcycles: [
       motorcycleRecord('AAA11A', 'AKT', 'NKD 125', 'Negra'),
       motorcycleRecord('BBB22B', 'AKT', 'NKD 125', 'Roja'),

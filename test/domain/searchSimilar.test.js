@@ -125,6 +125,14 @@ test('a name that was typed in full comes before one that has other words too', 
   expect(namesSimilar(index, 'wilmer andres zapata')[0]).toBe(WILMER.name);
 });
 
+test('the words in the order typed come before the same in another order', () => {
+  const index = indexOf('Juan Gómez Pérez', 'Juan Pérez Gómez');
+
+  expect(namesSimilar(index, 'juan david perez gomez')[0]).toBe(
+    'Juan Pérez Gómez',
+  );
+});
+
 test('one word in common out of three is no resemblance', () => {
   expect(namesSimilar(book, 'pedro antonio zapata')).toEqual([]);
 });

@@ -3,7 +3,8 @@ import {
   COST,
   forgivingCost,
   mayHoldTypo,
-  motorcycleWordCost,
+  motorcycleForgivingCost,
+  motorcycleSpellingCost,
   spellingCost,
   wholeWordCost,
   type WordCost,
@@ -72,14 +73,15 @@ function readAsAbout(
 
 /** Looks the terms of one query up in a book, each only once. */
 export class Judge {
-  private readonly strictly = memoized((term: Term) => {
-    const costOf = term.isWhole ? wholeWordCost : spellingCost;
-    return this.lookUp(term, costOf, costOf);
-  });
+  private readonly strictly = memoized((term: Term) =>
+    term.isWhole
+      ? this.lookUp(term, wholeWordCost, wholeWordCost)
+      : this.lookUp(term, spellingCost, motorcycleSpellingCost),
+  );
 
   private readonly forgivingly = memoized((term: Term) =>
     !term.isWhole && mayHoldTypo(term.spelling)
-      ? this.lookUp(term, forgivingCost, motorcycleWordCost)
+      ? this.lookUp(term, forgivingCost, motorcycleForgivingCost)
       : this.strictly(term),
   );
 

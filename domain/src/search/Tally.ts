@@ -1,4 +1,4 @@
-import { pairOff } from './likeness';
+import { LIKENESS, pairOff } from './likeness';
 import type { Resemblance } from './resemblances';
 import type { Entry, NameWord, SearchTables } from './SearchTables';
 
@@ -6,6 +6,9 @@ import type { Entry, NameWord, SearchTables } from './SearchTables';
 const WORDS_IN_A_CODE = 2;
 /** Points are whole numbers, which an interpreter adds up much faster. */
 const POINTS = 100;
+/** A word that the book has was probably meant as typed, so likeness to it falls off by this power. */
+const FALL_OFF_FROM_A_KNOWN_WORD = 3;
+const SHARE_IN_ANOTHER_ORDER = 0.85;
 
 /** What one term is worth to each customer. */
 interface Evidence {
@@ -54,13 +57,14 @@ export class Tally {
     const isCounted = new Uint8Array(points.length);
     // Rarity goes by all who are as alike, or a rare misspelling would outweigh the word itself.
     const counts = countsByLikeness(resemblances);
+    const fallOff = counts.has(LIKENESS.same) ? FALL_OFF_FROM_A_KNOWN_WORD : 1;
 
     for (const { likeness, slots, word, isWholeCode } of resemblances) {
       const rarity = Math.log(
         1 + this.tables.size / (counts.get(likeness) ?? 1),
       );
       const words = isWholeCode ? WORDS_IN_A_CODE : 1;
-      const worth = Math.ceil(POINTS * words * likeness * rarity);
+      const worth = Math.ceil(POINTS * words * likeness ** fallOff * rarity);
       if (word) {
         byWord.set(word, worth);
       } else {
@@ -97,11 +101,16 @@ export class Tally {
         { term, part: words.length + term, worth: otherwise[slot] ?? 0 },
       ]),
     );
+    const inName = pairs.filter(({ part }) => part < words.length);
+    const isReordered = inName.some(a =>
+      inName.some(b => a.term < b.term && a.part > b.part),
+    );
+    const points = pairs.reduce((sum, { worth }) => sum + worth, 0);
     return {
-      points: pairs.reduce((sum, { worth }) => sum + worth, 0),
+      points: isReordered ? points * SHARE_IN_ANOTHER_ORDER : points,
       agreements:
         pairs.length + (this.codeHolders.has(slot) ? WORDS_IN_A_CODE - 1 : 0),
-      wordsOfName: pairs.filter(({ part }) => part < words.length).length,
+      wordsOfName: inName.length,
     };
   }
 }

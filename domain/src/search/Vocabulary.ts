@@ -1,4 +1,5 @@
-import { COST, mayMatch, type WordCost } from './costs';
+import { COST, type WordCost } from './costs';
+import { withAllButOneLetter } from './letterSets';
 import { spellingOf, type Spelling } from './words';
 
 export interface Word<Bearer> extends Spelling {
@@ -39,7 +40,7 @@ export class Vocabulary<Bearer> {
   /** The words that a typed one fits, each with its cost. */
   judge(typed: Spelling, costOf: WordCost): Map<Word<Bearer>, number> {
     const costs = new Map<Word<Bearer>, number>();
-    for (const word of this.words.filter(other => mayMatch(typed, other))) {
+    for (const word of withAllButOneLetter(this.words, typed)) {
       const cost = costOf(typed, word);
       if (cost !== COST.noMatch) {
         costs.set(word, cost);

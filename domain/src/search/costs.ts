@@ -1,5 +1,5 @@
-import { lacksAtMostOne } from './letterSets';
 import { isOneSlipFrom } from './slips';
+import { isShortAndFull } from './speech';
 import type { Spelling } from './words';
 
 /** How far a query is from what it matched. Results go by the sum, lowest first. */
@@ -7,18 +7,22 @@ export const COST = {
   exact: 0,
   /** People give their phone by its last digits. */
   phoneEnding: 10,
+  shortForm: 15,
   beginning: 20,
-  respaced: 25,
+
   plateLetters: 30,
   ending: 30,
   inside: 40,
+  /** `mar es` is two beginnings before it is Mares. */
+  respaced: 45,
   /** `nkd roja` is a red NKD before it is an NKD of someone named Rojas. */
   motorcycleBySeveralWords: 50,
   wordsLeftOut: 100,
+  motorcycleByOneWord: 150,
   soundAlike: 200,
   lookAlike: 200,
   soundAlikeBeginning: 220,
-  motorcycleByOneWord: 250,
+
   typo: 1000,
   typoInBeginning: 1020,
   typoInSound: 1040,
@@ -36,18 +40,13 @@ const SHORTEST = {
 
 export type WordCost = (typed: Spelling, word: Spelling) => number;
 
-/** Even with a typo, a match has all but one of the letters typed. Few words do. */
-export function mayMatch(typed: Spelling, word: Spelling): boolean {
-  return (
-    lacksAtMostOne(word.textLetters, typed.textLetters) ||
-    lacksAtMostOne(word.soundLetters, typed.soundLetters)
-  );
-}
-
 export const wholeWordCost: WordCost = (typed, word) =>
   typed.text === word.text ? COST.exact : COST.noMatch;
 
 export const spellingCost: WordCost = ({ text, sound }, word) => {
+  if (word.sound === sound && isShortAndFull(text, word.text)) {
+    return COST.shortForm;
+  }
   if (word.text.startsWith(text)) {
     return word.text === text ? COST.exact : COST.beginning;
   }
@@ -91,7 +90,17 @@ export const forgivingCost: WordCost = (typed, word) => {
     : cost;
 };
 
-export const motorcycleWordCost: WordCost = (typed, word) =>
-  typed.text.length >= SHORTEST.typoInMotorcycle
-    ? forgivingCost(typed, word)
-    : spellingCost(typed, word);
+/** Hundreds have each line, so `diz` must not bring up every Discover in place of Díaz. */
+export const motorcycleSpellingCost: WordCost = (typed, word) => {
+  const cost = spellingCost(typed, word);
+  return cost === COST.soundAlikeBeginning ? COST.noMatch : cost;
+};
+
+export const motorcycleForgivingCost: WordCost = (typed, word) => {
+  const cost = motorcycleSpellingCost(typed, word);
+  return cost === COST.noMatch &&
+    mayHoldTypo(typed) &&
+    typed.text.length >= SHORTEST.typoInMotorcycle
+    ? typoCost(typed, word)
+    : cost;
+};

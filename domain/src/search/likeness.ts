@@ -1,5 +1,5 @@
 import type { CodeKind } from './codes';
-import { lacksAtMostTwo } from './letterSets';
+import { mayBeWithinSlips } from './letterSets';
 import { slipsBetween } from './slips';
 import { LEAD_INS, PARTICLES } from './speech';
 import type { Reading, Term } from './terms';
@@ -38,18 +38,20 @@ export function wholeCodesIn({
   });
 }
 
-function shareIntact(typed: string, meant: string): number {
+function shareIntact(typed: string, meant: string, maxSlips: number): number {
   const length = Math.max(typed.length, meant.length);
-  const allowed = Math.min(length * MAX_SHARE_OF_SLIPS, MAX_SLIPS);
-  if (Math.abs(typed.length - meant.length) > allowed) {
-    return LIKENESS.none;
-  }
-  const slips = slipsBetween(typed, meant);
-  return slips <= allowed ? 1 - slips / length : LIKENESS.none;
+  const allowed = Math.min(Math.floor(length * MAX_SHARE_OF_SLIPS), maxSlips);
+  return Math.max(
+    LIKENESS.none,
+    1 - slipsBetween(typed, meant, allowed) / length,
+  );
 }
 
 /** Rates words by their likeness to a typed one. */
-export function likenessTo(typed: Spelling): (word: Spelling) => number {
+export function likenessTo(
+  typed: Spelling,
+  maxSlips: number = MAX_SLIPS,
+): (word: Spelling) => number {
   const { text, sound, textLetters } = typed;
   const start = text.slice(0, START_LENGTH);
   if (!sound) {
@@ -65,11 +67,8 @@ export function likenessTo(typed: Spelling): (word: Spelling) => number {
         ? LIKENESS.beginning
         : LIKENESS.sameStart;
     }
-    if (
-      lacksAtMostTwo(word.textLetters, textLetters) &&
-      lacksAtMostTwo(textLetters, word.textLetters)
-    ) {
-      likeness = Math.max(likeness, shareIntact(text, word.text));
+    if (mayBeWithinSlips(textLetters, word.textLetters, maxSlips)) {
+      likeness = Math.max(likeness, shareIntact(text, word.text, maxSlips));
     }
     return likeness;
   };

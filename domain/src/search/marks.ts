@@ -80,7 +80,7 @@ export function withMarks(
   };
 }
 
-/** Where the terms' own characters stand. A sound-alike or a typo takes it all. */
+/** Where the term's own characters stand. A sound-alike or a typo takes it all. */
 function cutAround({ spelling }: Term, shown: string): Marked {
   const characters = spelling.text.split('').join('\\W*');
   const folded = foldText(shown);
@@ -127,8 +127,19 @@ function bestFits(parts: Part[], query: string): Fit[] {
 export function marksFor(customer: Customer, query: string): CustomerMarks {
   const parts = partsOf(customer);
   const marks = new Map<Part, Marked>();
-  for (const { term, best } of bestFits(parts.all, query)) {
+  const fits = bestFits(parts.all, query);
+  const isDescription = ({ kind }: Part): boolean => kind === 'description';
+  // Beside `nkd`, `roja` is the colour too, even for someone named Rojas.
+  const described = fits.some(({ best }) => best.some(isDescription))
+    ? parts.all.filter(isDescription)
+    : [];
+  for (const { term, best } of fits) {
     best
+      .concat(
+        described.filter(({ words }) =>
+          words.some(({ text }) => text === term.spelling.text),
+        ),
+      )
       .filter(part => !marks.has(part))
       .forEach(part => marks.set(part, cutAround(term, part.shown)));
   }

@@ -4,7 +4,7 @@ import { documentCodes, phoneCode, probeCost, type CodeKind } from './codes';
 import {
   COST,
   forgivingCost,
-  motorcycleWordCost,
+  motorcycleForgivingCost,
   wholeWordCost,
 } from './costs';
 import {
@@ -113,7 +113,7 @@ export function costInPart(
   { spelling, probes, isWhole }: Term,
   { kind, words, codes }: Part,
 ): number {
-  const looseCost = kind === 'name' ? forgivingCost : motorcycleWordCost;
+  const looseCost = kind === 'name' ? forgivingCost : motorcycleForgivingCost;
   const wordCost = isWhole ? wholeWordCost : looseCost;
   const extra = kind === 'description' ? COST.motorcycleByOneWord : 0;
   return Math.min(

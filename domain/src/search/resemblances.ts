@@ -40,7 +40,11 @@ export function resemblancesOf(
   tables: SearchTables,
   term: Term,
 ): Resemblance[] {
-  const likenessOf = likenessTo(term.spelling);
+  // Several slips seldom add up to another word of the book.
+  const likenessOf = likenessTo(
+    term.spelling,
+    tables.hasWord(term.spelling.text) ? 1 : undefined,
+  );
   const resemblances = amongCodes(tables, term);
   tables.names.words.forEach(word => {
     const likeness = likenessOf(word);

@@ -28,6 +28,32 @@ function canStandAlone(text: string): boolean {
   );
 }
 
+function mayCut(word: string, isKnown: (word: string) => boolean): boolean {
+  return !isKnown(word) && !NUMBER_OR_PLATE.test(word);
+}
+
+/** Misspelt words that may start here: this one with the next, or what precedes a name inside it. */
+function guessesFrom(
+  word: string,
+  next: string | undefined,
+  isKnown: (word: string) => boolean,
+): string[] {
+  const guesses =
+    next && !(isKnown(word) && isKnown(next)) && !/\d/.test(word + next)
+      ? [word + next]
+      : [];
+  for (
+    let cut = 1;
+    cut < word.length - SHORTEST_NAME && mayCut(word, isKnown);
+    cut++
+  ) {
+    if (isKnown(word.slice(cut))) {
+      guesses.push(word.slice(0, cut));
+    }
+  }
+  return guesses;
+}
+
 /**
  * The other ways to put spaces into the words, likeliest first: `isabe lla` as
  * `isabella`, `delacruz` as `de la cruz`. A word that the book has is never cut.
@@ -44,7 +70,7 @@ export function respacingsOf(
 
   function mayCutAt(at: number): boolean {
     const { word = '', depth = 0 } = places[at] ?? {};
-    return depth === 0 || !(isKnown(word) || NUMBER_OR_PLATE.test(word));
+    return depth === 0 || mayCut(word, isKnown);
   }
 
   function piecesAt(start: number): Piece[] {
@@ -62,14 +88,13 @@ export function respacingsOf(
         pieces.push({ text, kind: 'known' });
       }
     }
-    const mayJoin =
-      next && !(isKnown(word) && isKnown(next)) && !/\d/.test(word + next);
-    const joined = mayJoin ? word + next : '';
-    const guess = depth > 0 ? word.slice(depth) : joined;
-    if (guess.length >= SHORTEST_NAME && !isKnown(guess)) {
-      pieces.push({ text: guess, kind: 'guess' });
-    }
-    return pieces;
+    const guesses =
+      depth > 0 ? [word.slice(depth)] : guessesFrom(word, next, isKnown);
+    return pieces.concat(
+      guesses
+        .filter(text => text.length >= SHORTEST_NAME && !isKnown(text))
+        .map(text => ({ text, kind: 'guess' })),
+    );
   }
 
   const waysByStart = new Map<number, Way[]>([

@@ -1,24 +1,29 @@
 import { distance } from 'fastest-levenshtein';
 
-/** How many characters are wrong, missing, extra or swapped with the next. */
-export function slipsBetween(typed: string, meant: string): number {
+/** How many characters are wrong, missing, extra or swapped with the next. Past `most`, infinitely many. */
+export function slipsBetween(
+  typed: string,
+  meant: string,
+  most: number,
+): number {
+  if (Math.abs(typed.length - meant.length) > most) {
+    return Infinity;
+  }
   const edits = distance(typed, meant);
   // Levenshtein counts two characters that changed places as two edits.
-  for (let at = 1; edits > 1 && at < typed.length; at++) {
+  const maySwap = edits > 1 && edits <= 2 * most;
+  for (let at = 1; maySwap && at < typed.length; at++) {
     const swapped = typed.charAt(at) + typed.charAt(at - 1);
     if (meant.includes(swapped)) {
       const mended = typed.slice(0, at - 1) + swapped + typed.slice(at + 1);
       if (distance(mended, meant) === edits - 2) {
-        return 1 + slipsBetween(mended, meant);
+        return 1 + slipsBetween(mended, meant, most - 1);
       }
     }
   }
-  return edits;
+  return edits <= most ? edits : Infinity;
 }
 
 export function isOneSlipFrom(typed: string, meant: string): boolean {
-  return (
-    Math.abs(typed.length - meant.length) <= 1 &&
-    slipsBetween(typed, meant) === 1
-  );
+  return slipsBetween(typed, meant, 1) === 1;
 }

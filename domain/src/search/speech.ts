@@ -54,3 +54,8 @@ export const SHORT_FORMS = new Map(
     pacho: 'francisco',
   }),
 );
+
+/** Whether either word stands for the other. */
+export function isShortAndFull(one: string, other: string): boolean {
+  return SHORT_FORMS.get(one) === other || SHORT_FORMS.get(other) === one;
+}

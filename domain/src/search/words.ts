@@ -1,5 +1,5 @@
 import { foldText } from '../common';
-import { letterSetOf } from './letterSets';
+import { letterSetOf, type Lettered } from './letterSets';
 import { SHORT_FORMS } from './speech';
 
 const APOSTROPHES = /['’´`]/g;
@@ -26,12 +26,10 @@ const SOUND_RULES: [RegExp, string][] = [
   [/(.)\1+/g, '$1'],
 ];
 
-export interface Spelling {
+export interface Spelling extends Lettered {
   text: string;
   /** `Mª` sounds as `María`. Empty for a word with a digit, which must match as it was typed. */
   sound: string;
-  textLetters: number;
-  soundLetters: number;
 }
 
 /** The words of a name or a query, without accents, case or punctuation. */

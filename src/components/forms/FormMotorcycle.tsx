@@ -15,7 +15,7 @@ import { FleetFinder, LARGEST_PLAIN_FLEET } from '../inputs/FleetFinder';
 import { Labelled, outlineStyles } from '../inputs/Labelled';
 import { useFormField } from './useFormField';
 
-type Choosable = NamedMotorcycle & { id: string };
+type Choosable = NamedMotorcycle & { id: string; color?: string | null };
 
 interface FormMotorcycleProps {
   /** Holds a motorcycle's id, or an empty string. */
@@ -47,6 +47,9 @@ function Option({ motorcycle, isSelected, onPress }: OptionProps): ReactNode {
       />
       <Column fill>
         <AppText variant="strong">{motorcycleName(motorcycle)}</AppText>
+        {motorcycle.color ? (
+          <AppText variant="caption">{motorcycle.color}</AppText>
+        ) : null}
       </Column>
       <PlateBadge plate={motorcycle.plate} />
     </Tappable>
@@ -125,7 +128,12 @@ export function FormMotorcycle({
         ) : (
           <>
             <FleetFinder motorcycles={motorcycles} pickedId={value}>
-              {shown => shown.map(optionFor)}
+              {(shown, showAllButton) => (
+                <>
+                  {shown.map(optionFor)}
+                  {showAllButton}
+                </>
+              )}
             </FleetFinder>
             {children}
           </>

@@ -13,7 +13,7 @@ interface FleetFinderProps<Motorcycle> {
   motorcycles: Motorcycle[];
   /** Folding never hides this one. */
   pickedId?: string;
-  children(shown: Motorcycle[]): ReactNode;
+  children(shown: Motorcycle[], showAllButton: ReactNode): ReactNode;
 }
 
 /** Someone's motorcycles in the order of their plates, for whatever lists or picks them. */
@@ -55,13 +55,13 @@ export function FleetFinder<
         isFolded
           ? matches.filter(motorcycle => firstFew.includes(motorcycle))
           : matches,
-      )}
-      {isFolded && (
-        <ActionButton
-          look="outline"
-          label={t('customers.fleet.showAll', { total: matches.length })}
-          onPress={() => setUnfolded(true)}
-        />
+        isFolded && (
+          <ActionButton
+            look="outline"
+            label={t('customers.fleet.showAll', { total: matches.length })}
+            onPress={() => setUnfolded(true)}
+          />
+        ),
       )}
     </>
   );

@@ -43,25 +43,28 @@ export function AssignTagScreen({
                 ({ id }) => !pickedId || id === pickedId,
               )}
             >
-              {shown =>
-                shown.map(motorcycle => (
-                  <Panel key={motorcycle.id}>
-                    <MotorcycleRow motorcycle={motorcycle} />
-                    {motorcycle.nfcTagId ? (
-                      <AppText color="actionText">
-                        {t('search.tag.willReplace')}
-                      </AppText>
-                    ) : null}
-                    <ActionButton
-                      needsConnection
-                      label={t('search.tag.linkTo', {
-                        plate: motorcycle.plate,
-                      })}
-                      onPress={() => assignTo(motorcycle.id)}
-                    />
-                  </Panel>
-                ))
-              }
+              {(shown, showAllButton) => (
+                <>
+                  {shown.map(motorcycle => (
+                    <Panel key={motorcycle.id}>
+                      <MotorcycleRow motorcycle={motorcycle} />
+                      {motorcycle.nfcTagId ? (
+                        <AppText color="actionText">
+                          {t('search.tag.willReplace')}
+                        </AppText>
+                      ) : null}
+                      <ActionButton
+                        needsConnection
+                        label={t('search.tag.linkTo', {
+                          plate: motorcycle.plate,
+                        })}
+                        onPress={() => assignTo(motorcycle.id)}
+                      />
+                    </Panel>
+                  ))}
+                  {showAllButton}
+                </>
+              )}
             </FleetFinder>
             {customer.motorcycles.length === 0 && (
               <EmptyState

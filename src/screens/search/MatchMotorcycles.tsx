@@ -5,7 +5,7 @@ import {
   type MotorcycleMarks,
 } from '@guaya/domain';
 import { OrderStatusTag } from '@screens/orders/OrderStatusTag';
-import { gaps } from '@theme';
+import { colors, gaps } from '@theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -36,8 +36,12 @@ export function MatchMotorcycles({
   const shown = [...new Set([...notable, ...sorted])].slice(0, count);
   return (
     <>
-      {shown.map(({ motorcycle, plate, description }) => (
-        <Row wrap key={motorcycle.id} style={styles.motorcycle}>
+      {shown.map(({ motorcycle, plate, description }, place) => (
+        <Row
+          wrap
+          key={motorcycle.id}
+          style={[styles.motorcycle, place > 0 && styles.divided]}
+        >
           <PlateBadge
             plate={motorcycle.plate}
             marked={kind === 'match' && plate.match !== ''}
@@ -71,6 +75,11 @@ export function MatchMotorcycles({
 
 const styles = StyleSheet.create({
   motorcycle: { rowGap: gaps.tiny, paddingVertical: 2 },
+  divided: {
+    paddingTop: 6,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
   // It wraps beside the plate, and sends a status that has no room to the next line.
   description: { flexGrow: 1, flexBasis: 100 },
 });

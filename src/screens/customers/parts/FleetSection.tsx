@@ -28,7 +28,7 @@ export function FleetSection({
     <>
       <SectionHeading title={t('customers.motorcycles')} />
       <FleetFinder motorcycles={customer.motorcycles} pickedId={pickedId}>
-        {shown => (
+        {(shown, showAllButton) => (
           <RowGroup>
             {[
               ...shown.filter(isPicked),
@@ -46,6 +46,7 @@ export function FleetSection({
                 }
               />
             ))}
+            {showAllButton}
             <ItemRow
               icon={Plus}
               tone="attention"
