@@ -9,7 +9,7 @@ import {
 import type { PlateViewfinderHandle } from '@device/types';
 import { readPhoto, type PhotoFault, type PhotoReading } from '@guaya/domain';
 import { useDevice } from '@hooks/common/useRuntime';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { colors, corners, gaps } from '@theme';
 import Camera from 'lucide-react-native/icons/camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
@@ -32,6 +32,7 @@ export function PlateCameraPage({
 }: PlateCameraPageProps): ReactNode {
   const { t } = useTranslation();
   const { Viewfinder } = useDevice().plateCamera;
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const viewfinder = useRef<PlateViewfinderHandle>(null);
   const [isTorchOn, setTorchOn] = useState(false);
@@ -41,6 +42,10 @@ export function PlateCameraPage({
     setFault(null);
     // A photo that failed calls for the same thing as a blurred one: another.
     const text = await viewfinder.current?.readText().catch(() => '');
+    // The user may have gone back while the photo was being read.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const reading = readPhoto(text ?? '');
     if (typeof reading === 'string') {
       setFault(reading);

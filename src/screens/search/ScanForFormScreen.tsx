@@ -17,9 +17,7 @@ export function ScanForFormScreen({
   const camera = isUnavailable ? 'unavailable' : answer;
 
   function fillForm(reading: PhotoReading): void {
-    if (navigation.isFocused()) {
-      navigation.popTo('RegisterCustomer', { reading }, { merge: true });
-    }
+    navigation.popTo('RegisterCustomer', { reading }, { merge: true });
   }
 
   if (camera === 'granted') {

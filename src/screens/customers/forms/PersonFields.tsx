@@ -86,9 +86,9 @@ export function PersonDetails({ customerId }: NoticeProps): ReactNode {
 
   return (
     <>
+      <OtherPhonesField />
       <DocumentFields />
       <DocumentTakenNotice customerId={customerId} />
-      <OtherPhonesField />
       <MoreFields
         label={t('customers.form.moreOfCustomer')}
         names={['email', 'address', 'notes']}

@@ -1,6 +1,7 @@
 import {
   customerFormSchema,
   fieldsForQuery,
+  tidyPlate,
   type Customer,
   type LinkClaim,
   type PhotoReading,
@@ -108,17 +109,32 @@ export function withCardHolder(
   };
 }
 
+/** What was read replaces what was there, and another motorcycle's card replaces all of it. */
+function withMotorcycleRead(
+  typed: NewMotorcycleValues,
+  { isCard, motorcycle }: PhotoReading,
+): NewMotorcycleValues {
+  const typedPlate = tidyPlate(typed.plate);
+  const read = motorcycleValues({
+    ...motorcycle,
+    plate: motorcycle.plate ?? typedPlate,
+  });
+  const isAnother = isCard && typedPlate !== '' && typedPlate !== read.plate;
+  const replaced = Object.entries(read).filter(
+    ([, text]) => isAnother || text !== '',
+  );
+  return { ...typed, ...Object.fromEntries(replaced) };
+}
+
 /** A photo fills the last motorcycle. Its holder does not replace a rider who was typed in. */
 export function withReading(
   values: RegistrationValues,
-  { isCard, motorcycle, holder }: PhotoReading,
+  reading: PhotoReading,
 ): RegistrationValues {
-  const read = Object.entries(
-    motorcycleValues({ ...motorcycle, plate: motorcycle.plate ?? '' }),
-  ).filter(([, text]) => text !== '');
+  const { isCard, holder } = reading;
   const last = values.motorcycles.at(-1);
   const motorcycles = values.motorcycles.map(typed =>
-    typed === last ? { ...typed, ...Object.fromEntries(read) } : typed,
+    typed === last ? withMotorcycleRead(typed, reading) : typed,
   );
   const namesRider =
     !values.isCardHolder && (values.name + values.nationalId).trim() !== '';
