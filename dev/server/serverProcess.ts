@@ -11,11 +11,13 @@ export interface ServerProcess {
 /** The real server in a process of its own, on a free port, with no demo data. */
 export async function startServerProcess(
   databaseUrl: string,
+  env?: NodeJS.ProcessEnv,
 ): Promise<ServerProcess> {
   const child = fork(path.join(__dirname, 'scratchServer.ts'), {
     execArgv: ['--import', 'tsx'],
     env: {
       ...process.env,
+      ...env,
       DATABASE_URL: databaseUrl,
       HOST: '127.0.0.1',
       PORT: '0',
