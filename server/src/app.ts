@@ -14,12 +14,12 @@ import { guardRoutes } from './http/access';
 import { AccountQueues } from './http/AccountQueues';
 import { requireAppVersion } from './http/appVersion';
 import { answerErrors } from './http/errors';
-import { limitHeavyRoutes } from './http/heavyRoutes';
+
 import { keepAnswersLean } from './http/leanAnswers';
 import { loggerFor, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rateLimits';
-import { queueReads } from './http/reads';
+import { takeTurns } from './http/turns';
 import type { App } from './http/types';
 import { validateWithZod } from './http/validation';
 import { WRITES } from './http/writes';
@@ -60,8 +60,7 @@ export async function buildApp(parts: AppParts): Promise<App> {
   await limitRates(app);
   requireAppVersion(app, settings.MIN_APP_VERSION);
   guardRoutes(app);
-  limitHeavyRoutes(app);
-  queueReads(app);
+  takeTurns(app);
   await describeRoutes(app);
 
   addRoutes(app, parts);

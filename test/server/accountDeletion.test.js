@@ -1,5 +1,6 @@
 import { cannedAdvisor } from '../../dev/server/cannedAdvisor';
-import { PASSWORD } from '../support/builders';
+import { wednesday } from '../support/appointments';
+import { newAdmin, newOwner, PASSWORD } from '../support/builders';
 import { moveTo } from '../support/orders';
 import { SECRETS } from '../support/routes/values';
 import { World } from '../support/routes/World';
@@ -120,4 +121,23 @@ test("a deleted mechanic's orders stay, unassigned", async () => {
   expect(
     (await made.admin.get(`/orders/${made.order.id}`)).mechanicId,
   ).toBeNull();
+});
+
+test('an owner who was booked from an inquiry can delete their account', async () => {
+  const [admin, owner] = await Promise.all([
+    newAdmin(server),
+    newOwner(server),
+  ]);
+  const { id } = await owner.post('/inquiries', {
+    workshopId: admin.workshop.id,
+    message: 'Hola',
+  });
+  await admin.post(`/inquiries/${id}/appointments`, {
+    start: wednesday('09:00'),
+    reason: 'Frenos',
+  });
+
+  expect(
+    (await owner.try('DELETE', '/me', { password: PASSWORD })).status,
+  ).toBe(204);
 });

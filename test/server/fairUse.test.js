@@ -1,4 +1,4 @@
-import { HEAVY_REQUESTS } from '../../server/src/http/heavyRoutes';
+import { HEAVY_REQUESTS } from '../../server/src/http/turns';
 import { runOperatorCommand } from '../../server/src/profile/operator';
 import { devSettings } from '../../dev/server/settings';
 import {

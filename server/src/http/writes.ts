@@ -95,11 +95,6 @@ export function write<Result>(
   );
 }
 
-/** Makes other transactions that name the same thing wait for this one. */
-export async function takeAdvisoryLock(db: Db, name: string): Promise<void> {
-  await db.run('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
-}
-
 interface Creation<Created> {
   /** The id made on the phone, if there is one. */
   id: string | undefined;
@@ -125,7 +120,7 @@ export async function createOnce<Created>(
   return (await find(id)) as Created;
 }
 
-/** Refuses an edit that started from another version of a locked row. */
+/** Refuses an edit that started from another version of the row. */
 export function checkVersion(
   row: { version: number },
   startedFrom: number | undefined,

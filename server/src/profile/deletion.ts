@@ -7,6 +7,19 @@ import {
 import { eraseAllCustomers } from '../customers/erasure';
 import type { Db } from '../database/db';
 
+const EMPTIED_ON_CLOSING = [
+  'blocked_hours',
+  'blocked_owners',
+  'customer_imports',
+  'inquiries',
+  'inventory_items',
+  'invites',
+  'link_codes',
+  'media',
+  'saved_replies',
+  'suppliers',
+];
+
 /** The workshop's row and its orders stay, because owners' records point to them. */
 async function closeWorkshop(db: Db, id: string, now: Date): Promise<void> {
   // A workshop's phone is often the admin's own.
@@ -15,16 +28,13 @@ async function closeWorkshop(db: Db, id: string, now: Date): Promise<void> {
      WHERE id = $1`,
     [id, now],
   );
-  await db.run('DELETE FROM invites WHERE workshop_id = $1', [id]);
+
   await db.run('UPDATE users SET active = false WHERE workshop_id = $1', [id]);
   await cancelUpcomingOfWorkshop(db, id, now);
   await eraseAllCustomers(db, id);
-  await db.run('DELETE FROM inquiries WHERE workshop_id = $1', [id]);
-  await db.run('DELETE FROM saved_replies WHERE workshop_id = $1', [id]);
-  await db.run('DELETE FROM blocked_owners WHERE workshop_id = $1', [id]);
-  await db.run('DELETE FROM inventory_items WHERE workshop_id = $1', [id]);
-  await db.run('DELETE FROM suppliers WHERE workshop_id = $1', [id]);
-  await db.run('DELETE FROM media WHERE workshop_id = $1', [id]);
+  for (const table of EMPTIED_ON_CLOSING) {
+    await db.run(`DELETE FROM ${table} WHERE workshop_id = $1`, [id]);
+  }
 }
 
 /** Their name is in what these workshops' phones have cached. */
@@ -50,6 +60,10 @@ export async function deleteAccount(
     await countErasureOfOwner(db, user.id);
     await cancelUpcomingOfOwner(db, user.id, now);
     await eraseReasonsOutsideBooks(db, user.id);
+    // An appointment points to these and to the user. In one cascade, PostgreSQL
+    // would check one of its keys before it had cleared the others.
+    await db.run('DELETE FROM inquiries WHERE owner_user_id = $1', [user.id]);
+    await db.run('DELETE FROM motorcycles WHERE owner_user_id = $1', [user.id]);
   }
   await db.run(
     `INSERT INTO deleted_account_sessions
@@ -58,4 +72,5 @@ export async function deleteAccount(
     [user.id],
   );
   await db.run('DELETE FROM users WHERE id = $1', [user.id]);
+  await db.run('DELETE FROM changes WHERE audience = $1', [user.id]);
 }

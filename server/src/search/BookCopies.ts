@@ -16,7 +16,7 @@ import { listBookChanges } from './queries';
 
 const MAX_BYTES_HELD = Math.min(
   400 * 1024 * 1024,
-  Math.round(getHeapStatistics().heap_size_limit * 0.4),
+  Math.round(getHeapStatistics().heap_size_limit / 3),
 );
 const CHANGES_PER_QUERY = 500;
 

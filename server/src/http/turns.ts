@@ -5,6 +5,7 @@ import { AccountQueues } from './AccountQueues';
 import { HttpError } from './HttpError';
 import type { App } from './types';
 
+const READS = { running: 4, waiting: 300 };
 /** A page of the directory asks for all its logos at once. */
 export const HEAVY_REQUESTS = { running: 2, waiting: 30 };
 /** For all accounts together. A parsed body takes several times its size. */
@@ -19,13 +20,17 @@ function bodyBytesOf({ headers, routeOptions }: FastifyRequest): number {
   );
 }
 
-/** Makes routes with `config.heavy` wait their turn before the body is read. */
-export function limitHeavyRoutes(app: App): void {
-  const queues = new AccountQueues(HEAVY_REQUESTS);
+/**
+ * Keeps one account's burst from filling the pool or the heap. A turn lasts from
+ * before the body is read until the answer has left. Plain writes queue in `write`.
+ */
+export function takeTurns(app: App): void {
+  const reads = new AccountQueues(READS);
+  const heavyRequests = new AccountQueues(HEAVY_REQUESTS);
   const handling = new WeakMap<FastifyRequest, unknown>();
   let bytesHeld = 0;
 
-  async function takeTurn(
+  async function answer(
     request: FastifyRequest,
     reply: FastifyReply,
     proceed: () => void,
@@ -56,11 +61,15 @@ export function limitHeavyRoutes(app: App): void {
   });
 
   app.addHook('preParsing', (request, reply, _payload, done) => {
-    if (!request.routeOptions.config.heavy) {
-      return done();
+    const { caller, method } = request;
+    const { heavy, held } = request.routeOptions.config;
+    const turn = (): Promise<void> => answer(request, reply, done);
+    if (heavy) {
+      heavyRequests.run(caller, () => withRest(turn)).catch(done);
+    } else if (caller && !held && ['GET', 'HEAD'].includes(method)) {
+      reads.run(caller, turn).catch(done);
+    } else {
+      done();
     }
-    queues
-      .run(request.caller, () => withRest(() => takeTurn(request, reply, done)))
-      .catch(done);
   });
 }
