@@ -41,14 +41,6 @@ export const CUSTOMER_COLUMNS = `
    FROM customer_motorcycles m
    WHERE m.customer_id = c.id AND m.removed_at IS NULL) AS motorcycles`;
 
-/**
- * Comes first in a transaction that changes customers or their motorcycles.
- * Changes to one book then run one at a time: no race, and no deadlock.
- */
-export async function lockBook(db: Db, workshopId: string): Promise<void> {
-  await db.run('SELECT lock_book($1)', [workshopId]);
-}
-
 export function answerOf(
   workshopId: string,
   customer: Customer,
