@@ -6,7 +6,7 @@ import { joinedPairs } from '../workshops/words';
 import { sampleWords } from './spellingQueries';
 
 /** How many workshops are looked at for a word as typed, and for its near misses. */
-const SAMPLE = { asTyped: 5, nearMisses: 40 };
+const SAMPLE = { asTyped: 5, nearMisses: 20 };
 
 const COMMON_SPELLINGS = [...COMMON_WORDS].map(spellingOf);
 

@@ -51,7 +51,10 @@ export function ownWordsOf(service: string): string[] {
 
 /** A workshop's own `Suspensión trasera` counts as suspension too. */
 export function tagsOfService(service: string): string[] {
-  const words = ownWordsOf(service);
+  if (isCommonService(service)) {
+    return [serviceTag(service)];
+  }
+  const words = nameWords(service);
   return [
     ...[service, ...words.flatMap(servicesCalled)].map(serviceTag),
     ...words.flatMap(startsOf),

@@ -50,13 +50,13 @@ export function nameWords(text: string): string[] {
   );
 }
 
-/** `D'Luxe MotoSport` as `d`, `luxe`, `moto` and `sport`. */
+/** `D'Luxe MotoSport` as `d`, `luxe`, `moto` and `sport`; `Servimotos` as `motos`. */
 export function nameParts(name: string): string[] {
   return nameWords(
     name
       .replace(APOSTROPHES, ' ')
       .replace(INNER_CAPITAL, ' ')
-      .replace(TRADE_PREFIX, '$1 '),
+      .replace(TRADE_PREFIX, ''),
   );
 }
 
