@@ -5,6 +5,7 @@ import {
   Panel,
   SectionHeading,
   Sheet,
+  ShiftGuard,
   useFormField,
 } from '@components';
 import { MAX_ORDER_LINES, parseNumber } from '@guaya/domain';
@@ -77,7 +78,7 @@ export function LinesField(): ReactNode {
   return (
     <FieldArray name="lines">
       {({ push, remove }) => (
-        <>
+        <ShiftGuard keys={Object.keys(lines)}>
           <SectionHeading title={t('orders.lines')} />
           {lines.map((line, index) => (
             <SteadyLine
@@ -96,7 +97,7 @@ export function LinesField(): ReactNode {
             <ErrorLine error={error} />
             {lines.length < MAX_ORDER_LINES && <AddButtons onAdd={push} />}
           </Panel>
-        </>
+        </ShiftGuard>
       )}
     </FieldArray>
   );

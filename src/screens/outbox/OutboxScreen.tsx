@@ -3,6 +3,7 @@ import {
   Banner,
   EmptyState,
   ScrollBody,
+  ShiftGuard,
   TitledPage,
 } from '@components';
 import { useTray } from '@hooks/outbox/useTray';
@@ -29,9 +30,11 @@ export function OutboxScreen(): ReactNode {
     >
       <ScrollBody>
         {isHeldUp && <Banner tone="attention" message={t('outbox.heldUp')} />}
-        {changes.map(change => (
-          <ChangePanel key={change.id} change={change} />
-        ))}
+        <ShiftGuard keys={changes.map(({ id }) => id)}>
+          {changes.map(change => (
+            <ChangePanel key={change.id} change={change} />
+          ))}
+        </ShiftGuard>
         {changes.length === 0 && (
           <EmptyState
             icon={CircleCheck}

@@ -5,6 +5,7 @@ import {
   FormDay,
   FormText,
   Panel,
+  ShiftGuard,
   useFormField,
 } from '@components';
 import type { ClosedDates, Day } from '@guaya/domain';
@@ -64,7 +65,7 @@ export function ClosedDatesField({ today }: { today: Day }): ReactNode {
   const { t } = useTranslation();
   const { value, setValue, error } = useFormField<ClosedDates[]>('closedDates');
   return (
-    <>
+    <ShiftGuard keys={Object.keys(value)}>
       {value.length === 0 && (
         <AppText color="secondaryText">{t('workshops.closed.none')}</AppText>
       )}
@@ -83,6 +84,6 @@ export function ClosedDatesField({ today }: { today: Day }): ReactNode {
         label={t('workshops.closed.add')}
         onPress={() => setValue([...value, { from: '', to: '', note: '' }])}
       />
-    </>
+    </ShiftGuard>
   );
 }

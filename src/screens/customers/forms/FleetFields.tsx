@@ -4,6 +4,7 @@ import {
   Panel,
   Row,
   SectionHeading,
+  ShiftGuard,
 } from '@components';
 import { MAX_FLEET_SIZE } from '@guaya/domain';
 import { FieldArray } from 'formik';
@@ -68,7 +69,8 @@ export function FleetFields({ customerId }: { customerId: string }): ReactNode {
       {({ form, push, remove }) => {
         const motorcycles: NewMotorcycleValues[] = form.values.motorcycles;
         return (
-          <>
+          <ShiftGuard keys={motorcycles.map(({ id }) => id)}>
+            {' '}
             {motorcycles.map(({ id }, index) => (
               <SteadyMotorcycleSection
                 key={id}
@@ -84,8 +86,8 @@ export function FleetFields({ customerId }: { customerId: string }): ReactNode {
               label={t('customers.form.addAnother')}
               disabled={motorcycles.length >= MAX_FLEET_SIZE}
               onPress={() => push(newMotorcycleValues())}
-            />
-          </>
+            />{' '}
+          </ShiftGuard>
         );
       }}
     </FieldArray>
