@@ -1,4 +1,5 @@
 import type {
+  AgendaEntry,
   AppointmentDetail,
   AppointmentState,
   Conversation,
@@ -17,7 +18,8 @@ import type {
 /** The kinds of record that a command can change. */
 export interface Records {
   /** Lists and the agenda hold only some of the detail. */
-  appointments: AppointmentState & Partial<AppointmentDetail> & { id: string };
+  appointments: AppointmentState &
+    Partial<AppointmentDetail & AgendaEntry> & { id: string };
   customers: Customer;
   /** A list holds them without their messages. */
   inquiries: Inquiry & Partial<Conversation>;

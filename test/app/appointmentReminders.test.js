@@ -3,6 +3,7 @@ import { refreshAppointmentReminders } from '../../src/runtime/appointmentRemind
 import { fakePhone } from '../fakes/phone';
 import { openApp, returnToForeground, see, server } from '../support/app';
 import {
+  closeOn,
   decide,
   inTwoDays,
   newAlwaysOpen,
@@ -69,6 +70,23 @@ describe('with the app closed, the reminder', () => {
     await decide(admin, appointment, 'cancel');
     await wake();
     expect(reminderTimes()).toEqual([]);
+  });
+
+  test('is withdrawn when the workshop closes that day', async () => {
+    await closeOn(admin, EIGHT);
+
+    await wake();
+
+    expect(reminderTimes()).toEqual([]);
+  });
+
+  test('is set again, even offline, after the system has dropped it', async () => {
+    phone.notifier.pending.clear();
+    await phone.network.setOnline(false);
+
+    await wake();
+
+    expect(reminderTimes()).toEqual([EIGHT]);
   });
 
   test('does not show again at each check within the last hour', async () => {

@@ -27,23 +27,42 @@ beforeEach(async () => {
   await phone.notifier.tap(`appointment:${appointment.id}`);
   await see('Arrived');
   await phone.network.setOnline(false);
+});
 
-  await tap('Arrived');
+async function createOrder() {
   await fill('Km in', '12000');
   await tap('Create order');
   await see('Order, no number yet');
   await tap('Back');
+}
+
+describe('after "Arrived" without a signal', () => {
+  beforeEach(async () => {
+    await tap('Arrived');
+    await createOrder();
+  });
+
+  test('the appointment offers its waiting order in place of "Arrived"', async () => {
+    await see('See the order');
+
+    expect(screen.queryByRole('button', { name: 'Arrived' })).toBeNull();
+  });
+
+  test('the customer lists the waiting order', async () => {
+    await tap('Back');
+    await tap(/José Andrés/);
+
+    expect(await see(/Order, no number yet/)).toBeVisible();
+  });
 });
 
-test('the appointment offers its waiting order in place of "Arrived"', async () => {
-  await see('See the order');
-
-  expect(screen.queryByRole('button', { name: 'Arrived' })).toBeNull();
-});
-
-test('the customer lists the waiting order', async () => {
-  await tap('Back');
+test('an order opened from the customer without a signal counts as the arrival', async () => {
   await tap(/José Andrés/);
+  await tap('New order');
+  await tap('Brakes');
+  await createOrder();
 
-  expect(await see(/Order, no number yet/)).toBeVisible();
+  await tap('Back');
+
+  expect(await see('See the order')).toBeVisible();
 });

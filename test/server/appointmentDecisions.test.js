@@ -69,6 +69,17 @@ describe('a request', () => {
     ]);
   });
 
+  test('whose owner comes five minutes into its slot is confirmed by agreeing on that time', async () => {
+    server.now = new Date(wednesday('09:05'));
+
+    const agreed = await decide(admin, request, 'reschedule', {
+      start: NINE,
+      agreed: true,
+    });
+
+    expect(agreed.status).toBe('confirmed');
+  });
+
   test('that has expired can still be given another time', async () => {
     server.now = new Date(wednesday('10:00'));
     await decide(admin, request, 'reschedule', AT_THREE);

@@ -116,6 +116,17 @@ describe('a request', () => {
     expect(await tryRequesting(wednesday('09:00'))).toEqual([404, 'notFound']);
   });
 
+  test("cannot name someone else's inquiry", async () => {
+    const { id } = await (
+      await newOtherRider(server)
+    ).post('/inquiries', { workshopId: admin.workshop.id, message: 'Hola' });
+
+    expect(await tryRequesting(wednesday('09:00'), { inquiryId: id })).toEqual([
+      404,
+      'notFound',
+    ]);
+  });
+
   test("cannot name someone else's motorcycle", async () => {
     const { motorcycle } = await newOtherRider(server);
     expect(

@@ -10,20 +10,20 @@ import { useTranslation } from 'react-i18next';
  */
 export function useShowBooked(): (
   appointment: Appointment,
-  chosenStart: string,
+  sent: { id?: string; start: string },
 ) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
   const dates = useDateFormat();
-  return ({ id, start, status }, chosenStart) => {
-    if (start !== chosenStart) {
+  return ({ id, start, status }, sent) => {
+    if (start !== sent.start) {
       const when = dates.dayAndTime(start);
       showToast(t('appointments.book.earlierTry', { when }), 'attention');
     } else if (status === 'confirmed') {
       showToast(t('appointments.confirmed'));
     } else {
-      showToast(t('appointments.book.sent'));
+      showToast(t(`appointments.book.${id === sent.id ? 'sent' : 'updated'}`));
     }
     navigation.dispatch(
       StackActions.replace('Appointment', {

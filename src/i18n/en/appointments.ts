@@ -14,7 +14,7 @@ export const appointments = {
   notConfirmedYet:
     'It is not confirmed yet. We will tell you when the workshop answers.',
   withoutApp:
-    'They do not see this appointment in Guaya. If it changes, tell them yourself.',
+    'Guaya sends them no notices of this appointment. If it changes, call or write to them.',
   undo: 'Undo',
   received: {
     withOrder: 'They came, and their order was opened.',
@@ -125,6 +125,7 @@ export const appointments = {
     send: 'Send request',
     take: 'Book this time',
     sent: 'Request sent',
+    updated: 'You had already asked for that time. We updated the reason.',
     earlierTry: 'Your earlier try did go through, so the time is {{when}}',
   },
   counter: {

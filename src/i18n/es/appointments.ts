@@ -13,7 +13,8 @@ export const appointments = {
   reminder: 'Tu cita es en una hora: {{time}}',
   notConfirmedYet:
     'Aún no está confirmada. Te avisaremos cuando el taller responda.',
-  withoutApp: 'Esta cita no le aparece en Guaya. Si cambia, avísale tú.',
+  withoutApp:
+    'Guaya no le envía avisos de esta cita. Si cambia, llámale o escríbele.',
   undo: 'Deshacer',
   received: {
     withOrder: 'Llegó, y su orden ya se abrió.',
@@ -119,6 +120,7 @@ export const appointments = {
     send: 'Enviar solicitud',
     take: 'Apartar esta hora',
     sent: 'Solicitud enviada',
+    updated: 'Ya habías pedido esa hora. Actualizamos el motivo.',
     earlierTry: 'Tu intento anterior sí llegó: quedó para el {{when}}',
   },
   counter: {

@@ -1,6 +1,5 @@
 import {
   applyEdit,
-  appointmentActionError,
   bookMileageAfter,
   formatMileage,
   formatNumber,
@@ -30,6 +29,7 @@ import {
   type Formatters,
 } from '../details';
 import { adding, updating } from '../records';
+import { arrivingFor } from './appointments';
 import { updatingCustomerMotorcycle } from './customerMotorcycles';
 
 export const queuedOrderSchema = newOrderSchema.required({ id: true });
@@ -142,16 +142,10 @@ export const orderCommands = {
         return order ? adding(order)(orders) : orders;
       },
       customers: customers => withVisit(customers, opening, context.savedAt),
-      appointments: updating(opening.appointmentId, appointment => ({
-        ...appointment,
-        ...(!appointmentActionError(
-          'finish',
-          appointment,
-          new Date(context.savedAt),
-        ) && { status: 'done', cancellation: null, proposedStart: null }),
-        orderId: opening.id,
-        orderMechanicId: context.user.id,
-      })),
+      appointments: arrivingFor(
+        { ...opening, plate: expectedOrder(opening, context)?.plate },
+        context,
+      ),
     }),
     details: (opening, formatters) =>
       detailsOf(orderDetails(formatters), opening),

@@ -39,7 +39,7 @@ export function BookAppointmentScreen({
   const id = useNewId();
 
   async function send(request: AppointmentRequest): Promise<void> {
-    showBooked(await requestAppointment(request), request.start);
+    showBooked(await requestAppointment(request), request);
     askToNotify();
   }
 

@@ -69,7 +69,7 @@ export function CounterBookingScreen({
   const title = t('appointments.counter.title');
 
   async function book(booking: CounterBooking): Promise<void> {
-    showBooked(await bookAtCounter(booking), booking.start);
+    showBooked(await bookAtCounter(booking), booking);
   }
 
   return (

@@ -45,7 +45,7 @@ export function InquiryBookingScreen({
     const ownerName = appointment.person?.name ?? '';
     // The booking stands, and its owner is notified, even if this is refused.
     await sendMessage({ id, inquiryId, text }, ownerName).catch(() => {});
-    showBooked(appointment, booking.start);
+    showBooked(appointment, booking);
   }
 
   return (

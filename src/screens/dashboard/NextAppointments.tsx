@@ -1,4 +1,4 @@
-import { AppText, Column, ItemRow, Panel, Tappable } from '@components';
+import { AppText, ItemRow, Panel, Tappable } from '@components';
 import {
   bogotaDay,
   dayProgress,
@@ -10,7 +10,7 @@ import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useDateFormat } from '@hooks/common/useDateFormat';
 import type { TabRoutes } from '@navigation/types';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { PlateAndLine } from '@screens/appointments/PlateAndLine';
+import { EntryVisitor } from '@screens/appointments/agenda/rows';
 import { colors, gaps } from '@theme';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
@@ -42,10 +42,9 @@ function DaySummary({ ahead, late, attended }: DayProgress): ReactNode {
 }
 
 function Arrival({ entry }: { entry: AgendaEntry }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormat();
-  const { id, start, name, plate, model, reason } = entry;
+  const { id, start } = entry;
 
   return (
     <Tappable
@@ -55,15 +54,7 @@ function Arrival({ entry }: { entry: AgendaEntry }): ReactNode {
       <AppText variant="strong" style={styles.time}>
         {dates.time(start)}
       </AppText>
-      <Column fill>
-        <AppText variant="strong" numberOfLines={1}>
-          {name ?? t('appointments.erasedPerson')}
-        </AppText>
-        <AppText variant="caption" numberOfLines={1}>
-          {reason}
-        </AppText>
-      </Column>
-      {plate && <PlateAndLine plate={plate} model={model} />}
+      <EntryVisitor entry={entry} />
     </Tappable>
   );
 }

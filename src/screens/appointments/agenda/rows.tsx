@@ -13,6 +13,25 @@ import { StyleSheet } from 'react-native';
 import { PlateAndLine } from '../PlateAndLine';
 import { StageTag } from '../StageTag';
 
+/** Who comes, what for and with which motorcycle. Place it in a row. */
+export function EntryVisitor({ entry }: { entry: AgendaEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { name, plate, model, reason } = entry;
+  return (
+    <>
+      <Column fill>
+        <AppText variant="strong" numberOfLines={1}>
+          {name ?? t('appointments.erasedPerson')}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {reason}
+        </AppText>
+      </Column>
+      {plate && <PlateAndLine plate={plate} model={model} />}
+    </>
+  );
+}
+
 interface EntryRowProps {
   entry: AgendaEntry;
   /** The workshop no longer has this slot. */
@@ -20,10 +39,9 @@ interface EntryRowProps {
 }
 
 export function EntryRow({ entry, isClosedThen }: EntryRowProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormat();
-  const { id, start, name, plate, model, reason } = entry;
+  const { id, start } = entry;
   return (
     <Tappable
       onPress={() => navigation.navigate('Appointment', { appointmentId: id })}
@@ -34,15 +52,7 @@ export function EntryRow({ entry, isClosedThen }: EntryRowProps): ReactNode {
         <StageTag appointment={{ ...entry, isClosedThen }} />
       </Row>
       <Row gap="cards">
-        <Column fill>
-          <AppText variant="strong" numberOfLines={1}>
-            {name ?? t('appointments.erasedPerson')}
-          </AppText>
-          <AppText variant="caption" numberOfLines={1}>
-            {reason}
-          </AppText>
-        </Column>
-        {plate && <PlateAndLine plate={plate} model={model} />}
+        <EntryVisitor entry={entry} />
       </Row>
     </Tappable>
   );

@@ -93,7 +93,7 @@ export function CustomerContact({ appointment }: PartProps): ReactNode {
             : undefined
         }
       />
-      {!ownerUserId && (
+      {!ownerUserId && appointment.status === 'confirmed' && (
         <AppText variant="caption">{t('appointments.withoutApp')}</AppText>
       )}
       <CustomerContactButtons
