@@ -192,8 +192,8 @@ export const appointments = {
     add: 'Guardar en Clientes',
     soldTitle: '¿La moto cambió de dueño?',
     soldBody:
-      '{{plate}} está a nombre de {{name}}. Si la traspasas, sus órdenes anteriores no cambian.',
-    sold: 'Sí, traspasarla',
+      '{{plate}} está a nombre de {{name}}. Si cambia de dueño, sus órdenes anteriores quedan igual.',
+    sold: 'Sí, cambiar de dueño',
     notSold: 'No, guardar solo a la persona',
     filed: 'Quedó en tus clientes',
   },

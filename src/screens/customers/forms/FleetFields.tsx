@@ -70,7 +70,6 @@ export function FleetFields({ customerId }: { customerId: string }): ReactNode {
         const motorcycles: NewMotorcycleValues[] = form.values.motorcycles;
         return (
           <ShiftGuard keys={motorcycles.map(({ id }) => id)}>
-            {' '}
             {motorcycles.map(({ id }, index) => (
               <SteadyMotorcycleSection
                 key={id}
@@ -86,7 +85,7 @@ export function FleetFields({ customerId }: { customerId: string }): ReactNode {
               label={t('customers.form.addAnother')}
               disabled={motorcycles.length >= MAX_FLEET_SIZE}
               onPress={() => push(newMotorcycleValues())}
-            />{' '}
+            />
           </ShiftGuard>
         );
       }}
