@@ -46,7 +46,7 @@ export function AppointmentSummary({
         </Column>
         {motorcycle && (
           <PlateAndLine plate={motorcycle.plate} model={motorcycle.model} />
-        )}{' '}
+        )}
       </Row>
       {proposal && (
         <ItemRow
