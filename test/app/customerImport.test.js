@@ -41,6 +41,14 @@ async function finishImport() {
   return (await admin.get('/customers')).items;
 }
 
+test('an empty book leads to the import', async () => {
+  await openApp({ as: admin, tab: 'CustomerBook' });
+
+  await tap('Import the ones you have');
+
+  expect(await see('Pick a file')).toBeOnTheScreen();
+});
+
 test('the import ends on the filled book', async () => {
   await preview(HEADER, ANA);
 
