@@ -6,16 +6,13 @@ import {
 } from '../customers/schemas';
 import type { ImportedCustomer, ImportedMotorcycle } from './records';
 
-/** The lines of `added` that the notes do not have yet. */
-export function missingNotes(
-  notes: string | null,
-  added: string | null,
-): string {
-  if (!notes || !added) {
-    return added ?? '';
-  }
-  const known = new Set(notes.split('\n').map(line => line.trim()));
-  return added
+export function linesOf(notes: string | null): Set<string> {
+  return new Set(notes?.split('\n').map(line => line.trim()));
+}
+
+/** The lines of `added` that are not among the known ones. */
+export function missingNotes(known: Set<string>, added: string | null): string {
+  return (added ?? '')
     .split('\n')
     .filter(line => !known.has(line.trim()))
     .join('\n')
@@ -23,11 +20,20 @@ export function missingNotes(
 }
 
 function completedNotes(
-  notes: string | null,
-  added: string | null,
+  original: string | null,
+  additions: (string | null)[],
 ): string | null {
-  const joined = [notes, missingNotes(notes, added)].filter(Boolean).join('\n');
-  return joined && joined.length <= MAX_CUSTOMER_NOTES ? joined : notes;
+  let notes = original;
+  let known = linesOf(notes);
+  for (const added of additions) {
+    const missing = missingNotes(known, added);
+    const joined = notes ? `${notes}\n${missing}` : missing;
+    if (missing && joined.length <= MAX_CUSTOMER_NOTES) {
+      notes = joined;
+      known = linesOf(notes);
+    }
+  }
+  return notes;
 }
 
 function completedMotorcycle(
@@ -45,11 +51,10 @@ function completedMotorcycle(
 }
 
 function completedFleet(
-  known: ImportedMotorcycle[],
-  read: ImportedMotorcycle[],
+  motorcycles: ImportedMotorcycle[],
 ): ImportedMotorcycle[] {
   const byPlate = new Map<string, ImportedMotorcycle>();
-  for (const motorcycle of [...known, ...read]) {
+  for (const motorcycle of motorcycles) {
     const earlier = byPlate.get(motorcycle.plate);
     byPlate.set(
       motorcycle.plate,
@@ -62,27 +67,29 @@ function completedFleet(
 /** A customer gains what they lack, as far as there is room. Nothing filled is overwritten. */
 export function completed<Known extends ImportedCustomer>(
   known: Known,
-  read: ImportedCustomer,
+  read: ImportedCustomer[],
 ): Known {
-  const documented = known.nationalId ? known : read;
-  const { phone, otherPhones } = asCustomerPhones([
-    ...phonesOf(known),
-    ...phonesOf(read),
-  ]);
-  const visitedLast =
-    (read.lastVisitAt ?? '') > (known.lastVisitAt ?? '') ? read : known;
+  const all = [known, ...read];
+  const firstWith = (field: keyof ImportedCustomer): ImportedCustomer =>
+    all.find(customer => customer[field]) ?? known;
+  const { documentType, nationalId } = firstWith('nationalId');
+  const { phone, otherPhones } = asCustomerPhones(all.flatMap(phonesOf));
+  const visits = all.flatMap(({ lastVisitAt }) => lastVisitAt ?? []);
   return {
     ...known,
     phone,
     otherPhones: otherPhones.slice(0, MAX_OTHER_PHONES),
-    documentType: documented.documentType,
-    nationalId: documented.nationalId,
-    email: known.email ?? read.email,
-    address: known.address ?? read.address,
-    notes: completedNotes(known.notes, read.notes),
-    motorcycles: completedFleet(known.motorcycles, read.motorcycles),
-    lastVisitAt: visitedLast.lastVisitAt,
-    createdAt: known.createdAt ?? read.createdAt,
+    documentType,
+    nationalId,
+    email: firstWith('email').email,
+    address: firstWith('address').address,
+    notes: completedNotes(
+      known.notes,
+      read.map(({ notes }) => notes),
+    ),
+    motorcycles: completedFleet(all.flatMap(({ motorcycles }) => motorcycles)),
+    lastVisitAt: visits.sort().pop() ?? null,
+    createdAt: firstWith('createdAt').createdAt,
   };
 }
 

@@ -3,7 +3,7 @@ import { formatPhone } from '../common/phones';
 import { documentKey } from '../customers/documents';
 import { hasPhoneOrPlate, phonesOf, type Customer } from '../customers/records';
 import { excerptOf } from '../imports/cells';
-import { completed, missingNotes, onlyNamed } from './completing';
+import { completed, linesOf, missingNotes, onlyNamed } from './completing';
 import { DraftBook, type Draft } from './DraftBook';
 import { groupByPerson, identityKeys, nameKey } from './people';
 import { customerOfRow, platesOf, type ImportedCustomer } from './records';
@@ -66,37 +66,41 @@ function claimsByPlate(rows: Row[]): Map<string, Claim> {
 
 function warningsOf(
   draft: Draft,
-  { customer }: Row,
+  theirRows: Row[],
   book: DraftBook,
 ): PlanWarning[] {
   const { after } = draft;
-  const warnings: PlanWarning[] = [];
-  if (
-    customer.name !== after.name &&
-    nameKey(customer.name) !== nameKey(after.name)
-  ) {
-    warnings.push({ cause: 'otherName', text: customer.name });
-  }
-  for (const plate of platesOf(customer)) {
-    const holder = book.holderOf(plate);
-    if (holder && holder !== draft) {
-      warnings.push({
-        cause: 'plateTaken',
-        text: plate,
-        holder: holder.after.name,
-      });
+  const keptLines = linesOf(after.notes);
+  return theirRows.flatMap(({ customer }) => {
+    const warnings: PlanWarning[] = [];
+    if (
+      customer.name !== after.name &&
+      nameKey(customer.name) !== nameKey(after.name)
+    ) {
+      warnings.push({ cause: 'otherName', text: customer.name });
     }
-  }
-  const leftOver = excerptOf(
-    ...platesOf(customer).filter(plate => !book.holderOf(plate)),
-    ...phonesOf(customer)
-      .filter(phone => !phonesOf(after).includes(phone))
-      .map(formatPhone),
-    missingNotes(after.notes, customer.notes),
-  );
-  return leftOver
-    ? [...warnings, { cause: 'noRoom', text: leftOver }]
-    : warnings;
+    for (const plate of platesOf(customer)) {
+      const holder = book.holderOf(plate);
+      if (holder && holder !== draft) {
+        warnings.push({
+          cause: 'plateTaken',
+          text: plate,
+          holder: holder.after.name,
+        });
+      }
+    }
+    const leftOver = excerptOf(
+      ...platesOf(customer).filter(plate => !book.holderOf(plate)),
+      ...phonesOf(customer)
+        .filter(phone => !phonesOf(after).includes(phone))
+        .map(formatPhone),
+      missingNotes(keptLines, customer.notes),
+    );
+    if (leftOver) {
+      warnings.push({ cause: 'noRoom', text: leftOver });
+    }
+    return warnings;
+  });
 }
 
 function outcomeOf({ before, after }: Draft): PlannedCustomer['outcome'] {
@@ -128,7 +132,7 @@ export function planCustomerImport(
 
   function withRows(draft: Draft, theirRows: Row[]): ImportedCustomer {
     const theirs = new Set<Row | undefined>(theirRows);
-    return theirRows.reduce((after, { customer }) => {
+    const read = theirRows.map(({ customer }) => {
       const motorcycles = customer.motorcycles.flatMap(motorcycle => {
         const holder = book.holderOf(motorcycle.plate);
         const claim = claims.get(motorcycle.plate);
@@ -137,8 +141,9 @@ export function planCustomerImport(
           ? { ...motorcycle, currentKm: claim?.currentKm ?? null }
           : [];
       });
-      return completed(after, { ...customer, motorcycles });
-    }, draft.after);
+      return { ...customer, motorcycles };
+    });
+    return completed(draft.after, read);
   }
 
   function addPerson(theirRows: Row[]): void {
@@ -170,6 +175,6 @@ export function planCustomerImport(
     before: draft.before,
     after: draft.after,
     places: theirRows.map(row => row.place).sort((a, b) => a - b),
-    warnings: theirRows.flatMap(row => warningsOf(draft, row, book)),
+    warnings: warningsOf(draft, theirRows, book),
   }));
 }
