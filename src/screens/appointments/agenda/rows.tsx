@@ -32,25 +32,6 @@ export function EntryVisitor({ entry }: { entry: AgendaEntry }): ReactNode {
   );
 }
 
-/** An appointment's person, reason and motorcycle, to fill a row. */
-export function WhoIsComing({ entry }: { entry: AgendaEntry }): ReactNode {
-  const { t } = useTranslation();
-  const { name, plate, model, reason } = entry;
-  return (
-    <>
-      <Column fill>
-        <AppText variant="strong" numberOfLines={1}>
-          {name ?? t('appointments.erasedPerson')}
-        </AppText>
-        <AppText variant="caption" numberOfLines={1}>
-          {reason}
-        </AppText>
-      </Column>
-      {plate && <PlateAndLine plate={plate} model={model} />}
-    </>
-  );
-}
-
 interface EntryRowProps {
   entry: AgendaEntry;
   /** The workshop no longer has this slot. */
