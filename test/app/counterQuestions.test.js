@@ -39,6 +39,17 @@ describe('similar customers', () => {
     ]);
   });
 
+  test('are offered by the registration form before a duplicate is made', async () => {
+    await newLuz(admin);
+    await openCustomers(admin);
+    await tap('Register customer');
+
+    await fill('Name', 'Luz Marina Peña');
+
+    await see(/may be registered already/);
+    expect(await see('Luz Peña')).toBeVisible();
+  });
+
   test('come from the server until the phone has its copy', async () => {
     const phone = fakePhone();
     phone.network.fault = request =>
@@ -64,6 +75,21 @@ describe('a result', () => {
       await screen.findByRole('button', { name: /José Andrés/ }),
     ).toHaveTextContent(/Ready.*Last visit: .*Appointment: .*9:00/);
   });
+});
+
+test('an order opened offline puts its motorcycle in the shop, at the top of the record', async () => {
+  const phone = await openCustomers(admin);
+  await phone.network.setOnline(false);
+  await tap(/José Andrés/);
+  await tap('New order');
+  await fill('Km in', '12000');
+  await fill('Complaint', 'No prende');
+  await tap('Create order');
+  await see('Order, no number yet');
+
+  await tap('Back');
+
+  expect(await see('In the shop')).toBeVisible();
 });
 
 describe('the filter for those in the shop', () => {

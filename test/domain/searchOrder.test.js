@@ -29,6 +29,20 @@ test.each(['Rodrigez', 'Rodirguez', 'Jeison', 'Basquez'])(
   },
 );
 
+test('a missed letter is a likelier typo than an extra one', () => {
+  expect(namesFound(indexOf('Juan Díaz', 'Julián Díaz'), 'julan')).toEqual([
+    'Julián Díaz',
+    'Juan Díaz',
+  ]);
+});
+
+test('among sound-alikes, the closer spelling is first', () => {
+  expect(namesFound(indexOf('Cristian', 'Christian'), 'chrystian')).toEqual([
+    'Christian',
+    'Cristian',
+  ]);
+});
+
 test('typos are not tried once five customers match', () => {
   const marias = ['Gil', 'Paz', 'Ruiz', 'Cano', 'Mora'].map(
     name => `María ${name}`,

@@ -137,6 +137,28 @@ test('one word in common out of three is no resemblance', () => {
   expect(namesSimilar(book, 'pedro antonio zapata')).toEqual([]);
 });
 
+test('a colour in common is no resemblance', () => {
+  expect(namesSimilar(indexOf(WILMER), 'pedro roja')).toEqual([]);
+});
+
+test.each([
+  ['wilmer zapata gil cano', true],
+  ['wilson zapata', true],
+  ['ktd40f', true],
+  ['wilmer andres zapata', false],
+  ['wilson zapico gil cano', false],
+  ['pedro zapata', false],
+])(
+  'whether “%s” is close enough to Wilmer Zapata Gil to warn of is %s',
+  (query, isClose) => {
+    const index = indexOf({ ...WILMER, name: 'Wilmer Zapata Gil' });
+
+    expect(index.answer(query, { limit: 20 }).similar).toMatchObject([
+      { isClose },
+    ]);
+  },
+);
+
 test('a whole phone is a resemblance, whatever name comes with it', () => {
   expect(namesSimilar(book, 'pedro antonio 3125550199')).toEqual([WILMER.name]);
 });

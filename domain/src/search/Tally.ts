@@ -12,7 +12,7 @@ const SHARE_IN_ANOTHER_ORDER = 0.85;
 
 /** What one term is worth to each customer. */
 interface Evidence {
-  byWord: Map<NameWord, number>;
+  byWord: Map<NameWord, { worth: number; likeness: number }>;
   /** By slot, for their codes and motorcycles. */
   otherwise: Uint16Array;
 }
@@ -21,6 +21,8 @@ export interface Score {
   points: number;
   /** How many words of the query are like something of theirs. */
   agreements: number;
+  /** The same, with each counted by how alike it is. */
+  likeness: number;
   wordsOfName: number;
 }
 
@@ -39,20 +41,22 @@ function countsByLikeness(resemblances: Resemblance[]): Map<number, number> {
 export class Tally {
   /** Those with any points. */
   readonly slots: number[] = [];
-  /** By slot. Both may be too high, since one word of a name may have answered two terms. */
+  /** By slot. These may be too high, since one word of a name may have answered two terms. */
   readonly points: Uint16Array;
   readonly agreements: Uint8Array;
+  readonly wordsOfName: Uint8Array;
   private readonly evidence: Evidence[] = [];
   private readonly codeHolders = new Set<number>();
 
   constructor(private readonly tables: SearchTables) {
     this.points = new Uint16Array(tables.entries.length);
     this.agreements = new Uint8Array(tables.entries.length);
+    this.wordsOfName = new Uint8Array(tables.entries.length);
   }
 
   addTerm(resemblances: Resemblance[]): void {
-    const { points, agreements, slots: reached } = this;
-    const byWord = new Map<NameWord, number>();
+    const { points, agreements, wordsOfName, slots: reached } = this;
+    const byWord: Evidence['byWord'] = new Map();
     const otherwise = new Uint16Array(points.length);
     const isCounted = new Uint8Array(points.length);
     // Rarity goes by all who are as alike, or a rare misspelling would outweigh the word itself.
@@ -66,7 +70,7 @@ export class Tally {
       const words = isWholeCode ? WORDS_IN_A_CODE : 1;
       const worth = Math.ceil(POINTS * words * likeness ** fallOff * rarity);
       if (word) {
-        byWord.set(word, worth);
+        byWord.set(word, { worth, likeness });
       } else {
         slots.forEach(slot => (otherwise[slot] ||= worth));
       }
@@ -82,6 +86,7 @@ export class Tally {
           }
           (points[slot] as number) += worth;
           (agreements[slot] as number) += words;
+          (wordsOfName[slot] as number) += word ? 1 : 0;
         }
       }
     }
@@ -95,10 +100,15 @@ export class Tally {
         ...words.map((word, part) => ({
           term,
           part,
-          worth: byWord.get(word) ?? 0,
+          ...(byWord.get(word) ?? { worth: 0, likeness: LIKENESS.none }),
         })),
         // A part of its own, since codes and motorcycles may answer any number of terms.
-        { term, part: words.length + term, worth: otherwise[slot] ?? 0 },
+        {
+          term,
+          part: words.length + term,
+          worth: otherwise[slot] ?? 0,
+          likeness: LIKENESS.same,
+        },
       ]),
     );
     const inName = pairs.filter(({ part }) => part < words.length);
@@ -110,6 +120,7 @@ export class Tally {
       points: isReordered ? points * SHARE_IN_ANOTHER_ORDER : points,
       agreements:
         pairs.length + (this.codeHolders.has(slot) ? WORDS_IN_A_CODE - 1 : 0),
+      likeness: pairs.reduce((sum, { likeness }) => sum + likeness, 0),
       wordsOfName: inName.length,
     };
   }

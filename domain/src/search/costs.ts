@@ -18,12 +18,15 @@ export const COST = {
   /** `nkd roja` is a red NKD before it is an NKD of someone named Rojas. */
   motorcycleBySeveralWords: 50,
   wordsLeftOut: 100,
-  motorcycleByOneWord: 150,
+  motorcycleByOneWord: 190,
+  soundAlikeByOneLetter: 195,
   soundAlike: 200,
   lookAlike: 200,
   soundAlikeBeginning: 220,
 
-  typo: 1000,
+  /** A word has few letters to miss or swap, so each such slip is likelier than any one wrong letter. */
+  letterMissedOrSwapped: 1000,
+  typo: 1010,
   typoInBeginning: 1020,
   typoInSound: 1040,
   noMatch: Infinity,
@@ -54,7 +57,9 @@ export const spellingCost: WordCost = ({ text, sound }, word) => {
     return COST.noMatch;
   }
   if (word.sound === sound) {
-    return COST.soundAlike;
+    return isOneSlipFrom(text, word.text)
+      ? COST.soundAlikeByOneLetter
+      : COST.soundAlike;
   }
   return sound.length >= SHORTEST.soundAlikeBeginning
     ? COST.soundAlikeBeginning
@@ -65,9 +70,12 @@ export function mayHoldTypo({ text, sound }: Spelling): boolean {
   return sound !== '' && text.length >= SHORTEST.typo;
 }
 
-const typoCost: WordCost = ({ text, sound }, word) => {
+const typoCost: WordCost = ({ text, sound, textLetters }, word) => {
   if (isOneSlipFrom(text, word.text)) {
-    return COST.typo;
+    const isMissedOrSwapped =
+      text.length < word.text.length ||
+      (text.length === word.text.length && textLetters === word.textLetters);
+    return isMissedOrSwapped ? COST.letterMissedOrSwapped : COST.typo;
   }
   if (
     text.length >= SHORTEST.typoInBeginning &&

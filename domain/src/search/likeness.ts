@@ -17,7 +17,7 @@ export const LIKENESS = {
   none: 0,
 };
 
-const SHORTEST_TELLING_WORD = 3;
+const SHORTEST_TELLING_WORD = 2;
 const START_LENGTH = 3;
 /** One slip in a word of three letters, two from five, three from eight. */
 const MAX_SHARE_OF_SLIPS = 0.4;

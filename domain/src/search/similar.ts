@@ -10,15 +10,16 @@ import {
 } from './ordering';
 import { resemblancesOf } from './resemblances';
 import type { Entry, SearchTables } from './SearchTables';
-import { Tally } from './Tally';
+import { Tally, type Score } from './Tally';
 import type { Reading, Term } from './terms';
 
 const MAX_SIMILAR = 5;
+const AGREEMENTS_BEYOND_CHANCE = 3;
 /** Beside a close resemblance, a faint one is only noise. */
 const LEAST_SHARE_OF_BEST = 0.3;
 
 export interface SimilarCustomer extends RankedCustomer {
-  /** They have more in common with the query than one word. */
+  /** Alike enough to warn of: sharing two words is not, when each name goes on differently. */
   isClose: boolean;
 }
 
@@ -42,29 +43,44 @@ export function findSimilar(
   const tally = new Tally(tables);
   terms.forEach(term => tally.addTerm(resemblances(term)));
 
-  // One word in common is enough only when the query, or the name, has little else.
-  const isEnough = (entry: Entry, agreements: number): boolean =>
-    agreements > 1 || terms.length <= 2 || entry.words.length === 1;
+  // One word in common has to be of the name, with little else in the query or in the name.
+  const isEnough = (
+    { words }: Entry,
+    agreements: number,
+    wordsOfName: number,
+  ): boolean =>
+    agreements > 1 ||
+    terms.length === 1 ||
+    (wordsOfName > 0 && (terms.length === 2 || words.length === 1));
+  const isClose = (
+    { words }: Entry,
+    { agreements, likeness }: Score,
+  ): boolean =>
+    agreements > 1 &&
+    likeness >= terms.length / 2 &&
+    agreements >=
+      Math.min(terms.length, words.length, AGREEMENTS_BEYOND_CHANCE);
 
   const best = new Shortlist<SimilarCustomer>(MAX_SIMILAR, compareRanks);
   for (let i = tally.slots.length - 1; i >= 0; i--) {
     const slot = tally.slots[i] as number;
     const entry = tables.entries[slot] as Entry;
-    const atMost = tally.agreements[slot] as number;
+    const mostWords = tally.wordsOfName[slot] as number;
     if (
-      isEnough(entry, atMost) &&
+      isEnough(entry, tally.agreements[slot] as number, mostWords) &&
       wouldPrecede(
         entry,
-        costOf(entry, tally.points[slot] as number, atMost),
+        costOf(entry, tally.points[slot] as number, mostWords),
         best.cutOff,
       ) &&
       only(entry.customer)
     ) {
-      const { points, agreements, wordsOfName } = tally.scoreOf(entry, slot);
-      if (isEnough(entry, agreements)) {
+      const score = tally.scoreOf(entry, slot);
+      const { points, agreements, wordsOfName } = score;
+      if (isEnough(entry, agreements, wordsOfName)) {
         best.add({
           ...ranked(entry, costOf(entry, points, wordsOfName)),
-          isClose: agreements > 1,
+          isClose: isClose(entry, score),
         });
       }
     }

@@ -111,9 +111,9 @@ export function readingsOf(
         ? [readingOf(asTyped(joined), cost)]
         : []),
       readingOf(asTyped(words), cost),
-      ...respacingsOf(words, isKnown).map(pieces =>
-        readingOf(pieces, cost + COST.respaced),
-      ),
+      ...respacingsOf(words, isKnown)
+        .filter(pieces => pieces.length <= MAX_TERMS)
+        .map(pieces => readingOf(pieces, cost + COST.respaced)),
     ];
   }
 

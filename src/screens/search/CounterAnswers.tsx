@@ -1,4 +1,11 @@
-import { AppText, ItemRow, PlateBadge, Row, RowGroup } from '@components';
+import {
+  AppText,
+  Column,
+  ItemRow,
+  PlateBadge,
+  Row,
+  RowGroup,
+} from '@components';
 import { comparePlates, nextAppointmentOf, type Customer } from '@guaya/domain';
 import { useCurrentTime } from '@hooks/common/useCurrentTime';
 import { useDateFormat } from '@hooks/common/useDateFormat';
@@ -24,15 +31,17 @@ export function CounterAnswers({
   }
   return (
     <RowGroup>
-      {inShop.map(({ id, plate, orderStatus }) => (
-        <Row key={id} wrap spread>
-          <Row>
-            <PlateBadge plate={plate} />
-            <AppText variant="caption">{t('search.isInShop')}</AppText>
-          </Row>
-          {orderStatus && <OrderStatusTag status={orderStatus} />}
-        </Row>
-      ))}
+      {inShop.length > 0 && (
+        <Column gap="small">
+          <AppText variant="label">{t('search.isInShop')}</AppText>
+          {inShop.map(({ id, plate, orderStatus }) => (
+            <Row key={id} wrap spread>
+              <PlateBadge plate={plate} />
+              {orderStatus && <OrderStatusTag status={orderStatus} />}
+            </Row>
+          ))}
+        </Column>
+      )}
       {appointment ? (
         <ItemRow
           icon={CalendarClock}
