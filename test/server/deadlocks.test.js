@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { deleteAccount } from '../../server/src/profile/deletion';
 import {
   newOtherRider,
@@ -33,7 +34,7 @@ beforeAll(async () => {
   urls = [server.url, (await server.another()).url];
   await server.db.run(
     `CREATE FUNCTION pause() RETURNS trigger LANGUAGE plpgsql
-     AS 'BEGIN PERFORM pg_sleep(0.015); RETURN NULL; END'`,
+     AS 'BEGIN PERFORM pg_sleep(0.03); RETURN NULL; END'`,
   );
   for (const table of SLOWED_TABLES) {
     await server.db.run(
@@ -47,13 +48,23 @@ beforeEach(async () => {
   [admin, rider] = await Promise.all([newAdmin(server), newRider(server)]);
 });
 
-/** Sends the calls at once through both servers, and answers with the 5xx replies. */
-async function faultsOf(...calls) {
-  const replies = await Promise.all(
-    calls.map(([actor, ...request], n) =>
-      actor.at(urls[n % 2]).try(...request),
-    ),
-  );
+const MID_WRITE = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'`;
+
+/** Sends the others through the second server once the first is half done. Answers with the 5xx replies. */
+async function faultsOf(first, ...others) {
+  const send = (url, [actor, ...request]) => actor.at(url).try(...request);
+  const firstReply = send(urls[0], first);
+  let isAnswered = false;
+  while (!isAnswered && !(await server.db.run(MID_WRITE))) {
+    isAnswered = await Promise.race([
+      firstReply.then(() => true),
+      pause(2, false),
+    ]);
+  }
+  const replies = await Promise.all([
+    firstReply,
+    ...others.map(call => send(urls[1], call)),
+  ]);
   return replies.filter(({ status }) => status >= 500);
 }
 
@@ -108,11 +119,11 @@ describe('with a request and an inquiry waiting', () => {
       { start: wednesday('10:00'), agreed: true },
     ];
 
-    expect(await faultsOf(deletion(rider), reschedule)).toEqual([]);
+    expect(await faultsOf(reschedule, deletion(rider))).toEqual([]);
   });
 
   test('the rider deletes their account as the workshop replies', async () => {
-    expect(await faultsOf(deletion(rider), message(admin))).toEqual([]);
+    expect(await faultsOf(message(admin), deletion(rider))).toEqual([]);
   });
 
   test('the rider deletes the motorcycle as the workshop confirms', async () => {

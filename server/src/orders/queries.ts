@@ -82,7 +82,7 @@ async function insertLines(
   );
 }
 
-/** The book's lock keeps two orders from taking the same number. */
+/** The workshop's lock keeps two orders from taking the same number. */
 export async function insertOrder(
   { db, workshopId, now }: WorkshopContext,
   id: string,

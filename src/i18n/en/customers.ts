@@ -144,7 +144,7 @@ export const customers = {
     caption: 'If the customer asks',
     question: 'Erase the data of {{name}}?',
     consequence:
-      'Their record, plates and receipts are erased, and their coming appointments cancelled. Their orders, even open ones, keep only the work and the amounts. This cannot be undone.',
+      'Their record, plates, inquiries and receipts are erased, and their coming appointments cancelled. Their orders, even open ones, keep only the work and the amounts. This cannot be undone.',
     confirm: 'Erase for good',
     done: 'Data erased',
   },

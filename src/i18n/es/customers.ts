@@ -147,7 +147,7 @@ export const customers = {
     caption: 'Si el cliente lo pide',
     question: '¿Borrar los datos de {{name}}?',
     consequence:
-      'Se borran su ficha, sus placas y sus recibos, y se cancelan sus próximas citas. Sus órdenes, aun las abiertas, quedan solo con los trabajos y los valores. No se puede deshacer.',
+      'Se borran su ficha, sus placas, sus consultas y sus recibos, y se cancelan sus próximas citas. Sus órdenes, aun las abiertas, quedan solo con los trabajos y los valores. No se puede deshacer.',
     confirm: 'Borrar para siempre',
     done: 'Datos borrados',
   },
