@@ -160,3 +160,7 @@ test('any text can be a name or a query without an error', () => {
     { seed: 3 },
   );
 });
+
+test('a lone digit finds only those who have it', () => {
+  expect(namesFound(book, '4')).toEqual([JOSE.name]);
+});

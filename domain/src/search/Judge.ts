@@ -1,4 +1,5 @@
 import { PLACEMENTS } from './CodeList';
+import { codesOf, type Probe } from './codes';
 import {
   COST,
   forgivingCost,
@@ -11,8 +12,8 @@ import {
 } from './costs';
 import type { Description } from './descriptions';
 import { memoized } from './memoized';
-import type { NameWord, SearchTables } from './SearchTables';
-import { SlotCosts } from './SlotCosts';
+import type { Entry, NameWord, SearchTables } from './SearchTables';
+import { SlotCosts, UNREACHED } from './SlotCosts';
 import type { Reading, Term } from './terms';
 import type { Word } from './Vocabulary';
 
@@ -20,9 +21,9 @@ import type { Word } from './Vocabulary';
 interface Fits {
   nameCosts: Map<NameWord, number>;
   motorcycleCosts: Map<Word<Description>, number>;
-  /** By slot, among that customer's phones, document and plates. */
-  codeCosts: Uint16Array;
-  /** By slot, among their codes and all the words of their name. */
+  /** Among a customer's phones, document and plates. */
+  codeCostOf(entry: Entry, slot: number): number;
+  /** By slot, the least that it can cost among their codes and the words of their name. */
   lowest: SlotCosts;
 }
 
@@ -69,6 +70,35 @@ function readAsAbout(
   total +=
     taken.length > 1 ? COST.motorcycleBySeveralWords : COST.motorcycleByOneWord;
   return { terms: others, cost: total, slots: description.slots, description };
+}
+
+type CodeFits = Pick<Fits, 'codeCostOf' | 'lowest'>;
+
+function fitsAmongCodes(
+  { entries, codes }: SearchTables,
+  probes: Probe[],
+): CodeFits {
+  const lowest = new SlotCosts(entries.length);
+  for (const probe of probes) {
+    const holders = codes[probe.kind].holding(probe.fragment);
+    PLACEMENTS.forEach(placement =>
+      lowest.lower(holders[placement], probe[placement]),
+    );
+  }
+  const codeCosts = lowest.costs.slice();
+  return { lowest, codeCostOf: (_, slot) => codeCosts[slot] as number };
+}
+
+/** Nearly everyone has any one digit, so it is looked for only in the few who would rank. */
+function fitsOfLoneDigit(tables: SearchTables, digit: string): CodeFits {
+  const lowest = new SlotCosts(tables.entries.length);
+  lowest.lower(tables.slots(), COST.inside);
+  const hasIt = ({ customer }: Entry): boolean =>
+    Object.values(codesOf(customer)).join().includes(digit);
+  return {
+    lowest,
+    codeCostOf: entry => (hasIt(entry) ? COST.inside : UNREACHED),
+  };
 }
 
 /** Looks the terms of one query up in a book, each only once. */
@@ -127,21 +157,16 @@ export class Judge {
     inName: WordCost,
     inMotorcycle: WordCost,
   ): Fits {
-    const { entries, codes, names, motorcycles } = this.tables;
-    const lowest = new SlotCosts(entries.length);
-    for (const probe of probes) {
-      const holders = codes[probe.kind].holding(probe.fragment);
-      PLACEMENTS.forEach(placement =>
-        lowest.lower(holders[placement], probe[placement]),
-      );
-    }
-    const codeCosts = lowest.costs.slice();
+    const { names, motorcycles } = this.tables;
+    const { lowest, codeCostOf } = /^\d$/.test(spelling.text)
+      ? fitsOfLoneDigit(this.tables, spelling.text)
+      : fitsAmongCodes(this.tables, probes);
     const nameCosts = names.judge(spelling, inName);
     nameCosts.forEach((cost, { bearers }) => lowest.lower(bearers, cost));
     const motorcycleCosts = motorcycles.vocabulary.judge(
       spelling,
       inMotorcycle,
     );
-    return { nameCosts, motorcycleCosts, codeCosts, lowest };
+    return { nameCosts, motorcycleCosts, codeCostOf, lowest };
   }
 }

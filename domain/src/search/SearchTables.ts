@@ -43,6 +43,10 @@ export class SearchTables {
   readonly hasWord = (text: string): boolean =>
     this.names.has(text) || this.motorcycles.vocabulary.has(text);
 
+  slots(): number[] {
+    return Array.from(this.slotsById.values());
+  }
+
   get(id: string): Entry | undefined {
     return this.entries[this.slotsById.get(id) ?? -1];
   }

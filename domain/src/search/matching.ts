@@ -49,8 +49,8 @@ function costOf(
 ): number {
   const placesTaken: number[] = [];
   let total = cost;
-  for (const { codeCosts, nameCosts } of terms) {
-    let lowest = codeCosts[slot] as number;
+  for (const { codeCostOf, nameCosts } of terms) {
+    let lowest = codeCostOf(entry, slot);
     let bestPlace: number | null = null;
     entry.words.forEach((word, place) => {
       const wordCost = nameCosts.get(word) ?? UNREACHED;
