@@ -1,8 +1,9 @@
 import axios from 'axios';
 import { errorAnswer, fakeNetwork } from '../fakes/network';
 import { fakePhone } from '../fakes/phone';
-import { openApp, see } from '../support/app';
+import { openApp, see, waitUntilGone } from '../support/app';
 import { enterMileage, newRider, openGarage } from '../support/garage';
+
 let phone;
 
 beforeEach(async () => {
@@ -12,7 +13,8 @@ beforeEach(async () => {
     fakePhone({ network: fakeNetwork(deliver) }),
   );
   deliver.mockRejectedValue(errorAnswer(426, 'updateRequired'));
-  await enterMileage('10500');
+    await enterMileage('10500');
+  await waitUntilGone('Save');
 });
 
 test('an app under the server’s minimum says to update', async () => {

@@ -1,7 +1,7 @@
 import { MAX_MEDIA_BYTES } from '@guaya/domain';
 import { randomUUID } from 'node:crypto';
 import { jpegOf, pdfOf, pngOf } from '../../dev/server/files';
-import { HEAVY_REQUESTS } from '../../server/src/http/heavyRoutes';
+import { HEAVY_REQUESTS } from '../../server/src/http/turns';
 import { ONE_PIXEL_PNG } from '../fakes/pictures';
 import {
   newAdmin,
