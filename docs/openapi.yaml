@@ -149,6 +149,9 @@ paths:
                           - canCreateOrders
                           - canManageAppointments
                         additionalProperties: false
+                      erasures:
+                        default: 0
+                        type: number
                       version:
                         type: number
                       createdAt:
@@ -161,6 +164,7 @@ paths:
                       - role
                       - workshopId
                       - permissions
+                      - erasures
                       - version
                       - createdAt
                     additionalProperties: false
@@ -272,6 +276,9 @@ paths:
                           - canCreateOrders
                           - canManageAppointments
                         additionalProperties: false
+                      erasures:
+                        default: 0
+                        type: number
                       version:
                         type: number
                       createdAt:
@@ -284,6 +291,7 @@ paths:
                       - role
                       - workshopId
                       - permissions
+                      - erasures
                       - version
                       - createdAt
                     additionalProperties: false
@@ -389,6 +397,9 @@ paths:
                           - canCreateOrders
                           - canManageAppointments
                         additionalProperties: false
+                      erasures:
+                        default: 0
+                        type: number
                       version:
                         type: number
                       createdAt:
@@ -401,6 +412,7 @@ paths:
                       - role
                       - workshopId
                       - permissions
+                      - erasures
                       - version
                       - createdAt
                     additionalProperties: false
@@ -537,6 +549,9 @@ paths:
                       - canCreateOrders
                       - canManageAppointments
                     additionalProperties: false
+                  erasures:
+                    default: 0
+                    type: number
                   version:
                     type: number
                   createdAt:
@@ -549,6 +564,7 @@ paths:
                   - role
                   - workshopId
                   - permissions
+                  - erasures
                   - version
                   - createdAt
                 additionalProperties: false
@@ -582,7 +598,7 @@ paths:
                   - message
                 additionalProperties: false
     put:
-      summary: Edit the caller's profile
+      summary: Edit the caller's profile. A new e-mail needs the password
       description: "Access: signedIn."
       requestBody:
         required: true
@@ -608,6 +624,10 @@ paths:
                   type: integer
                   minimum: 1
                   maximum: 2147483647
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
       security:
         - token: []
       responses:
@@ -653,6 +673,9 @@ paths:
                       - canCreateOrders
                       - canManageAppointments
                     additionalProperties: false
+                  erasures:
+                    default: 0
+                    type: number
                   version:
                     type: number
                   createdAt:
@@ -665,6 +688,7 @@ paths:
                   - role
                   - workshopId
                   - permissions
+                  - erasures
                   - version
                   - createdAt
                 additionalProperties: false
@@ -803,6 +827,62 @@ paths:
                   - code
                   - message
                 additionalProperties: false
+  /auth/delete-account:
+    post:
+      summary: Delete an account without signing in, as a deactivated mechanic must
+      description: "Access: public."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                password:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+              required:
+                - email
+                - password
+      security: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
   /workshop:
     get:
       summary: The caller's workshop
@@ -835,6 +915,19 @@ paths:
                     type: array
                     items:
                       type: string
+                  prices:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        service:
+                          type: string
+                        price:
+                          type: number
+                      required:
+                        - service
+                        - price
+                      additionalProperties: false
                   hours:
                     type: object
                     propertyNames:
@@ -898,6 +991,12 @@ paths:
                         - to
                         - note
                       additionalProperties: false
+                  capacity:
+                    type: number
+                  autoConfirm:
+                    type: boolean
+                  minNoticeMinutes:
+                    type: number
                   version:
                     type: number
                   closuresVersion:
@@ -911,12 +1010,16 @@ paths:
                   - lon
                   - phone
                   - services
+                  - prices
                   - hours
                   - logoKey
                   - signatureKey
                   - listed
                   - opensOnHolidays
                   - closedDates
+                  - capacity
+                  - autoConfirm
+                  - minNoticeMinutes
                   - version
                   - closuresVersion
                 additionalProperties: false
@@ -988,6 +1091,25 @@ paths:
                     type: string
                     minLength: 1
                     maxLength: 60
+                prices:
+                  maxItems: 30
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      service:
+                        type: string
+                        minLength: 1
+                        maxLength: 60
+                      price:
+                        anyOf:
+                          - anyOf:
+                              - type: number
+                              - type: string
+                                maxLength: 40
+                          - type: "null"
+                    required:
+                      - service
                 listed:
                   type: boolean
                 hours:
@@ -1106,6 +1228,16 @@ paths:
                     - fri
                     - sat
                     - sun
+                capacity:
+                  type: integer
+                  minimum: 1
+                  maximum: 20
+                autoConfirm:
+                  type: boolean
+                minNoticeMinutes:
+                  type: integer
+                  minimum: 0
+                  maximum: 10080
                 version:
                   type: integer
                   minimum: 1
@@ -1138,6 +1270,19 @@ paths:
                     type: array
                     items:
                       type: string
+                  prices:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        service:
+                          type: string
+                        price:
+                          type: number
+                      required:
+                        - service
+                        - price
+                      additionalProperties: false
                   hours:
                     type: object
                     propertyNames:
@@ -1201,6 +1346,12 @@ paths:
                         - to
                         - note
                       additionalProperties: false
+                  capacity:
+                    type: number
+                  autoConfirm:
+                    type: boolean
+                  minNoticeMinutes:
+                    type: number
                   version:
                     type: number
                   closuresVersion:
@@ -1214,12 +1365,16 @@ paths:
                   - lon
                   - phone
                   - services
+                  - prices
                   - hours
                   - logoKey
                   - signatureKey
                   - listed
                   - opensOnHolidays
                   - closedDates
+                  - capacity
+                  - autoConfirm
+                  - minNoticeMinutes
                   - version
                   - closuresVersion
                 additionalProperties: false
@@ -1324,6 +1479,19 @@ paths:
                     type: array
                     items:
                       type: string
+                  prices:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        service:
+                          type: string
+                        price:
+                          type: number
+                      required:
+                        - service
+                        - price
+                      additionalProperties: false
                   hours:
                     type: object
                     propertyNames:
@@ -1387,6 +1555,12 @@ paths:
                         - to
                         - note
                       additionalProperties: false
+                  capacity:
+                    type: number
+                  autoConfirm:
+                    type: boolean
+                  minNoticeMinutes:
+                    type: number
                   version:
                     type: number
                   closuresVersion:
@@ -1400,12 +1574,16 @@ paths:
                   - lon
                   - phone
                   - services
+                  - prices
                   - hours
                   - logoKey
                   - signatureKey
                   - listed
                   - opensOnHolidays
                   - closedDates
+                  - capacity
+                  - autoConfirm
+                  - minNoticeMinutes
                   - version
                   - closuresVersion
                 additionalProperties: false
@@ -1438,204 +1616,10 @@ paths:
                   - code
                   - message
                 additionalProperties: false
-  /workshop/stranded:
-    get:
-      summary: Confirmed appointments at times when the workshop is now shut
-      description: "Access: admin."
-      parameters:
-        - schema:
-            default: 20
-            type: integer
-            minimum: 1
-            maximum: 100
-          in: query
-          name: limit
-          required: false
-        - schema:
-            type: string
-            maxLength: 1000
-          in: query
-          name: cursor
-          required: false
-      security:
-        - token: []
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        id:
-                          type: string
-                        workshopId:
-                          type: string
-                        ownerUserId:
-                          type:
-                            - string
-                            - "null"
-                        motorcycleId:
-                          type:
-                            - string
-                            - "null"
-                        start:
-                          type: string
-                        reason:
-                          type: string
-                        status:
-                          type: string
-                          enum:
-                            - requested
-                            - confirmed
-                            - declined
-                            - done
-                            - cancelled
-                        proposedStart:
-                          type:
-                            - string
-                            - "null"
-                        cancellation:
-                          anyOf:
-                            - type: string
-                              enum:
-                                - byOwner
-                                - byWorkshop
-                                - noShow
-                            - type: "null"
-                        closingReason:
-                          type:
-                            - string
-                            - "null"
-                        isTimeTaken:
-                          type: boolean
-                        workshop:
-                          type: object
-                          properties:
-                            name:
-                              type: string
-                            address:
-                              type: string
-                            city:
-                              type: string
-                            phone:
-                              type: string
-                            listed:
-                              type: boolean
-                            hasLeft:
-                              type: boolean
-                          required:
-                            - name
-                            - address
-                            - city
-                            - phone
-                            - listed
-                            - hasLeft
-                          additionalProperties: false
-                        motorcycle:
-                          anyOf:
-                            - type: object
-                              properties:
-                                plate:
-                                  type: string
-                                brand:
-                                  type:
-                                    - string
-                                    - "null"
-                                model:
-                                  type:
-                                    - string
-                                    - "null"
-                              required:
-                                - plate
-                                - brand
-                                - model
-                              additionalProperties: false
-                            - type: "null"
-                        person:
-                          anyOf:
-                            - type: object
-                              properties:
-                                name:
-                                  type: string
-                                phone:
-                                  type:
-                                    - string
-                                    - "null"
-                              required:
-                                - name
-                                - phone
-                              additionalProperties: false
-                            - type: "null"
-                        customerId:
-                          type:
-                            - string
-                            - "null"
-                        rivals:
-                          type: number
-                      required:
-                        - id
-                        - workshopId
-                        - ownerUserId
-                        - motorcycleId
-                        - start
-                        - reason
-                        - status
-                        - proposedStart
-                        - cancellation
-                        - closingReason
-                        - isTimeTaken
-                        - workshop
-                        - motorcycle
-                        - person
-                        - customerId
-                        - rivals
-                      additionalProperties: false
-                  nextCursor:
-                    type:
-                      - string
-                      - "null"
-                required:
-                  - items
-                  - nextCursor
-                additionalProperties: false
-        default:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  code:
-                    type: string
-                  message:
-                    type: string
-                  fields:
-                    type: object
-                    propertyNames:
-                      type: string
-                    additionalProperties:
-                      type: string
-                  details:
-                    type: object
-                    propertyNames:
-                      type: string
-                    additionalProperties:
-                      type:
-                        - string
-                        - number
-                required:
-                  - code
-                  - message
-                additionalProperties: false
   /workshops:
     get:
-      summary: Listed workshops, nearest first to a position or else to Bogotá
+      summary: Listed workshops, nearest first to a position, or else to the town in
+        `q` or to Bogotá
       description: "Access: signedIn."
       parameters:
         - schema:
@@ -1713,6 +1697,19 @@ paths:
                           type: array
                           items:
                             type: string
+                        prices:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              service:
+                                type: string
+                              price:
+                                type: number
+                            required:
+                              - service
+                              - price
+                            additionalProperties: false
                         hours:
                           type: object
                           propertyNames:
@@ -1823,14 +1820,31 @@ paths:
                                         - kind
                                       additionalProperties: false
                                 - type: "null"
+                            nextOpenDay:
+                              type:
+                                - string
+                                - "null"
                           required:
                             - day
                             - closure
+                            - nextOpenDay
                           additionalProperties: false
                         distanceKm:
                           type:
                             - number
                             - "null"
+                        nextFreeAt:
+                          type:
+                            - string
+                            - "null"
+                        matchedService:
+                          type:
+                            - string
+                            - "null"
+                        ignoredWords:
+                          type: array
+                          items:
+                            type: string
                       required:
                         - id
                         - name
@@ -1840,12 +1854,16 @@ paths:
                         - lon
                         - phone
                         - services
+                        - prices
                         - hours
                         - logoKey
                         - opensOnHolidays
                         - closedDates
                         - today
                         - distanceKm
+                        - nextFreeAt
+                        - matchedService
+                        - ignoredWords
                       additionalProperties: false
                   nextCursor:
                     type:
@@ -2003,6 +2021,19 @@ paths:
                     type: array
                     items:
                       type: string
+                  prices:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        service:
+                          type: string
+                        price:
+                          type: number
+                      required:
+                        - service
+                        - price
+                      additionalProperties: false
                   hours:
                     type: object
                     propertyNames:
@@ -2113,9 +2144,14 @@ paths:
                                   - kind
                                 additionalProperties: false
                           - type: "null"
+                      nextOpenDay:
+                        type:
+                          - string
+                          - "null"
                     required:
                       - day
                       - closure
+                      - nextOpenDay
                     additionalProperties: false
                   distanceKm:
                     type:
@@ -2130,260 +2166,13 @@ paths:
                   - lon
                   - phone
                   - services
+                  - prices
                   - hours
                   - logoKey
                   - opensOnHolidays
                   - closedDates
                   - today
                   - distanceKm
-                additionalProperties: false
-        default:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  code:
-                    type: string
-                  message:
-                    type: string
-                  fields:
-                    type: object
-                    propertyNames:
-                      type: string
-                    additionalProperties:
-                      type: string
-                  details:
-                    type: object
-                    propertyNames:
-                      type: string
-                    additionalProperties:
-                      type:
-                        - string
-                        - number
-                required:
-                  - code
-                  - message
-                additionalProperties: false
-  /workshops/{id}/days:
-    get:
-      summary: Every day that can be booked, with its free times or closure
-      description: "Access: signedIn."
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
-          in: path
-          name: id
-          required: true
-      security:
-        - token: []
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        day:
-                          type: string
-                        closure:
-                          anyOf:
-                            - oneOf:
-                                - type: object
-                                  properties:
-                                    kind:
-                                      type: string
-                                      enum:
-                                        - closedDates
-                                    note:
-                                      type:
-                                        - string
-                                        - "null"
-                                  required:
-                                    - kind
-                                    - note
-                                  additionalProperties: false
-                                - type: object
-                                  properties:
-                                    kind:
-                                      type: string
-                                      enum:
-                                        - holiday
-                                    name:
-                                      type: object
-                                      properties:
-                                        es:
-                                          type: string
-                                        en:
-                                          type: string
-                                      required:
-                                        - es
-                                        - en
-                                      additionalProperties: false
-                                  required:
-                                    - kind
-                                    - name
-                                  additionalProperties: false
-                                - type: object
-                                  properties:
-                                    kind:
-                                      type: string
-                                      enum:
-                                        - dayOff
-                                  required:
-                                    - kind
-                                  additionalProperties: false
-                            - type: "null"
-                        freeTimes:
-                          type: array
-                          items:
-                            type: string
-                      required:
-                        - day
-                        - closure
-                        - freeTimes
-                      additionalProperties: false
-                  nextCursor:
-                    type:
-                      - string
-                      - "null"
-                required:
-                  - items
-                  - nextCursor
-                additionalProperties: false
-        default:
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  code:
-                    type: string
-                  message:
-                    type: string
-                  fields:
-                    type: object
-                    propertyNames:
-                      type: string
-                    additionalProperties:
-                      type: string
-                  details:
-                    type: object
-                    propertyNames:
-                      type: string
-                    additionalProperties:
-                      type:
-                        - string
-                        - number
-                required:
-                  - code
-                  - message
-                additionalProperties: false
-  /workshops/{id}/slots:
-    get:
-      summary: One day's free slots, or why the workshop is shut
-      description: "Access: signedIn."
-      parameters:
-        - schema:
-            type: string
-            format: date
-            allOf:
-              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
-              - pattern: ^(19|20)\d\d-
-          in: query
-          name: date
-          required: true
-        - schema:
-            type: string
-            format: uuid
-            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
-          in: path
-          name: id
-          required: true
-      security:
-        - token: []
-      responses:
-        "200":
-          description: Default Response
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        start:
-                          type: string
-                      required:
-                        - start
-                      additionalProperties: false
-                  nextCursor:
-                    type: "null"
-                  closure:
-                    anyOf:
-                      - oneOf:
-                          - type: object
-                            properties:
-                              kind:
-                                type: string
-                                enum:
-                                  - closedDates
-                              note:
-                                type:
-                                  - string
-                                  - "null"
-                            required:
-                              - kind
-                              - note
-                            additionalProperties: false
-                          - type: object
-                            properties:
-                              kind:
-                                type: string
-                                enum:
-                                  - holiday
-                              name:
-                                type: object
-                                properties:
-                                  es:
-                                    type: string
-                                  en:
-                                    type: string
-                                required:
-                                  - es
-                                  - en
-                                additionalProperties: false
-                            required:
-                              - kind
-                              - name
-                            additionalProperties: false
-                          - type: object
-                            properties:
-                              kind:
-                                type: string
-                                enum:
-                                  - dayOff
-                            required:
-                              - kind
-                            additionalProperties: false
-                      - type: "null"
-                required:
-                  - items
-                  - nextCursor
-                  - closure
                 additionalProperties: false
         default:
           description: Default Response
@@ -2538,6 +2327,16 @@ paths:
                       - "null"
                   linked:
                     type: boolean
+                  orderStatus:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - received
+                          - diagnosing
+                          - inProgress
+                          - waitingParts
+                          - ready
+                      - type: "null"
                   version:
                     type: number
                 required:
@@ -2550,6 +2349,7 @@ paths:
                   - currentKm
                   - nfcTagId
                   - linked
+                  - orderStatus
                   - version
                 additionalProperties: false
         default:
@@ -2690,6 +2490,16 @@ paths:
                       - "null"
                   linked:
                     type: boolean
+                  orderStatus:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - received
+                          - diagnosing
+                          - inProgress
+                          - waitingParts
+                          - ready
+                      - type: "null"
                   version:
                     type: number
                 required:
@@ -2702,6 +2512,7 @@ paths:
                   - currentKm
                   - nfcTagId
                   - linked
+                  - orderStatus
                   - version
                 additionalProperties: false
         default:
@@ -2857,6 +2668,16 @@ paths:
                       - "null"
                   linked:
                     type: boolean
+                  orderStatus:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - received
+                          - diagnosing
+                          - inProgress
+                          - waitingParts
+                          - ready
+                      - type: "null"
                   version:
                     type: number
                 required:
@@ -2869,6 +2690,7 @@ paths:
                   - currentKm
                   - nfcTagId
                   - linked
+                  - orderStatus
                   - version
                 additionalProperties: false
         default:
@@ -3154,9 +2976,13 @@ paths:
                           model:
                             type: string
                           year:
-                            type: number
+                            type:
+                              - number
+                              - "null"
                           currentKm:
-                            type: number
+                            type:
+                              - number
+                              - "null"
                         required:
                           - plate
                           - brand
@@ -3248,6 +3074,16 @@ paths:
                                   - "null"
                               linked:
                                 type: boolean
+                              orderStatus:
+                                anyOf:
+                                  - type: string
+                                    enum:
+                                      - received
+                                      - diagnosing
+                                      - inProgress
+                                      - waitingParts
+                                      - ready
+                                  - type: "null"
                               version:
                                 type: number
                             required:
@@ -3260,12 +3096,17 @@ paths:
                               - currentKm
                               - nfcTagId
                               - linked
+                              - orderStatus
                               - version
                             additionalProperties: false
                         lastVisitAt:
                           type:
                             - string
                             - "null"
+                        appointmentTimes:
+                          type: array
+                          items:
+                            type: string
                         createdAt:
                           type: string
                         version:
@@ -3282,6 +3123,7 @@ paths:
                         - notes
                         - motorcycles
                         - lastVisitAt
+                        - appointmentTimes
                         - createdAt
                         - version
                       additionalProperties: false
@@ -3333,6 +3175,9 @@ paths:
                   type: string
                   format: uuid
                   pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                correctsPlate:
+                  default: false
+                  type: boolean
               required:
                 - claimId
       parameters:
@@ -3390,6 +3235,16 @@ paths:
                       - "null"
                   linked:
                     type: boolean
+                  orderStatus:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - received
+                          - diagnosing
+                          - inProgress
+                          - waitingParts
+                          - ready
+                      - type: "null"
                   version:
                     type: number
                 required:
@@ -3402,6 +3257,7 @@ paths:
                   - currentKm
                   - nfcTagId
                   - linked
+                  - orderStatus
                   - version
                 additionalProperties: false
         default:
@@ -3713,6 +3569,16 @@ paths:
                             - "null"
                         linked:
                           type: boolean
+                        orderStatus:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - received
+                                - diagnosing
+                                - inProgress
+                                - waitingParts
+                                - ready
+                            - type: "null"
                         version:
                           type: number
                         customerId:
@@ -3727,6 +3593,7 @@ paths:
                         - currentKm
                         - nfcTagId
                         - linked
+                        - orderStatus
                         - version
                         - customerId
                       additionalProperties: false
@@ -3734,6 +3601,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  appointmentTimes:
+                    type: array
+                    items:
+                      type: string
                   createdAt:
                     type: string
                   version:
@@ -3752,6 +3623,7 @@ paths:
                   - notes
                   - motorcycles
                   - lastVisitAt
+                  - appointmentTimes
                   - createdAt
                   - version
                   - workshopId
@@ -3808,6 +3680,16 @@ paths:
             maxLength: 100
           in: query
           name: q
+          required: false
+        - schema:
+            type: string
+            enum:
+              - inShop
+              - lastMonth
+              - lapsed
+              - incomplete
+          in: query
+          name: filter
           required: false
         - schema:
             type: string
@@ -3904,6 +3786,16 @@ paths:
                                   - "null"
                               linked:
                                 type: boolean
+                              orderStatus:
+                                anyOf:
+                                  - type: string
+                                    enum:
+                                      - received
+                                      - diagnosing
+                                      - inProgress
+                                      - waitingParts
+                                      - ready
+                                  - type: "null"
                               version:
                                 type: number
                               customerId:
@@ -3918,6 +3810,7 @@ paths:
                               - currentKm
                               - nfcTagId
                               - linked
+                              - orderStatus
                               - version
                               - customerId
                             additionalProperties: false
@@ -3925,6 +3818,10 @@ paths:
                           type:
                             - string
                             - "null"
+                        appointmentTimes:
+                          type: array
+                          items:
+                            type: string
                         createdAt:
                           type: string
                         version:
@@ -3943,6 +3840,145 @@ paths:
                         - notes
                         - motorcycles
                         - lastVisitAt
+                        - appointmentTimes
+                        - createdAt
+                        - version
+                        - workshopId
+                      additionalProperties: false
+                  similar:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        phone:
+                          type:
+                            - string
+                            - "null"
+                        otherPhones:
+                          type: array
+                          items:
+                            type: string
+                        documentType:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - CC
+                                - NIT
+                                - CE
+                                - PPT
+                                - TI
+                                - passport
+                            - type: "null"
+                        nationalId:
+                          type:
+                            - string
+                            - "null"
+                        email:
+                          type:
+                            - string
+                            - "null"
+                        address:
+                          type:
+                            - string
+                            - "null"
+                        notes:
+                          type:
+                            - string
+                            - "null"
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              id:
+                                type: string
+                              plate:
+                                type: string
+                              brand:
+                                type:
+                                  - string
+                                  - "null"
+                              model:
+                                type:
+                                  - string
+                                  - "null"
+                              year:
+                                type:
+                                  - number
+                                  - "null"
+                              color:
+                                type:
+                                  - string
+                                  - "null"
+                              currentKm:
+                                type:
+                                  - number
+                                  - "null"
+                              nfcTagId:
+                                type:
+                                  - string
+                                  - "null"
+                              linked:
+                                type: boolean
+                              orderStatus:
+                                anyOf:
+                                  - type: string
+                                    enum:
+                                      - received
+                                      - diagnosing
+                                      - inProgress
+                                      - waitingParts
+                                      - ready
+                                  - type: "null"
+                              version:
+                                type: number
+                              customerId:
+                                type: string
+                            required:
+                              - id
+                              - plate
+                              - brand
+                              - model
+                              - year
+                              - color
+                              - currentKm
+                              - nfcTagId
+                              - linked
+                              - orderStatus
+                              - version
+                              - customerId
+                            additionalProperties: false
+                        lastVisitAt:
+                          type:
+                            - string
+                            - "null"
+                        appointmentTimes:
+                          type: array
+                          items:
+                            type: string
+                        createdAt:
+                          type: string
+                        version:
+                          type: number
+                        workshopId:
+                          type: string
+                      required:
+                        - id
+                        - name
+                        - phone
+                        - otherPhones
+                        - documentType
+                        - nationalId
+                        - email
+                        - address
+                        - notes
+                        - motorcycles
+                        - lastVisitAt
+                        - appointmentTimes
                         - createdAt
                         - version
                         - workshopId
@@ -3953,6 +3989,7 @@ paths:
                       - "null"
                 required:
                   - items
+                  - similar
                   - nextCursor
                 additionalProperties: false
         default:
@@ -4080,6 +4117,16 @@ paths:
                             - "null"
                         linked:
                           type: boolean
+                        orderStatus:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - received
+                                - diagnosing
+                                - inProgress
+                                - waitingParts
+                                - ready
+                            - type: "null"
                         version:
                           type: number
                         customerId:
@@ -4094,6 +4141,7 @@ paths:
                         - currentKm
                         - nfcTagId
                         - linked
+                        - orderStatus
                         - version
                         - customerId
                       additionalProperties: false
@@ -4101,6 +4149,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  appointmentTimes:
+                    type: array
+                    items:
+                      type: string
                   createdAt:
                     type: string
                   version:
@@ -4119,6 +4171,7 @@ paths:
                   - notes
                   - motorcycles
                   - lastVisitAt
+                  - appointmentTimes
                   - createdAt
                   - version
                   - workshopId
@@ -4313,6 +4366,16 @@ paths:
                             - "null"
                         linked:
                           type: boolean
+                        orderStatus:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - received
+                                - diagnosing
+                                - inProgress
+                                - waitingParts
+                                - ready
+                            - type: "null"
                         version:
                           type: number
                         customerId:
@@ -4327,6 +4390,7 @@ paths:
                         - currentKm
                         - nfcTagId
                         - linked
+                        - orderStatus
                         - version
                         - customerId
                       additionalProperties: false
@@ -4334,6 +4398,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  appointmentTimes:
+                    type: array
+                    items:
+                      type: string
                   createdAt:
                     type: string
                   version:
@@ -4352,6 +4420,7 @@ paths:
                   - notes
                   - motorcycles
                   - lastVisitAt
+                  - appointmentTimes
                   - createdAt
                   - version
                   - workshopId
@@ -4608,6 +4677,16 @@ paths:
                             - "null"
                         linked:
                           type: boolean
+                        orderStatus:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - received
+                                - diagnosing
+                                - inProgress
+                                - waitingParts
+                                - ready
+                            - type: "null"
                         version:
                           type: number
                         customerId:
@@ -4622,6 +4701,7 @@ paths:
                         - currentKm
                         - nfcTagId
                         - linked
+                        - orderStatus
                         - version
                         - customerId
                       additionalProperties: false
@@ -4629,6 +4709,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  appointmentTimes:
+                    type: array
+                    items:
+                      type: string
                   createdAt:
                     type: string
                   version:
@@ -4647,9 +4731,369 @@ paths:
                   - notes
                   - motorcycles
                   - lastVisitAt
+                  - appointmentTimes
                   - createdAt
                   - version
                   - workshopId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/import:
+    post:
+      summary: Add and complete customers from up to 20,000 rows, all or none
+      description: "Access: admin."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                consent:
+                  type: boolean
+                rows:
+                  minItems: 1
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      documentType:
+                        anyOf:
+                          - type: string
+                            enum:
+                              - CC
+                              - NIT
+                              - CE
+                              - PPT
+                              - TI
+                              - passport
+                          - type: "null"
+                      nationalId:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 30
+                          - type: "null"
+                      name:
+                        type: string
+                        minLength: 1
+                        maxLength: 120
+                      phone:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 30
+                          - type: "null"
+                      otherPhones:
+                        maxItems: 9
+                        type: array
+                        items:
+                          type: string
+                          minLength: 1
+                          maxLength: 30
+                      email:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 254
+                            pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                          - type: "null"
+                      address:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 200
+                          - type: "null"
+                      notes:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 2000
+                          - type: "null"
+                      plate:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 20
+                            pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
+                          - type: "null"
+                      brand:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 40
+                          - type: "null"
+                      model:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 60
+                          - type: "null"
+                      year:
+                        anyOf:
+                          - anyOf:
+                              - type: number
+                              - type: string
+                                maxLength: 40
+                          - type: "null"
+                      color:
+                        anyOf:
+                          - type: string
+                            minLength: 1
+                            maxLength: 40
+                          - type: "null"
+                      currentKm:
+                        anyOf:
+                          - anyOf:
+                              - type: number
+                              - type: string
+                                maxLength: 40
+                          - type: "null"
+                      otherMotorcycles:
+                        maxItems: 200
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            plate:
+                              type: string
+                              minLength: 1
+                              maxLength: 20
+                              pattern: ^[A-Z]{3}\d{2}[A-Z\d]$
+                            brand:
+                              anyOf:
+                                - type: string
+                                  minLength: 1
+                                  maxLength: 40
+                                - type: "null"
+                            model:
+                              anyOf:
+                                - type: string
+                                  minLength: 1
+                                  maxLength: 60
+                                - type: "null"
+                            year:
+                              anyOf:
+                                - anyOf:
+                                    - type: number
+                                    - type: string
+                                      maxLength: 40
+                                - type: "null"
+                            color:
+                              anyOf:
+                                - type: string
+                                  minLength: 1
+                                  maxLength: 40
+                                - type: "null"
+                            currentKm:
+                              anyOf:
+                                - anyOf:
+                                    - type: number
+                                    - type: string
+                                      maxLength: 40
+                                - type: "null"
+                          required:
+                            - plate
+                      lastVisit:
+                        anyOf:
+                          - type: string
+                            format: date
+                            allOf:
+                              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                              - pattern: ^(19|20)\d\d-
+                          - type: "null"
+                      since:
+                        anyOf:
+                          - type: string
+                            format: date
+                            allOf:
+                              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                              - pattern: ^(19|20)\d\d-
+                          - type: "null"
+                    required:
+                      - name
+              required:
+                - consent
+                - rows
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  created:
+                    type: number
+                  updated:
+                    type: number
+                  id:
+                    type: string
+                required:
+                  - created
+                  - updated
+                  - id
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    get:
+      summary: The latest five imports that can be undone
+      description: "Access: admin."
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        created:
+                          type: number
+                        updated:
+                          type: number
+                        id:
+                          type: string
+                        createdAt:
+                          type: string
+                      required:
+                        - created
+                        - updated
+                        - id
+                        - createdAt
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /customers/import/{id}/undo:
+    post:
+      summary: Remove the customers whom an import created and nobody has used since
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  removed:
+                    type: number
+                  kept:
+                    type: number
+                required:
+                  - removed
+                  - kept
                 additionalProperties: false
         default:
           description: Default Response
@@ -4754,6 +5198,16 @@ paths:
                       - "null"
                   linked:
                     type: boolean
+                  orderStatus:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - received
+                          - diagnosing
+                          - inProgress
+                          - waitingParts
+                          - ready
+                      - type: "null"
                   version:
                     type: number
                 required:
@@ -4766,6 +5220,7 @@ paths:
                   - currentKm
                   - nfcTagId
                   - linked
+                  - orderStatus
                   - version
                 additionalProperties: false
         default:
@@ -4861,6 +5316,14 @@ paths:
           in: query
           name: since
           required: false
+        - schema:
+            type: string
+            enum:
+              - plain
+              - packed
+          in: query
+          name: layout
+          required: false
       security:
         - token: []
       responses:
@@ -4869,143 +5332,214 @@ paths:
           content:
             application/json:
               schema:
-                type: object
-                properties:
-                  startsOver:
-                    type: boolean
-                  customers:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        id:
+                anyOf:
+                  - type: object
+                    properties:
+                      startsOver:
+                        type: boolean
+                      customers:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            id:
+                              type: string
+                            name:
+                              type: string
+                            phone:
+                              type:
+                                - string
+                                - "null"
+                            otherPhones:
+                              type: array
+                              items:
+                                type: string
+                            documentType:
+                              anyOf:
+                                - type: string
+                                  enum:
+                                    - CC
+                                    - NIT
+                                    - CE
+                                    - PPT
+                                    - TI
+                                    - passport
+                                - type: "null"
+                            nationalId:
+                              type:
+                                - string
+                                - "null"
+                            email:
+                              type:
+                                - string
+                                - "null"
+                            address:
+                              type:
+                                - string
+                                - "null"
+                            notes:
+                              type:
+                                - string
+                                - "null"
+                            motorcycles:
+                              type: array
+                              items:
+                                type: object
+                                properties:
+                                  id:
+                                    type: string
+                                  plate:
+                                    type: string
+                                  brand:
+                                    type:
+                                      - string
+                                      - "null"
+                                  model:
+                                    type:
+                                      - string
+                                      - "null"
+                                  year:
+                                    type:
+                                      - number
+                                      - "null"
+                                  color:
+                                    type:
+                                      - string
+                                      - "null"
+                                  currentKm:
+                                    type:
+                                      - number
+                                      - "null"
+                                  nfcTagId:
+                                    type:
+                                      - string
+                                      - "null"
+                                  linked:
+                                    type: boolean
+                                  orderStatus:
+                                    anyOf:
+                                      - type: string
+                                        enum:
+                                          - received
+                                          - diagnosing
+                                          - inProgress
+                                          - waitingParts
+                                          - ready
+                                      - type: "null"
+                                  version:
+                                    type: number
+                                required:
+                                  - id
+                                  - plate
+                                  - brand
+                                  - model
+                                  - year
+                                  - color
+                                  - currentKm
+                                  - nfcTagId
+                                  - linked
+                                  - orderStatus
+                                  - version
+                                additionalProperties: false
+                            lastVisitAt:
+                              type:
+                                - string
+                                - "null"
+                            appointmentTimes:
+                              type: array
+                              items:
+                                type: string
+                            createdAt:
+                              type: string
+                            version:
+                              type: number
+                          required:
+                            - id
+                            - name
+                            - phone
+                            - otherPhones
+                            - documentType
+                            - nationalId
+                            - email
+                            - address
+                            - notes
+                            - motorcycles
+                            - lastVisitAt
+                            - appointmentTimes
+                            - createdAt
+                            - version
+                          additionalProperties: false
+                      removedIds:
+                        type: array
+                        items:
                           type: string
-                        name:
-                          type: string
-                        phone:
-                          type:
-                            - string
-                            - "null"
-                        otherPhones:
-                          type: array
-                          items:
+                      revision:
+                        type:
+                          - string
+                          - "null"
+                      hasMore:
+                        type: boolean
+                    required:
+                      - startsOver
+                      - customers
+                      - removedIds
+                      - revision
+                      - hasMore
+                    additionalProperties: false
+                  - type: object
+                    properties:
+                      startsOver:
+                        type: boolean
+                      customers:
+                        type: object
+                        properties:
+                          ids:
                             type: string
-                        documentType:
-                          anyOf:
-                            - type: string
-                              enum:
-                                - CC
-                                - NIT
-                                - CE
-                                - PPT
-                                - TI
-                                - passport
-                            - type: "null"
-                        nationalId:
-                          type:
-                            - string
-                            - "null"
-                        email:
-                          type:
-                            - string
-                            - "null"
-                        address:
-                          type:
-                            - string
-                            - "null"
-                        notes:
-                          type:
-                            - string
-                            - "null"
-                        motorcycles:
-                          type: array
-                          items:
+                          columns:
                             type: object
-                            properties:
-                              id:
-                                type: string
-                              plate:
-                                type: string
-                              brand:
-                                type:
-                                  - string
-                                  - "null"
-                              model:
-                                type:
-                                  - string
-                                  - "null"
-                              year:
-                                type:
-                                  - number
-                                  - "null"
-                              color:
-                                type:
-                                  - string
-                                  - "null"
-                              currentKm:
-                                type:
-                                  - number
-                                  - "null"
-                              nfcTagId:
-                                type:
-                                  - string
-                                  - "null"
-                              linked:
-                                type: boolean
-                              version:
-                                type: number
-                            required:
-                              - id
-                              - plate
-                              - brand
-                              - model
-                              - year
-                              - color
-                              - currentKm
-                              - nfcTagId
-                              - linked
-                              - version
-                            additionalProperties: false
-                        lastVisitAt:
-                          type:
-                            - string
-                            - "null"
-                        createdAt:
+                            propertyNames:
+                              type: string
+                            additionalProperties:
+                              type: array
+                              items: {}
+                        required:
+                          - ids
+                          - columns
+                        additionalProperties: false
+                      removedIds:
+                        type: array
+                        items:
                           type: string
-                        version:
-                          type: number
-                      required:
-                        - id
-                        - name
-                        - phone
-                        - otherPhones
-                        - documentType
-                        - nationalId
-                        - email
-                        - address
-                        - notes
-                        - motorcycles
-                        - lastVisitAt
-                        - createdAt
-                        - version
-                      additionalProperties: false
-                  removedIds:
-                    type: array
-                    items:
-                      type: string
-                  revision:
-                    type:
-                      - string
-                      - "null"
-                  hasMore:
-                    type: boolean
-                required:
-                  - startsOver
-                  - customers
-                  - removedIds
-                  - revision
-                  - hasMore
-                additionalProperties: false
+                      revision:
+                        type:
+                          - string
+                          - "null"
+                      hasMore:
+                        type: boolean
+                      motorcycles:
+                        type: object
+                        properties:
+                          ids:
+                            type: string
+                          columns:
+                            type: object
+                            propertyNames:
+                              type: string
+                            additionalProperties:
+                              type: array
+                              items: {}
+                        required:
+                          - ids
+                          - columns
+                        additionalProperties: false
+                    required:
+                      - startsOver
+                      - customers
+                      - removedIds
+                      - revision
+                      - hasMore
+                      - motorcycles
+                    additionalProperties: false
         default:
           description: Default Response
           content:
@@ -5062,6 +5596,7 @@ paths:
               - waiting
               - proposed
               - expired
+              - unfiled
           in: query
           name: view
           required: false
@@ -5071,6 +5606,15 @@ paths:
             pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
           in: query
           name: customerId
+          required: false
+        - schema:
+            type: string
+            format: date
+            allOf:
+              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+              - pattern: ^(19|20)\d\d-
+          in: query
+          name: confirmedOn
           required: false
       security:
         - token: []
@@ -5115,6 +5659,15 @@ paths:
                           type:
                             - string
                             - "null"
+                        turnedDownStart:
+                          type:
+                            - string
+                            - "null"
+                        proposedBy:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
                         cancellation:
                           anyOf:
                             - type: string
@@ -5128,6 +5681,14 @@ paths:
                             - string
                             - "null"
                         isTimeTaken:
+                          type: boolean
+                        isClosedThen:
+                          type: boolean
+                        isProposalClosed:
+                          type: boolean
+                        isOverCapacity:
+                          type: boolean
+                        isReminded:
                           type: boolean
                         workshop:
                           type: object
@@ -5202,9 +5763,15 @@ paths:
                         - reason
                         - status
                         - proposedStart
+                        - turnedDownStart
+                        - proposedBy
                         - cancellation
                         - closingReason
                         - isTimeTaken
+                        - isClosedThen
+                        - isProposalClosed
+                        - isOverCapacity
+                        - isReminded
                         - workshop
                         - motorcycle
                         - person
@@ -5269,6 +5836,10 @@ paths:
                 motorcycleId:
                   type: string
                   minLength: 1
+                inquiryId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
                 start:
                   type: string
                   minLength: 1
@@ -5319,6 +5890,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -5332,6 +5912,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -5440,7 +6028,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -5453,9 +6061,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -5463,7 +6077,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -5544,6 +6160,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -5557,6 +6182,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -5665,7 +6298,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -5678,9 +6331,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -5688,7 +6347,300 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inquiries/{id}/appointments:
+    post:
+      summary: Book whoever sent an inquiry, and file them in the book
+      description: "Access: canManageAppointments."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                start:
+                  type: string
+                  minLength: 1
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 500
+              required:
+                - start
+                - reason
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "201":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type:
+                              - string
+                              - "null"
+                          model:
+                            type:
+                              - string
+                              - "null"
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type:
+                              - string
+                              - "null"
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type:
+                            - string
+                            - "null"
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type:
+                                  - string
+                                  - "null"
+                              model:
+                                type:
+                                  - string
+                                  - "null"
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - turnedDownStart
+                  - proposedBy
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - motorcycleHolder
+                  - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -5721,7 +6673,7 @@ paths:
                 additionalProperties: false
   /agenda:
     get:
-      summary: Seven days of appointments and free slots
+      summary: Up to seven days of appointments, free slots and blocked hours
       description: "Access: canManageAppointments."
       parameters:
         - schema:
@@ -5733,6 +6685,14 @@ paths:
           in: query
           name: from
           required: true
+        - schema:
+            default: 7
+            type: integer
+            minimum: 1
+            maximum: 7
+          in: query
+          name: days
+          required: false
       security:
         - token: []
       responses:
@@ -5743,6 +6703,8 @@ paths:
               schema:
                 type: object
                 properties:
+                  capacity:
+                    type: number
                   days:
                     type: array
                     items:
@@ -5802,10 +6764,17 @@ paths:
                           type: array
                           items:
                             type: string
+                        placesLeft:
+                          type: object
+                          propertyNames:
+                            type: string
+                          additionalProperties:
+                            type: number
                       required:
                         - day
                         - closure
                         - freeTimes
+                        - placesLeft
                       additionalProperties: false
                   entries:
                     type: array
@@ -5830,6 +6799,11 @@ paths:
                           type:
                             - string
                             - "null"
+                        proposedBy:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
                         cancellation:
                           anyOf:
                             - type: string
@@ -5838,11 +6812,17 @@ paths:
                                 - byWorkshop
                                 - noShow
                             - type: "null"
+                        isReminded:
+                          type: boolean
                         name:
                           type:
                             - string
                             - "null"
                         plate:
+                          type:
+                            - string
+                            - "null"
+                        model:
                           type:
                             - string
                             - "null"
@@ -5852,13 +6832,42 @@ paths:
                         - reason
                         - status
                         - proposedStart
+                        - proposedBy
                         - cancellation
+                        - isReminded
                         - name
                         - plate
+                        - model
+                      additionalProperties: false
+                  blocks:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        day:
+                          type: string
+                        from:
+                          type: string
+                        to:
+                          type: string
+                        note:
+                          type:
+                            - string
+                            - "null"
+                      required:
+                        - id
+                        - day
+                        - from
+                        - to
+                        - note
                       additionalProperties: false
                 required:
+                  - capacity
                   - days
                   - entries
+                  - blocks
                 additionalProperties: false
         default:
           description: Default Response
@@ -5962,6 +6971,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -5975,6 +6993,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -6083,7 +7109,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -6096,9 +7142,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -6106,7 +7158,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -6137,9 +7191,138 @@ paths:
                   - code
                   - message
                 additionalProperties: false
-  /inquiries/{id}/appointments:
+  /agenda/week:
+    get:
+      summary: How full each of seven days is
+      description: "Access: canManageAppointments."
+      parameters:
+        - schema:
+            type: string
+            format: date
+            allOf:
+              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+              - pattern: ^(19|20)\d\d-
+          in: query
+          name: from
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        day:
+                          type: string
+                        closure:
+                          anyOf:
+                            - oneOf:
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - closedDates
+                                    note:
+                                      type:
+                                        - string
+                                        - "null"
+                                  required:
+                                    - kind
+                                    - note
+                                  additionalProperties: false
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - holiday
+                                    name:
+                                      type: object
+                                      properties:
+                                        es:
+                                          type: string
+                                        en:
+                                          type: string
+                                      required:
+                                        - es
+                                        - en
+                                      additionalProperties: false
+                                  required:
+                                    - kind
+                                    - name
+                                  additionalProperties: false
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - dayOff
+                                  required:
+                                    - kind
+                                  additionalProperties: false
+                            - type: "null"
+                        places:
+                          type: number
+                        booked:
+                          type: number
+                        requested:
+                          type: number
+                      required:
+                        - day
+                        - closure
+                        - places
+                        - booked
+                        - requested
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /agenda/blocks:
     post:
-      summary: Book whoever sent an inquiry, and file them in the book
+      summary: Block some hours of one day
       description: "Access: canManageAppointments."
       requestBody:
         required: true
@@ -6152,24 +7335,30 @@ paths:
                   type: string
                   format: uuid
                   pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
-                start:
+                day:
+                  type: string
+                  format: date
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                    - pattern: ^(19|20)\d\d-
+                from:
                   type: string
                   minLength: 1
-                reason:
+                  pattern: ^(([01]\d|2[0-3]):[03]0|24:00)$
+                to:
                   type: string
                   minLength: 1
-                  maxLength: 500
+                  pattern: ^(([01]\d|2[0-3]):[03]0|24:00)$
+                note:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 80
+                    - type: "null"
               required:
-                - start
-                - reason
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
-          in: path
-          name: id
-          required: true
+                - day
+                - from
+                - to
       security:
         - token: []
       responses:
@@ -6182,177 +7371,287 @@ paths:
                 properties:
                   id:
                     type: string
-                  workshopId:
+                  day:
                     type: string
-                  ownerUserId:
-                    type:
-                      - string
-                      - "null"
-                  motorcycleId:
-                    type:
-                      - string
-                      - "null"
-                  start:
+                  from:
                     type: string
-                  reason:
+                  to:
                     type: string
-                  status:
-                    type: string
-                    enum:
-                      - requested
-                      - confirmed
-                      - declined
-                      - done
-                      - cancelled
-                  proposedStart:
-                    type:
-                      - string
-                      - "null"
-                  cancellation:
-                    anyOf:
-                      - type: string
-                        enum:
-                          - byOwner
-                          - byWorkshop
-                          - noShow
-                      - type: "null"
-                  closingReason:
-                    type:
-                      - string
-                      - "null"
-                  isTimeTaken:
-                    type: boolean
-                  workshop:
-                    type: object
-                    properties:
-                      name:
-                        type: string
-                      address:
-                        type: string
-                      city:
-                        type: string
-                      phone:
-                        type: string
-                      listed:
-                        type: boolean
-                      hasLeft:
-                        type: boolean
-                    required:
-                      - name
-                      - address
-                      - city
-                      - phone
-                      - listed
-                      - hasLeft
-                    additionalProperties: false
-                  motorcycle:
-                    anyOf:
-                      - type: object
-                        properties:
-                          plate:
-                            type: string
-                          brand:
-                            type:
-                              - string
-                              - "null"
-                          model:
-                            type:
-                              - string
-                              - "null"
-                        required:
-                          - plate
-                          - brand
-                          - model
-                        additionalProperties: false
-                      - type: "null"
-                  person:
-                    anyOf:
-                      - type: object
-                        properties:
-                          name:
-                            type: string
-                          phone:
-                            type:
-                              - string
-                              - "null"
-                        required:
-                          - name
-                          - phone
-                        additionalProperties: false
-                      - type: "null"
-                  customerId:
-                    type:
-                      - string
-                      - "null"
-                  rivals:
-                    type: number
-                  lookalikes:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        name:
-                          type: string
-                        phone:
-                          type:
-                            - string
-                            - "null"
-                        id:
-                          type: string
-                        motorcycles:
-                          type: array
-                          items:
-                            type: object
-                            properties:
-                              plate:
-                                type: string
-                              brand:
-                                type:
-                                  - string
-                                  - "null"
-                              model:
-                                type:
-                                  - string
-                                  - "null"
-                            required:
-                              - plate
-                              - brand
-                              - model
-                            additionalProperties: false
-                      required:
-                        - name
-                        - phone
-                        - id
-                        - motorcycles
-                      additionalProperties: false
-                  customerMotorcycleId:
-                    type:
-                      - string
-                      - "null"
-                  orderId:
+                  note:
                     type:
                       - string
                       - "null"
                 required:
                   - id
-                  - workshopId
-                  - ownerUserId
-                  - motorcycleId
-                  - start
-                  - reason
-                  - status
-                  - proposedStart
-                  - cancellation
-                  - closingReason
-                  - isTimeTaken
-                  - workshop
-                  - motorcycle
-                  - person
-                  - customerId
-                  - rivals
-                  - lookalikes
-                  - customerMotorcycleId
-                  - orderId
+                  - day
+                  - from
+                  - to
+                  - note
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /agenda/blocks/{id}:
+    delete:
+      summary: Free blocked hours again
+      description: "Access: canManageAppointments."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshop/stranded:
+    get:
+      summary: Appointments, requests and proposals that the hours or the capacity no
+        longer fit
+      description: "Access: canManageAppointments."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        ownerUserId:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        start:
+                          type: string
+                        reason:
+                          type: string
+                        status:
+                          type: string
+                          enum:
+                            - requested
+                            - confirmed
+                            - declined
+                            - done
+                            - cancelled
+                        proposedStart:
+                          type:
+                            - string
+                            - "null"
+                        turnedDownStart:
+                          type:
+                            - string
+                            - "null"
+                        proposedBy:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        cancellation:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - byOwner
+                                - byWorkshop
+                                - noShow
+                            - type: "null"
+                        closingReason:
+                          type:
+                            - string
+                            - "null"
+                        isTimeTaken:
+                          type: boolean
+                        isClosedThen:
+                          type: boolean
+                        isProposalClosed:
+                          type: boolean
+                        isOverCapacity:
+                          type: boolean
+                        isReminded:
+                          type: boolean
+                        workshop:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            address:
+                              type: string
+                            city:
+                              type: string
+                            phone:
+                              type: string
+                            listed:
+                              type: boolean
+                            hasLeft:
+                              type: boolean
+                          required:
+                            - name
+                            - address
+                            - city
+                            - phone
+                            - listed
+                            - hasLeft
+                          additionalProperties: false
+                        motorcycle:
+                          anyOf:
+                            - type: object
+                              properties:
+                                plate:
+                                  type: string
+                                brand:
+                                  type:
+                                    - string
+                                    - "null"
+                                model:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - plate
+                                - brand
+                                - model
+                              additionalProperties: false
+                            - type: "null"
+                        person:
+                          anyOf:
+                            - type: object
+                              properties:
+                                name:
+                                  type: string
+                                phone:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - name
+                                - phone
+                              additionalProperties: false
+                            - type: "null"
+                        customerId:
+                          type:
+                            - string
+                            - "null"
+                        rivals:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - ownerUserId
+                        - motorcycleId
+                        - start
+                        - reason
+                        - status
+                        - proposedStart
+                        - turnedDownStart
+                        - proposedBy
+                        - cancellation
+                        - closingReason
+                        - isTimeTaken
+                        - isClosedThen
+                        - isProposalClosed
+                        - isOverCapacity
+                        - isReminded
+                        - workshop
+                        - motorcycle
+                        - person
+                        - customerId
+                        - rivals
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
                 additionalProperties: false
         default:
           description: Default Response
@@ -6387,6 +7686,19 @@ paths:
     post:
       summary: Confirm a request, and file its owner in the book
       description: "Access: canManageAppointments."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                start:
+                  type: string
+                  format: date-time
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - pattern: ^(19|20)\d\d-
       parameters:
         - schema:
             type: string
@@ -6433,6 +7745,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -6446,6 +7767,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -6554,7 +7883,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -6567,9 +7916,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -6577,7 +7932,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -6671,6 +8028,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -6684,6 +8050,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -6792,7 +8166,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -6805,9 +8199,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -6815,7 +8215,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -6848,8 +8250,9 @@ paths:
                 additionalProperties: false
   /appointments/{id}/reschedule:
     post:
-      summary: Propose another time, or set one that was agreed by phone
-      description: "Access: canManageAppointments."
+      summary: Propose another time or edit the reason. The workshop may set a time
+        agreed by phone
+      description: "Access: owner, canManageAppointments."
       requestBody:
         required: true
         content:
@@ -6858,13 +8261,20 @@ paths:
               type: object
               properties:
                 start:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      allOf:
+                        - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                        - pattern: ^(19|20)\d\d-
+                    - type: "null"
+                reason:
                   type: string
                   minLength: 1
+                  maxLength: 500
                 agreed:
                   default: false
                   type: boolean
-              required:
-                - start
       parameters:
         - schema:
             type: string
@@ -6911,6 +8321,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -6924,6 +8343,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -7032,7 +8459,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -7045,9 +8492,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -7055,7 +8508,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -7088,8 +8543,8 @@ paths:
                 additionalProperties: false
   /appointments/{id}/withdraw:
     post:
-      summary: Withdraw a proposed time
-      description: "Access: canManageAppointments."
+      summary: Withdraw a time that the caller proposed
+      description: "Access: owner, canManageAppointments."
       requestBody:
         required: true
         content:
@@ -7151,6 +8606,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -7164,6 +8628,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -7272,7 +8744,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -7285,9 +8777,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -7295,7 +8793,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -7328,8 +8828,8 @@ paths:
                 additionalProperties: false
   /appointments/{id}/accept:
     post:
-      summary: Accept a proposed time
-      description: "Access: owner."
+      summary: Accept the time that the other side proposed
+      description: "Access: owner, canManageAppointments."
       requestBody:
         required: true
         content:
@@ -7391,6 +8891,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -7404,6 +8913,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -7512,7 +9029,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -7525,9 +9062,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -7535,7 +9078,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -7568,8 +9113,8 @@ paths:
                 additionalProperties: false
   /appointments/{id}/turn-down:
     post:
-      summary: Turn down a proposed time
-      description: "Access: owner."
+      summary: Turn down the time that the other side proposed
+      description: "Access: owner, canManageAppointments."
       requestBody:
         required: true
         content:
@@ -7631,6 +9176,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -7644,6 +9198,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -7752,7 +9314,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -7765,9 +9347,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -7775,7 +9363,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -7869,6 +9459,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -7882,6 +9481,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -7990,7 +9597,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -8003,9 +9630,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -8013,7 +9646,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -8046,7 +9681,7 @@ paths:
                 additionalProperties: false
   /appointments/{id}/done:
     post:
-      summary: Mark an appointment as done
+      summary: Note that the customer has come, also early or after a no-show
       description: "Access: canManageAppointments."
       parameters:
         - schema:
@@ -8094,6 +9729,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -8107,6 +9751,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -8215,7 +9867,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -8228,9 +9900,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -8238,7 +9916,9 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -8319,6 +9999,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -8332,6 +10021,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -8440,7 +10137,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -8453,9 +10170,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -8463,7 +10186,564 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/reopen:
+    post:
+      summary: Undo "done" or "no-show"
+      description: "Access: canManageAppointments."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type:
+                              - string
+                              - "null"
+                          model:
+                            type:
+                              - string
+                              - "null"
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type:
+                              - string
+                              - "null"
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type:
+                            - string
+                            - "null"
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type:
+                                  - string
+                                  - "null"
+                              model:
+                                type:
+                                  - string
+                                  - "null"
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - turnedDownStart
+                  - proposedBy
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - motorcycleHolder
+                  - orderId
+                  - orderMechanicId
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /appointments/{id}/reminded:
+    post:
+      summary: Note that the customer was sent a reminder of this time
+      description: "Access: canManageAppointments."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                start:
+                  type: string
+                  format: date-time
+                  allOf:
+                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - pattern: ^(19|20)\d\d-
+              required:
+                - start
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  start:
+                    type: string
+                  reason:
+                    type: string
+                  status:
+                    type: string
+                    enum:
+                      - requested
+                      - confirmed
+                      - declined
+                      - done
+                      - cancelled
+                  proposedStart:
+                    type:
+                      - string
+                      - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
+                  cancellation:
+                    anyOf:
+                      - type: string
+                        enum:
+                          - byOwner
+                          - byWorkshop
+                          - noShow
+                      - type: "null"
+                  closingReason:
+                    type:
+                      - string
+                      - "null"
+                  isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
+                    type: boolean
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      address:
+                        type: string
+                      city:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                      hasLeft:
+                        type: boolean
+                    required:
+                      - name
+                      - address
+                      - city
+                      - phone
+                      - listed
+                      - hasLeft
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          plate:
+                            type: string
+                          brand:
+                            type:
+                              - string
+                              - "null"
+                          model:
+                            type:
+                              - string
+                              - "null"
+                        required:
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  person:
+                    anyOf:
+                      - type: object
+                        properties:
+                          name:
+                            type: string
+                          phone:
+                            type:
+                              - string
+                              - "null"
+                        required:
+                          - name
+                          - phone
+                        additionalProperties: false
+                      - type: "null"
+                  customerId:
+                    type:
+                      - string
+                      - "null"
+                  rivals:
+                    type: number
+                  lookalikes:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        phone:
+                          type:
+                            - string
+                            - "null"
+                        id:
+                          type: string
+                        motorcycles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              plate:
+                                type: string
+                              brand:
+                                type:
+                                  - string
+                                  - "null"
+                              model:
+                                type:
+                                  - string
+                                  - "null"
+                            required:
+                              - plate
+                              - brand
+                              - model
+                            additionalProperties: false
+                      required:
+                        - name
+                        - phone
+                        - id
+                        - motorcycles
+                      additionalProperties: false
+                  customerMotorcycleId:
+                    type:
+                      - string
+                      - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
+                  orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - motorcycleId
+                  - start
+                  - reason
+                  - status
+                  - proposedStart
+                  - turnedDownStart
+                  - proposedBy
+                  - cancellation
+                  - closingReason
+                  - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
+                  - workshop
+                  - motorcycle
+                  - person
+                  - customerId
+                  - rivals
+                  - lookalikes
+                  - customerMotorcycleId
+                  - motorcycleHolder
+                  - orderId
+                  - orderMechanicId
                 additionalProperties: false
         default:
           description: Default Response
@@ -8560,6 +10840,15 @@ paths:
                     type:
                       - string
                       - "null"
+                  turnedDownStart:
+                    type:
+                      - string
+                      - "null"
+                  proposedBy:
+                    type: string
+                    enum:
+                      - owner
+                      - workshop
                   cancellation:
                     anyOf:
                       - type: string
@@ -8573,6 +10862,14 @@ paths:
                       - string
                       - "null"
                   isTimeTaken:
+                    type: boolean
+                  isClosedThen:
+                    type: boolean
+                  isProposalClosed:
+                    type: boolean
+                  isOverCapacity:
+                    type: boolean
+                  isReminded:
                     type: boolean
                   workshop:
                     type: object
@@ -8681,7 +10978,27 @@ paths:
                     type:
                       - string
                       - "null"
+                  motorcycleHolder:
+                    anyOf:
+                      - type: object
+                        properties:
+                          customerId:
+                            type: string
+                          name:
+                            type: string
+                          motorcycleId:
+                            type: string
+                        required:
+                          - customerId
+                          - name
+                          - motorcycleId
+                        additionalProperties: false
+                      - type: "null"
                   orderId:
+                    type:
+                      - string
+                      - "null"
+                  orderMechanicId:
                     type:
                       - string
                       - "null"
@@ -8694,9 +11011,15 @@ paths:
                   - reason
                   - status
                   - proposedStart
+                  - turnedDownStart
+                  - proposedBy
                   - cancellation
                   - closingReason
                   - isTimeTaken
+                  - isClosedThen
+                  - isProposalClosed
+                  - isOverCapacity
+                  - isReminded
                   - workshop
                   - motorcycle
                   - person
@@ -8704,8 +11027,647 @@ paths:
                   - rivals
                   - lookalikes
                   - customerMotorcycleId
+                  - motorcycleHolder
                   - orderId
+                  - orderMechanicId
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshops/{id}/days:
+    get:
+      summary: Every day that can be booked, with its free times or closure
+      description: "Access: signedIn."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        day:
+                          type: string
+                        closure:
+                          anyOf:
+                            - oneOf:
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - closedDates
+                                    note:
+                                      type:
+                                        - string
+                                        - "null"
+                                  required:
+                                    - kind
+                                    - note
+                                  additionalProperties: false
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - holiday
+                                    name:
+                                      type: object
+                                      properties:
+                                        es:
+                                          type: string
+                                        en:
+                                          type: string
+                                      required:
+                                        - es
+                                        - en
+                                      additionalProperties: false
+                                  required:
+                                    - kind
+                                    - name
+                                  additionalProperties: false
+                                - type: object
+                                  properties:
+                                    kind:
+                                      type: string
+                                      enum:
+                                        - dayOff
+                                  required:
+                                    - kind
+                                  additionalProperties: false
+                            - type: "null"
+                        freeTimes:
+                          type: array
+                          items:
+                            type: string
+                      required:
+                        - day
+                        - closure
+                        - freeTimes
+                      additionalProperties: false
+                  nextCursor:
+                    type: "null"
+                  minNoticeMinutes:
+                    type: number
+                  autoConfirm:
+                    type: boolean
+                required:
+                  - items
+                  - nextCursor
+                  - minNoticeMinutes
+                  - autoConfirm
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /workshops/{id}/slots:
+    get:
+      summary: One day's free slots, or why the workshop is shut
+      description: "Access: signedIn."
+      parameters:
+        - schema:
+            type: string
+            format: date
+            allOf:
+              - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+              - pattern: ^(19|20)\d\d-
+          in: query
+          name: date
+          required: true
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        start:
+                          type: string
+                      required:
+                        - start
+                      additionalProperties: false
+                  nextCursor:
+                    type: "null"
+                  closure:
+                    anyOf:
+                      - oneOf:
+                          - type: object
+                            properties:
+                              kind:
+                                type: string
+                                enum:
+                                  - closedDates
+                              note:
+                                type:
+                                  - string
+                                  - "null"
+                            required:
+                              - kind
+                              - note
+                            additionalProperties: false
+                          - type: object
+                            properties:
+                              kind:
+                                type: string
+                                enum:
+                                  - holiday
+                              name:
+                                type: object
+                                properties:
+                                  es:
+                                    type: string
+                                  en:
+                                    type: string
+                                required:
+                                  - es
+                                  - en
+                                additionalProperties: false
+                            required:
+                              - kind
+                              - name
+                            additionalProperties: false
+                          - type: object
+                            properties:
+                              kind:
+                                type: string
+                                enum:
+                                  - dayOff
+                            required:
+                              - kind
+                            additionalProperties: false
+                      - type: "null"
+                required:
+                  - items
+                  - nextCursor
+                  - closure
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /blocked-owners:
+    get:
+      summary: The owners whom the workshop has blocked, latest first
+      description: "Access: canManageAppointments."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        name:
+                          type: string
+                        blockedAt:
+                          type: string
+                      required:
+                        - id
+                        - name
+                        - blockedAt
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /owners/{id}/block:
+    get:
+      summary: Whether the workshop has blocked an owner
+      description: "Access: canManageAppointments."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  blocked:
+                    type: boolean
+                required:
+                  - blocked
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    put:
+      summary: Refuse an owner's requests and messages, or take them again
+      description: "Access: canManageAppointments."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                blocked:
+                  type: boolean
+              required:
+                - blocked
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  blocked:
+                    type: boolean
+                required:
+                  - blocked
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /saved-replies:
+    get:
+      summary: All of the workshop's saved replies, latest first
+      description: "Access: canManageAppointments."
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        text:
+                          type: string
+                      required:
+                        - id
+                        - text
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /saved-replies/{id}:
+    put:
+      summary: Save a reply under an id made on the phone, or reword it
+      description: "Access: canManageAppointments."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                text:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+              required:
+                - text
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  text:
+                    type: string
+                required:
+                  - id
+                  - text
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Delete a saved reply
+      description: "Access: canManageAppointments."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
         default:
           description: Default Response
           content:
@@ -8832,6 +11794,8 @@ paths:
                           enum:
                             - open
                             - answered
+                        settled:
+                          type: boolean
                         message:
                           type: string
                         reply:
@@ -8850,6 +11814,7 @@ paths:
                         - owner
                         - motorcycle
                         - status
+                        - settled
                         - message
                         - reply
                         - unread
@@ -8988,6 +11953,8 @@ paths:
                     enum:
                       - open
                       - answered
+                  settled:
+                    type: boolean
                   message:
                     type: string
                   reply:
@@ -8998,6 +11965,160 @@ paths:
                     type: boolean
                   updatedAt:
                     type: string
+                  blocked:
+                    type: boolean
+                  appointments:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        ownerUserId:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        start:
+                          type: string
+                        reason:
+                          type: string
+                        status:
+                          type: string
+                          enum:
+                            - requested
+                            - confirmed
+                            - declined
+                            - done
+                            - cancelled
+                        proposedStart:
+                          type:
+                            - string
+                            - "null"
+                        turnedDownStart:
+                          type:
+                            - string
+                            - "null"
+                        proposedBy:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        cancellation:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - byOwner
+                                - byWorkshop
+                                - noShow
+                            - type: "null"
+                        closingReason:
+                          type:
+                            - string
+                            - "null"
+                        isTimeTaken:
+                          type: boolean
+                        isClosedThen:
+                          type: boolean
+                        isProposalClosed:
+                          type: boolean
+                        isOverCapacity:
+                          type: boolean
+                        isReminded:
+                          type: boolean
+                        workshop:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            address:
+                              type: string
+                            city:
+                              type: string
+                            phone:
+                              type: string
+                            listed:
+                              type: boolean
+                            hasLeft:
+                              type: boolean
+                          required:
+                            - name
+                            - address
+                            - city
+                            - phone
+                            - listed
+                            - hasLeft
+                          additionalProperties: false
+                        motorcycle:
+                          anyOf:
+                            - type: object
+                              properties:
+                                plate:
+                                  type: string
+                                brand:
+                                  type:
+                                    - string
+                                    - "null"
+                                model:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - plate
+                                - brand
+                                - model
+                              additionalProperties: false
+                            - type: "null"
+                        person:
+                          anyOf:
+                            - type: object
+                              properties:
+                                name:
+                                  type: string
+                                phone:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - name
+                                - phone
+                              additionalProperties: false
+                            - type: "null"
+                        customerId:
+                          type:
+                            - string
+                            - "null"
+                        rivals:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - ownerUserId
+                        - motorcycleId
+                        - start
+                        - reason
+                        - status
+                        - proposedStart
+                        - turnedDownStart
+                        - proposedBy
+                        - cancellation
+                        - closingReason
+                        - isTimeTaken
+                        - isClosedThen
+                        - isProposalClosed
+                        - isOverCapacity
+                        - isReminded
+                        - workshop
+                        - motorcycle
+                        - person
+                        - customerId
+                        - rivals
+                      additionalProperties: false
                   messages:
                     type: array
                     items:
@@ -9028,10 +12149,13 @@ paths:
                   - owner
                   - motorcycle
                   - status
+                  - settled
                   - message
                   - reply
                   - unread
                   - updatedAt
+                  - blocked
+                  - appointments
                   - messages
                 additionalProperties: false
         default:
@@ -9140,6 +12264,8 @@ paths:
                     enum:
                       - open
                       - answered
+                  settled:
+                    type: boolean
                   message:
                     type: string
                   reply:
@@ -9150,6 +12276,160 @@ paths:
                     type: boolean
                   updatedAt:
                     type: string
+                  blocked:
+                    type: boolean
+                  appointments:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        ownerUserId:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        start:
+                          type: string
+                        reason:
+                          type: string
+                        status:
+                          type: string
+                          enum:
+                            - requested
+                            - confirmed
+                            - declined
+                            - done
+                            - cancelled
+                        proposedStart:
+                          type:
+                            - string
+                            - "null"
+                        turnedDownStart:
+                          type:
+                            - string
+                            - "null"
+                        proposedBy:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        cancellation:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - byOwner
+                                - byWorkshop
+                                - noShow
+                            - type: "null"
+                        closingReason:
+                          type:
+                            - string
+                            - "null"
+                        isTimeTaken:
+                          type: boolean
+                        isClosedThen:
+                          type: boolean
+                        isProposalClosed:
+                          type: boolean
+                        isOverCapacity:
+                          type: boolean
+                        isReminded:
+                          type: boolean
+                        workshop:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            address:
+                              type: string
+                            city:
+                              type: string
+                            phone:
+                              type: string
+                            listed:
+                              type: boolean
+                            hasLeft:
+                              type: boolean
+                          required:
+                            - name
+                            - address
+                            - city
+                            - phone
+                            - listed
+                            - hasLeft
+                          additionalProperties: false
+                        motorcycle:
+                          anyOf:
+                            - type: object
+                              properties:
+                                plate:
+                                  type: string
+                                brand:
+                                  type:
+                                    - string
+                                    - "null"
+                                model:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - plate
+                                - brand
+                                - model
+                              additionalProperties: false
+                            - type: "null"
+                        person:
+                          anyOf:
+                            - type: object
+                              properties:
+                                name:
+                                  type: string
+                                phone:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - name
+                                - phone
+                              additionalProperties: false
+                            - type: "null"
+                        customerId:
+                          type:
+                            - string
+                            - "null"
+                        rivals:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - ownerUserId
+                        - motorcycleId
+                        - start
+                        - reason
+                        - status
+                        - proposedStart
+                        - turnedDownStart
+                        - proposedBy
+                        - cancellation
+                        - closingReason
+                        - isTimeTaken
+                        - isClosedThen
+                        - isProposalClosed
+                        - isOverCapacity
+                        - isReminded
+                        - workshop
+                        - motorcycle
+                        - person
+                        - customerId
+                        - rivals
+                      additionalProperties: false
                   messages:
                     type: array
                     items:
@@ -9180,10 +12460,13 @@ paths:
                   - owner
                   - motorcycle
                   - status
+                  - settled
                   - message
                   - reply
                   - unread
                   - updatedAt
+                  - blocked
+                  - appointments
                   - messages
                 additionalProperties: false
         default:
@@ -9309,6 +12592,8 @@ paths:
                     enum:
                       - open
                       - answered
+                  settled:
+                    type: boolean
                   message:
                     type: string
                   reply:
@@ -9319,6 +12604,160 @@ paths:
                     type: boolean
                   updatedAt:
                     type: string
+                  blocked:
+                    type: boolean
+                  appointments:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        ownerUserId:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        start:
+                          type: string
+                        reason:
+                          type: string
+                        status:
+                          type: string
+                          enum:
+                            - requested
+                            - confirmed
+                            - declined
+                            - done
+                            - cancelled
+                        proposedStart:
+                          type:
+                            - string
+                            - "null"
+                        turnedDownStart:
+                          type:
+                            - string
+                            - "null"
+                        proposedBy:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        cancellation:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - byOwner
+                                - byWorkshop
+                                - noShow
+                            - type: "null"
+                        closingReason:
+                          type:
+                            - string
+                            - "null"
+                        isTimeTaken:
+                          type: boolean
+                        isClosedThen:
+                          type: boolean
+                        isProposalClosed:
+                          type: boolean
+                        isOverCapacity:
+                          type: boolean
+                        isReminded:
+                          type: boolean
+                        workshop:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            address:
+                              type: string
+                            city:
+                              type: string
+                            phone:
+                              type: string
+                            listed:
+                              type: boolean
+                            hasLeft:
+                              type: boolean
+                          required:
+                            - name
+                            - address
+                            - city
+                            - phone
+                            - listed
+                            - hasLeft
+                          additionalProperties: false
+                        motorcycle:
+                          anyOf:
+                            - type: object
+                              properties:
+                                plate:
+                                  type: string
+                                brand:
+                                  type:
+                                    - string
+                                    - "null"
+                                model:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - plate
+                                - brand
+                                - model
+                              additionalProperties: false
+                            - type: "null"
+                        person:
+                          anyOf:
+                            - type: object
+                              properties:
+                                name:
+                                  type: string
+                                phone:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - name
+                                - phone
+                              additionalProperties: false
+                            - type: "null"
+                        customerId:
+                          type:
+                            - string
+                            - "null"
+                        rivals:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - ownerUserId
+                        - motorcycleId
+                        - start
+                        - reason
+                        - status
+                        - proposedStart
+                        - turnedDownStart
+                        - proposedBy
+                        - cancellation
+                        - closingReason
+                        - isTimeTaken
+                        - isClosedThen
+                        - isProposalClosed
+                        - isOverCapacity
+                        - isReminded
+                        - workshop
+                        - motorcycle
+                        - person
+                        - customerId
+                        - rivals
+                      additionalProperties: false
                   messages:
                     type: array
                     items:
@@ -9349,10 +12788,339 @@ paths:
                   - owner
                   - motorcycle
                   - status
+                  - settled
                   - message
                   - reply
                   - unread
                   - updatedAt
+                  - blocked
+                  - appointments
+                  - messages
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /inquiries/{id}/settled:
+    put:
+      summary: Take an inquiry out of the inbox without answering, or put it back
+      description: "Access: canManageAppointments."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                settled:
+                  type: boolean
+                count:
+                  type: integer
+                  minimum: 0
+                  maximum: 200
+              required:
+                - settled
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                  workshopId:
+                    type: string
+                  ownerUserId:
+                    type: string
+                  workshop:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      phone:
+                        type: string
+                      listed:
+                        type: boolean
+                    required:
+                      - name
+                      - phone
+                      - listed
+                    additionalProperties: false
+                  owner:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                      phone:
+                        type: string
+                    required:
+                      - name
+                      - phone
+                    additionalProperties: false
+                  motorcycle:
+                    anyOf:
+                      - type: object
+                        properties:
+                          id:
+                            type: string
+                          plate:
+                            type: string
+                          brand:
+                            type: string
+                          model:
+                            type: string
+                        required:
+                          - id
+                          - plate
+                          - brand
+                          - model
+                        additionalProperties: false
+                      - type: "null"
+                  status:
+                    type: string
+                    enum:
+                      - open
+                      - answered
+                  settled:
+                    type: boolean
+                  message:
+                    type: string
+                  reply:
+                    type:
+                      - string
+                      - "null"
+                  unread:
+                    type: boolean
+                  updatedAt:
+                    type: string
+                  blocked:
+                    type: boolean
+                  appointments:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        workshopId:
+                          type: string
+                        ownerUserId:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        start:
+                          type: string
+                        reason:
+                          type: string
+                        status:
+                          type: string
+                          enum:
+                            - requested
+                            - confirmed
+                            - declined
+                            - done
+                            - cancelled
+                        proposedStart:
+                          type:
+                            - string
+                            - "null"
+                        turnedDownStart:
+                          type:
+                            - string
+                            - "null"
+                        proposedBy:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        cancellation:
+                          anyOf:
+                            - type: string
+                              enum:
+                                - byOwner
+                                - byWorkshop
+                                - noShow
+                            - type: "null"
+                        closingReason:
+                          type:
+                            - string
+                            - "null"
+                        isTimeTaken:
+                          type: boolean
+                        isClosedThen:
+                          type: boolean
+                        isProposalClosed:
+                          type: boolean
+                        isOverCapacity:
+                          type: boolean
+                        isReminded:
+                          type: boolean
+                        workshop:
+                          type: object
+                          properties:
+                            name:
+                              type: string
+                            address:
+                              type: string
+                            city:
+                              type: string
+                            phone:
+                              type: string
+                            listed:
+                              type: boolean
+                            hasLeft:
+                              type: boolean
+                          required:
+                            - name
+                            - address
+                            - city
+                            - phone
+                            - listed
+                            - hasLeft
+                          additionalProperties: false
+                        motorcycle:
+                          anyOf:
+                            - type: object
+                              properties:
+                                plate:
+                                  type: string
+                                brand:
+                                  type:
+                                    - string
+                                    - "null"
+                                model:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - plate
+                                - brand
+                                - model
+                              additionalProperties: false
+                            - type: "null"
+                        person:
+                          anyOf:
+                            - type: object
+                              properties:
+                                name:
+                                  type: string
+                                phone:
+                                  type:
+                                    - string
+                                    - "null"
+                              required:
+                                - name
+                                - phone
+                              additionalProperties: false
+                            - type: "null"
+                        customerId:
+                          type:
+                            - string
+                            - "null"
+                        rivals:
+                          type: number
+                      required:
+                        - id
+                        - workshopId
+                        - ownerUserId
+                        - motorcycleId
+                        - start
+                        - reason
+                        - status
+                        - proposedStart
+                        - turnedDownStart
+                        - proposedBy
+                        - cancellation
+                        - closingReason
+                        - isTimeTaken
+                        - isClosedThen
+                        - isProposalClosed
+                        - isOverCapacity
+                        - isReminded
+                        - workshop
+                        - motorcycle
+                        - person
+                        - customerId
+                        - rivals
+                      additionalProperties: false
+                  messages:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        author:
+                          type: string
+                          enum:
+                            - owner
+                            - workshop
+                        text:
+                          type: string
+                        createdAt:
+                          type: string
+                      required:
+                        - id
+                        - author
+                        - text
+                        - createdAt
+                      additionalProperties: false
+                required:
+                  - id
+                  - workshopId
+                  - ownerUserId
+                  - workshop
+                  - owner
+                  - motorcycle
+                  - status
+                  - settled
+                  - message
+                  - reply
+                  - unread
+                  - updatedAt
+                  - blocked
+                  - appointments
                   - messages
                 additionalProperties: false
         default:
@@ -9445,8 +13213,9 @@ paths:
                 additionalProperties: false
   /activity:
     get:
-      summary: "The poll: what waits, and what is new since the last one"
-      description: "Access: owner, canManageAppointments."
+      summary: What waits and what is new, held for up to `wait` seconds until there
+        is news
+      description: "Access: signedIn."
       parameters:
         - schema:
             type: integer
@@ -9454,6 +13223,13 @@ paths:
             maximum: 9007199254740991
           in: query
           name: after
+          required: false
+        - schema:
+            type: number
+            minimum: 0
+            maximum: 120
+          in: query
+          name: wait
           required: false
       security:
         - token: []
@@ -9494,12 +13270,23 @@ paths:
                             - timeProposed
                             - proposalAccepted
                             - proposalRejected
+                            - proposalWithdrawn
+                            - appointmentChangeRequested
+                            - appointmentBooked
+                            - appointmentRebooked
+                            - timeTaken
+                            - workshopClosed
                             - inquiryMessage
+                            - orderReady
                         appointmentId:
                           type:
                             - string
                             - "null"
                         inquiryId:
+                          type:
+                            - string
+                            - "null"
+                        motorcycleId:
                           type:
                             - string
                             - "null"
@@ -9520,15 +13307,36 @@ paths:
                         - kind
                         - appointmentId
                         - inquiryId
+                        - motorcycleId
                         - from
                         - start
                         - text
                       additionalProperties: false
+                  areas:
+                    type: array
+                    items:
+                      type: string
+                      enum:
+                        - account
+                        - activity
+                        - advisor
+                        - appointments
+                        - customers
+                        - dashboard
+                        - directory
+                        - inquiries
+                        - inventory
+                        - media
+                        - motorcycles
+                        - orders
+                        - team
+                        - workshop
                   cursor:
                     type: number
                 required:
                   - waiting
                   - notices
+                  - areas
                   - cursor
                 additionalProperties: false
         default:
@@ -9602,12 +13410,25 @@ paths:
           required: false
         - schema:
             type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: query
+          name: motorcycleId
+          required: false
+        - schema:
+            type: string
             format: date
             allOf:
               - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
               - pattern: ^(19|20)\d\d-
           in: query
           name: deliveredSince
+          required: false
+        - schema:
+            type: string
+            maxLength: 100
+          in: query
+          name: q
           required: false
       security:
         - token: []
@@ -9650,6 +13471,10 @@ paths:
                           type:
                             - string
                             - "null"
+                        customerOtherPhones:
+                          type: array
+                          items:
+                            type: string
                         customerAddress:
                           type:
                             - string
@@ -9674,6 +13499,8 @@ paths:
                           type:
                             - string
                             - "null"
+                        isMechanicDeactivated:
+                          type: boolean
                         kmIn:
                           type: number
                         complaint:
@@ -9739,6 +13566,8 @@ paths:
                           type:
                             - string
                             - "null"
+                        receiptIsCurrent:
+                          type: boolean
                         version:
                           type: number
                       required:
@@ -9749,6 +13578,7 @@ paths:
                         - customerId
                         - customerName
                         - customerPhone
+                        - customerOtherPhones
                         - customerAddress
                         - motorcycleId
                         - plate
@@ -9756,6 +13586,7 @@ paths:
                         - model
                         - mechanicId
                         - mechanicName
+                        - isMechanicDeactivated
                         - kmIn
                         - complaint
                         - isOilChange
@@ -9767,6 +13598,7 @@ paths:
                         - deliveredAt
                         - link
                         - receiptKey
+                        - receiptIsCurrent
                         - version
                       additionalProperties: false
                   nextCursor:
@@ -9948,6 +13780,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  customerOtherPhones:
+                    type: array
+                    items:
+                      type: string
                   customerAddress:
                     type:
                       - string
@@ -9972,6 +13808,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  isMechanicDeactivated:
+                    type: boolean
                   kmIn:
                     type: number
                   complaint:
@@ -10037,6 +13875,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  receiptIsCurrent:
+                    type: boolean
                   version:
                     type: number
                 required:
@@ -10047,6 +13887,7 @@ paths:
                   - customerId
                   - customerName
                   - customerPhone
+                  - customerOtherPhones
                   - customerAddress
                   - motorcycleId
                   - plate
@@ -10054,6 +13895,7 @@ paths:
                   - model
                   - mechanicId
                   - mechanicName
+                  - isMechanicDeactivated
                   - kmIn
                   - complaint
                   - isOilChange
@@ -10065,6 +13907,7 @@ paths:
                   - deliveredAt
                   - link
                   - receiptKey
+                  - receiptIsCurrent
                   - version
                 additionalProperties: false
         default:
@@ -10144,6 +13987,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  customerOtherPhones:
+                    type: array
+                    items:
+                      type: string
                   customerAddress:
                     type:
                       - string
@@ -10168,6 +14015,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  isMechanicDeactivated:
+                    type: boolean
                   kmIn:
                     type: number
                   complaint:
@@ -10233,6 +14082,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  receiptIsCurrent:
+                    type: boolean
                   version:
                     type: number
                 required:
@@ -10243,6 +14094,7 @@ paths:
                   - customerId
                   - customerName
                   - customerPhone
+                  - customerOtherPhones
                   - customerAddress
                   - motorcycleId
                   - plate
@@ -10250,6 +14102,7 @@ paths:
                   - model
                   - mechanicId
                   - mechanicName
+                  - isMechanicDeactivated
                   - kmIn
                   - complaint
                   - isOilChange
@@ -10261,6 +14114,7 @@ paths:
                   - deliveredAt
                   - link
                   - receiptKey
+                  - receiptIsCurrent
                   - version
                 additionalProperties: false
         default:
@@ -10418,6 +14272,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  customerOtherPhones:
+                    type: array
+                    items:
+                      type: string
                   customerAddress:
                     type:
                       - string
@@ -10442,6 +14300,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  isMechanicDeactivated:
+                    type: boolean
                   kmIn:
                     type: number
                   complaint:
@@ -10507,6 +14367,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  receiptIsCurrent:
+                    type: boolean
                   version:
                     type: number
                 required:
@@ -10517,6 +14379,7 @@ paths:
                   - customerId
                   - customerName
                   - customerPhone
+                  - customerOtherPhones
                   - customerAddress
                   - motorcycleId
                   - plate
@@ -10524,6 +14387,7 @@ paths:
                   - model
                   - mechanicId
                   - mechanicName
+                  - isMechanicDeactivated
                   - kmIn
                   - complaint
                   - isOilChange
@@ -10535,6 +14399,7 @@ paths:
                   - deliveredAt
                   - link
                   - receiptKey
+                  - receiptIsCurrent
                   - version
                 additionalProperties: false
         default:
@@ -10637,6 +14502,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  customerOtherPhones:
+                    type: array
+                    items:
+                      type: string
                   customerAddress:
                     type:
                       - string
@@ -10661,6 +14530,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  isMechanicDeactivated:
+                    type: boolean
                   kmIn:
                     type: number
                   complaint:
@@ -10726,6 +14597,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  receiptIsCurrent:
+                    type: boolean
                   version:
                     type: number
                 required:
@@ -10736,6 +14609,7 @@ paths:
                   - customerId
                   - customerName
                   - customerPhone
+                  - customerOtherPhones
                   - customerAddress
                   - motorcycleId
                   - plate
@@ -10743,6 +14617,7 @@ paths:
                   - model
                   - mechanicId
                   - mechanicName
+                  - isMechanicDeactivated
                   - kmIn
                   - complaint
                   - isOilChange
@@ -10754,6 +14629,7 @@ paths:
                   - deliveredAt
                   - link
                   - receiptKey
+                  - receiptIsCurrent
                   - version
                 additionalProperties: false
         default:
@@ -10848,6 +14724,10 @@ paths:
                     type:
                       - string
                       - "null"
+                  customerOtherPhones:
+                    type: array
+                    items:
+                      type: string
                   customerAddress:
                     type:
                       - string
@@ -10872,6 +14752,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  isMechanicDeactivated:
+                    type: boolean
                   kmIn:
                     type: number
                   complaint:
@@ -10937,6 +14819,8 @@ paths:
                     type:
                       - string
                       - "null"
+                  receiptIsCurrent:
+                    type: boolean
                   version:
                     type: number
                 required:
@@ -10947,6 +14831,7 @@ paths:
                   - customerId
                   - customerName
                   - customerPhone
+                  - customerOtherPhones
                   - customerAddress
                   - motorcycleId
                   - plate
@@ -10954,6 +14839,7 @@ paths:
                   - model
                   - mechanicId
                   - mechanicName
+                  - isMechanicDeactivated
                   - kmIn
                   - complaint
                   - isOilChange
@@ -10965,6 +14851,7 @@ paths:
                   - deliveredAt
                   - link
                   - receiptKey
+                  - receiptIsCurrent
                   - version
                 additionalProperties: false
         default:
@@ -11643,6 +15530,64 @@ paths:
                   - code
                   - message
                 additionalProperties: false
+  /inventory/{id}/use:
+    get:
+      summary: The open orders that use an item
+      description: "Access: canEditInventory."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  orderNumbers:
+                    type: array
+                    items:
+                      type: number
+                required:
+                  - orderNumbers
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
   /suppliers:
     get:
       summary: List or search the suppliers
@@ -12132,6 +16077,10 @@ paths:
                     type: array
                     items:
                       type: boolean
+                  ambiguous:
+                    type: array
+                    items:
+                      type: number
                 required:
                   - updates
                 additionalProperties: false
@@ -12280,14 +16229,132 @@ paths:
               schema:
                 type: object
                 properties:
-                  code:
+                  id:
+                    type: string
+                  createdAt:
                     type: string
                   expiresAt:
                     type: string
+                  code:
+                    type: string
+                required:
+                  - id
+                  - createdAt
+                  - expiresAt
+                  - code
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
                 required:
                   - code
-                  - expiresAt
+                  - message
                 additionalProperties: false
+    get:
+      summary: The invites that can still be used, without their codes
+      description: "Access: admin."
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        createdAt:
+                          type: string
+                        expiresAt:
+                          type: string
+                      required:
+                        - id
+                        - createdAt
+                        - expiresAt
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+  /team/invites/{id}:
+    delete:
+      summary: Revoke an invite
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
         default:
           description: Default Response
           content:
@@ -12409,6 +16476,9 @@ paths:
                           - canCreateOrders
                           - canManageAppointments
                         additionalProperties: false
+                      erasures:
+                        default: 0
+                        type: number
                       version:
                         type: number
                       createdAt:
@@ -12421,6 +16491,7 @@ paths:
                       - role
                       - workshopId
                       - permissions
+                      - erasures
                       - version
                       - createdAt
                     additionalProperties: false
@@ -12621,6 +16692,51 @@ paths:
                   - permissions
                   - active
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
+    delete:
+      summary: Remove a mechanic and their account. Their orders stay, unassigned
+      description: "Access: admin."
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: path
+          name: id
+          required: true
+      security:
+        - token: []
+      responses:
+        "204":
+          description: Default Response
         default:
           description: Default Response
           content:
@@ -12967,13 +17083,21 @@ paths:
                         model:
                           type: string
                         year:
-                          type: number
+                          type:
+                            - number
+                            - "null"
                         currentKm:
-                          type: number
+                          type:
+                            - number
+                            - "null"
                         lastOilKm:
-                          type: number
+                          type:
+                            - number
+                            - "null"
                         lastOilDate:
-                          type: string
+                          type:
+                            - string
+                            - "null"
                         lastInspectionDate:
                           type:
                             - string
@@ -12988,13 +17112,32 @@ paths:
                           type:
                             - number
                             - "null"
+                        odometer:
+                          type: object
+                          properties:
+                            currentKm:
+                              type:
+                                - number
+                                - "null"
+                            previousKm:
+                              type:
+                                - number
+                                - "null"
+                          required:
+                            - currentKm
+                            - previousKm
+                          additionalProperties: false
                         stated:
                           type: object
                           properties:
                             lastOilKm:
-                              type: number
+                              type:
+                                - number
+                                - "null"
                             lastOilDate:
-                              type: string
+                              type:
+                                - string
+                                - "null"
                             lastInspectionDate:
                               type:
                                 - string
@@ -13017,18 +17160,45 @@ paths:
                                 type: string
                               km:
                                 type: number
+                              countsAsMileage:
+                                default: true
+                                type: boolean
                             required:
                               - id
                               - type
                               - date
                               - km
+                              - countsAsMileage
                             additionalProperties: false
+                        inService:
+                          anyOf:
+                            - type: object
+                              properties:
+                                workshopName:
+                                  type: string
+                                status:
+                                  type: string
+                                  enum:
+                                    - received
+                                    - diagnosing
+                                    - inProgress
+                                    - waitingParts
+                                    - ready
+                                promisedOn:
+                                  type: string
+                              required:
+                                - workshopName
+                                - status
+                              additionalProperties: false
+                            - type: "null"
                         health:
-                          type: string
-                          enum:
-                            - ok
-                            - dueSoon
-                            - overdue
+                          anyOf:
+                            - type: string
+                              enum:
+                                - ok
+                                - dueSoon
+                                - overdue
+                            - type: "null"
                         reminders:
                           type: array
                           items:
@@ -13081,8 +17251,10 @@ paths:
                         - oilIntervalDays
                         - inspectionIntervalDays
                         - previousKm
+                        - odometer
                         - stated
                         - careRecords
+                        - inService
                         - health
                         - reminders
                         - version
@@ -13149,20 +17321,26 @@ paths:
                   maxLength: 60
                 year:
                   anyOf:
-                    - type: number
-                    - type: string
-                      maxLength: 40
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
                 lastOilKm:
                   anyOf:
-                    - type: number
-                    - type: string
-                      maxLength: 40
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
                 lastOilDate:
-                  type: string
-                  format: date
-                  allOf:
-                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
-                    - pattern: ^(19|20)\d\d-
+                  anyOf:
+                    - type: string
+                      format: date
+                      allOf:
+                        - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                        - pattern: ^(19|20)\d\d-
+                    - type: "null"
                 lastInspectionDate:
                   anyOf:
                     - type: string
@@ -13177,17 +17355,15 @@ paths:
                   pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
                 currentKm:
                   anyOf:
-                    - type: number
-                    - type: string
-                      maxLength: 40
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
               required:
                 - plate
                 - brand
                 - model
-                - year
-                - lastOilKm
-                - lastOilDate
-                - currentKm
       security:
         - token: []
       responses:
@@ -13207,13 +17383,21 @@ paths:
                   model:
                     type: string
                   year:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   currentKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilDate:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   lastInspectionDate:
                     type:
                       - string
@@ -13228,13 +17412,32 @@ paths:
                     type:
                       - number
                       - "null"
+                  odometer:
+                    type: object
+                    properties:
+                      currentKm:
+                        type:
+                          - number
+                          - "null"
+                      previousKm:
+                        type:
+                          - number
+                          - "null"
+                    required:
+                      - currentKm
+                      - previousKm
+                    additionalProperties: false
                   stated:
                     type: object
                     properties:
                       lastOilKm:
-                        type: number
+                        type:
+                          - number
+                          - "null"
                       lastOilDate:
-                        type: string
+                        type:
+                          - string
+                          - "null"
                       lastInspectionDate:
                         type:
                           - string
@@ -13257,18 +17460,45 @@ paths:
                           type: string
                         km:
                           type: number
+                        countsAsMileage:
+                          default: true
+                          type: boolean
                       required:
                         - id
                         - type
                         - date
                         - km
+                        - countsAsMileage
                       additionalProperties: false
+                  inService:
+                    anyOf:
+                      - type: object
+                        properties:
+                          workshopName:
+                            type: string
+                          status:
+                            type: string
+                            enum:
+                              - received
+                              - diagnosing
+                              - inProgress
+                              - waitingParts
+                              - ready
+                          promisedOn:
+                            type: string
+                        required:
+                          - workshopName
+                          - status
+                        additionalProperties: false
+                      - type: "null"
                   health:
-                    type: string
-                    enum:
-                      - ok
-                      - dueSoon
-                      - overdue
+                    anyOf:
+                      - type: string
+                        enum:
+                          - ok
+                          - dueSoon
+                          - overdue
+                      - type: "null"
                   reminders:
                     type: array
                     items:
@@ -13321,8 +17551,10 @@ paths:
                   - oilIntervalDays
                   - inspectionIntervalDays
                   - previousKm
+                  - odometer
                   - stated
                   - careRecords
+                  - inService
                   - health
                   - reminders
                   - version
@@ -13387,13 +17619,21 @@ paths:
                   model:
                     type: string
                   year:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   currentKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilDate:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   lastInspectionDate:
                     type:
                       - string
@@ -13408,13 +17648,32 @@ paths:
                     type:
                       - number
                       - "null"
+                  odometer:
+                    type: object
+                    properties:
+                      currentKm:
+                        type:
+                          - number
+                          - "null"
+                      previousKm:
+                        type:
+                          - number
+                          - "null"
+                    required:
+                      - currentKm
+                      - previousKm
+                    additionalProperties: false
                   stated:
                     type: object
                     properties:
                       lastOilKm:
-                        type: number
+                        type:
+                          - number
+                          - "null"
                       lastOilDate:
-                        type: string
+                        type:
+                          - string
+                          - "null"
                       lastInspectionDate:
                         type:
                           - string
@@ -13437,18 +17696,45 @@ paths:
                           type: string
                         km:
                           type: number
+                        countsAsMileage:
+                          default: true
+                          type: boolean
                       required:
                         - id
                         - type
                         - date
                         - km
+                        - countsAsMileage
                       additionalProperties: false
+                  inService:
+                    anyOf:
+                      - type: object
+                        properties:
+                          workshopName:
+                            type: string
+                          status:
+                            type: string
+                            enum:
+                              - received
+                              - diagnosing
+                              - inProgress
+                              - waitingParts
+                              - ready
+                          promisedOn:
+                            type: string
+                        required:
+                          - workshopName
+                          - status
+                        additionalProperties: false
+                      - type: "null"
                   health:
-                    type: string
-                    enum:
-                      - ok
-                      - dueSoon
-                      - overdue
+                    anyOf:
+                      - type: string
+                        enum:
+                          - ok
+                          - dueSoon
+                          - overdue
+                      - type: "null"
                   reminders:
                     type: array
                     items:
@@ -13501,8 +17787,10 @@ paths:
                   - oilIntervalDays
                   - inspectionIntervalDays
                   - previousKm
+                  - odometer
                   - stated
                   - careRecords
+                  - inService
                   - health
                   - reminders
                   - version
@@ -13561,20 +17849,26 @@ paths:
                   maxLength: 60
                 year:
                   anyOf:
-                    - type: number
-                    - type: string
-                      maxLength: 40
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
                 lastOilKm:
                   anyOf:
-                    - type: number
-                    - type: string
-                      maxLength: 40
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
                 lastOilDate:
-                  type: string
-                  format: date
-                  allOf:
-                    - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
-                    - pattern: ^(19|20)\d\d-
+                  anyOf:
+                    - type: string
+                      format: date
+                      allOf:
+                        - pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                        - pattern: ^(19|20)\d\d-
+                    - type: "null"
                 lastInspectionDate:
                   anyOf:
                     - type: string
@@ -13616,13 +17910,21 @@ paths:
                   model:
                     type: string
                   year:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   currentKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilDate:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   lastInspectionDate:
                     type:
                       - string
@@ -13637,13 +17939,32 @@ paths:
                     type:
                       - number
                       - "null"
+                  odometer:
+                    type: object
+                    properties:
+                      currentKm:
+                        type:
+                          - number
+                          - "null"
+                      previousKm:
+                        type:
+                          - number
+                          - "null"
+                    required:
+                      - currentKm
+                      - previousKm
+                    additionalProperties: false
                   stated:
                     type: object
                     properties:
                       lastOilKm:
-                        type: number
+                        type:
+                          - number
+                          - "null"
                       lastOilDate:
-                        type: string
+                        type:
+                          - string
+                          - "null"
                       lastInspectionDate:
                         type:
                           - string
@@ -13666,18 +17987,45 @@ paths:
                           type: string
                         km:
                           type: number
+                        countsAsMileage:
+                          default: true
+                          type: boolean
                       required:
                         - id
                         - type
                         - date
                         - km
+                        - countsAsMileage
                       additionalProperties: false
+                  inService:
+                    anyOf:
+                      - type: object
+                        properties:
+                          workshopName:
+                            type: string
+                          status:
+                            type: string
+                            enum:
+                              - received
+                              - diagnosing
+                              - inProgress
+                              - waitingParts
+                              - ready
+                          promisedOn:
+                            type: string
+                        required:
+                          - workshopName
+                          - status
+                        additionalProperties: false
+                      - type: "null"
                   health:
-                    type: string
-                    enum:
-                      - ok
-                      - dueSoon
-                      - overdue
+                    anyOf:
+                      - type: string
+                        enum:
+                          - ok
+                          - dueSoon
+                          - overdue
+                      - type: "null"
                   reminders:
                     type: array
                     items:
@@ -13730,8 +18078,10 @@ paths:
                   - oilIntervalDays
                   - inspectionIntervalDays
                   - previousKm
+                  - odometer
                   - stated
                   - careRecords
+                  - inService
                   - health
                   - reminders
                   - version
@@ -13855,13 +18205,21 @@ paths:
                   model:
                     type: string
                   year:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   currentKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilDate:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   lastInspectionDate:
                     type:
                       - string
@@ -13876,13 +18234,32 @@ paths:
                     type:
                       - number
                       - "null"
+                  odometer:
+                    type: object
+                    properties:
+                      currentKm:
+                        type:
+                          - number
+                          - "null"
+                      previousKm:
+                        type:
+                          - number
+                          - "null"
+                    required:
+                      - currentKm
+                      - previousKm
+                    additionalProperties: false
                   stated:
                     type: object
                     properties:
                       lastOilKm:
-                        type: number
+                        type:
+                          - number
+                          - "null"
                       lastOilDate:
-                        type: string
+                        type:
+                          - string
+                          - "null"
                       lastInspectionDate:
                         type:
                           - string
@@ -13905,18 +18282,45 @@ paths:
                           type: string
                         km:
                           type: number
+                        countsAsMileage:
+                          default: true
+                          type: boolean
                       required:
                         - id
                         - type
                         - date
                         - km
+                        - countsAsMileage
                       additionalProperties: false
+                  inService:
+                    anyOf:
+                      - type: object
+                        properties:
+                          workshopName:
+                            type: string
+                          status:
+                            type: string
+                            enum:
+                              - received
+                              - diagnosing
+                              - inProgress
+                              - waitingParts
+                              - ready
+                          promisedOn:
+                            type: string
+                        required:
+                          - workshopName
+                          - status
+                        additionalProperties: false
+                      - type: "null"
                   health:
-                    type: string
-                    enum:
-                      - ok
-                      - dueSoon
-                      - overdue
+                    anyOf:
+                      - type: string
+                        enum:
+                          - ok
+                          - dueSoon
+                          - overdue
+                      - type: "null"
                   reminders:
                     type: array
                     items:
@@ -13969,8 +18373,10 @@ paths:
                   - oilIntervalDays
                   - inspectionIntervalDays
                   - previousKm
+                  - odometer
                   - stated
                   - careRecords
+                  - inService
                   - health
                   - reminders
                   - version
@@ -14049,13 +18455,21 @@ paths:
                   model:
                     type: string
                   year:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   currentKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilDate:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   lastInspectionDate:
                     type:
                       - string
@@ -14070,13 +18484,32 @@ paths:
                     type:
                       - number
                       - "null"
+                  odometer:
+                    type: object
+                    properties:
+                      currentKm:
+                        type:
+                          - number
+                          - "null"
+                      previousKm:
+                        type:
+                          - number
+                          - "null"
+                    required:
+                      - currentKm
+                      - previousKm
+                    additionalProperties: false
                   stated:
                     type: object
                     properties:
                       lastOilKm:
-                        type: number
+                        type:
+                          - number
+                          - "null"
                       lastOilDate:
-                        type: string
+                        type:
+                          - string
+                          - "null"
                       lastInspectionDate:
                         type:
                           - string
@@ -14099,18 +18532,45 @@ paths:
                           type: string
                         km:
                           type: number
+                        countsAsMileage:
+                          default: true
+                          type: boolean
                       required:
                         - id
                         - type
                         - date
                         - km
+                        - countsAsMileage
                       additionalProperties: false
+                  inService:
+                    anyOf:
+                      - type: object
+                        properties:
+                          workshopName:
+                            type: string
+                          status:
+                            type: string
+                            enum:
+                              - received
+                              - diagnosing
+                              - inProgress
+                              - waitingParts
+                              - ready
+                          promisedOn:
+                            type: string
+                        required:
+                          - workshopName
+                          - status
+                        additionalProperties: false
+                      - type: "null"
                   health:
-                    type: string
-                    enum:
-                      - ok
-                      - dueSoon
-                      - overdue
+                    anyOf:
+                      - type: string
+                        enum:
+                          - ok
+                          - dueSoon
+                          - overdue
+                      - type: "null"
                   reminders:
                     type: array
                     items:
@@ -14163,8 +18623,10 @@ paths:
                   - oilIntervalDays
                   - inspectionIntervalDays
                   - previousKm
+                  - odometer
                   - stated
                   - careRecords
+                  - inService
                   - health
                   - reminders
                   - version
@@ -14221,13 +18683,14 @@ paths:
                       maxLength: 40
                 lastOilKm:
                   anyOf:
-                    - type: number
-                    - type: string
-                      maxLength: 40
+                    - anyOf:
+                        - type: number
+                        - type: string
+                          maxLength: 40
+                    - type: "null"
               required:
                 - mistypedKm
                 - currentKm
-                - lastOilKm
       parameters:
         - schema:
             type: string
@@ -14255,13 +18718,21 @@ paths:
                   model:
                     type: string
                   year:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   currentKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilDate:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   lastInspectionDate:
                     type:
                       - string
@@ -14276,13 +18747,32 @@ paths:
                     type:
                       - number
                       - "null"
+                  odometer:
+                    type: object
+                    properties:
+                      currentKm:
+                        type:
+                          - number
+                          - "null"
+                      previousKm:
+                        type:
+                          - number
+                          - "null"
+                    required:
+                      - currentKm
+                      - previousKm
+                    additionalProperties: false
                   stated:
                     type: object
                     properties:
                       lastOilKm:
-                        type: number
+                        type:
+                          - number
+                          - "null"
                       lastOilDate:
-                        type: string
+                        type:
+                          - string
+                          - "null"
                       lastInspectionDate:
                         type:
                           - string
@@ -14305,18 +18795,45 @@ paths:
                           type: string
                         km:
                           type: number
+                        countsAsMileage:
+                          default: true
+                          type: boolean
                       required:
                         - id
                         - type
                         - date
                         - km
+                        - countsAsMileage
                       additionalProperties: false
+                  inService:
+                    anyOf:
+                      - type: object
+                        properties:
+                          workshopName:
+                            type: string
+                          status:
+                            type: string
+                            enum:
+                              - received
+                              - diagnosing
+                              - inProgress
+                              - waitingParts
+                              - ready
+                          promisedOn:
+                            type: string
+                        required:
+                          - workshopName
+                          - status
+                        additionalProperties: false
+                      - type: "null"
                   health:
-                    type: string
-                    enum:
-                      - ok
-                      - dueSoon
-                      - overdue
+                    anyOf:
+                      - type: string
+                        enum:
+                          - ok
+                          - dueSoon
+                          - overdue
+                      - type: "null"
                   reminders:
                     type: array
                     items:
@@ -14369,8 +18886,10 @@ paths:
                   - oilIntervalDays
                   - inspectionIntervalDays
                   - previousKm
+                  - odometer
                   - stated
                   - careRecords
+                  - inService
                   - health
                   - reminders
                   - version
@@ -14457,13 +18976,21 @@ paths:
                   model:
                     type: string
                   year:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   currentKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilKm:
-                    type: number
+                    type:
+                      - number
+                      - "null"
                   lastOilDate:
-                    type: string
+                    type:
+                      - string
+                      - "null"
                   lastInspectionDate:
                     type:
                       - string
@@ -14478,13 +19005,32 @@ paths:
                     type:
                       - number
                       - "null"
+                  odometer:
+                    type: object
+                    properties:
+                      currentKm:
+                        type:
+                          - number
+                          - "null"
+                      previousKm:
+                        type:
+                          - number
+                          - "null"
+                    required:
+                      - currentKm
+                      - previousKm
+                    additionalProperties: false
                   stated:
                     type: object
                     properties:
                       lastOilKm:
-                        type: number
+                        type:
+                          - number
+                          - "null"
                       lastOilDate:
-                        type: string
+                        type:
+                          - string
+                          - "null"
                       lastInspectionDate:
                         type:
                           - string
@@ -14507,18 +19053,45 @@ paths:
                           type: string
                         km:
                           type: number
+                        countsAsMileage:
+                          default: true
+                          type: boolean
                       required:
                         - id
                         - type
                         - date
                         - km
+                        - countsAsMileage
                       additionalProperties: false
+                  inService:
+                    anyOf:
+                      - type: object
+                        properties:
+                          workshopName:
+                            type: string
+                          status:
+                            type: string
+                            enum:
+                              - received
+                              - diagnosing
+                              - inProgress
+                              - waitingParts
+                              - ready
+                          promisedOn:
+                            type: string
+                        required:
+                          - workshopName
+                          - status
+                        additionalProperties: false
+                      - type: "null"
                   health:
-                    type: string
-                    enum:
-                      - ok
-                      - dueSoon
-                      - overdue
+                    anyOf:
+                      - type: string
+                        enum:
+                          - ok
+                          - dueSoon
+                          - overdue
+                      - type: "null"
                   reminders:
                     type: array
                     items:
@@ -14571,8 +19144,10 @@ paths:
                   - oilIntervalDays
                   - inspectionIntervalDays
                   - previousKm
+                  - odometer
                   - stated
                   - careRecords
+                  - inService
                   - health
                   - reminders
                   - version
@@ -15184,6 +19759,8 @@ paths:
                 properties:
                   configured:
                     type: boolean
+                  day:
+                    type: string
                   leftToday:
                     type: number
                   messages:
@@ -15213,10 +19790,14 @@ paths:
                         - text
                         - createdAt
                       additionalProperties: false
+                  hasEarlier:
+                    type: boolean
                 required:
                   - configured
+                  - day
                   - leftToday
                   - messages
+                  - hasEarlier
                 additionalProperties: false
         default:
           description: Default Response
@@ -15334,6 +19915,103 @@ paths:
                   - code
                   - message
                 additionalProperties: false
+  /advisor/exchanges:
+    get:
+      summary: The owner's questions with their answers, newest first
+      description: "Access: owner."
+      parameters:
+        - schema:
+            default: 20
+            type: integer
+            minimum: 1
+            maximum: 100
+          in: query
+          name: limit
+          required: false
+        - schema:
+            type: string
+            maxLength: 1000
+          in: query
+          name: cursor
+          required: false
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+          in: query
+          name: before
+          required: false
+      security:
+        - token: []
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                        motorcycleId:
+                          type:
+                            - string
+                            - "null"
+                        question:
+                          type: string
+                        answer:
+                          type: string
+                        createdAt:
+                          type: string
+                      required:
+                        - id
+                        - motorcycleId
+                        - question
+                        - answer
+                        - createdAt
+                      additionalProperties: false
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  code:
+                    type: string
+                  message:
+                    type: string
+                  fields:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type: string
+                  details:
+                    type: object
+                    propertyNames:
+                      type: string
+                    additionalProperties:
+                      type:
+                        - string
+                        - number
+                required:
+                  - code
+                  - message
+                additionalProperties: false
   /media:
     post:
       summary: Store the logo, the signature or an order's receipt, in place of the last
@@ -15355,6 +20033,20 @@ paths:
                   type: string
                   format: uuid
                   pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12})$
+                orderVersion:
+                  type: integer
+                  minimum: 1
+                  maximum: 9007199254740991
+                orderStatus:
+                  type: string
+                  enum:
+                    - received
+                    - diagnosing
+                    - inProgress
+                    - waitingParts
+                    - ready
+                    - delivered
+                    - cancelled
                 file:
                   type: string
                   format: binary
