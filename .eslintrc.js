@@ -79,7 +79,7 @@ module.exports = {
     mayNotImport(['./index.js', 'src/device/native/**'], screens),
     {
       files: ['App.tsx', 'src/**', 'domain/**'],
-            rules: {
+      rules: {
         // A phone refuses text outside a Text, even a stray space.
         'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
         'no-restricted-globals': [

@@ -86,12 +86,10 @@ async function openWorkshop(
     lon,
     phone,
     services,
-    prices: services
-      .slice(0, 3)
-      .map((service, place) => ({
-        service,
-        price: 35_000 + place * 40_000 + (name.length % 5) * 3_000,
-      })),
+    prices: services.slice(0, 3).map((service, place) => ({
+      service,
+      price: 35_000 + place * 40_000 + (name.length % 5) * 3_000,
+    })),
     hours: HOURS,
     listed: true,
   });

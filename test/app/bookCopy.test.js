@@ -58,9 +58,9 @@ describe('a book of 1,050 customers', () => {
 
   beforeAll(async () => {
     admin = await newAdmin(server);
-    const rows = inventCustomers(1_050, 1).map(({ name, phone }) => ({
-      name,
-      phone,
+    const rows = inventCustomers(1_050, 1).map(customer => ({
+      name: customer.name,
+      phone: customer.phone,
     }));
     await admin.post('/customers/import', { consent: true, rows });
   });
@@ -126,7 +126,7 @@ describe('a book of 1,050 customers', () => {
     beforeStoring(() => (signingOut ??= account.signOut()));
 
     await book.catchUp().catch(() => {});
-        await signingOut;
+    await signingOut;
 
     expect([...phone.stored.keys()]).toEqual(['phone/preferences']);
   });

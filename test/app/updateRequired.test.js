@@ -13,7 +13,7 @@ beforeEach(async () => {
     fakePhone({ network: fakeNetwork(deliver) }),
   );
   deliver.mockRejectedValue(errorAnswer(426, 'updateRequired'));
-    await enterMileage('10500');
+  await enterMileage('10500');
   await waitUntilGone('Save');
 });
 

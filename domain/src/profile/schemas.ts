@@ -12,7 +12,6 @@ export const profileFieldsSchema = newAccountSchema.pick({
   email: true,
   phone: true,
 });
-export type ProfileFields = z.output<typeof profileFieldsSchema>;
 
 export const profileEditSchema = changesOf(profileFieldsSchema).extend({
   version: versionSchema.optional(),
