@@ -16,14 +16,13 @@ import {
   findLinkedOwner,
   findOwnerOfCustomer,
 } from './customerMatchingQueries';
+import { listOwnersAt, type OwnersVisit } from './lookups';
 import { notifyOwner } from './notifications';
 import {
   asViewer,
   insertRow,
-  listOwnersAt,
   setInquiry,
   setReason,
-  type OwnersVisit,
   type Visitor,
 } from './queries';
 import { findAppointment, getAppointment } from './reading';

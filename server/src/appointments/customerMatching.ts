@@ -1,12 +1,11 @@
 import { holdsSlot, type Customer, type CustomerChoice } from '@guaya/domain';
 import { listCandidates } from '../customers/linkQueries';
 import {
-  findPlateHolder,
-  insertCustomer,
   insertCustomerMotorcycle,
   linkMotorcycle,
   transferMotorcycle,
-} from '../customers/queries';
+} from '../customers/motorcycleQueries';
+import { findPlateHolder, insertCustomer } from '../customers/queries';
 import type { Db } from '../database/db';
 import { HttpError, orNotFound } from '../http/HttpError';
 import {

@@ -10,10 +10,10 @@ import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
 import { confirmAt } from './confirmation';
+import { findOrderOf } from './lookups';
 import { notifyAdmin, notifyOwner } from './notifications';
 import { offerOtherTimes } from './offers';
 import {
-  findOrderOf,
   getRow,
   setArrived,
   setAwaitedAgain,

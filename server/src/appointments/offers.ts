@@ -7,8 +7,9 @@ import {
   workshopDays,
 } from '../workshops/calendar';
 import { readCalendar, type Calendar } from '../workshops/calendarQueries';
+import { listPending } from './lookups';
 import { notifyOwner } from './notifications';
-import { dropProposal, listPending, setProposal } from './queries';
+import { dropProposal, setProposal } from './queries';
 
 /** A start for each place after `start` that nobody holds or wants, soonest first. */
 function spareStartsAfter(

@@ -9,9 +9,9 @@ import {
   notifyOtherSide,
   type DecisionContext,
 } from './decisions';
+import { listOwnersToCome } from './lookups';
 import {
   dropProposal,
-  listOwnersToCome,
   setProposal,
   setReason,
   setRequestedStart,

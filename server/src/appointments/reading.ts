@@ -23,7 +23,7 @@ import { readCursor, toItemsPage } from '../http/paging';
 import type { Viewer } from '../http/viewer';
 import { withClosures } from './closures';
 import { lookalikesOf } from './customerMatching';
-import { findOrderOf } from './queries';
+import { findOrderOf } from './lookups';
 import {
   APPOINTMENTS_OF,
   hasOpenProposal,

@@ -9,13 +9,9 @@ import type { Viewer } from '../http/viewer';
 import { createOnce } from '../http/writes';
 import { admitContact } from '../inquiries/blocking';
 import { checkOwnersTime, followConfirmation } from './confirmation';
+import { checkRequestable, listOwnersToCome } from './lookups';
 import { notifyAdmin } from './notifications';
-import {
-  checkRequestable,
-  insertRow,
-  listOwnersToCome,
-  setReason,
-} from './queries';
+import { insertRow, setReason } from './queries';
 import { findAppointment, getAppointment } from './reading';
 
 export async function requestAppointment(

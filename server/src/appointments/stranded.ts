@@ -14,7 +14,7 @@ import {
   slotTimesOn,
 } from '../workshops/calendar';
 import { readCalendar } from '../workshops/calendarQueries';
-import { listWantedStarts } from './queries';
+import { listWantedStarts } from './lookups';
 import { listWhere } from './reading';
 import { IS_OVER_CAPACITY, STILL_TO_COME, WANTED_START } from './sqlFragments';
 

@@ -28,7 +28,7 @@ import {
   redeemLinkCode,
 } from './linking';
 import { deleteClaims, listLinkedWorkshops } from './linkQueries';
-import { linkMotorcycle, unlinkOwnerMotorcycle } from './queries';
+import { linkMotorcycle, unlinkOwnerMotorcycle } from './motorcycleQueries';
 
 export function ownerLinkRoutes(app: App): void {
   app.post(

@@ -17,7 +17,7 @@ import {
   spendClaim,
   storeLinkCode,
 } from './linkQueries';
-import { linkMotorcycle } from './queries';
+import { linkMotorcycle } from './motorcycleQueries';
 
 const CODE_LENGTH = 6;
 // Outlasts the code, because the form that it fills may wait for a signal.

@@ -7,7 +7,8 @@ import { HttpError } from '../http/HttpError';
 import { checkVersion } from '../http/writes';
 import { getCustomer, type WorkshopContext } from './context';
 import { blankCustomers } from './erasure';
-import { checkFleetSize, updateCustomer } from './queries';
+import { checkFleetSize } from './motorcycleQueries';
+import { updateCustomer } from './queries';
 
 const TABLES_THAT_FOLLOW = ['customer_motorcycles', 'orders', 'appointments'];
 

@@ -15,7 +15,7 @@ import {
   removeCustomerMotorcycle,
   transferMotorcycle,
   updateCustomerMotorcycle,
-} from './queries';
+} from './motorcycleQueries';
 import { addMotorcycleOnce, checkPlate } from './registration';
 
 /** A customer's motorcycles. */

@@ -20,13 +20,15 @@ import {
 } from './context';
 import { linkByClaim } from './linking';
 import {
+  insertCustomerMotorcycle,
+  transferMotorcycle,
+  updateCustomerMotorcycle,
+} from './motorcycleQueries';
+import {
   findDocumentHolder,
   findPlateHolder,
   insertCustomer,
-  insertCustomerMotorcycle,
-  transferMotorcycle,
   updateCustomer,
-  updateCustomerMotorcycle,
 } from './queries';
 
 /** Refuses a document that a customer other than `customerId` has. */

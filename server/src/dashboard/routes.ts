@@ -1,5 +1,5 @@
 import { bogotaDay, dashboardSchema } from '@guaya/domain';
-import { countAppointmentsOn } from '../appointments/queries';
+import { countAppointmentsOn } from '../appointments/lookups';
 import type { App } from '../http/types';
 import { orderScopeOf } from '../orders/scope';
 import { getFigures } from './queries';
