@@ -25,7 +25,8 @@ import { withClosures } from './closures';
 import { lookalikesOf } from './customerMatching';
 import { findOrderOf } from './lookups';
 import {
-  APPOINTMENTS_OF,
+  BELONGS_TO,
+  COLUMNS_FOR,
   hasOpenProposal,
   unanswered,
   WAITS_FOR,
@@ -82,12 +83,15 @@ export async function listWhere(
   const [order, beyond] = isSoonestFirst ? ['ASC', '>'] : ['DESC', '<'];
   const last = readCursor(cursor, sortKeySchema);
   const clauses = [
-    APPOINTMENTS_OF[viewer.side],
+    BELONGS_TO[viewer.side],
     ...conditions(bind),
     last && `(a.start, a.id) ${beyond} (${last.map(bind).join(', ')})`,
   ];
+  // Few lie ahead. MATERIALIZED keeps the planner from walking through the past to reach them.
   const rows = await db.all<StoredAppointment>(
-    `${clauses.filter(Boolean).join(' AND ')}
+    `WITH a AS ${isSoonestFirst ? 'MATERIALIZED' : ''} (
+       SELECT * FROM appointments a WHERE ${clauses.filter(Boolean).join(' AND ')})
+     SELECT ${COLUMNS_FOR[viewer.side]} FROM a
      ORDER BY a.start ${order}, a.id ${order} LIMIT ${bind(limit + 1)}`,
     values,
   );
@@ -154,7 +158,8 @@ export async function findAppointment(
   id: string,
 ): Promise<AppointmentDetail | undefined> {
   const rows = await db.all<StoredAppointment>(
-    `${APPOINTMENTS_OF[viewer.side]} AND a.id = $3`,
+    `SELECT ${COLUMNS_FOR[viewer.side]} FROM appointments a
+     WHERE ${BELONGS_TO[viewer.side]} AND a.id = $3`,
     [viewer.id, viewer.now, id],
   );
   const [appointment] = await withClosures(db, rows, viewer.now);

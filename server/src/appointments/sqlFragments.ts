@@ -73,21 +73,19 @@ const SHARED_COLUMNS = `
    FROM workshops WHERE id = a.workshop_id) AS workshop,
   ${countHolders(`holder.start = ${WANTED_START}`)} >= ${CAPACITY} AS is_time_taken`;
 
-/** Each side's `Appointment`s. The owner's never touch the workshop's book. */
-export const APPOINTMENTS_OF = {
+/** Each side's `Appointment`. The owner's never touches the workshop's book. */
+export const COLUMNS_FOR = {
   owner: `
-    SELECT ${SHARED_COLUMNS}, NULL AS customer_id, 0 AS rivals,
+    ${SHARED_COLUMNS}, NULL AS customer_id, 0 AS rivals,
       false AS is_over_capacity, false AS is_reminded,
       (SELECT ${PERSON} FROM users WHERE id = $1) AS person,
-      (SELECT ${MOTORCYCLE} FROM motorcycles WHERE id = a.motorcycle_id) AS motorcycle
-    FROM appointments a WHERE ${BELONGS_TO.owner}`,
+      (SELECT ${MOTORCYCLE} FROM motorcycles WHERE id = a.motorcycle_id)  AS motorcycle`,
   workshop: `
-    SELECT ${SHARED_COLUMNS}, a.customer_id,
+    ${SHARED_COLUMNS}, a.customer_id,
       ${ofPerson(PERSON)} AS person, ${ofMotorcycle(MOTORCYCLE)} AS motorcycle,
       ${IS_OVER_CAPACITY} AS is_over_capacity, ${IS_REMINDED} AS is_reminded,
       (SELECT count(*) FROM appointments rival
        WHERE ${unanswered('a')} AND a.start > $2 AND ${unanswered('rival')} AND rival.id <> a.id
          AND rival.workshop_id = $1 AND rival.start = a.start
-         AND ${countHolders('holder.start = a.start')} + 1 >= ${CAPACITY}) AS rivals
-    FROM appointments a WHERE ${BELONGS_TO.workshop}`,
+         AND ${countHolders('holder.start = a.start')} + 1 >= ${CAPACITY})  AS rivals`,
 };

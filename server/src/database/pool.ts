@@ -23,6 +23,8 @@ export function createPool(databaseUrl: string, config?: PoolConfig): Pool {
     statement_timeout: 10_000,
     query_timeout: 12_000,
     idle_in_transaction_session_timeout: 20_000,
+    // Compiling a query costs 100 ms, and these take one or two.
+    options: '-c jit=off',
     ...config,
   });
   // A lost connection fails its query and is replaced by the pool. It also

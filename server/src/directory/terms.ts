@@ -109,6 +109,9 @@ export async function readSearchText(
     ? [...words.slice(0, mention.start), ...words.slice(mention.end)]
     : words;
   const town = mention?.town;
+  const meaningful = otherWords.filter(
+    ({ meanings }) => !meanings.some(isFiller),
+  );
 
   const asked: Term[] = [
     ...(town
@@ -119,9 +122,7 @@ export async function readSearchText(
       tags: streetTags(typed),
       isRequired: false,
     })),
-    ...otherWords
-      .filter(({ meanings }) => !meanings.some(isFiller))
-      .map(termOf),
+    ...meaningful.map(termOf),
   ];
   if (asked.length === 0) {
     return readFillers(db, words);
@@ -135,7 +136,7 @@ export async function readSearchText(
     return { terms: asked, ignoredWords: [], town, phrase };
   }
   // Thousands may share a word's start, and there is nothing to leave out.
-  if (asked.length === 1 && !words.some(word => word.isWhole)) {
+  if (asked.length === 1 && !meaningful.some(word => word.isWhole)) {
     return { terms: asked, ignoredWords: [] };
   }
   const reading = await bestFit(db, asked);
