@@ -16,7 +16,12 @@ import {
 import { readCalendar } from '../workshops/calendarQueries';
 import { listWantedStarts } from './lookups';
 import { listWhere } from './reading';
-import { IS_OVER_CAPACITY, STILL_TO_COME, WANTED_START } from './sqlFragments';
+import {
+  hasOpenProposal,
+  IS_OVER_CAPACITY,
+  STILL_TO_COME,
+  unanswered,
+} from './sqlFragments';
 
 /** What a change of hours, a block or a lower capacity has left without a place. */
 export async function listStranded(
@@ -44,8 +49,8 @@ export async function listStranded(
   }
   return listWhere(db, workshop, { ...page, isSoonestFirst: true }, bind => [
     STILL_TO_COME,
-    `(${WANTED_START} = ANY(${bind(closed)})
-      OR a.status = 'confirmed' AND a.start = ANY(${bind(closed)})
+    `(a.start = ANY(${bind(closed)}) AND (a.status = 'confirmed' OR ${unanswered('a')})
+      OR a.proposed_start = ANY(${bind(closed)}) AND ${hasOpenProposal('a')}
       OR a.start = ANY(${bind(overfull)}) AND ${IS_OVER_CAPACITY})`,
   ]);
 }
