@@ -2,7 +2,7 @@ import { errorBodySchema, idSchema, isErrorCode } from '@guaya/domain';
 import type { StoredItem } from '@storage/JsonStore';
 import { z } from 'zod';
 import type { Change } from '../change';
-import { COMMAND_TYPES, definitionOf } from '../commands';
+import { COMMAND_TYPES, definitionOf, type CommandType } from '../commands';
 import { requestToCommand } from './requestToCommand';
 
 export interface Entry {
@@ -15,6 +15,15 @@ export interface Entry {
 const errorCodeSchema = z
   .string()
   .transform(code => (isErrorCode(code) ? code : 'unexpected'));
+
+/** A rule made stricter since it was saved is the server's to apply, so that the tray can offer to correct it. */
+function readPayload(type: CommandType, stored: unknown): unknown {
+  const { data, error } = definitionOf({ type }).schema.safeParse(stored);
+  if (error?.issues.some(({ code }) => code !== 'custom')) {
+    throw error;
+  }
+  return data ?? stored;
+}
 
 export const changeSchema = z
   .object({
@@ -35,7 +44,7 @@ export const changeSchema = z
     change =>
       ({
         ...change,
-        payload: definitionOf(change).schema.parse(change.payload),
+        payload: readPayload(change.type, change.payload),
       }) as Change,
   );
 

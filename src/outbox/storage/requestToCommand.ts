@@ -38,7 +38,10 @@ const COMMAND_OF_ROUTE: Record<
   string,
   (request: OldRequest) => [string, object]
 > = {
-  'POST /customers': ({ body }) => ['registerCustomer', body],
+  'POST /customers': ({ body }) => [
+    'registerCustomer',
+    { ...body, otherPhones: [] },
+  ],
   'PUT /customers/:id': ({ id, edit }) => [
     'editCustomer',
     { ...edit, target: id },
