@@ -89,7 +89,11 @@ export class Runtime {
       book,
       phoneData,
       userData,
-      onErasure: () => this.forgetRemovedCustomers(),
+      onErasure: () => {
+        this.forgetRemovedCustomers();
+        // The team's notifications name whoever wrote or booked.
+        device.notifier.cancelAll().catch(() => {});
+      },
       // The language is the phone's. Silence was this user's choice.
       onEnded: () => this.changePreferences({ notifications: true }),
     });

@@ -48,3 +48,19 @@ test('another phone at the counter drops the inquiry of a rider who deleted thei
     expect(everythingStored(phone)).not.toMatch(/Camila|llantas/),
   );
 });
+
+test('the notification of their message is withdrawn', async () => {
+  const admin = await newAdmin(server);
+  const rider = await newOwner(server);
+  const phone = await openApp({ as: admin, tab: 'Menu' });
+  await waitFor(() => expect(phone.stored.has('user/noticeCursor')).toBe(true));
+  await rider.post('/inquiries', {
+    workshopId: admin.workshop.id,
+    message: '¿Tienen llantas?',
+  });
+  await waitFor(() => expect(phone.notifier.shown).toHaveLength(1));
+
+  await rider.delete('/me', { password: PASSWORD });
+
+  await waitFor(() => expect(phone.notifier.shown).toEqual([]));
+});

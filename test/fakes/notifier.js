@@ -28,6 +28,7 @@ export function fakeNotifier() {
 
     async cancelAll() {
       notifier.pending.clear();
+      notifier.shown = [];
     },
 
     onTap(listener) {
