@@ -109,7 +109,7 @@ test('two new accounts do the core job, from sign-up to a confirmed appointment'
       Placa: 'HJK21E',
       Marca: 'Yamaha',
       Línea: 'FZ 150',
-      Año: '2022',
+      'Modelo (año)': '2022',
       'Kilometraje actual': '10.000',
       'Kilometraje del cambio': '9.800',
     });
