@@ -100,7 +100,7 @@ export function listCandidates(
        SELECT customer_id FROM customer_motorcycles
        WHERE workshop_id = $1 AND plate = $2 AND removed_at IS NULL
        UNION (SELECT id FROM customers
-        WHERE workshop_id = $1 AND (phone = $3 OR $3 = ANY(other_phones)) LIMIT 5)
+        WHERE workshop_id = $1 AND (phone = $3 OR other_phones @> ARRAY[$3]) LIMIT 5)
      ) ORDER BY c.name`,
     [workshopId, motorcycle.plate, owner.phone],
   );

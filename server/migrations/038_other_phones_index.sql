@@ -1,0 +1,1 @@
+CREATE INDEX ON customers USING gin (other_phones);
