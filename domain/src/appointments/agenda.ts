@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   bogotaInstant,
+  bogotaTime,
   daySchema,
   plusDays,
   WEEK,
@@ -12,7 +13,6 @@ import {
   workshopDaySchema,
   type Closure,
 } from '../workshops/calendar';
-import { bogotaTime } from '../workshops/hours';
 import { blockSchema, type Block } from './blocks';
 import { appointmentSchema } from './records';
 import { appointmentStage, holdsSlot, openProposal } from './rules';

@@ -38,6 +38,12 @@ export function bogotaDay(instant: Date | string): Day {
   return utcDay(new Date(instant).getTime() - BEHIND_UTC_MS);
 }
 
+/** What Bogotá's clock shows at an instant, as `HH:mm`. Times compare as text. */
+export function bogotaTime(instant: Date | string): string {
+  const clock = new Date(new Date(instant).getTime() - BEHIND_UTC_MS);
+  return clock.toISOString().slice(11, 16);
+}
+
 /** The ISO instant at which Bogotá's clock shows `time` (`HH:mm`) on `day`. */
 export function bogotaInstant(day: Day, time: string = '00:00'): string {
   return new Date(`${day}T${time}:00${BOGOTA_OFFSET}`).toISOString();

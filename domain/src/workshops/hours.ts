@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { WEEK, type Weekday } from '../common';
-import { bogotaDay, bogotaInstant } from '../common/dates';
 
 const MAX_STRETCHES_A_DAY = 4;
 
@@ -13,13 +12,6 @@ export interface OpenStretch {
 }
 
 export type WeeklyHours = Record<Weekday, OpenStretch[]>;
-
-/** What Bogotá's clock shows at an instant, as `HH:mm`. Times compare as text. */
-export function bogotaTime(instant: Date | string): string {
-  const sinceMidnight =
-    new Date(instant).getTime() - Date.parse(bogotaInstant(bogotaDay(instant)));
-  return timeAtMinute(Math.floor(sinceMidnight / 60_000));
-}
 
 /** Minutes since midnight, as `HH:mm`. */
 export function timeAtMinute(minutes: number): string {

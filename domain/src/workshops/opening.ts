@@ -1,6 +1,7 @@
 import {
   bogotaDay,
   bogotaInstant,
+  bogotaTime,
   plusDays,
   weekdayOf,
   type Day,
@@ -12,7 +13,7 @@ import {
   type HolidayName,
   type Timetable,
 } from './calendar';
-import { bogotaTime, type OpenStretch } from './hours';
+import type { OpenStretch } from './hours';
 import type { Listing } from './listings';
 
 /** A break that starts between these times is lunch. */

@@ -94,13 +94,17 @@ export async function searchDirectory(
   if (!reading) {
     return { items: [], nextCursor: null };
   }
-  const terms = query.service
-    ? [...reading.terms, { tags: [serviceTag(query.service)] }]
-    : reading.terms;
+  const chosen = query.service ? [{ tags: [serviceTag(query.service)] }] : [];
+  const terms = [...reading.terms, ...chosen];
   const position = positionOf(query);
   const centre = position ?? reading.town ?? MIDDLE_OF_COLOMBIA;
 
-  const filters = { terms, ids: reading.ids, openNow: query.openNow };
+  const filters = {
+    // Those with these ids are known to fit what was typed.
+    terms: reading.ids ? chosen : terms,
+    ids: reading.ids,
+    openNow: query.openNow,
+  };
   const namesake = await findNamesake(db, reading, filters, centre, now);
   const others = await readRows(
     db,
