@@ -95,12 +95,15 @@ export function listCandidates(
     owner,
   }: { motorcycle: { plate: string }; owner: { phone: string } },
 ): Promise<Customer[]> {
+    // MATERIALIZED keeps the limit from tempting the planner to scan the book.
   return db.all(
-    `SELECT ${CUSTOMER_COLUMNS} FROM customers c WHERE c.id IN (
+    `WITH with_phone AS MATERIALIZED (
+       SELECT id FROM customers
+       WHERE workshop_id = $1 AND (phone = $3 OR other_phones @> ARRAY[$3]))
+     SELECT ${CUSTOMER_COLUMNS} FROM customers c WHERE c.id IN (
        SELECT customer_id FROM customer_motorcycles
        WHERE workshop_id = $1 AND plate = $2 AND removed_at IS NULL
-       UNION (SELECT id FROM customers
-        WHERE workshop_id = $1 AND (phone = $3 OR other_phones @> ARRAY[$3]) LIMIT 5)
+              UNION (SELECT id FROM with_phone LIMIT 5)
      ) ORDER BY c.name`,
     [workshopId, motorcycle.plate, owner.phone],
   );
