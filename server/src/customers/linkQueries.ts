@@ -95,7 +95,7 @@ export function listCandidates(
     owner,
   }: { motorcycle: { plate: string }; owner: { phone: string } },
 ): Promise<Customer[]> {
-    // MATERIALIZED keeps the limit from tempting the planner to scan the book.
+  // MATERIALIZED keeps the limit from tempting the planner to scan the book.
   return db.all(
     `WITH with_phone AS MATERIALIZED (
        SELECT id FROM customers
