@@ -60,7 +60,7 @@ test('they are removed after that', async () => {
 
   await restartAfter(31);
 
-  expect(storedText()).not.toContain('Luz Peña');
+  expect([...phone.stored.keys()]).toEqual(['phone/preferences']);
 });
 
 test('they do not expire while their user is signed in', async () => {
@@ -74,5 +74,5 @@ test('they go at once when the account is deleted on another phone', async () =>
 
   await runtime.outbox.flush();
 
-  expect(storedText()).not.toContain('Luz Peña');
+  expect([...phone.stored.keys()]).toEqual(['phone/preferences']);
 });
