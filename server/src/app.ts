@@ -1,8 +1,5 @@
 import Fastify from 'fastify';
-import {
-  serializerCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 import { readAccessTokens } from './accounts/accessTokens';
 import type { PasswordHasher } from './accounts/passwords';
@@ -14,11 +11,11 @@ import { guardRoutes } from './http/access';
 import { AccountQueues } from './http/AccountQueues';
 import { requireAppVersion } from './http/appVersion';
 import { answerErrors } from './http/errors';
-
 import { keepAnswersLean } from './http/leanAnswers';
 import { loggerFor, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rateLimits';
+import { serializeWithZod } from './http/serialization';
 import { takeTurns } from './http/turns';
 import type { App } from './http/types';
 import { validateWithZod } from './http/validation';
@@ -52,7 +49,7 @@ export async function buildApp(parts: AppParts): Promise<App> {
   app.decorate('clock', parts.clock);
   app.decorate('hashPassword', parts.hashPassword);
   app.setValidatorCompiler(validateWithZod);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeWithZod);
   answerErrors(app);
 
   await keepAnswersLean(app);
