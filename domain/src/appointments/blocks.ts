@@ -3,7 +3,11 @@ import { daySchema, type Day } from '../common/dates';
 import { idSchema, orNull } from '../common/records';
 import { requiredText } from '../common/text';
 import { MINUTES_A_SLOT } from '../workshops/calendar';
-import { timeAtMinute, type OpenStretch } from '../workshops/hours';
+import {
+  minuteAtTime,
+  timeAtMinute,
+  type OpenStretch,
+} from '../workshops/hours';
 
 const slotEdgeSchema = z
   .string()
@@ -52,6 +56,5 @@ export function withSlotTapped(
 }
 
 function slotEnd(time: string): string {
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return timeAtMinute(hours * 60 + minutes + MINUTES_A_SLOT);
+  return timeAtMinute(minuteAtTime(time) + MINUTES_A_SLOT);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bogotaInstant, daySchema, weekdayOf, type Day } from '../common';
-import { timeAtMinute, type OpenStretch } from './hours';
+import { minuteAtTime, timeAtMinute, type OpenStretch } from './hours';
 import type { Workshop } from './schemas';
 
 export const MINUTES_A_SLOT = 30;
@@ -58,19 +58,20 @@ export function closureOn(
  * Slots start on the hour and the half hour, whatever the opening time. So
  * two of them never partly overlap, even across a change of hours.
  */
-const SLOTS_OF_A_DAY: OpenStretch[] = Array.from(
+const SLOT_TIMES = Array.from(
   { length: (24 * 60) / MINUTES_A_SLOT },
-  (_, index) => ({
-    from: timeAtMinute(index * MINUTES_A_SLOT),
-    to: timeAtMinute((index + 1) * MINUTES_A_SLOT),
-  }),
+  (_, index) => timeAtMinute(index * MINUTES_A_SLOT),
 );
 
 /** When each slot starts that fits wholly inside one of the stretches. */
 export function slotTimesIn(stretches: OpenStretch[]): string[] {
-  return SLOTS_OF_A_DAY.filter(slot =>
-    stretches.some(({ from, to }) => from <= slot.from && slot.to <= to),
-  ).map(slot => slot.from);
+  const times: string[] = [];
+  for (const { from, to } of stretches) {
+    const first = Math.ceil(minuteAtTime(from) / MINUTES_A_SLOT);
+    const end = Math.floor(minuteAtTime(to) / MINUTES_A_SLOT);
+    times.push(...SLOT_TIMES.slice(first, end));
+  }
+  return times;
 }
 
 /** The free slots closest to an instant, in order of time. */

@@ -20,6 +20,11 @@ export function timeAtMinute(minutes: number): string {
     .join(':');
 }
 
+/** `HH:mm`, as minutes since midnight. */
+export function minuteAtTime(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
 const clockTimeSchema = z.string().regex(CLOCK_TIME, 'hoursTimeInvalid');
 
 const stretchSchema = z

@@ -2,6 +2,7 @@ import { WEEK, type Weekday } from '../common/dates';
 import { MINUTES_A_SLOT } from './calendar';
 import {
   dayHoursSchema,
+  minuteAtTime,
   timeAtMinute,
   type OpenStretch,
   type WeeklyHours,
@@ -57,8 +58,7 @@ export function withTimeStepped(
   direction: -1 | 1,
 ): OpenStretch[] | null {
   function step(time: string): string {
-    const [hours = 0, minutes = 0] = time.split(':').map(Number);
-    return timeAtMinute(hours * 60 + minutes + direction * MINUTES_A_SLOT);
+    return timeAtMinute(minuteAtTime(time) + direction * MINUTES_A_SLOT);
   }
   return ifValid(
     stretches.map((stretch, place) =>
