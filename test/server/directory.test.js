@@ -30,13 +30,13 @@ async function everyPage(query) {
 }
 
 /** Workshops within 10 km of here, many of them sharing a spot. */
-async function addCrowd(size) {
+async function addCrowd(size, name = 'Taller') {
   await server.db.run(
     `INSERT INTO workshops (name, address, city, lat, lon, phone, hours, listed)
-     SELECT 'Taller', 'Calle 1', 'Medellín', 6.2 + n % 7 * 0.017, -75.63 + n % 3 * 0.043,
+     SELECT $3, 'Calle 1', 'Medellín', 6.2 + n % 7 * 0.017, -75.63 + n % 3 * 0.043,
        '+576045550100', $2, true
      FROM generate_series(1, $1::int) n`,
-    [size, WORKSHOP.hours],
+    [size, WORKSHOP.hours, name],
   );
   await indexNewWorkshops(server.db);
 }
@@ -157,6 +157,30 @@ test.each([
   },
 );
 
+describe('a word that was searched for a moment ago', () => {
+  test.each([
+    ['nobody', 0, 'Motorepa'],
+    ['few', 3, 'Motolandia'],
+    ['many', 150, 'Motomundo'],
+  ])('and that %s had, finds a new workshop', async (_, size, q) => {
+    await addCrowd(size, q);
+    await search({ q });
+
+    await newAdmin(server, { name: `${q} Nuevo`, ...HERE });
+
+    expect((await namesFound({ ...HERE, q }))[0]).toBe(`${q} Nuevo`);
+  });
+
+  test('finds none of the many that have left the directory since', async () => {
+    await addCrowd(150, 'Motoexpress');
+    await search({ q: 'motoexpress' });
+
+    await server.db.run('UPDATE workshops SET listed = false');
+
+    expect(await namesFound({ q: 'motoexpress' })).toEqual([]);
+  });
+});
+
 describe('a workshop whose name is only a service or a town', () => {
   const ACROSS_TOWN = { lat: 6.35, lon: -75.5 };
 
@@ -270,6 +294,15 @@ describe("a card's next free time", () => {
     await newAdmin(server, { minNoticeMinutes: 75 });
 
     expect(await nextFreeAt()).toBe(today('11:30'));
+  });
+
+  test('is found beyond a fortnight of holidays', async () => {
+    const admin = await newAdmin(server);
+    await admin.put('/workshop/closures', {
+      closedDates: [{ from: '2027-02-01', to: '2027-02-15' }],
+    });
+
+    expect(await nextFreeAt()).toBe('2027-02-16T13:00:00.000Z');
   });
 
   test('is null for a workshop that is shut for months', async () => {

@@ -5,3 +5,11 @@ export type Bind = (value: unknown) => string;
 export function bindInto(values: unknown[]): Bind {
   return value => `$${values.push(value)}`;
 }
+
+/**
+ * PostgreSQL plans a statement afresh on every call while knowing a value, such
+ * as a limit, lowers its estimate. Hide one that should not change the plan.
+ */
+export function hiddenFromPlanner(placeholder: string, type: string): string {
+  return `CAST((SELECT ${placeholder}::${type}) AS ${type})`;
+}

@@ -1,5 +1,5 @@
 import { bogotaDay, bogotaTime, weekdayOf } from '@guaya/domain';
-import type { Bind } from '../database/binding';
+import { hiddenFromPlanner, type Bind } from '../database/binding';
 import { holidayOn } from '../workshops/holidays';
 import { hourTag } from '../workshops/tags';
 import { tagQueryOf, type Term } from './terms';
@@ -35,7 +35,7 @@ export function conditionOf(
 
   return [
     'listed',
-    ids && `id = ANY(${bind(ids)})`,
+    ids && `id = ANY(${hiddenFromPlanner(bind(ids), 'uuid[]')})`,
     exceptId && `id <> ${bind(exceptId)}`,
     tagQuery && `tags @@ ${bind(tagQuery)}::tsquery`,
     openNow && openAt(now, bind),

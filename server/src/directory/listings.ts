@@ -6,15 +6,13 @@ import {
   type User,
 } from '@guaya/domain';
 import type { Db } from '../database/db';
-import type { BookingSettings } from '../workshops/calendarQueries';
 import { holidayOn } from '../workshops/holidays';
 
-export const LISTING_COLUMNS = `
-  id, name, address, city, lat, lon, phone, services, prices, hours, logo_key,
-  opens_on_holidays, closed_dates, capacity, min_notice_minutes`;
+/** A listing's columns that are not also its calendar's. */
+export const PROFILE_COLUMNS =
+  'name, address, city, lat, lon, phone, to_json(services) AS services, prices, logo_key';
 
-export type ListingRow = Omit<Listing, 'today' | 'distanceKm'> &
-  BookingSettings;
+export type ListingRow = Omit<Listing, 'today' | 'distanceKm'>;
 
 /** An unlisted workshop exists for its own staff only. */
 const VISIBLE_WORKSHOP = 'workshops WHERE id = $1 AND (listed OR id = $2)';
@@ -25,7 +23,18 @@ export function toListing(
   distanceKm: number | null,
 ): Listing {
   return {
-    ...row,
+    id: row.id,
+    name: row.name,
+    address: row.address,
+    city: row.city,
+    lat: row.lat,
+    lon: row.lon,
+    phone: row.phone,
+    services: row.services,
+    prices: row.prices,
+    hours: row.hours,
+    logoKey: row.logoKey,
+    opensOnHolidays: row.opensOnHolidays,
     closedDates: row.closedDates.filter(({ to }) => to >= today),
     today: listingDay(row, today, holidayOn),
     distanceKm,
@@ -47,7 +56,8 @@ export async function getListing(
   now: Date,
 ): Promise<Listing> {
   const row = await db.one<ListingRow>(
-    `SELECT ${LISTING_COLUMNS} FROM ${VISIBLE_WORKSHOP}`,
+    `SELECT id, hours, opens_on_holidays, closed_dates, ${PROFILE_COLUMNS}
+     FROM ${VISIBLE_WORKSHOP}`,
     [id, viewer.workshopId],
   );
   return toListing(row, bogotaDay(now), null);

@@ -9,10 +9,13 @@ import {
 } from '@guaya/domain';
 import type { App } from '../http/types';
 import { findPlaces } from './geocode';
+import { ListedWords } from './ListedWords';
 import { getListing } from './listings';
 import { searchDirectory } from './search';
 
 export function directoryRoutes(app: App): void {
+  const listed = new ListedWords(app.db);
+
   app.get(
     '/workshops',
     {
@@ -23,7 +26,7 @@ export function directoryRoutes(app: App): void {
         response: { 200: itemsPageOf(foundListingSchema) },
       },
     },
-    request => searchDirectory(app.db, request.query, app.clock()),
+    request => searchDirectory(app.db, listed, request.query, app.clock()),
   );
 
   app.get(

@@ -11,14 +11,15 @@ import {
   type PageQuery,
 } from '@guaya/domain';
 import { z } from 'zod';
-import { bindInto } from '../database/binding';
+import { bindInto, hiddenFromPlanner } from '../database/binding';
 import type { Db } from '../database/db';
 import { readCursor, toItemsPage } from '../http/paging';
-import { nextFreeTimes } from '../workshops/calendar';
+import { nearDays, nextFreeTimes } from '../workshops/calendar';
+import { calendarColumns, type Calendar } from '../workshops/calendarQueries';
 import { serviceTag } from '../workshops/tags';
 import { conditionOf, type Filters } from './filters';
-import { LISTING_COLUMNS, toListing, type ListingRow } from './listings';
-import { firstFitting } from './spellingQueries';
+import type { ListedWords } from './ListedWords';
+import { PROFILE_COLUMNS, toListing, type ListingRow } from './listings';
 import {
   readSearchText,
   serviceFitting,
@@ -27,7 +28,7 @@ import {
 } from './terms';
 
 /** `rank` is the distance on the map. */
-type RankedRow = ListingRow & { rank: number };
+type RankedRow = ListingRow & Calendar & { rank: number };
 
 const sortKeySchema = z.tuple([z.number(), idSchema]);
 
@@ -45,17 +46,18 @@ function readRows(
   const bind = bindInto(values);
   const rank = `spot <-> map_spot(${bind(lat)}, ${bind(lon)})`;
   const last = readCursor(query.cursor, sortKeySchema);
-  const count = bind(query.limit + 1);
+  const count = hiddenFromPlanner(bind(query.limit + 1), 'int');
   const isPastCursor = last
     ? `(${rank}, id) > (${last.map(bind).join(', ')})`
     : 'true';
   // The index cannot break ties by id, so the limit takes every tied row with it.
   return db.all(
-    `SELECT * FROM (
-       SELECT ${LISTING_COLUMNS}, ${rank} AS rank FROM workshops
+    `SELECT ${PROFILE_COLUMNS}, ${calendarColumns(nearDays(now), bind)}, rank
+     FROM (
+       SELECT *, ${rank} AS rank FROM workshops
        WHERE ${conditionOf(query, now, bind)} AND ${isPastCursor}
        ORDER BY rank FETCH FIRST ${count} ROWS WITH TIES
-     ) page ORDER BY rank, id LIMIT ${count}`,
+     ) w ORDER BY rank, id LIMIT ${count}`,
     values,
   );
 }
@@ -63,6 +65,7 @@ function readRows(
 /** The workshop in the area that is called just what was typed, ranked before any other. */
 async function findNamesake(
   db: Db,
+  listed: ListedWords,
   { phrase = [], town }: Reading,
   filters: Filters,
   centre: Coordinates,
@@ -70,7 +73,7 @@ async function findNamesake(
 ): Promise<RankedRow | undefined> {
   const terms = [...filters.terms, ...phrase.map(tag => ({ tags: [tag] }))];
   const fitting =
-    phrase.length > 0 && (await firstFitting(db, [tagQueryOf(terms)]));
+    phrase.length > 0 && (await listed.firstFitting([tagQueryOf(terms)]));
   if (!fitting) {
     return undefined;
   }
@@ -87,10 +90,11 @@ async function findNamesake(
 
 export async function searchDirectory(
   db: Db,
+  listed: ListedWords,
   query: DirectoryQuery,
   now: Date,
 ): Promise<ItemsPage<FoundListing>> {
-  const reading = await readSearchText(db, query.q ?? '');
+  const reading = await readSearchText(listed, query.q ?? '');
   if (!reading) {
     return { items: [], nextCursor: null };
   }
@@ -105,7 +109,14 @@ export async function searchDirectory(
     ids: reading.ids,
     openNow: query.openNow,
   };
-  const namesake = await findNamesake(db, reading, filters, centre, now);
+  const namesake = await findNamesake(
+    db,
+    listed,
+    reading,
+    filters,
+    centre,
+    now,
+  );
   const others = await readRows(
     db,
     { ...query, ...filters, exceptId: namesake?.id },
@@ -118,12 +129,12 @@ export async function searchDirectory(
   const today = bogotaDay(now);
 
   return {
-    ...page,
+    nextCursor: page.nextCursor,
     items: page.items.map(row => ({
-      ...toListing(row, today, position && kilometresBetween(position, row)),
       nextFreeAt: nextFree.get(row.id) ?? null,
       matchedService: serviceFitting(terms, row.services),
       ignoredWords: reading.ignoredWords,
+      ...toListing(row, today, position && kilometresBetween(position, row)),
     })),
   };
 }

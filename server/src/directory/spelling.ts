@@ -1,12 +1,8 @@
 import { forgivingCost, spellingOf } from '@guaya/domain';
-import type { Db } from '../database/db';
 import { typoTags } from '../workshops/tags';
 import { COMMON_WORDS, servicesCalled } from '../workshops/vocabulary';
 import { joinedPairs } from '../workshops/words';
-import { sampleWords } from './spellingQueries';
-
-/** How many workshops are looked at for a word as typed, and for its near misses. */
-const SAMPLE = { asTyped: 5, nearMisses: 20 };
+import type { FittingIds, ListedWords } from './ListedWords';
 
 const COMMON_SPELLINGS = [...COMMON_WORDS].map(spellingOf);
 
@@ -14,8 +10,8 @@ export interface ReadWord {
   typed: string;
   /** Itself, or what it is a misspelling of. */
   meanings: string[];
-  /** False when it may be only the start of a word. */
-  isWhole: boolean;
+  /** Of the workshops that have it as typed, if any is known to. */
+  ids?: FittingIds;
 }
 
 /** Two words that each mean something are two: MotosCali must not take over `motos cali`. */
@@ -56,37 +52,37 @@ function correctionsOf(typed: string, listedWords: string[]): string[] {
   return common ? [common] : nearest;
 }
 
-/** Mends misplaced spaces and typos, going by the words of the listed workshops. */
-export async function readWords(
-  db: Db,
-  typedWords: string[],
-): Promise<ReadWord[]> {
-  const isDoubtful = (word: string): boolean =>
+function isDoubtful(word: string): boolean {
+  return (
     typoTags(word).length > 0 &&
     !COMMON_WORDS.has(word) &&
-    servicesCalled(word).length === 0;
-  const typoQuery = (word: string): string => typoTags(word).join(' | ');
+    servicesCalled(word).length === 0
+  );
+}
 
+/** Mends misplaced spaces and typos, going by the words of the listed workshops. */
+export async function readWords(
+  listed: ListedWords,
+  typedWords: string[],
+): Promise<ReadWord[]> {
   const joined = typedWords
     .map((_, at) => typedWords.slice(at, at + 2))
     .filter(mayBeOneWord)
     .flatMap(joinedPairs);
-  const found = await sampleWords(
-    db,
-    [...typedWords, ...joined].filter(isDoubtful),
-    SAMPLE.asTyped,
-  );
-  const listedWords = [...found.values()].flat();
-  const words = withSplitWordsJoined(typedWords, listedWords);
-  const unknown = words.filter(word => isDoubtful(word) && !found.has(word));
-  const near = await sampleWords(db, unknown.map(typoQuery), SAMPLE.nearMisses);
+  const uses = await listed.usesOf([
+    ...joined.filter(isDoubtful).map(word => ({ word, typoTags: [] })),
+    ...typedWords
+      .filter(isDoubtful)
+      .map(word => ({ word, typoTags: typoTags(word) })),
+  ]);
+  const listedWords = [...uses.values()].flatMap(({ words }) => words);
 
-  return words.map(typed => {
-    const corrections = unknown.includes(typed)
-      ? correctionsOf(typed, near.get(typoQuery(typed)) ?? [])
-      : [];
-    return corrections.length > 0
-      ? { typed, meanings: corrections, isWhole: true }
-      : { typed, meanings: [typed], isWhole: listedWords.includes(typed) };
+  return withSplitWordsJoined(typedWords, listedWords).map(typed => {
+    const use = uses.get(typed);
+    if (use?.ids?.length !== 0) {
+      return { typed, meanings: [typed], ids: use?.ids };
+    }
+    const corrections = correctionsOf(typed, use.words);
+    return { typed, meanings: corrections.length > 0 ? corrections : [typed] };
   });
 }

@@ -1,5 +1,4 @@
 import type { Town } from '@guaya/domain';
-import type { Db } from '../database/db';
 import {
   serviceTag,
   streetTags,
@@ -8,8 +7,8 @@ import {
 } from '../workshops/tags';
 import { isFiller, servicesCalled, townsIn } from '../workshops/vocabulary';
 import { joinedPairs, nameWords, splitStreets } from '../workshops/words';
+import type { FittingIds, ListedWords } from './ListedWords';
 import { readWords, type ReadWord } from './spelling';
-import { firstFitting, sampleWords } from './spellingQueries';
 
 const MAX_WORDS = 12;
 /** Every combination of this many is tried. */
@@ -28,7 +27,7 @@ export interface Reading {
   /** A workshop must fit them all. */
   terms: Term[];
   /** Every workshop that does, when they are known to be few. */
-  ids?: string[] | null;
+  ids?: FittingIds;
   ignoredWords: string[];
   town?: Town;
   /** The tags of a name made of nothing but a service or a town, such as El Carburador. */
@@ -65,7 +64,7 @@ function lettersIn(terms: Term[]): number {
  * As much of what was typed as some listed workshop fits. Filters and position
  * play no part, so that the text means the same on every page and under every chip.
  */
-async function bestFit(db: Db, terms: Term[]): Promise<Reading> {
+async function bestFit(listed: ListedWords, terms: Term[]): Promise<Reading> {
   const required = terms.filter(term => term.isRequired);
   const optional = terms
     .filter(term => !term.isRequired)
@@ -74,7 +73,7 @@ async function bestFit(db: Db, terms: Term[]): Promise<Reading> {
     .filter(subset => subset.length > 0)
     .sort((one, other) => lettersIn(other) - lettersIn(one))
     .map(subset => [...required, ...subset]);
-  const fitting = await firstFitting(db, choices.map(tagQueryOf));
+  const fitting = await listed.firstFitting(choices.map(tagQueryOf));
   const kept = (fitting && choices[fitting.index]) ?? required;
   return {
     terms: kept,
@@ -86,24 +85,28 @@ async function bestFit(db: Db, terms: Term[]): Promise<Reading> {
 }
 
 /** `el taller` may start a name. Otherwise, like `taller de motos`, it asks for any workshop. */
-async function readFillers(db: Db, words: ReadWord[]): Promise<Reading> {
+async function readFillers(
+  listed: ListedWords,
+  words: ReadWord[],
+): Promise<Reading> {
   const typed = words.map(word => word.typed).join('');
-  const found = await sampleWords(db, [typed], 1);
-  return found.has(typed)
-    ? { terms: [{ typed, tags: [typed], isRequired: false }], ignoredWords: [] }
+  const terms = [{ typed, tags: [typed], isRequired: false }];
+  const fitting = await listed.firstFitting([tagQueryOf(terms)]);
+  return fitting
+    ? { terms, ids: fitting.ids, ignoredWords: [] }
     : EVERY_WORKSHOP;
 }
 
 /** Null when no workshop fits any of the text. */
 export async function readSearchText(
-  db: Db,
+  listed: ListedWords,
   text: string,
 ): Promise<Reading | null> {
   if (nameWords(text).length === 0) {
     return text === '' ? EVERY_WORKSHOP : null;
   }
   const { streets, words: typedWords } = splitStreets(text);
-  const words = await readWords(db, typedWords.slice(0, MAX_WORDS));
+  const words = await readWords(listed, typedWords.slice(0, MAX_WORDS));
   const [mention] = townsIn(words.map(({ meanings }) => meanings.join()));
   const otherWords = mention
     ? [...words.slice(0, mention.start), ...words.slice(mention.end)]
@@ -125,7 +128,7 @@ export async function readSearchText(
     ...meaningful.map(termOf),
   ];
   if (asked.length === 0) {
-    return readFillers(db, words);
+    return readFillers(listed, words);
   }
 
   if (asked.every(term => term.isRequired)) {
@@ -135,11 +138,11 @@ export async function readSearchText(
     );
     return { terms: asked, ignoredWords: [], town, phrase };
   }
-  // Thousands may share a word's start, and there is nothing to leave out.
-  if (asked.length === 1 && !meaningful.some(word => word.isWhole)) {
-    return { terms: asked, ignoredWords: [] };
+  const ids = meaningful[0]?.ids;
+  if (asked.length === 1 && ids !== undefined) {
+    return { terms: asked, ids, ignoredWords: [] };
   }
-  const reading = await bestFit(db, asked);
+  const reading = await bestFit(listed, asked);
   return reading.terms.length > 0 ? { ...reading, town } : null;
 }
 
@@ -148,11 +151,12 @@ export function serviceFitting(
   terms: Pick<Term, 'tags'>[],
   services: string[],
 ): string | null {
-  const fits = services.map(
-    service =>
-      terms.filter(({ tags }) =>
-        tagsOfService(service).some(tag => tags.includes(tag)),
-      ).length,
-  );
+  const fits = services
+    .map(tagsOfService)
+    .map(
+      offered =>
+        terms.filter(({ tags }) => tags.some(tag => offered.includes(tag)))
+          .length,
+    );
   return services[fits.indexOf(Math.max(1, ...fits))] ?? null;
 }

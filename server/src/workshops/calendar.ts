@@ -7,6 +7,7 @@ import {
   closureOn,
   freeAfter,
   isBlocked,
+  minuteAtTime,
   plusDays,
   slotTimesIn,
   weekdayOf,
@@ -14,13 +15,13 @@ import {
   type Side,
   type WorkshopDay,
 } from '@guaya/domain';
+import { MINUTE } from '../clock';
 import type { WorkshopContext } from '../customers/context';
 import type { Db } from '../database/db';
 import { HttpError } from '../http/HttpError';
 import {
   readCalendar,
-  readCalendarsOf,
-  type BookingSettings,
+  readCalendars,
   type Calendar,
   type RunOfDays,
   type Schedule,
@@ -107,48 +108,54 @@ export function workshopDays(
 
 function firstFreeStart(
   calendar: Calendar,
-  days: Day[],
+  days: { day: Day; midnight: number }[],
   now: Date,
-): string | undefined {
+): string | null {
   const after = bookableAfter('owner', calendar.minNoticeMinutes, now);
-  const earliest = `${bogotaDay(after)} ${bogotaTime(after)}`;
-  for (const day of days) {
-    const first = slotTimesOn(calendar, day).find(
-      time =>
-        `${day} ${time}` > earliest && placesLeft(calendar, day, time) > 0,
-    );
-    if (first) {
-      return bogotaInstant(day, first);
-    }
-  }
-  return undefined;
-}
-
-// Enough to see past a weekend with a holiday, so one read answers for nearly every workshop.
-const NEAR_DAYS = 4;
-
-/** The first time that an owner could ask each workshop for, by id. One with none is left out. */
-export async function nextFreeTimes(
-  db: Db,
-  workshops: BookingSettings[],
-  now: Date,
-): Promise<Map<string, string>> {
-  const found = new Map<string, string>();
-  const all = bookableDays(now);
-  for (const run of [{ ...all, count: NEAR_DAYS }, all]) {
-    const unanswered = workshops.filter(({ id }) => !found.has(id));
-    if (unanswered.length === 0) {
-      break;
-    }
-    const days = daysOf(run);
-    for (const calendar of await readCalendarsOf(db, unanswered, run)) {
-      const start = firstFreeStart(calendar, days, now);
-      if (start) {
-        found.set(calendar.id, start);
+  for (const { day, midnight } of days) {
+    for (const time of slotTimesOn(calendar, day)) {
+      const start = midnight + minuteAtTime(time) * MINUTE;
+      if (start > after.getTime() && placesLeft(calendar, day, time) > 0) {
+        return new Date(start).toISOString();
       }
     }
   }
-  return found;
+  return null;
+}
+
+function firstFreeStarts(
+  calendars: Calendar[],
+  run: RunOfDays,
+  now: Date,
+): Map<string, string | null> {
+  const days = daysOf(run).map(day => ({
+    day,
+    midnight: Date.parse(bogotaInstant(day)),
+  }));
+  return new Map(
+    calendars.map(each => [each.id, firstFreeStart(each, days, now)]),
+  );
+}
+
+/** Enough to see past a weekend with a holiday, so they hold nearly every workshop's next free time. */
+export function nearDays(now: Date): RunOfDays {
+  return { from: bogotaDay(now), count: 4 };
+}
+
+/** The first time that an owner could ask each workshop for, by id, given their calendars of the `nearDays`. */
+export async function nextFreeTimes(
+  db: Db,
+  nearCalendars: Calendar[],
+  now: Date,
+): Promise<Map<string, string | null>> {
+  const near = firstFreeStarts(nearCalendars, nearDays(now), now);
+  const busyIds = [...near.keys()].filter(id => !near.get(id));
+  if (busyIds.length === 0) {
+    return near;
+  }
+  const run = bookableDays(now);
+  const calendars = await readCalendars(db, busyIds, run);
+  return new Map([...near, ...firstFreeStarts(calendars, run, now)]);
 }
 
 export function checkNotTooFarAhead(field: string, day: Day, now: Date): void {

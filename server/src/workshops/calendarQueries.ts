@@ -1,4 +1,5 @@
 import type { Block, Day, Timetable, Workshop } from '@guaya/domain';
+import { bindInto, type Bind } from '../database/binding';
 import type { Db } from '../database/db';
 
 export interface RunOfDays {
@@ -6,80 +7,86 @@ export interface RunOfDays {
   count: number;
 }
 
-/** A workshop's own columns that decide what can be booked. */
-export type BookingSettings = Timetable &
-  Pick<Workshop, 'id' | 'capacity' | 'minNoticeMinutes'>;
-
 /** When a workshop takes appointments. */
 export type Schedule = Timetable & { blocks: Block[] };
 
-interface Occupancy {
-  blocks: Block[];
-  /** How many places are held in each slot, by `YYYY-MM-DD HH:mm`. */
-  held: Record<string, number>;
-}
-
 /** All that decides which slots of a run of days are free. */
-export type Calendar = BookingSettings & Occupancy;
-
-// In the SQL below, `w` is the workshop, $2 the first day and $3 the number of days.
-const TIMETABLE = 'hours, opens_on_holidays, closed_dates';
-
-const BLOCKS = `
-  (SELECT coalesce(json_agg(json_build_object(
-     'id', id, 'day', day, 'from', from_time, 'to', to_time, 'note', note)), '[]')
-   FROM blocked_hours
-   WHERE workshop_id = w.id AND day >= $2::date AND day < $2::date + $3::int) AS blocks`;
+export type Calendar = Schedule &
+  Pick<Workshop, 'id' | 'capacity' | 'minNoticeMinutes'> & {
+    /** How many places are held in each slot, by `YYYY-MM-DD HH:mm`. */
+    held: Record<string, number>;
+  };
 
 const IN_BOGOTA = `AT TIME ZONE INTERVAL '-05:00'`;
 
-const HELD = `
-  (SELECT coalesce(json_object_agg(left((start ${IN_BOGOTA})::text, 16), count), '{}')
-   FROM (
-     SELECT start, count(place) FROM appointments
-     WHERE workshop_id = w.id AND status IN ('confirmed', 'done')
-       AND start >= $2::date::timestamp ${IN_BOGOTA}
-       AND start < ($2::date + $3::int)::timestamp ${IN_BOGOTA}
-     GROUP BY start
-   ) slots) AS held`;
+/** A run's first day, and the day after its last, in SQL. */
+interface Bounds {
+  first: string;
+  end: string;
+}
+
+function boundsOf({ from, count }: RunOfDays, bind: Bind): Bounds {
+  const first = `${bind(from)}::date`;
+  return { first, end: `(${first} + ${bind(count)}::int)` };
+}
+
+function scheduleColumns({ first, end }: Bounds): string {
+  return `hours, opens_on_holidays, closed_dates,
+    (SELECT coalesce(json_agg(json_build_object(
+       'id', id, 'day', day, 'from', from_time, 'to', to_time, 'note', note)), '[]')
+     FROM blocked_hours
+     WHERE workshop_id = w.id AND day >= ${first} AND day < ${end}) AS blocks`;
+}
+
+/** The `Calendar` of `workshops w`. */
+export function calendarColumns(run: RunOfDays, bind: Bind): string {
+  const bounds = boundsOf(run, bind);
+  return `id, capacity, min_notice_minutes, ${scheduleColumns(bounds)},
+    (SELECT coalesce(json_object_agg(left((start ${IN_BOGOTA})::text, 16), count), '{}')
+     FROM (
+       SELECT start, count(place) FROM appointments
+       WHERE workshop_id = w.id AND status IN ('confirmed', 'done')
+         AND start >= ${bounds.first}::timestamp ${IN_BOGOTA}
+         AND start < ${bounds.end}::timestamp ${IN_BOGOTA}
+       GROUP BY start
+     ) slots) AS held`;
+}
 
 export function readCalendar(
   db: Db,
   workshopId: string,
-  { from, count }: RunOfDays,
+  run: RunOfDays,
 ): Promise<Calendar & Pick<Workshop, 'autoConfirm'>> {
+  const values: unknown[] = [workshopId];
   return db.one(
-    `SELECT id, capacity, min_notice_minutes, auto_confirm, ${TIMETABLE}, ${BLOCKS}, ${HELD}
+    `SELECT auto_confirm, ${calendarColumns(run, bindInto(values))}
      FROM workshops w WHERE id = $1 AND closed_at IS NULL`,
-    [workshopId, from, count],
+    values,
   );
 }
 
-/** The calendars of workshops whose settings have been read already, in their order. */
-export async function readCalendarsOf(
+export function readCalendars(
   db: Db,
-  workshops: BookingSettings[],
-  { from, count }: RunOfDays,
+  workshopIds: string[],
+  run: RunOfDays,
 ): Promise<Calendar[]> {
-  const rows = await db.all<Occupancy>(
-    `SELECT ${BLOCKS}, ${HELD}
-     FROM unnest($1::uuid[]) WITH ORDINALITY w (id, position) ORDER BY position`,
-    [workshops.map(({ id }) => id), from, count],
+  const values: unknown[] = [workshopIds];
+  return db.all(
+    `SELECT ${calendarColumns(run, bindInto(values))} FROM workshops w WHERE id = ANY($1)`,
+    values,
   );
-  return workshops.map((workshop, index) => ({
-    ...workshop,
-    ...(rows[index] as Occupancy),
-  }));
 }
 
 export async function readSchedules(
   db: Db,
   workshopIds: string[],
-  { from, count }: RunOfDays,
+  run: RunOfDays,
 ): Promise<Map<string, Schedule>> {
+  const values: unknown[] = [workshopIds];
   const rows = await db.all<Schedule & { id: string }>(
-    `SELECT id, ${TIMETABLE}, ${BLOCKS} FROM workshops w WHERE id = ANY($1)`,
-    [workshopIds, from, count],
+    `SELECT id, ${scheduleColumns(boundsOf(run, bindInto(values)))}
+     FROM workshops w WHERE id = ANY($1)`,
+    values,
   );
   return new Map(rows.map(row => [row.id, row]));
 }

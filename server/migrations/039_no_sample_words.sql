@@ -1,0 +1,1 @@
+DROP FUNCTION sample_words;
