@@ -169,6 +169,17 @@ describe('in a book of hundreds', () => {
   );
   const index = indexOf(...invented);
 
+  test('the list from A to Z is the same in pages as all at once', () => {
+    const paged = [];
+    let page = index.alphabetical(7);
+    while (page.length > 0) {
+      paged.push(...page);
+      page = index.alphabetical(7, page.at(-1));
+    }
+
+    expect(paged).toEqual(index.alphabetical(Infinity));
+  });
+
   test.each(['3', 'ma', 'ro', 'roja', 'yamaha n', 'de la', 'j 1'])(
     '“%s” gives the same order in pages as all at once',
     query => {

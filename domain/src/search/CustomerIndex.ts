@@ -73,16 +73,20 @@ export class CustomerIndex {
       !after ||
       sortKey > afterKey ||
       (sortKey === afterKey && customer.id > after.id);
-    this.tables.entries.forEach(entry => {
-      if (
-        entry &&
-        (!first.cutOff || entry.sortKey <= first.cutOff.sortKey) &&
-        isPastCursor(entry) &&
-        (!only || only(entry.customer))
-      ) {
-        first.add(entry);
+    for (const group of this.tables.groupsFrom(afterKey)) {
+      for (const entry of group) {
+        if (
+          (!first.cutOff || entry.sortKey <= first.cutOff.sortKey) &&
+          isPastCursor(entry) &&
+          (!only || only(entry.customer))
+        ) {
+          first.add(entry);
+        }
       }
-    });
+      if (first.cutOff) {
+        break;
+      }
+    }
     return first.items().map(({ customer }) => customer);
   }
 

@@ -33,6 +33,7 @@ export class SearchTables {
     document: new CodeList(),
     plate: new CodeList(),
   };
+  private readonly byInitial = new Map<string, Entry[]>();
   private readonly slotsById = new Map<string, number>();
   private readonly freeSlots: number[] = [];
 
@@ -51,15 +52,25 @@ export class SearchTables {
     return this.entries[this.slotsById.get(id) ?? -1];
   }
 
+  /** Entries grouped by their sort key's first letter, from that of `sortKey` on. */
+  groupsFrom(sortKey: string): Entry[][] {
+    return Array.from(this.byInitial.keys())
+      .filter(initial => initial >= sortKey.charAt(0))
+      .sort()
+      .map(initial => this.groupOf(initial));
+  }
+
   add(customer: Customer): void {
     const slot = this.freeSlots.pop() ?? this.entries.length;
-    this.slotsById.set(customer.id, slot);
-    this.entries[slot] = {
+    const entry = {
       customer,
       words: wordsOf(customer.name).map(word => this.names.add(word, slot)),
       sortKey: sortKeyOf(customer.name),
       seenAt: Date.parse(customer.lastVisitAt ?? customer.createdAt),
     };
+    this.slotsById.set(customer.id, slot);
+    this.entries[slot] = entry;
+    this.groupOf(entry.sortKey).push(entry);
     customer.motorcycles.forEach(motorcycle =>
       this.motorcycles.add(motorcycle, slot),
     );
@@ -74,7 +85,10 @@ export class SearchTables {
     if (slot === undefined) {
       return;
     }
-    const { words, customer } = this.entries[slot] as Entry;
+    const entry = this.entries[slot] as Entry;
+    const { words, customer, sortKey } = entry;
+    const group = this.groupOf(sortKey);
+    group.splice(group.indexOf(entry), 1);
     words.forEach(word => this.names.remove(word, slot));
     customer.motorcycles.forEach(motorcycle =>
       this.motorcycles.remove(motorcycle, slot),
@@ -83,5 +97,12 @@ export class SearchTables {
     this.entries[slot] = undefined;
     this.slotsById.delete(id);
     this.freeSlots.push(slot);
+  }
+
+  private groupOf(sortKey: string): Entry[] {
+    const initial = sortKey.charAt(0);
+    const group = this.byInitial.get(initial) ?? [];
+    this.byInitial.set(initial, group);
+    return group;
   }
 }
