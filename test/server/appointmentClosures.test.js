@@ -2,6 +2,7 @@ import {
   closeOn,
   decide,
   lastNoticeOf,
+  newAlwaysOpen,
   newConfirmed,
   newRequest,
   newRider,
@@ -96,4 +97,30 @@ test('a request for a closed day leaves the list once another time is on offer',
   await decide(admin, request, 'reschedule', { start: today('15:00') });
 
   expect(await strandedOf(admin)).toEqual([]);
+});
+
+test('a time that has passed is not listed while another is on offer', async () => {
+  const appointment = await newConfirmed(rider, admin, today('15:00'));
+  await decide(admin, appointment, 'reschedule', { start: wednesday('15:00') });
+
+  server.now = new Date(NINE);
+
+  expect(await strandedOf(admin)).toEqual([]);
+});
+
+test('the last slot before midnight is not listed', async () => {
+  const allNight = await newAlwaysOpen(server);
+  await newConfirmed(rider, allNight, wednesday('23:30'));
+
+  expect(await strandedOf(allNight)).toEqual([]);
+});
+
+test('a time is listed once the workshop closes before its slot ends', async () => {
+  const appointment = await newConfirmed(rider, admin, wednesday('15:00'));
+
+  await admin.put('/workshop', {
+    hours: { ...WORKSHOP.hours, wed: [{ from: '08:00', to: '15:15' }] },
+  });
+
+  expect(await strandedOf(admin)).toMatchObject([{ id: appointment.id }]);
 });

@@ -2,12 +2,8 @@ import { z } from 'zod';
 import { daySchema, type Day } from '../common/dates';
 import { idSchema, orNull } from '../common/records';
 import { requiredText } from '../common/text';
-import { MINUTES_A_SLOT } from '../workshops/calendar';
-import {
-  minuteAtTime,
-  timeAtMinute,
-  type OpenStretch,
-} from '../workshops/hours';
+import { slotEnd } from '../workshops/calendar';
+import type { OpenStretch } from '../workshops/hours';
 
 const slotEdgeSchema = z
   .string()
@@ -53,8 +49,4 @@ export function withSlotTapped(
 ): OpenStretch {
   const endsRun = from !== '' && to === slotEnd(from) && time > from;
   return { from: endsRun ? from : time, to: slotEnd(time) };
-}
-
-function slotEnd(time: string): string {
-  return timeAtMinute(minuteAtTime(time) + MINUTES_A_SLOT);
 }

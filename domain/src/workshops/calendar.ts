@@ -74,6 +74,24 @@ export function slotTimesIn(stretches: OpenStretch[]): string[] {
   return times;
 }
 
+export function slotEnd(time: string): string {
+  return SLOT_TIMES[minuteAtTime(time) / MINUTES_A_SLOT + 1] ?? '24:00';
+}
+
+/** The stretches that some of a day's slots make up. */
+export function stretchesOf(slotTimes: string[]): OpenStretch[] {
+  const stretches: OpenStretch[] = [];
+  for (const time of slotTimes) {
+    const last = stretches.at(-1);
+    if (last?.to === time) {
+      last.to = slotEnd(time);
+    } else {
+      stretches.push({ from: time, to: slotEnd(time) });
+    }
+  }
+  return stretches;
+}
+
 /** The free slots closest to an instant, in order of time. */
 export function nearestFreeSlots(
   days: WorkshopDay[],

@@ -43,10 +43,6 @@ export function listOwnersToCome(
   );
 }
 
-const PENDING = `
-  FROM appointments a
-  WHERE ${BELONGS_TO.workshop} AND (${hasOpenProposal('a')} OR status = 'requested' AND start > $2)`;
-
 /** Those that are after a time that they do not hold yet, oldest first. */
 export function listPending({
   db,
@@ -54,20 +50,11 @@ export function listPending({
   now,
 }: WorkshopContext): Promise<(AppointmentRow & { wantedStart: string })[]> {
   return db.all(
-    `SELECT ${ROW_COLUMNS}, ${WANTED_START} AS wanted_start ${PENDING} ORDER BY created_at`,
+    `SELECT ${ROW_COLUMNS}, ${WANTED_START} AS wanted_start FROM appointments a
+     WHERE ${BELONGS_TO.workshop} AND (${hasOpenProposal('a')} OR status = 'requested' AND start > $2)
+     ORDER BY created_at`,
     [workshopId, now],
   );
-}
-
-export async function listWantedStarts(
-  db: Db,
-  workshop: Viewer,
-): Promise<string[]> {
-  const rows = await db.all<{ start: string }>(
-    `SELECT DISTINCT ${WANTED_START} AS start ${PENDING}`,
-    [workshop.id, workshop.now],
-  );
-  return rows.map(({ start }) => start);
 }
 
 /** An owner's request or appointment, with what a workshop would know them by. */

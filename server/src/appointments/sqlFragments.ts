@@ -35,6 +35,8 @@ export const STILL_TO_COME = `
 export const IS_REMINDED = 'a.reminded_start IS NOT DISTINCT FROM a.start';
 
 const CAPACITY = '(SELECT capacity FROM workshops WHERE id = a.workshop_id)';
+/** The same when the viewer is the workshop, read once rather than for each row. */
+const OWN_CAPACITY = '(SELECT capacity FROM workshops WHERE id = $1)';
 
 function countHolders(condition: string): string {
   return `(SELECT count(place) FROM appointments holder
@@ -43,8 +45,8 @@ function countHolders(condition: string): string {
 
 /** Those who were confirmed last are the ones who no longer fit. */
 export const IS_OVER_CAPACITY = `
-  (a.status = 'confirmed' AND a.start > $2 AND a.place > ${CAPACITY}
-    AND ${countHolders('holder.start = a.start AND holder.place <= a.place')} > ${CAPACITY})`;
+  (a.status = 'confirmed' AND a.start > $2 AND a.place > ${OWN_CAPACITY}
+    AND ${countHolders('holder.start = a.start AND holder.place <= a.place')} > ${OWN_CAPACITY})`;
 
 const PERSON = `json_build_object('name', name, 'phone', phone)`;
 const MOTORCYCLE = `json_build_object('plate', plate, 'brand', brand, 'model', model)`;
@@ -87,5 +89,5 @@ export const COLUMNS_FOR = {
       (SELECT count(*) FROM appointments rival
        WHERE ${unanswered('a')} AND a.start > $2 AND ${unanswered('rival')} AND rival.id <> a.id
          AND rival.workshop_id = $1 AND rival.start = a.start
-         AND ${countHolders('holder.start = a.start')} + 1 >= ${CAPACITY})  AS rivals`,
+         AND ${countHolders('holder.start = a.start')} + 1 >= ${OWN_CAPACITY})  AS rivals`,
 };

@@ -1,27 +1,11 @@
-import {
-  bogotaInstant,
-  type Appointment,
-  type Day,
-  type ItemsPage,
-  type PageQuery,
-} from '@guaya/domain';
+import type { Appointment, ItemsPage, PageQuery } from '@guaya/domain';
 import type { Db } from '../database/db';
+import { orNotFound } from '../http/HttpError';
 import type { Viewer } from '../http/viewer';
-import {
-  bookableDays,
-  hasSlotAt,
-  heldSlots,
-  slotTimesOn,
-} from '../workshops/calendar';
-import { readCalendar } from '../workshops/calendarQueries';
-import { listWantedStarts } from './lookups';
+import { bookableDays, openSpans } from '../workshops/calendar';
+import { readSchedules } from '../workshops/calendarQueries';
 import { listWhere } from './reading';
-import {
-  hasOpenProposal,
-  IS_OVER_CAPACITY,
-  STILL_TO_COME,
-  unanswered,
-} from './sqlFragments';
+import { IS_OVER_CAPACITY, STILL_TO_COME, unanswered } from './sqlFragments';
 
 /** What a change of hours, a block or a lower capacity has left without a place. */
 export async function listStranded(
@@ -29,28 +13,20 @@ export async function listStranded(
   workshop: Viewer,
   page: PageQuery,
 ): Promise<ItemsPage<Appointment>> {
-  const [calendar, wanted] = await Promise.all([
-    readCalendar(db, workshop.id, bookableDays(workshop.now)),
-    listWantedStarts(db, workshop),
-  ]);
-  const closed = wanted.filter(start => !hasSlotAt(calendar, start));
-  const overfull: string[] = [];
-  const timesByDay: Record<Day, string[]> = {};
-  for (const { day, time, count } of heldSlots(calendar)) {
-    timesByDay[day] ??= slotTimesOn(calendar, day);
-    if (!timesByDay[day].includes(time)) {
-      closed.push(bogotaInstant(day, time));
-    } else if (count > calendar.capacity) {
-      overfull.push(bogotaInstant(day, time));
-    }
-  }
-  if (closed.length + overfull.length === 0) {
-    return { items: [], nextCursor: null };
-  }
-  return listWhere(db, workshop, { ...page, isSoonestFirst: true }, bind => [
-    STILL_TO_COME,
-    `(a.start = ANY(${bind(closed)}) AND (a.status = 'confirmed' OR ${unanswered('a')})
-      OR a.proposed_start = ANY(${bind(closed)}) AND ${hasOpenProposal('a')}
-      OR a.start = ANY(${bind(overfull)}) AND ${IS_OVER_CAPACITY})`,
-  ]);
+  const run = bookableDays(workshop.now);
+  const schedules = await readSchedules(db, [workshop.id], run);
+  const spans = openSpans(orNotFound(schedules.get(workshop.id)), run);
+  const ranges = spans.map(({ from, to }) => `[${from},${to})`);
+
+  return listWhere(db, workshop, { ...page, isSoonestFirst: true }, bind => {
+    const open = `${bind(`{${ranges.join()}}`)}::tstzmultirange`;
+    const isClosedAt = (start: string): string =>
+      `${start} > $2 AND NOT ${start} <@ ${open}`;
+    return [
+      STILL_TO_COME,
+      `(${isClosedAt('a.start')} AND (a.status = 'confirmed' OR ${unanswered('a')})
+        OR ${isClosedAt('a.proposed_start')}
+        OR ${IS_OVER_CAPACITY})`,
+    ];
+  });
 }

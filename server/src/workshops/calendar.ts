@@ -10,6 +10,7 @@ import {
   minuteAtTime,
   plusDays,
   slotTimesIn,
+  stretchesOf,
   weekdayOf,
   type Day,
   type Side,
@@ -51,6 +52,19 @@ export function slotTimesOn(schedule: Schedule, day: Day): string[] {
   }
   return slotTimesIn(schedule.hours[weekdayOf(day)]).filter(
     time => !isBlocked(schedule.blocks, day, time),
+  );
+}
+
+/** Each unbroken run of slots, from its first instant to its end. */
+export function openSpans(
+  schedule: Schedule,
+  run: RunOfDays,
+): { from: string; to: string }[] {
+  return daysOf(run).flatMap(day =>
+    stretchesOf(slotTimesOn(schedule, day)).map(({ from, to }) => ({
+      from: bogotaInstant(day, from),
+      to: bogotaInstant(day, to),
+    })),
   );
 }
 
