@@ -32,7 +32,7 @@ export function CustomerBookScreen(): ReactNode {
           : undefined
       }
       action={role === 'admin' ? adminActions : undefined}
-      hasFilters={count !== 0}
+      hasFilters
     />
   );
 }

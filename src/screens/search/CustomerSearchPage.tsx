@@ -5,6 +5,7 @@ import {
   type TitledPageProps,
 } from '@components';
 import type { CustomerFilter } from '@guaya/domain';
+import { useCustomerBook } from '@hooks/customers/useCustomerBook';
 import type { NextScreen } from '@navigation/types';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -80,21 +81,18 @@ export function CustomerSearchPage({
   const navigation = useNavigation();
   // Not state, so that a keystroke leaves the page's frame alone.
   const typed = useRef('');
+  // An empty book's page has a button of its own for this.
+  const isEmpty = useCustomerBook()?.size === 0;
+  const add = {
+    label: t('search.register'),
+    onPress: () =>
+      navigation.navigate('RegisterCustomer', { query: typed.current, next }),
+  };
   return (
-    <TitledPage
-      {...titleBar}
-      add={{
-        label: t('search.register'),
-        onPress: () =>
-          navigation.navigate('RegisterCustomer', {
-            query: typed.current,
-            next,
-          }),
-      }}
-    >
+    <TitledPage {...titleBar} add={isEmpty ? undefined : add}>
       <BoxAndResults
         next={next}
-        hasFilters={hasFilters}
+        hasFilters={hasFilters && !isEmpty}
         onType={text => (typed.current = text)}
       />
     </TitledPage>
