@@ -1,3 +1,4 @@
+import { WEEK, bogotaDay, plusDays, weekdayOf } from '@guaya/domain';
 import { expect, test } from '@playwright/test';
 import {
   createScratchDatabase,
@@ -5,7 +6,7 @@ import {
 } from '../../dev/server/databases';
 import { startServerProcess } from '../../dev/server/serverProcess';
 
-import { PASSWORD, newAdmin, newCustomer } from '../support/builders';
+import { PASSWORD, newAdmin, newCustomer, newOwner } from '../support/builders';
 import { COMPANYS_CARD, PERSONS_CARD } from '../support/cards';
 
 let databaseUrl, server, preview;
@@ -58,6 +59,13 @@ async function createAccount(browser, role, fields) {
   await tap(page, /Autorizo/, 'checkbox');
   await tap(page, 'Crear cuenta');
   return page;
+}
+
+async function signIn(page, { user }) {
+  await page.goto(preview.resolvedUrls.local[0]);
+  await tap(page, 'Iniciar sesión');
+  await fill(page, { Correo: user.email, Contraseña: PASSWORD });
+  await tap(page, 'Iniciar sesión');
 }
 
 test('two new accounts do the core job, from sign-up to a confirmed appointment', async ({
@@ -154,15 +162,44 @@ test('two new accounts do the core job, from sign-up to a confirmed appointment'
   });
 });
 
+test('three priced workshops fit on a phone over a long weekend', async ({
+  page,
+}) => {
+  const reopening = weekdayOf(plusDays(bogotaDay(new Date()), 3));
+  const morning = [{ from: '10:30', to: '12:00' }];
+  for (const name of ['Zuleta Norte', 'Zuleta Centro', 'Zuleta Sur']) {
+    const admin = await newAdmin(server, {
+      name,
+      services: ['tyres'],
+      prices: [{ service: 'tyres', price: 118_000 }],
+      hours: Object.fromEntries(
+        WEEK.map(day => [day, day === reopening ? morning : []]),
+      ),
+    });
+    await admin.put('/workshop/closures', {
+      opensOnHolidays: true,
+      closedDates: [],
+    });
+  }
+  await page.setViewportSize({ width: 360, height: 740 });
+  await signIn(page, await newOwner(server));
+
+  await tap(page, 'Talleres', 'tab');
+  await fill(page, { 'Taller, lugar o servicio': 'llantas zuleta' });
+
+  const cards = page.getByRole('button', { name: /Zuleta.*Desde/ });
+  await expect(cards).toHaveCount(3);
+  for (const card of await cards.all()) {
+    await expect(card).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test.describe('a walk-in', () => {
   test.beforeEach(async ({ page }) => {
     const admin = await newAdmin(server);
     await newCustomer(admin);
-    await page.goto(preview.resolvedUrls.local[0]);
-    await tap(page, 'Iniciar sesión');
-    await fill(page, { Correo: admin.user.email, Contraseña: PASSWORD });
     const book = page.waitForResponse(/customers\/changes/);
-    await tap(page, 'Iniciar sesión');
+    await signIn(page, admin);
     await book;
   });
 

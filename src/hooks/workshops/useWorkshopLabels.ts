@@ -1,6 +1,7 @@
 import {
   bogotaDay,
   daysFrom,
+  WEEK,
   type Closure,
   type HoursRun,
   type OpenStretch,
@@ -30,15 +31,16 @@ export function useClosureLabel(): (closure: Closure) => string {
   };
 }
 
-/** `today 2:30 p. m.`, `tomorrow 8:00 a. m.`, `Tue 12 Jan 8:00 a. m.` */
+/** `today 2:30 p. m.`, `tomorrow 8:00 a. m.`, `Tue 8:00 a. m.`, and from a week on `Tue 19 Jan 8:00 a. m.` */
 export function useUpcomingLabel(): (instant: string, now: Date) => string {
   const { t } = useTranslation();
   const dates = useDateFormat();
   return (instant, now) => {
     const nearDays = [t('directory.today'), t('directory.tomorrow')];
+    const daysAhead = daysFrom(bogotaDay(now), bogotaDay(instant));
     const day =
-      nearDays[daysFrom(bogotaDay(now), bogotaDay(instant))] ??
-      dates.day(instant, 'brief');
+      nearDays[daysAhead] ??
+      dates.day(instant, daysAhead < WEEK.length ? 'weekday' : 'brief');
     return `${day} ${dates.time(instant)}`;
   };
 }
