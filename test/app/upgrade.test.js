@@ -1,35 +1,18 @@
 import { Runtime } from '@runtime/Runtime';
-import { execFileSync } from 'node:child_process';
-import path from 'node:path';
-import {
-  createScratchDatabase,
-  dropDatabase,
-} from '../../dev/server/databases';
+import { dropDatabase } from '../../dev/server/databases';
 import { startServerProcess } from '../../dev/server/serverProcess';
 import { fakePhone } from '../fakes/phone';
 import adminPhone from '../fixtures/release1/adminPhone.json';
 import ownerPhone from '../fixtures/release1/ownerPhone.json';
 import { trayOf } from '../support/commands';
-
-// The fixtures are a database and two phones as release 1.0.0 wrote them, with
-// an unsent change of every kind typed into its screens. Never regenerate them.
-const DUMP = path.join(__dirname, '../fixtures/release1/database.sql');
+import { release1Database } from '../support/release1';
 
 let databaseUrl, upgraded;
 
 beforeAll(async () => {
-  databaseUrl = await createScratchDatabase();
   const keepSignedIn =
     "UPDATE public.sessions SET expires_at = now() + interval '1 day'";
-  execFileSync('psql', [
-    '-v',
-    'ON_ERROR_STOP=1',
-    '-f',
-    DUMP,
-    '-c',
-    keepSignedIn,
-    databaseUrl,
-  ]);
+  databaseUrl = await release1Database(keepSignedIn);
   upgraded = await startServerProcess(databaseUrl);
 });
 
