@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Guaya
-  version: 1.1.0
+  version: 1.1.1
 components:
   securitySchemes:
     token:
