@@ -26,6 +26,7 @@ async function enterOwnersCode() {
 describe('on the registration form', () => {
   beforeEach(async () => {
     await openApp({ as: admin, tab: 'CustomerBook' });
+    await see('Register your first customer');
     await tap('Register customer');
     await tap('Has a Guaya code');
   });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { returnToForeground, see, server, tap } from '../support/app';
 import {
   decide,
@@ -81,5 +81,8 @@ test('an open conversation says when its owner has deleted their account', async
   await tap('Yes, gladly.');
   await deleteAccountOf(rider);
   await returnToForeground();
-  expect(await see(/deleted their account/)).toBeVisible();
+  // An erasure empties the phone's cache, so the page is drawn twice.
+  await waitFor(() =>
+    expect(screen.getByText(/deleted their account/)).toBeVisible(),
+  );
 });
