@@ -10,7 +10,7 @@ import {
 } from '@guaya/domain';
 import type { WorkshopContext } from '../customers/context';
 import {
-  heldSlots,
+  placesHeldOn,
   placesLeft,
   slotTimesOn,
   workshopDays,
@@ -81,16 +81,13 @@ export async function readWeekLoad(
     ),
     readCalendar(db, workshopId, run),
   ]);
-  const held = heldSlots(calendar);
   const requestedDays = requests.map(({ start }) => bogotaDay(start));
   return workshopDays(calendar, run, 'workshop', now).map(
     ({ day, closure }) => ({
       day,
       closure,
       places: slotTimesOn(calendar, day).length * calendar.capacity,
-      booked: held
-        .filter(slot => slot.day === day)
-        .reduce((sum, { count }) => sum + count, 0),
+      booked: placesHeldOn(calendar, day),
       requested: requestedDays.filter(requestedDay => requestedDay === day)
         .length,
     }),

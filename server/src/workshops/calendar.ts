@@ -85,13 +85,10 @@ export function placesLeft(
   return capacity - (held[`${day} ${time}`] ?? 0);
 }
 
-export function heldSlots({
-  held,
-}: Calendar): { day: Day; time: string; count: number }[] {
-  return Object.entries(held).map(([slot, count]) => {
-    const [day = '', time = ''] = slot.split(' ');
-    return { day, time, count };
-  });
+export function placesHeldOn({ held }: Calendar, day: Day): number {
+  return Object.entries(held)
+    .filter(([slot]) => slot.startsWith(day))
+    .reduce((sum, [, count]) => sum + count, 0);
 }
 
 export function isFull(calendar: Calendar, start: string): boolean {
