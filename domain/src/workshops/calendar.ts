@@ -74,6 +74,7 @@ export function slotTimesIn(stretches: OpenStretch[]): string[] {
   return times;
 }
 
+/** `time` starts a slot. Looked up rather than formatted, since one read may ask a thousand times. */
 export function slotEnd(time: string): string {
   return SLOT_TIMES[minuteAtTime(time) / MINUTES_A_SLOT + 1] ?? '24:00';
 }
